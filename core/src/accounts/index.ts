@@ -1,0 +1,4 @@
+export * from './membership';
+export * from './profile';
+export * from './signIn';
+export * from './verification';

@@ -1,0 +1,77 @@
+import * as z from 'zod';
+import {
+  daySchema,
+  idSchema,
+  instantSchema,
+  optionalText,
+  pageQuerySchema,
+  requiredText,
+} from '../api';
+import { profileSchema } from './profile';
+
+/** Case, spaces, hyphens and dots differ between a card and a register. */
+export function normaliseNationalId(typed: string): string {
+  return typed
+    .normalize('NFKC')
+    .replace(/[\s.\u2010-\u2015-]/g, '')
+    .toUpperCase();
+}
+
+const nationalIdSchema = requiredText('National ID', 40).refine(
+  (typed) => normaliseNationalId(typed).length >= 4,
+  'National ID needs at least 4 letters or digits',
+);
+
+export const verificationRequestSchema = z.object({
+  full_name: requiredText('Full name', 120),
+  licence_number: requiredText('Licence number', 40),
+  national_id: nationalIdSchema,
+});
+export type VerificationRequest = z.infer<typeof verificationRequestSchema>;
+
+export const pendingVerificationSchema = z.object({
+  /** The applicant's profile id. */
+  id: idSchema,
+  email: z.string(),
+  full_name: z.string(),
+  licence_number: z.string(),
+  requested_at: instantSchema,
+  /** The applicant has been a member before, or still is. */
+  renewal: z.boolean(),
+  /** Another verified profile holds the same licence number. */
+  licence_in_use: z.boolean(),
+});
+export type PendingVerification = z.infer<typeof pendingVerificationSchema>;
+
+export const approvalSchema = z.object({ membership_expires: daySchema });
+export const rejectionSchema = z.object({
+  reason: optionalText('Reason', 500).optional(),
+});
+
+export const nationalIdCheckSchema = z.object({
+  national_id: nationalIdSchema,
+});
+export const nationalIdVerdictSchema = z.object({ matches: z.boolean() });
+
+export const memberSearchSchema = pageQuerySchema.extend({
+  q: optionalText('Search', 120).default(''),
+});
+
+export const memberSummarySchema = profileSchema.pick({
+  id: true,
+  email: true,
+  full_name: true,
+  licence_number: true,
+  membership_status: true,
+  membership_expires: true,
+});
+export type MemberSummary = z.infer<typeof memberSummarySchema>;
+
+/** Staff renew a membership, and may correct the verified name or licence. */
+export const memberChangesSchema = z
+  .object({
+    membership_expires: daySchema,
+    full_name: verificationRequestSchema.shape.full_name,
+    licence_number: verificationRequestSchema.shape.licence_number,
+  })
+  .partial();

@@ -1,0 +1,13 @@
+export const MEGABYTE = 1024 * 1024;
+
+export const limits = {
+  photoBytes: 15 * MEGABYTE,
+  photoPixels: 50_000_000,
+  photosPerRecord: 5,
+  pdfBytes: 50 * MEGABYTE,
+  pdfPages: 2_000,
+  mapFileBytes: 100 * MEGABYTE,
+  mapFileUnpackedBytes: 500 * MEGABYTE,
+  verticesPerGround: 100_000,
+  markersPerMember: 10_000,
+} as const;
