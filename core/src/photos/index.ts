@@ -1,0 +1,42 @@
+import * as z from 'zod';
+import { idSchema } from '../api';
+import { limits } from '../limits';
+
+export const PHOTO_LONG_EDGE = 1600;
+export const PHOTO_JPEG_QUALITY = 0.8;
+
+/** The records that carry photos, named as their routes and tables are. */
+export type PhotoRecordKind = 'markers' | 'incidents';
+
+export const photoSchema = z.object({
+  id: idSchema,
+  path: z.string(),
+  width: z.int(),
+  height: z.int(),
+  size_bytes: z.int(),
+  /** Of the file as it is served. */
+  sha256: z.string(),
+});
+export type Photo = z.infer<typeof photoSchema>;
+
+export const TOO_MANY_PHOTOS = `At most ${limits.photosPerRecord} photos can be attached`;
+
+export const photoIdsSchema = z
+  .array(idSchema)
+  .max(limits.photosPerRecord, TOO_MANY_PHOTOS);
+
+export function photoPath(
+  kind: PhotoRecordKind,
+  recordId: string,
+  photoId: string,
+): string {
+  return `/${kind}/${recordId}/photos/${photoId}`;
+}
+
+export function photoIdOf(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
+export function thumbnailPath(path: string): string {
+  return `${path}/thumbnail`;
+}
