@@ -1,0 +1,124 @@
+import * as z from 'zod';
+import {
+  idSchema,
+  instantSchema,
+  latitudeSchema,
+  longitudeSchema,
+  optionalText,
+} from '../api';
+import { limits } from '../limits';
+
+export const incidentCategories = [
+  'poaching_suspicion',
+  'damaged_infrastructure',
+  'injured_or_dead_animal',
+  'fire_risk',
+  'other',
+] as const;
+export const incidentCategorySchema = z.enum(
+  incidentCategories,
+  'Choose what you are reporting',
+);
+export type IncidentCategory = z.infer<typeof incidentCategorySchema>;
+
+export const incidentStatuses = [
+  'submitted',
+  'in_review',
+  'resolved',
+  'dismissed',
+] as const;
+export const incidentStatusSchema = z.enum(incidentStatuses);
+export type IncidentStatus = z.infer<typeof incidentStatusSchema>;
+
+/** Shared by the screens, the e-mail and the exports. */
+export const incidentCategoryNames: Record<IncidentCategory, string> = {
+  poaching_suspicion: 'Poaching suspicion',
+  damaged_infrastructure: 'Damaged infrastructure',
+  injured_or_dead_animal: 'Injured or dead animal',
+  fire_risk: 'Fire risk',
+  other: 'Other',
+};
+
+export const incidentStatusNames: Record<IncidentStatus, string> = {
+  submitted: 'Submitted',
+  in_review: 'In review',
+  resolved: 'Resolved',
+  dismissed: 'Dismissed',
+};
+
+export const DESCRIPTION_LENGTH = { min: 10, max: 1000 } as const;
+
+/** The error code of a change that came after staff had taken the report up. */
+export const INCIDENT_LOCKED_CODE = 'incident_locked';
+
+/** What may be under way right now, so that a call comes before a report. */
+export function mayBeEmergency(category: IncidentCategory): boolean {
+  return category === 'fire_risk' || category === 'poaching_suspicion';
+}
+
+export function reporterMayChange(status: IncidentStatus): boolean {
+  return status === 'submitted';
+}
+
+export const newIncidentSchema = z.object({
+  id: idSchema.optional(),
+  category: incidentCategorySchema,
+  description: optionalText('Description', DESCRIPTION_LENGTH.max).min(
+    DESCRIPTION_LENGTH.min,
+    `Describe it in at least ${DESCRIPTION_LENGTH.min} characters`,
+  ),
+  lat: latitudeSchema,
+  lon: longitudeSchema,
+  /** The radius of the fix in metres; null when placed by hand. */
+  accuracy_m: z.number().min(0).max(20_000_000).nullish(),
+  seen_at: instantSchema.optional(),
+  /** The photos that will follow, in order. */
+  photo_ids: z
+    .array(idSchema)
+    .max(
+      limits.photosPerRecord,
+      `A report can have at most ${limits.photosPerRecord} photos`,
+    )
+    .optional(),
+});
+export type NewIncident = z.infer<typeof newIncidentSchema>;
+
+export const incidentChangesSchema = newIncidentSchema
+  .omit({ id: true })
+  .partial();
+export type IncidentChanges = z.infer<typeof incidentChangesSchema>;
+
+export const timelineEntrySchema = z.object({
+  at: instantSchema,
+  /** The status that staff set here; null when they only wrote a note. */
+  status: incidentStatusSchema.nullable(),
+  staff_note: z.string().nullable(),
+});
+export type TimelineEntry = z.infer<typeof timelineEntrySchema>;
+
+export const incidentSchema = z.object({
+  id: idSchema,
+  /** Null once the reporter has deleted their account. */
+  profile_id: idSchema.nullable(),
+  /** Short enough to quote by phone. */
+  reference: z.string(),
+  category: incidentCategorySchema,
+  description: z.string(),
+  lat: latitudeSchema,
+  lon: longitudeSchema,
+  accuracy_m: z.number().nullable(),
+  /** The official ground that the position lies in; never a private one. */
+  ground_id: idSchema.nullable(),
+  ground_name: z.string().nullable(),
+  photo_paths: z.array(z.string()),
+  /** Announced, and not yet arrived. */
+  photos_pending: z.number().int(),
+  status: incidentStatusSchema,
+  /** The latest note from staff to the reporter. */
+  staff_note: z.string().nullable(),
+  timeline: z.array(timelineEntrySchema),
+  seen_at: instantSchema,
+  created_at: instantSchema,
+  updated_at: instantSchema,
+});
+export type Incident = z.infer<typeof incidentSchema>;
