@@ -1,0 +1,7 @@
+export * from './boundaryIndex';
+export * from './box';
+export * from './coordinates';
+export { isInside, isInsideRing } from './inside';
+export * from './measure';
+export * from './shapes';
+export * from './simplify';

@@ -1,0 +1,94 @@
+import * as z from 'zod';
+import { limits } from '../limits';
+
+/** A place in WGS84 degrees, named as markers and incidents name it. */
+export interface Point {
+  lat: number;
+  lon: number;
+}
+
+/** GeoJSON order: longitude first. */
+export type Position = [lon: number, lat: number];
+/** Closed: the last position repeats the first. */
+export type Ring = Position[];
+/** The outline, then its holes. */
+export type PolygonRings = Ring[];
+export type Boundary =
+  | { type: 'Polygon'; coordinates: PolygonRings }
+  | { type: 'MultiPolygon'; coordinates: PolygonRings[] };
+
+export function polygonsOf(boundary: Boundary): PolygonRings[] {
+  return boundary.type === 'Polygon'
+    ? [boundary.coordinates]
+    : boundary.coordinates;
+}
+
+export function ringsOf(boundary: Boundary): Ring[] {
+  return polygonsOf(boundary).flat();
+}
+
+/** One part gives a Polygon, several a MultiPolygon. */
+export function boundaryOf(polygons: PolygonRings[]): Boundary {
+  const [only] = polygons;
+  return only && polygons.length === 1
+    ? { type: 'Polygon', coordinates: only }
+    : { type: 'MultiPolygon', coordinates: polygons };
+}
+
+/** The position that closes each ring is not counted. */
+export function vertexCount(boundary: Boundary): number {
+  return ringsOf(boundary).reduce((sum, ring) => sum + ring.length - 1, 0);
+}
+
+export function toPoint([lon, lat]: Position): Point {
+  return { lat, lon };
+}
+
+export function toPosition({ lat, lon }: Point): Position {
+  return [lon, lat];
+}
+
+function isPosition(value: unknown): boolean {
+  return (
+    Array.isArray(value) &&
+    typeof value[0] === 'number' &&
+    typeof value[1] === 'number' &&
+    Math.abs(value[0]) <= 180 &&
+    Math.abs(value[1]) <= 90
+  );
+}
+
+function isClosed(ring: Ring): boolean {
+  const first = ring[0];
+  const last = ring[ring.length - 1];
+  return first?.[0] === last?.[0] && first?.[1] === last?.[1];
+}
+
+// One check for the whole ring: a schema for each of 100,000 positions would stall a phone.
+const ringSchema = (
+  z.array(z.unknown()) as z.ZodArray<z.ZodType<Position, Position>>
+)
+  .min(4, 'A boundary needs at least three corners')
+  .refine((ring) => ring.every(isPosition), {
+    error: 'Each corner must be [longitude, latitude] in degrees',
+    abort: true,
+  })
+  .refine(isClosed, 'Each ring must end where it starts');
+const polygonRingsSchema = z
+  .array(ringSchema)
+  .min(1, 'A boundary needs an outline');
+
+export const boundarySchema: z.ZodType<Boundary, Boundary> = z
+  .discriminatedUnion('type', [
+    z.object({ type: z.literal('Polygon'), coordinates: polygonRingsSchema }),
+    z.object({
+      type: z.literal('MultiPolygon'),
+      coordinates: z
+        .array(polygonRingsSchema)
+        .min(1, 'A boundary needs an outline'),
+    }),
+  ])
+  .refine(
+    (boundary) => vertexCount(boundary) <= limits.verticesPerGround,
+    `A ground can have at most ${limits.verticesPerGround} vertices`,
+  );
