@@ -1,0 +1,4 @@
+export * from './exportFormats';
+export * from './importing';
+export * from './marker';
+export * from './upkeep';

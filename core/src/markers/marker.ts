@@ -1,0 +1,110 @@
+import * as z from 'zod';
+import {
+  daySchema,
+  idSchema,
+  instantSchema,
+  latitudeSchema,
+  longitudeSchema,
+  optionalText,
+  requiredText,
+} from '../api';
+import { photoIdsSchema } from '../photos';
+
+export const markerTypes = [
+  'feeder',
+  'water_point',
+  'blind',
+  'trail_camera',
+  'track',
+  'other',
+] as const;
+export const markerTypeSchema = z.enum(markerTypes, 'Choose a type');
+export type MarkerType = z.infer<typeof markerTypeSchema>;
+
+export const markerLimits = {
+  name: 60,
+  notes: 500,
+  checkNote: 200,
+  checkIntervalDays: 365,
+  checks: 1000,
+} as const;
+
+export const markerCheckSchema = z.object({
+  id: idSchema,
+  checked_on: daySchema,
+  note: optionalText('Note', markerLimits.checkNote).default(''),
+});
+export type MarkerCheck = z.infer<typeof markerCheckSchema>;
+
+export const markerSchema = z.object({
+  id: idSchema,
+  profile_id: idSchema,
+  ground_id: idSchema.nullable(),
+  type: markerTypeSchema,
+  name: z.string(),
+  notes: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  photo_paths: z.array(z.string()),
+  check_interval_days: z.int().nullable(),
+  /** Newest first. */
+  checks: z.array(
+    z.object({ id: idSchema, checked_on: daySchema, note: z.string() }),
+  ),
+  /** Names the waypoint it came from, whatever is edited afterwards. */
+  import_key: z.string().nullable(),
+  created_at: instantSchema,
+  updated_at: instantSchema,
+});
+export type Marker = z.infer<typeof markerSchema>;
+
+const INTERVAL_RULE = `Enter a whole number of days from 1 to ${markerLimits.checkIntervalDays}`;
+
+/** What a member can set, in the editor and through the API alike. */
+export const markerFieldsSchema = z.object({
+  type: markerTypeSchema,
+  name: requiredText('Name', markerLimits.name),
+  notes: optionalText('Notes', markerLimits.notes),
+  lat: latitudeSchema,
+  lon: longitudeSchema,
+  ground_id: idSchema.nullable(),
+  check_interval_days: z
+    .int(INTERVAL_RULE)
+    .min(1, INTERVAL_RULE)
+    .max(markerLimits.checkIntervalDays, INTERVAL_RULE)
+    .nullable(),
+});
+export type MarkerFields = z.infer<typeof markerFieldsSchema>;
+
+export const newMarkerSchema = markerFieldsSchema
+  .partial({ notes: true, ground_id: true, check_interval_days: true })
+  .extend({
+    id: idSchema.optional(),
+    import_key: optionalText('Import key', 64).optional(),
+  });
+export type NewMarker = z.infer<typeof newMarkerSchema>;
+
+/** Checks and photos change one by one, so that two phones never overwrite each other's. */
+export const markerChangesSchema = markerFieldsSchema
+  .extend({
+    added_checks: z.array(markerCheckSchema).max(markerLimits.checks),
+    removed_check_ids: z.array(idSchema).max(markerLimits.checks),
+    removed_photo_ids: z.array(idSchema).max(100),
+  })
+  .partial()
+  .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), {
+    error: 'Send lat and lon together',
+    path: ['lat'],
+  });
+export type MarkerChanges = z.infer<typeof markerChangesSchema>;
+
+export const markerFormSchema = markerFieldsSchema
+  .pick({ type: true, name: true, notes: true, check_interval_days: true })
+  .extend({
+    position: z.object(
+      { lat: latitudeSchema, lon: longitudeSchema },
+      'Place the marker on the map',
+    ),
+    photo_ids: photoIdsSchema,
+  });
+export type MarkerForm = z.infer<typeof markerFormSchema>;
