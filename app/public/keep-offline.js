@@ -1,0 +1,4 @@
+// Browsers offer service workers only on https and on localhost.
+addEventListener('load', () =>
+  navigator.serviceWorker?.register('/service-worker.js'),
+);

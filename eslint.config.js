@@ -1,0 +1,141 @@
+import js from '@eslint/js';
+import prettier from 'eslint-config-prettier';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const APP_SOURCE = ['app/{App.tsx,index.ts}', 'app/src/**/*.{ts,tsx}'];
+const SOURCE = [...APP_SOURCE, '{core,server}/src/**/*.ts'];
+
+/** The app's folders from top to bottom. A folder imports from its own row and those below. */
+const LAYERS = [
+  ['navigations'],
+  ['screens'],
+  ['components', 'hooks', 'context'],
+  ['sagas', 'reducers', 'api'],
+  ['helpers'],
+  ['i18n', 'theme', 'constants'],
+];
+
+const workspace = (name, message) => ({
+  regex: `^((\\.\\./)+|@hunting/)${name}(/|$)`,
+  message,
+});
+const CORE_BY_NAME = {
+  regex: '^(\\.\\./)+core/',
+  message: 'Import it as @hunting/core/<topic>.',
+};
+const NO_NODE = { regex: '^node:', message: 'This code runs on phones.' };
+const APP_IMPORTS = [
+  workspace('server', 'The app and the server share code through core.'),
+  CORE_BY_NAME,
+  NO_NODE,
+  {
+    regex: '^@expo/vector-icons$',
+    message: 'Import one icon set: the index bundles them all.',
+  },
+];
+
+const forbidImports = (files, patterns) => ({
+  files,
+  rules: {
+    '@typescript-eslint/no-restricted-imports': ['error', { patterns }],
+  },
+});
+
+const layerRules = LAYERS.slice(1).map((folders, index) =>
+  forbidImports(
+    folders.map((folder) => `app/src/${folder}/**`),
+    [
+      ...APP_IMPORTS,
+      {
+        regex: `^(\\.\\./)+(${LAYERS.slice(0, index + 1)
+          .flat()
+          .join('|')}|App)(/|$)`,
+        allowTypeImports: true,
+        message: `Imports run downwards: ${LAYERS.map((row) => row.join(', ')).join(' > ')}.`,
+      },
+    ],
+  ),
+);
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '**/coverage/',
+    'app/{android,ios}/',
+    '{.demo-data,data,test-results,playwright-report}/',
+  ]),
+  js.configs.recommended,
+  typescript.configs.recommended,
+  prettier,
+  {
+    languageOptions: { globals: globals.node },
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: SOURCE,
+    rules: {
+      'no-console': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+    },
+  },
+  {
+    files: APP_SOURCE,
+    plugins: { 'react-hooks': reactHooks },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    files: APP_SOURCE,
+    ignores: ['app/src/theme/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\(|hsla?\\()/i]',
+          message: 'Take colours from the theme.',
+        },
+      ],
+    },
+  },
+  forbidImports(
+    ['core/src/**'],
+    [workspace('(app|server)', 'Core depends on neither side.'), NO_NODE],
+  ),
+  forbidImports(
+    ['server/src/**'],
+    [
+      workspace('app/src', 'The app and the server share code through core.'),
+      CORE_BY_NAME,
+    ],
+  ),
+  forbidImports(APP_SOURCE, APP_IMPORTS),
+  layerRules,
+  {
+    // Metro finds images through require, and Jest and Expo load their files as CommonJS.
+    files: ['app/**', '**/*.cjs'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['app/**/*.{js,jsx}'],
+    languageOptions: { globals: { ...globals.jest, ...globals.browser } },
+  },
+  {
+    files: ['e2e/**', 'bench/**'],
+    languageOptions: { globals: globals.browser },
+    // Playwright reads a fixture's needs from its first parameter, even when it has none.
+    rules: { 'no-empty-pattern': 'off' },
+  },
+);
