@@ -7,6 +7,7 @@ const ACCENTS_AND_INVISIBLES =
 export const WORD_CHARACTERS =
   '0-9A-Za-z\\u00aa\\u00b5\\u00ba\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u02af\\u0370-\\u1fff\\u3040-\\ud7ff\\ufb00-\\ufdff';
 const SEPARATORS = new RegExp(`[^${WORD_CHARACTERS}]+`, 'g');
+const PLAIN_WORD = /^[0-9A-Za-z]*$/;
 
 /** Letters that Unicode does not decompose, as people type them on a plain keyboard. */
 const PLAIN_SPELLINGS: Record<string, string> = {
@@ -28,6 +29,7 @@ const UNDECOMPOSED = new RegExp(
 
 /** Lower-case words without accents, ligatures or punctuation, one space apart. */
 export function foldText(text: string): string {
+  if (PLAIN_WORD.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()

@@ -1,0 +1,113 @@
+import * as z from 'zod';
+import {
+  daySchema,
+  idSchema,
+  optionalText,
+  pageQuerySchema,
+  requiredText,
+} from '../api';
+
+export const documentCategories = [
+  'national_law',
+  'regional_law',
+  'season_order',
+  'federation_rules',
+  'forms',
+] as const;
+export type DocumentCategory = (typeof documentCategories)[number];
+
+const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
+
+export const documentSchema = z.object({
+  id: idSchema,
+  title: z.string(),
+  category: z.enum(documentCategories),
+  file_path: z.string(),
+  published_on: daySchema,
+  size_bytes: z.number(),
+  sha256: sha256Schema,
+  page_count: z.number(),
+  /** False for a scan with no text. */
+  searchable: z.boolean(),
+  /** The pages' text, outline and search index: see `textFile.ts`. */
+  text_path: z.string(),
+  text_size_bytes: z.number(),
+  text_sha256: sha256Schema,
+  version: z.number(),
+  change_note: z.string().nullable(),
+  /** The day on which this version was uploaded. */
+  uploaded_on: daySchema,
+  in_force_from: daySchema.nullable(),
+  in_force_to: daySchema.nullable(),
+  replaces_id: idSchema.nullable(),
+  replaced_by_id: idSchema.nullable(),
+  /** The day on which the replacement takes over, if it names one. */
+  replaced_from: daySchema.nullable(),
+  withdrawn: z.boolean(),
+});
+export type LibraryDocument = z.infer<typeof documentSchema>;
+
+/** A multipart form has no null: it sends an empty field. */
+function orNothing<Value>(
+  schema: z.ZodType<Value, string>,
+): z.ZodType<Value | null | undefined, string | null | undefined> {
+  return z
+    .string()
+    .nullable()
+    .transform((value) => value || null)
+    .pipe(schema.nullable())
+    .optional();
+}
+
+const detailsSchema = z.object({
+  title: requiredText('Title', 200),
+  category: z.enum(documentCategories, 'Choose a category'),
+  published_on: daySchema,
+  in_force_from: orNothing(daySchema),
+  in_force_to: orNothing(daySchema),
+  replaces_id: orNothing(idSchema),
+});
+
+export const DATES_OUT_OF_ORDER = 'The last day is before the first';
+
+function datesInOrder(dates: {
+  in_force_from?: string | null;
+  in_force_to?: string | null;
+}): boolean {
+  const { in_force_from: from, in_force_to: to } = dates;
+  return !from || !to || from <= to;
+}
+const datesProblem = { path: ['in_force_to'], error: DATES_OUT_OF_ORDER };
+
+export const documentInputSchema = detailsSchema.refine(
+  datesInOrder,
+  datesProblem,
+);
+export type DocumentInput = z.infer<typeof documentInputSchema>;
+
+export const documentChangeSchema = detailsSchema
+  .extend({ withdrawn: z.boolean() })
+  .partial()
+  .refine(datesInOrder, datesProblem);
+export type DocumentChange = z.infer<typeof documentChangeSchema>;
+
+export const documentVersionSchema = z.object({
+  change_note: requiredText('What changed', 300),
+});
+
+export const SEARCH_LENGTH_LIMIT = 200;
+
+export const documentSearchSchema = pageQuerySchema.extend({
+  q: optionalText('The search', SEARCH_LENGTH_LIMIT),
+});
+
+export const documentHitSchema = z.object({
+  document_id: idSchema,
+  page: z.number(),
+  snippet: z.string(),
+  /** Where the words stand in the snippet, in UTF-16 units; `end` is not included. */
+  marks: z.array(z.object({ start: z.number(), end: z.number() })),
+  /** The page has the words as typed, in that order. */
+  exact: z.boolean(),
+});
+export type DocumentHit = z.infer<typeof documentHitSchema>;

@@ -1,0 +1,6 @@
+export * from './document';
+export * from './library';
+export * from './marking';
+export * from './query';
+export * from './standing';
+export * from './textFile';

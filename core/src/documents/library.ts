@@ -1,0 +1,165 @@
+import type { Page } from '../api';
+import type { DocumentHit, LibraryDocument } from './document';
+import { snippetOf } from './marking';
+import { hasEveryWord, parseQuery, type Query } from './query';
+import {
+  blockHas,
+  readTextFile,
+  type DocumentText,
+  type IndexBlock,
+} from './textFile';
+
+const HITS_PER_PAGE = 20;
+const LONGEST_STEP_MS = 8;
+/** Readable text is kept for recent documents only. The index is kept for all. */
+const RECENT_TEXT_BYTES = 32 * 1024 * 1024;
+
+export type TextSource = Pick<
+  LibraryDocument,
+  'id' | 'text_sha256' | 'text_size_bytes'
+>;
+type Place = { document: TextSource; page: number; exact: boolean };
+type Loaded = Awaited<ReturnType<typeof readTextFile>>;
+
+/** Lets typing, or other requests, through once a step has run long enough. */
+function pacer(): () => Promise<void> {
+  let since = Date.now();
+  return async () => {
+    if (Date.now() - since < LONGEST_STEP_MS) return;
+    await new Promise((resume) => setTimeout(resume, 0));
+    since = Date.now();
+  };
+}
+
+/** Searches documents' text files. The server runs it on all of them, a phone on those it saved. */
+export class TextLibrary {
+  private readonly indexes = new Map<string, IndexBlock[]>();
+  private readonly recent = new Map<string, [DocumentText, number]>();
+  private readonly loading = new Map<string, Promise<Loaded>>();
+
+  /** `readFile` gives null for a file that has gone, which then has no hits. */
+  constructor(
+    private readonly readFile: (document: TextSource) => Promise<string | null>,
+  ) {}
+
+  async textOf(document: TextSource): Promise<DocumentText> {
+    return (
+      this.recent.get(document.text_sha256)?.[0] ??
+      (await this.load(document)).text
+    );
+  }
+
+  /** Frees the memory of every document but these. */
+  keepOnly(documents: readonly TextSource[]): void {
+    const kept = new Set(documents.map((document) => document.text_sha256));
+    for (const cache of [this.indexes, this.recent])
+      for (const hash of cache.keys()) if (!kept.has(hash)) cache.delete(hash);
+  }
+
+  /** Pages with the exact phrase, then pages with every word; each in the documents' order. */
+  async search(
+    documents: readonly TextSource[],
+    typed: string,
+    cursor?: string,
+  ): Promise<Page<DocumentHit>> {
+    const query = parseQuery(typed);
+    if (!query) return { items: [], next: null };
+    const breathe = pacer();
+    const skipped = Math.max(0, Math.trunc(Number(cursor)) || 0);
+    const end = skipped + HITS_PER_PAGE;
+    const places = await this.find(documents, query, end + 1, breathe);
+    const items: DocumentHit[] = [];
+    for (const { document, page, exact } of places.slice(skipped, end)) {
+      const { pages } = await this.textOf(document);
+      await breathe();
+      const { text, marks } = snippetOf(pages[page - 1] ?? '', query);
+      items.push({
+        document_id: document.id,
+        page,
+        snippet: text,
+        marks,
+        exact,
+      });
+    }
+    return { items, next: places.length > end ? String(end) : null };
+  }
+
+  /** Every page of one document that a search finds, in reading order. */
+  async pagesWith(document: TextSource, typed: string): Promise<number[]> {
+    const query = parseQuery(typed);
+    if (!query) return [];
+    const places = await this.find([document], query, Infinity, pacer());
+    return places.map(({ page }) => page).sort((a, b) => a - b);
+  }
+
+  private async find(
+    documents: readonly TextSource[],
+    query: Query,
+    wanted: number,
+    breathe: () => Promise<void>,
+  ): Promise<Place[]> {
+    const places: Place[] = [];
+    const candidates: [TextSource, IndexBlock][] = [];
+    const collect = (
+      document: TextSource,
+      block: IndexBlock,
+      exact: boolean,
+    ): void =>
+      block.folded.forEach((folded, offset) => {
+        const found = exact
+          ? folded.includes(query.phrase)
+          : hasEveryWord(folded, query) && !folded.includes(query.phrase);
+        if (found)
+          places.push({ document, page: block.firstPage + offset, exact });
+      });
+
+    for (const document of documents) {
+      const index =
+        this.indexes.get(document.text_sha256) ??
+        (await this.load(document, breathe)).index;
+      for (const block of index) {
+        if (!query.words.every((word) => blockHas(block, word))) continue;
+        candidates.push([document, block]);
+        if (!query.phraseWords.every((word) => blockHas(block, word))) continue;
+        collect(document, block, true);
+        if (places.length >= wanted) return places;
+        await breathe();
+      }
+    }
+    for (const [document, block] of candidates) {
+      collect(document, block, false);
+      if (places.length >= wanted) break;
+      await breathe();
+    }
+    return places;
+  }
+
+  private load(document: TextSource, breathe = pacer()): Promise<Loaded> {
+    const hash = document.text_sha256;
+    const loading =
+      this.loading.get(hash) ??
+      this.read(document, breathe).finally(() => this.loading.delete(hash));
+    this.loading.set(hash, loading);
+    return loading;
+  }
+
+  private async read(
+    document: TextSource,
+    breathe: () => Promise<void>,
+  ): Promise<Loaded> {
+    const file = await this.readFile(document);
+    if (file === null) return { text: { outline: [], pages: [] }, index: [] };
+    const loaded = await readTextFile(file, breathe);
+    this.indexes.set(document.text_sha256, loaded.index);
+    let room = RECENT_TEXT_BYTES - document.text_size_bytes;
+    for (const [hash, [, bytes]] of [...this.recent].reverse()) {
+      room -= bytes;
+      if (room < 0) this.recent.delete(hash);
+    }
+    this.recent.set(document.text_sha256, [
+      loaded.text,
+      document.text_size_bytes,
+    ]);
+    return loaded;
+  }
+}

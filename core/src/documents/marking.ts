@@ -1,0 +1,130 @@
+import { foldedWords, WORD_CHARACTERS } from '../text';
+import type { DocumentHit } from './document';
+import { foldPage, LINE_END_HYPHEN, readingsOf, type Query } from './query';
+
+const LETTERS = `[${WORD_CHARACTERS}\\u0300-\\u036f\\u00b2\\u00b3\\u00b9]+`;
+const WRITTEN_WORD = new RegExp(`${LETTERS}(?:-?\\u00ad${LETTERS})*`, 'g');
+const SNIPPET_LEAD = 60;
+const SNIPPET_LENGTH = 200;
+
+export type Mark = DocumentHit['marks'][number];
+export type MarkedText = { text: string; marks: Mark[] };
+type Word = Mark & { folded: string };
+
+function shown(text: string): string {
+  return text.replaceAll(LINE_END_HYPHEN, '');
+}
+
+/** The words of each reading of a paragraph, placed in the paragraph as it is shown. */
+function wordsOf(paragraph: string): Word[][] {
+  const joined: Word[] = [];
+  const split: Word[] = [];
+  let hidden = 0;
+  for (const { 0: written, index } of paragraph.matchAll(WRITTEN_WORD)) {
+    const start = index - hidden;
+    const end = start + shown(written).length;
+    hidden += written.length - (end - start);
+    const [whole = [], halves = whole] = readingsOf(written).map((reading) =>
+      foldedWords(reading).map((word) => ({ start, end, folded: ` ${word} ` })),
+    );
+    joined.push(...whole);
+    split.push(...halves);
+  }
+  return hidden > 0 ? [joined, split] : [joined];
+}
+
+function runsOf(words: Word[], needles: string[]): Mark[] {
+  return words.flatMap(({ start }, index) => {
+    const last = words[index + needles.length - 1];
+    const found = needles.every((needle, offset) =>
+      words[index + offset]?.folded.startsWith(needle),
+    );
+    return last && found ? [{ start, end: last.end }] : [];
+  });
+}
+
+function withoutOverlaps(marks: Mark[]): Mark[] {
+  let reached = 0;
+  return marks
+    .sort((a, b) => a.start - b.start)
+    .filter(({ start, end }) => {
+      if (start < reached) return false;
+      reached = end;
+      return true;
+    });
+}
+
+/** Marks the exact phrase where the paragraph has it, and otherwise each of the words. */
+export function markParagraph(
+  paragraph: string,
+  query: Query | null,
+): MarkedText {
+  const text = shown(paragraph);
+  if (!query) return { text, marks: [] };
+  const readings = wordsOf(paragraph);
+  const find = (needles: string[]): Mark[] =>
+    readings.flatMap((words) => runsOf(words, needles));
+  const phrases = query.phraseWords.length > 1 ? find(query.phraseWords) : [];
+  const marks =
+    phrases.length > 0 ? phrases : query.words.flatMap((word) => find([word]));
+  return { text, marks: withoutOverlaps(marks) };
+}
+
+/** The position of the paragraph with the phrase, or else with the most of the typed letters. */
+export function bestParagraph(paragraphs: string[], query: Query): number {
+  let best = { index: 0, score: 0 };
+  for (const [index, paragraph] of paragraphs.entries()) {
+    const folded = foldPage(paragraph);
+    if (folded.includes(query.phrase)) return index;
+    const score = query.words
+      .filter((word) => folded.includes(word))
+      .join('').length;
+    if (score > best.score) best = { index, score };
+  }
+  return best.index;
+}
+
+/** A few lines of a page around the words, cut at spaces. */
+export function snippetOf(page: string, query: Query): MarkedText {
+  const paragraphs = page.split('\n');
+  const at = bestParagraph(paragraphs, query);
+  // A heading, or a phrase at a paragraph's end, needs what follows it.
+  const passage = [
+    paragraphs[at],
+    ...paragraphs.slice(at + 1, at + 3).map(firstLines),
+  ].join(' ');
+  const { text, marks } = markParagraph(passage, query);
+  const anchor = anchorOf(marks);
+  const from =
+    anchor.start <= SNIPPET_LEAD
+      ? 0
+      : Math.min(
+          text.indexOf(' ', anchor.start - SNIPPET_LEAD) + 1 || anchor.start,
+          anchor.start,
+        );
+  const limit = from + SNIPPET_LENGTH;
+  const to =
+    limit >= text.length
+      ? text.length
+      : Math.max(text.lastIndexOf(' ', limit), anchor.end);
+  const opening = from > 0 ? '… ' : '';
+  const shift = opening.length - from;
+  return {
+    text: opening + text.slice(from, to) + (to < text.length ? ' …' : ''),
+    marks: marks
+      .filter(({ start, end }) => start >= from && end <= to)
+      .map(({ start, end }) => ({ start: start + shift, end: end + shift })),
+  };
+}
+
+function firstLines(paragraph: string): string {
+  return paragraph.slice(0, SNIPPET_LENGTH);
+}
+
+/** The first mark that is more than a "de" or a "the". */
+function anchorOf(marks: Mark[]): Mark {
+  return (
+    marks.find(({ start, end }) => end - start > 3) ??
+    marks[0] ?? { start: 0, end: 0 }
+  );
+}

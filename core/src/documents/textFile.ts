@@ -1,0 +1,75 @@
+/**
+ * The file that goes with each PDF. It is one JSON value a line: the outline, then the pages in
+ * blocks, so that a phone can read a long document in short steps.
+ */
+import { foldPage } from './query';
+
+const PAGES_PER_BLOCK = 50;
+
+export interface OutlineEntry {
+  title: string;
+  page: number;
+  depth: number;
+}
+
+export interface DocumentText {
+  outline: OutlineEntry[];
+  /** One paragraph a line. */
+  pages: string[];
+}
+
+export interface IndexBlock {
+  firstPage: number;
+  /** Every word of the block once, sorted, with a space on both sides. */
+  vocabulary: string;
+  folded: string[];
+}
+
+export function writeTextFile({ outline, pages }: DocumentText): string {
+  const lines = [JSON.stringify(outline)];
+  for (let first = 0; first < pages.length; first += PAGES_PER_BLOCK) {
+    const block = pages.slice(first, first + PAGES_PER_BLOCK);
+    const folded = block.map(foldPage);
+    const words = [...new Set(folded.join('').split(' '))].filter(Boolean);
+    const vocabulary = ` ${words.sort().join(' ')} `;
+    lines.push(
+      JSON.stringify({ firstPage: first + 1, vocabulary, folded, block }),
+    );
+  }
+  return lines.join('\n');
+}
+
+export async function readTextFile(
+  file: string,
+  breathe: () => Promise<void>,
+): Promise<{ text: DocumentText; index: IndexBlock[] }> {
+  const [outline = '[]', ...lines] = file.split('\n');
+  const pages: string[] = [];
+  const index: IndexBlock[] = [];
+  for (const line of lines) {
+    await breathe();
+    const { block, ...searchable } = JSON.parse(line) as IndexBlock & {
+      block: string[];
+    };
+    pages.push(...block);
+    index.push(searchable);
+  }
+  return {
+    text: { outline: JSON.parse(outline) as OutlineEntry[], pages },
+    index,
+  };
+}
+
+/** Bisects the vocabulary, so that a block without the word costs next to nothing. */
+export function blockHas({ vocabulary }: IndexBlock, needle: string): boolean {
+  let low = 0;
+  let high = vocabulary.length - 1;
+  while (low < high) {
+    const start = vocabulary.lastIndexOf(' ', (low + high) >> 1);
+    const word = vocabulary.slice(start, start + needle.length);
+    if (word === needle) return true;
+    if (word > needle) high = start;
+    else low = vocabulary.indexOf(' ', start + 1);
+  }
+  return false;
+}
