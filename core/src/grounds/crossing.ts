@@ -1,0 +1,83 @@
+import Flatbush from 'flatbush';
+import {
+  type Boundary,
+  type Box,
+  boxOfPositions,
+  type Position,
+  type Ring,
+  ringsOf,
+} from '../geometry';
+
+const EDGES_PER_RUN = 12;
+
+interface Run {
+  ring: Ring;
+  from: number;
+  to: number;
+  box: Box;
+}
+
+function side(a: Position, b: Position, c: Position): number {
+  return Math.sign(
+    (b[0] - a[0]) * (c[1] - a[1]) - (b[1] - a[1]) * (c[0] - a[0]),
+  );
+}
+
+function runsMeet(first: Run, second: Run): boolean {
+  const sameRing = first.ring === second.ring;
+  const lastEdge = first.ring.length - 2;
+  const { box } = second;
+  for (let i = first.from; i < first.to; i += 1) {
+    const a = first.ring[i] as Position;
+    const b = first.ring[i + 1] as Position;
+    const west = Math.min(a[0], b[0]);
+    const east = Math.max(a[0], b[0]);
+    const south = Math.min(a[1], b[1]);
+    const north = Math.max(a[1], b[1]);
+    if (east < box[0] || north < box[1] || west > box[2] || south > box[3]) {
+      continue;
+    }
+    // Neighbouring edges always share a corner, and the last edge neighbours the first.
+    const from = sameRing ? Math.max(second.from, i + 2) : second.from;
+    const to = sameRing && i === 0 ? Math.min(second.to, lastEdge) : second.to;
+    for (let j = from; j < to; j += 1) {
+      const c = second.ring[j] as Position;
+      const d = second.ring[j + 1] as Position;
+      if (
+        (c[0] < west && d[0] < west) ||
+        (c[0] > east && d[0] > east) ||
+        (c[1] < south && d[1] < south) ||
+        (c[1] > north && d[1] > north)
+      ) {
+        continue;
+      }
+      const straddle = Math.max(
+        side(a, b, c) * side(a, b, d),
+        side(c, d, a) * side(c, d, b),
+      );
+      // Two rings may touch each other. One ring may not touch itself.
+      if (straddle < 0 || (sameRing && straddle === 0)) return true;
+    }
+  }
+  return false;
+}
+
+/** Whether a ring meets itself or crosses another. Rings must not repeat a corner in a row. */
+export function crossesItself(boundary: Boundary): boolean {
+  const runs: Run[] = [];
+  for (const ring of ringsOf(boundary)) {
+    for (let from = 0; from < ring.length - 1; from += EDGES_PER_RUN) {
+      const to = Math.min(from + EDGES_PER_RUN, ring.length - 1);
+      const box = boxOfPositions(ring.slice(from, to + 1));
+      runs.push({ ring, from, to, box });
+    }
+  }
+  const tree = new Flatbush(runs.length, 8);
+  for (const { box } of runs) tree.add(...box);
+  tree.finish();
+  return runs.some((run, id) =>
+    tree
+      .search(...run.box)
+      .some((other) => other >= id && runsMeet(run, runs[other] as Run)),
+  );
+}

@@ -1,0 +1,39 @@
+import * as z from 'zod';
+import { idSchema, instantSchema, optionalText, requiredText } from '../api';
+import { boundarySchema, boxSchema } from '../geometry';
+
+export const GROUND_NAME_LENGTH = 120;
+export const REGISTRY_CODE_LENGTH = 60;
+
+export const groundSummarySchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  registry_code: z.string().nullable(),
+  /** Null for a ground of the official register. */
+  owner_profile_id: idSchema.nullable(),
+  area_ha: z.number(),
+  bbox: boxSchema,
+  updated_at: instantSchema,
+});
+export type GroundSummary = z.infer<typeof groundSummarySchema>;
+
+export const groundSchema = groundSummarySchema.extend({
+  boundary: boundarySchema,
+  /** Taken out of the register: no longer listed, but still there for what refers to it. */
+  archived: z.boolean(),
+});
+export type Ground = z.infer<typeof groundSchema>;
+
+export const groundNameSchema = z.object({
+  name: requiredText('Name', GROUND_NAME_LENGTH),
+});
+
+export const newGroundSchema = groundNameSchema.extend({
+  id: idSchema.optional(),
+  registry_code: optionalText('Registry code', REGISTRY_CODE_LENGTH).nullish(),
+  boundary: boundarySchema,
+});
+export type NewGround = z.infer<typeof newGroundSchema>;
+
+export const groundChangesSchema = newGroundSchema.omit({ id: true }).partial();
+export type GroundChanges = z.infer<typeof groundChangesSchema>;

@@ -1,0 +1,5 @@
+export * from './crossing';
+export * from './ground';
+export * from './preview';
+export * from './register';
+export * from './rings';

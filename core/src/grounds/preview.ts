@@ -1,0 +1,67 @@
+import * as z from 'zod';
+import { boundarySchema } from '../geometry';
+
+/** A walked track whose ends lie further apart than this is the user's to confirm. */
+export const TRACK_GAP_METRES = 100;
+
+/** The form fields beside the file. A column left out is guessed, and an empty one means none. */
+export const importChoicesSchema = z.object({
+  name_field: z.string().max(200).optional(),
+  code_field: z.string().max(200).optional(),
+  epsg: z
+    .string()
+    .trim()
+    .regex(
+      /^((EPSG[\s:]*)?[1-9]\d{3,5})?$/i,
+      'Enter an EPSG code, such as 25830',
+    )
+    .optional(),
+});
+export type ImportChoices = z.infer<typeof importChoicesSchema>;
+
+export const skippedFeatureSchema = z.object({
+  name: z.string(),
+  reason: z.string(),
+});
+export type SkippedFeature = z.infer<typeof skippedFeatureSchema>;
+
+/** What the reader did to a shape, for the user to see before it is saved. */
+export const shapeNotesSchema = z.object({
+  /** A ring crossed itself or another. */
+  repaired: z.boolean(),
+  /** The gap between a track's ends, when it needs confirming. */
+  gap_m: z.number().nullable(),
+  /** How many rows of the file share this ground's code. */
+  rows: z.number(),
+  /** The name was longer than a ground's may be. */
+  name_cut: z.boolean(),
+});
+export type ShapeNotes = z.infer<typeof shapeNotesSchema>;
+
+export const previewedGroundSchema = shapeNotesSchema.extend({
+  name: z.string(),
+  registry_code: z.string().nullable(),
+  area_ha: z.number(),
+  boundary: boundarySchema,
+});
+export type PreviewedGround = z.infer<typeof previewedGroundSchema>;
+
+export const fileReportSchema = z.object({
+  fields: z.array(z.string()),
+  /** The first value of each field. */
+  examples: z.record(z.string(), z.string()),
+  name_field: z.string().nullable(),
+  code_field: z.string().nullable(),
+  skipped: z.array(skippedFeatureSchema),
+});
+export type FileReport = z.infer<typeof fileReportSchema>;
+
+export const groundPreviewSchema = fileReportSchema.extend({
+  items: z.array(previewedGroundSchema),
+});
+export type GroundPreview = z.infer<typeof groundPreviewSchema>;
+
+/** The refusals that naming an EPSG code can mend. */
+export function asksForEpsg(errorCode: string | undefined): boolean {
+  return errorCode?.startsWith('coordinate_system_') ?? false;
+}
