@@ -55,8 +55,10 @@ function runsMeet(first: Run, second: Run): boolean {
         side(a, b, c) * side(a, b, d),
         side(c, d, a) * side(c, d, b),
       );
-      // Two rings may touch each other. One ring may not touch itself.
-      if (straddle < 0 || (sameRing && straddle === 0)) return true;
+      if (straddle < 0) return true;
+      // Two rings may touch at a point. They may not share an edge, nor may one touch itself.
+      const inLine = side(a, b, c) === 0 && side(a, b, d) === 0;
+      if (straddle === 0 && (sameRing || inLine)) return true;
     }
   }
   return false;

@@ -1,5 +1,5 @@
 import { createRequire } from 'node:module';
-import proj4 from 'proj4';
+import proj4, { type Converter } from 'proj4';
 import { MapFileError, unreadable } from './MapFileError';
 import type { ToWgs84 } from './types';
 
@@ -87,7 +87,7 @@ function misfit(label: string): MapFileError {
 }
 
 function converter(definition: string, label: string): ToWgs84 {
-  let projection: proj4.Converter;
+  let projection: Converter;
   try {
     projection = proj4(definition, 'WGS84');
   } catch {

@@ -1,0 +1,75 @@
+import {
+  distanceMetres,
+  type PolygonRings,
+  type Position,
+  toPoint,
+} from '@hunting/core/geometry';
+import type { Geometry } from 'geojson';
+import { STEPS_PER_DEGREE } from './repair';
+
+/** A feature's shapes by kind, with coordinates rounded to the precision that grounds keep. */
+export interface Outlines {
+  polygons: PolygonRings[];
+  lines: Position[][];
+  points: number;
+}
+
+function rounded(positions: number[][]): Position[] {
+  for (const position of positions as Position[]) {
+    position[0] = Math.round(position[0] * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
+    position[1] = Math.round(position[1] * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
+  }
+  return positions as Position[];
+}
+
+export function outlinesOf(
+  geometry: Geometry | null,
+  found: Outlines = { polygons: [], lines: [], points: 0 },
+): Outlines {
+  switch (geometry?.type) {
+    case 'GeometryCollection':
+      for (const part of geometry.geometries) outlinesOf(part, found);
+      break;
+    case 'Polygon':
+      found.polygons.push(geometry.coordinates.map(rounded));
+      break;
+    case 'MultiPolygon':
+      for (const rings of geometry.coordinates) {
+        found.polygons.push(rings.map(rounded));
+      }
+      break;
+    case 'LineString':
+      found.lines.push(rounded(geometry.coordinates));
+      break;
+    case 'MultiLineString':
+      for (const line of geometry.coordinates) found.lines.push(rounded(line));
+      break;
+    case 'Point':
+    case 'MultiPoint':
+      found.points += 1;
+  }
+  return found;
+}
+
+function metresBetween(from?: Position, to?: Position): number {
+  return from && to ? distanceMetres(toPoint(from), toPoint(to)) : 0;
+}
+
+/**
+ * A track as a shape. Its segments are one walk with pauses, joined by straight lines, unless
+ * each already closes on itself. `gapMetres` is the longest line that had to be added.
+ */
+export function encloseTrack(lines: Position[][]): {
+  polygons: PolygonRings[];
+  gapMetres: number;
+} {
+  if (lines.every((line) => metresBetween(line[0], line.at(-1)) === 0)) {
+    return { polygons: [lines], gapMetres: 0 };
+  }
+  const gapMetres = lines.reduce(
+    (longest, line, index) =>
+      Math.max(longest, metresBetween(lines.at(index - 1)?.at(-1), line[0])),
+    0,
+  );
+  return { polygons: [[lines.flat()]], gapMetres };
+}

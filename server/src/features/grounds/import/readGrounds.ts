@@ -1,0 +1,168 @@
+import {
+  areaHectares,
+  type PolygonRings,
+  polygonsOf,
+  vertexCount,
+} from '@hunting/core/geometry';
+import {
+  type FileReport,
+  GROUND_NAME_LENGTH,
+  type ImportChoices,
+  type PreviewedGround,
+  REGISTRY_CODE_LENGTH,
+  TRACK_GAP_METRES,
+} from '@hunting/core/grounds';
+import { limits } from '@hunting/core/limits';
+import { type MapFeature, MapFileError, readMapFile } from '../../../mapFiles';
+import { cellOf, chooseColumns } from './columns';
+import { encloseTrack, outlinesOf } from './outlines';
+import { makeSound, type SoundBoundary, unite } from './repair';
+
+const REASONS = {
+  point: 'A point, not an area.',
+  line: 'A line. Tracks count only in a file with no areas.',
+  empty: 'It has no coordinates.',
+  tooFewPoints: 'Too few points to enclose an area.',
+  noArea: 'It encloses no area.',
+  longCode: `Its code is longer than ${REGISTRY_CODE_LENGTH} characters.`,
+  noCode: 'It has no registry code.',
+};
+
+export interface GroundsInFile {
+  /** `skipped` grows as `grounds` is read. */
+  report: FileReport;
+  /** How many times `grounds` will yield. */
+  total: number;
+  /** One at a time, so that a whole register is never in memory. Null for a skipped one. */
+  grounds: Iterable<PreviewedGround | null>;
+}
+
+interface Row {
+  feature: MapFeature;
+  name: string;
+  code: string;
+  /** How the user finds this row in their file. */
+  label: string;
+}
+
+type Shape = SoundBoundary & { gapMetres: number };
+
+export async function readGrounds(
+  bytes: Uint8Array,
+  choices: ImportChoices,
+  { needCodes = false } = {},
+): Promise<GroundsInFile> {
+  const epsg = Number(choices.epsg?.replace(/\D/g, '')) || undefined;
+  const features = await readMapFile(bytes, { epsg });
+  const areas = features.filter(({ hasPolygons }) => hasPolygons);
+  const tracksCount = areas.length === 0;
+  const columns = chooseColumns(tracksCount ? features : areas, choices);
+  const report: FileReport = { ...columns, skipped: [] };
+
+  const groups = groupByCode(
+    features.map((feature, index) => {
+      const name = cellOf(feature, columns.name_field);
+      const code = cellOf(feature, columns.code_field);
+      const label = cut(name || code || `Feature ${index + 1}`);
+      return { feature, name, code, label };
+    }),
+  );
+
+  function* grounds(): Generator<PreviewedGround | null> {
+    let count = 0;
+    for (const rows of groups) {
+      const kept = rows.flatMap((row) => {
+        const skip = (reason: string) =>
+          report.skipped.push({ name: row.label, reason });
+        const shape =
+          codeFault(row, needCodes) ?? shapeOf(row, tracksCount, skip);
+        if (typeof shape !== 'string') return { ...row, ...shape };
+        skip(shape);
+        return [];
+      });
+      yield kept.length > 0 ? groundOf(kept, ++count) : null;
+    }
+  }
+  return { report, total: groups.length, grounds: grounds() };
+}
+
+function cut(name: string): string {
+  return name
+    .slice(0, GROUND_NAME_LENGTH)
+    .replace(/\p{Cs}$/u, '')
+    .trim();
+}
+
+function groupByCode(rows: Row[]): Row[][] {
+  const groups = new Map<string | Row, Row[]>();
+  for (const row of rows) {
+    const key = row.code.toUpperCase() || row;
+    const group = groups.get(key);
+    if (group) group.push(row);
+    else groups.set(key, [row]);
+  }
+  return [...groups.values()];
+}
+
+function codeFault({ code }: Row, needCodes: boolean): string | undefined {
+  if (code.length > REGISTRY_CODE_LENGTH) return REASONS.longCode;
+  return needCodes && code === '' ? REASONS.noCode : undefined;
+}
+
+/** The row's shape, or the reason that it has none. */
+function shapeOf(
+  { feature, label }: Row,
+  tracksCount: boolean,
+  listAsSkipped: (reason: string) => void,
+): Shape | string {
+  const found = outlinesOf(feature.geometry());
+  const isTrack = found.polygons.length === 0;
+  if (isTrack && found.lines.length === 0) {
+    return found.points > 0 ? REASONS.point : REASONS.empty;
+  }
+  if (found.lines.length > 0 && !tracksCount) {
+    if (isTrack) return REASONS.line;
+    listAsSkipped(REASONS.line);
+  }
+  const { polygons, gapMetres } = isTrack
+    ? encloseTrack(found.lines)
+    : { polygons: found.polygons, gapMetres: 0 };
+  const vertices = checkVertices(polygons, label);
+  const sound = makeSound(polygons);
+  if (sound) return { ...sound, gapMetres };
+  return vertices < 3 ? REASONS.tooFewPoints : REASONS.noArea;
+}
+
+function checkVertices(polygons: PolygonRings[], label: string): number {
+  const count = vertexCount({ type: 'MultiPolygon', coordinates: polygons });
+  if (count <= limits.verticesPerGround) return count;
+  throw new MapFileError(
+    'too_many_vertices',
+    `"${label}" has ${count.toLocaleString('en')} vertices. A ground can have at most ${limits.verticesPerGround.toLocaleString('en')}.`,
+  );
+}
+
+function groundOf(rows: (Row & Shape)[], number: number): PreviewedGround {
+  const [first] = rows as [Row & Shape];
+  let { boundary } = first;
+  if (rows.length > 1) {
+    const parts = rows.flatMap((row) => polygonsOf(row.boundary));
+    checkVertices(parts, first.label);
+    boundary = unite(parts) ?? boundary;
+  }
+  // Mending adds a vertex at each crossing.
+  checkVertices(polygonsOf(boundary), first.label);
+  const name =
+    rows.find((row) => row.name)?.name ?? (first.code || `Ground ${number}`);
+  const gap = rows.reduce((most, row) => Math.max(most, row.gapMetres), 0);
+  return {
+    name: cut(name),
+    registry_code: first.code || null,
+    area_ha: areaHectares(boundary),
+    boundary,
+    repaired: rows.some((row) => row.repaired),
+    gap_m: gap > TRACK_GAP_METRES ? Math.round(gap) : null,
+    rows: rows.length,
+    name_cut: name.length > GROUND_NAME_LENGTH,
+  };
+}
