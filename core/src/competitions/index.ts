@@ -1,0 +1,2 @@
+export * from './competition';
+export * from './registration';

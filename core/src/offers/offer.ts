@@ -1,0 +1,71 @@
+import * as z from 'zod';
+import {
+  daySchema,
+  idSchema,
+  instantSchema,
+  optionalText,
+  pageQuerySchema,
+  requiredText,
+} from '../api';
+import { sponsorNameSchema, sponsorSchema } from './sponsor';
+
+export const offerSchema = z.object({
+  id: idSchema,
+  sponsor_name: z.string(),
+  sponsor: sponsorSchema,
+  title: z.string(),
+  description: z.string(),
+  discount_text: z.string(),
+  code: z.string().nullable(),
+  valid_from: daySchema,
+  valid_to: daySchema,
+  conditions: z.string(),
+  max_uses_per_member: z.number().nullable(),
+});
+export type Offer = z.infer<typeof offerSchema>;
+
+export const offerStages = ['live', 'scheduled', 'ended'] as const;
+export type OfferStage = (typeof offerStages)[number];
+
+export const staffOfferSchema = offerSchema.extend({
+  stage: z.enum(offerStages),
+  withdrawn_at: instantSchema.nullable(),
+  uses: z.number(),
+});
+export type StaffOffer = z.infer<typeof staffOfferSchema>;
+
+export const staffOffersQuerySchema = pageQuerySchema.extend({
+  stage: z.enum(offerStages).optional(),
+});
+
+const USE_LIMIT = 'Enter a whole number from 1 to 1000, or leave it empty';
+
+export const offerInputSchema = z
+  .object({
+    /** Finds the sponsor whatever the case and accents, or makes it. */
+    sponsor_name: sponsorNameSchema,
+    title: requiredText('Title', 120),
+    description: optionalText('Description', 2000).default(''),
+    discount_text: optionalText('Discount', 40).default(''),
+    code: optionalText('Code', 40)
+      .regex(
+        /^[ -~]*$/,
+        'A barcode holds only digits, plain signs and letters without accents',
+      )
+      .nullish()
+      .transform((code) => code || null),
+    valid_from: daySchema,
+    valid_to: daySchema,
+    conditions: optionalText('Conditions', 2000).default(''),
+    max_uses_per_member: z
+      .int(USE_LIMIT)
+      .min(1, USE_LIMIT)
+      .max(1000, USE_LIMIT)
+      .nullable()
+      .default(null),
+  })
+  .refine((offer) => offer.valid_from <= offer.valid_to, {
+    path: ['valid_to'],
+    error: 'The last day cannot be before the first',
+  });
+export type OfferInput = z.infer<typeof offerInputSchema>;

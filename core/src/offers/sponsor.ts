@@ -1,0 +1,55 @@
+import * as z from 'zod';
+import { idSchema, optionalText, requiredText } from '../api';
+
+export const sponsorCategories = [
+  'gun_shop',
+  'clothing',
+  'optics',
+  'dogs',
+  'food_and_lodging',
+  'vehicles',
+  'insurance',
+  'other',
+] as const;
+export type SponsorCategory = (typeof sponsorCategories)[number];
+
+export const sponsorSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  category: z.enum(sponsorCategories),
+  address: z.string().nullable(),
+  phone_e164: z.string().nullable(),
+  website: z.string().nullable(),
+  /** A new logo has a new path, so a stored copy never goes stale. */
+  logo_path: z.string().nullable(),
+});
+export type Sponsor = z.infer<typeof sponsorSchema>;
+
+export const sponsorNameSchema = requiredText('Sponsor', 120);
+
+const orNull = (text: z.ZodString) =>
+  text.nullish().transform((value) => value || null);
+
+const WEB_ADDRESS = /^https?:\/\/[^\s/?#@:]+(:\d+)?([/?#]\S*)?$/i;
+const BARE_DOMAIN = /^[^\s/:@]+\.[^\s/:@]{2,}(\/|$)/;
+
+export const sponsorInputSchema = z.object({
+  name: sponsorNameSchema,
+  category: z.enum(sponsorCategories, 'Choose a category').default('other'),
+  address: orNull(optionalText('Address', 300)),
+  /** As people write it. The server stores it in E.164. */
+  phone: orNull(optionalText('Phone', 40)),
+  website: orNull(
+    optionalText('Website', 500)
+      .overwrite((typed) =>
+        BARE_DOMAIN.test(typed)
+          ? `https://${typed}`
+          : typed.replace(/^https?:/i, (scheme) => scheme.toLowerCase()),
+      )
+      .refine(
+        (address) => address === '' || WEB_ADDRESS.test(address),
+        'Enter a web address that starts with http:// or https://',
+      ),
+  ),
+});
+export type SponsorInput = z.infer<typeof sponsorInputSchema>;
