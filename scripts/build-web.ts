@@ -34,6 +34,10 @@ const SETTINGS = ['APP_NAME', 'APP_VERSION', 'SENTRY_DSN'];
 
 const PDF_VIEWER_FILES = {
   'legacy/build/pdf.worker.min.mjs': 'pdf.worker.min.mjs',
+  'legacy/build/pdf.min.mjs': 'pdf.min.mjs',
+  'legacy/web/pdf_viewer.mjs': 'pdf_viewer.mjs',
+  'legacy/web/pdf_viewer.css': 'pdf_viewer.css',
+  'wasm/openjpeg_nowasm_fallback.js': 'openjpeg_nowasm_fallback.js',
   standard_fonts: 'standard_fonts',
 };
 
