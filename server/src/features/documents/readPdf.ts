@@ -1,0 +1,121 @@
+import type { DocumentText, OutlineEntry } from '@hunting/core/documents';
+import { limits } from '@hunting/core/limits';
+import { getDocumentProxy } from 'unpdf';
+import { Reflow, type TextRun } from './paragraphs';
+
+type Pdf = Awaited<ReturnType<typeof getDocumentProxy>>;
+type OutlineNode = NonNullable<Awaited<ReturnType<Pdf['getOutline']>>>[number];
+
+/** How far from each end of the file a reader looks for the format's markers. */
+const MARKER_REACH = 4096;
+const OUTLINE_ENTRIES = 5000;
+const OUTLINE_TITLE_LENGTH = 200;
+
+export class PdfRefusal extends Error {
+  constructor(
+    readonly code: string,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+const damaged = (): PdfRefusal =>
+  new PdfRefusal(
+    'pdf_damaged',
+    'This PDF is damaged or incomplete. Download or export it again.',
+  );
+
+async function runsOf(pdf: Pdf, pageNumber: number): Promise<TextRun[]> {
+  const page = await pdf.getPage(pageNumber);
+  const { items } = await page.getTextContent();
+  page.cleanup();
+  return items.flatMap((item) => {
+    if (!('str' in item)) return [];
+    const [a = 1, b = 0, c = 0, d = 1, x = 0, y = 0] =
+      item.transform as number[];
+    // Measured along the writing, so that a table set sideways reads like any other page.
+    const scale = Math.hypot(a, b) || 1;
+    return {
+      text: item.str,
+      x: (x * a + y * b) / scale,
+      y: (y * a - x * b) / scale,
+      width: item.width,
+      size: Math.hypot(c, d) || 1,
+      endsLine: item.hasEOL,
+    };
+  });
+}
+
+async function pageOf(pdf: Pdf, { dest }: OutlineNode): Promise<number | null> {
+  try {
+    const [target] =
+      (typeof dest === 'string' ? await pdf.getDestination(dest) : dest) ?? [];
+    const index =
+      typeof target === 'number' ? target : await pdf.getPageIndex(target);
+    return index >= 0 && index < pdf.numPages ? index + 1 : null;
+  } catch {
+    // An entry that leads nowhere is common, and no reason to refuse the document.
+    return null;
+  }
+}
+
+async function outlineOf(pdf: Pdf): Promise<OutlineEntry[]> {
+  const entries: OutlineEntry[] = [];
+  async function visit(nodes: OutlineNode[], depth: number): Promise<void> {
+    for (const node of nodes) {
+      if (entries.length >= OUTLINE_ENTRIES) return;
+      const page = await pageOf(pdf, node);
+      const title = node.title.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+      if (page && title)
+        entries.push({
+          title: title.slice(0, OUTLINE_TITLE_LENGTH),
+          page,
+          depth,
+        });
+      await visit(node.items as OutlineNode[], depth + 1);
+    }
+  }
+  await visit((await pdf.getOutline()) ?? [], 0);
+  return entries;
+}
+
+function checkMarkers(bytes: Uint8Array): void {
+  const has = (part: Uint8Array, marker: string): boolean =>
+    Buffer.from(part).includes(marker);
+  if (!has(bytes.subarray(0, MARKER_REACH), '%PDF-'))
+    throw new PdfRefusal(
+      'not_a_pdf',
+      'This file is not a PDF. Export it as a PDF and upload that.',
+    );
+  // pdf.js makes what it can of half a file, which a phone's viewer may not open.
+  if (!has(bytes.subarray(-MARKER_REACH), '%%EOF')) throw damaged();
+}
+
+/** Slow, and it takes `bytes` over: call it in a worker. */
+export async function readPdf(bytes: Uint8Array): Promise<DocumentText> {
+  checkMarkers(bytes);
+  try {
+    const pdf = await getDocumentProxy(bytes, { verbosity: 0 });
+    if (pdf.numPages > limits.pdfPages)
+      throw new PdfRefusal(
+        'too_many_pages',
+        `A PDF can have at most ${limits.pdfPages.toLocaleString('en')} pages, and this one has ${pdf.numPages.toLocaleString('en')}. Split it into parts.`,
+      );
+    if (pdf.numPages === 0) throw damaged();
+    const reflow = new Reflow();
+    for (let page = 1; page <= pdf.numPages; page++)
+      reflow.addPage(await runsOf(pdf, page));
+    const outline = await outlineOf(pdf);
+    await pdf.loadingTask.destroy();
+    return { outline, pages: reflow.finish() };
+  } catch (error) {
+    if (error instanceof PdfRefusal) throw error;
+    if ((error as Error).name === 'PasswordException')
+      throw new PdfRefusal(
+        'pdf_needs_password',
+        'This PDF needs a password. Save a copy without one and upload that.',
+      );
+    throw damaged();
+  }
+}
