@@ -16,6 +16,10 @@ export const colors = {
   pressed: 'rgba(29, 18, 131, 0.12)',
   pressedOnDark: 'rgba(255, 255, 255, 0.2)',
   transparent: 'transparent',
+  chip: 'rgba(255, 255, 255, 0.85)',
+  chipEdge: '#C4C1DE',
+  hillFar: '#D9D5F6',
+  hillNear: '#A9A1E6',
 
   black: '#000000',
   text: '#333333',

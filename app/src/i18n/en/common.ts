@@ -21,7 +21,12 @@ export const common = {
   clearSearch: 'Clear search',
   clearField: (label: string): string => `Clear ${label}`,
   timeOf: (label: string): string => `${label}, time`,
-  time: 'Time',
+  dateOf: (label: string): string => `${label}, date`,
+  chooseDate: 'Choose a date',
+  chooseDateAndTime: 'Choose a date and a time',
+  notDeleted: 'Not deleted',
+  /** Patterns for moment's `calendar`. */
+  lastUpdatedFormats: { sameDay: '[today at] HH:mm', lastDay: '[yesterday at] HH:mm', lastWeek: 'ddd [at] HH:mm', nextDay: 'D MMM YYYY', nextWeek: 'D MMM YYYY', sameElse: 'D MMM YYYY' },
   counter: (used: number, max: number): string => `${used} / ${max}`,
   loadFailed: 'This could not be loaded',
   checkConnection: 'Check your connection and try again.',

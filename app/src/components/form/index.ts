@@ -1,0 +1,10 @@
+export { ChipsField, SelectField, SwitchField } from './choiceFields';
+export { DateField, DateTimeField } from './dateFields';
+export { FieldFrame, PickerBox } from './FieldFrame';
+export { Form, type Removal } from './Form';
+export { Select } from './Select';
+export { SwitchRow } from './SwitchRow';
+export { LabelledInput, NumberField, TextField } from './TextField';
+export { useLeaveGuard } from './useLeaveGuard';
+export { useSubmit } from './useSubmit';
+export { useZodForm, type FieldProps, type ZodForm } from './useZodForm';

@@ -1,0 +1,37 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { strings } from '../../i18n';
+import { confirm } from '../ui';
+
+/** Runs work that may leave the screen on purpose, such as saving. */
+export type Unguarded = (work: () => unknown) => Promise<void>;
+
+/** Asks before the screen closes on unsaved work. */
+export function useLeaveGuard(unsaved: boolean, onDiscard?: () => void): Unguarded {
+  const navigation = useNavigation();
+  const mayLeave = useRef(false);
+
+  usePreventRemove(unsaved, async ({ data }) => {
+    if (!mayLeave.current) {
+      const discard = await confirm({
+        title: strings.common.discardTitle,
+        message: strings.common.discardMessage,
+        confirmLabel: strings.common.discard,
+        cancelLabel: strings.common.keepEditing,
+        destructive: true,
+      });
+      if (!discard) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
+  });
+
+  return async (work) => {
+    mayLeave.current = true;
+    try {
+      await work();
+    } finally {
+      mayLeave.current = false;
+    }
+  };
+}

@@ -1,0 +1,57 @@
+import { useRef, useState } from 'react';
+import type { FieldPath, FieldValues } from 'react-hook-form';
+import { failureMessage } from '../ui';
+import type { ZodForm } from './useZodForm';
+
+export interface Submission {
+  submit: () => void;
+  submitting: boolean;
+  /** What went wrong, when it belongs to no one field. */
+  problem?: string;
+  invalid: boolean;
+}
+
+function fieldOf(failure: unknown): string | undefined {
+  const named = failure instanceof Error && 'field' in failure;
+  return named && typeof failure.field === 'string' ? failure.field : undefined;
+}
+
+/** Validates, saves once, and puts a refusal beside the field that it names. */
+export function useSubmit<Input extends FieldValues, Output>(
+  form: ZodForm<Input, Output>,
+  save: (values: Output) => unknown,
+): Submission {
+  const [problem, setProblem] = useState<string>();
+  const busy = useRef(false);
+
+  async function trySave(values: Output): Promise<void> {
+    try {
+      await save(values);
+    } catch (failure) {
+      const field = fieldOf(failure);
+      const message = failureMessage(failure);
+      if (field !== undefined && field in form.getValues()) {
+        form.setError(field as FieldPath<Input>, { message }, { shouldFocus: true });
+      } else {
+        setProblem(message);
+      }
+    }
+  }
+
+  async function submit(): Promise<void> {
+    if (busy.current) return;
+    busy.current = true;
+    setProblem(undefined);
+    await form.handleSubmit(trySave)();
+    busy.current = false;
+  }
+
+  const { isSubmitting, errors } = form.formState;
+  const invalid = Object.keys(errors).length > 0;
+  return {
+    submit: () => void submit(),
+    submitting: isSubmitting,
+    problem,
+    invalid,
+  };
+}

@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+import { colors, radius, shadows, spacing } from '../../../theme';
+
+export const styles = StyleSheet.create({
+card: { ...shadows.card, backgroundColor: colors.surface, borderRadius: radius.card, borderWidth: 1, borderColor: colors.border },
+padded: { padding: spacing.lg, gap: spacing.sm },
+flush: { overflow: 'hidden' },
+});

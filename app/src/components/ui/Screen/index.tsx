@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Page, pullToRefresh, type PageProps } from './Page';
+import { styles } from './styles';
+
+export interface ScreenFrameProps extends PageProps {
+  /** False for content that fills the screen and scrolls by itself. */
+  scroll?: boolean;
+  children?: ReactNode;
+}
+
+/** A padded, scrolling column that spaces its children. The navigator handles the insets. */
+export function Screen({ scroll = true, children, ...page }: ScreenFrameProps): ReactElement {
+  const column = page.wide ? styles.wide : styles.readable;
+  return (
+    <Page {...page}>
+      {scroll ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={pullToRefresh(page.source)}
+          contentContainerStyle={[column, styles.content, page.action && styles.clearOfAction]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[column, styles.fill]}>{children}</View>
+      )}
+    </Page>
+  );
+}
