@@ -1,0 +1,14 @@
+export { changeCached, readCached, refreshCached } from './localCache';
+export {
+  changeRow,
+  removeRow,
+  saveRecord,
+  saveRows,
+  type Identified,
+} from './rows';
+export {
+  defineList,
+  defineRecord,
+  type CachedList,
+  type CachedSource,
+} from './sources';

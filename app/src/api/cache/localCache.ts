@@ -1,0 +1,200 @@
+import type { FetchQueryOptions } from '@tanstack/react-query';
+import { bestEffort } from '../../helpers/bestEffort';
+import { currentAccountId } from '../credentials';
+import { ApiFailure, isRefusal } from '../failure';
+import { queryClient, serverKey } from '../queryClient';
+import type { CachedSource } from './sources';
+import {
+  dropTable,
+  loadTable,
+  stampTable,
+  storeTable,
+  tableKey,
+  type Table,
+} from './tables';
+
+// Each source is two queries: what the device holds, and the refresh that changes it.
+// A failed refresh therefore cannot take away the last good data.
+
+type Held<Value> = Table<Value> | null;
+type Change<Value> = (value: Value | undefined) => Value | undefined;
+
+export interface RefreshOutcome {
+  failure: ApiFailure | null;
+}
+
+/** Changes made while a refresh is on its way, which its answer may not include. */
+const journals = new Set<{ key: string; changes: Change<never>[] }>();
+
+let lastWrite: Promise<void> = Promise.resolve();
+
+/** One write at a time, and none for an account that has signed out meanwhile. */
+export function writeInTurn(
+  owner: string | null,
+  write: () => Promise<void>,
+): Promise<void> {
+  const turn = lastWrite.then(() =>
+    owner === null || owner === currentAccountId() ? write() : undefined,
+  );
+  lastWrite = bestEffort(turn);
+  return turn;
+}
+
+function ownerOf(
+  { access }: CachedSource<unknown>,
+  accountId: string | null,
+): string | null {
+  return access === 'anyone' ? null : accountId;
+}
+
+export function heldQuery<Value>(
+  source: CachedSource<Value>,
+  accountId: string | null,
+): FetchQueryOptions<Held<Value>> {
+  const owner = ownerOf(source, accountId);
+  return {
+    queryKey: ['device', owner, 'cache', source.name],
+    queryFn: () => loadTable<Value>(tableKey(owner, source.name)),
+    staleTime: Infinity,
+    structuralSharing: false,
+  };
+}
+
+export function refreshQuery<Value>(
+  source: CachedSource<Value>,
+  accountId: string | null,
+): FetchQueryOptions<RefreshOutcome> {
+  return {
+    queryKey: serverKey(ownerOf(source, accountId), source.path, source.name),
+    queryFn: () => refresh(source, accountId),
+    staleTime: ({ state }) =>
+      state.data?.failure ? 0 : (source.freshForMs ?? 0),
+  };
+}
+
+/** Shows a table at once, then writes it. */
+function hold<Value>(
+  source: CachedSource<Value>,
+  accountId: string | null,
+  table: Held<Value>,
+  write?: (key: string) => Promise<void>,
+): Promise<void> {
+  const owner = ownerOf(source, accountId);
+  if (owner !== currentAccountId() && source.access !== 'anyone') {
+    return Promise.resolve();
+  }
+  const key = tableKey(owner, source.name);
+  queryClient.setQueryData(heldQuery(source, owner).queryKey, table);
+  return writeInTurn(owner, () => {
+    if (write) return write(key);
+    return table ? storeTable(key, table, source.isList) : dropTable(key);
+  });
+}
+
+function heldNow<Value>(
+  source: CachedSource<Value>,
+  accountId: string | null,
+): Held<Value> {
+  return (
+    queryClient.getQueryData<Held<Value>>(
+      heldQuery(source, accountId).queryKey,
+    ) ?? null
+  );
+}
+
+/** Tables shown but not written, whose next refresh must bring the rows again. */
+const unwritten = new WeakSet<object>();
+
+async function refresh<Value>(
+  source: CachedSource<Value>,
+  accountId: string | null,
+): Promise<RefreshOutcome> {
+  const owner = ownerOf(source, accountId);
+  const changes: Change<Value>[] = [];
+  const journal = {
+    key: tableKey(owner, source.name),
+    changes: changes as unknown as Change<never>[],
+  };
+  journals.add(journal);
+  try {
+    const before = await queryClient
+      .ensureQueryData(heldQuery(source, owner))
+      .catch(() => null);
+    const etag = before && !unwritten.has(before) ? before.etag : null;
+    const fresh = await source.fetch(accountId, etag);
+    const now = Date.now();
+    if (fresh) {
+      const rows = changes.reduce<Value | undefined>(
+        (value, change) => change(value),
+        fresh.value,
+      );
+      const table =
+        rows === undefined
+          ? null
+          : { rows, etag: changes.length ? null : fresh.etag, fetched_at: now };
+      await hold(source, owner, table).catch(
+        () => table && unwritten.add(table),
+      );
+    } else if (before && changes.length === 0) {
+      const table = { ...before, fetched_at: now };
+      await bestEffort(
+        hold(source, owner, table, (key) => stampTable(key, now)),
+      );
+    }
+    return { failure: null };
+  } catch (error) {
+    if (!(error instanceof ApiFailure)) throw error;
+    const gone = error.status === 404 || error.status === 410;
+    if (!source.isList && gone && isRefusal(error) && changes.length === 0) {
+      await bestEffort(hold(source, owner, null));
+    }
+    return { failure: error };
+  } finally {
+    journals.delete(journal);
+  }
+}
+
+/** Changes what the device holds. Giving `undefined` forgets it. Rejects if it cannot be written. */
+export async function changeCached<Value>(
+  source: CachedSource<Value>,
+  change: Change<Value>,
+  accountId: string | null = currentAccountId(),
+): Promise<void> {
+  await queryClient.ensureQueryData(heldQuery(source, accountId));
+  const key = tableKey(ownerOf(source, accountId), source.name);
+  for (const journal of journals) {
+    if (journal.key === key) {
+      journal.changes.push(change as unknown as Change<never>);
+    }
+  }
+  const before = heldNow(source, accountId);
+  const rows = change(before?.rows);
+  const fetched_at = before?.fetched_at ?? (source.isList ? null : Date.now());
+  await hold(
+    source,
+    accountId,
+    rows === undefined ? null : { rows, etag: null, fetched_at },
+  );
+}
+
+/** What the device holds, with no request. */
+export async function readCached<Value>(
+  source: CachedSource<Value>,
+  accountId: string | null = currentAccountId(),
+): Promise<Value | undefined> {
+  const table = await queryClient.ensureQueryData(heldQuery(source, accountId));
+  return table?.rows;
+}
+
+/** Refreshes outside a screen, and rejects with the `ApiFailure` if that fails. */
+export async function refreshCached<Value>(
+  source: CachedSource<Value>,
+  accountId: string | null = currentAccountId(),
+): Promise<Value | undefined> {
+  const { failure } = await queryClient.fetchQuery({
+    ...refreshQuery(source, accountId),
+    staleTime: 0,
+  });
+  if (failure) throw failure;
+  return readCached(source, accountId);
+}

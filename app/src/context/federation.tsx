@@ -1,0 +1,73 @@
+import { addDays, dayIn, startOfDayIn } from '@hunting/core/dates';
+import type { Federation } from '@hunting/core/federation';
+import { useQuery } from '@tanstack/react-query';
+import {
+  createContext,
+  use,
+  useEffect,
+  useMemo,
+  useReducer,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { heldQuery, refreshQuery } from '../api/cache/localCache';
+import { federationRecord } from '../api/federation';
+import { watchForeground } from '../helpers/foreground';
+import { strings } from '../i18n';
+
+export interface FederationValue {
+  /** Null until this phone has reached the server once. */
+  federation: Federation | null;
+  name: string;
+  timeZone: string;
+  country: string | null;
+  /** The day in the federation's time zone. It changes at midnight. */
+  today: string;
+}
+
+// Android's timers do not count time asleep, so one long timer would be late.
+const LONGEST_WAIT_MS = 60_000;
+
+const FederationContext = createContext<FederationValue | null>(null);
+
+function useToday(timeZone: string): string {
+  const [tick, lookAgain] = useReducer((count: number) => count + 1, 0);
+  const today = dayIn(timeZone);
+  useEffect(() => {
+    const midnight = startOfDayIn(timeZone, addDays(today, 1));
+    const wait = Math.min(midnight - Date.now(), LONGEST_WAIT_MS);
+    const timer = setTimeout(lookAgain, wait);
+    return () => clearTimeout(timer);
+  }, [timeZone, today, tick]);
+  useEffect(() => watchForeground(() => lookAgain()), []);
+  return today;
+}
+
+export function FederationProvider({
+  children,
+}: PropsWithChildren): ReactElement {
+  const federation = useQuery(heldQuery(federationRecord, null)).data?.rows;
+  useQuery({
+    ...refreshQuery(federationRecord, null),
+    notifyOnChangeProps: [],
+  });
+  const timeZone = federation?.time_zone ?? 'UTC';
+  const today = useToday(timeZone);
+  const value = useMemo(
+    () => ({
+      federation: federation ?? null,
+      name: federation?.name ?? strings.queue.unnamedFederation,
+      country: federation?.country ?? null,
+      timeZone,
+      today,
+    }),
+    [federation, timeZone, today],
+  );
+  return <FederationContext value={value}>{children}</FederationContext>;
+}
+
+export function useFederation(): FederationValue {
+  const value = use(FederationContext);
+  if (!value) throw new Error('useFederation needs a DataProvider');
+  return value;
+}

@@ -1,0 +1,75 @@
+import { focusManager } from '@tanstack/react-query';
+import { readCached } from '../api/cache';
+import { contactRestored, loadServerClock } from '../api/contact';
+import { accessDenied, actAs, tokenRejected } from '../api/credentials';
+import { federationRecord } from '../api/federation';
+import { queryClient, SERVER } from '../api/queryClient';
+import { bestEffort } from '../helpers/bestEffort';
+import { watchConnectivity } from '../helpers/connectivity';
+import { watchForeground } from '../helpers/foreground';
+import { claimStorage } from '../helpers/storageFormat';
+import { connectivityChanged, resumed } from '../reducers/device';
+import { startStore, type AppStore } from '../sagas/store';
+import { SessionKeeper } from './sessionKeeper';
+
+/** Everything that runs behind the screens. */
+export interface Runtime {
+  store: AppStore;
+  session: SessionKeeper;
+  stop: () => void;
+}
+
+export type StorageProblem = 'newer_format' | 'unreadable';
+
+function refreshScreens(): void {
+  void queryClient.invalidateQueries({ queryKey: [SERVER] });
+}
+
+function connect(store: AppStore, session: SessionKeeper): (() => void)[] {
+  const resume = (): void => {
+    store.dispatch(resumed());
+    void session.refreshProfile();
+  };
+  let starting = true;
+  return [
+    tokenRejected.listen(session.expire),
+    // The fresh profile then puts the locked or pending message on screen.
+    accessDenied.listen(() => void session.refreshProfile()),
+    contactRestored.listen(() => store.dispatch(resumed())),
+    watchForeground((inForeground) => {
+      focusManager.setFocused(inForeground);
+      if (inForeground) resume();
+    }),
+    watchConnectivity((connectivity) => {
+      store.dispatch(connectivityChanged(connectivity));
+      if (!starting) {
+        // Going offline too: it is the failed request that shows the offline label.
+        refreshScreens();
+        if (connectivity.connected) resume();
+      }
+      starting = false;
+    }),
+  ];
+}
+
+/** Reads what the device holds, and waits for no request. */
+export async function startRuntime(): Promise<Runtime | StorageProblem> {
+  const stops: (() => void)[] = [() => actAs(null), () => queryClient.clear()];
+  const stop = (): void => stops.splice(0).reverse().forEach((end) => end());
+  try {
+    if (!(await claimStorage())) return 'newer_format';
+    await Promise.all([
+      bestEffort(loadServerClock()),
+      bestEffort(readCached(federationRecord)),
+    ]);
+    const { store, stop: stopSagas } = startStore();
+    const session = new SessionKeeper(store.dispatch);
+    stops.push(stopSagas, ...connect(store, session));
+    await session.open();
+    void session.refreshProfile();
+    return { store, session, stop };
+  } catch {
+    stop();
+    return 'unreadable';
+  }
+}

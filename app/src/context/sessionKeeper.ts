@@ -1,0 +1,145 @@
+import type { Profile, Session } from '@hunting/core/accounts';
+import {
+  deleteOwnAccount,
+  fetchProfile,
+  revokeToken,
+  verifyCode,
+} from '../api/accounts';
+import { writeInTurn } from '../api/cache/localCache';
+import { actAs, authHeaders } from '../api/credentials';
+import { queryClient } from '../api/queryClient';
+import { bestEffort } from '../helpers/bestEffort';
+import { eraseFolder } from '../helpers/eraseFolder';
+import { eraseToken, saveToken } from '../helpers/keychain';
+import { createSignal } from '../helpers/signal';
+import { readValue, removeValues, writeValue } from '../helpers/storage';
+import { accountFolder, unsentFolder } from '../helpers/storagePaths';
+import { strings } from '../i18n';
+import { accountChanged, resumed } from '../reducers/device';
+import type { AppDispatch } from '../sagas/store';
+
+export interface SessionState {
+  profile: Profile | null;
+  /** The server ended the last session, rather than the user. */
+  expired: boolean;
+}
+
+const PROFILE_KEY = 'profile';
+/** Folders still to be erased, should the app be killed while it signs out. */
+const ERASING_KEY = 'erasing';
+
+/** Who is signed in, on the device and in every part of the app that must know. */
+export class SessionKeeper {
+  private state: SessionState = { profile: null, expired: false };
+  private readonly changed = createSignal();
+  private leaving: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly dispatch: AppDispatch) {}
+
+  readonly subscribe = this.changed.listen;
+  readonly snapshot = (): SessionState => this.state;
+
+  async open(): Promise<void> {
+    const unfinished = await readValue<string[]>(ERASING_KEY);
+    if (unfinished) await this.erase(unfinished);
+    this.become(await readValue<Profile>(PROFILE_KEY));
+  }
+
+  readonly signIn = async (email: string, code: string): Promise<Profile> => {
+    const session = await verifyCode(email, code);
+    await this.adopt(session);
+    return session.profile;
+  };
+
+  async adopt({ token, profile }: Session): Promise<void> {
+    await this.leaving;
+    try {
+      await saveToken(profile.id, token);
+      await writeValue(PROFILE_KEY, profile);
+    } catch (cause) {
+      throw new Error(strings.queue.notSaved, { cause });
+    }
+    this.become(profile, { token });
+  }
+
+  /** Erases the account's cached data and keeps its unsent work. Works offline. */
+  readonly signOut = async (): Promise<void> => {
+    const id = this.state.profile?.id;
+    if (!id) return;
+    const headers = await authHeaders(id).catch(() => null);
+    if (headers) void bestEffort(revokeToken(headers));
+    await this.leave([accountFolder(id)]);
+  };
+
+  readonly deleteAccount = async (): Promise<void> => {
+    const id = this.state.profile?.id;
+    if (!id) return;
+    await deleteOwnAccount();
+    await this.leave([accountFolder(id), unsentFolder(id)]);
+  };
+
+  /** Hides the account's data without erasing it. */
+  readonly expire = (accountId: string): void => {
+    if (accountId !== this.state.profile?.id) return;
+    void bestEffort(this.leave([], { expired: true }));
+  };
+
+  /** Takes a profile that the server has just answered with. */
+  readonly setProfile = (profile: Profile): void => {
+    const before = this.state.profile;
+    if (profile.id !== before?.id) return;
+    if (JSON.stringify(profile) === JSON.stringify(before)) return;
+    this.publish({ profile, expired: false });
+    void bestEffort(writeValue(PROFILE_KEY, profile));
+    if (
+      profile.membership_status !== before.membership_status ||
+      profile.membership_expires !== before.membership_expires
+    ) {
+      this.dispatch(resumed());
+    }
+  };
+
+  /** Keeps the stored profile when the server cannot be reached. */
+  readonly refreshProfile = async (): Promise<void> => {
+    const before = this.state;
+    if (!before.profile) return;
+    const profile = await fetchProfile().catch(() => null);
+    // A profile saved meanwhile is newer than this answer.
+    if (profile && this.state === before) this.setProfile(profile);
+  };
+
+  private async leave(folders: string[], { expired = false } = {}): Promise<void> {
+    const id = this.state.profile?.id;
+    this.become(null, { expired });
+    const done = this.erase(folders).finally(() =>
+      queryClient.removeQueries({
+        predicate: ({ queryKey }) => id !== undefined && queryKey.includes(id),
+      }),
+    );
+    this.leaving = bestEffort(done);
+    await done;
+  }
+
+  private async erase(folders: string[]): Promise<void> {
+    await bestEffort(writeValue(ERASING_KEY, folders));
+    await Promise.all([removeValues([PROFILE_KEY]), bestEffort(eraseToken())]);
+    await writeInTurn(null, async () => {
+      await Promise.all(folders.map(eraseFolder));
+    });
+    await removeValues([ERASING_KEY]);
+  }
+
+  private become(
+    profile: Profile | null,
+    { token, expired = false }: { token?: string; expired?: boolean } = {},
+  ): void {
+    actAs(profile?.id ?? null, token);
+    this.dispatch(accountChanged(profile?.id ?? null));
+    this.publish({ profile, expired });
+  }
+
+  private publish(state: SessionState): void {
+    this.state = state;
+    this.changed.emit();
+  }
+}

@@ -1,0 +1,3 @@
+export function apiAddress(): string {
+  return window.location.origin;
+}

@@ -1,0 +1,33 @@
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+
+/** A hint only: it is wrong behind a captive portal, and on some VPNs. */
+export interface Connectivity {
+  connected: boolean;
+  /** Wi-Fi or a cable, as against mobile data. */
+  wifi: boolean;
+}
+
+// By default the library probes a third party's address every minute.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+function summarise({ isConnected, type }: NetInfoState): Connectivity {
+  const connected = isConnected !== false;
+  return { connected, wifi: connected && String(type) !== 'cellular' };
+}
+
+export async function readConnectivity(): Promise<Connectivity> {
+  return summarise(await NetInfo.fetch());
+}
+
+/** Reports the present state, then each change. Returns the way to stop. */
+export function watchConnectivity(
+  listener: (connectivity: Connectivity) => void,
+): () => void {
+  let last: Connectivity | undefined;
+  return NetInfo.addEventListener((state) => {
+    const next = summarise(state);
+    if (next.connected === last?.connected && next.wifi === last.wifi) return;
+    last = next;
+    listener(next);
+  });
+}

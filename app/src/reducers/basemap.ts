@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const basemapReducer = createSlice({
+  name: 'basemap',
+  initialState: {},
+  reducers: {},
+}).reducer;

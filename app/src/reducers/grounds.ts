@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const groundsReducer = createSlice({
+  name: 'grounds',
+  initialState: {},
+  reducers: {},
+}).reducer;

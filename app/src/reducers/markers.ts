@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const markersReducer = createSlice({
+  name: 'markers',
+  initialState: {},
+  reducers: {},
+}).reducer;

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const newsReducer = createSlice({
+  name: 'news',
+  initialState: {},
+  reducers: {},
+}).reducer;

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const regulationsReducer = createSlice({
+  name: 'regulations',
+  initialState: {},
+  reducers: {},
+}).reducer;

@@ -1,0 +1,27 @@
+import {
+  configureStore,
+  type Store,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import createSagaMiddleware from 'redux-saga';
+import { featureSagas } from '.';
+import { appReducer, type AppState } from '../reducers';
+
+export type AppDispatch = ThunkDispatch<AppState, undefined, UnknownAction>;
+export type AppStore = Store<AppState> & { dispatch: AppDispatch };
+
+export function startStore(): { store: AppStore; stop: () => void } {
+  const sagas = createSagaMiddleware();
+  const store = configureStore({
+    reducer: appReducer,
+    // Both checks walk the whole state, which may hold a boundary of 100,000 vertices.
+    middleware: (defaults) =>
+      defaults({ immutableCheck: false, serializableCheck: false }).concat(
+        sagas,
+      ),
+  });
+  // Each runs by itself, so that a fault in one cannot stop the queue.
+  const tasks = featureSagas.map((saga) => sagas.run(saga));
+  return { store, stop: () => tasks.forEach((task) => task.cancel()) };
+}

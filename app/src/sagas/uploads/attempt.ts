@@ -1,0 +1,127 @@
+import { SIGNED_OUT_CODE } from '@hunting/core/api';
+import { ApiFailure, isRefusal } from '../../api/client';
+import { strings } from '../../i18n';
+import { sendingChanged, sendingProgressed } from '../../reducers/uploads';
+import { afterStep } from '../../reducers/uploads/steps';
+import type { Upload, UploadStep } from '../../reducers/uploads/types';
+import { revise, reviseOne, type QueueTask } from './ledger';
+import { LONGEST_HOLD_MS, MOST_RETRIES, type Pacing } from './pacing';
+import { eraseUnsentPhotos } from './pendingUploads';
+import { forgetRecord, transmit } from './transmit';
+
+export interface Attempt {
+  accountId: string;
+  upload: Upload;
+  step: UploadStep;
+  pacing: Pacing;
+  signal: AbortSignal;
+}
+
+/** The record was deleted on another phone, and a delete wins. */
+function yieldToDeletion({ accountId, upload }: Attempt): QueueTask {
+  return async (dispatch, getState) => {
+    await forgetRecord(upload, accountId);
+    const isOwn = ({ recordId }: Upload): boolean =>
+      recordId === upload.recordId;
+    const own = getState().uploads.items.filter(isOwn);
+    await dispatch(revise(accountId, (each) => (isOwn(each) ? null : each)));
+    await eraseUnsentPhotos(
+      accountId,
+      own.flatMap(({ photos }) => photos),
+    );
+  };
+}
+
+function afterRefusal(
+  upload: Upload,
+  step: UploadStep,
+  { status, code, message }: ApiFailure,
+): Upload {
+  // A lapsed membership is no fault of the write, which goes again once it is renewed.
+  if (status === 403) {
+    return { ...upload, problem: { type: 'stalled', code, message } };
+  }
+  if (step.type !== 'photo') {
+    return { ...upload, problem: { type: 'refused', code, message } };
+  }
+  if (status === 410) return afterStep(upload, step);
+  const refusal = strings.queue.photoRefused(message);
+  return {
+    ...upload,
+    attempts: 0,
+    photos: upload.photos.map((photo) =>
+      photo.id === step.photoId ? { ...photo, refusal } : photo,
+    ),
+  };
+}
+
+function afterSetback(
+  upload: Upload,
+  { kind, message, retryAfterMs }: ApiFailure,
+  pacing: Pacing,
+): Upload {
+  const attempts = upload.attempts + 1;
+  const holdUntil =
+    retryAfterMs && Date.now() + Math.min(retryAfterMs, LONGEST_HOLD_MS);
+  if (attempts > MOST_RETRIES) {
+    return {
+      ...upload,
+      attempts,
+      holdUntil,
+      problem: { type: 'stalled', message },
+    };
+  }
+  pacing.backOff(upload, attempts, kind === 'unreachable');
+  return { ...upload, attempts, holdUntil };
+}
+
+function settleFailure(
+  tried: Attempt,
+  error: unknown,
+  wasConnected: boolean,
+): QueueTask {
+  const { accountId, upload, step, pacing } = tried;
+  return async (dispatch, getState) => {
+    const change = (next: (now: Upload) => Upload): Promise<void> =>
+      dispatch(reviseOne(accountId, upload.id, next));
+    const failure =
+      error instanceof ApiFailure
+        ? error
+        : new ApiFailure('busy', { message: strings.queue.unreadable });
+    const offline = !wasConnected || !getState().device.connected;
+
+    if (failure.code === SIGNED_OUT_CODE) {
+      pacing.backOff(upload, 1, true);
+    } else if (isRefusal(error, 'deleted')) {
+      await dispatch(yieldToDeletion(tried));
+    } else if (failure.kind === 'refused') {
+      await change((now) => afterRefusal(now, step, failure));
+    } else if (failure.kind === 'unreachable' && offline) {
+      pacing.pauseWhileOffline();
+    } else {
+      await change((now) => afterSetback(now, failure, pacing));
+    }
+  };
+}
+
+/** Sends one step and records what became of it. Never rejects. */
+export function attempt(tried: Attempt): QueueTask {
+  const { accountId, upload, step, signal } = tried;
+  return async (dispatch, getState) => {
+    const { connected } = getState().device;
+    if (connected) dispatch(sendingChanged({ uploadId: upload.id, step }));
+    const onProgress = (fraction: number): void => {
+      if (!signal.aborted) dispatch(sendingProgressed(fraction));
+    };
+    try {
+      await transmit(upload, step, { accountId, signal, onProgress });
+      await dispatch(
+        reviseOne(accountId, upload.id, (now) => afterStep(now, step)),
+      );
+    } catch (error) {
+      if (!signal.aborted) {
+        await dispatch(settleFailure(tried, error, connected));
+      }
+    }
+  };
+}

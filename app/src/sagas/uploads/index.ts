@@ -1,0 +1,3 @@
+export { discardUnsent, retryUnsent } from './decisions';
+export { enqueue } from './enqueue';
+export { uploadsSaga } from './sender';

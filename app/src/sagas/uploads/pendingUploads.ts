@@ -1,0 +1,104 @@
+import { moveTablesToFiles } from '../../api/cache/tables';
+import { bestEffort } from '../../helpers/bestEffort';
+import { readText, removeFile, writeFile } from '../../helpers/files';
+import {
+  readValuesUnder,
+  removeValues,
+  writeValue,
+} from '../../helpers/storage';
+import { unsentFolder, unsentPhotoPath } from '../../helpers/storagePaths';
+import { strings } from '../../i18n';
+import type { Upload } from '../../reducers/uploads/types';
+
+// The durable queue: one AsyncStorage row an upload, so that no write can overwrite another.
+
+type Content = Pick<Upload, 'payload' | 'shows'>;
+type StoredUpload = Omit<Upload, keyof Content> & Partial<Content>;
+
+const LARGEST_INLINE_CONTENT = 4_000;
+
+const folderOf = (accountId: string): string =>
+  `${unsentFolder(accountId)}/pending_uploads`;
+const keyOf = (accountId: string, id: string): string =>
+  `${folderOf(accountId)}/${id}`;
+const fileOf = (accountId: string, id: string): string =>
+  `${keyOf(accountId, id)}.json`;
+
+/** Payloads that live in a file, and so are left out of their row. */
+const filed = new WeakSet<object>();
+
+export function rewriteUpload(
+  accountId: string,
+  upload: Upload,
+): Promise<void> {
+  const row: StoredUpload = filed.has(upload.payload)
+    ? { ...upload, payload: undefined, shows: undefined }
+    : upload;
+  return writeValue(keyOf(accountId, upload.id), row);
+}
+
+/** Resolves once the upload would survive the app being killed. */
+export async function storeUpload(
+  accountId: string,
+  upload: Upload,
+): Promise<void> {
+  const { payload, shows } = upload;
+  const content = JSON.stringify({ payload, shows });
+  if (content.length > LARGEST_INLINE_CONTENT) {
+    await writeFile(fileOf(accountId, upload.id), content);
+    filed.add(payload);
+  }
+  try {
+    await rewriteUpload(accountId, upload).catch(async () => {
+      await moveTablesToFiles();
+      await rewriteUpload(accountId, upload);
+    });
+  } catch (error) {
+    await bestEffort(removeFile(fileOf(accountId, upload.id)));
+    throw error;
+  }
+}
+
+export async function eraseUploads(
+  accountId: string,
+  uploads: Upload[],
+): Promise<void> {
+  await removeValues(uploads.map(({ id }) => keyOf(accountId, id)));
+  for (const { id, payload } of uploads) {
+    if (filed.has(payload)) await bestEffort(removeFile(fileOf(accountId, id)));
+  }
+}
+
+export async function eraseUnsentPhotos(
+  accountId: string,
+  photos: { id: string }[],
+): Promise<void> {
+  for (const { id } of photos) {
+    await bestEffort(removeFile(unsentPhotoPath(accountId, id)));
+  }
+}
+
+async function withContent(
+  accountId: string,
+  row: StoredUpload,
+): Promise<Upload> {
+  if (row.payload) return row as Upload;
+  const text = await readText(fileOf(accountId, row.id));
+  if (text === null) {
+    return {
+      ...row,
+      payload: { items: [] },
+      damaged: true,
+      problem: { type: 'refused', message: strings.queue.contentMissing },
+    };
+  }
+  const content = JSON.parse(text) as Content;
+  filed.add(content.payload);
+  return { ...row, ...content };
+}
+
+/** Rejects when the device cannot be read, which is not an empty queue. */
+export async function loadUploads(accountId: string): Promise<Upload[]> {
+  const rows = await readValuesUnder<StoredUpload>(folderOf(accountId));
+  return Promise.all(rows.map((row) => withContent(accountId, row)));
+}

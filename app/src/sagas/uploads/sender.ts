@@ -1,0 +1,127 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { buffers } from 'redux-saga';
+import {
+  actionChannel,
+  call,
+  delay,
+  flush,
+  put,
+  putResolve,
+  race,
+  select,
+  take,
+  takeLatest,
+  type SagaGenerator,
+} from 'typed-redux-saga';
+import type { AppState } from '../../reducers';
+import { accountChanged, resumed } from '../../reducers/device';
+import {
+  sendingChanged,
+  uploadsLoaded,
+  uploadsRemoved,
+  uploadsSaved,
+} from '../../reducers/uploads';
+import { readySteps } from '../../reducers/uploads/steps';
+import type { Upload } from '../../reducers/uploads/types';
+import { attempt, type Attempt } from './attempt';
+import { retryRequested } from './decisions';
+import { supersede } from './enqueue';
+import { revise, withFreshAttempts, type QueueTask } from './ledger';
+import { Pacing, serverHoldMs } from './pacing';
+import { loadUploads } from './pendingUploads';
+
+const REREAD_MS = 5_000;
+
+const selectQueue = ({ uploads }: AppState): Upload[] => uploads.items;
+
+function* perform(task: QueueTask): SagaGenerator<void> {
+  yield* putResolve(task as unknown as UnknownAction);
+}
+
+function* load(accountId: string): SagaGenerator<void> {
+  for (;;) {
+    try {
+      yield* put(uploadsLoaded(yield* call(loadUploads, accountId)));
+      break;
+    } catch {
+      yield* race([delay(REREAD_MS), take(resumed.match)]);
+    }
+  }
+  for (const upload of yield* select(selectQueue)) {
+    yield* perform(supersede(accountId, upload));
+  }
+}
+
+function* resumeStalled(accountId: string): SagaGenerator<void> {
+  yield* perform(
+    revise(accountId, (upload) =>
+      upload.problem?.type === 'stalled' ? withFreshAttempts(upload) : upload,
+    ),
+  );
+}
+
+/** Stops early when the upload is discarded or its record deleted. */
+function* send(step: Omit<Attempt, 'signal'>): SagaGenerator<void> {
+  const controller = new AbortController();
+  const isRemoval = (action: UnknownAction): boolean =>
+    uploadsRemoved.match(action) && action.payload.includes(step.upload.id);
+  try {
+    yield* race([
+      call(perform, attempt({ ...step, signal: controller.signal })),
+      take(isRemoval),
+    ]);
+  } finally {
+    controller.abort();
+  }
+}
+
+function* drain(accountId: string): SagaGenerator<void> {
+  const pacing = new Pacing();
+  const resumes = yield* actionChannel(
+    [resumed.match, retryRequested.match],
+    buffers.sliding(1),
+  );
+  const changes = yield* actionChannel(
+    [resumed, retryRequested, uploadsSaved, uploadsRemoved].map(
+      ({ type }) => type,
+    ),
+    buffers.sliding(1),
+  );
+  try {
+    yield* load(accountId);
+    yield* resumeStalled(accountId);
+    for (;;) {
+      yield* flush(changes);
+      if ((yield* flush(resumes)).length > 0) {
+        pacing.reset();
+        yield* resumeStalled(accountId);
+      }
+      const queue = yield* select(selectQueue);
+      const hold = serverHoldMs(queue);
+      const ready = readySteps(queue);
+      const waits = ready.map(({ upload }) =>
+        Math.max(hold, pacing.waitMs(upload)),
+      );
+      const next = ready[waits.indexOf(0)];
+      if (next) {
+        yield* send({ ...next, accountId, pacing });
+        continue;
+      }
+      yield* put(sendingChanged(null));
+      yield* race([
+        take(changes),
+        ...(waits.length > 0 ? [delay(Math.min(...waits))] : []),
+      ]);
+    }
+  } finally {
+    resumes.close();
+    changes.close();
+  }
+}
+
+/** Runs the signed-in account's queue, and no other's. */
+export function* uploadsSaga(): SagaGenerator<void> {
+  yield* takeLatest(accountChanged.match, function* ({ payload: accountId }) {
+    if (accountId !== null) yield* drain(accountId);
+  });
+}

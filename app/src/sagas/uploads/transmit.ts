@@ -1,0 +1,131 @@
+import { photoIdOf, photoSchema } from '@hunting/core/photos';
+import * as z from 'zod';
+import { changeRow, removeRow, saveRows } from '../../api/cache';
+import {
+  ApiFailure,
+  request,
+  requestDone,
+  upload as uploadFile,
+  type Call,
+} from '../../api/client';
+import { bestEffort } from '../../helpers/bestEffort';
+import { fileSize, moveFile, removeFile } from '../../helpers/files';
+import { keptPhotoPath, unsentPhotoPath } from '../../helpers/storagePaths';
+import { strings } from '../../i18n';
+import type { Upload, UploadStep } from '../../reducers/uploads/types';
+import { uploadKinds } from '../uploadKinds';
+
+export type Channel = Pick<Call, 'signal' | 'onProgress'> & {
+  accountId: string;
+};
+
+const pathOf = ({ kind, recordId }: Upload): string => `/${kind}/${recordId}`;
+
+export async function forgetRecord(
+  { kind, recordId }: Upload,
+  accountId: string,
+): Promise<void> {
+  const uploadKind = uploadKinds[kind];
+  if (uploadKind.forget) {
+    await bestEffort(uploadKind.forget(recordId, accountId));
+  }
+  await removeRow(uploadKind.list, recordId, accountId);
+}
+
+function callFor(upload: Upload): Call {
+  const { action, payload: body } = upload;
+  if (action === 'edit') {
+    const headers = { 'Idempotency-Key': upload.id };
+    return { method: 'PUT', path: pathOf(upload), body, headers };
+  }
+  return {
+    method: 'POST',
+    path: upload.path ?? `/${upload.kind}`,
+    body: action === 'create' ? { ...body, id: upload.recordId } : body,
+  };
+}
+
+async function sendRecord(upload: Upload, channel: Channel): Promise<void> {
+  if (upload.action === 'delete') {
+    await requestDone({ ...channel, method: 'DELETE', path: pathOf(upload) });
+    return forgetRecord(upload, channel.accountId);
+  }
+  const kind = uploadKinds[upload.kind];
+  const schema = kind.answer ?? kind.list.item;
+  const call = { ...channel, ...callFor(upload) };
+  const answers =
+    upload.action === 'import'
+      ? (
+          await request({
+            ...call,
+            schema: z.object({ items: z.array(schema) }),
+          })
+        ).items
+      : [await request({ ...call, schema })];
+  await (kind.save
+    ? bestEffort(kind.save(answers, channel.accountId))
+    : saveRows(kind.list, answers, channel.accountId));
+}
+
+function changePhotoPaths(
+  { kind, recordId }: Upload,
+  accountId: string,
+  change: (paths: string[]) => string[],
+): Promise<void> {
+  return changeRow(
+    uploadKinds[kind].list,
+    recordId,
+    (row) => ({ ...row, photo_paths: change(row.photo_paths ?? []) }),
+    accountId,
+  );
+}
+
+async function sendPhoto(
+  upload: Upload,
+  photoId: string,
+  channel: Channel,
+): Promise<void> {
+  const unsent = unsentPhotoPath(channel.accountId, photoId);
+  const kept = keptPhotoPath(channel.accountId, photoId);
+  if ((await fileSize(unsent)) === null) {
+    // Moved means acknowledged, just before the app was killed.
+    if ((await fileSize(kept)) !== null) return;
+    throw new ApiFailure('refused', { message: strings.queue.photoMissing });
+  }
+  const { path } = await uploadFile({
+    ...channel,
+    path: `${pathOf(upload)}/photos`,
+    fields: { id: photoId },
+    file: { path: unsent, name: `${photoId}.jpg`, type: 'image/jpeg' },
+    schema: photoSchema,
+  });
+  await changePhotoPaths(upload, channel.accountId, (paths) =>
+    paths.includes(path) ? paths : [...paths, path],
+  );
+  // After a sign-out it stays unsent, since the account's folder has been erased.
+  if (!channel.signal?.aborted) await bestEffort(moveFile(unsent, kept));
+}
+
+async function removePhoto(
+  upload: Upload,
+  photoId: string,
+  channel: Channel,
+): Promise<void> {
+  const path = `${pathOf(upload)}/photos/${photoId}`;
+  await requestDone({ ...channel, method: 'DELETE', path });
+  await changePhotoPaths(upload, channel.accountId, (paths) =>
+    paths.filter((each) => photoIdOf(each) !== photoId),
+  );
+  await bestEffort(removeFile(keptPhotoPath(channel.accountId, photoId)));
+}
+
+/** Sends one step and caches its answer, so that the record never drops out of sight. */
+export function transmit(
+  upload: Upload,
+  step: UploadStep,
+  channel: Channel,
+): Promise<void> {
+  if (step.type === 'record') return sendRecord(upload, channel);
+  const send = step.type === 'photo' ? sendPhoto : removePhoto;
+  return send(upload, step.photoId, channel);
+}
