@@ -51,6 +51,8 @@ export const PdfView = memo(function PdfView({
         eventBus,
         removePageBorders: true,
         annotationMode: pdfjsLib.AnnotationMode.ENABLE,
+        annotationEditorMode: pdfjsLib.AnnotationEditorType.DISABLE,
+        enableAutoLinking: false,
         abortSignal: signal,
       };
       const viewer = new pdfjsViewer.PDFViewer(options);
