@@ -70,18 +70,22 @@ export function markParagraph(
   return { text, marks: withoutOverlaps(marks) };
 }
 
-/** The position of the paragraph with the phrase, or else with the most of the typed letters. */
+/** The position of the paragraph where the phrase starts, or else with most of the words. */
 export function bestParagraph(paragraphs: string[], query: Query): number {
-  let best = { index: 0, score: 0 };
-  for (const [index, paragraph] of paragraphs.entries()) {
-    const folded = foldPage(paragraph);
-    if (folded.includes(query.phrase)) return index;
-    const score = query.words
-      .filter((word) => folded.includes(word))
-      .join('').length;
-    if (score > best.score) best = { index, score };
+  const folded: string[] = [];
+  for (const paragraph of paragraphs) {
+    const length = folded.push(foldPage(paragraph));
+    if (folded[length - 1]?.includes(query.phrase)) return length - 1;
   }
-  return best.index;
+  const straddling = folded.findIndex((paragraph, index) =>
+    `${paragraph.trimEnd()}${folded[index + 1] ?? ''}`.includes(query.phrase),
+  );
+  if (straddling >= 0) return straddling;
+  const scores = folded.map(
+    (paragraph) =>
+      query.words.filter((word) => paragraph.includes(word)).join('').length,
+  );
+  return scores.indexOf(Math.max(...scores));
 }
 
 /** A few lines of a page around the words, cut at spaces. */
