@@ -1,1 +1,7 @@
-export const notifications = {};
+export const notifications = {
+  channels: {
+    news: 'News',
+    competitions: 'Competitions',
+    incidents: 'Incident updates',
+  },
+};

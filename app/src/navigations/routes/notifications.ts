@@ -1,3 +1,6 @@
+import { PushListener } from '../../components/PushListener';
 import type { FeatureRoutes } from '../types';
 
-export const notificationsRoutes: FeatureRoutes = {};
+export const notificationsRoutes: FeatureRoutes = {
+  rootComponents: [PushListener],
+};

@@ -1,0 +1,2 @@
+export { LocalPushService } from './LocalPushService';
+export type { PushService } from './PushService';

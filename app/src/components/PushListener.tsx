@@ -1,0 +1,72 @@
+import {
+  notificationTargetSchema,
+  type NotificationTarget,
+} from '@hunting/core/notifications';
+import { useEffect, useMemo } from 'react';
+import { LocalPushService, type PushService } from '../api/push';
+import { refreshPaths } from '../api/queryClient';
+import { useSession } from '../context';
+import { bestEffort } from '../helpers/bestEffort';
+import {
+  dismissNotifications,
+  onNotificationTap,
+} from '../helpers/deviceNotifications';
+import { openScreen } from '../helpers/navigation';
+import { toast } from './ui';
+
+const targets = {
+  news: { screen: 'NewsDetail', paths: ['/news'] },
+  competition: {
+    screen: 'CompetitionDetail',
+    paths: ['/competitions', '/registrations'],
+  },
+  incident: { screen: 'IncidentDetail', paths: ['/incidents'] },
+  staff_incident: { screen: 'IncidentCase', paths: ['/staff/incidents'] },
+} as const satisfies Record<NotificationTarget['opens'], unknown>;
+
+function openTapped(data: unknown): void {
+  const { data: target } = notificationTargetSchema.safeParse(data);
+  if (target)
+    openScreen(targets[target.opens].screen, { id: target.record_id });
+}
+
+/** Runs the push service for whoever may be notified, and opens what they tap. */
+export function PushListener(): null {
+  const { accountId, profile, can } = useSession();
+  const listener = can('member_or_staff') ? accountId : null;
+  const push = useMemo<PushService | null>(
+    () => (listener === null ? null : new LocalPushService(listener)),
+    [listener],
+  );
+
+  useEffect(() => {
+    if (!profile) return;
+    push?.setTopics(
+      profile.notify_news,
+      profile.notify_competitions,
+      profile.notify_incidents,
+    );
+  }, [push, profile]);
+
+  useEffect(() => {
+    if (!push) return undefined;
+    const stopMessages = push.onMessage(({ opens, title, body }, shown) => {
+      void refreshPaths(...targets[opens].paths);
+      if (!shown) toast.info(title, body);
+    });
+    const stopTaps = onNotificationTap(openTapped);
+    void push.register();
+    return () => {
+      stopMessages();
+      stopTaps();
+      push.unregister();
+    };
+  }, [push]);
+
+  // What one account was told must not stay in the tray for the next.
+  useEffect(() => {
+    if (accountId === null) void bestEffort(dismissNotifications());
+  }, [accountId]);
+
+  return null;
+}

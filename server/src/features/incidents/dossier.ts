@@ -1,0 +1,182 @@
+import { formatInstant } from '@hunting/core/dates';
+import { formatCoordinates } from '@hunting/core/geometry';
+import {
+  type IncidentCase,
+  incidentCategoryNames,
+  incidentStatusNames,
+} from '@hunting/core/incidents';
+import { createRequire } from 'node:module';
+import { buffer } from 'node:stream/consumers';
+import PDFDocument from 'pdfkit';
+
+export interface Dossier {
+  incident: IncidentCase;
+  photos: { jpeg: Uint8Array; sha256: string }[];
+  withReporter: boolean;
+  federationName: string;
+  timeZone: string;
+}
+
+type Fact = [label: string, value: string];
+
+const INDIGO = '#1D1283';
+const TEXT = '#222222';
+const MUTED = '#5C5C6B';
+const RULE = '#DDDDDD';
+const MARGIN = 54;
+const LABEL_WIDTH = 135;
+const PHOTO_HEIGHT = 300;
+
+// The fonts built into PDF cover Western Europe only.
+const fontFile = (name: string): string =>
+  createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
+
+/** One incident as a PDF for the authorities. Internal notes are never in it. */
+export async function printDossier(dossier: Dossier): Promise<Buffer> {
+  const { incident, federationName, timeZone } = dossier;
+  const title = `Incident report ${incident.reference}`;
+  const pdf = new PDFDocument({
+    size: 'A4',
+    margin: MARGIN,
+    bufferPages: true,
+    lang: 'en',
+    font: fontFile('DejaVuSans'),
+    info: { Title: title, Author: federationName },
+  });
+  pdf.registerFont('plain', fontFile('DejaVuSans'));
+  pdf.registerFont('bold', fontFile('DejaVuSans-Bold'));
+
+  pdf.font('plain').fontSize(11).fillColor(MUTED).text(federationName);
+  pdf.font('bold').fontSize(22).fillColor(INDIGO).text(title);
+  printFacts(pdf, 'Facts', facts(dossier));
+  printHeading(pdf, 'Description');
+  pdf.text(incident.description.normalize(), { lineGap: 2 });
+  printFacts(pdf, 'Reporter', reporter(dossier));
+  printFacts(pdf, 'Timeline', timeline(dossier));
+  printPhotos(pdf, dossier);
+  printFooters(
+    pdf,
+    `${incident.reference} · Printed ${formatInstant(timeZone, Date.now())} · Times are ${timeZone}`,
+  );
+  pdf.end();
+  return buffer(pdf);
+}
+
+function facts({ incident, photos, timeZone }: Dossier): Fact[] {
+  const { accuracy_m, photos_pending } = incident;
+  return [
+    ['Category', incidentCategoryNames[incident.category]],
+    ['Status', incidentStatusNames[incident.status]],
+    ['Seen', formatInstant(timeZone, incident.seen_at)],
+    ['Received', formatInstant(timeZone, incident.created_at)],
+    ['Hunting ground', incident.ground_name ?? 'Outside any official ground'],
+    ['Latitude, longitude', `${formatCoordinates(incident)} (WGS 84)`],
+    ['UTM', formatCoordinates(incident, 'utm')],
+    [
+      'Accuracy',
+      accuracy_m === null
+        ? 'Not measured: the reporter gave the position'
+        : `± ${Math.round(accuracy_m)} m, as stated by the phone`,
+    ],
+    [
+      'Photos',
+      photos_pending > 0
+        ? `${photos.length}, and ${photos_pending} not yet received`
+        : String(photos.length),
+    ],
+  ];
+}
+
+function reporter({ incident, withReporter }: Dossier): Fact[] {
+  if (!withReporter) return [['Identity', 'Withheld']];
+  if (!incident.reporter) return [['Identity', 'The account has been deleted']];
+  return [
+    ['Name', incident.reporter.full_name ?? ''],
+    ['Licence number', incident.reporter.licence_number ?? ''],
+    ['E-mail', incident.reporter.email],
+  ];
+}
+
+function timeline({ incident, timeZone }: Dossier): Fact[] {
+  const steps = incident.history
+    .filter(({ status, staff_note }) => status ?? staff_note)
+    .map(({ at, status, staff_note }): Fact => {
+      const lines = [
+        status && incidentStatusNames[status],
+        staff_note && `Note to the reporter: ${staff_note}`,
+      ];
+      return [formatInstant(timeZone, at), lines.filter(Boolean).join('\n')];
+    });
+  return [[formatInstant(timeZone, incident.created_at), 'Received'], ...steps];
+}
+
+function keepTogether(pdf: PDFKit.PDFDocument, height: number): void {
+  if (pdf.y + height > pdf.page.height - MARGIN) pdf.addPage();
+}
+
+function printHeading(pdf: PDFKit.PDFDocument, text: string, room = 40): void {
+  pdf.y += 16;
+  keepTogether(pdf, 30 + room);
+  pdf.font('bold').fontSize(13).fillColor(INDIGO).text(text, MARGIN);
+  pdf
+    .moveTo(MARGIN, pdf.y + 3)
+    .lineTo(pdf.page.width - MARGIN, pdf.y + 3)
+    .stroke(RULE);
+  pdf.y += 10;
+  pdf.font('plain').fontSize(10).fillColor(TEXT);
+}
+
+function printFacts(
+  pdf: PDFKit.PDFDocument,
+  heading: string,
+  rows: Fact[],
+): void {
+  printHeading(pdf, heading);
+  for (const [label, value] of rows) {
+    keepTogether(pdf, 28);
+    const top = pdf.y;
+    pdf.fillColor(MUTED).text(label, MARGIN, top);
+    pdf
+      .fillColor(TEXT)
+      .text(value.normalize() || ' ', MARGIN + LABEL_WIDTH, top, {
+        lineGap: 2,
+      });
+    pdf.y += 3;
+  }
+}
+
+function printPhotos(pdf: PDFKit.PDFDocument, { photos }: Dossier): void {
+  if (photos.length === 0) return;
+  const block = PHOTO_HEIGHT + 40;
+  printHeading(pdf, 'Photos', block);
+  photos.forEach(({ jpeg, sha256 }, index) => {
+    keepTogether(pdf, block);
+    const top = pdf.y;
+    pdf.image(Buffer.from(jpeg), MARGIN, top, {
+      fit: [pdf.page.width - 2 * MARGIN, PHOTO_HEIGHT],
+      valign: 'bottom',
+    });
+    pdf
+      .font('bold')
+      .fontSize(9)
+      .text(
+        `Photo ${index + 1} of ${photos.length}`,
+        MARGIN,
+        top + PHOTO_HEIGHT + 5,
+      );
+    pdf.font('plain').text(`SHA-256 ${sha256}`);
+    pdf.y = top + block;
+  });
+}
+
+function printFooters(pdf: PDFKit.PDFDocument, text: string): void {
+  const { count } = pdf.bufferedPageRange();
+  for (let page = 0; page < count; page++) {
+    pdf.switchToPage(page);
+    // Text inside the bottom margin would otherwise start a new page.
+    pdf.page.margins.bottom = 0;
+    const top = pdf.page.height - MARGIN + 16;
+    pdf.font('plain').fontSize(8).fillColor(MUTED).text(text, MARGIN, top);
+    pdf.text(`Page ${page + 1} of ${count}`, MARGIN, top, { align: 'right' });
+  }
+}
