@@ -5,11 +5,7 @@ import { uploadsSaved } from '../../reducers/uploads';
 import { isFinished } from '../../reducers/uploads/steps';
 import type { Upload, Write } from '../../reducers/uploads/types';
 import { revise, withFreshAttempts, type QueueTask } from './ledger';
-import {
-  eraseUnsentPhotos,
-  eraseUploads,
-  storeUpload,
-} from './pendingUploads';
+import { eraseUnsentPhotos, eraseUploads, storeUpload } from './pendingUploads';
 
 let lastOrder = 0;
 
@@ -87,9 +83,13 @@ function amendRefused(accountId: string, edit: Upload): QueueTask {
         !damaged,
     );
     if (!refused) return;
+    // A list may be a list of changes, which must not replace another.
+    const values = Object.entries(edit.payload).filter(
+      ([, value]) => !Array.isArray(value),
+    );
     const amended = {
       ...withFreshAttempts(refused),
-      payload: { ...refused.payload, ...edit.payload },
+      payload: { ...refused.payload, ...Object.fromEntries(values) },
     };
     await storeUpload(accountId, amended);
     await dispatch(

@@ -1,4 +1,4 @@
-import type { UnknownAction } from '@reduxjs/toolkit';
+import type { Action, UnknownAction } from '@reduxjs/toolkit';
 import { buffers } from 'redux-saga';
 import {
   actionChannel,
@@ -63,7 +63,7 @@ function* resumeStalled(accountId: string): SagaGenerator<void> {
 /** Stops early when the upload is discarded or its record deleted. */
 function* send(step: Omit<Attempt, 'signal'>): SagaGenerator<void> {
   const controller = new AbortController();
-  const isRemoval = (action: UnknownAction): boolean =>
+  const isRemoval = (action: Action): boolean =>
     uploadsRemoved.match(action) && action.payload.includes(step.upload.id);
   try {
     yield* race([
@@ -79,13 +79,13 @@ function* drain(accountId: string): SagaGenerator<void> {
   const pacing = new Pacing();
   const resumes = yield* actionChannel(
     [resumed.match, retryRequested.match],
-    buffers.sliding(1),
+    buffers.sliding<Action>(1),
   );
   const changes = yield* actionChannel(
     [resumed, retryRequested, uploadsSaved, uploadsRemoved].map(
       ({ type }) => type,
     ),
-    buffers.sliding(1),
+    buffers.sliding<Action>(1),
   );
   try {
     yield* load(accountId);

@@ -1,0 +1,13 @@
+import { createHash } from 'node:crypto';
+
+export { randomUUID } from 'node:crypto';
+
+export const CryptoDigestAlgorithm = { SHA256: 'SHA-256' };
+
+export async function digest(algorithm: string, data: Uint8Array) {
+  return new Uint8Array(createHash(algorithm).update(data).digest()).buffer;
+}
+
+export async function digestStringAsync(algorithm: string, data: string) {
+  return createHash(algorithm).update(data).digest('hex');
+}
