@@ -1,0 +1,2 @@
+export { Barcode } from './Barcode';
+export { QrCode } from './QrCode';

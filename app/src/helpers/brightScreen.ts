@@ -1,0 +1,36 @@
+import * as Brightness from 'expo-brightness';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Platform } from 'react-native';
+
+const TAG = 'bright-screen';
+
+let steps: Promise<unknown> = Promise.resolve();
+let brightnessBefore: number | null = null;
+
+/**
+ * One step at a time, so that leaving quickly cannot restore before brightening.
+ * A refusal is let go: browsers have no brightness, and the screen works without it.
+ */
+function inTurn(step: () => Promise<unknown>[]): void {
+  steps = steps.then(() => Promise.allSettled(step()));
+}
+
+async function brighten(): Promise<void> {
+  brightnessBefore ??= await Brightness.getBrightnessAsync();
+  await Brightness.setBrightnessAsync(1);
+}
+
+async function restore(): Promise<void> {
+  const before = brightnessBefore;
+  brightnessBefore = null;
+  // Setting the old value on Android would leave automatic brightness off in this app.
+  if (Platform.OS === 'android')
+    await Brightness.restoreSystemBrightnessAsync();
+  else if (before !== null) await Brightness.setBrightnessAsync(before);
+}
+
+/** Keeps the screen awake and at full brightness until the returned function is called. */
+export function holdScreenBright(): () => void {
+  inTurn(() => [brighten(), activateKeepAwakeAsync(TAG)]);
+  return () => inTurn(() => [restore(), deactivateKeepAwake(TAG)]);
+}
