@@ -12,7 +12,12 @@ export type AppDispatch = ThunkDispatch<AppState, undefined, UnknownAction>;
 export type AppStore = Store<AppState> & { dispatch: AppDispatch };
 
 export function startStore(): { store: AppStore; stop: () => void } {
-  const sagas = createSagaMiddleware();
+  const sagas = createSagaMiddleware({
+    onError: (error) => {
+      // Thrown afresh, it reaches the crash reports like any other uncaught error.
+      void Promise.reject(error);
+    },
+  });
   const store = configureStore({
     reducer: appReducer,
     // Both checks walk the whole state, which may hold a boundary of 100,000 vertices.

@@ -1,0 +1,60 @@
+import { useMemo, type ReactElement } from 'react';
+import { Button, List, Notice } from '../../components/ui';
+import { useConnectivity } from '../../hooks/useConnectivity';
+import { useQueue, useQueueLoaded } from '../../hooks/useUnsent';
+import { strings } from '../../i18n';
+import { UnsentCard } from './UnsentCard';
+import { useUnsentRecords } from './useUnsentRecords';
+
+const { queue } = strings;
+
+export function UnsentScreen(): ReactElement {
+  const records = useUnsentRecords();
+  const loaded = useQueueLoaded();
+  const { connected } = useConnectivity();
+  const { retry } = useQueue();
+  const sections = useMemo(
+    () => [
+      {
+        title: queue.needsYou,
+        items: records.filter(({ unsent }) => unsent.state === 'not_sent'),
+      },
+      {
+        title: queue.waiting,
+        items: records.filter(({ unsent }) => unsent.state !== 'not_sent'),
+      },
+    ],
+    [records],
+  );
+  const waiting = records.length > 0;
+
+  return (
+    <List
+      source={{ loading: !loaded, refresh: () => retry() }}
+      sections={sections}
+      renderItem={(record) => <UnsentCard record={record} />}
+      header={
+        waiting && (
+          <Notice
+            icon={connected ? undefined : 'cloud-off-outline'}
+            message={connected ? queue.keepOpen : queue.offline}
+          />
+        )
+      }
+      footer={
+        waiting && (
+          <Button
+            label={queue.retryAll}
+            icon="cloud-upload-outline"
+            onPress={() => void retry()}
+          />
+        )
+      }
+      empty={{
+        illustration: 'done',
+        title: queue.emptyTitle,
+        message: queue.emptyMessage,
+      }}
+    />
+  );
+}
