@@ -21,8 +21,11 @@ let answering = true;
 /** The server answered after a request that it did not. */
 export const contactRestored = createSignal();
 
+export const clockChecked = createSignal();
+
 export async function loadServerClock(): Promise<void> {
   clock = saved = await readValue<ServerClock>(KEY);
+  answering = true;
 }
 
 /** Null until the phone has reached the server once. */
@@ -30,8 +33,10 @@ export function serverClock(): ServerClock | null {
   return clock;
 }
 
+/** Right even when the phone's date is wrong, and never before the last contact. */
 export function serverNow(): number {
-  return Date.now() + (clock?.offsetMs ?? 0);
+  if (!clock) return Date.now();
+  return Math.max(Date.now() + clock.offsetMs, clock.contactAt);
 }
 
 export function noteSilence(): void {
@@ -49,6 +54,7 @@ export function noteContact(dateHeader: string | undefined): void {
     ) {
       saved = clock;
       void bestEffort(writeValue(KEY, clock));
+      clockChecked.emit();
     }
   }
   if (answering) return;

@@ -11,6 +11,7 @@ import {
   type ReactElement,
 } from 'react';
 import { heldQuery, refreshQuery } from '../api/cache/localCache';
+import { clockChecked, serverNow } from '../api/contact';
 import { federationRecord } from '../api/federation';
 import { watchForeground } from '../helpers/foreground';
 import { strings } from '../i18n';
@@ -21,7 +22,7 @@ export interface FederationValue {
   name: string;
   timeZone: string;
   country: string | null;
-  /** The day in the federation's time zone. It changes at midnight. */
+  /** The day in the federation's time zone, by the server's clock. It changes at midnight. */
   today: string;
 }
 
@@ -32,14 +33,15 @@ const FederationContext = createContext<FederationValue | null>(null);
 
 function useToday(timeZone: string): string {
   const [tick, lookAgain] = useReducer((count: number) => count + 1, 0);
-  const today = dayIn(timeZone);
+  const today = dayIn(timeZone, serverNow());
   useEffect(() => {
     const midnight = startOfDayIn(timeZone, addDays(today, 1));
-    const wait = Math.min(midnight - Date.now(), LONGEST_WAIT_MS);
+    const wait = Math.min(midnight - serverNow(), LONGEST_WAIT_MS);
     const timer = setTimeout(lookAgain, wait);
     return () => clearTimeout(timer);
   }, [timeZone, today, tick]);
   useEffect(() => watchForeground(() => lookAgain()), []);
+  useEffect(() => clockChecked.listen(() => lookAgain()), []);
   return today;
 }
 

@@ -6,18 +6,14 @@ import {
 } from '@reduxjs/toolkit';
 import createSagaMiddleware from 'redux-saga';
 import { featureSagas } from '.';
+import { reportCrash } from '../helpers/crashReports';
 import { appReducer, type AppState } from '../reducers';
 
 export type AppDispatch = ThunkDispatch<AppState, undefined, UnknownAction>;
 export type AppStore = Store<AppState> & { dispatch: AppDispatch };
 
 export function startStore(): { store: AppStore; stop: () => void } {
-  const sagas = createSagaMiddleware({
-    onError: (error) => {
-      // Thrown afresh, it reaches the crash reports like any other uncaught error.
-      void Promise.reject(error);
-    },
-  });
+  const sagas = createSagaMiddleware();
   const store = configureStore({
     reducer: appReducer,
     // Both checks walk the whole state, which may hold a boundary of 100,000 vertices.
@@ -28,5 +24,6 @@ export function startStore(): { store: AppStore; stop: () => void } {
   });
   // Each runs by itself, so that a fault in one cannot stop the queue.
   const tasks = featureSagas.map((saga) => sagas.run(saga));
+  tasks.forEach((task) => void task.toPromise().catch(reportCrash));
   return { store, stop: () => tasks.forEach((task) => task.cancel()) };
 }
