@@ -1,0 +1,2 @@
+export { downloadsSaga } from './ledger';
+export { serveDownloads, type DownloadHandlers } from './worker';
