@@ -23,7 +23,8 @@ function side(a: Position, b: Position, c: Position): number {
   );
 }
 
-function runsMeet(first: Run, second: Run): boolean {
+function meetings(first: Run, second: Run): number {
+  let count = 0;
   const sameRing = first.ring === second.ring;
   const lastEdge = first.ring.length - 2;
   const { box } = second;
@@ -55,17 +56,19 @@ function runsMeet(first: Run, second: Run): boolean {
         side(a, b, c) * side(a, b, d),
         side(c, d, a) * side(c, d, b),
       );
-      if (straddle < 0) return true;
       // Two rings may touch at a point. They may not share an edge, nor may one touch itself.
       const inLine = side(a, b, c) === 0 && side(a, b, d) === 0;
-      if (straddle === 0 && (sameRing || inLine)) return true;
+      if (straddle < 0 || (straddle === 0 && (sameRing || inLine))) count += 1;
     }
   }
-  return false;
+  return count;
 }
 
-/** Whether a ring meets itself or crosses another. Rings must not repeat a corner in a row. */
-export function crossesItself(boundary: Boundary): boolean {
+/**
+ * How often a ring meets itself or crosses another, counted until `enough` is reached.
+ * Rings must not repeat a corner in a row.
+ */
+export function countCrossings(boundary: Boundary, enough: number): number {
   const runs: Run[] = [];
   for (const ring of ringsOf(boundary)) {
     for (let from = 0; from < ring.length - 1; from += EDGES_PER_RUN) {
@@ -77,9 +80,16 @@ export function crossesItself(boundary: Boundary): boolean {
   const tree = new Flatbush(runs.length, 8);
   for (const { box } of runs) tree.add(...box);
   tree.finish();
-  return runs.some((run, id) =>
-    tree
-      .search(...run.box)
-      .some((other) => other >= id && runsMeet(run, runs[other] as Run)),
-  );
+  let count = 0;
+  for (const [id, run] of runs.entries()) {
+    for (const other of tree.search(...run.box)) {
+      if (other >= id) count += meetings(run, runs[other] as Run);
+    }
+    if (count >= enough) break;
+  }
+  return count;
+}
+
+export function crossesItself(boundary: Boundary): boolean {
+  return countCrossings(boundary, 1) > 0;
 }

@@ -5,21 +5,25 @@ import {
   toPoint,
 } from '@hunting/core/geometry';
 import type { Geometry } from 'geojson';
-import { STEPS_PER_DEGREE } from './repair';
 
-/** A feature's shapes by kind, with coordinates rounded to the precision that grounds keep. */
+/** Coordinates are kept to 1e-7 of a degree, about a centimetre. */
+export const STEPS_PER_DEGREE = 1e7;
+
+/** A feature's shapes by kind. */
 export interface Outlines {
   polygons: PolygonRings[];
   lines: Position[][];
   points: number;
 }
 
-function rounded(positions: number[][]): Position[] {
-  for (const position of positions as Position[]) {
-    position[0] = Math.round(position[0] * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
-    position[1] = Math.round(position[1] * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
-  }
-  return positions as Position[];
+export function roundInPlace(polygons: PolygonRings[]): void {
+  for (const ring of polygons.flat())
+    for (const position of ring) {
+      position[0] =
+        Math.round(position[0] * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
+      position[1] =
+        Math.round(position[1] * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
+    }
 }
 
 export function outlinesOf(
@@ -31,18 +35,19 @@ export function outlinesOf(
       for (const part of geometry.geometries) outlinesOf(part, found);
       break;
     case 'Polygon':
-      found.polygons.push(geometry.coordinates.map(rounded));
+      found.polygons.push(geometry.coordinates as PolygonRings);
       break;
     case 'MultiPolygon':
       for (const rings of geometry.coordinates) {
-        found.polygons.push(rings.map(rounded));
+        found.polygons.push(rings as PolygonRings);
       }
       break;
     case 'LineString':
-      found.lines.push(rounded(geometry.coordinates));
+      found.lines.push(geometry.coordinates as Position[]);
       break;
     case 'MultiLineString':
-      for (const line of geometry.coordinates) found.lines.push(rounded(line));
+      for (const line of geometry.coordinates)
+        found.lines.push(line as Position[]);
       break;
     case 'Point':
     case 'MultiPoint':

@@ -15,15 +15,13 @@ import {
 import { limits } from '@hunting/core/limits';
 import { type MapFeature, MapFileError, readMapFile } from '../../../mapFiles';
 import { cellOf, chooseColumns } from './columns';
-import { encloseTrack, outlinesOf } from './outlines';
+import { encloseTrack, outlinesOf, roundInPlace } from './outlines';
 import { makeSound, type SoundBoundary, unite } from './repair';
 
 const REASONS = {
   point: 'A point, not an area.',
   line: 'A line. Tracks count only in a file with no areas.',
   empty: 'It has no coordinates.',
-  tooFewPoints: 'Too few points to enclose an area.',
-  noArea: 'It encloses no area.',
   longCode: `Its code is longer than ${REGISTRY_CODE_LENGTH} characters.`,
   noCode: 'It has no registry code.',
 };
@@ -127,15 +125,15 @@ function shapeOf(
   const { polygons, gapMetres } = isTrack
     ? encloseTrack(found.lines)
     : { polygons: found.polygons, gapMetres: 0 };
-  const vertices = checkVertices(polygons, label);
+  checkVertices(polygons, label);
+  roundInPlace(polygons);
   const sound = makeSound(polygons);
-  if (sound) return { ...sound, gapMetres };
-  return vertices < 3 ? REASONS.tooFewPoints : REASONS.noArea;
+  return typeof sound === 'string' ? sound : { ...sound, gapMetres };
 }
 
-function checkVertices(polygons: PolygonRings[], label: string): number {
+function checkVertices(polygons: PolygonRings[], label: string): void {
   const count = vertexCount({ type: 'MultiPolygon', coordinates: polygons });
-  if (count <= limits.verticesPerGround) return count;
+  if (count <= limits.verticesPerGround) return;
   throw new MapFileError(
     'too_many_vertices',
     `"${label}" has ${count.toLocaleString('en')} vertices. A ground can have at most ${limits.verticesPerGround.toLocaleString('en')}.`,

@@ -1,28 +1,19 @@
 import {
   type Boundary,
   boundaryOf,
-  boxContains,
-  boxOfPositions,
-  isInside,
-  isInsideRing,
-  type Point,
   type PolygonRings,
-  polygonsOf,
-  type Position,
-  type Ring,
 } from '@hunting/core/geometry';
-import { closeRing, crossesItself, turnOf } from '@hunting/core/grounds';
-import {
-  Clipper,
-  ClipType,
-  FillRule,
-  type Path64,
-  type PolyPath64,
-  PolyTree64,
-} from 'clipper2-ts';
+import { countCrossings } from '@hunting/core/grounds';
+import type { Geometry } from 'geojson';
+import initGeos from 'geos-wasm';
+import { geojsonToGeosGeom, geosGeomToGeojson } from 'geos-wasm/helpers';
+import { outlinesOf, STEPS_PER_DEGREE } from './outlines';
+import { closeRings, isSound } from './soundness';
 
-/** Coordinates are kept to 1e-7 of a degree, about a centimetre. */
-export const STEPS_PER_DEGREE = 1e7;
+/** Mending takes memory for each crossing, and a shape with this many is a scribble. */
+const MOST_CROSSINGS = 20_000;
+
+const geos = await initGeos();
 
 export interface SoundBoundary {
   boundary: Boundary;
@@ -31,109 +22,47 @@ export interface SoundBoundary {
 
 /**
  * Closes rings and mends crossings, stray holes and overlapping parts. A sound shape keeps its
- * vertices and their order. Null when nothing with an area is left.
+ * vertices and their order. Otherwise gives the reason that nothing could be made of it.
  */
-export function makeSound(polygons: PolygonRings[]): SoundBoundary | null {
-  let lostRing = false;
-  const closed = polygons
-    .map((rings) =>
-      rings.flatMap((corners) => {
-        const ring = closeRing(corners);
-        lostRing ||= !ring;
-        return ring ? [ring] : [];
-      }),
-    )
-    .filter((rings) => rings.length > 0);
-  if (closed.length === 0) return null;
+export function makeSound(polygons: PolygonRings[]): SoundBoundary | string {
+  const closed = closeRings(polygons);
+  if (closed.length === 0) return 'Too few points to enclose an area.';
   const boundary = boundaryOf(closed);
-  if (isSound(boundary)) return { boundary, repaired: lostRing };
-  const mended = unite(closed);
-  return mended && { boundary: mended, repaired: true };
-}
-
-export function isSound(boundary: Boundary): boolean {
-  const polygons = polygonsOf(boundary);
-  return (
-    !crossesItself(boundary) &&
-    polygons.every(holesLieWithin) &&
-    !partLiesInAnother(polygons)
-  );
-}
-
-/** Rings may touch at a vertex, so the middle of an edge tells better which side a ring is on. */
-function probeOf(ring: Ring): Point {
-  const [from, to] = ring as [Position, Position];
-  return { lon: (from[0] + to[0]) / 2, lat: (from[1] + to[1]) / 2 };
-}
-
-function holesLieWithin([outline = [], ...holes]: PolygonRings): boolean {
-  return (
-    turnOf(outline) !== 0 &&
-    holes.every((hole) => isInsideRing(probeOf(hole), outline)) &&
-    !partLiesInAnother(holes.map((hole) => [hole]))
-  );
-}
-
-function partLiesInAnother(polygons: PolygonRings[]): boolean {
-  if (polygons.length < 2) return false;
-  const parts = polygons.map((rings) => ({
-    shape: boundaryOf([rings]),
-    box: boxOfPositions(rings[0] as Ring),
-    probe: probeOf(rings[0] as Ring),
-  }));
-  return parts.some((part) =>
-    parts.some(
-      (other) =>
-        other !== part &&
-        boxContains(other.box, part.probe) &&
-        isInside(part.probe, other.shape),
-    ),
-  );
-}
-
-/** One shape covering all the parts, with the edges between them dissolved. */
-export function unite(polygons: PolygonRings[]): Boundary | null {
-  // Clipper works in whole numbers, and fastest in small ones.
-  const [originX, originY] = (polygons[0]?.[0]?.[0] ?? [0, 0]).map((degrees) =>
-    Math.round(degrees * STEPS_PER_DEGREE),
-  ) as Position;
-  const toPath = (ring: Ring): Path64 =>
-    ring.slice(1).map(([lon, lat]) => ({
-      x: Math.round(lon * STEPS_PER_DEGREE) - originX,
-      y: Math.round(lat * STEPS_PER_DEGREE) - originY,
-    }));
-  const toRing = ({ poly }: PolyPath64): Ring | null =>
-    closeRing(
-      (poly ?? []).map(({ x, y }) => [
-        (x + originX) / STEPS_PER_DEGREE,
-        (y + originY) / STEPS_PER_DEGREE,
-      ]),
-    );
-
-  const tree = new PolyTree64();
-  const filled = polygons.flatMap((rings) =>
-    Clipper.union(rings.map(toPath), FillRule.EvenOdd),
-  );
-  Clipper.booleanOpWithPolyTree(
-    ClipType.Union,
-    filled,
-    null,
-    tree,
-    FillRule.NonZero,
-  );
-
-  const parts: PolygonRings[] = [];
-  const outlines = childrenOf(tree);
-  for (const outline of outlines) {
-    const holes = childrenOf(outline);
-    const ring = toRing(outline);
-    if (ring) parts.push([ring, ...holes.map(toRing).filter((hole) => !!hole)]);
-    // An island in a hole is a part of its own.
-    outlines.push(...holes.flatMap(childrenOf));
+  if (isSound(boundary)) {
+    return {
+      boundary,
+      repaired: closed.flat().length < polygons.flat().length,
+    };
   }
-  return parts.length > 0 ? boundaryOf(parts) : null;
+  if (countCrossings(boundary, MOST_CROSSINGS) >= MOST_CROSSINGS) {
+    return 'It crosses itself too often to repair.';
+  }
+  const mended = unite(closed.flatMap(validParts));
+  return mended ? { boundary: mended, repaired: true } : 'It encloses no area.';
 }
 
-function childrenOf(node: PolyPath64): PolyPath64[] {
-  return Array.from({ length: node.count }, (_, index) => node.child(index));
+function validParts(rings: PolygonRings): PolygonRings[] {
+  return inGeos({ type: 'Polygon', coordinates: rings }, geos.GEOSMakeValid);
+}
+
+/** One shape covering all these sound parts, with the edges between them dissolved. */
+export function unite(parts: PolygonRings[]): Boundary | null {
+  if (parts.length === 0) return null;
+  const united = inGeos({ type: 'MultiPolygon', coordinates: parts }, (shape) =>
+    geos.GEOSUnaryUnionPrec(shape, 1 / STEPS_PER_DEGREE),
+  );
+  return united.length > 0 ? boundaryOf(united) : null;
+}
+
+function inGeos(
+  geometry: Geometry,
+  operation: (shape: number) => number,
+): PolygonRings[] {
+  const input = geojsonToGeosGeom(geometry, geos);
+  const output = operation(input);
+  geos.GEOSGeom_destroy(input);
+  if (!output) throw new Error('GEOS could not process a boundary');
+  const result = geosGeomToGeojson(output, geos) as Geometry;
+  geos.GEOSGeom_destroy(output);
+  return outlinesOf(result).polygons.filter((rings) => rings.length > 0);
 }
