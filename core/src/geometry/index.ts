@@ -3,5 +3,6 @@ export * from './box';
 export * from './coordinates';
 export { isInside, isInsideRing } from './inside';
 export * from './measure';
+export * from './mercator';
 export * from './shapes';
 export * from './simplify';

@@ -1,0 +1,41 @@
+import { colors } from './colors';
+
+/** Dark enough to carry a white symbol, and apart from the greens and browns of a basemap. */
+export const pinColors = {
+  feeder: '#8A4B00',
+  waterPoint: '#0B6BB0',
+  blind: '#0B6B20',
+  trailCamera: '#492ED1',
+  track: '#4A3428',
+  other: '#454558',
+  incident: '#C80057',
+  cluster: colors.indigo,
+  unsent: '#FFC23D',
+  overdue: colors.danger,
+  edge: 'rgba(20, 14, 60, 0.45)',
+} as const;
+
+export const mapColors = {
+  /** Shown where there are no tiles. */
+  blank: '#E9EBE3',
+  blankGrid: '#DADDD2',
+  casing: colors.surface,
+  dot: '#1467F2',
+  staleDot: colors.outline,
+  accuracyFill: 'rgba(20, 103, 242, 0.14)',
+  accuracyEdge: 'rgba(20, 103, 242, 0.55)',
+  halo: 'rgba(73, 46, 209, 0.28)',
+  plate: 'rgba(255, 255, 255, 0.92)',
+  line: colors.action,
+} as const;
+
+export const areaStyles = {
+  ground: {
+    stroke: colors.action,
+    width: 3.5,
+    fill: 'rgba(73, 46, 209, 0.08)',
+  },
+  selected: { stroke: colors.pink, width: 3.5, fill: 'rgba(226, 0, 98, 0.14)' },
+  muted: { stroke: colors.muted, width: 2, fill: 'rgba(92, 92, 107, 0.08)' },
+} as const;
+export type AreaTone = keyof typeof areaStyles;
