@@ -23,6 +23,17 @@ function side(a: Position, b: Position, c: Position): number {
   );
 }
 
+/** Whether two edges that touch run along each other. */
+function overlap(a: Position, b: Position, c: Position, d: Position): boolean {
+  const axis = a[0] === b[0] ? 1 : 0;
+  return (
+    side(a, b, c) === 0 &&
+    side(a, b, d) === 0 &&
+    Math.max(c[axis], d[axis]) > Math.min(a[axis], b[axis]) &&
+    Math.min(c[axis], d[axis]) < Math.max(a[axis], b[axis])
+  );
+}
+
 function meetings(first: Run, second: Run): number {
   let count = 0;
   const sameRing = first.ring === second.ring;
@@ -57,8 +68,8 @@ function meetings(first: Run, second: Run): number {
         side(c, d, a) * side(c, d, b),
       );
       // Two rings may touch at a point. They may not share an edge, nor may one touch itself.
-      const inLine = side(a, b, c) === 0 && side(a, b, d) === 0;
-      if (straddle < 0 || (straddle === 0 && (sameRing || inLine))) count += 1;
+      if (straddle < 0 || (straddle === 0 && (sameRing || overlap(a, b, c, d))))
+        count += 1;
     }
   }
   return count;

@@ -3,3 +3,4 @@ export * from './ground';
 export * from './preview';
 export * from './register';
 export * from './rings';
+export * from './order';

@@ -1,0 +1,17 @@
+import type { Ground } from '@hunting/core/grounds';
+import { groundChoice } from '../api/groundChoice';
+import { useGround } from './useGround';
+import { usePreference } from './usePreference';
+import type { WithUnsent } from './useUnsent';
+
+export interface ChosenGround {
+  /** Its `boundary` keeps its identity until the server has a new one. */
+  ground: WithUnsent<Ground> | null;
+  loading: boolean;
+}
+
+export function useChosenGround(): ChosenGround {
+  const [{ chosenId }, , read] = usePreference(groundChoice);
+  const { ground, loading } = useGround(chosenId);
+  return { ground, loading: !read || loading };
+}
