@@ -1,12 +1,5 @@
-import * as z from 'zod';
-import { defineList, type Identified } from '../../api/cache';
+import type { Incident } from '@hunting/core/incidents';
+import { ownIncidents } from '../../api/incidents';
 import type { UploadKind } from './types';
 
-export const incidentUploads: UploadKind<Identified> = {
-  list: defineList({
-    name: 'incidents',
-    path: '/incidents',
-    item: z.looseObject({ id: z.string() }),
-    access: 'member',
-  }),
-};
+export const incidentUploads: UploadKind<Incident> = { list: ownIncidents };

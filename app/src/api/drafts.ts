@@ -1,0 +1,29 @@
+import { readValue, removeValues, writeValue } from '../helpers/storage';
+import { unsentFolder } from '../helpers/storagePaths';
+import { queryClient } from './queryClient';
+
+// Beside the queue, so that signing out keeps a draft and deleting the account erases it.
+const keyOf = (accountId: string, name: string): string =>
+  `${unsentFolder(accountId)}/drafts/${name}`;
+
+export function draftExistsKey(accountId: string, name: string): unknown[] {
+  return ['device', accountId, 'drafts', name];
+}
+
+export function readDraft<Value>(
+  accountId: string,
+  name: string,
+): Promise<Value | null> {
+  return readValue<Value>(keyOf(accountId, name));
+}
+
+/** Null erases it. */
+export async function writeDraft(
+  accountId: string,
+  name: string,
+  value: unknown,
+): Promise<void> {
+  const key = keyOf(accountId, name);
+  await (value === null ? removeValues([key]) : writeValue(key, value));
+  queryClient.setQueryData(draftExistsKey(accountId, name), value !== null);
+}

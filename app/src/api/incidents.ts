@@ -1,0 +1,47 @@
+import {
+  incidentCaseSchema,
+  incidentSchema,
+  type IncidentCase,
+  type Review,
+} from '@hunting/core/incidents';
+import { defineList } from './cache';
+import { ApiFailure, request, requestBytes, type Query } from './client';
+
+export const TRIAGE_PATH = '/staff/incidents';
+
+export const ownIncidents = defineList({
+  name: 'incidents',
+  path: '/incidents',
+  item: incidentSchema,
+  access: 'member',
+});
+
+export function reviewIncident(
+  id: string,
+  review: Review,
+): Promise<IncidentCase> {
+  return request({
+    method: 'PUT',
+    path: `${TRIAGE_PATH}/${id}`,
+    body: review,
+    schema: incidentCaseSchema,
+  });
+}
+
+const EXPORT_DEADLINE_MS = 60_000;
+
+export async function fetchExport(
+  path: string,
+  query: Query,
+  mimeType: string,
+): Promise<Uint8Array<ArrayBuffer>> {
+  const { bytes, headers } = await requestBytes({
+    path,
+    query,
+    deadlineMs: EXPORT_DEADLINE_MS,
+  });
+  // A captive portal answers 200 with its own page.
+  if (!headers['content-type']?.startsWith(mimeType))
+    throw new ApiFailure('unreachable');
+  return bytes as Uint8Array<ArrayBuffer>;
+}
