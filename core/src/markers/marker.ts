@@ -27,6 +27,7 @@ export const markerLimits = {
   checkNote: 200,
   checkIntervalDays: 365,
   checks: 1000,
+  batch: 250,
 } as const;
 
 export const markerCheckSchema = z.object({
@@ -84,12 +85,20 @@ export const newMarkerSchema = markerFieldsSchema
   });
 export type NewMarker = z.infer<typeof newMarkerSchema>;
 
-/** Checks and photos change one by one, so that two phones never overwrite each other's. */
+export const markerBatchSchema = z.object({
+  items: z
+    .array(newMarkerSchema.required({ id: true }))
+    .max(
+      markerLimits.batch,
+      `Send at most ${markerLimits.batch} markers at once`,
+    ),
+});
+
+/** Checks come and go one by one, so that two phones never overwrite each other's. */
 export const markerChangesSchema = markerFieldsSchema
   .extend({
     added_checks: z.array(markerCheckSchema).max(markerLimits.checks),
     removed_check_ids: z.array(idSchema).max(markerLimits.checks),
-    removed_photo_ids: z.array(idSchema).max(100),
   })
   .partial()
   .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), {

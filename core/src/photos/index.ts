@@ -40,3 +40,21 @@ export function photoIdOf(path: string): string {
 export function thumbnailPath(path: string): string {
   return `${path}/thumbnail`;
 }
+
+/** The paths of a record's photos, followed by those that its unsent photos will have. */
+export function photoPathsOf(
+  kind: PhotoRecordKind,
+  record: {
+    id: string;
+    photo_paths: readonly string[];
+    unsent?: { photoIds: readonly string[] };
+  },
+): string[] {
+  const unsent = record.unsent?.photoIds ?? [];
+  return [
+    ...new Set([
+      ...record.photo_paths,
+      ...unsent.map((photoId) => photoPath(kind, record.id, photoId)),
+    ]),
+  ];
+}

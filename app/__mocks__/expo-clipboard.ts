@@ -1,0 +1,6 @@
+import { handover } from './device/handover';
+
+export async function setStringAsync(text: string): Promise<boolean> {
+  handover.clipboard = text;
+  return true;
+}

@@ -1,0 +1,81 @@
+import { describe, expect, test } from 'vitest';
+import {
+  importKeyOf,
+  isOverdue,
+  markerChangesSchema,
+  newWaypoints,
+  upkeepOf,
+} from '../src/markers';
+
+describe('upkeep', () => {
+  const zone = 'Europe/Madrid';
+  const marker = {
+    check_interval_days: 7,
+    checks: [],
+    created_at: '2027-03-01T23:30:00Z',
+  };
+
+  test("a marker never checked counts from the federation's day of its making", () => {
+    expect(upkeepOf(marker, '2027-03-05', zone)).toEqual({
+      dueOn: '2027-03-09',
+      daysOverdue: -4,
+    });
+  });
+
+  test('it is overdue from the day after it is due', () => {
+    const checked = {
+      ...marker,
+      checks: [
+        { id: 'b', checked_on: '2027-03-25', note: '' },
+        { id: 'a', checked_on: '2027-03-02', note: '' },
+      ],
+    };
+    expect(isOverdue(upkeepOf(checked, '2027-04-01', zone))).toBe(false);
+    expect(isOverdue(upkeepOf(checked, '2027-04-02', zone))).toBe(true);
+  });
+
+  test('with no interval it is never due', () => {
+    const free = { ...marker, check_interval_days: null };
+    expect(upkeepOf(free, '2040-01-01', zone)).toBeNull();
+  });
+});
+
+describe('importing again', () => {
+  const point = (name, lat = 42.8) =>
+    ({ type: 'other', name, notes: '', lat, lon: -1.45 }) as const;
+  const imported = (waypoint) => ({
+    ...waypoint,
+    import_key: importKeyOf(waypoint),
+  });
+
+  test('finds nothing new, even after a rename or a drag', () => {
+    const file = [point('A'), point('B', 42.9), point('C', 43)];
+    const markers = file.map(imported);
+    markers[1].name = 'Renamed';
+    markers[2].lat = 43.001;
+    expect(newWaypoints(file, markers)).toEqual([]);
+  });
+
+  test('knows our own export of a marker made by hand', () => {
+    const marker = { ...point('A'), import_key: null };
+    expect(newWaypoints([point('A')], [marker])).toEqual([]);
+  });
+
+  test('brings back the one that was deleted from a shared spot', () => {
+    const file = [point('Feeder'), point('Camera')];
+    expect(newWaypoints(file, [])).toEqual(file);
+    expect(newWaypoints(file, [imported(file[1])])).toEqual([file[0]]);
+  });
+
+  test('a namesake elsewhere is new', () => {
+    const elsewhere = point('001', 42.81);
+    expect(newWaypoints([elsewhere], [imported(point('001'))])).toEqual([
+      elsewhere,
+    ]);
+  });
+});
+
+test('an edit holds only what was sent, and never half a position', () => {
+  expect(markerChangesSchema.parse({ name: ' Oak ' })).toEqual({ name: 'Oak' });
+  expect(markerChangesSchema.safeParse({ lat: 1 }).success).toBe(false);
+});
