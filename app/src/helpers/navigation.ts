@@ -48,6 +48,11 @@ export function openTab(tab: TabName, params?: object): void {
   );
 }
 
+/** Forgets every open screen, so that the next account finds none of the last one's. */
+export function resetNavigation(): void {
+  navigationRef.resetRoot({ routes: [{ name: 'Tabs' }] });
+}
+
 /** Opens a screen from outside any screen, as a notification does. */
 export function openScreen<Name extends ScreenName>(
   name: Name,

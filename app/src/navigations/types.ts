@@ -1,6 +1,6 @@
 import type { Access } from '@hunting/core/api';
 import type { ComponentType } from 'react';
-import type { IconName } from '../constants/icons';
+import type { MenuEntry } from '../context/menus';
 import type { ScreenName, ScreenProps } from '../helpers/navigation';
 
 export interface ScreenEntry<Name extends ScreenName = ScreenName> {
@@ -11,17 +11,6 @@ export interface ScreenEntry<Name extends ScreenName = ScreenName> {
   /** Params that are numbers: a web address gives them back as text. */
   numberParams?: string[];
   hideTabBar?: boolean;
-}
-
-export interface MenuEntry {
-  screen: ScreenName;
-  label: string;
-  description?: string;
-  icon: IconName;
-  /** Lower comes first. */
-  order: number;
-  /** A hook that counts what is unread or waiting. Called only with access. */
-  useCount?: () => number;
 }
 
 export interface FeatureRoutes {

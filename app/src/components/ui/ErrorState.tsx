@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { isUnreachable } from '../../api/failure';
+import { failureMessage } from '../../api/failureMessage';
 import { strings } from '../../i18n';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
-import { failureMessage, isUnreachable, type Source } from './loading';
+import type { Source } from './source';
 import { SkeletonCards } from './Skeleton';
 
 interface Props {

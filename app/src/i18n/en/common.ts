@@ -42,6 +42,10 @@ export const common = {
   keepEditing: 'Keep editing',
   membersOnly: 'Members only',
   lockedLabel: (label: string): string => `${label}, members only`,
+  storageProblems: {
+    newer_format: { title: 'Update the app', message: 'A newer version saved the data on this phone. Nothing has been changed or lost.' },
+    unreadable: { title: 'This phone’s storage could not be read', message: 'Unlock the phone or free some space, then try again. Nothing has been changed.' },
+  },
   tabs: {
     Calendar: 'Calendar',
     Map: 'Map',

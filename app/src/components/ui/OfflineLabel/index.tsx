@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { strings } from '../../../i18n';
 import { tones } from '../../../theme';
 import { Icon } from '../Icon';
-import type { Source } from '../loading';
+import type { Source } from '../source';
 import { Text } from '../Text';
 import { styles } from './styles';
 

@@ -3,7 +3,7 @@ import { RefreshControl, View, type RefreshControlProps } from 'react-native';
 import { colors } from '../../../theme';
 import { FloatingAction, type MainAction } from '../FloatingAction';
 import { KeyboardAware } from '../KeyboardAware';
-import type { Source } from '../loading';
+import type { Source } from '../source';
 import { OfflineLabel } from '../OfflineLabel';
 import { styles } from './styles';
 

@@ -90,7 +90,6 @@ export function SheetFrame({ visible, title, onClose, onHidden, footer, flush, t
       backdropTransitionOutTiming={SLIDE_MS}
       useNativeDriver={Platform.OS !== 'web'}
       statusBarTranslucent
-      navigationBarTranslucent
       style={styles.modal}
     >
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={[styles.dock, { paddingTop: insets.top + spacing.xl }]}>

@@ -1,0 +1,29 @@
+import { createNativeStackNavigator, type NativeStackHeaderProps } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { AccessGate } from '../components/AccessGate';
+import { Header } from '../components/ui';
+import type { ParamList, TabName } from '../helpers/navigation';
+import { accessOf, screensOfTab } from './screens';
+
+const Stack = createNativeStackNavigator<ParamList>();
+
+function header({ options, back, navigation }: NativeStackHeaderProps): ReactElement {
+  const canGoBack = back !== undefined;
+  return (
+    <Header title={options.title ?? ''} onBack={canGoBack ? navigation.goBack : undefined} actions={options.headerRight?.({ canGoBack })} />
+  );
+}
+
+export function TabStack({ tab }: { tab: TabName }): ReactElement {
+  return (
+    <Stack.Navigator
+      initialRouteName={tab}
+      screenOptions={{ header }}
+      screenLayout={({ route, children }) => <AccessGate access={accessOf(route.name)}>{children}</AccessGate>}
+    >
+      {screensOfTab(tab).map(([name, { component, title }]) => (
+        <Stack.Screen key={name} name={name} component={component} options={{ title }} />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,34 @@
+import { getPathFromState, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
+import { Platform } from 'react-native';
+import { screensOfTab, tabs } from './screens';
+
+const pathOf = (name: string): string => name.replace(/(?<=[a-z])(?=[A-Z])/g, '-').toLowerCase();
+
+const tabPaths = tabs.map((tab) => {
+  const paths = screensOfTab(tab).map(([name, { numberParams = [] }]) => [
+    name,
+    {
+      path: name === tab ? '' : pathOf(name),
+      parse: Object.fromEntries(numberParams.map((param) => [param, Number])),
+    },
+  ]);
+  return [`${tab}Tab`, { path: pathOf(tab), initialRouteName: tab, screens: Object.fromEntries(paths) }];
+});
+
+/** A reload sends the address to the server, and a position must not go with it. */
+function withoutPosition(address: string): string {
+  const [path = '', query = ''] = address.split('?');
+  const kept = query.split('&').filter((pair) => pair !== '' && !/^(lat|lon)=/.test(pair));
+  return kept.length > 0 ? `${path}?${kept.join('&')}` : path;
+}
+
+/** Addresses such as `/app/more/regulations`, so that Back and reload work in a browser. */
+export const linking: LinkingOptions<ParamListBase> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  config: {
+    path: 'app',
+    screens: { Welcome: 'welcome', Tabs: { screens: Object.fromEntries(tabPaths) } },
+  },
+  getPathFromState: (state, config) => withoutPosition(getPathFromState(state, config)),
+};
