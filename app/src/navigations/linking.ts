@@ -1,6 +1,8 @@
-import { getPathFromState, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
+import { getPathFromState, type LinkingOptions, type NavigatorScreenParams, type ParamListBase } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import { screensOfTab, tabs } from './screens';
+
+type RootParams = ParamListBase & { Tabs: NavigatorScreenParams<ParamListBase> };
 
 const pathOf = (name: string): string => name.replace(/(?<=[a-z])(?=[A-Z])/g, '-').toLowerCase();
 
@@ -23,7 +25,7 @@ function withoutPosition(address: string): string {
 }
 
 /** Addresses such as `/app/more/regulations`, so that Back and reload work in a browser. */
-export const linking: LinkingOptions<ParamListBase> = {
+export const linking: LinkingOptions<RootParams> = {
   enabled: Platform.OS === 'web',
   prefixes: [],
   config: {

@@ -17,7 +17,7 @@ export function MembershipMessage({ step }: { step: MembershipStep }): ReactElem
 
   const check = useAction(strings.common.loadFailed, async () => {
     const fresh = await fetchProfile();
-    await setProfile(fresh);
+    setProfile(fresh);
     if (fresh.verification_requested_at) toast.info(gate.checked);
   });
 

@@ -2,6 +2,7 @@ export { ChipsField, SelectField, SwitchField } from './choiceFields';
 export { DateField, DateTimeField } from './dateFields';
 export { FieldFrame, PickerBox } from './FieldFrame';
 export { Form, type Removal } from './Form';
+export { ListEditor, type Editing } from './ListEditor';
 export { Select } from './Select';
 export { SwitchRow } from './SwitchRow';
 export { LabelledInput, NumberField, TextField } from './TextField';

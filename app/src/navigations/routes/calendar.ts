@@ -1,3 +1,27 @@
+import { strings } from '../../i18n';
+import { CalendarScreen } from '../../screens/CalendarScreen';
+import { EventDetailScreen } from '../../screens/EventDetailScreen';
+import { EventEditorScreen } from '../../screens/EventEditorScreen';
+import { StaffEventsScreen } from '../../screens/StaffEventsScreen';
 import type { FeatureRoutes } from '../types';
 
-export const calendarRoutes: FeatureRoutes = {};
+declare global {
+  interface ScreenParams {
+    Calendar: undefined;
+    EventDetail: { id: string };
+    StaffEvents: undefined;
+    EventEditor: { id?: string } | undefined;
+  }
+}
+
+const { event, staff } = strings.calendar;
+
+export const calendarRoutes: FeatureRoutes = {
+  screens: {
+    Calendar: { component: CalendarScreen, title: strings.common.tabs.Calendar, access: 'anyone' },
+    EventDetail: { component: EventDetailScreen, title: event, access: 'anyone' },
+    StaffEvents: { component: StaffEventsScreen, title: staff.title, access: 'staff' },
+    EventEditor: { component: EventEditorScreen, title: event, access: 'staff' },
+  },
+  staffMenu: [{ screen: 'StaffEvents', label: staff.title, description: staff.description, icon: 'calendar-edit', order: 50 }],
+};

@@ -1,3 +1,24 @@
+import { strings } from '../../i18n';
+import { ContactEditorScreen } from '../../screens/ContactEditorScreen';
+import { DirectoryScreen } from '../../screens/DirectoryScreen';
+import { StaffContactsScreen } from '../../screens/StaffContactsScreen';
 import type { FeatureRoutes } from '../types';
 
-export const directoryRoutes: FeatureRoutes = {};
+declare global {
+  interface ScreenParams {
+    Directory: undefined;
+    StaffContacts: undefined;
+    ContactEditor: { id?: string } | undefined;
+  }
+}
+
+const { staff } = strings.directory;
+
+export const directoryRoutes: FeatureRoutes = {
+  screens: {
+    Directory: { component: DirectoryScreen, title: strings.common.tabs.Directory, access: 'anyone' },
+    StaffContacts: { component: StaffContactsScreen, title: staff.title, access: 'staff' },
+    ContactEditor: { component: ContactEditorScreen, title: staff.editor, access: 'staff' },
+  },
+  staffMenu: [{ screen: 'StaffContacts', label: staff.title, description: staff.description, icon: 'phone-outline', order: 100 }],
+};

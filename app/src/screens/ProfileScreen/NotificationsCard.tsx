@@ -14,7 +14,7 @@ function Toggle({ name, saved }: { name: keyof ProfileChanges; saved: boolean })
   const [wanted, setWanted] = useState(saved);
   const { run, running } = useAction(strings.common.notSaved, async (value: boolean) => {
     setWanted(value);
-    await setProfile(await changeProfile({ [name]: value }));
+    setProfile(await changeProfile({ [name]: value }));
   });
   return <SwitchRow label={toggles[name]} value={running ? wanted : saved} onChange={(value) => running || run(value)} />;
 }

@@ -22,7 +22,7 @@ export function VerificationScreen({ navigation }: ScreenProps<'Verification'>):
   const verifiedBefore = Boolean(profile?.membership_expires);
 
   async function send(request: VerificationRequest): Promise<void> {
-    await setProfile(await requestVerification(request));
+    setProfile(await requestVerification(request));
     toast.success(text.sent, text.sentDetail);
     navigation.goBack();
   }

@@ -10,6 +10,7 @@ const looks = {
   plain: { fill: colors.transparent, ink: colors.primary },
   tonal: { fill: colors.tint, ink: colors.indigo },
   filled: { fill: colors.primary, ink: colors.onDark },
+  urgent: { fill: colors.danger, ink: colors.onDark },
   danger: { fill: colors.transparent, ink: colors.danger },
   header: { fill: colors.transparent, ink: colors.onDark },
   floating: { fill: colors.surface, ink: colors.indigo },

@@ -1,0 +1,4 @@
+import { eventSchema } from '@hunting/core/events';
+import { defineList } from './cache';
+
+export const eventsList = defineList({ name: 'events', path: '/events', item: eventSchema, access: 'anyone' });

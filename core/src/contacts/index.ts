@@ -1,0 +1,40 @@
+import * as z from 'zod';
+import { idSchema, optionalText, requiredText } from '../api';
+import { foldText } from '../text';
+
+export const contactGroups = ['federation_offices', 'official_bodies', 'emergency', 'other'] as const;
+export type ContactGroup = (typeof contactGroups)[number];
+
+const groupSchema = z.enum(contactGroups, 'Choose a group');
+
+export const contactSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  group: groupSchema,
+  /** What to dial: E.164, or the digits of a short number such as 112. */
+  phone_e164: z.string(),
+  /** What to show. The server formats it, so phones need no numbering plans. */
+  phone_display: z.string(),
+  notes: z.string().nullable(),
+  sort: z.number(),
+});
+export type Contact = z.infer<typeof contactSchema>;
+
+const SORT_RULE = 'Enter a whole number from 0 to 9999';
+
+export const contactInputSchema = z.object({
+  name: requiredText('Name', 120),
+  group: groupSchema,
+  /** As people write it; the server stores it in E.164. */
+  phone_e164: requiredText('Phone number', 40),
+  notes: optionalText('Notes', 300).nullish(),
+  sort: z.int(SORT_RULE).min(0, SORT_RULE).max(9999, SORT_RULE).nullish(),
+});
+export type ContactInput = z.infer<typeof contactInputSchema>;
+
+export function inDirectoryOrder(contacts: readonly Contact[]): Contact[] {
+  return contacts
+    .map((contact) => ({ contact, name: foldText(contact.name) }))
+    .sort((a, b) => a.contact.sort - b.contact.sort || Number(a.name > b.name) - Number(a.name < b.name))
+    .map(({ contact }) => contact);
+}

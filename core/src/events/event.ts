@@ -1,0 +1,37 @@
+import * as z from 'zod';
+import { idSchema, instantSchema, optionalText, requiredText } from '../api';
+
+export const eventCategories = ['competition', 'season_date', 'meeting', 'other'] as const;
+export type EventCategory = (typeof eventCategories)[number];
+
+export const EVENT_DESCRIPTION_LIMIT = 4000;
+
+const categorySchema = z.enum(eventCategories, 'Choose a category');
+
+export const eventSchema = z.object({
+  id: idSchema,
+  title: z.string(),
+  category: categorySchema,
+  starts_at: instantSchema,
+  ends_at: instantSchema,
+  place: z.string().nullable(),
+  description: z.string(),
+  competition_id: idSchema.nullable(),
+});
+export type CalendarEvent = z.infer<typeof eventSchema>;
+
+export const eventInputSchema = z
+  .object({
+    title: requiredText('Title', 160),
+    category: categorySchema,
+    starts_at: instantSchema,
+    ends_at: instantSchema,
+    place: optionalText('Place', 200).nullish(),
+    description: optionalText('Description', EVENT_DESCRIPTION_LIMIT).default(''),
+    competition_id: idSchema.nullish(),
+  })
+  .refine(({ starts_at, ends_at }) => !(Date.parse(ends_at) < Date.parse(starts_at)), {
+    path: ['ends_at'],
+    error: 'The end cannot be before the start',
+  });
+export type EventInput = z.infer<typeof eventInputSchema>;
