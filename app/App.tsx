@@ -1,20 +1,33 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import { KitProvider } from './src/components/ui';
 import { DataProvider } from './src/context';
+import { startCrashReports } from './src/helpers/crashReports';
 import { Gate } from './src/navigations/Gate';
-import { StorageProblemScreen } from './src/screens/StorageProblemScreen';
+import { ProblemScreen } from './src/screens/ProblemScreen';
+import { CrashBoundary } from './src/screens/ProblemScreen/CrashBoundary';
 
-export function App(): ReactElement {
+startCrashReports();
+
+export default function App(): ReactElement {
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <StatusBar style="light" />
-      <KitProvider>
-        <DataProvider renderProblem={(problem, retry) => <StorageProblemScreen problem={problem} onRetry={retry} />}>
-          <Gate />
-        </DataProvider>
-      </KitProvider>
-    </SafeAreaProvider>
+    <CrashBoundary>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="light" />
+        <KitProvider>
+          <DataProvider
+            renderProblem={(problem, retry) => (
+              <ProblemScreen problem={problem} onRetry={retry} />
+            )}
+          >
+            <Gate />
+          </DataProvider>
+        </KitProvider>
+      </SafeAreaProvider>
+    </CrashBoundary>
   );
 }

@@ -1,10 +1,19 @@
-import { getPathFromState, type LinkingOptions, type NavigatorScreenParams, type ParamListBase } from '@react-navigation/native';
+import {
+  getPathFromState,
+  type LinkingOptions,
+  type NavigatorScreenParams,
+  type ParamListBase,
+} from '@react-navigation/native';
 import { Platform } from 'react-native';
 import { screensOfTab, tabs } from './screens';
 
-type RootParams = ParamListBase & { Tabs: NavigatorScreenParams<ParamListBase> };
+type RootParams = {
+  Welcome: undefined;
+  Tabs: NavigatorScreenParams<ParamListBase>;
+};
 
-const pathOf = (name: string): string => name.replace(/(?<=[a-z])(?=[A-Z])/g, '-').toLowerCase();
+const pathOf = (name: string): string =>
+  name.replace(/(?<=[a-z])(?=[A-Z])/g, '-').toLowerCase();
 
 const tabPaths = tabs.map((tab) => {
   const paths = screensOfTab(tab).map(([name, { numberParams = [] }]) => [
@@ -14,13 +23,22 @@ const tabPaths = tabs.map((tab) => {
       parse: Object.fromEntries(numberParams.map((param) => [param, Number])),
     },
   ]);
-  return [`${tab}Tab`, { path: pathOf(tab), initialRouteName: tab, screens: Object.fromEntries(paths) }];
+  return [
+    `${tab}Tab`,
+    {
+      path: pathOf(tab),
+      initialRouteName: tab,
+      screens: Object.fromEntries(paths),
+    },
+  ];
 });
 
 /** A reload sends the address to the server, and a position must not go with it. */
 function withoutPosition(address: string): string {
   const [path = '', query = ''] = address.split('?');
-  const kept = query.split('&').filter((pair) => pair !== '' && !/^(lat|lon)=/.test(pair));
+  const kept = query
+    .split('&')
+    .filter((pair) => pair !== '' && !/^(lat|lon)=/.test(pair));
   return kept.length > 0 ? `${path}?${kept.join('&')}` : path;
 }
 
@@ -30,7 +48,11 @@ export const linking: LinkingOptions<RootParams> = {
   prefixes: [],
   config: {
     path: 'app',
-    screens: { Welcome: 'welcome', Tabs: { screens: Object.fromEntries(tabPaths) } },
+    screens: {
+      Welcome: 'welcome',
+      Tabs: { screens: Object.fromEntries(tabPaths) },
+    },
   },
-  getPathFromState: (state, config) => withoutPosition(getPathFromState(state, config)),
+  getPathFromState: (state, config) =>
+    withoutPosition(getPathFromState(state, config)),
 };

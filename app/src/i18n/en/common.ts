@@ -26,7 +26,14 @@ export const common = {
   chooseDateAndTime: 'Choose a date and a time',
   notDeleted: 'Not deleted',
   /** Patterns for moment's `calendar`. */
-  lastUpdatedFormats: { sameDay: '[today at] HH:mm', lastDay: '[yesterday at] HH:mm', lastWeek: 'ddd [at] HH:mm', nextDay: 'D MMM YYYY', nextWeek: 'D MMM YYYY', sameElse: 'D MMM YYYY' },
+  lastUpdatedFormats: {
+    sameDay: '[today at] HH:mm',
+    lastDay: '[yesterday at] HH:mm',
+    lastWeek: 'ddd [at] HH:mm',
+    nextDay: 'D MMM YYYY',
+    nextWeek: 'D MMM YYYY',
+    sameElse: 'D MMM YYYY',
+  },
   counter: (used: number, max: number): string => `${used} / ${max}`,
   loadFailed: 'This could not be loaded',
   checkConnection: 'Check your connection and try again.',
@@ -42,10 +49,6 @@ export const common = {
   keepEditing: 'Keep editing',
   membersOnly: 'Members only',
   lockedLabel: (label: string): string => `${label}, members only`,
-  storageProblems: {
-    newer_format: { title: 'Update the app', message: 'A newer version saved the data on this phone. Nothing has been changed or lost.' },
-    unreadable: { title: 'This phone’s storage could not be read', message: 'Unlock the phone or free some space, then try again. Nothing has been changed.' },
-  },
   tabs: {
     Calendar: 'Calendar',
     Map: 'Map',
