@@ -9,6 +9,7 @@ import type { ListedGround } from '../../hooks/useGrounds';
 import { strings } from '../../i18n';
 import { colors } from '../../theme';
 import { Card, IconButton, MenuRow } from '../ui';
+import { unsentLabel } from '../UnsentStatus';
 import { styles } from './styles';
 
 interface Props {
@@ -31,7 +32,7 @@ function detailsOf(
     strings.grounds.hectares(area_ha),
     metres !== null &&
       (metres === 0 ? words.aroundYou : words.away(formatDistance(metres))),
-    unsent && (unsent.state === 'not_sent' ? words.notSent : words.queued),
+    unsent && unsentLabel(unsent),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -32,10 +32,9 @@ export const grounds = {
     notOnPhone: (name: string): string =>
       `${name} is not on this phone yet. Connect once to download its boundary.`,
     notChosen: 'Ground not changed',
+    archivedTitle: 'Your ground has left the register',
     archived: (name: string): string =>
       `${name} is no longer in the official register. Its last boundary is still shown.`,
-    queued: 'Waiting to send',
-    notSent: 'Not sent',
   },
   editor: {
     title: 'My ground',
@@ -54,6 +53,7 @@ export const grounds = {
     crossing: 'The edges cross. Drag a corner, or undo.',
     undo: 'Undo',
     here: 'Add a corner at my position',
+    atCentre: 'Add a corner at the middle of the map',
     next: 'Finish',
     nameTitle: 'Name your ground',
     saved: 'Ground saved',

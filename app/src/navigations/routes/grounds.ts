@@ -1,3 +1,57 @@
+import { ChosenGroundKeeper } from '../../components/ChosenGroundKeeper';
+import { strings } from '../../i18n';
+import { GroundDrawScreen } from '../../screens/GroundDrawScreen';
+import { GroundEditorScreen } from '../../screens/GroundEditorScreen';
+import { GroundImportScreen } from '../../screens/GroundImportScreen';
+import { RegisterImportScreen } from '../../screens/RegisterImportScreen';
 import type { FeatureRoutes } from '../types';
 
-export const groundsRoutes: FeatureRoutes = {};
+declare global {
+  interface ScreenParams {
+    GroundDraw: undefined;
+    GroundImport: undefined;
+    GroundEditor: { id: string };
+    RegisterImport: undefined;
+  }
+}
+
+const words = strings.grounds;
+
+export const groundsRoutes: FeatureRoutes = {
+  screens: {
+    GroundDraw: {
+      component: GroundDrawScreen,
+      title: words.draw.title,
+      access: 'member',
+      hideTabBar: true,
+    },
+    GroundImport: {
+      component: GroundImportScreen,
+      title: words.import.title,
+      access: 'member',
+      hideTabBar: true,
+    },
+    GroundEditor: {
+      component: GroundEditorScreen,
+      title: words.editor.title,
+      access: 'member',
+      hideTabBar: true,
+    },
+    RegisterImport: {
+      component: RegisterImportScreen,
+      title: words.register.title,
+      access: 'staff',
+      hideTabBar: true,
+    },
+  },
+  staffMenu: [
+    {
+      screen: 'RegisterImport',
+      label: words.register.title,
+      description: words.register.menuDescription,
+      icon: 'vector-polygon',
+      order: 90,
+    },
+  ],
+  rootComponents: [ChosenGroundKeeper],
+};

@@ -1,0 +1,41 @@
+import type { SkippedFeature } from '@hunting/core/grounds';
+import { useMemo, type ReactElement } from 'react';
+import { strings } from '../../i18n';
+import { Button, List, Sheet, Text, useSheet } from '../ui';
+
+/** Says how much of the file is left out, and opens the list of it. */
+export function SkippedRow({
+  skipped,
+}: {
+  skipped: SkippedFeature[];
+}): ReactElement | null {
+  const words = strings.grounds.file;
+  const sheet = useSheet();
+  const items = useMemo(
+    () => skipped.map((item, index) => ({ ...item, id: String(index) })),
+    [skipped],
+  );
+  if (items.length === 0) return null;
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon="alert-outline"
+        label={words.skipped(items.length)}
+        onPress={sheet.open}
+      />
+      <Sheet tall flush title={words.skippedTitle} {...sheet.props}>
+        <List
+          items={items}
+          empty={{ title: words.skippedTitle }}
+          renderItem={({ name, reason }) => (
+            <>
+              <Text variant="strong">{name}</Text>
+              <Text variant="caption">{reason}</Text>
+            </>
+          )}
+        />
+      </Sheet>
+    </>
+  );
+}

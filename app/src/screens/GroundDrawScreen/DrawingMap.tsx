@@ -1,0 +1,128 @@
+import { boxAround, joinBoxes, toPoint } from '@hunting/core/geometry';
+import { hasLowAccuracy } from '@hunting/core/position';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  type MapArea,
+  type MapPin,
+  type MapRegion,
+  MapView,
+  type MapViewHandle,
+} from '../../components/MapView';
+import { middleOfView } from '../../components/MapView/viewport';
+import { Icon, IconButton, Stack } from '../../components/ui';
+import { useChosenGround } from '../../hooks/useChosenGround';
+import { useFirstFix } from '../../hooks/useFirstFix';
+import { useGrounds } from '../../hooks/useGrounds';
+import { useLocation } from '../../hooks/useLocation';
+import { strings } from '../../i18n';
+import { colors } from '../../theme';
+import { styles } from './styles';
+import type { Drawing } from './useDrawing';
+
+const AROUND_ME_METRES = 900;
+
+export function DrawingMap({ drawing }: { drawing: Drawing }): ReactElement {
+  const words = strings.grounds.draw;
+  const { corners, boundary, crossing } = drawing;
+  const map = useRef<MapViewHandle>(null);
+  const region = useRef<MapRegion>(null);
+  const { fix } = useLocation();
+  const firstFix = useFirstFix();
+  const { ground: chosen } = useChosenGround();
+  const known = useGrounds().items;
+  const [touched, setTouched] = useState(false);
+
+  const start = useMemo(() => {
+    if (firstFix) return boxAround(firstFix, AROUND_ME_METRES);
+    return (
+      chosen?.bbox ??
+      (known.length > 0 ? joinBoxes(known.map(({ bbox }) => bbox)) : null)
+    );
+  }, [firstFix, chosen?.bbox, known]);
+  if (corners.length > 0 && !touched) setTouched(true);
+
+  const neighbour = chosen?.boundary;
+  const areas = useMemo(() => {
+    const shown: MapArea[] = [];
+    if (neighbour)
+      shown.push({ id: 'chosen', boundary: neighbour, tone: 'muted' });
+    if (boundary)
+      shown.push({
+        id: 'drawn',
+        boundary,
+        tone: crossing ? 'selected' : 'ground',
+      });
+    return shown;
+  }, [neighbour, boundary, crossing]);
+  const lines = useMemo(
+    () =>
+      corners.length === 2 ? [{ id: 'first-edge', positions: corners }] : [],
+    [corners],
+  );
+  const pins = useMemo(
+    () =>
+      corners.map((corner, index): MapPin => ({
+        ...toPoint(corner),
+        id: String(index),
+        symbol: 'corner',
+        label: words.corner(index + 1),
+        draggable: true,
+      })),
+    [corners, words],
+  );
+
+  return (
+    <View style={styles.map}>
+      <MapView
+        ref={map}
+        label={words.map}
+        fitBox={touched ? null : start}
+        areas={areas}
+        lines={lines}
+        pins={pins}
+        fix={fix}
+        onPress={drawing.add}
+        onPinDragEnd={(pin, point) => drawing.move(Number(pin.id), point)}
+        onUserPan={() => setTouched(true)}
+        onRegionChange={(next) => (region.current = next)}
+      />
+      <View style={styles.sight}>
+        <Icon name="plus" size={20} color={colors.muted} />
+      </View>
+      <Stack gap="sm" style={styles.controls}>
+        <IconButton
+          variant="floating"
+          icon="plus"
+          label={strings.map.zoomIn}
+          onPress={() => map.current?.zoomBy(1)}
+        />
+        <IconButton
+          variant="floating"
+          icon="minus"
+          label={strings.map.zoomOut}
+          onPress={() => map.current?.zoomBy(-1)}
+        />
+        <IconButton
+          variant="floating"
+          icon="vector-point-plus"
+          label={words.atCentre}
+          onPress={() =>
+            region.current && drawing.add(middleOfView(region.current.box))
+          }
+        />
+        {fix && !hasLowAccuracy(fix) && (
+          <IconButton
+            variant="floating"
+            icon="crosshairs-gps"
+            label={words.here}
+            onPress={() => {
+              drawing.add(fix);
+              map.current?.centreOn(fix);
+            }}
+          />
+        )}
+      </Stack>
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { colors, spacing } from '../../theme';
+
+export const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  map: { flex: 1 },
+  sight: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  controls: { position: 'absolute', top: spacing.md, right: spacing.md },
+  panel: {
+    padding: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  button: { flexGrow: 1 },
+});

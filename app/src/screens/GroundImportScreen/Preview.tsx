@@ -1,0 +1,185 @@
+import { simplifyForDrawing } from '@hunting/core/geometry';
+import type {
+  GroundPreview,
+  GroundSummary,
+  PreviewedGround,
+} from '@hunting/core/grounds';
+import { useMemo, useState, type ReactElement } from 'react';
+import {
+  ColumnPickers,
+  describeNotes,
+  GroundCard,
+  type GroundFile,
+  SkippedRow,
+  useTicks,
+} from '../../components/GroundFile';
+import { GroundsMap } from '../../components/GroundsMap';
+import type { MapArea } from '../../components/MapView';
+import {
+  Button,
+  Card,
+  failureMessage,
+  List,
+  Notice,
+  Row,
+  Stack,
+  Text,
+  toast,
+} from '../../components/ui';
+import { useAppNavigation } from '../../helpers/navigation';
+import { useGroundActions } from '../../hooks/useGrounds';
+import { strings } from '../../i18n';
+
+/** A phone's map slows down past this many shapes. Each has its thumbnail in the list. */
+const MOST_SHAPES_ON_MAP = 150;
+const VERTICES_ON_MAP = 12_000;
+
+interface Props {
+  preview: GroundPreview;
+  reading: GroundFile<GroundPreview>;
+  /** The grounds that the member has already. */
+  known: GroundSummary[];
+}
+
+function likeness({ name, area_ha }: PreviewedGround | GroundSummary): string {
+  return `${area_ha.toFixed(2)} ${name}`;
+}
+
+export function Preview({ preview, reading, known }: Props): ReactElement {
+  const words = strings.grounds.import;
+  const navigation = useAppNavigation();
+  const { add } = useGroundActions();
+  const [saving, setSaving] = useState(false);
+  const [problem, setProblem] = useState<string>();
+
+  const [rows] = useState(() => {
+    const own = new Set(
+      known.filter((ground) => ground.owner_profile_id !== null).map(likeness),
+    );
+    return preview.items.map((ground, index) => ({
+      id: String(index),
+      ground,
+      twin: own.has(likeness(ground)),
+    }));
+  });
+  const { ticked, toggle, set } = useTicks(
+    rows
+      .filter(({ ground, twin }) => !twin && ground.gap_m === null)
+      .map(({ id }) => id),
+  );
+
+  const sketches = useMemo(() => {
+    const shown = rows.slice(0, MOST_SHAPES_ON_MAP);
+    return shown.map(({ id, ground }) => ({
+      id,
+      boundary: simplifyForDrawing(
+        ground.boundary,
+        VERTICES_ON_MAP / shown.length,
+      ),
+    }));
+  }, [rows]);
+  const areas = useMemo(
+    () =>
+      sketches.map((area): MapArea => ({
+        ...area,
+        tone: ticked.has(area.id) ? 'ground' : 'muted',
+      })),
+    [sketches, ticked],
+  );
+
+  async function save(): Promise<void> {
+    setSaving(true);
+    try {
+      await add(
+        rows.filter(({ id }) => ticked.has(id)).map(({ ground }) => ground),
+      );
+      toast.success(words.saved(ticked.size));
+      navigation.goBack();
+    } catch (failure) {
+      setProblem(failureMessage(failure));
+      setSaving(false);
+    }
+  }
+
+  return (
+    <List
+      items={rows}
+      extraData={ticked}
+      empty={{
+        compact: true,
+        illustration: 'search',
+        title: words.nothing,
+        message: words.nothingHint,
+      }}
+      header={
+        <Stack>
+          {areas.length > 0 && <GroundsMap label={words.map} areas={areas} />}
+          <Card title={reading.file?.name}>
+            {rows.length > 0 && (
+              <ColumnPickers report={preview} onChange={reading.reread} />
+            )}
+            <SkippedRow skipped={preview.skipped} />
+            <Button
+              variant="text"
+              label={strings.grounds.file.chooseAnother}
+              onPress={reading.pick}
+            />
+          </Card>
+          {rows.length > 0 && (
+            <Row wrap justify="space-between">
+              <Text role="heading" variant="title">
+                {words.found(rows.length)}
+              </Text>
+              {rows.length > 1 && (
+                <Button
+                  variant="text"
+                  label={ticked.size > 0 ? words.tickNone : words.tickAll}
+                  onPress={() =>
+                    set(ticked.size > 0 ? [] : rows.map(({ id }) => id))
+                  }
+                />
+              )}
+            </Row>
+          )}
+        </Stack>
+      }
+      renderItem={({ id, ground, twin }) => (
+        <GroundCard
+          name={ground.name}
+          code={ground.registry_code}
+          area={strings.grounds.hectares(ground.area_ha)}
+          boundary={ground.boundary}
+          notes={[
+            ...describeNotes(ground),
+            ...(ground.gap_m === null ? [] : [words.confirmGap]),
+            ...(twin ? [words.alreadySaved] : []),
+          ]}
+          tick={{
+            label: ground.name,
+            ticked: ticked.has(id),
+            onPress: () => toggle(id),
+          }}
+        />
+      )}
+      footer={
+        rows.length > 0 && (
+          <>
+            {problem !== undefined && (
+              <Notice
+                tone="danger"
+                title={strings.common.notSaved}
+                message={problem}
+              />
+            )}
+            <Button
+              label={words.save(ticked.size)}
+              disabled={ticked.size === 0}
+              loading={saving}
+              onPress={() => void save()}
+            />
+          </>
+        )
+      }
+    />
+  );
+}
