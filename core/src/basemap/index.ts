@@ -1,0 +1,4 @@
+export * from './cover';
+export * from './pack';
+export * from './schemas';
+export * from './tiles';
