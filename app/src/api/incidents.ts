@@ -16,6 +16,10 @@ export const ownIncidents = defineList({
   access: 'member',
 });
 
+export function readIncidentCase(id: string): Promise<IncidentCase> {
+  return request({ path: `${TRIAGE_PATH}/${id}`, schema: incidentCaseSchema });
+}
+
 export function reviewIncident(
   id: string,
   review: Review,

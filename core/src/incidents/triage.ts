@@ -58,6 +58,25 @@ export const triagePinSchema = incidentSchema.pick({
 });
 export type TriagePin = z.infer<typeof triagePinSchema>;
 
+export const MOST_TRIAGE_PINS = 2_000;
+
+export const triageMapSchema = z.object({
+  pins: z.array(triagePinSchema),
+  /** Older reports match the filters too, and are left out. */
+  partial: z.boolean(),
+});
+
+export const groundSearchSchema = pageQuerySchema.extend({
+  q: optionalText('Search', 120).default(''),
+});
+
+/** A ground that has reports, whether or not it is still in the register. */
+export const reportedGroundSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  registry_code: z.string().nullable(),
+});
+
 export const historyEntrySchema = timelineEntrySchema.extend({
   internal_note: z.string().nullable(),
   /** The staff member; null once their account is deleted. */

@@ -90,7 +90,7 @@ export const incidents = {
     ground: 'Ground',
     anyGround: 'Any ground',
     findGround: 'Find a ground',
-    noGrounds: 'No ground has that name or code',
+    noGrounds: 'No such ground has a report',
     from: 'Received from',
     to: 'Received until',
     showMap: 'Show map',

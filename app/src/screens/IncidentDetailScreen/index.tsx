@@ -1,0 +1,96 @@
+import {
+  incidentCategoryNames,
+  reporterMayChange,
+} from '@hunting/core/incidents';
+import type { ReactElement } from 'react';
+import {
+  IncidentHeading,
+  IncidentState,
+  PlaceCard,
+  Timeline,
+} from '../../components/Incident';
+import {
+  cameTooLate,
+  UnsentAction,
+} from '../../components/Incident/UnsentAction';
+import { PhotoGrid } from '../../components/Photos';
+import {
+  Button,
+  Card,
+  Notice,
+  Placeholder,
+  Screen,
+  Text,
+} from '../../components/ui';
+import { openTab, type ScreenProps } from '../../helpers/navigation';
+import { photoPathsOf, useOwnIncidents } from '../../hooks/useOwnIncidents';
+import { strings } from '../../i18n';
+import { OwnerActions } from './OwnerActions';
+import { Reference } from './Reference';
+
+const { detail } = strings.incidents;
+
+export function IncidentDetailScreen({
+  route,
+}: ScreenProps<'IncidentDetail'>): ReactElement {
+  const incidents = useOwnIncidents();
+  const incident = incidents.items.find(({ id }) => id === route.params.id);
+  if (!incident) {
+    return (
+      <Screen source={incidents}>
+        <Placeholder source={incidents} />
+      </Screen>
+    );
+  }
+
+  const { id, category, status, unsent, lat, lon } = incident;
+  const photoPaths = photoPathsOf(incident);
+  const tooLate = cameTooLate(unsent);
+  return (
+    <Screen source={incidents}>
+      {tooLate && (
+        <Notice
+          tone="danger"
+          title={detail.tooLateTitle}
+          message={detail.tooLateMessage}
+        />
+      )}
+      <Card>
+        <IncidentHeading
+          category={category}
+          reference=""
+          at={incident.seen_at}
+        />
+        <IncidentState status={status} unsent={tooLate ? undefined : unsent} />
+        <UnsentAction
+          id={id}
+          name={incidentCategoryNames[category]}
+          unsent={unsent}
+        />
+        <Text selectable>{incident.description}</Text>
+        <Reference reference={incident.reference} />
+      </Card>
+      <Card title={detail.timeline}>
+        <Timeline incident={incident} entries={incident.timeline} />
+      </Card>
+      {photoPaths.length > 0 && (
+        <Card title={detail.photos}>
+          <PhotoGrid paths={photoPaths} />
+        </Card>
+      )}
+      <PlaceCard incident={incident}>
+        <Button
+          variant="secondary"
+          icon="map-outline"
+          label={detail.showOnMap}
+          onPress={() => openTab('Map', { lat, lon })}
+        />
+      </PlaceCard>
+      {reporterMayChange(status) ? (
+        <OwnerActions incident={incident} />
+      ) : (
+        <Notice tone="neutral" icon="lock-outline" message={detail.locked} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { reportedGroundSchema } from '@hunting/core/incidents';
+import type { ReactElement } from 'react';
+import { TRIAGE_PATH } from '../../api/incidents';
+import { FieldFrame, PickerBox } from '../../components/form';
+import {
+  List,
+  MenuRow,
+  SearchBar,
+  Sheet,
+  useSearch,
+  useSheet,
+} from '../../components/ui';
+import { usePagedList } from '../../hooks/useLive';
+import { strings } from '../../i18n';
+
+const { triage } = strings.incidents;
+
+export interface NamedGround {
+  id: string;
+  name: string;
+}
+
+interface Props {
+  value?: NamedGround;
+  onChange: (ground?: NamedGround) => void;
+}
+
+export function GroundFilter({ value, onChange }: Props): ReactElement {
+  const sheet = useSheet();
+  const search = useSearch();
+  const grounds = usePagedList({
+    path: `${TRIAGE_PATH}/grounds`,
+    query: { q: search.query },
+    item: reportedGroundSchema,
+    enabled: sheet.props.visible,
+  });
+
+  function choose(ground?: NamedGround): void {
+    onChange(ground);
+    sheet.close();
+  }
+
+  return (
+    <FieldFrame label={triage.ground}>
+      <PickerBox
+        label={triage.ground}
+        value={value?.name ?? triage.anyGround}
+        placeholder=""
+        icon="chevron-down"
+        onPress={sheet.open}
+      />
+      <Sheet tall flush title={triage.ground} {...sheet.props}>
+        <List
+          source={grounds}
+          toolbar={<SearchBar label={triage.findGround} {...search.bar} />}
+          header={
+            <MenuRow
+              label={triage.anyGround}
+              selected={!value}
+              onPress={() => choose(undefined)}
+            />
+          }
+          items={grounds.items}
+          extraData={value}
+          renderItem={(ground) => (
+            <MenuRow
+              label={ground.name}
+              description={ground.registry_code ?? undefined}
+              selected={ground.id === value?.id}
+              onPress={() => choose(ground)}
+            />
+          )}
+          onEndReached={grounds.loadMore}
+          empty={{ compact: true, title: triage.noGrounds }}
+        />
+      </Sheet>
+    </FieldFrame>
+  );
+}
