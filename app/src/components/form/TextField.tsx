@@ -7,6 +7,13 @@ import { FieldFrame } from './FieldFrame';
 import { styles } from './FieldFrame/styles';
 import type { FieldProps } from './useZodForm';
 
+/** For licence numbers and the like, which no keyboard should correct or remember. */
+export const codeKeyboard = {
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+  autoComplete: 'off',
+} as const;
+
 interface InputProps extends TextInputProps {
   label: string;
   hint?: string;
@@ -17,9 +24,20 @@ interface InputProps extends TextInputProps {
 }
 
 /** A text field outside a form. */
-export function LabelledInput({ label, hint, error, limit, onBlur, style, ...input }: InputProps): ReactElement {
+export function LabelledInput({
+  label,
+  hint,
+  error,
+  limit,
+  onBlur,
+  style,
+  ...input
+}: InputProps): ReactElement {
   const [focused, setFocused] = useState(false);
-  const counter = limit === undefined ? undefined : strings.common.counter(input.value?.length ?? 0, limit);
+  const counter =
+    limit === undefined
+      ? undefined
+      : strings.common.counter(input.value?.length ?? 0, limit);
   return (
     <FieldFrame label={label} hint={hint} error={error} counter={counter}>
       <TextInput
@@ -46,25 +64,49 @@ export function LabelledInput({ label, hint, error, limit, onBlur, style, ...inp
   );
 }
 
-type Props<Input extends FieldValues, Output> = FieldProps<Input, Output> & Omit<InputProps, 'value' | 'error' | 'ref'>;
+type Props<Input extends FieldValues, Output> = FieldProps<Input, Output> &
+  Omit<InputProps, 'value' | 'error' | 'ref'>;
 
-export function TextField<Input extends FieldValues, Output>({ control, name, ...input }: Props<Input, Output>): ReactElement {
-  const { field: { ref, value, onChange, onBlur }, fieldState } = useController({ control, name });
+export function TextField<Input extends FieldValues, Output>({
+  control,
+  name,
+  ...input
+}: Props<Input, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
   return (
-    <LabelledInput {...input} ref={ref} value={value ?? ''} onChangeText={onChange} onBlur={onBlur} error={fieldState.error?.message} />
+    <LabelledInput
+      {...input}
+      ref={ref}
+      value={value ?? ''}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+    />
   );
 }
 
 /** Holds a whole number, or null while empty. Other text is kept for the schema to refuse. */
-export function NumberField<Input extends FieldValues, Output>({ control, name, ...input }: Props<Input, Output>): ReactElement {
-  const { field: { ref, value, onChange, onBlur }, fieldState } = useController({ control, name });
+export function NumberField<Input extends FieldValues, Output>({
+  control,
+  name,
+  ...input
+}: Props<Input, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
   return (
     <LabelledInput
       inputMode="numeric"
       {...input}
       ref={ref}
       value={String(value ?? '')}
-      onChangeText={(typed) => onChange(/^\d{1,15}$/.test(typed) ? Number(typed) : typed || null)}
+      onChangeText={(typed) =>
+        onChange(/^\d{1,15}$/.test(typed) ? Number(typed) : typed || null)
+      }
       onBlur={onBlur}
       error={fieldState.error?.message}
     />

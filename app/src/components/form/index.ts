@@ -4,8 +4,14 @@ export { FieldFrame, PickerBox } from './FieldFrame';
 export { Form, type Removal } from './Form';
 export { ListEditor, type Editing } from './ListEditor';
 export { Select } from './Select';
+export { SubmitButton } from './SubmitButton';
 export { SwitchRow } from './SwitchRow';
-export { LabelledInput, NumberField, TextField } from './TextField';
+export {
+  codeKeyboard,
+  LabelledInput,
+  NumberField,
+  TextField,
+} from './TextField';
 export { useLeaveGuard } from './useLeaveGuard';
 export { useSubmit } from './useSubmit';
 export { useZodForm, type FieldProps, type ZodForm } from './useZodForm';

@@ -1,8 +1,10 @@
 import { strings } from '../../i18n';
+import { MembersScreen } from '../../screens/MembersScreen';
 import { MoreScreen } from '../../screens/MoreScreen';
 import { ProfileScreen } from '../../screens/ProfileScreen';
 import { StaffConsoleScreen } from '../../screens/StaffConsoleScreen';
 import { VerificationScreen } from '../../screens/VerificationScreen';
+import { VerificationsScreen } from '../../screens/VerificationsScreen';
 import type { FeatureRoutes } from '../types';
 
 declare global {
@@ -11,6 +13,8 @@ declare global {
     Profile: undefined;
     Verification: undefined;
     StaffConsole: undefined;
+    Verifications: undefined;
+    Members: undefined;
   }
 }
 
@@ -18,9 +22,51 @@ const { profile, staff, verification } = strings.accounts;
 
 export const accountsRoutes: FeatureRoutes = {
   screens: {
-    More: { component: MoreScreen, title: strings.common.tabs.More, access: 'anyone' },
-    Profile: { component: ProfileScreen, title: profile.title, access: 'signed_in' },
-    Verification: { component: VerificationScreen, title: verification.title, access: 'signed_in' },
-    StaffConsole: { component: StaffConsoleScreen, title: staff.console, access: 'staff' },
+    More: {
+      component: MoreScreen,
+      title: strings.common.tabs.More,
+      access: 'anyone',
+    },
+    Profile: {
+      component: ProfileScreen,
+      title: profile.title,
+      access: 'signed_in',
+    },
+    Verification: {
+      component: VerificationScreen,
+      title: verification.title,
+      access: 'signed_in',
+    },
+    StaffConsole: {
+      component: StaffConsoleScreen,
+      title: staff.console,
+      access: 'staff',
+    },
+    Verifications: {
+      component: VerificationsScreen,
+      title: staff.verifications,
+      access: 'staff',
+    },
+    Members: {
+      component: MembersScreen,
+      title: staff.members,
+      access: 'staff',
+    },
   },
+  staffMenu: [
+    {
+      screen: 'Verifications',
+      label: staff.verifications,
+      description: staff.verificationsDescription,
+      icon: 'account-check-outline',
+      order: 10,
+    },
+    {
+      screen: 'Members',
+      label: staff.members,
+      description: staff.membersDescription,
+      icon: 'account-group-outline',
+      order: 30,
+    },
+  ],
 };

@@ -1,7 +1,15 @@
-import { verificationRequestSchema, type VerificationRequest } from '@hunting/core/accounts';
+import {
+  verificationRequestSchema,
+  type VerificationRequest,
+} from '@hunting/core/accounts';
 import type { ReactElement } from 'react';
 import { requestVerification } from '../../api/accounts';
-import { Form, TextField, useZodForm } from '../../components/form';
+import {
+  codeKeyboard,
+  Form,
+  TextField,
+  useZodForm,
+} from '../../components/form';
 import { Fact, Notice, Text, toast } from '../../components/ui';
 import { useSession } from '../../context';
 import type { ScreenProps } from '../../helpers/navigation';
@@ -9,9 +17,9 @@ import { strings } from '../../i18n';
 
 const text = strings.accounts.verification;
 
-export const codeKeyboard = { autoCapitalize: 'characters', autoCorrect: false, autoComplete: 'off' } as const;
-
-export function VerificationScreen({ navigation }: ScreenProps<'Verification'>): ReactElement {
+export function VerificationScreen({
+  navigation,
+}: ScreenProps<'Verification'>): ReactElement {
   const { profile, setProfile } = useSession();
   const form = useZodForm(verificationRequestSchema, {
     full_name: profile?.full_name ?? '',
@@ -32,17 +40,42 @@ export function VerificationScreen({ navigation }: ScreenProps<'Verification'>):
       <Notice icon="shield-check-outline" tone="brand" message={text.intro} />
       {verifiedBefore ? (
         <>
-          <Fact icon="account-outline" label={text.fullName} value={profile?.full_name ?? ''} />
-          <Fact icon="card-account-details-outline" label={text.licence} value={profile?.licence_number ?? ''} />
+          <Fact
+            icon="account-outline"
+            label={text.fullName}
+            value={profile?.full_name ?? ''}
+          />
+          <Fact
+            icon="card-account-details-outline"
+            label={text.licence}
+            value={profile?.licence_number ?? ''}
+          />
           <Text variant="caption">{text.verifiedHint}</Text>
         </>
       ) : (
         <>
-          <TextField control={control} name="full_name" label={text.fullName} autoComplete="name" autoCapitalize="words" />
-          <TextField control={control} name="licence_number" label={text.licence} {...codeKeyboard} />
+          <TextField
+            control={control}
+            name="full_name"
+            label={text.fullName}
+            autoComplete="name"
+            autoCapitalize="words"
+          />
+          <TextField
+            control={control}
+            name="licence_number"
+            label={text.licence}
+            {...codeKeyboard}
+          />
         </>
       )}
-      <TextField control={control} name="national_id" label={text.nationalId} hint={text.nationalIdHint} {...codeKeyboard} />
+      <TextField
+        control={control}
+        name="national_id"
+        label={text.nationalId}
+        hint={text.nationalIdHint}
+        {...codeKeyboard}
+      />
     </Form>
   );
 }
