@@ -121,7 +121,7 @@ export class FakeXMLHttpRequest extends ProgressTarget {
     this.finish(status, headers, Buffer.from(text));
   }
 
-  private async transmit(loseReply: boolean): Promise<void> {
+  protected async transmit(loseReply: boolean): Promise<void> {
     const { url, method, headers, body } = this.sent;
     const length = method === 'GET' ? {} : { 'content-length': body.length };
     const outgoing = httpRequest(url, {
@@ -156,7 +156,7 @@ export class FakeXMLHttpRequest extends ProgressTarget {
     outgoing.end();
   }
 
-  private finish(status: number, headers: object, body: Buffer): void {
+  protected finish(status: number, headers: object, body: Buffer): void {
     if (!network.inFlight.delete(this.fail)) return;
     this.status = this.sent.status = status;
     this.sent.replyBytes = body.length;

@@ -1,0 +1,120 @@
+import { build, type Plugin } from 'esbuild';
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+
+// The app's own source is bundled over the Jest fakes, so that each start of the app
+// can be a fresh copy of every module, as it is after a kill.
+
+export type AppModule = typeof import('./appEntry');
+export type Device = typeof import('./deviceEntry');
+
+/** A fault put into the app on purpose, to show that the simulation notices. */
+export interface Sabotage {
+  file: string;
+  replace: string;
+  with: string;
+}
+
+export interface Build {
+  newDevice(): Device;
+  newApp(device: Device, globals: Record<GlobalName, unknown>): AppModule;
+}
+
+const GLOBALS = [
+  'setTimeout',
+  'clearTimeout',
+  'Date',
+  'Math',
+  'XMLHttpRequest',
+  'FormData',
+] as const;
+type GlobalName = (typeof GLOBALS)[number];
+
+const APP = path.resolve(import.meta.dirname, '../../app');
+
+const REPLACED: Record<string, string> = {
+  'react-native': `export { appState as AppState } from './device/appState'; export const Platform = {};`,
+  '@tanstack/react-query': `export * from '@tanstack/query-core';`,
+  '@sentry/react-native': '',
+};
+
+function onFakeDevice(shared: Set<string>, sabotage?: Sabotage): Plugin {
+  return {
+    name: 'fake-device',
+    setup(bundler) {
+      bundler.onResolve({ filter: /\/device\/\w+$/ }, () => ({
+        path: 'device',
+        external: true,
+      }));
+      bundler.onResolve({ filter: /^[^.]/ }, ({ path: name }) => {
+        if (name in REPLACED) return { path: name, namespace: 'replaced' };
+        if (/^(zod$|node:|@hunting\/core)/.test(name)) {
+          shared.add(name);
+          return { path: name, external: true };
+        }
+        const fake = path.join(APP, '__mocks__', `${name}.ts`);
+        return existsSync(fake) ? { path: fake } : undefined;
+      });
+      bundler.onLoad({ filter: /./, namespace: 'replaced' }, (module) => ({
+        contents: REPLACED[module.path],
+        resolveDir: APP,
+      }));
+      bundler.onLoad({ filter: /sagas[\\/]index\.ts$/ }, () => ({
+        contents: `import { uploadsSaga } from './uploads'; export const featureSagas = [uploadsSaga];`,
+      }));
+      bundler.onLoad({ filter: /\.ts$/ }, async ({ path: file }) => {
+        if (!sabotage || file !== path.join(APP, 'src', sabotage.file)) return;
+        const source = await readFile(file, 'utf8');
+        if (!source.includes(sabotage.replace)) {
+          throw new Error(`${sabotage.file} has no "${sabotage.replace}"`);
+        }
+        const contents = source.replace(sabotage.replace, sabotage.with);
+        return { contents, loader: 'ts' };
+      });
+    },
+  };
+}
+
+async function compile<Exports>(
+  entry: string,
+  platform: 'node' | 'browser',
+  plugins: Plugin[] = [],
+): Promise<
+  (require: (name: string) => unknown, ...globals: unknown[]) => Exports
+> {
+  const { outputFiles } = await build({
+    entryPoints: [path.join(import.meta.dirname, entry)],
+    bundle: true,
+    write: false,
+    format: 'cjs',
+    define: { 'process.env.NODE_ENV': '"production"' },
+    platform,
+    plugins,
+  });
+  return new Function(
+    'require',
+    ...(platform === 'browser' ? GLOBALS : []),
+    `const module = {};\n${outputFiles[0]?.text}\nreturn module.exports;`,
+  ) as never;
+}
+
+export async function buildApp(sabotage?: Sabotage): Promise<Build> {
+  const names = new Set<string>();
+  const device = await compile<Device>('deviceEntry.ts', 'node');
+  const app = await compile<AppModule>('appEntry.ts', 'browser', [
+    onFakeDevice(names, sabotage),
+  ]);
+  // These hold no state, so every copy of the app shares one.
+  const shared = new Map<string, unknown>();
+  for (const name of names) shared.set(name, await import(name));
+  return {
+    newDevice: () => device(createRequire(import.meta.url)),
+    newApp: (fakes, globals) =>
+      app(
+        (name) => (name === 'device' ? fakes : shared.get(name)),
+        ...GLOBALS.map((name) => globals[name]),
+      ),
+  };
+}

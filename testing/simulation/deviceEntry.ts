@@ -1,0 +1,5 @@
+export { appState } from '../../app/__mocks__/device/appState';
+export { disk, parentOf } from '../../app/__mocks__/device/disk';
+export { keychain } from '../../app/__mocks__/device/keychain';
+export { network } from '../../app/__mocks__/device/network';
+export { FakeXMLHttpRequest } from '../../app/__mocks__/device/XMLHttpRequest';
