@@ -72,6 +72,7 @@ export default function appConfig(): ExpoConfig {
     slug: 'hunting-federation',
     version: settings.APP_VERSION,
     scheme: settings.APP_ID,
+    icon: './assets/icon.png',
     userInterfaceStyle: 'light',
     ios: {
       bundleIdentifier: settings.APP_ID,
@@ -82,13 +83,21 @@ export default function appConfig(): ExpoConfig {
     android: {
       package: settings.APP_ID,
       versionCode: settings.APP_BUILD_NUMBER,
+      adaptiveIcon: {
+        foregroundImage: './assets/icon-foreground.png',
+        backgroundColor: BRAND_COLOUR,
+      },
       // A cloud backup would copy members' private markers off the phone.
       allowBackup: false,
       blockedPermissions: UNUSED_PERMISSIONS.map(
         (name) => `android.permission.${name}`,
       ),
     },
-    web: { output: 'single', themeColor: BRAND_COLOUR },
+    web: {
+      output: 'single',
+      favicon: './assets/icon.png',
+      themeColor: BRAND_COLOUR,
+    },
     plugins: [
       './config/withDiallerQuery',
       './config/withoutRemotePush',
@@ -110,8 +119,18 @@ export default function appConfig(): ExpoConfig {
           microphonePermission: false,
         },
       ],
-      ['expo-notifications', { color: BRAND_COLOUR }],
-      ['expo-splash-screen', { backgroundColor: BRAND_COLOUR }],
+      [
+        'expo-notifications',
+        { icon: './assets/notification-icon.png', color: BRAND_COLOUR },
+      ],
+      [
+        'expo-splash-screen',
+        {
+          image: './assets/splash.png',
+          imageWidth: 140,
+          backgroundColor: BRAND_COLOUR,
+        },
+      ],
       [
         'react-native-maps',
         { androidGoogleMapsApiKey: settings.GOOGLE_MAPS_KEY },
