@@ -8,6 +8,8 @@ import { defineList } from './cache';
 import { ApiFailure, request, requestBytes, type Query } from './client';
 
 export const TRIAGE_PATH = '/staff/incidents';
+/** The name of the one new report that a member may have unfinished. */
+export const INCIDENT_DRAFT = 'incident';
 
 export const ownIncidents = defineList({
   name: 'incidents',

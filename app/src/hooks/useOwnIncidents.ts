@@ -1,5 +1,4 @@
 import type { Incident } from '@hunting/core/incidents';
-import { photoPath } from '@hunting/core/photos';
 import { useMemo } from 'react';
 import { ownIncidents } from '../api/incidents';
 import { useCachedList, type CacheStatus } from './useCached';
@@ -22,16 +21,4 @@ export function useOwnIncidents(): CacheStatus & { items: OwnIncident[] } {
     [merged],
   );
   return { ...status, loading: status.loading || !queueLoaded, items };
-}
-
-/** The photos that have arrived, then those that wait on this phone. */
-export function photoPathsOf({
-  id,
-  photo_paths,
-  unsent,
-}: OwnIncident): string[] {
-  const waiting = (unsent?.photoIds ?? []).map((photoId) =>
-    photoPath('incidents', id, photoId),
-  );
-  return [...new Set([...photo_paths, ...waiting])];
 }

@@ -19,8 +19,8 @@ export const incidents = {
     savedDetail: 'It is sent as soon as there is signal.',
     changesSaved: 'Changes saved',
     emergencyTitle: 'A report is not an emergency call',
-    emergencyMessage:
-      'If there is fire, or anyone is in danger, call first. Staff may not read this report for hours.',
+    emergencyMessage: (number = 'the emergency number'): string =>
+      `If there is fire, or anyone is in danger, call ${number} first. Staff may not read this report for hours.`,
     call: (number: string): string => `Call ${number}`,
     draftTitle: 'Your unfinished report',
     draftMessage:
@@ -29,6 +29,7 @@ export const incidents = {
     draftKeptDetail: 'It has not been submitted.',
     draftNotSaved:
       'This draft cannot be saved on the phone. Free some space, or submit it now.',
+    photosPreparing: 'A photo is still being prepared. Try again in a moment.',
     startAgain: 'Start again',
     startAgainTitle: 'Discard this draft?',
     startAgainMessage: 'Its text and photos will be erased.',
@@ -96,7 +97,6 @@ export const incidents = {
     showMap: 'Show map',
     showList: 'Show list',
     map: 'Map of the incidents',
-    cluster: (count: number): string => `${count} incidents`,
     newestOnly: (count: number): string =>
       `The map shows the newest ${count}. Narrow the filters to see older ones.`,
     emptyTitle: 'No reports yet',

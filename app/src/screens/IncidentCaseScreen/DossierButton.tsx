@@ -14,7 +14,7 @@ export function DossierButton({
   incident: IncidentCase;
 }): ReactElement {
   const sheet = useSheet();
-  const { exporting, start } = useExport();
+  const { running: exporting, run: start } = useExport();
   const [reporter, setReporter] = useState(false);
 
   function open(): void {

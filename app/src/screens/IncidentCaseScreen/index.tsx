@@ -7,7 +7,7 @@ import {
   PlaceCard,
   Timeline,
 } from '../../components/Incident';
-import { PhotoGrid } from '../../components/Photos';
+import { PhotoGrid } from '../../components/PhotoGrid';
 import {
   Card,
   Fact,
@@ -39,7 +39,7 @@ function Summary({ incident }: { incident: IncidentCase }): ReactElement {
       />
       <IncidentState status={incident.status} />
       <Text selectable>{incident.description}</Text>
-      {photo_paths.length > 0 && <PhotoGrid paths={photo_paths} />}
+      <PhotoGrid paths={photo_paths} keep={false} />
       {photos_pending > 0 && (
         <Notice
           tone="warning"

@@ -2,6 +2,7 @@ import {
   incidentCategoryNames,
   reporterMayChange,
 } from '@hunting/core/incidents';
+import { photoPathsOf } from '@hunting/core/photos';
 import type { ReactElement } from 'react';
 import {
   IncidentHeading,
@@ -13,7 +14,7 @@ import {
   cameTooLate,
   UnsentAction,
 } from '../../components/Incident/UnsentAction';
-import { PhotoGrid } from '../../components/Photos';
+import { PhotoGrid } from '../../components/PhotoGrid';
 import {
   Button,
   Card,
@@ -23,7 +24,7 @@ import {
   Text,
 } from '../../components/ui';
 import { openTab, type ScreenProps } from '../../helpers/navigation';
-import { photoPathsOf, useOwnIncidents } from '../../hooks/useOwnIncidents';
+import { useOwnIncidents } from '../../hooks/useOwnIncidents';
 import { strings } from '../../i18n';
 import { OwnerActions } from './OwnerActions';
 import { Reference } from './Reference';
@@ -44,7 +45,7 @@ export function IncidentDetailScreen({
   }
 
   const { id, category, status, unsent, lat, lon } = incident;
-  const photoPaths = photoPathsOf(incident);
+  const photoPaths = photoPathsOf('incidents', incident);
   const tooLate = cameTooLate(unsent);
   return (
     <Screen source={incidents}>

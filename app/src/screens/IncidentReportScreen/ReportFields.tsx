@@ -1,8 +1,8 @@
 import { DESCRIPTION_LENGTH, mayBeEmergency } from '@hunting/core/incidents';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ComponentProps, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { DateTimeField, TextField } from '../../components/form';
-import { PhotoField } from '../../components/Photos';
+import { PhotoField } from '../../components/PhotoField';
 import { PositionPicker } from '../../components/PositionPicker';
 import { incidentSymbol } from '../../constants/mapPins';
 import { useChosenGround } from '../../hooks/useChosenGround';
@@ -15,10 +15,14 @@ const { report } = strings.incidents;
 
 interface Props {
   id: string;
+  photoField: Pick<
+    ComponentProps<typeof PhotoField>,
+    'savedIds' | 'onBeforePick' | 'onBusyChange'
+  >;
   control: Control<Report, unknown, Report>;
 }
 
-export function ReportFields({ id, control }: Props): ReactElement {
+export function ReportFields({ id, control, photoField }: Props): ReactElement {
   const category = useController({ control, name: 'category' });
   const photos = useController({ control, name: 'photo_ids' });
   const position = useController({ control, name: 'position' });
@@ -42,6 +46,7 @@ export function ReportFields({ id, control }: Props): ReactElement {
         multiline
       />
       <PhotoField
+        {...photoField}
         kind="incidents"
         recordId={id}
         value={photos.field.value}

@@ -4,14 +4,15 @@ import {
   type IncidentChanges,
   incidentCategoryNames,
 } from '@hunting/core/incidents';
-import { photoIdOf } from '@hunting/core/photos';
+import { photoIdOf, photoPathsOf } from '@hunting/core/photos';
 import * as z from 'zod';
-import { photoPathsOf, type OwnIncident } from '../../hooks/useOwnIncidents';
+import type { OwnIncident } from '../../hooks/useOwnIncidents';
 import type { Write } from '../../hooks/useUnsent';
 import { strings } from '../../i18n';
 
 const { report } = strings.incidents;
 const { shape } = newIncidentSchema;
+const CLOCK_SLACK_MS = 5 * 60_000;
 
 /** The server's rules, with the position as the one field that the form shows. */
 export const reportFormSchema = z.object({
@@ -24,13 +25,18 @@ export const reportFormSchema = z.object({
   ),
   seen_at: shape.seen_at
     .unwrap()
-    .refine((at) => !(Date.parse(at) > Date.now()), report.seenInFuture),
+    .refine(
+      (at) => !(Date.parse(at) > Date.now() + CLOCK_SLACK_MS),
+      report.seenInFuture,
+    ),
 });
 export type Report = z.infer<typeof reportFormSchema>;
 
 export interface ReportDraft {
   id: string;
   values: Partial<Report>;
+  /** For an edit: the report as it was when the edit began. */
+  before?: Report;
 }
 
 export function isBlank({
@@ -46,7 +52,7 @@ export function reportOf(incident: OwnIncident): Report {
   return {
     category,
     description,
-    photo_ids: photoPathsOf(incident).map(photoIdOf),
+    photo_ids: photoPathsOf('incidents', incident).map(photoIdOf),
     position: { lat, lon, accuracy_m },
     seen_at,
   };

@@ -38,7 +38,7 @@ const formats = [
 export function ExportSheet({ query }: { query: TriageFilter }): ReactElement {
   const navigation = useAppNavigation();
   const { today } = useFederation();
-  const { exporting, start } = useExport();
+  const { running: exporting, run: start } = useExport();
   const sheet = useSheet();
   const open = useStableHandler(sheet.open);
 

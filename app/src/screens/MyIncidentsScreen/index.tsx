@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { INCIDENT_DRAFT } from '../../api/incidents';
 import { List, Notice } from '../../components/ui';
 import type { ScreenProps } from '../../helpers/navigation';
 import { useHasDraft } from '../../hooks/useDraft';
@@ -12,7 +13,7 @@ export function MyIncidentsScreen({
   navigation,
 }: ScreenProps<'MyIncidents'>): ReactElement {
   const incidents = useOwnIncidents();
-  const hasDraft = useHasDraft('incident');
+  const hasDraft = useHasDraft(INCIDENT_DRAFT);
   const openForm = (): void => navigation.navigate('IncidentReport', {});
   return (
     <List

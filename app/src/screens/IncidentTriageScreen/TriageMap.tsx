@@ -1,0 +1,109 @@
+import { boxOfPositions, growBox } from '@hunting/core/geometry';
+import {
+  incidentCategoryNames,
+  incidentStatusNames,
+  triageMapSchema,
+  type TriageFilter,
+} from '@hunting/core/incidents';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { TRIAGE_PATH } from '../../api/incidents';
+import {
+  MapView,
+  type MapPin,
+  type MapRegion,
+  type MapViewHandle,
+} from '../../components/MapView';
+import { ErrorState, IconButton, Notice, Stack } from '../../components/ui';
+import { incidentSymbol } from '../../constants/mapPins';
+import { useAppNavigation } from '../../helpers/navigation';
+import { useClusters } from '../../hooks/useClusters';
+import { useLiveRecord } from '../../hooks/useLive';
+import { strings } from '../../i18n';
+import { styles } from './styles';
+
+const { triage } = strings.incidents;
+const MARGIN_M = 300;
+
+interface Props {
+  query: TriageFilter;
+  tilesByView: boolean;
+}
+
+export function TriageMap({ query, tilesByView }: Props): ReactElement {
+  const navigation = useAppNavigation();
+  const map = useRef<MapViewHandle>(null);
+  const [region, setRegion] = useState<MapRegion | null>(null);
+  const { record, failure, refresh } = useLiveRecord({
+    path: `${TRIAGE_PATH}/map`,
+    query,
+    schema: triageMapSchema,
+  });
+
+  const all = useMemo(
+    () =>
+      (record?.pins ?? []).map(
+        ({ id, lat, lon, reference, category, status }): MapPin => ({
+          id,
+          lat,
+          lon,
+          symbol: incidentSymbol(category),
+          label: [
+            incidentCategoryNames[category],
+            reference,
+            incidentStatusNames[status],
+          ].join(', '),
+        }),
+      ),
+    [record],
+  );
+  const fitBox = useMemo(
+    () =>
+      all.length === 0
+        ? null
+        : growBox(
+            boxOfPositions(all.map(({ lat, lon }) => [lon, lat])),
+            MARGIN_M,
+          ),
+    [all],
+  );
+  const { pins, boxOfCluster } = useClusters(all, region);
+
+  if (failure) return <ErrorState failure={failure} onRetry={refresh} />;
+  return (
+    <View style={styles.map}>
+      {record?.partial && (
+        <Notice message={triage.newestOnly(record.pins.length)} />
+      )}
+      <View style={styles.map}>
+        <MapView
+          ref={map}
+          label={triage.map}
+          fitBox={fitBox}
+          pins={pins}
+          tilesByView={tilesByView}
+          onRegionChange={setRegion}
+          onPinPress={({ id, symbol }) =>
+            symbol === 'cluster'
+              ? map.current?.fit(boxOfCluster(id))
+              : navigation.navigate('IncidentCase', { id })
+          }
+        />
+        <Stack gap="sm" style={styles.zoom}>
+          <IconButton
+            variant="floating"
+            icon="plus"
+            label={strings.map.zoomIn}
+            onPress={() => map.current?.zoomBy(1)}
+          />
+          <IconButton
+            variant="floating"
+            icon="minus"
+            label={strings.map.zoomOut}
+            onPress={() => map.current?.zoomBy(-1)}
+          />
+        </Stack>
+      </View>
+    </View>
+  );
+}
