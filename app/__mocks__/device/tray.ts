@@ -1,0 +1,36 @@
+export interface TrayEntry {
+  identifier: string;
+  content: { title: string; body: string; data: Record<string, unknown> };
+  channelId?: string;
+}
+
+export type TrayTap = { notification: { request: TrayEntry } };
+
+/** The system's notification tray, and what the user has allowed. */
+export const tray = {
+  /** Everything ever shown, in order. */
+  raised: [] as TrayEntry[],
+  showing: new Map<string, TrayEntry>(),
+  permission: 'not_asked' as 'not_asked' | 'granted' | 'denied',
+  /** What the user answers to the system's prompt. */
+  allows: true,
+  channels: new Set<string>(),
+  lastTap: null as TrayTap | null,
+  tapListeners: new Set<(tap: TrayTap) => void>(),
+
+  tap(request: TrayEntry): void {
+    const tap = { notification: { request } };
+    this.showing.delete(request.identifier);
+    this.lastTap = tap;
+    this.tapListeners.forEach((listener) => listener(tap));
+  },
+
+  reset(): void {
+    this.raised = [];
+    this.showing.clear();
+    this.permission = 'not_asked';
+    this.allows = true;
+    this.channels.clear();
+    this.lastTap = null;
+  },
+};
