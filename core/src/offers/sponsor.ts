@@ -19,6 +19,8 @@ export const sponsorSchema = z.object({
   category: z.enum(sponsorCategories),
   address: z.string().nullable(),
   phone_e164: z.string().nullable(),
+  /** In the national format. */
+  phone_display: z.string().nullable(),
   website: z.string().nullable(),
   /** A new logo has a new path, so a stored copy never goes stale. */
   logo_path: z.string().nullable(),

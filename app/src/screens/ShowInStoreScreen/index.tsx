@@ -1,0 +1,92 @@
+import { formatDay } from '@hunting/core/dates';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Barcode } from '../../components/ScanCodes';
+import { Badge, Notice, Placeholder, Screen, Text } from '../../components/ui';
+import { useSession } from '../../context';
+import type { ScreenProps } from '../../helpers/navigation';
+import { useOffer } from '../../hooks/useOffers';
+import { strings } from '../../i18n';
+import { spacing } from '../../theme';
+import { RollingPass } from './RollingPass';
+import { styles } from './styles';
+import { useBrightScreen } from './useBrightScreen';
+
+const WIDEST_BARCODE = 420;
+const WIDEST_QR = 290;
+
+export function ShowInStoreScreen({
+  route,
+}: ScreenProps<'ShowInStore'>): ReactElement {
+  const text = strings.offers;
+  const { source, offer, usesLeft } = useOffer(route.params.id);
+  const { profile } = useSession();
+  const room = useWindowDimensions().width - 2 * spacing.md;
+  useBrightScreen();
+
+  if (!offer || !profile) {
+    return (
+      <Screen source={source}>
+        <Placeholder source={source} empty={{ title: text.gone }} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      {usesLeft === 0 && (
+        <Notice tone="warning" title={text.usedUp} message={text.usedUpHint} />
+      )}
+      <View style={styles.ticket}>
+        <View style={styles.member}>
+          <Text variant="heading" centered style={styles.onDark}>
+            {profile.full_name}
+          </Text>
+          <Text variant="title" centered style={styles.onDark}>
+            {text.licenceLine(profile.licence_number ?? '')}
+          </Text>
+          {profile.membership_expires !== null && (
+            <View style={styles.expiry}>
+              <Badge
+                tone="success"
+                icon="check-decagram"
+                label={text.memberUntil(formatDay(profile.membership_expires))}
+              />
+            </View>
+          )}
+        </View>
+        <View style={styles.part}>
+          <Text variant="strong" centered style={styles.words}>
+            {[offer.discount_text, offer.title].filter(Boolean).join(' · ')}
+          </Text>
+          <Text variant="caption" centered style={styles.words}>
+            {offer.sponsor_name}
+          </Text>
+          {offer.code !== null && (
+            <>
+              <Text
+                variant="display"
+                centered
+                selectable
+                maxFontSizeMultiplier={1.2}
+                style={[styles.words, styles.code]}
+              >
+                {offer.code}
+              </Text>
+              <Barcode
+                text={offer.code}
+                label={text.barcodeOf(offer.code)}
+                maxWidth={Math.min(room, WIDEST_BARCODE)}
+              />
+            </>
+          )}
+        </View>
+        <View style={[styles.part, styles.stub]}>
+          <RollingPass
+            offerId={offer.id}
+            maxWidth={Math.min(room, WIDEST_QR)}
+          />
+        </View>
+      </View>
+    </Screen>
+  );
+}

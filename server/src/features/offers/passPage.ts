@@ -1,0 +1,154 @@
+import { createHash } from 'node:crypto';
+import { formatInstant } from '@hunting/core/dates';
+import { MINUTES_BETWEEN_USES } from '@hunting/core/offers';
+import escapeHtml from 'escape-html';
+
+export type Verdict =
+  | 'valid'
+  | 'recorded'
+  | 'just_used'
+  | 'used_up'
+  | 'offer_ended'
+  | 'offer_not_started'
+  | 'membership_lapsed'
+  | 'too_old'
+  | 'too_early'
+  | 'not_genuine';
+
+/** All that a shop may learn from a pass. */
+export interface Scan {
+  verdict: Verdict;
+  offer?: { sponsor_name: string; title: string; discount_text: string } | null;
+  holder?: { first_name: string; licence_ending: string } | null;
+  last_used_at?: string | null;
+}
+
+const WORDS: Record<
+  Verdict,
+  { valid: boolean; reason: string; advice: string }
+> = {
+  valid: {
+    valid: true,
+    reason: 'Current member',
+    advice: 'Give the discount, then tap Record use.',
+  },
+  recorded: {
+    valid: true,
+    reason: 'Use recorded',
+    advice: 'Thank you. You can close this page.',
+  },
+  just_used: {
+    valid: true,
+    reason: 'Use already recorded',
+    advice: `Another use is not counted within ${MINUTES_BETWEEN_USES} minutes.`,
+  },
+  used_up: {
+    valid: false,
+    reason: 'Already used',
+    advice:
+      'This member has had every use that the offer allows. If you recorded the last one just now, all is in order.',
+  },
+  offer_ended: {
+    valid: false,
+    reason: 'Offer ended',
+    advice: 'This offer no longer applies.',
+  },
+  offer_not_started: {
+    valid: false,
+    reason: 'Offer not started',
+    advice: 'This offer does not apply yet.',
+  },
+  membership_lapsed: {
+    valid: false,
+    reason: 'Membership lapsed',
+    advice: 'This person is not a current member of the federation.',
+  },
+  too_old: {
+    valid: false,
+    reason: 'Pass too old',
+    advice: 'It may be a screenshot. Ask to see the app, and scan again.',
+  },
+  too_early: {
+    valid: false,
+    reason: "The phone's clock is wrong",
+    advice: 'Ask the member to set the time, and scan again.',
+  },
+  not_genuine: {
+    valid: false,
+    reason: 'Not a genuine pass',
+    advice: "Scan the square code in the member's app again.",
+  },
+};
+
+const STYLE = `
+*{box-sizing:border-box;margin:0}
+body{font:1.0625rem/1.4 system-ui,sans-serif;color:#333;background:#f5f5fa;overflow-wrap:anywhere}
+header{padding:16px;background:#1d1283;color:#fff;font-weight:700;text-align:center}
+main{display:grid;gap:12px;max-width:30rem;margin:auto;padding:12px}
+section,dl{padding:16px;border-radius:10px}
+section{padding-block:24px;color:#fff;text-align:center}
+.valid{background:#0b6b20}.refused{background:#b8004f}
+svg{width:64px;fill:none;stroke:#fff;stroke-width:2;stroke-linecap:round;stroke-linejoin:round}
+h1{font-size:2.25rem;line-height:1.2}h2{margin-bottom:8px;font-size:1.375rem}
+dl{background:#fff;border:1px solid #ddd}
+dt{color:#5c5c6b;font-size:.875rem}dd+dt{margin-top:12px}b{color:#1d1283;font-size:1.125rem}
+button{width:100%;min-height:60px;border:0;border-radius:10px;background:#0034a5;color:#fff;font:inherit;font-weight:700}
+button:active{background:#1d1283}`;
+
+/** The page runs no script, loads nothing, and is never kept or passed on. */
+export const PASS_PAGE_HEADERS = {
+  'content-type': 'text/html; charset=utf-8',
+  'cache-control': 'no-store',
+  'referrer-policy': 'no-referrer',
+  'x-robots-tag': 'noindex',
+  'content-security-policy': `default-src 'none'; style-src 'sha256-${createHash('sha256').update(STYLE).digest('base64')}'; form-action 'self'; frame-ancestors 'none'`,
+};
+
+const fact = (label: string, main: string, ...rest: string[]): string =>
+  `<dt>${label}</dt><dd><b>${escapeHtml(main)}</b>${rest
+    .filter(Boolean)
+    .map((line) => `<br>${escapeHtml(line)}`)
+    .join('')}</dd>`;
+
+export function passPage(
+  { verdict, offer, holder, last_used_at }: Scan,
+  federation: { name: string; timeZone: string },
+): string {
+  const { valid, reason, advice } = WORDS[verdict];
+  const headline = valid ? 'Valid' : 'Not valid';
+  const mark = valid ? 'm7.5 12.5 3 3 6-7' : 'm8.5 8.5 7 7m0-7-7 7';
+  const facts = [
+    offer &&
+      fact('Offer', offer.title, offer.discount_text, offer.sponsor_name),
+    holder &&
+      fact(
+        'Member',
+        holder.first_name,
+        holder.licence_ending && `Licence ending in ${holder.licence_ending}`,
+      ),
+    last_used_at &&
+      fact('Recorded', formatInstant(federation.timeZone, last_used_at)),
+  ].filter(Boolean);
+  return `<!doctype html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${headline}: ${reason}</title>
+<style>${STYLE}</style>
+</head>
+<body>
+<header>${escapeHtml(federation.name)}</header>
+<main>
+<section class="${valid ? 'valid' : 'refused'}">
+<svg viewBox="0 0 24 24" aria-hidden="true"><circle cx="12" cy="12" r="10"/><path d="${mark}"/></svg>
+<h1>${headline}</h1>
+<h2>${reason}</h2>
+<p>${advice}</p>
+</section>
+${facts.length > 0 ? `<dl>${facts.join('')}</dl>` : ''}
+${verdict === 'valid' ? '<form method="post"><button>Record use</button></form>' : ''}
+</main>
+</body>
+</html>`;
+}
