@@ -89,7 +89,11 @@ export function bestParagraph(paragraphs: string[], query: Query): number {
 }
 
 /** A few lines of a page around the words, cut at spaces. */
-export function snippetOf(page: string, query: Query): MarkedText {
+export function snippetOf(
+  page: string,
+  query: Query,
+  lead = SNIPPET_LEAD,
+): MarkedText {
   const paragraphs = page.split('\n');
   const at = bestParagraph(paragraphs, query);
   // A heading, or a phrase at a paragraph's end, needs what follows it.
@@ -100,10 +104,10 @@ export function snippetOf(page: string, query: Query): MarkedText {
   const { text, marks } = markParagraph(passage, query);
   const anchor = anchorOf(marks);
   const from =
-    anchor.start <= SNIPPET_LEAD
+    anchor.start <= lead
       ? 0
       : Math.min(
-          text.indexOf(' ', anchor.start - SNIPPET_LEAD) + 1 || anchor.start,
+          text.indexOf(' ', anchor.start - lead) + 1 || anchor.start,
           anchor.start,
         );
   const limit = from + SNIPPET_LENGTH;

@@ -1,3 +1,61 @@
+import { SavedDocumentsKeeper } from '../../components/SavedDocumentsKeeper';
+import { strings } from '../../i18n';
+import { DocumentEditorScreen } from '../../screens/DocumentEditorScreen';
+import { DocumentViewerScreen } from '../../screens/DocumentViewerScreen';
+import { RegulationsScreen } from '../../screens/RegulationsScreen';
+import { StaffDocumentsScreen } from '../../screens/StaffDocumentsScreen';
 import type { FeatureRoutes } from '../types';
 
-export const regulationsRoutes: FeatureRoutes = {};
+declare global {
+  interface ScreenParams {
+    Regulations: undefined;
+    DocumentViewer: { id: string; page?: number; find?: string };
+    StaffDocuments: undefined;
+    DocumentEditor: { id?: string } | undefined;
+  }
+}
+
+const { title, menuDescription, viewer, staff } = strings.regulations;
+
+export const regulationsRoutes: FeatureRoutes = {
+  screens: {
+    Regulations: { component: RegulationsScreen, title, access: 'anyone' },
+    DocumentViewer: {
+      component: DocumentViewerScreen,
+      title: viewer.title,
+      access: 'anyone',
+      numberParams: ['page'],
+      hideTabBar: true,
+    },
+    StaffDocuments: {
+      component: StaffDocumentsScreen,
+      title: staff.title,
+      access: 'staff',
+    },
+    DocumentEditor: {
+      component: DocumentEditorScreen,
+      title: staff.editorTitle,
+      access: 'staff',
+      hideTabBar: true,
+    },
+  },
+  moreMenu: [
+    {
+      screen: 'Regulations',
+      label: title,
+      description: menuDescription,
+      icon: 'book-open-page-variant-outline',
+      order: 10,
+    },
+  ],
+  staffMenu: [
+    {
+      screen: 'StaffDocuments',
+      label: staff.title,
+      description: staff.menuDescription,
+      icon: 'file-document-edit-outline',
+      order: 60,
+    },
+  ],
+  rootComponents: [SavedDocumentsKeeper],
+};

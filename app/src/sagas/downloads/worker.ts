@@ -60,7 +60,7 @@ function* fetchFiles(
       yield* call(downloadFile, file, {
         accountId: job.accountId ?? null,
         signal: controller.signal,
-        onProgress: (received) => void progress.set(file, received),
+        onProgress: (received: number) => void progress.set(file, received),
       });
       if (!handlers.fileSaved) continue;
       yield* call(handlers.fileSaved, file, job);
@@ -145,7 +145,7 @@ export function* serveDownloads<Details = unknown>(
   for (;;) {
     const job = yield* until(next);
     yield* race([
-      call(until, (state) => next(state) !== job),
+      call(until, (state: AppState) => next(state) !== job),
       call(run, job, handlers as DownloadHandlers),
     ]);
     const left = yield* select(selectDownload, job.id);
