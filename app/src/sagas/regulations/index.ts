@@ -1,4 +1,4 @@
-import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
+import { isAnyOf, type Action, type UnknownAction } from '@reduxjs/toolkit';
 import { buffers } from 'redux-saga';
 import {
   actionChannel,
@@ -85,7 +85,7 @@ const concernsCopies = isAnyOf(
 /** Every change to the copies goes through one loop, so that no two can cross. */
 export function* regulationsSaga(): SagaGenerator<void> {
   const actions = yield* actionChannel<UnknownAction>(
-    (action: UnknownAction) => action.type === ADOPT || concernsCopies(action),
+    (action: Action) => action.type === ADOPT || concernsCopies(action),
     buffers.expanding(),
   );
   yield* takeEvery(downloadChanged, ({ payload }) => {
