@@ -1,4 +1,6 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice } from '@reduxjs/toolkit';
+
+export const newsOpened = createAction<string>('news/opened');
 
 export const newsReducer = createSlice({
   name: 'news',

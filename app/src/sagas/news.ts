@@ -1,5 +1,40 @@
-import { all, type SagaGenerator } from 'typed-redux-saga';
+import { buffers } from 'redux-saga';
+import {
+  actionChannel,
+  call,
+  put,
+  select,
+  take,
+  takeEvery,
+  type SagaGenerator,
+} from 'typed-redux-saga';
+import { sendNewsReads, UNSENT_READS } from '../api/news';
+import { savePreference } from '../api/preferences';
+import { bestEffort } from '../helpers/bestEffort';
+import type { AppState } from '../reducers';
+import { accountChanged, resumed } from '../reducers/device';
+import { newsOpened } from '../reducers/news';
 
+const READ_NOTED = 'news/readNoted';
+
+/** Notes a read on the phone at once, and tells the server when it can. */
 export function* newsSaga(): SagaGenerator<void> {
-  yield* all([]);
+  const chances = yield* actionChannel(
+    [READ_NOTED, resumed.type, accountChanged.type],
+    buffers.sliding(1),
+  );
+  yield* takeEvery(newsOpened, function* ({ payload: id }) {
+    yield* call(() =>
+      bestEffort(
+        savePreference(UNSENT_READS, (ids) => [...new Set([...ids, id])]),
+      ),
+    );
+    yield* put({ type: READ_NOTED });
+  });
+  for (;;) {
+    yield* take(chances);
+    const accountId = yield* select(({ device }: AppState) => device.accountId);
+    if (accountId !== null)
+      yield* call(() => bestEffort(sendNewsReads(accountId)));
+  }
 }

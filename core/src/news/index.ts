@@ -10,10 +10,21 @@ export const newsItemSchema = z.object({
 });
 export type NewsItem = z.infer<typeof newsItemSchema>;
 
+export const newsReadSchema = z.object({ news_id: idSchema });
+
+export const NEWS_BODY_LIMIT = 20_000;
+
 export const newsInputSchema = z.object({
   title: requiredText('Title', 200),
-  body: requiredText('Text', 20_000),
+  body: requiredText('Text', NEWS_BODY_LIMIT),
   /** Now, when left out. Members see nothing of an item before this time. */
   published_at: instantSchema.optional(),
 });
 export type NewsInput = z.infer<typeof newsInputSchema>;
+
+export function newestFirst(items: readonly NewsItem[]): NewsItem[] {
+  return items
+    .map((item) => ({ item, at: Date.parse(item.published_at) }))
+    .sort((a, b) => b.at - a.at)
+    .map(({ item }) => item);
+}

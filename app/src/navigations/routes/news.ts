@@ -1,3 +1,52 @@
+import { useUnreadNewsCount } from '../../hooks/useNews';
+import { strings } from '../../i18n';
+import { NewsDetailScreen } from '../../screens/NewsDetailScreen';
+import { NewsEditorScreen } from '../../screens/NewsEditorScreen';
+import { NewsScreen } from '../../screens/NewsScreen';
+import { StaffNewsScreen } from '../../screens/StaffNewsScreen';
 import type { FeatureRoutes } from '../types';
 
-export const newsRoutes: FeatureRoutes = {};
+declare global {
+  interface ScreenParams {
+    News: undefined;
+    NewsDetail: { id: string };
+    StaffNews: undefined;
+    NewsEditor: { id: string } | undefined;
+  }
+}
+
+const { title, menuDescription, staff } = strings.news;
+const icon = 'newspaper-variant-outline';
+
+export const newsRoutes: FeatureRoutes = {
+  screens: {
+    News: { component: NewsScreen, title, access: 'member' },
+    NewsDetail: { component: NewsDetailScreen, title, access: 'member' },
+    StaffNews: { component: StaffNewsScreen, title, access: 'staff' },
+    NewsEditor: {
+      component: NewsEditorScreen,
+      title: staff.editorTitle,
+      access: 'staff',
+      hideTabBar: true,
+    },
+  },
+  moreMenu: [
+    {
+      screen: 'News',
+      label: title,
+      description: menuDescription,
+      icon,
+      order: 30,
+      useCount: useUnreadNewsCount,
+    },
+  ],
+  staffMenu: [
+    {
+      screen: 'StaffNews',
+      label: title,
+      description: staff.menuDescription,
+      icon,
+      order: 70,
+    },
+  ],
+};
