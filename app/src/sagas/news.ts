@@ -1,3 +1,4 @@
+import type { Action } from '@reduxjs/toolkit';
 import { buffers } from 'redux-saga';
 import {
   actionChannel,
@@ -19,7 +20,7 @@ const READ_NOTED = 'news/readNoted';
 
 /** Notes a read on the phone at once, and tells the server when it can. */
 export function* newsSaga(): SagaGenerator<void> {
-  const chances = yield* actionChannel(
+  const chances = yield* actionChannel<Action>(
     [READ_NOTED, resumed.type, accountChanged.type],
     buffers.sliding(1),
   );

@@ -1,0 +1,37 @@
+import { randomBytes } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
+import PdfDocument from 'pdfkit';
+
+interface Options {
+  /** Titles by page number. */
+  outline?: Record<number, string>;
+  /** Grows the file by about this many bytes, as scanned pictures do. */
+  padding?: number;
+  userPassword?: string;
+  ownerPassword?: string;
+}
+
+/** A PDF with one text a page. A line break in a text is drawn as one. */
+export function makePdf(
+  pages: string[],
+  { outline = {}, padding, ...passwords }: Options = {},
+) {
+  const pdf = new PdfDocument({
+    autoFirstPage: false,
+    size: 'A4',
+    ...passwords,
+  });
+  pages.forEach((text, index) => {
+    pdf.addPage().fontSize(10).text(text);
+    if (outline[index + 1]) pdf.outline.addItem(outline[index + 1]);
+  });
+  if (padding)
+    pdf.file(randomBytes(padding), { name: 'padding', hidden: true });
+  pdf.end();
+  return buffer(pdf);
+}
+
+/** A word that no other test's documents have. */
+export function uniqueWord() {
+  return `x${randomBytes(6).toString('hex')}x`;
+}
