@@ -1,6 +1,5 @@
 // Ranges are spelled out because Babel expands `\p{…}` into very large tables for Hermes.
 const ACCENTS_AND_INVISIBLES =
-  // eslint-disable-next-line no-misleading-character-class
   /[\u0300-\u036f\u00ad\u200b-\u200d\u2060\ufeff]/g;
 
 /** The characters that words are made of, as the inside of a regular expression's brackets. */
