@@ -1,9 +1,10 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {
   importKeyOf,
-  isOverdue,
   markerChangesSchema,
   newWaypoints,
+  overdueOn,
   upkeepOf,
 } from '../src/markers';
 
@@ -30,8 +31,29 @@ describe('upkeep', () => {
         { id: 'a', checked_on: '2027-03-02', note: '' },
       ],
     };
-    expect(isOverdue(upkeepOf(checked, '2027-04-01', zone))).toBe(false);
-    expect(isOverdue(upkeepOf(checked, '2027-04-02', zone))).toBe(true);
+    expect(overdueOn('2027-04-01', zone)(checked)).toBe(false);
+    expect(overdueOn('2027-04-02', zone)(checked)).toBe(true);
+  });
+
+  test('the badge and the count of days agree, across midnight and summer time', () => {
+    const made = fc.date({
+      min: new Date('2027-03-20'),
+      max: new Date('2027-04-02'),
+      noInvalidDate: true,
+    });
+    fc.assert(
+      fc.property(made, fc.integer({ min: 1, max: 14 }), (at, days) => {
+        const each = {
+          checks: [],
+          check_interval_days: days,
+          created_at: at.toISOString(),
+        };
+        expect(overdueOn('2027-04-03', zone)(each)).toBe(
+          upkeepOf(each, '2027-04-03', zone).daysOverdue > 0,
+        );
+      }),
+      { seed: 1, numRuns: 1000 },
+    );
   });
 
   test('with no interval it is never due', () => {

@@ -1,4 +1,4 @@
-import { addDays, dayIn, daysBetween } from '../dates';
+import { addDays, dayIn, daysBetween, startOfDayIn } from '../dates';
 import type { Marker } from './marker';
 
 type Upkept = Pick<Marker, 'check_interval_days' | 'checks' | 'created_at'>;
@@ -22,6 +22,22 @@ export function upkeepOf(
   return { dueOn, daysOverdue: daysBetween(dueOn, today) };
 }
 
-export function isOverdue(upkeep: Upkeep | null): boolean {
-  return upkeep !== null && upkeep.daysOverdue > 0;
+/** Judges thousands of markers at once, so it does its date arithmetic once for each interval. */
+export function overdueOn(
+  today: string,
+  timeZone: string,
+): (marker: Upkept) => boolean {
+  const cutoffs = new Map<number, { day: string; start: number }>();
+  return ({ check_interval_days: interval, checks: [last], created_at }) => {
+    if (interval === null) return false;
+    let cutoff = cutoffs.get(interval);
+    if (!cutoff) {
+      const day = addDays(today, -interval);
+      cutoff = { day, start: startOfDayIn(timeZone, day) };
+      cutoffs.set(interval, cutoff);
+    }
+    return last
+      ? last.checked_on < cutoff.day
+      : Date.parse(created_at) < cutoff.start;
+  };
 }
