@@ -1,6 +1,7 @@
 import type { Marker } from '@hunting/core/markers';
 import { strings } from '../i18n';
 import { changeCached, readCached, refreshCached } from './cache';
+import { writeInTurn } from './cache/localCache';
 import { loadTable, tableKey } from './cache/tables';
 import { ApiFailure, isRefusal } from './client';
 import { keepImage, localImageUri } from './images';
@@ -19,6 +20,8 @@ export async function checkStoredMarkers(
   accountId: string,
 ): Promise<StoredMarkers> {
   const shown = (await readCached(markerList, accountId).catch(() => [])) ?? [];
+  // A table is shown before it is written: wait for the writes under way.
+  await writeInTurn(accountId, async () => undefined);
   const table = await loadTable<Marker[]>(
     tableKey(accountId, markerList.name),
   ).catch(() => null);

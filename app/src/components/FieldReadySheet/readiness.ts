@@ -1,4 +1,5 @@
 import type { IconName } from '../../constants/icons';
+import { strings } from '../../i18n';
 
 /** One line of the sheet. */
 export interface Readiness {
@@ -15,3 +16,8 @@ export interface Readiness {
 }
 
 export type Finding = Omit<Readiness, 'title' | 'icon'>;
+
+export const CHECKING: Finding = {
+  state: 'working',
+  detail: strings.fieldReady.checking,
+};

@@ -30,6 +30,8 @@ export const fieldReady = {
   },
   mendAll: 'Get everything ready',
   mobileData: 'This uses mobile data.',
+  needsConnection: 'This needs a connection.',
+  mending: 'Working on it…',
   notMended: 'Not everything could be done',
 
   membership: {
@@ -47,9 +49,13 @@ export const fieldReady = {
   },
   map: {
     title: 'Map',
-    noGround: 'Choose a ground first',
-    unavailable:
-      'The federation offers no map to save. The boundary, your markers and your position work without one.',
+    obstacles: {
+      no_ground: 'Needs a ground and its boundary first',
+      no_basemap:
+        'The federation offers no map to save. The boundary, your markers and your position work without one.',
+      off_the_map: "This ground lies outside the federation's map",
+      too_large: 'This ground is too large to save a map for',
+    },
     missing: 'Not saved',
     partial: 'Only partly saved',
     outdated: 'The federation has a newer map',
