@@ -1,4 +1,3 @@
-import { simplifyForDrawing } from '@hunting/core/geometry';
 import type {
   GroundPreview,
   GroundSummary,
@@ -32,7 +31,6 @@ import { strings } from '../../i18n';
 
 /** A phone's map slows down past this many shapes. Each has its thumbnail in the list. */
 const MOST_SHAPES_ON_MAP = 150;
-const VERTICES_ON_MAP = 12_000;
 
 interface Props {
   preview: GroundPreview;
@@ -68,23 +66,9 @@ export function Preview({ preview, reading, known }: Props): ReactElement {
       .map(({ id }) => id),
   );
 
-  const sketches = useMemo(() => {
-    const shown = rows.slice(0, MOST_SHAPES_ON_MAP);
-    return shown.map(({ id, ground }) => ({
-      id,
-      boundary: simplifyForDrawing(
-        ground.boundary,
-        VERTICES_ON_MAP / shown.length,
-      ),
-    }));
-  }, [rows]);
   const areas = useMemo(
-    () =>
-      sketches.map((area): MapArea => ({
-        ...area,
-        tone: ticked.has(area.id) ? 'ground' : 'muted',
-      })),
-    [sketches, ticked],
+    () => rows.slice(0, MOST_SHAPES_ON_MAP).map(({ id, ground }): MapArea => ({ id, boundary: ground.boundary, tone: ticked.has(id) ? 'ground' : 'muted' })),
+    [rows, ticked],
   );
 
   async function save(): Promise<void> {
