@@ -1,12 +1,19 @@
-import { display } from './device/display';
+import { useEffect } from 'react';
 
-export async function activateKeepAwakeAsync(tag: string) {
-  display.awakeTags.add(tag);
+/** The tags that hold the screen awake. */
+export const awakeTags = new Set<string>();
+
+export async function activateKeepAwakeAsync(tag = 'ExpoKeepAwakeDefaultTag') {
+  awakeTags.add(tag);
 }
 
-export async function deactivateKeepAwake(tag: string) {
-  display.awakeTags.delete(tag);
+export async function deactivateKeepAwake(tag = 'ExpoKeepAwakeDefaultTag') {
+  awakeTags.delete(tag);
 }
 
-/** Expo's development wrapper calls this when the package is installed. */
-export function useKeepAwake() {}
+export function useKeepAwake(tag?: string) {
+  useEffect(() => {
+    void activateKeepAwakeAsync(tag);
+    return () => void deactivateKeepAwake(tag);
+  }, [tag]);
+}

@@ -1,11 +1,22 @@
 import type { CoordinateFormat } from '@hunting/core/geometry';
+import { Platform } from 'react-native';
 
-export type BasemapChoice = 'federation' | 'terrain' | 'standard' | 'satellite';
+export type PlatformBasemap = 'terrain' | 'standard' | 'satellite';
+export type BasemapChoice = 'federation' | PlatformBasemap;
 
-/** Null until the user chooses: the federation's map is then used as soon as any of it is saved. */
+/** The default comes first. Apple Maps has no terrain, and the browser uses no outside tiles. */
+export function platformBasemaps(): PlatformBasemap[] {
+  return Platform.select<PlatformBasemap[]>({
+    android: ['terrain', 'satellite'],
+    ios: ['standard', 'satellite'],
+    default: [],
+  });
+}
+
+/** The federation's map gives way to the platform's wherever none of it is saved. */
 export const basemapPreference = {
   name: 'basemap',
-  initial: null as BasemapChoice | null,
+  initial: 'federation' as BasemapChoice,
 };
 export const coordinateFormatPreference = {
   name: 'coordinate-format',
@@ -15,4 +26,10 @@ export const coordinateFormatPreference = {
 export const keepAwakePreference = {
   name: 'keep-awake',
   initial: null as boolean | null,
+};
+/** Grounds whose map the member cancelled, removed or turned down. */
+export const unwantedMapsPreference = {
+  name: 'unwanted-maps',
+  initial: [] as string[],
+  perAccount: true,
 };

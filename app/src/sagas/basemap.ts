@@ -1,5 +1,159 @@
-import { all, type SagaGenerator } from 'typed-redux-saga';
+import type { Basemap } from '@hunting/core/basemap';
+import {
+  call,
+  put,
+  type SagaGenerator,
+  select,
+  takeLatest,
+} from 'typed-redux-saga';
+import { basemapStatus, fetchTilePacks } from '../api/basemap';
+import { refreshCached } from '../api/cache';
+import { savePreference } from '../api/preferences';
+import {
+  basemapFolder,
+  finishManifest,
+  type MappedGround,
+  planGroundMap,
+  readManifests,
+  removeManifest,
+  type SavedMap,
+  tileFolder,
+  unpackInto,
+  writeManifest,
+} from '../api/savedMaps';
+import { unwantedMapsPreference } from '../constants/mapPreferences';
+import { bestEffort } from '../helpers/bestEffort';
+import type { AppState } from '../reducers';
+import {
+  mapDownloadId,
+  mapPrepared,
+  mapPreparing,
+  savedMapsRead,
+} from '../reducers/basemap';
+import { accountChanged } from '../reducers/device';
+import { downloadCancelled, downloadRequested } from '../reducers/downloads';
+import { serveDownloads } from './downloads';
+import type { AppDispatch } from './store';
+
+interface MapJob {
+  accountId: string;
+  groundId: string;
+  version: string;
+}
+
+type Task = (dispatch: AppDispatch, getState: () => AppState) => Promise<void>;
+
+async function readSavedMaps(accountId: string): Promise<SavedMap[]> {
+  const manifests = await readManifests(accountId).catch(() => []);
+  return manifests.map(({ tiles: _tiles, sizes: _sizes, ...saved }) => saved);
+}
+
+function setWanted(
+  accountId: string,
+  groundId: string,
+  isWanted: boolean,
+): Promise<void> {
+  return bestEffort(
+    savePreference(
+      unwantedMapsPreference,
+      (ids) => [
+        ...ids.filter((id) => id !== groundId),
+        ...(isWanted ? [] : [groundId]),
+      ],
+      accountId,
+    ),
+  );
+}
+
+/** Resolves once the download is queued. It asks only for tiles that the device lacks. */
+export function saveGroundMap(
+  ground: MappedGround,
+  basemap: Basemap,
+  wifiOnly: boolean,
+): Task {
+  return async (dispatch, getState) => {
+    const { accountId } = getState().device;
+    const isPreparing = (): boolean =>
+      getState().basemap.preparing.includes(ground.id);
+    if (!accountId || isPreparing()) return;
+    dispatch(mapPreparing(ground.id));
+    try {
+      await setWanted(accountId, ground.id, true);
+      const { manifest, missing } = await planGroundMap(
+        accountId,
+        ground,
+        basemap,
+      );
+      const packs = await fetchTilePacks(basemap, missing);
+      if (!isPreparing()) return;
+      await writeManifest(accountId, manifest);
+      const details: MapJob = {
+        accountId,
+        groundId: ground.id,
+        version: basemap.version,
+      };
+      const files = packs.map((pack) => ({
+        ...pack,
+        saveAs: `${basemapFolder(accountId)}/packs/${pack.sha256}`,
+      }));
+      dispatch(
+        downloadRequested({
+          id: mapDownloadId(ground.id),
+          kind: 'basemap',
+          files,
+          wifiOnly,
+          accountId,
+          details,
+        }),
+      );
+    } catch (failure) {
+      // The federation may have changed its map meanwhile.
+      void bestEffort(refreshCached(basemapStatus));
+      throw failure;
+    } finally {
+      dispatch(mapPrepared(ground.id));
+    }
+  };
+}
+
+/** Keeps the tiles that have come, unless told to erase them. The map is not saved again unasked. */
+export function stopGroundMap(
+  groundId: string,
+  { erase }: { erase: boolean },
+): Task {
+  return async (dispatch, getState) => {
+    const { accountId } = getState().device;
+    if (!accountId) return;
+    await setWanted(accountId, groundId, false);
+    dispatch(mapPrepared(groundId));
+    dispatch(downloadCancelled(mapDownloadId(groundId)));
+    for (const manifest of erase ? await readManifests(accountId) : []) {
+      if (manifest.groundId === groundId)
+        await removeManifest(accountId, manifest);
+    }
+    dispatch(savedMapsRead(await readSavedMaps(accountId)));
+  };
+}
+
+function* showSavedMaps(): SagaGenerator<void> {
+  const accountId = yield* select(({ device }: AppState) => device.accountId);
+  if (accountId)
+    yield* put(savedMapsRead(yield* call(readSavedMaps, accountId)));
+}
 
 export function* basemapSaga(): SagaGenerator<void> {
-  yield* all([]);
+  yield* takeLatest(accountChanged, showSavedMaps);
+  yield* serveDownloads<MapJob>('basemap', {
+    fileSaved: ({ saveAs }, { details }) =>
+      unpackInto(tileFolder(details.accountId, details.version), saveAs),
+    *finished({ details }) {
+      yield* call(
+        finishManifest,
+        details.accountId,
+        details.groundId,
+        details.version,
+      );
+      yield* showSavedMaps();
+    },
+  });
 }

@@ -39,3 +39,11 @@ export const areaStyles = {
   muted: { stroke: colors.muted, width: 2, fill: 'rgba(92, 92, 107, 0.08)' },
 } as const;
 export type AreaTone = keyof typeof areaStyles;
+
+/** Solid fills with a contrast of at least 6, to be read at arm's length in sunlight. */
+export const bannerColors = {
+  inside: { fill: colors.success, ink: colors.onDark },
+  outside: { fill: '#B3001B', ink: colors.onDark },
+  caution: { fill: pinColors.unsent, ink: colors.black },
+  plain: { fill: colors.surface, ink: colors.indigo },
+} as const;

@@ -13,7 +13,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Dimensions } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import NativeMap, {
   type Camera,
   type MapPressEvent,
@@ -28,6 +28,7 @@ import {
   fromLatLng,
   LineFeature,
   PinFeature,
+  TileFeature,
   toLatLng,
 } from './nativeFeatures';
 import { isDecoration } from './pinOrder';
@@ -88,6 +89,8 @@ export function MapCanvas({
   pins,
   accuracy,
   interactive,
+  platformMap,
+  tiles,
   onReady,
   onMoved,
   onUserPan,
@@ -146,10 +149,13 @@ export function MapCanvas({
     if (nativeEvent.action !== 'marker-press' && !isEcho) onPress(point);
   });
 
+  // Apple Maps stacks overlays as they arrive, so shapes come again after each new layer of tiles.
+  const layer = tiles?.key ?? 'platform';
   const features = useArrivalOrder([
+    ...(tiles ? [<TileFeature key={layer} tiles={tiles} />] : []),
     ...areas.map(({ id, boundary, tone }) => (
       <AreaFeature
-        key={`area-${id}-${polygonsOf(boundary)
+        key={`${layer}-area-${id}-${polygonsOf(boundary)
           .map((rings) => rings.length)
           .join()}`}
         boundary={boundary}
@@ -159,9 +165,15 @@ export function MapCanvas({
     ...lines
       .filter(({ positions }) => positions.length > 1)
       .map(({ id, positions, dashed }) => (
-        <LineFeature key={`line-${id}`} positions={positions} dashed={dashed} />
+        <LineFeature
+          key={`${layer}-line-${id}`}
+          positions={positions}
+          dashed={dashed}
+        />
       )),
-    ...(accuracy ? [<AccuracyFeature key="accuracy" circle={accuracy} />] : []),
+    ...(accuracy
+      ? [<AccuracyFeature key={`${layer}-accuracy`} circle={accuracy} />]
+      : []),
     ...pins.map((pin) => (
       <PinFeature
         key={`pin-${pin.id}`}
@@ -178,6 +190,7 @@ export function MapCanvas({
       style={styles.canvas}
       accessibilityLabel={label}
       initialCamera={initialCamera}
+      mapType={tiles && Platform.OS === 'android' ? 'none' : platformMap}
       userInterfaceStyle="light"
       scrollEnabled={interactive}
       zoomEnabled={interactive}

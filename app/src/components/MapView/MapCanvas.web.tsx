@@ -19,6 +19,7 @@ import {
   toLeaflet,
 } from './leafletFeatures.web';
 import { reportGestures } from './leafletGestures.web';
+import { tileLayer } from './leafletTiles.web';
 import type { CanvasProps } from './types';
 import { MAX_ZOOM, middleOfView, MIN_ZOOM } from './viewport';
 
@@ -56,6 +57,7 @@ export function MapCanvas({
   pins,
   accuracy,
   interactive,
+  tiles,
   onReady,
   onMoved,
   onUserPan,
@@ -131,6 +133,10 @@ export function MapCanvas({
     };
   }, [interactive, onLongPress, onMoved, onPress, onReady, onUserPan]);
 
+  useEffect(
+    () => showLayers(map, tiles ? [tileLayer(tiles)] : []),
+    [map, tiles],
+  );
   useEffect(
     () =>
       showLayers(map, [

@@ -7,7 +7,7 @@ import {
   useImperativeHandle,
   useMemo,
 } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, Text, View, type ViewStyle } from 'react-native';
 import type { MapPin, MapRegion } from '../../constants/mapPins';
 import { useStableHandler } from '../../hooks/useStableHandler';
 import { strings } from '../../i18n';
@@ -16,6 +16,7 @@ import { MapCanvas } from './MapCanvas';
 import { ScaleBar } from './ScaleBar';
 import { styles } from './styles';
 import type { MapArea, MapLine } from './types';
+import { useBasemap } from './useBasemap';
 import { type MapViewHandle, useCamera } from './useCamera';
 import { type Insets, NO_INSETS } from './viewport';
 
@@ -92,6 +93,7 @@ export function MapView({
   fix,
   staleFix,
   interactive = true,
+  tilesByView = false,
   style,
   ...handlers
 }: Props): ReactElement {
@@ -101,6 +103,8 @@ export function MapView({
     handlers.onRegionChange,
   );
   useImperativeHandle(ref, () => controls, [controls]);
+
+  const { platformMap, tiles } = useBasemap(region, tilesByView);
 
   const fitKey = fitBox?.join();
   useEffect(() => {
@@ -143,6 +147,8 @@ export function MapView({
         pins={allPins}
         accuracy={accuracy}
         interactive={interactive}
+        platformMap={platformMap}
+        tiles={tiles}
         onReady={onReady}
         onMoved={onMoved}
         onUserPan={onUserPan}
@@ -158,6 +164,15 @@ export function MapView({
         ]}
       >
         {region && <ScaleBar region={region} />}
+        {tiles?.basemap.attribution ? (
+          <Text
+            maxFontSizeMultiplier={1.2}
+            numberOfLines={2}
+            style={[styles.plate, styles.attribution]}
+          >
+            {tiles.basemap.attribution}
+          </Text>
+        ) : null}
       </View>
     </View>
   );

@@ -4,6 +4,7 @@ import {
   polygonsOf,
   type Position,
 } from '@hunting/core/geometry';
+import { Directory, Paths } from 'expo-file-system';
 import { Fragment, memo, type ReactElement } from 'react';
 import { Image, Platform } from 'react-native';
 import {
@@ -12,6 +13,7 @@ import {
   Marker,
   Polygon,
   Polyline,
+  UrlTile,
 } from 'react-native-maps';
 import type { MapPin } from '../../constants/mapPins';
 import { colors } from '../../theme';
@@ -20,11 +22,11 @@ import { anchorY, PIN_HEIGHT, pinName } from '../PinSymbol/drawing';
 import { pinImages } from './pinImages';
 import { isDecoration, isSamePin, pinLevel } from './pinOrder';
 import { styles } from './styles';
-import type { AccuracyCircle, CanvasProps, MapLine } from './types';
+import type { AccuracyCircle, CanvasProps, MapLine, TileLayer } from './types';
 
 const isAndroid = Platform.OS === 'android';
 /** React Native sorts positioned children by zIndex, which would undo `useArrivalOrder`. */
-export const featureStyle = isAndroid ? styles.unsorted : undefined;
+const featureStyle = isAndroid ? styles.unsorted : undefined;
 const CASING_WIDTH = 3;
 const DASHES = [8, 8];
 
@@ -39,6 +41,31 @@ export function fromLatLng({ latitude, longitude }: LatLng): Point {
 function toPath(positions: Position[]): LatLng[] {
   return positions.map(([longitude, latitude]) => ({ latitude, longitude }));
 }
+
+/** In offline mode the overlay reads `tileCachePath` alone, and never opens the address that it requires. */
+export const TileFeature = memo(function TileFeature({
+  tiles,
+}: {
+  tiles: TileLayer;
+}): ReactElement {
+  const folder = new Directory(Paths.document, tiles.folder).uri.replace(
+    /\/$/,
+    '',
+  );
+  return (
+    <UrlTile
+      urlTemplate={`${folder}/{z}/{x}/{y}`}
+      tileCachePath={folder}
+      offlineMode
+      tileSize={tiles.basemap.tile_size}
+      minimumZ={tiles.basemap.min_zoom}
+      maximumNativeZ={tiles.maxZoom}
+      shouldReplaceMapContent
+      zIndex={-1}
+      style={featureStyle}
+    />
+  );
+});
 
 interface StrokeProps {
   path: LatLng[];

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { colors, spacing } from '../../theme';
 import { mapColors } from '../../theme/mapColors';
 import { PIN_HEIGHT, PIN_WIDTH } from '../PinSymbol/drawing';
@@ -13,6 +13,8 @@ export const styles = StyleSheet.create({
     alignItems: 'flex-start',
     gap: 2,
     margin: spacing.sm,
+    // Google's and Apple's marks lie in this corner, and may not be covered.
+    marginBottom: Platform.OS === 'web' ? spacing.sm : 32,
     pointerEvents: 'none',
   },
   plate: {

@@ -1,6 +1,8 @@
+import type { Basemap, Tile } from '@hunting/core/basemap';
 import type { Boundary, Box, Point, Position } from '@hunting/core/geometry';
 import type { Ref } from 'react';
 import type { MapPin } from '../../constants/mapPins';
+import type { PlatformBasemap } from '../../constants/mapPreferences';
 import type { AreaTone } from '../../theme/mapColors';
 
 export interface MapArea {
@@ -24,6 +26,17 @@ export interface AccuracyCircle extends Point {
   metres: number;
 }
 
+/** The federation's map. A phone's overlay reads the `folder` by itself; a browser calls `read`. */
+export interface TileLayer {
+  /** Changes when the tiles do. */
+  key: string;
+  basemap: Basemap;
+  /** Closer than this, the last level is enlarged. */
+  maxZoom: number;
+  folder: string;
+  read: (tile: Tile) => Promise<Uint8Array | null>;
+}
+
 export interface CanvasHandle {
   show: (box: Box, animated: boolean) => void;
 }
@@ -38,6 +51,9 @@ export interface CanvasProps {
   pins: MapPin[];
   accuracy: AccuracyCircle | null;
   interactive: boolean;
+  platformMap: PlatformBasemap | undefined;
+  /** Replaces the platform's map. */
+  tiles: TileLayer | null;
   /** Called once the map can be moved, and again whenever its size changes. */
   onReady: (size: Size) => void;
   onMoved: (box: Box) => void;

@@ -24,7 +24,8 @@ import { useOwnPosition } from './useOwnPosition';
 
 interface Props {
   value: Point | null;
-  onChange: (point: Point) => void;
+  /** The accuracy is that of the fix, in metres, and null for a point placed by hand. */
+  onChange: (point: Point, accuracy: number | null) => void;
   symbol: PlaceSymbol;
   error?: string;
   /** Drawn for bearings, and shown first while there is no position. */
@@ -60,8 +61,9 @@ export function PositionPicker({
     [areas],
   );
 
-  const own = useOwnPosition(value, autoLocate, (point) => {
-    onChange(point);
+  const own = useOwnPosition(value, autoLocate, ({ lat, lon, accuracy }) => {
+    const point = { lat, lon };
+    onChange(point, accuracy);
     map.current?.centreOn(point, CLOSE_ZOOM);
   });
 
@@ -98,7 +100,7 @@ export function PositionPicker({
   function place(point: Point): void {
     placedByHand.current = true;
     own.cancel();
-    onChange(point);
+    onChange(point, null);
   }
 
   const { source, state } = own;

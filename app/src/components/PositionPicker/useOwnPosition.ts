@@ -28,7 +28,7 @@ function sharpens(fix: Fix, source: Fix): boolean {
 export function useOwnPosition(
   value: Point | null,
   autoLocate: boolean,
-  onTaken: (point: Point) => void,
+  onTaken: (fix: Fix) => void,
 ): OwnPosition {
   const [isAsked, setAsked] = useState(false);
   const [taken, setTaken] = useState<Fix | null>(null);
@@ -45,7 +45,7 @@ export function useOwnPosition(
 
   const report = useStableHandler(onTaken);
   useEffect(() => {
-    if (taken) report({ lat: taken.lat, lon: taken.lon });
+    if (taken) report(taken);
   }, [taken, report]);
 
   return {

@@ -68,6 +68,7 @@ export const map = {
     noGround: 'No ground chosen',
     noGroundDetail: 'Choose one to see whether you are inside it.',
     loadingGround: 'Loading the boundary',
+    loadingGroundDetail: 'It stays on this phone afterwards.',
     toBoundary: (distance: string, direction: string): string =>
       `Boundary ${distance} to the ${direction}`,
     unsure: (distance: string, accuracy: string): string =>
@@ -79,7 +80,8 @@ export const map = {
       `Last fix ${age} ago. Move to more open sky.`,
     seconds: (count: number): string => `${count} s`,
     minutes: (count: number): string => `${count} min`,
-    details: 'Position details',
+    details: 'Coordinates and boundary alert',
+    archived: 'This ground is no longer in the official register.',
   },
 
   chooseGround: 'Choose a ground',
@@ -100,8 +102,7 @@ export const map = {
     title: 'Your position',
     format: 'Coordinate format',
     formats: { decimal: 'Decimal degrees', utm: 'UTM' },
-    datum: (accuracy: string): string => `WGS84, ${accuracy}`,
-    datumOnly: 'WGS84',
+    datum: 'WGS84',
     copy: 'Copy coordinates',
     copied: 'Coordinates copied',
     notCopied: 'The coordinates could not be copied',

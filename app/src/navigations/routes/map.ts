@@ -1,3 +1,21 @@
+import { strings } from '../../i18n';
+import { MapScreen } from '../../screens/MapScreen';
 import type { FeatureRoutes } from '../types';
 
-export const mapRoutes: FeatureRoutes = {};
+declare global {
+  interface ScreenParams {
+    /** With a position, the map opens there. */
+    Map: { lat?: number; lon?: number; markerId?: string } | undefined;
+  }
+}
+
+export const mapRoutes: FeatureRoutes = {
+  screens: {
+    Map: {
+      component: MapScreen,
+      title: strings.map.title,
+      access: 'member',
+      numberParams: ['lat', 'lon'],
+    },
+  },
+};

@@ -1,0 +1,3 @@
+export * from './groundMap';
+export * from './manifests';
+export * from './tileFiles';

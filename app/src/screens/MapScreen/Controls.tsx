@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, IconButton, Text, Touchable } from '../../components/ui';
+import { strings } from '../../i18n';
+import { colors } from '../../theme';
+import { LARGEST_TEXT, styles } from './styles';
+
+interface ControlsProps {
+  isFollowing: boolean;
+  onFollow: (isFollowing: boolean) => void;
+  onFitGround?: () => void;
+  onZoom: (levels: number) => void;
+  onLayers: () => void;
+}
+
+const words = strings.map;
+
+/** Zoom has buttons because a pinch is hard in gloves. Short of height, the column folds. */
+export function Controls({
+  isFollowing,
+  onFollow,
+  onFitGround,
+  onZoom,
+  onLayers,
+}: ControlsProps): ReactElement {
+  return (
+    <View style={styles.controls}>
+      <Touchable
+        role="switch"
+        aria-label={words.followMe}
+        aria-checked={isFollowing}
+        onDark={isFollowing}
+        onPress={() => onFollow(!isFollowing)}
+        style={[styles.follow, isFollowing && styles.following]}
+      >
+        <Icon
+          name={isFollowing ? 'crosshairs-gps' : 'crosshairs'}
+          color={isFollowing ? colors.onDark : colors.indigo}
+        />
+      </Touchable>
+      {onFitGround && (
+        <IconButton
+          variant="floating"
+          icon="fit-to-screen-outline"
+          label={words.fitGround}
+          onPress={onFitGround}
+        />
+      )}
+      <IconButton
+        variant="floating"
+        icon="magnify-minus-outline"
+        label={words.zoomOut}
+        onPress={() => onZoom(-1)}
+      />
+      <IconButton
+        variant="floating"
+        icon="magnify-plus-outline"
+        label={words.zoomIn}
+        onPress={() => onZoom(1)}
+      />
+      <IconButton
+        variant="floating"
+        icon="layers-outline"
+        label={words.layers}
+        onPress={onLayers}
+      />
+    </View>
+  );
+}
+
+export function GroundButton({
+  name,
+  onPress,
+}: {
+  name?: string;
+  onPress: () => void;
+}): ReactElement {
+  const ink = name === undefined ? colors.onDark : colors.indigo;
+  return (
+    <Touchable
+      aria-label={
+        name === undefined ? words.chooseGround : words.changeGround(name)
+      }
+      onDark={name === undefined}
+      onPress={onPress}
+      style={[styles.ground, name === undefined && styles.groundWanted]}
+    >
+      <Icon name="vector-polygon" color={ink} />
+      <Text
+        variant="strong"
+        numberOfLines={1}
+        maxFontSizeMultiplier={LARGEST_TEXT}
+        style={[styles.shrink, { color: ink }]}
+      >
+        {name ?? words.chooseGround}
+      </Text>
+      <Icon name="chevron-up" color={ink} />
+    </Touchable>
+  );
+}
