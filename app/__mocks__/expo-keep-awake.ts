@@ -1,19 +1,12 @@
-import { useEffect } from 'react';
+import { display } from './device/display';
 
-/** The tags that hold the screen awake. */
-export const awakeTags = new Set<string>();
-
-export async function activateKeepAwakeAsync(tag = 'ExpoKeepAwakeDefaultTag') {
-  awakeTags.add(tag);
+export async function activateKeepAwakeAsync(tag: string) {
+  display.awakeTags.add(tag);
 }
 
-export async function deactivateKeepAwake(tag = 'ExpoKeepAwakeDefaultTag') {
-  awakeTags.delete(tag);
+export async function deactivateKeepAwake(tag: string) {
+  display.awakeTags.delete(tag);
 }
 
-export function useKeepAwake(tag?: string) {
-  useEffect(() => {
-    void activateKeepAwakeAsync(tag);
-    return () => void deactivateKeepAwake(tag);
-  }, [tag]);
-}
+/** Expo's development wrapper calls this when the package is installed. */
+export function useKeepAwake() {}
