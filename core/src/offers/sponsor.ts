@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { idSchema, optionalText, requiredText } from '../api';
+import { foldText } from '../text';
 
 export const sponsorCategories = [
   'gun_shop',
@@ -55,3 +56,8 @@ export const sponsorInputSchema = z.object({
   ),
 });
 export type SponsorInput = z.infer<typeof sponsorInputSchema>;
+
+/** Names that differ only in case, accents or punctuation are one sponsor. */
+export function sponsorKey(name: string): string {
+  return foldText(name) || name;
+}

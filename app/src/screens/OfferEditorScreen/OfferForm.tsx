@@ -1,11 +1,11 @@
 import {
   offerInputSchema,
+  sponsorKey,
   type Offer,
   type OfferInput,
   type Sponsor,
   type StaffOffer,
 } from '@hunting/core/offers';
-import { foldText } from '@hunting/core/text';
 import { useState, type ReactElement } from 'react';
 import type * as z from 'zod';
 import { deleteOffer, saveOffer, sponsorList } from '../../api/offers';
@@ -30,7 +30,7 @@ interface Props {
 
 function asMembersSeeIt(input: OfferInput, sponsors: Sponsor[]): Offer {
   const sponsor = sponsors.find(
-    ({ name }) => foldText(name) === foldText(input.sponsor_name),
+    ({ name }) => sponsorKey(name) === sponsorKey(input.sponsor_name),
   ) ?? {
     id: '',
     name: input.sponsor_name,

@@ -1,0 +1,136 @@
+import {
+  DONE,
+  doneSchema,
+  idParamsSchema,
+  pageOf,
+  pageQuerySchema,
+} from '@hunting/core/api';
+import {
+  competitionInputSchema,
+  competitionSchema,
+  entrantSchema,
+  type Entrant,
+} from '@hunting/core/competitions';
+import { formatInstant } from '@hunting/core/dates';
+import { CSV_CONTENT_TYPE, csvFile } from '../../csv';
+import { insertValues, setColumns, sql } from '../../database';
+import { attachAs, listPage, route } from '../../http';
+import { competitionById, competitionColumns, entrantsOf } from './queries';
+
+const ON_SCROLL = { pageSize: 50, keptWhole: false };
+
+function registrationsCsv(entrants: Entrant[], timeZone: string): string {
+  return csvFile<Entrant>(
+    {
+      Name: (entrant) => entrant.full_name ?? 'Deleted account',
+      'Licence number': (entrant) => entrant.licence_number,
+      'E-mail': (entrant) => entrant.email,
+      Category: (entrant) => entrant.category,
+      Status: (entrant) => entrant.status,
+      Registered: (entrant) =>
+        formatInstant(timeZone, entrant.created_at, 'YYYY-MM-DD HH:mm:ss'),
+    },
+    entrants,
+  );
+}
+
+export const staffRoutes = [
+  route({
+    method: 'GET',
+    url: '/staff/competitions',
+    access: 'staff',
+    summary: 'Every competition, drafts included, latest first',
+    query: pageQuerySchema,
+    response: pageOf(competitionSchema),
+    handler: ({ db, query: { cursor } }) =>
+      listPage(db, {
+        select: sql`select ${competitionColumns} from competitions`,
+        orderBy: ['date', 'id'],
+        descending: true,
+        cursor,
+        ...ON_SCROLL,
+      }),
+  }),
+  route({
+    method: 'GET',
+    url: '/staff/competitions/:id',
+    access: 'staff',
+    summary: 'One competition, in any status',
+    params: idParamsSchema,
+    response: competitionSchema,
+    handler: ({ db, params: { id } }) => db.json(competitionById(id)),
+  }),
+  route({
+    method: 'POST',
+    url: '/competitions',
+    access: 'staff',
+    summary: 'Create a competition',
+    body: competitionInputSchema,
+    response: competitionSchema,
+    status: 201,
+    handler: ({ db, body }) =>
+      db.json(
+        sql`insert into competitions ${insertValues(body)} returning ${competitionColumns}`,
+      ),
+  }),
+  route({
+    method: 'PUT',
+    url: '/competitions/:id',
+    access: 'staff',
+    summary:
+      'Replace a competition. A higher capacity promotes from the waitlist',
+    params: idParamsSchema,
+    body: competitionInputSchema,
+    response: competitionSchema,
+    handler: ({ db, params: { id }, body }) =>
+      db.json(
+        sql`update competitions set ${setColumns(body)} where id = ${id}`,
+        competitionById(id),
+      ),
+  }),
+  route({
+    method: 'DELETE',
+    url: '/competitions/:id',
+    access: 'staff',
+    summary: 'Delete a competition that has no live registrations',
+    params: idParamsSchema,
+    response: doneSchema,
+    async handler({ db, params: { id } }) {
+      await db.one(sql`delete from competitions where id = ${id} returning id`);
+      return DONE;
+    },
+  }),
+  route({
+    method: 'GET',
+    url: '/staff/competitions/:id/registrations',
+    access: 'staff',
+    summary:
+      'The registration list: confirmed, waitlisted and cancelled, each in order of arrival',
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    response: pageOf(entrantSchema),
+    handler: ({ db, params: { id }, query: { cursor } }) =>
+      listPage(db, {
+        select: entrantsOf(id),
+        orderBy: ['rank', 'arrival'],
+        cursor,
+        ...ON_SCROLL,
+      }),
+  }),
+  route({
+    method: 'GET',
+    url: '/staff/competitions/:id/registrations.csv',
+    access: 'staff',
+    summary: 'The live registrations, for a spreadsheet',
+    params: idParamsSchema,
+    response: CSV_CONTENT_TYPE,
+    async handler({ db, params: { id }, reply, services }) {
+      const { title } = await db.one<{ title: string }>(competitionById(id));
+      const entrants = await db.rows<Entrant>(
+        sql`${entrantsOf(id)} and r.status <> 'cancelled' order by rank, arrival`,
+      );
+      attachAs(reply, `Registrations - ${title}.csv`);
+      return registrationsCsv(entrants, services.settings.FEDERATION_TIME_ZONE);
+    },
+  }),
+];

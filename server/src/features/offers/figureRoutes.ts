@@ -1,0 +1,90 @@
+import { idParamsSchema, pageOf } from '@hunting/core/api';
+import { monthlyUsesSchema, type MonthlyUses } from '@hunting/core/offers';
+import { CSV_CONTENT_TYPE, csvFile } from '../../csv';
+import { sql, type Queries, type Sql } from '../../database';
+import { attachAs, route } from '../../http';
+
+interface ReportLine extends MonthlyUses {
+  sponsor_name: string;
+  title: string;
+}
+
+/** Every month in which the offers have run, those with no uses included. */
+function reportLines(db: Queries, whichOffers: Sql): Promise<ReportLine[]> {
+  return db.rows<ReportLine>(sql`
+    select sponsors.name as sponsor_name, title, to_char(months.month, 'YYYY-MM') as month,
+      coalesce(uses, 0) as uses
+    from offers join sponsors on sponsors.id = sponsor_id
+    cross join lateral (
+      select date_trunc('month', day)::date as month
+      from (select greatest(valid_from, app.day_of(created_at)) as first_day,
+          least(valid_to, app.day_of(withdrawn_at), app.today()) as last_day) run,
+        generate_series(date_trunc('month', first_day), last_day, '1 month') day
+      where first_day <= last_day
+      union select month from offer_use_totals where offer_id = offers.id
+    ) months
+    left join offer_use_totals total on total.offer_id = offers.id and total.month = months.month
+    where ${whichOffers}
+    order by valid_from, title, offers.id, months.month`);
+}
+
+function reportCsv(lines: ReportLine[]): string {
+  return csvFile<ReportLine>(
+    {
+      Sponsor: (line) => line.sponsor_name,
+      Offer: (line) => line.title,
+      Month: (line) => line.month,
+      'Uses (recorded scans, not checked sales)': (line) => line.uses,
+    },
+    lines,
+  );
+}
+
+export const figureRoutes = [
+  route({
+    method: 'GET',
+    url: '/staff/offers/:id/uses',
+    access: 'staff',
+    summary: "An offer's recorded uses per month",
+    params: idParamsSchema,
+    response: pageOf(monthlyUsesSchema),
+    async handler({ db, params: { id } }) {
+      await db.one(sql`select from offers where id = ${id}`);
+      const lines = await reportLines(db, sql`offers.id = ${id}`);
+      return {
+        items: lines.map(({ month, uses }) => ({ month, uses })),
+        next: null,
+      };
+    },
+  }),
+  route({
+    method: 'GET',
+    url: '/staff/offers/:id/uses.csv',
+    access: 'staff',
+    summary: "An offer's recorded uses per month, to send to its sponsor",
+    params: idParamsSchema,
+    response: CSV_CONTENT_TYPE,
+    async handler({ db, params: { id }, reply }) {
+      const { title } = await db.one<{ title: string }>(
+        sql`select title from offers where id = ${id}`,
+      );
+      attachAs(reply, `Uses - ${title}.csv`);
+      return reportCsv(await reportLines(db, sql`offers.id = ${id}`));
+    },
+  }),
+  route({
+    method: 'GET',
+    url: '/staff/sponsors/:id/uses.csv',
+    access: 'staff',
+    summary: "The recorded uses per month of all a sponsor's offers",
+    params: idParamsSchema,
+    response: CSV_CONTENT_TYPE,
+    async handler({ db, params: { id }, reply }) {
+      const { name } = await db.one<{ name: string }>(
+        sql`select name from sponsors where id = ${id}`,
+      );
+      attachAs(reply, `Uses - ${name}.csv`);
+      return reportCsv(await reportLines(db, sql`sponsor_id = ${id}`));
+    },
+  }),
+];

@@ -1,0 +1,62 @@
+import { idParamsSchema, pageOf, pageQuerySchema } from '@hunting/core/api';
+import {
+  offerSchema,
+  offerUseSchema,
+  passKeySchema,
+} from '@hunting/core/offers';
+import { sql } from '../../database';
+import { listPage, route } from '../../http';
+import { liveOffers } from './queries';
+import { passKeyOf } from './scanPass';
+
+export const memberRoutes = [
+  route({
+    method: 'GET',
+    url: '/offers',
+    access: 'member',
+    summary: 'The offers that are valid today, each with its sponsor',
+    query: pageQuerySchema,
+    response: pageOf(offerSchema),
+    handler: ({ db, query: { cursor } }) =>
+      listPage(db, { select: liveOffers, orderBy: ['valid_to', 'id'], cursor }),
+  }),
+  route({
+    method: 'GET',
+    url: '/offers/:id',
+    access: 'member',
+    summary: 'One offer that is valid today',
+    params: idParamsSchema,
+    response: offerSchema,
+    handler: ({ db, params: { id } }) =>
+      db.json(sql`${liveOffers} and offers.id = ${id}`),
+  }),
+  route({
+    method: 'GET',
+    url: '/offer-uses',
+    access: 'member',
+    summary: 'The uses that shops have recorded for the caller, latest first',
+    query: pageQuerySchema,
+    response: pageOf(offerUseSchema),
+    handler: ({ db, query: { cursor } }) =>
+      listPage(db, {
+        select: sql`select id, offer_id, offer_title, sponsor_name, used_at from offer_uses`,
+        orderBy: ['used_at', 'id'],
+        descending: true,
+        cursor,
+      }),
+  }),
+  route({
+    method: 'GET',
+    url: '/offer-pass-key',
+    access: 'member',
+    summary: "The key with which the caller's phone signs passes",
+    response: passKeySchema,
+    async handler({ db, services, reply }) {
+      const { id } = await db.one<{ id: string }>(
+        sql`select app.caller_id() as id`,
+      );
+      reply.header('cache-control', 'no-store');
+      return passKeyOf(services, id);
+    },
+  }),
+];
