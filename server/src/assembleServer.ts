@@ -1,0 +1,57 @@
+import type { FastifyInstance } from 'fastify';
+import * as z from 'zod';
+import manifest from '../../package.json';
+import { features } from './features';
+import { RawJson, type Route, route } from './http';
+import { createHttpServer } from './http/createHttpServer';
+import { openApiDocument } from './http/openApi';
+import type { Job } from './jobs';
+import type { Services } from './services';
+import { createFaultSwitch } from './standIn/faults';
+
+export const nightlyJobs: Record<string, Job> = Object.assign(
+  {},
+  ...features.map(({ nightly }) => nightly),
+);
+
+function openApiRoute(routes: Route[]): Route {
+  let document: RawJson | undefined;
+  return route({
+    method: 'GET',
+    url: '/openapi.json',
+    access: 'anyone',
+    summary: 'This document',
+    response: z.looseObject({ openapi: z.string() }),
+    handler: () =>
+      (document ??= new RawJson(
+        JSON.stringify(openApiDocument(routes, manifest.version)),
+      )),
+  });
+}
+
+/** Starts every feature and gives the HTTP server, not yet listening. */
+export async function assembleServer(
+  services: Services,
+): Promise<FastifyInstance> {
+  const faults =
+    services.settings.mode === 'stand-in' ? createFaultSwitch() : undefined;
+  const routes = features.flatMap((feature) => feature.routes);
+  routes.push(openApiRoute(routes), ...(faults ? [faults.route] : []));
+  const server = createHttpServer(services, routes);
+  faults?.attach(server);
+  for (const feature of features) {
+    const stop = await feature.start?.(services);
+    if (stop) server.addHook('onClose', async () => stop());
+  }
+  return server;
+}
+
+export async function listen(
+  server: FastifyInstance,
+  services: Services,
+): Promise<string> {
+  const { HOST: host, PORT: port, PUBLIC_URL } = services.settings;
+  const address = await server.listen({ host, port });
+  services.publicUrl = PUBLIC_URL ?? address;
+  return address;
+}

@@ -1,0 +1,89 @@
+import type { Access } from '@hunting/core/api';
+import pg from 'pg';
+import sql, { type Sql } from 'sql-template-tag';
+import { UnavailableError } from '../http/ApiError';
+import { runBatch } from './Batch';
+import type { Engine } from './engine';
+import { Queries, type Session } from './Queries';
+
+export class Database {
+  /** The owner of the tables, past every policy: for sign-in, jobs and seeds. */
+  readonly system: Session;
+  private readonly configured = new WeakSet<pg.Client>();
+
+  constructor(
+    private readonly engine: Engine,
+    private readonly timeZone: string,
+  ) {
+    this.system = this.session([]);
+  }
+
+  /**
+   * The one "run as this caller" step. It travels with the query that it guards, and refuses
+   * with 401 or 403 before that query runs.
+   */
+  asCaller(
+    tokenHash: string | null,
+    access: Access,
+    onAdmitted?: () => void,
+  ): Session {
+    return this.session(
+      [sql`select app.enter(${tokenHash}, ${access})`],
+      onAdmitted,
+    );
+  }
+
+  async withConnection<T>(work: (client: pg.Client) => Promise<T>): Promise<T> {
+    const client = await this.engine.pool.connect().catch((cause: unknown) => {
+      throw new UnavailableError('database', cause);
+    });
+    let broken = false;
+    try {
+      if (!this.configured.has(client)) await this.configure(client);
+      return await work(client);
+    } catch (error) {
+      broken = error instanceof pg.DatabaseError && error.severity === 'FATAL';
+      throw broken || this.engine.hasLost(client)
+        ? new UnavailableError('database', error)
+        : error;
+    } finally {
+      client.release(broken);
+    }
+  }
+
+  private async configure(client: pg.Client): Promise<void> {
+    await runBatch(client, [
+      sql`select set_config('app.time_zone', ${this.timeZone}, false),
+        set_config('timezone', 'UTC', false), set_config('datestyle', 'ISO', false),
+        set_config('search_path', 'public', false), set_config('jit', 'off', false)`,
+    ]);
+    this.configured.add(client);
+  }
+
+  private session(opening: Sql[], onOpened?: () => void): Session {
+    const queries = new Queries(async (statements) => {
+      const results = await this.withConnection((client) =>
+        runBatch(client, [...opening, ...statements]),
+      );
+      onOpened?.();
+      return results.slice(opening.length);
+    });
+    const transaction: Session['transaction'] = (work) =>
+      this.withConnection(async (client) => {
+        try {
+          await runBatch(client, [sql`begin`, ...opening]);
+          onOpened?.();
+          const result = await work(
+            new Queries((statements) => runBatch(client, statements)),
+          );
+          // A transaction that swallowed an error fails here; `commit` alone would roll back in silence.
+          await runBatch(client, [sql`select`, sql`commit`]);
+          return result;
+        } catch (error) {
+          await client.query('rollback');
+          throw error;
+        }
+      });
+    return Object.assign(queries, { transaction });
+  }
+}

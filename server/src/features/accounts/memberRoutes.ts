@@ -1,0 +1,69 @@
+import {
+  memberChangesSchema,
+  memberSearchSchema,
+  memberSummarySchema,
+} from '@hunting/core/accounts';
+import { idParamsSchema, pageOf } from '@hunting/core/api';
+import { foldedWords } from '@hunting/core/text';
+import { sql } from '../../database';
+import { listPage, route } from '../../http';
+import { memberById, memberColumns, searchTextOf } from './queries';
+
+export const memberRoutes = [
+  route({
+    method: 'GET',
+    url: '/staff/members',
+    access: 'staff',
+    summary:
+      'Find present and past members by name, licence number or e-mail address',
+    query: memberSearchSchema,
+    response: pageOf(memberSummarySchema),
+    handler: ({ db, query: { q, cursor } }) =>
+      listPage(db, {
+        select: sql`
+          select ${memberColumns}, search_text from profiles
+          where membership_expires is not null and (
+            search_text like all(${foldedWords(q).map((word) => `%${word}%`)})
+            or starts_with(email, ${q.toLowerCase()}))`,
+        orderBy: ['search_text', 'id'],
+        cursor,
+        pageSize: 50,
+        keptWhole: false,
+      }),
+  }),
+  route({
+    method: 'PUT',
+    url: '/staff/members/:id',
+    access: 'staff',
+    summary:
+      'Renew a membership, or correct the verified name or licence number',
+    params: idParamsSchema,
+    body: memberChangesSchema,
+    response: memberSummarySchema,
+    handler: ({ db, params: { id }, body }) =>
+      db.transaction(async (tx) => {
+        const stored = await tx.one<{
+          full_name: string;
+          licence_number: string;
+        }>(sql`
+          select full_name, licence_number from profiles
+          where id = ${id} and membership_expires is not null`);
+        const member = { ...stored, ...body };
+        return tx.json(
+          sql`select app.change_member(${id}, ${body.membership_expires ?? null},
+            ${member.full_name}, ${member.licence_number}, ${searchTextOf(member)})`,
+          memberById(id),
+        );
+      }),
+  }),
+  route({
+    method: 'POST',
+    url: '/staff/members/:id/end',
+    access: 'staff',
+    summary: 'End a membership now',
+    params: idParamsSchema,
+    response: memberSummarySchema,
+    handler: ({ db, params: { id } }) =>
+      db.json(sql`select app.end_membership(${id})`, memberById(id)),
+  }),
+];

@@ -1,0 +1,85 @@
+import { randomBytes, randomInt } from 'node:crypto';
+import {
+  type Profile,
+  type Session,
+  SIGN_IN_CODE_LENGTH,
+} from '@hunting/core/accounts';
+import { sql } from '../../database';
+import { ApiError } from '../../http';
+import type { Services } from '../../services';
+import { profileColumns } from './queries';
+
+const CODE_MINUTES = 10;
+const CODE_TRIES = 5;
+
+/** A new code replaces the address's last one. */
+export async function issueCode(
+  services: Services,
+  email: string,
+): Promise<string> {
+  const { database, keyedHash, mail, settings } = services;
+  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(
+    SIGN_IN_CODE_LENGTH,
+    '0',
+  );
+  await database.system.rows(sql`
+    insert into sign_in_codes (email_hash, code_hash, expires_at)
+    values (${keyedHash('email', email)}, ${keyedHash('code', `${email}:${code}`)},
+      now() + make_interval(mins => ${CODE_MINUTES}))
+    on conflict (email_hash) do update
+    set code_hash = excluded.code_hash, expires_at = excluded.expires_at, tries = 0`);
+  await mail.send({
+    to: email,
+    subject: `Your sign-in code for ${settings.FEDERATION_NAME}`,
+    text: `Your sign-in code is ${code}\n\nIt works once, for ${CODE_MINUTES} minutes. If you did not ask for it, ignore this message.\n`,
+  });
+  return code;
+}
+
+/** Counting the try and using the code up are one statement, so parallel guesses gain nothing. */
+export async function redeemCode(
+  { database, keyedHash }: Services,
+  email: string,
+  code: string,
+): Promise<void> {
+  const codeHash = keyedHash('code', `${email}:${code}`);
+  const attempt = await database.system.maybe<{ matches: boolean }>(sql`
+    update sign_in_codes
+    set tries = case when code_hash = ${codeHash} then ${CODE_TRIES} else tries + 1 end
+    where email_hash = ${keyedHash('email', email)} and tries < ${CODE_TRIES} and expires_at > now()
+    returning code_hash = ${codeHash} as matches`);
+  if (!attempt) {
+    throw new ApiError(
+      400,
+      'code_expired',
+      'That code no longer works. Ask for a new one.',
+      'code',
+    );
+  }
+  if (!attempt.matches) {
+    throw new ApiError(
+      400,
+      'wrong_code',
+      'That code is not right. Check it and try again.',
+      'code',
+    );
+  }
+}
+
+/** Makes the profile at the address's first sign-in. */
+export async function openSession(
+  { database, keyedHash }: Services,
+  email: string,
+): Promise<Session> {
+  const token = randomBytes(32).toString('base64url');
+  const profile = await database.system.one<Profile>(
+    sql`insert into profiles (email, role)
+      values (${email}, case when exists (select from staff_emails where email = ${email})
+        then 'staff' else 'user' end)
+      on conflict (email) do nothing`,
+    sql`insert into tokens (hash, profile_id)
+      select ${keyedHash('token', token)}, id from profiles where email = ${email}`,
+    sql`select ${profileColumns} from profiles where email = ${email}`,
+  );
+  return { token, profile };
+}

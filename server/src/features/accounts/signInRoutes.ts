@@ -1,0 +1,56 @@
+import {
+  codeAnswerSchema,
+  codeRequestSchema,
+  codeSentSchema,
+  sessionSchema,
+} from '@hunting/core/accounts';
+import { DONE, doneSchema } from '@hunting/core/api';
+import { sql } from '../../database';
+import { route } from '../../http';
+import { issueCode, openSession, redeemCode } from './signIn';
+import { limitCodeRequests, limitCodeTries } from './signInLimits';
+
+export const signInRoutes = [
+  route({
+    method: 'POST',
+    url: '/auth/code',
+    access: 'anyone',
+    summary: 'Send a sign-in code by e-mail',
+    body: codeRequestSchema,
+    response: codeSentSchema,
+    async handler({ body: { email }, services, request }) {
+      const real = services.settings.mode === 'serve';
+      if (real) await limitCodeRequests(services, email, request.ip);
+      const code = await issueCode(services, email);
+      return { sent: true, demo_code: real ? undefined : code };
+    },
+  }),
+  route({
+    method: 'POST',
+    url: '/auth/verify',
+    access: 'anyone',
+    summary: 'Exchange a sign-in code for a token',
+    body: codeAnswerSchema,
+    response: sessionSchema,
+    async handler({ body: { email, code }, services, request }) {
+      if (services.settings.mode === 'serve')
+        await limitCodeTries(services, request.ip);
+      await redeemCode(services, email, code);
+      return openSession(services, email);
+    },
+  }),
+  route({
+    method: 'POST',
+    url: '/auth/sign-out',
+    access: 'signed_in',
+    summary: 'Revoke this token',
+    response: doneSchema,
+    async handler({ admit, tokenHash, services }) {
+      await admit();
+      await services.database.system.rows(
+        sql`delete from tokens where hash = ${tokenHash}`,
+      );
+      return DONE;
+    },
+  }),
+];

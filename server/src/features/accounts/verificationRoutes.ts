@@ -1,0 +1,102 @@
+import {
+  approvalSchema,
+  memberSummarySchema,
+  nationalIdCheckSchema,
+  nationalIdVerdictSchema,
+  pendingVerificationSchema,
+  profileSchema,
+  rejectionSchema,
+  verificationRequestSchema,
+} from '@hunting/core/accounts';
+import { idSchema, pageOf, pageQuerySchema } from '@hunting/core/api';
+import * as z from 'zod';
+import { sql } from '../../database';
+import { listPage, route } from '../../http';
+import {
+  memberById,
+  nationalIdHash,
+  ownProfile,
+  searchTextOf,
+} from './queries';
+
+const applicantParams = z.object({ profileId: idSchema });
+
+export const verificationRoutes = [
+  route({
+    method: 'POST',
+    url: '/verification',
+    access: 'signed_in',
+    summary: 'Ask staff to verify or renew a membership',
+    body: verificationRequestSchema,
+    response: profileSchema,
+    handler: ({ db, body, services }) =>
+      db.json(
+        sql`select app.request_verification(${body.full_name}, ${body.licence_number},
+          ${nationalIdHash(services, body.national_id)}, ${searchTextOf(body)})`,
+        ownProfile,
+      ),
+  }),
+  route({
+    method: 'GET',
+    url: '/staff/verifications',
+    access: 'staff',
+    summary: 'Requests that wait for a decision, oldest first',
+    query: pageQuerySchema,
+    response: pageOf(pendingVerificationSchema),
+    handler: ({ db, query }) =>
+      listPage(db, {
+        select: sql`
+          select r.profile_id as id, p.email, r.full_name, r.licence_number, r.requested_at,
+            p.membership_expires is not null as renewal,
+            app.licence_in_use(r.licence_number, r.profile_id) as licence_in_use
+          from verification_requests r join profiles p on p.id = r.profile_id`,
+        orderBy: ['requested_at', 'id'],
+        cursor: query.cursor,
+        pageSize: 100,
+        keptWhole: false,
+      }),
+  }),
+  route({
+    method: 'POST',
+    url: '/staff/verifications/:profileId/national-id',
+    access: 'staff',
+    summary:
+      "Whether a national ID from the federation's register matches the applicant's",
+    params: applicantParams,
+    body: nationalIdCheckSchema,
+    response: nationalIdVerdictSchema,
+    handler: ({ db, params, body, services }) =>
+      db.one(sql`
+        select matches from app.national_id_matches(${params.profileId},
+          ${nationalIdHash(services, body.national_id)}) as matches
+        where matches is not null`),
+  }),
+  route({
+    method: 'POST',
+    url: '/staff/verifications/:profileId/approve',
+    access: 'staff',
+    summary: 'Make the applicant a member until a date',
+    params: applicantParams,
+    body: approvalSchema,
+    response: memberSummarySchema,
+    handler: ({ db, params: { profileId }, body }) =>
+      db.json(
+        sql`select app.approve_verification(${profileId}, ${body.membership_expires})`,
+        memberById(profileId),
+      ),
+  }),
+  route({
+    method: 'POST',
+    url: '/staff/verifications/:profileId/reject',
+    access: 'staff',
+    summary: 'Reject a request, with a reason that the applicant sees',
+    params: applicantParams,
+    body: rejectionSchema,
+    response: memberSummarySchema,
+    handler: ({ db, params: { profileId }, body }) =>
+      db.json(
+        sql`select app.reject_verification(${profileId}, ${body.reason || null})`,
+        memberById(profileId),
+      ),
+  }),
+];

@@ -1,0 +1,63 @@
+import { readFile } from 'node:fs/promises';
+import type { Readable } from 'node:stream';
+import { paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
+import { UnavailableError } from '../http/ApiError';
+import type { FileStore } from './FileStore';
+
+function unavailable(cause: unknown): never {
+  throw new UnavailableError('file_store', cause);
+}
+
+/** `https://key:secret@host/bucket[/prefix][?region=…]` */
+export function bucketStore(address: string): FileStore {
+  const url = new URL(address);
+  const [Bucket, ...folders] = url.pathname.split('/').filter(Boolean);
+  // A folder of our own, so that clearing unused files never touches others in the bucket.
+  const Prefix = [...folders, 'files/'].join('/');
+  const client = new S3({
+    endpoint: url.origin,
+    region: url.searchParams.get('region') ?? 'us-east-1',
+    forcePathStyle: true,
+    credentials: {
+      accessKeyId: decodeURIComponent(url.username),
+      secretAccessKey: decodeURIComponent(url.password),
+    },
+    requestChecksumCalculation: 'WHEN_REQUIRED',
+    responseChecksumValidation: 'WHEN_REQUIRED',
+    requestHandler: { connectionTimeout: 5_000, socketTimeout: 30_000 },
+  });
+  const locate = (
+    key: string,
+  ): { Bucket: string | undefined; Key: string } => ({
+    Bucket,
+    Key: Prefix + key,
+  });
+  return {
+    async put(key, content) {
+      const Body = 'path' in content ? await readFile(content.path) : content;
+      await client.putObject({ ...locate(key), Body }).catch(unavailable);
+    },
+    async read(key, range) {
+      const Range = range && `bytes=${range.start}-${range.end}`;
+      const { Body } = await client
+        .getObject({ ...locate(key), Range })
+        .catch(unavailable);
+      return Body as Readable;
+    },
+    async size(key) {
+      const head = await client.headObject(locate(key)).catch(unavailable);
+      return head.ContentLength ?? 0;
+    },
+    async remove(key) {
+      await client.deleteObject(locate(key)).catch(unavailable);
+    },
+    async *list() {
+      const pages = paginateListObjectsV2({ client }, { Bucket, Prefix });
+      for await (const { Contents = [] } of pages) {
+        for (const { Key = '', LastModified = new Date() } of Contents) {
+          yield { key: Key.slice(Prefix.length), modifiedAt: LastModified };
+        }
+      }
+    },
+  };
+}

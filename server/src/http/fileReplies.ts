@@ -1,0 +1,67 @@
+import type { Readable } from 'node:stream';
+import contentDisposition from 'content-disposition';
+import type { FastifyReply } from 'fastify';
+import parseRange from 'range-parser';
+import type { ByteRange } from '../files';
+import { ApiError } from './ApiError';
+import { isUnchanged } from './jsonReply';
+import type { RouteContext } from './route';
+
+type Exchange = Pick<RouteContext, 'request' | 'reply'>;
+
+/** Names the download. Whatever the name holds, it stays one harmless file name. */
+export function attachAs(
+  reply: FastifyReply,
+  fileName: string,
+  type: 'attachment' | 'inline' = 'attachment',
+): void {
+  const safe = fileName.replace(/[\p{C}\\/:*?"<>|%]+/gu, ' ').trim();
+  reply.header('content-disposition', contentDisposition(safe, { type }));
+}
+
+export interface RangedContent {
+  size: number;
+  /** Changes whenever the bytes do, such as their hash. */
+  tag: string;
+  read(range?: ByteRange): Promise<Readable | Buffer>;
+}
+
+/** Answers with `ETag`, 304, `Range` and `If-Range`. */
+export async function rangedContent(
+  { request, reply }: Exchange,
+  { size, tag, read }: RangedContent,
+): Promise<Readable | Buffer | ''> {
+  const etag = `"${tag}"`;
+  if (isUnchanged(request, reply, etag)) return '';
+  const { range: wanted, 'if-range': held = etag } = request.headers;
+  const ranges = wanted && held === etag ? parseRange(size, wanted) : undefined;
+  if (ranges === -1) {
+    reply.header('content-range', `bytes */${size}`);
+    throw new ApiError(416, 'bad_range', 'That range lies outside the file.');
+  }
+  const range =
+    typeof ranges === 'object' && ranges.length === 1 ? ranges[0] : undefined;
+  const content = await read(range);
+  if (range) {
+    reply
+      .code(206)
+      .header('content-range', `bytes ${range.start}-${range.end}/${size}`);
+  }
+  reply
+    .header('accept-ranges', 'bytes')
+    .header('content-length', range ? range.end - range.start + 1 : size);
+  return content;
+}
+
+/** Streams a stored file. Look its key up as the caller first: that is the access check. */
+export async function storedFile(
+  context: Exchange & Pick<RouteContext, 'services'>,
+  { key, size, tag = key }: { key: string; size?: number; tag?: string },
+): Promise<Readable | Buffer | ''> {
+  const { files } = context.services;
+  return rangedContent(context, {
+    size: size ?? (await files.size(key)),
+    tag,
+    read: (range) => files.read(key, range),
+  });
+}

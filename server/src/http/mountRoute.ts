@@ -1,0 +1,112 @@
+import { Readable } from 'node:stream';
+import { SIGNED_OUT_CODE } from '@hunting/core/api';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type * as z from 'zod';
+import type { Services } from '../services';
+import { ApiError, invalidInput } from './ApiError';
+import { jsonReply } from './jsonReply';
+import { withUpload } from './readUpload';
+import type { Route, RouteContext, Upload } from './route';
+import { toApiError } from './toApiError';
+
+function parse(schema: z.ZodType | undefined, value: unknown): unknown {
+  const result = schema?.safeParse(value);
+  const issue = result?.error?.issues[0];
+  if (!issue) return result?.data;
+  const field = issue.path.join('.') || undefined;
+  // Zod's own wording does not say which field it means.
+  const generic = field && /^(Invalid|Too) /.test(issue.message);
+  throw invalidInput(
+    generic ? `${field}: ${issue.message}` : issue.message,
+    field,
+  );
+}
+
+function bearerToken(request: FastifyRequest): string | undefined {
+  return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+}
+
+async function answer(
+  route: Route,
+  services: Services,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Promise<unknown> {
+  let admitted = route.access === 'anyone';
+  const token = admitted ? undefined : bearerToken(request);
+  const tokenHash = token ? services.keyedHash('token', token) : null;
+  const db = services.database.asCaller(tokenHash, route.access, () => {
+    admitted = true;
+  });
+  const admit = async (): Promise<void> => {
+    if (!admitted) await db.batch([]);
+  };
+  const writeKey = request.headers['idempotency-key'];
+  const handle = (body: unknown, file?: Upload): unknown => {
+    const context: RouteContext = {
+      db,
+      params: parse(route.params, request.params),
+      query: parse(route.query, request.query),
+      body: parse(route.body, body ?? {}),
+      file: file as Upload,
+      writeKey: typeof writeKey === 'string' ? writeKey : null,
+      tokenHash,
+      admit,
+      services,
+      request,
+      reply,
+    };
+    return route.handler(context);
+  };
+
+  let result: unknown;
+  try {
+    if (route.upload) await admit();
+    result = await (route.upload
+      ? withUpload(request, route.upload, handle)
+      : handle(request.body));
+    // A handler that made no query has not been checked yet.
+    await admit();
+  } catch (error) {
+    if (result instanceof Readable) result.destroy();
+    // A stranger learns that they are refused, and not what else was wrong.
+    if ([400, 404, 409, 413, 415, 422].includes(toApiError(error).status)) {
+      await admit();
+    }
+    throw error;
+  }
+
+  if (route.status) reply.code(route.status);
+  if (typeof route.response !== 'string')
+    return jsonReply(request, reply, result);
+  if (!reply.hasHeader('content-type')) reply.type(route.response);
+  return result;
+}
+
+export function mountRoute(
+  server: FastifyInstance,
+  services: Services,
+  route: Route,
+): void {
+  server.route({
+    method: route.method,
+    url: route.url,
+    bodyLimit: route.bodyLimit,
+    config: { route },
+    // Before the body is read, so that a guest cannot make the server parse one.
+    onRequest(request, _reply, done) {
+      done(
+        route.access === 'anyone' || request.headers.authorization
+          ? undefined
+          : new ApiError(401, SIGNED_OUT_CODE, 'Sign in to continue.'),
+      );
+    },
+    handler: (request, reply) => answer(route, services, request, reply),
+  });
+}
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    route?: Route;
+  }
+}

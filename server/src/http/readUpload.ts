@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { MEGABYTE } from '@hunting/core/limits';
+import type { FastifyRequest } from 'fastify';
+import { ApiError, invalidInput } from './ApiError';
+import type { Upload, UploadRule } from './route';
+
+const ROOM_FOR_FIELDS = 64 * 1024;
+
+function tooLarge({ label, maxBytes }: UploadRule): ApiError {
+  const message = `${label} can be at most ${maxBytes / MEGABYTE} MB.`;
+  return new ApiError(413, 'too_large', message, 'file');
+}
+
+async function readParts(
+  request: FastifyRequest,
+  rule: UploadRule,
+  path: string,
+): Promise<{ fields: Record<string, unknown>; file?: Upload }> {
+  const fields: Record<string, unknown> = {};
+  let file: Upload | undefined;
+  const limits = {
+    fileSize: rule.maxBytes,
+    files: 1,
+    fields: 30,
+    fieldSize: ROOM_FOR_FIELDS,
+  };
+  for await (const part of request.parts({ limits })) {
+    if (part.type === 'field') {
+      if (part.value !== '') fields[part.fieldname] = part.value;
+      continue;
+    }
+    const spool = createWriteStream(path, { mode: 0o600 });
+    await pipeline(part.file, spool);
+    if (part.file.truncated) throw tooLarge(rule);
+    file = { path, name: part.filename ?? '', size: spool.bytesWritten };
+  }
+  return { fields, file };
+}
+
+export async function withUpload(
+  request: FastifyRequest,
+  rule: UploadRule,
+  use: (fields: unknown, file: Upload) => unknown,
+): Promise<unknown> {
+  if (!request.isMultipart()) {
+    throw invalidInput('Send the file as the multipart part "file".', 'file');
+  }
+  if (
+    Number(request.headers['content-length']) >
+    rule.maxBytes + ROOM_FOR_FIELDS
+  ) {
+    throw tooLarge(rule);
+  }
+  const path = join(tmpdir(), `upload-${randomUUID()}`);
+  try {
+    const { fields, file } = await readParts(request, rule, path).catch(
+      (error: NodeJS.ErrnoException) => {
+        if (error instanceof ApiError || error.syscall) throw error;
+        throw error.code === 'FST_REQ_FILE_TOO_LARGE'
+          ? tooLarge(rule)
+          : invalidInput('The upload is incomplete or malformed.', 'file');
+      },
+    );
+    if (!file) throw invalidInput('No file was sent.', 'file');
+    if (file.size === 0) throw invalidInput('The file is empty.', 'file');
+    return await use(fields, file);
+  } finally {
+    await rm(path, { force: true });
+  }
+}

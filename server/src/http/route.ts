@@ -1,0 +1,67 @@
+import type { Access } from '@hunting/core/api';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type * as z from 'zod';
+import type { Session } from '../database';
+import type { Services } from '../services';
+
+/** An uploaded file, spooled to disk. It is removed when the handler returns. */
+export interface Upload {
+  path: string;
+  name: string;
+  size: number;
+}
+
+export interface UploadRule {
+  maxBytes: number;
+  /** Begins the refusal: "A photo" can be at most 15 MB. */
+  label: string;
+}
+
+export interface RouteContext<
+  Params = unknown,
+  Query = unknown,
+  Body = unknown,
+> {
+  /** Runs as the caller, under row-level security. On an `anyone` route, always as a guest. */
+  db: Session;
+  params: Params;
+  query: Query;
+  /** The JSON body, or the text fields of an upload. */
+  body: Body;
+  /** The multipart part `file`, on a route with `upload`. */
+  file: Upload;
+  /** The `Idempotency-Key` header, for `app.first_use`. */
+  writeKey: string | null;
+  tokenHash: string | null;
+  /** Refuses with 401 or 403 now. Call it before costly work that precedes the first query. */
+  admit(): Promise<void>;
+  services: Services;
+  request: FastifyRequest;
+  reply: FastifyReply;
+}
+
+export interface Route<Params = unknown, Query = unknown, Body = unknown> {
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  url: string;
+  access: Access;
+  summary: string;
+  params?: z.ZodType<Params>;
+  query?: z.ZodType<Query>;
+  body?: z.ZodType<Body>;
+  /** Makes the body multipart. */
+  upload?: UploadRule;
+  /** For a JSON body that may pass 1 MB. */
+  bodyLimit?: number;
+  /** The JSON's schema, or the content type of any other answer. */
+  response: z.ZodType | string;
+  status?: number;
+  /** Returns a value or `RawJson` for JSON; otherwise text, a buffer or a stream. */
+  handler(context: RouteContext<Params, Query, Body>): unknown;
+}
+
+/** Only infers the handler's types from the schemas. */
+export function route<Params, Query, Body>(
+  definition: Route<Params, Query, Body>,
+): Route {
+  return definition;
+}

@@ -1,0 +1,12 @@
+import type { ErrorBody } from '@hunting/core/api';
+
+export interface TaskOrder {
+  input: unknown;
+  megabytes: number;
+}
+
+export type TaskMessage =
+  | { kind: 'progress'; progress: unknown }
+  | { kind: 'done'; output: unknown }
+  | { kind: 'refused'; status: number; body: ErrorBody }
+  | { kind: 'failed'; error: unknown };

@@ -1,0 +1,45 @@
+import { Worker } from 'node:worker_threads';
+import { MEGABYTE } from '@hunting/core/limits';
+import { ApiError } from '../http/ApiError';
+import type { TaskMessage, TaskOrder } from './messages';
+
+/** On a thread, because the task keeps the main one busy. It also ends an orphaned worker. */
+const WATCHDOG = `
+  const { workerData: { bytes, parent } } = require('node:worker_threads');
+  setInterval(() => {
+    if (process.memoryUsage.rss() > bytes || process.ppid !== parent) {
+      process.kill(process.pid, 'SIGKILL');
+    }
+  }, 50);`;
+
+function send(message: TaskMessage): void {
+  process.send?.(message);
+}
+
+/** The whole body of a worker entry. An `ApiError` that the task throws reaches the caller. */
+export function serveTask<Input, Output, Progress = never>(
+  task: (
+    input: Input,
+    report: (progress: Progress) => void,
+  ) => Output | Promise<Output>,
+): void {
+  process.once('message', async ({ input, megabytes }: TaskOrder) => {
+    new Worker(WATCHDOG, {
+      eval: true,
+      execArgv: [],
+      workerData: { bytes: megabytes * MEGABYTE, parent: process.ppid },
+    });
+    try {
+      const output = await task(input as Input, (progress) =>
+        send({ kind: 'progress', progress }),
+      );
+      send({ kind: 'done', output });
+    } catch (error) {
+      send(
+        error instanceof ApiError
+          ? { kind: 'refused', status: error.status, body: error.body }
+          : { kind: 'failed', error },
+      );
+    }
+  });
+}

@@ -1,0 +1,68 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+
+export interface RunningServer {
+  url: string;
+  pid: number;
+  /** Everything that it has printed. */
+  output(): string;
+  stop(signal?: NodeJS.Signals): Promise<void>;
+}
+
+// Found from the working folder, because Jest loads this file as CommonJS and the others as ESM.
+export function projectRoot(folder = process.cwd()): string {
+  return existsSync(join(folder, 'testing/standIn.ts'))
+    ? folder
+    : projectRoot(dirname(folder));
+}
+
+/** Runs the built command on a free loopback port. It stops with this process at the latest. */
+export function startServerProcess(
+  commandLine: string[],
+  settings: Record<string, string | undefined> = {},
+): Promise<RunningServer> {
+  const child = fork(join(projectRoot(), 'dist/server/cli.js'), commandLine, {
+    env: {
+      PATH: process.env.PATH,
+      HOST: '127.0.0.1',
+      PORT: '0',
+      ...settings,
+    } as never,
+    execArgv: [],
+    silent: true,
+  });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) {
+    stream?.on('data', (chunk) => (output += chunk));
+  }
+  const closed = once(child, 'close');
+  return new Promise((resolve, reject) => {
+    void closed.then(() => reject(new Error(`The server stopped:\n${output}`)));
+    child.once('message', ({ address }: { address: string }) =>
+      resolve({
+        url: address,
+        pid: child.pid!,
+        output: () => output,
+        async stop(signal = 'SIGTERM') {
+          child.kill(signal);
+          await closed;
+        },
+      }),
+    );
+  });
+}
+
+export function startStandIn({
+  empty = false,
+  settings = {},
+}: {
+  empty?: boolean;
+  settings?: Record<string, string>;
+} = {}): Promise<RunningServer> {
+  return startServerProcess(
+    ['stand-in', ...(empty ? ['--empty'] : [])],
+    settings,
+  );
+}
