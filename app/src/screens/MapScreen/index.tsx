@@ -114,10 +114,11 @@ export function MapScreen({
   }
 
   function openPin({ id, symbol }: MapPin): void {
-    if (symbol === 'cluster') framing.fit(boxOfCluster(id));
+    const cluster = symbol === 'cluster' && boxOfCluster(id);
+    if (cluster) framing.fit(cluster);
     else if (symbol.startsWith('incident'))
       navigation.navigate('IncidentDetail', { id });
-    else setMarkerId(id);
+    else if (symbol.startsWith('marker')) setMarkerId(id);
   }
 
   const actions: DialAction[] = [

@@ -1,13 +1,13 @@
-import type { Box } from '@hunting/core/geometry';
 import { useMemo } from 'react';
-import type { MapPin, MapRegion } from '../../constants/mapPins';
+import type { MapRegion } from '../../constants/mapPins';
+import type { Clustered } from '../../hooks/useClusters';
 import { useIncidentPins } from '../../hooks/useIncidentPins';
 import { useMarkerPins } from '../../hooks/useMarkerPins';
 
 export function usePins(
   region: MapRegion | null,
   selectedId: string | null,
-): { pins: MapPin[]; boxOfCluster: (id: string) => Box } {
+): Clustered {
   const markers = useMarkerPins(region);
   const incidents = useIncidentPins();
   const pins = useMemo(
