@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 /** Packages that ship only ES modules or uncompiled source. */
 const UNCOMPILED = [
   'react-native',
@@ -37,7 +39,6 @@ function project(platform) {
     },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
     resolver: '<rootDir>/__tests__/support/resolver.js',
-    testEnvironment: '<rootDir>/__tests__/support/environment.js',
     setupFiles: [
       ...preset.setupFiles,
       require.resolve('react-native-gesture-handler/jestSetup'),
@@ -48,6 +49,9 @@ function project(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(project),
+  globalSetup: '<rootDir>/__tests__/support/startServers.ts',
+  globalTeardown: '<rootDir>/__tests__/support/stopServers.ts',
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
 };

@@ -5,7 +5,9 @@ import { disk } from '../../__mocks__/device/disk';
 import { handover } from '../../__mocks__/device/handover';
 import { keychain } from '../../__mocks__/device/keychain';
 import { network } from '../../__mocks__/device/network';
+import { tray } from '../../__mocks__/device/tray';
 import { FakeXMLHttpRequest } from '../../__mocks__/device/XMLHttpRequest';
+import { serverUrl } from './server';
 
 jest.mock('react-native/Libraries/AppState/AppState', () => ({
   __esModule: true,
@@ -40,8 +42,16 @@ console.error = (message, ...rest) => {
 
 beforeEach(() => {
   network.cut();
-  network.apiUrl = process.env.STAND_IN_URL ?? 'http://127.0.0.1:9';
-  for (const part of [appState, camera, disk, handover, keychain, network]) {
+  network.apiUrl = serverUrl;
+  for (const part of [
+    appState,
+    camera,
+    disk,
+    handover,
+    keychain,
+    network,
+    tray,
+  ]) {
     part.reset();
   }
 });

@@ -63,12 +63,12 @@ function applied(
   if (action === 'delete') return upload.problem ? row : undefined;
   if (action === 'import') return row ?? ({ ...imported, ...shows } as Row);
   if (action === 'create') {
-    return row ?? { photo_paths: [], ...payload, ...shows, id: upload.recordId };
+    return (
+      row ?? { photo_paths: [], ...payload, ...shows, id: upload.recordId }
+    );
   }
   if (!row) return undefined;
-  const changed = recordSent
-    ? row
-    : { ...row, ...(action === 'edit' && payload), ...shows };
+  const changed = recordSent ? row : { ...row, ...payload, ...shows };
   return removedPhotoIds.length === 0
     ? changed
     : {

@@ -31,13 +31,6 @@ export type Write = WriteBase &
       }
     | { action: 'delete'; recordId: string }
     | {
-        /** A repeatable `POST` that answers with the record, such as an upkeep check. */
-        action: 'post';
-        recordId: string;
-        path: string;
-        payload: object;
-      }
-    | {
         /** A repeatable `POST` of many new records, which answers `{items}`. */
         action: 'import';
         path: string;
@@ -83,8 +76,7 @@ export interface Upload extends WriteBase {
 }
 
 export type UploadStep =
-  | { type: 'record' }
-  | { type: 'photo' | 'removal'; photoId: string };
+  { type: 'record' } | { type: 'photo' | 'removal'; photoId: string };
 
 export type UnsentState = {
   action: Upload['action'];

@@ -40,7 +40,7 @@ export function UnsentCard({ record }: { record: UnsentRecord }): ReactElement {
   const { timeZone } = useFederation();
   const { can } = useSession();
   const navigation = useAppNavigation();
-  const action = unsent.action === 'post' ? 'edit' : unsent.action;
+  const { action } = unsent;
   const edit =
     can('member') && (action === 'create' || action === 'edit')
       ? editors[kind]

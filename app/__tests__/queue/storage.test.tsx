@@ -1,0 +1,251 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { randomUUID } from 'node:crypto';
+import {
+  bytesStored,
+  TOTAL_LIMIT,
+} from '../../__mocks__/@react-native-async-storage/async-storage';
+import { disk } from '../../__mocks__/device/disk';
+import { network } from '../../__mocks__/device/network';
+import { readText, removeFile, writeFile } from '../../src/helpers/files';
+import { unsentPhotoPath } from '../../src/helpers/storagePaths';
+import { goOffline, goOnline, reopenApp, restartApp } from '../support/app';
+import {
+  app,
+  newMarker,
+  renaming,
+  save,
+  sees,
+  startAsMember,
+  takePhotos,
+} from './rig';
+
+function importing(count: number, notes = '') {
+  const items = Array.from({ length: count }, (_, index) => ({
+    ...newMarker(`Waypoint ${index}`).payload,
+    id: randomUUID(),
+    notes,
+  }));
+  return {
+    kind: 'markers',
+    action: 'import',
+    path: '/markers/batch',
+    label: 'Waypoints',
+    payload: { items },
+  } as const;
+}
+
+test('field rule 8: the last good data survives a failed refresh, a restart and a season offline', async () => {
+  const member = await startAsMember();
+  await member.post('/markers', newMarker('Feeder').payload);
+  await act(() => app.list.refresh());
+  await sees('Feeder: Sent');
+  const { fetchedAt } = app.list;
+
+  await goOffline();
+  await waitFor(() => expect(app.list.offline).toBe(true));
+  screen.getByText('Feeder: Sent');
+
+  const now = Date.now;
+  const clock = jest
+    .spyOn(Date, 'now')
+    .mockImplementation(() => now() + 200 * 86_400_000);
+  await restartApp();
+  await sees('Feeder: Sent');
+  await waitFor(() =>
+    expect(app.list).toMatchObject({ offline: true, fetchedAt }),
+  );
+  clock.mockRestore();
+});
+
+test('an unchanged list is confirmed by a 304, and counts as updated', async () => {
+  await startAsMember();
+  const before = app.list;
+  await restartApp();
+  await waitFor(() =>
+    expect(app.list.fetchedAt).toBeGreaterThan(before.fetchedAt!),
+  );
+  const last = network.requests.findLast(({ path }) => path === '/markers');
+  expect(last).toMatchObject({ status: 304, replyBytes: 0 });
+});
+
+test('a refresh that set out before a save does not take the record away', async () => {
+  await startAsMember();
+  let answer = () => {};
+  network.intercept = ({ method }) =>
+    method === 'GET'
+      ? new Promise((resolve) => {
+          answer = () =>
+            resolve({ status: 200, body: { items: [], next: null } });
+        })
+      : undefined;
+  const refreshed = app.list.refresh();
+  await save(newMarker('Feeder'));
+  await sees('Feeder: Sent');
+
+  answer();
+  await act(() => refreshed);
+  await restartApp(() => network.goOffline());
+  await sees('Feeder: Sent');
+});
+
+test('field rule 9: creates, edits and deletes survive a kill, in order', async () => {
+  const member = await startAsMember();
+  await goOffline();
+  const [kept, gone] = [
+    newMarker('Kept'),
+    newMarker('Gone', await takePhotos(member, 1)),
+  ];
+  await save(kept, gone);
+  await save(renaming(kept.recordId, 'Once'), renaming(kept.recordId, 'Twice'));
+  await save({
+    kind: 'markers',
+    action: 'delete',
+    recordId: gone.recordId,
+    label: 'Gone',
+  });
+
+  await restartApp();
+  await sees('Twice: Queued');
+  expect(screen.queryByText(/Gone/)).toBeNull();
+
+  await goOnline();
+  await waitFor(() => expect(app.unsentCount).toBe(0));
+  expect(await member.list('/markers')).toMatchObject([{ name: 'Twice' }]);
+  const left = [...disk.values.keys(), ...disk.documents()];
+  expect(left.filter((path) => path.startsWith('unsent/'))).toEqual([]);
+});
+
+test("field rule 11: a queued photo is found after iOS has moved the app's folder", async () => {
+  const member = await startAsMember();
+  await goOffline();
+  await save(newMarker('Feeder', await takePhotos(member, 1)));
+  await restartApp(() => {
+    disk.moveContainer();
+    disk.emptyCache();
+    network.goOnline();
+  });
+  await sees('Feeder: Sent');
+  expect((await member.list('/markers'))[0].photo_paths).toHaveLength(1);
+});
+
+test.each([
+  ['missing', (path: string) => removeFile(path)],
+  ['undecodable', (path: string) => writeFile(path, 'not a picture')],
+])(
+  'field rule 12: a %s photo costs that photo only, and is reported',
+  async (_, spoil) => {
+    const member = await startAsMember();
+    const photos = await takePhotos(member, 2);
+    await spoil(unsentPhotoPath(member.profile.id, photos[0]));
+    const marker = newMarker('Feeder', photos);
+    await save(marker);
+
+    await sees('Feeder: Not sent');
+    expect((await member.list('/markers'))[0].photo_paths).toEqual([
+      expect.stringContaining(photos[1]),
+    ]);
+    await act(() => app.discard(marker.recordId));
+    await sees('Feeder: Sent');
+  },
+);
+
+test('field rule 14: 10,000 queued markers stay out of AsyncStorage and come back after a kill', async () => {
+  await startAsMember();
+  await goOffline();
+  const notes = 'n'.repeat(500);
+  await save(...Array.from({ length: 20 }, () => importing(500, notes)));
+  expect(bytesStored()).toBeLessThan(20_000);
+
+  await restartApp();
+  await sees('Waypoint 499: Queued');
+  expect(app.unsentCount).toBe(20);
+});
+
+test('field rule 14: a large list is cached in a file', async () => {
+  await startAsMember();
+  await save(importing(300));
+  await waitFor(() => expect(app.unsentCount).toBe(0));
+  await act(() => app.list.refresh());
+  expect(bytesStored()).toBeLessThan(5_000);
+
+  await restartApp(() => network.goOffline());
+  await waitFor(() => expect(app.list.items).toHaveLength(300));
+});
+
+test('field rule 14: a full cache gives way to the queue, and loses nothing', async () => {
+  await startAsMember();
+  await save(importing(20));
+  await waitFor(() => expect(app.unsentCount).toBe(0));
+  await goOffline();
+  await AsyncStorage.setItem(
+    'other',
+    'x'.repeat(TOTAL_LIMIT - bytesStored() - 20),
+  );
+
+  await save(newMarker('Feeder'));
+  await restartApp();
+  await sees('Feeder: Queued');
+  await waitFor(() => expect(app.list.items).toHaveLength(20));
+});
+
+test('field rule 14: a queue that cannot be read is not taken for an empty one', async () => {
+  const member = await startAsMember();
+  await goOffline();
+  await save(newMarker('Earlier'));
+  await restartApp(() => {
+    disk.unreadable = /pending_uploads/;
+    network.goOnline();
+  });
+  await save(newMarker('Later'));
+  expect(app.loaded).toBe(false);
+
+  disk.unreadable = null;
+  await reopenApp();
+  await sees('Earlier: Sent');
+  await sees('Later: Sent');
+  expect(await member.list('/markers')).toHaveLength(2);
+});
+
+test('field rule 15: on a full phone a save fails aloud and leaves nothing behind', async () => {
+  await startAsMember();
+  const files = disk.documents();
+  disk.full = true;
+  for (const write of [newMarker('Feeder'), importing(100)]) {
+    await expect(app.enqueue(write)).rejects.toThrow(/storage is full/);
+  }
+  expect(disk.documents()).toEqual(files);
+  expect(app.unsentCount).toBe(0);
+  expect(network.writes()).toEqual([]);
+});
+
+test('field rule 15: a phone that fills up still sends what it had queued', async () => {
+  const member = await startAsMember();
+  await goOffline();
+  await save(newMarker('Feeder', await takePhotos(member, 2)));
+  disk.full = true;
+  await goOnline();
+  await sees('Feeder: Sent');
+  expect((await member.list('/markers'))[0].photo_paths).toHaveLength(2);
+});
+
+test('replacing a file leaves the old content or the new, wherever it is cut', async () => {
+  await writeFile('notes/a.txt', 'old');
+  disk.full = true;
+  await expect(writeFile('notes/a.txt', 'new')).rejects.toThrow();
+  expect(await readText('notes/a.txt')).toBe('old');
+
+  disk.full = false;
+  const { moveSync } = File.prototype;
+  const move = jest
+    .spyOn(File.prototype, 'moveSync')
+    .mockImplementationOnce(moveSync)
+    .mockImplementationOnce((target) => {
+      target.delete();
+      throw new Error('killed between the delete and the move');
+    });
+  await expect(writeFile('notes/a.txt', 'new')).rejects.toThrow('killed');
+  move.mockRestore();
+  expect(await readText('notes/a.txt')).toBe('new');
+});

@@ -1,1 +1,0 @@
-module.exports = require('@react-native/jest-preset/jest/react-native-env');

@@ -1,0 +1,130 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import sharp from 'sharp';
+import { Client, createPersona } from '../client';
+import { freePort } from '../freePort';
+import { startServerProcess, type RunningServer } from '../standIn';
+import { buildApp, type Sabotage } from './build';
+import type { Violation } from './records';
+import { Run, type World } from './run';
+
+export interface Report {
+  events: Record<string, number>;
+  violations: (Violation & { seed: number })[];
+}
+
+interface Options {
+  runs: number;
+  firstSeed?: number;
+  /** The server is killed with SIGKILL, in mid-traffic, once in this many runs. */
+  runsPerServerKill?: number;
+  sabotage?: Sabotage;
+  /** Stops at the first violation. */
+  bail?: boolean;
+}
+
+/** Phones that run at once, each with two accounts of its own. */
+const LANES = 6;
+const MOST_TRIES = 20;
+
+/** A server on a real data folder, and the phones that are simulated against it. */
+export class Simulation {
+  private server!: Promise<RunningServer>;
+  private lanes: Awaited<ReturnType<typeof createPersona>>[][] = [];
+
+  private constructor(
+    private readonly folder: string,
+    private readonly port: number,
+  ) {}
+
+  static async start(): Promise<Simulation> {
+    const folder = await mkdtemp(path.join(tmpdir(), 'simulation-'));
+    const simulation = new Simulation(folder, await freePort());
+    const { url } = await (simulation.server = simulation.launch());
+    for (let lane = 0; lane < LANES; lane++) {
+      simulation.lanes.push([
+        await createPersona(url, 'member'),
+        await createPersona(url, 'member'),
+      ]);
+    }
+    return simulation;
+  }
+
+  async stop(): Promise<void> {
+    await (await this.server).stop();
+    await rm(this.folder, { recursive: true });
+  }
+
+  async play({
+    runs,
+    firstSeed = 1,
+    runsPerServerKill = Infinity,
+    sabotage,
+    bail,
+  }: Options): Promise<Report> {
+    const report: Report = { events: {}, violations: [] };
+    const world: World = {
+      build: await buildApp(sabotage),
+      url: (await this.server).url,
+      photo: await sharp({
+        create: { width: 16, height: 16, channels: 3, background: 'green' },
+      })
+        .jpeg()
+        .toBuffer(),
+      call: (request) => this.call(request),
+      serverIsUp: () => this.server,
+      count(event, times = 1) {
+        report.events[event] = (report.events[event] ?? 0) + times;
+      },
+    };
+    let started = 0;
+    await Promise.all(
+      this.lanes.map(async (accounts) => {
+        while (started < runs && !(bail && report.violations.length > 0)) {
+          const seed = firstSeed + started++;
+          if (started % runsPerServerKill === 0) {
+            world.count('server killed');
+            this.killServer();
+          }
+          await this.server;
+          const found = await new Run(world, accounts, seed).play();
+          report.violations.push(...found.map((each) => ({ ...each, seed })));
+          world.count('runs');
+        }
+      }),
+    );
+    return report;
+  }
+
+  private launch(): Promise<RunningServer> {
+    return startServerProcess(['demo'], {
+      DATA_DIR: this.folder,
+      PORT: String(this.port),
+    });
+  }
+
+  private killServer(): void {
+    this.server = this.server.then(async (server) => {
+      await server.stop('SIGKILL');
+      return this.launch();
+    });
+  }
+
+  private async call({
+    method,
+    path: route,
+    headers,
+    body,
+  }: Parameters<World['call']>[0]): Promise<unknown> {
+    for (let tries = 1; tries <= MOST_TRIES; tries++) {
+      const reply = await new Client((await this.server).url)
+        .send(method, route, body.length > 0 ? body : undefined, { headers })
+        .catch(() => null);
+      if (reply && reply.status < 500) return reply.data;
+      await sleep(100);
+    }
+    throw new Error(`The server never answered ${method} ${route}`);
+  }
+}

@@ -1,0 +1,34 @@
+import type { Sabotage } from './build';
+import type { Verdict } from './records';
+
+/** Ways to break the queue, each with what the simulation must then find. */
+export const sabotages: (Sabotage & { name: string; finds: Verdict })[] = [
+  {
+    name: 'confirms a write that the disk refused',
+    file: 'sagas/uploads/enqueue.ts',
+    replace: 'await storeUpload(accountId, upload);',
+    with: 'await bestEffort(storeUpload(accountId, upload));',
+    finds: 'lost',
+  },
+  {
+    name: 'lets the server make the id',
+    file: 'sagas/uploads/transmit.ts',
+    replace: '{ ...body, id: upload.recordId }',
+    with: 'body',
+    finds: 'doubled',
+  },
+  {
+    name: 'sends edits with no Idempotency-Key',
+    file: 'sagas/uploads/transmit.ts',
+    replace: "{ 'Idempotency-Key': upload.id }",
+    with: '{}',
+    finds: 'lost',
+  },
+  {
+    name: 'shares one queue between accounts',
+    file: 'sagas/uploads/pendingUploads.ts',
+    replace: '${unsentFolder(accountId)}/pending_uploads',
+    with: 'pending_uploads',
+    finds: 'wrong_account',
+  },
+];
