@@ -4,7 +4,10 @@ import { boundarySchema } from '../geometry';
 /** A walked track whose ends lie further apart than this is the user's to confirm. */
 export const TRACK_GAP_METRES = 100;
 
-/** The form fields beside the file. A column left out is guessed, and an empty one means none. */
+/** In place of a column's name: take none, and do not guess. */
+export const NO_COLUMN = '-';
+
+/** The form fields beside the file. A column left out is guessed. */
 export const importChoicesSchema = z.object({
   name_field: z.string().max(200).optional(),
   code_field: z.string().max(200).optional(),

@@ -168,7 +168,7 @@ describe('rows', () => {
   test('columns can be chosen in any letter case, or turned off', async () => {
     const { items } = await readAll(file, {
       name_field: 'TOWN',
-      code_field: '',
+      code_field: '-',
     });
     expect(items.map((item) => [item.name, item.registry_code])).toEqual(
       Array(3).fill(['Egüés', null]),

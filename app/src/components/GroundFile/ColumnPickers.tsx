@@ -1,4 +1,8 @@
-import type { FileReport, ImportChoices } from '@hunting/core/grounds';
+import {
+  type FileReport,
+  type ImportChoices,
+  NO_COLUMN,
+} from '@hunting/core/grounds';
 import type { ReactElement } from 'react';
 import { strings } from '../../i18n';
 import { Select } from '../form';
@@ -32,7 +36,8 @@ export function ColumnPickers({
           noneLabel={words.noColumn}
           value={report[choice]}
           onChange={(field) => {
-            if (field !== report[choice]) onChange({ [choice]: field ?? '' });
+            if (field !== report[choice])
+              onChange({ [choice]: field ?? NO_COLUMN });
           }}
         />
       ))}

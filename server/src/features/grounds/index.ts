@@ -1,3 +1,9 @@
 import type { Feature } from '../Feature';
+import { registerRoutes } from './registerRoutes';
+import { groundRoutes } from './routes';
+import { forgetOldRegisterImports } from './stageRegister';
 
-export const groundsFeature: Feature = { routes: [] };
+export const groundsFeature: Feature = {
+  routes: [...groundRoutes, ...registerRoutes],
+  nightly: { forgetOldRegisterImports },
+};

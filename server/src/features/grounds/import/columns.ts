@@ -1,4 +1,8 @@
-import type { FileReport, ImportChoices } from '@hunting/core/grounds';
+import {
+  type FileReport,
+  type ImportChoices,
+  NO_COLUMN,
+} from '@hunting/core/grounds';
 import { foldText } from '@hunting/core/text';
 import { type MapFeature, MapFileError } from '../../../mapFiles';
 
@@ -49,7 +53,9 @@ export function chooseColumns(
     );
   const settle = (chosen: string | undefined, guess: typeof guessName) => {
     if (chosen === undefined) return guess() ?? null;
-    return chosen === '' || rows.length === 0 ? null : named(chosen, fields);
+    return chosen === NO_COLUMN || rows.length === 0
+      ? null
+      : named(chosen, fields);
   };
 
   return {

@@ -1,0 +1,93 @@
+import { idParamsSchema, pageOf } from '@hunting/core/api';
+import {
+  applyRegisterSchema,
+  importChoicesSchema,
+  registerChangeSchema,
+  registerChangesQuerySchema,
+  registerImportSchema,
+} from '@hunting/core/grounds';
+import { type Sql, sql } from '../../database';
+import { listPage, route } from '../../http';
+import { MAP_FILE } from './import/orders';
+import { startRegisterImport } from './stageRegister';
+
+const INTERRUPTED = {
+  code: 'import_interrupted',
+  message:
+    'The server stopped while it read the file. Nothing was changed. Choose the file again.',
+};
+
+function importById(id: string): Sql {
+  return sql`
+    select id, done, total, report,
+      case when abandoned then 'failed' else status end as status,
+      case when abandoned then ${INTERRUPTED}::json else failure end as failure,
+      case when status = 'ready' then app.register_counts(id)::json else applied_counts end as counts,
+      (select count(*) from staged_grounds where import_id = ${id} and to_check and status = 'ready') as to_check
+    from register_imports,
+      lateral (select status = 'reading' and touched_at < now() - interval '1 minute' as abandoned) pulse
+    where id = ${id}`;
+}
+
+export const registerRoutes = [
+  route({
+    method: 'POST',
+    url: '/staff/register-imports',
+    access: 'staff',
+    summary:
+      'Start reading a file of the official register. Nothing changes until it is applied',
+    upload: MAP_FILE,
+    body: importChoicesSchema,
+    response: registerImportSchema,
+    status: 202,
+    handler: async ({ db, services, file, body }) =>
+      db.json(importById(await startRegisterImport(db, services, file, body))),
+  }),
+  route({
+    method: 'GET',
+    url: '/staff/register-imports/:id',
+    access: 'staff',
+    summary:
+      "An import's progress, and once it is read, how it differs from the register",
+    params: idParamsSchema,
+    response: registerImportSchema,
+    handler: ({ db, params: { id } }) => db.json(importById(id)),
+  }),
+  route({
+    method: 'GET',
+    url: '/staff/register-imports/:id/changes',
+    access: 'staff',
+    summary: 'The grounds of one kind of change',
+    params: idParamsSchema,
+    query: registerChangesQuerySchema,
+    response: pageOf(registerChangeSchema),
+    handler: ({ db, params: { id }, query: { kind, cursor } }) =>
+      listPage(db, {
+        select: sql`
+          select id, kind, name, registry_code, area_ha, previous_name, previous_area_ha,
+            (select sketch from staged_grounds where id = staged_id),
+            (select notes from staged_grounds where id = staged_id)
+          from app.register_changes(${id})
+          where ${kind === 'to_check' ? sql`to_check` : sql`kind = ${kind}`}`,
+        orderBy: ['name', 'id'],
+        cursor,
+        pageSize: 50,
+        keptWhole: false,
+      }),
+  }),
+  route({
+    method: 'POST',
+    url: '/staff/register-imports/:id/apply',
+    access: 'staff',
+    summary:
+      'Apply an import, wholly or not at all. Repeating it changes nothing',
+    params: idParamsSchema,
+    body: applyRegisterSchema,
+    response: registerImportSchema,
+    handler: ({ db, params: { id }, body }) =>
+      db.json(
+        sql`select app.apply_register(${id}, ${body.archive_ids})`,
+        importById(id),
+      ),
+  }),
+];

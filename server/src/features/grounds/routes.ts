@@ -1,0 +1,151 @@
+import {
+  DONE,
+  doneSchema,
+  idParamsSchema,
+  pageOf,
+  pageQuerySchema,
+} from '@hunting/core/api';
+import {
+  groundChangesSchema,
+  groundPreviewSchema,
+  groundSchema,
+  groundSummarySchema,
+  importChoicesSchema,
+  newGroundSchema,
+} from '@hunting/core/grounds';
+import { MEGABYTE } from '@hunting/core/limits';
+import { insertValues, raw, setColumns, type Sql, sql } from '../../database';
+import { listPage, RawJson, route } from '../../http';
+import { runInWorker } from '../../workerPool';
+import { type GroundFileOrder, MAP_FILE, WORKER_LIMITS } from './import/orders';
+import { soundColumns } from './soundColumns';
+
+/** Room for a ground at the vertex limit, with heights and every digit. */
+const GROUND_BODY_BYTES = 8 * MEGABYTE;
+
+const summary = raw(
+  'id, name, registry_code, owner_profile_id, area_ha, bbox, updated_at',
+);
+
+function groundById(id: string): Sql {
+  return sql`select ${summary}, archived_at is not null as archived, boundary from grounds where id = ${id}`;
+}
+
+function refuseUnlessWritable(id: string): Sql {
+  return sql`select app.refuse_if_buried(${id}), app.refuse_foreign_ground(${id})`;
+}
+
+export const groundRoutes = [
+  route({
+    method: 'GET',
+    url: '/grounds',
+    access: 'member',
+    summary: "The official grounds and the caller's own, without boundaries",
+    query: pageQuerySchema,
+    response: pageOf(groundSummarySchema),
+    handler: ({ db, query: { cursor } }) =>
+      listPage(db, {
+        select: sql`select ${summary} from grounds where archived_at is null`,
+        orderBy: ['id'],
+        cursor,
+        pageSize: 2000,
+      }),
+  }),
+  route({
+    method: 'GET',
+    url: '/grounds/:id',
+    access: 'member',
+    summary: 'A ground with its boundary at full precision',
+    params: idParamsSchema,
+    response: groundSchema,
+    handler: ({ db, params: { id } }) => db.json(groundById(id)),
+  }),
+  route({
+    method: 'POST',
+    url: '/grounds',
+    access: 'member',
+    summary:
+      'Add a private ground. Repeating it with the same id changes nothing',
+    body: newGroundSchema,
+    bodyLimit: GROUND_BODY_BYTES,
+    response: groundSchema,
+    status: 201,
+    async handler({
+      db,
+      admit,
+      body: { id = crypto.randomUUID(), name, registry_code, boundary },
+    }) {
+      await admit();
+      const columns = {
+        id,
+        name,
+        registry_code: registry_code || null,
+        ...(await soundColumns(boundary)),
+      };
+      return db.json(
+        refuseUnlessWritable(id),
+        sql`insert into grounds ${insertValues(columns)} on conflict (id) do nothing`,
+        groundById(id),
+      );
+    },
+  }),
+  route({
+    method: 'PUT',
+    url: '/grounds/:id',
+    access: 'member',
+    summary: 'Change the given fields of a private ground',
+    params: idParamsSchema,
+    body: groundChangesSchema,
+    bodyLimit: GROUND_BODY_BYTES,
+    response: groundSchema,
+    async handler({
+      db,
+      admit,
+      writeKey,
+      params: { id },
+      body: { boundary, ...texts },
+    }) {
+      if (boundary) await admit();
+      const changes = setColumns(
+        { ...texts, ...(boundary && (await soundColumns(boundary))) },
+        raw('name = name'),
+      );
+      return db.json(
+        refuseUnlessWritable(id),
+        sql`update grounds set ${changes}, updated_at = now()
+          where id = ${id} and (select app.first_use(${writeKey}))`,
+        groundById(id),
+      );
+    },
+  }),
+  route({
+    method: 'DELETE',
+    url: '/grounds/:id',
+    access: 'member',
+    summary: 'Delete a private ground. Its markers stay',
+    params: idParamsSchema,
+    response: doneSchema,
+    async handler({ db, params: { id } }) {
+      await db.batch([
+        sql`select app.refuse_foreign_ground(${id}), app.bury(${id})`,
+        sql`delete from grounds where id = ${id}`,
+      ]);
+      return DONE;
+    },
+  }),
+  route({
+    method: 'POST',
+    url: '/grounds/preview',
+    access: 'member_or_staff',
+    summary: 'Read the grounds in a map file, and store nothing',
+    upload: MAP_FILE,
+    body: importChoicesSchema,
+    response: groundPreviewSchema,
+    async handler({ file: { path }, body: choices }) {
+      const order: GroundFileOrder = { path, choices };
+      return new RawJson(
+        await runInWorker<string>('groundPreview', order, WORKER_LIMITS),
+      );
+    },
+  }),
+];

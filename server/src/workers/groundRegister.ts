@@ -1,0 +1,57 @@
+import { open, readFile } from 'node:fs/promises';
+import { simplifyForDrawing } from '@hunting/core/geometry';
+import type { FileReport, PreviewedGround } from '@hunting/core/grounds';
+import type {
+  RegisterOrder,
+  RegisterProgress,
+} from '../features/grounds/import/orders';
+import { readGrounds } from '../features/grounds/import/readGrounds';
+import { digestOf, measured } from '../features/grounds/measured';
+import { serveTask } from '../workerPool/serveTask';
+
+const SKETCH_VERTICES = 60;
+const REPORT_EVERY = 25;
+
+function stagedRow({
+  name,
+  registry_code,
+  boundary,
+  area_ha: _area,
+  ...notes
+}: PreviewedGround): string {
+  const { boundary: text, ...measures } = measured(boundary);
+  const row = JSON.stringify({
+    name,
+    registry_code,
+    ...measures,
+    digest: digestOf(text),
+    to_check: notes.repaired || notes.name_cut || notes.gap_m !== null,
+    notes,
+    sketch: simplifyForDrawing(boundary, SKETCH_VERTICES),
+  });
+  return `{"boundary":${text},${row.slice(1)}\n`;
+}
+
+/** Writes a line of JSON for each row of `staged_grounds`. */
+serveTask(
+  async (
+    { path, choices, rowsPath }: RegisterOrder,
+    tell: (progress: RegisterProgress) => void,
+  ): Promise<FileReport> => {
+    const { report, total, grounds } = await readGrounds(
+      await readFile(path),
+      choices,
+      { needCodes: true },
+    );
+    const rows = await open(rowsPath, 'w');
+    let done = 0;
+    // Without a code column there is nothing to match: staff choose one first.
+    for (const ground of report.code_field === null ? [] : grounds) {
+      if (ground) await rows.appendFile(stagedRow(ground));
+      done += 1;
+      if (done % REPORT_EVERY === 0 || done === total) tell({ done, total });
+    }
+    await rows.close();
+    return report;
+  },
+);
