@@ -1,3 +1,52 @@
+import { pageOf, pageQuerySchema } from '@hunting/core/api';
+import { notificationSchema } from '@hunting/core/notifications';
+import { sql } from '../../database';
+import { listPage, route } from '../../http';
 import type { Feature } from '../Feature';
 
-export const notificationsFeature: Feature = { routes: [] };
+const oldestKept = sql`now() - interval '30 days'`;
+
+// The policy decides who may see a row; naming the audiences here lets the indexes find them.
+const wanted = sql`
+  select n.id, n.topic, n.title, n.body, n.opens, n.record_id, n.created_at
+  from (
+    select * from notifications where profile_id = (select app.caller_id())
+    union all
+    select * from notifications where profile_id is null and audience = 'members' and app.is_member()
+    union all
+    select * from notifications where profile_id is null and audience = 'staff' and app.is_staff()
+  ) n
+  join profiles me on me.id = (select app.caller_id())
+  left join topic_resumptions r on r.profile_id = me.id and r.topic = n.topic
+  where n.created_at >= greatest(${oldestKept}, me.created_at, r.resumed_at)
+    and case n.topic
+      when 'news' then me.notify_news
+      when 'competitions' then me.notify_competitions
+      else me.notify_incidents end`;
+
+export const notificationsFeature: Feature = {
+  routes: [
+    route({
+      method: 'GET',
+      url: '/notifications',
+      access: 'signed_in',
+      summary:
+        'The last 30 days of notifications, newest first, on the topics that the profile has switched on',
+      query: pageQuerySchema,
+      response: pageOf(notificationSchema),
+      handler: ({ db, query: { cursor } }) =>
+        listPage(db, {
+          select: wanted,
+          orderBy: ['created_at', 'id'],
+          descending: true,
+          cursor,
+        }),
+    }),
+  ],
+  nightly: {
+    'forget old notifications': ({ database }) =>
+      database.system.rows(
+        sql`delete from notifications where created_at < ${oldestKept}`,
+      ),
+  },
+};
