@@ -3,19 +3,13 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import type { Sabotage } from './sabotage';
 
 // The app's own source is bundled over the Jest fakes, so that each start of the app
 // can be a fresh copy of every module, as it is after a kill.
 
 export type AppModule = typeof import('./appEntry');
 export type Device = typeof import('./deviceEntry');
-
-/** A fault put into the app on purpose, to show that the simulation notices. */
-export interface Sabotage {
-  file: string;
-  replace: string;
-  with: string;
-}
 
 export interface Build {
   newDevice(): Device;

@@ -6,9 +6,10 @@ import sharp from 'sharp';
 import { Client, createPersona } from '../client';
 import { freePort } from '../freePort';
 import { startServerProcess, type RunningServer } from '../standIn';
-import { buildApp, type Sabotage } from './build';
+import { buildApp } from './build';
 import type { Violation } from './records';
 import { Run, type World } from './run';
+import type { Sabotage } from './sabotage';
 
 export interface Report {
   events: Record<string, number>;
@@ -20,9 +21,8 @@ interface Options {
   firstSeed?: number;
   /** The server is killed with SIGKILL, in mid-traffic, once in this many runs. */
   runsPerServerKill?: number;
+  /** The runs stop once they have found it out. */
   sabotage?: Sabotage;
-  /** Stops at the first violation. */
-  bail?: boolean;
 }
 
 /** Phones that run at once, each with two accounts of its own. */
@@ -62,7 +62,6 @@ export class Simulation {
     firstSeed = 1,
     runsPerServerKill = Infinity,
     sabotage,
-    bail,
   }: Options): Promise<Report> {
     const report: Report = { events: {}, violations: [] };
     const world: World = {
@@ -79,10 +78,12 @@ export class Simulation {
         report.events[event] = (report.events[event] ?? 0) + times;
       },
     };
+    const foundOut = (): boolean =>
+      report.violations.some(({ verdict }) => verdict === sabotage?.finds);
     let started = 0;
     await Promise.all(
       this.lanes.map(async (accounts) => {
-        while (started < runs && !(bail && report.violations.length > 0)) {
+        while (started < runs && !foundOut()) {
           const seed = firstSeed + started++;
           if (started % runsPerServerKill === 0) {
             world.count('server killed');

@@ -1,8 +1,15 @@
-import type { Sabotage } from './build';
 import type { Verdict } from './records';
 
-/** Ways to break the queue, each with what the simulation must then find. */
-export const sabotages: (Sabotage & { name: string; finds: Verdict })[] = [
+/** A fault put into the app on purpose, and what the simulation must then find. */
+export interface Sabotage {
+  name: string;
+  file: string;
+  replace: string;
+  with: string;
+  finds: Verdict;
+}
+
+export const sabotages: Sabotage[] = [
   {
     name: 'confirms a write that the disk refused',
     file: 'sagas/uploads/enqueue.ts',

@@ -7,7 +7,8 @@ import {
   TOTAL_LIMIT,
 } from '../../__mocks__/@react-native-async-storage/async-storage';
 import { disk } from '../../__mocks__/device/disk';
-import { network } from '../../__mocks__/device/network';
+import { CAPTIVE_PORTAL, network } from '../../__mocks__/device/network';
+import { refreshPaths } from '../../src/api/queryClient';
 import { readText, removeFile, writeFile } from '../../src/helpers/files';
 import { unsentPhotoPath } from '../../src/helpers/storagePaths';
 import { goOffline, goOnline, reopenApp, restartApp } from '../support/app';
@@ -88,6 +89,36 @@ test('a refresh that set out before a save does not take the record away', async
   await act(() => refreshed);
   await restartApp(() => network.goOffline());
   await sees('Feeder: Sent');
+});
+
+test('an old answer that arrives after a newer one is ignored', async () => {
+  const member = await startAsMember();
+  let answer: (() => void) | undefined;
+  network.intercept = () =>
+    new Promise((resolve) => {
+      answer = () => resolve({ status: 200, body: { items: [], next: null } });
+    });
+  void refreshPaths('/markers');
+  await waitFor(() => expect(answer).toBeDefined());
+  network.intercept = null;
+  await member.post('/markers', newMarker('Feeder').payload);
+  await act(() => refreshPaths('/markers'));
+  await sees('Feeder: Sent');
+
+  await act(async () => answer?.());
+  await restartApp(() => network.goOffline());
+  await sees('Feeder: Sent');
+});
+
+test('the offline label goes as soon as any request is answered', async () => {
+  await startAsMember();
+  network.intercept = () => CAPTIVE_PORTAL;
+  await act(() => app.list.refresh());
+  await waitFor(() => expect(app.list.offline).toBe(true));
+
+  network.intercept = null;
+  await act(() => app.session.refreshProfile());
+  await waitFor(() => expect(app.list.offline).toBe(false));
 });
 
 test('field rule 9: creates, edits and deletes survive a kill, in order', async () => {

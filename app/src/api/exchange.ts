@@ -1,6 +1,7 @@
 import { errorSchema, SIGNED_OUT_CODE } from '@hunting/core/api';
 import axios, { type AxiosProgressEvent } from 'axios';
 import { apiAddress } from '../helpers/apiAddress';
+import { strings } from '../i18n';
 import { noteContact, noteSilence } from './contact';
 import {
   accessDenied,
@@ -120,6 +121,11 @@ function failureOf(reply: Reply, body: unknown): ApiFailure {
     });
   }
   if (ours) return new ApiFailure('refused', { ...ours, status });
+  if (status === 413) {
+    // A proxy's limit, which no repeat will get past.
+    const message = strings.queue.tooLarge;
+    return new ApiFailure('refused', { status, message });
+  }
   // A portal or a proxy answered in the server's place.
   noteSilence();
   return new ApiFailure('unreachable', { status });

@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { readCached } from '../api/cache';
+import { repeatFailedRefreshes } from '../api/cache/localCache';
 import { contactRestored, loadServerClock } from '../api/contact';
 import { accessDenied, actAs, tokenRejected } from '../api/credentials';
 import { federationRecord } from '../api/federation';
@@ -35,7 +36,10 @@ function connect(store: AppStore, session: SessionKeeper): (() => void)[] {
     tokenRejected.listen(session.expire),
     // The fresh profile then puts the locked or pending message on screen.
     accessDenied.listen(() => void session.refreshProfile()),
-    contactRestored.listen(() => store.dispatch(resumed())),
+    contactRestored.listen(() => {
+      store.dispatch(resumed());
+      repeatFailedRefreshes();
+    }),
     watchForeground((inForeground) => {
       focusManager.setFocused(inForeground);
       if (inForeground) resume();
@@ -55,7 +59,11 @@ function connect(store: AppStore, session: SessionKeeper): (() => void)[] {
 /** Reads what the device holds, and waits for no request. */
 export async function startRuntime(): Promise<Runtime | StorageProblem> {
   const stops: (() => void)[] = [() => actAs(null), () => queryClient.clear()];
-  const stop = (): void => stops.splice(0).reverse().forEach((end) => end());
+  const stop = (): void =>
+    stops
+      .splice(0)
+      .reverse()
+      .forEach((end) => end());
   try {
     if (!(await claimStorage())) return 'newer_format';
     await Promise.all([

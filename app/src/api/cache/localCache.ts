@@ -1,8 +1,9 @@
 import type { FetchQueryOptions } from '@tanstack/react-query';
 import { bestEffort } from '../../helpers/bestEffort';
+import type { Versioned } from '../client';
 import { currentAccountId } from '../credentials';
-import { ApiFailure, isRefusal } from '../failure';
-import { queryClient, serverKey } from '../queryClient';
+import { ApiFailure, isRefusal, isUnreachable } from '../failure';
+import { queryClient, SERVER, serverKey } from '../queryClient';
 import type { CachedSource } from './sources';
 import {
   dropTable,
@@ -23,8 +24,19 @@ export interface RefreshOutcome {
   failure: ApiFailure | null;
 }
 
-/** Changes made while a refresh is on its way, which its answer may not include. */
-const journals = new Set<{ key: string; changes: Change<never>[] }>();
+interface Journal {
+  /** Made while the refresh was on its way, so its answer may not include them. */
+  changes: Change<unknown>[];
+  /** A refresh that set out later has already been answered. */
+  overtaken: boolean;
+}
+
+/** The refreshes that are on their way, oldest first, by table. */
+const journals = new Map<Journal, string>();
+
+function journalsOf(key: string): Journal[] {
+  return [...journals].flatMap(([journal, of]) => (of === key ? journal : []));
+}
 
 let lastWrite: Promise<void> = Promise.resolve();
 
@@ -105,53 +117,79 @@ function heldNow<Value>(
 /** Tables shown but not written, whose next refresh must bring the rows again. */
 const unwritten = new WeakSet<object>();
 
+async function holdFresh<Value>(
+  source: CachedSource<Value>,
+  owner: string | null,
+  fresh: Versioned<Value>,
+  { changes }: Journal,
+): Promise<void> {
+  const rows = changes.reduce<unknown>(
+    (value, change) => change(value),
+    fresh.value,
+  ) as Value | undefined;
+  const etag = changes.length > 0 ? null : fresh.etag;
+  const table =
+    rows === undefined ? null : { rows, etag, fetched_at: Date.now() };
+  await hold(source, owner, table).catch(() => table && unwritten.add(table));
+}
+
+function confirmHeld<Value>(
+  source: CachedSource<Value>,
+  owner: string | null,
+): Promise<void> {
+  const held = heldNow(source, owner);
+  if (!held) return Promise.resolve();
+  const now = Date.now();
+  const table = { ...held, fetched_at: now };
+  return bestEffort(hold(source, owner, table, (key) => stampTable(key, now)));
+}
+
 async function refresh<Value>(
   source: CachedSource<Value>,
   accountId: string | null,
 ): Promise<RefreshOutcome> {
   const owner = ownerOf(source, accountId);
-  const changes: Change<Value>[] = [];
-  const journal = {
-    key: tableKey(owner, source.name),
-    changes: changes as unknown as Change<never>[],
-  };
-  journals.add(journal);
+  const key = tableKey(owner, source.name);
+  const earlier = journalsOf(key);
+  const journal: Journal = { changes: [], overtaken: false };
+  journals.set(journal, key);
   try {
     const before = await queryClient
       .ensureQueryData(heldQuery(source, owner))
       .catch(() => null);
     const etag = before && !unwritten.has(before) ? before.etag : null;
     const fresh = await source.fetch(accountId, etag);
-    const now = Date.now();
-    if (fresh) {
-      const rows = changes.reduce<Value | undefined>(
-        (value, change) => change(value),
-        fresh.value,
-      );
-      const table =
-        rows === undefined
-          ? null
-          : { rows, etag: changes.length ? null : fresh.etag, fetched_at: now };
-      await hold(source, owner, table).catch(
-        () => table && unwritten.add(table),
-      );
-    } else if (before && changes.length === 0) {
-      const table = { ...before, fetched_at: now };
-      await bestEffort(
-        hold(source, owner, table, (key) => stampTable(key, now)),
-      );
-    }
+    earlier.forEach((each) => (each.overtaken = true));
+    if (journal.overtaken) return { failure: null };
+    await (fresh
+      ? holdFresh(source, owner, fresh, journal)
+      : confirmHeld(source, owner));
     return { failure: null };
   } catch (error) {
     if (!(error instanceof ApiFailure)) throw error;
-    const gone = error.status === 404 || error.status === 410;
-    if (!source.isList && gone && isRefusal(error) && changes.length === 0) {
+    const gone = isRefusal(error) && [404, 410].includes(error.status ?? 0);
+    const savedSince = journal.overtaken || journal.changes.length > 0;
+    if (gone && !source.isList && !savedSince) {
       await bestEffort(hold(source, owner, null));
     }
     return { failure: error };
   } finally {
     journals.delete(journal);
   }
+}
+
+/** For when the server answers again, so that the offline label does not linger. */
+export function repeatFailedRefreshes(): void {
+  void queryClient.refetchQueries({
+    queryKey: [SERVER],
+    type: 'active',
+    fetchStatus: 'idle',
+    predicate: ({ state }) =>
+      isUnreachable(
+        state.error ??
+          (state.data as Partial<RefreshOutcome> | undefined)?.failure,
+      ),
+  });
 }
 
 /** Changes what the device holds. Giving `undefined` forgets it. Rejects if it cannot be written. */
@@ -162,10 +200,8 @@ export async function changeCached<Value>(
 ): Promise<void> {
   await queryClient.ensureQueryData(heldQuery(source, accountId));
   const key = tableKey(ownerOf(source, accountId), source.name);
-  for (const journal of journals) {
-    if (journal.key === key) {
-      journal.changes.push(change as unknown as Change<never>);
-    }
+  for (const { changes } of journalsOf(key)) {
+    changes.push(change as Change<unknown>);
   }
   const before = heldNow(source, accountId);
   const rows = change(before?.rows);

@@ -5,6 +5,7 @@ export const queue = {
     busy: 'The server is not available right now. Try again shortly.',
     refused: 'The server refused this request.',
   },
+  tooLarge: 'It is larger than the federation’s server accepts.',
   signInToSave: 'Sign in to save this.',
   notSaved:
     'Not saved: this phone’s storage is full or cannot be written. Free some space and try again.',
