@@ -4,7 +4,7 @@ import { PHOTO_JPEG_QUALITY, PHOTO_LONG_EDGE } from '@hunting/core/photos';
 import { fileTypeFromBuffer } from 'file-type';
 import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
-import { ApiError } from '../http/errors';
+import { ApiError } from '../http';
 
 const THUMBNAIL_LONG_EDGE = 400;
 const DECODING_SECONDS = 20;

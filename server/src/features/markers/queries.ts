@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import {
+  type MarkerChanges,
+  markerLimits,
+  type NewMarker,
+} from '@hunting/core/markers';
+import { setColumns, type Sql, sql } from '../../database';
+
+/** A ground may have been deleted while the marker waited on a phone. The marker stays. */
+function groundOrNone(id: string | null | undefined): Sql | null | undefined {
+  return id
+    ? sql`(select id from grounds where id = ${id})`
+    : (id as null | undefined);
+}
+
+/** One statement. A repeat gives the marker as it is now. */
+export function insertMarker({ id, ...marker }: NewMarker): Sql {
+  const checkedId = id
+    ? sql`(select ${id}::uuid where app.refuse_if_buried(${id}))`
+    : randomUUID();
+  return sql`
+    insert into markers (id, ground_id, type, name, notes, lat, lon, check_interval_days, import_key)
+    values (${checkedId}, ${groundOrNone(marker.ground_id) ?? null}, ${marker.type}, ${marker.name},
+      ${marker.notes ?? ''}, ${marker.lat}, ${marker.lon}, ${marker.check_interval_days ?? null},
+      ${marker.import_key ?? null})
+    on conflict (id) do update set name = markers.name
+    returning *`;
+}
+
+/** Leaves out the markers that are there already or have been deleted. */
+export function insertMarkers(markers: NewMarker[]): Sql {
+  return sql`
+    insert into markers (id, ground_id, type, name, notes, lat, lon, check_interval_days, import_key)
+    select id, (select id from grounds where id = given.ground_id), type, name, coalesce(notes, ''),
+      lat, lon, check_interval_days, import_key
+    from jsonb_populate_recordset(null::markers, ${JSON.stringify(markers)}) as given
+    where not app.is_buried(id)
+    on conflict do nothing`;
+}
+
+/** Changes the given fields alone, and only the first time that the key is seen. */
+export function changeMarker(
+  id: string,
+  {
+    added_checks = [],
+    removed_check_ids = [],
+    ground_id,
+    ...fields
+  }: MarkerChanges,
+  writeKey: string | null,
+): Sql[] {
+  const checks =
+    added_checks.length + removed_check_ids.length > 0
+      ? sql`app.merge_checks(checks, ${JSON.stringify(added_checks)}, ${removed_check_ids}, ${markerLimits.checks})`
+      : undefined;
+  const changes = setColumns({
+    ...fields,
+    ground_id: groundOrNone(ground_id),
+    checks,
+    updated_at: sql`now()`,
+  });
+  return [
+    sql`select app.refuse_if_buried(${id})`,
+    // Fails inside the transaction, so that the key is not spent.
+    sql`select app.fail(404, 'not_found', 'That was not found.')
+      where not exists (select from markers where id = ${id})`,
+    sql`update markers set ${changes} where id = ${id} and (select app.first_use(${writeKey}))`,
+    sql`select * from markers where id = ${id}`,
+  ];
+}
+
+/** An id that has not arrived yet is buried too, so that a late create cannot bring it back. */
+export function deleteMarker(id: string): Sql[] {
+  return [
+    sql`select app.fail(404, 'not_found', 'That was not found.') where app.is_anothers_marker(${id})`,
+    sql`select app.bury(${id})`,
+    sql`delete from markers where id = ${id}`,
+  ];
+}

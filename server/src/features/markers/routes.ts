@@ -1,0 +1,103 @@
+import {
+  DONE,
+  doneSchema,
+  idParamsSchema,
+  pageOf,
+  pageQuerySchema,
+} from '@hunting/core/api';
+import { limits, MEGABYTE } from '@hunting/core/limits';
+import {
+  markerBatchSchema,
+  markerChangesSchema,
+  markerPreviewSchema,
+  markerSchema,
+  newMarkerSchema,
+} from '@hunting/core/markers';
+import * as z from 'zod';
+import { sql } from '../../database';
+import { listPage, route } from '../../http';
+import { runInWorker } from '../../workerPool';
+import {
+  changeMarker,
+  deleteMarker,
+  insertMarker,
+  insertMarkers,
+} from './queries';
+
+export const markerRoutes = [
+  route({
+    method: 'GET',
+    url: '/markers',
+    access: 'member',
+    summary: "The caller's markers, oldest first",
+    query: pageQuerySchema,
+    response: pageOf(markerSchema),
+    handler: ({ db, query: { cursor } }) =>
+      listPage(db, {
+        select: sql`select * from markers`,
+        orderBy: ['created_at', 'id'],
+        cursor,
+        pageSize: 1000,
+      }),
+  }),
+  route({
+    method: 'POST',
+    url: '/markers',
+    access: 'member',
+    summary: 'Create a marker; repeating its id changes nothing',
+    body: newMarkerSchema,
+    response: markerSchema,
+    status: 201,
+    handler: ({ db, body }) => db.json(insertMarker(body)),
+  }),
+  route({
+    method: 'POST',
+    url: '/markers/batch',
+    access: 'member',
+    summary: 'Create many markers, all or none; deleted ids are left out',
+    body: markerBatchSchema,
+    bodyLimit: 2 * MEGABYTE,
+    response: z.object({ items: z.array(markerSchema) }),
+    status: 201,
+    handler: ({ db, body: { items } }) =>
+      db.json(
+        insertMarkers(items),
+        sql`select array(select markers from markers where id = any(${items.map(({ id }) => id)})) as items`,
+      ),
+  }),
+  route({
+    method: 'PUT',
+    url: '/markers/:id',
+    access: 'member',
+    summary:
+      'Change the given fields; a repeated Idempotency-Key changes nothing',
+    params: idParamsSchema,
+    body: markerChangesSchema,
+    response: markerSchema,
+    handler: ({ db, params, body, writeKey }) =>
+      db.json(...changeMarker(params.id, body, writeKey)),
+  }),
+  route({
+    method: 'DELETE',
+    url: '/markers/:id',
+    access: 'member',
+    summary: 'Delete a marker and its photos for good',
+    params: idParamsSchema,
+    response: doneSchema,
+    async handler({ db, params }) {
+      await db.batch(deleteMarker(params.id));
+      return DONE;
+    },
+  }),
+  route({
+    method: 'POST',
+    url: '/markers/preview',
+    access: 'member_or_staff',
+    summary:
+      'Read the waypoints of a GPX, KML or GeoJSON file; nothing is stored',
+    upload: { maxBytes: limits.mapFileBytes, label: 'A map file' },
+    response: markerPreviewSchema,
+    handler: ({ file }) =>
+      runInWorker('readWaypoints', file.path, { seconds: 60, megabytes: 1000 }),
+  }),
+];

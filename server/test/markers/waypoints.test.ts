@@ -1,0 +1,192 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { markerExportFormats, markerTypes } from '@hunting/core/markers';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { multipart } from '../../../testing/client';
+import { hasSamples, samplesFolder } from '../../../testing/samples';
+import { readWaypoints } from '../../src/features/markers/readWaypoints';
+import { serverForFile } from '../support/testServer';
+
+const read = (text) => readWaypoints(Buffer.from(text));
+const gpx = (inner) =>
+  `<gpx xmlns="http://www.topografix.com/GPX/1/1">${inner}</gpx>`;
+const wpt = (inner) => `<wpt lat="42.8" lon="-1.45">${inner}</wpt>`;
+const kml = (inner) =>
+  `<kml><Placemark>${inner}<Point><coordinates>-1.45,42.8</coordinates></Point></Placemark></kml>`;
+
+describe.each(Object.entries(markerExportFormats))(
+  'our own %s',
+  (_format, { write }) => {
+    const piece = fc.constantFrom(
+      'a',
+      'Ñ',
+      ' ',
+      '\n',
+      '\r\n',
+      '\t',
+      '<b>',
+      '</b>',
+      '&',
+      '&amp;',
+      '"',
+      "'",
+      ']]>',
+      '🦌',
+      '=1+1',
+      '\u2028',
+      '\u0085',
+      '007',
+      'true',
+    );
+    const text = (minLength) =>
+      fc
+        .array(piece, { minLength, maxLength: 10 })
+        .map((pieces) => pieces.join('').trim());
+    const degrees = (most) =>
+      fc.oneof(
+        fc
+          .double({ min: -most, max: most, noNaN: true })
+          .filter((value) => Math.abs(value) > 1e-7),
+        fc.constantFrom(0, 1e-7, most),
+      );
+    const marker = fc.record({
+      type: fc.constantFrom(...markerTypes),
+      name: text(1).filter(Boolean),
+      notes: text(0),
+      lat: degrees(90),
+      lon: degrees(180),
+    });
+
+    test('comes back unchanged', () =>
+      fc.assert(
+        fc.asyncProperty(
+          fc.array(marker, { minLength: 1, maxLength: 4 }),
+          async (markers) => {
+            expect(await read(write(markers))).toEqual({
+              items: markers.map((each) => ({ ...each, cut: [] })),
+              skipped: [],
+            });
+          },
+        ),
+        { seed: 5, numRuns: 150 },
+      ));
+  },
+);
+
+test('a long name or note is cut, never inside an emoji, and the preview says so', async () => {
+  const { items } = await read(
+    gpx(wpt(`<name>${'n'.repeat(59)}🦌</name><desc>${'d'.repeat(501)}</desc>`)),
+  );
+  expect(items).toMatchObject([
+    { name: 'n'.repeat(59), notes: 'd'.repeat(500), cut: ['name', 'notes'] },
+  ]);
+});
+
+test.each([
+  ['Tree Stand', 'blind'],
+  ['Trail Camera', 'trail_camera'],
+  ['Water Source', 'water_point'],
+  ['Food Source', 'feeder'],
+  ['Animal Tracks', 'track'],
+  ['Flag, Blue', 'other'],
+])('the symbol "%s" gives %s', async (symbol, type) => {
+  expect((await read(gpx(wpt(`<sym>${symbol}</sym>`)))).items).toMatchObject([
+    { type, name: 'Waypoint 1' },
+  ]);
+});
+
+test("notes are plain text, from Google Earth's HTML, onX's field list or a comment", async () => {
+  const notesOf = async (file) => (await read(file)).items[0].notes;
+  expect(
+    await notesOf(
+      kml(
+        '<description><![CDATA[<b>Salt</b> &amp; maize<br>Weekly]]></description>',
+      ),
+    ),
+  ).toBe('Salt & maize\nWeekly');
+  expect(
+    await notesOf(
+      gpx(
+        wpt(
+          `<desc>name=A\nnotes=One\nTwo\nid=${'0'.repeat(36)}\nicon=Location</desc>`,
+        ),
+      ),
+    ),
+  ).toBe('One\nTwo');
+  expect(
+    await notesOf(gpx(wpt('<cmt>Comment</cmt><desc>Description</desc>'))),
+  ).toBe('Description\nComment');
+});
+
+test('whatever is not a point is listed', async () => {
+  const track =
+    '<trk><name>Walk</name><trkseg><trkpt lat="1" lon="1"/><trkpt lat="2" lon="2"/></trkseg></trk>';
+  expect(
+    (await read(gpx(`${track}<wpt><name>Lost</name></wpt>`))).skipped,
+  ).toEqual([
+    { name: 'Walk', reason: 'A line, not a point' },
+    { name: 'Lost', reason: 'It has no position' },
+  ]);
+});
+
+describe('POST /markers/preview', () => {
+  const server = serverForFile();
+  const preview = (account, text) =>
+    account.send(
+      'POST',
+      '/markers/preview',
+      multipart({}, { bytes: Buffer.from(text) }),
+    );
+
+  test('reads a file and stores nothing', async () => {
+    const member = await server.create('member');
+    expect(
+      (await preview(member, gpx(wpt('<name>Oak</name>')))).data.items,
+    ).toMatchObject([{ name: 'Oak', lat: 42.8, lon: -1.45 }]);
+    expect(await member.list('/markers')).toEqual([]);
+  });
+
+  test.each([
+    ['name;lat;lon', 422, 'not a map file'],
+    [
+      JSON.stringify({ type: 'Point', coordinates: [626746, 4739772] }),
+      422,
+      'WGS84',
+    ],
+    [
+      JSON.stringify({
+        type: 'MultiPoint',
+        coordinates: Array(10_001).fill([1, 2]),
+      }),
+      413,
+      '10,000',
+    ],
+  ])('refusal %# names its cause', async (text, status, cause) => {
+    expect(await preview(server.staff, text)).toMatchObject({
+      status,
+      data: { message: expect.stringContaining(cause) },
+    });
+  });
+});
+
+test.skipIf(!hasSamples)('every sample file gives its waypoints', async () => {
+  const sample = (name) => readFileSync(join(samplesFolder, 'waypoints', name));
+  const { _about, ...expected } = JSON.parse(
+    sample('expected.json').toString(),
+  );
+  for (const [name, facts] of Object.entries(expected)) {
+    const { items, skipped } = await readWaypoints(sample(name));
+    expect([name, items.length, skipped.length, items[0].name]).toEqual([
+      name,
+      facts.count,
+      facts.other_features,
+      facts.first_name,
+    ]);
+    expect(items[0].lon).toBeCloseTo(facts.first_lonlat[0], 6);
+    expect(items[0].lat).toBeCloseTo(facts.first_lonlat[1], 6);
+  }
+  expect((await readWaypoints(sample('onx.gpx'))).items).toEqual(
+    (await readWaypoints(sample('onx.kml'))).items,
+  );
+});
