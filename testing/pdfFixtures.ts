@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import PdfDocument from 'pdfkit';
+import type { Client } from './client';
 
 interface Options {
   /** Titles by page number. */
@@ -34,4 +35,33 @@ export function makePdf(
 /** A word that no other test's documents have. */
 export function uniqueWord() {
   return `x${randomBytes(6).toString('hex')}x`;
+}
+
+/** Publishes a document as staff do. It is a form, so that no phone counts it as a season order. */
+export async function publishPdf(
+  staff: Client,
+  pages: string[] | Uint8Array,
+  fields: Record<string, string> = {},
+) {
+  const details = {
+    title: `Test ${uniqueWord()}`,
+    category: 'forms',
+    published_on: '2020-01-01',
+    ...fields,
+  };
+  const bytes = Array.isArray(pages) ? await makePdf(pages) : pages;
+  return staff.upload('/documents', details, { bytes });
+}
+
+export async function publishVersion(
+  staff: Client,
+  id: string,
+  pages: string[],
+  change_note = 'Corrected',
+) {
+  return staff.upload(
+    `/documents/${id}/versions`,
+    { change_note },
+    { bytes: await makePdf(pages) },
+  );
 }

@@ -68,8 +68,6 @@ const detailsSchema = z.object({
   replaces_id: orNothing(idSchema),
 });
 
-export const DATES_OUT_OF_ORDER = 'The last day is before the first';
-
 function datesInOrder(dates: {
   in_force_from?: string | null;
   in_force_to?: string | null;
@@ -77,7 +75,10 @@ function datesInOrder(dates: {
   const { in_force_from: from, in_force_to: to } = dates;
   return !from || !to || from <= to;
 }
-const datesProblem = { path: ['in_force_to'], error: DATES_OUT_OF_ORDER };
+const datesProblem = {
+  path: ['in_force_to'],
+  error: 'The last day is before the first',
+};
 
 export const documentInputSchema = detailsSchema.refine(
   datesInOrder,

@@ -61,7 +61,7 @@ function* followCopy(
   const replacement =
     latest.replaced_by_id !== copy.latest.replaced_by_id &&
     listed.get(latest.replaced_by_id ?? '');
-  if (replacement) yield* saveOnWifi(replacement);
+  if (replacement && !replacement.withdrawn) yield* saveOnWifi(replacement);
 }
 
 /** Brings the copies and the downloads under way into line with the server's list. */

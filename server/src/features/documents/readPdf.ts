@@ -1,6 +1,7 @@
 import type { DocumentText, OutlineEntry } from '@hunting/core/documents';
 import { limits } from '@hunting/core/limits';
 import { getDocumentProxy } from 'unpdf';
+import { ApiError } from '../../http/ApiError';
 import { Reflow, type TextRun } from './paragraphs';
 
 type Pdf = Awaited<ReturnType<typeof getDocumentProxy>>;
@@ -11,17 +12,11 @@ const MARKER_REACH = 4096;
 const OUTLINE_ENTRIES = 5000;
 const OUTLINE_TITLE_LENGTH = 200;
 
-export class PdfRefusal extends Error {
-  constructor(
-    readonly code: string,
-    message: string,
-  ) {
-    super(message);
-  }
-}
+const refusal = (code: string, message: string, status = 422): ApiError =>
+  new ApiError(status, code, message, 'file');
 
-const damaged = (): PdfRefusal =>
-  new PdfRefusal(
+const damaged = (): ApiError =>
+  refusal(
     'pdf_damaged',
     'This PDF is damaged or incomplete. Download or export it again.',
   );
@@ -84,9 +79,10 @@ function checkMarkers(bytes: Uint8Array): void {
   const has = (part: Uint8Array, marker: string): boolean =>
     Buffer.from(part).includes(marker);
   if (!has(bytes.subarray(0, MARKER_REACH), '%PDF-'))
-    throw new PdfRefusal(
+    throw refusal(
       'not_a_pdf',
       'This file is not a PDF. Export it as a PDF and upload that.',
+      415,
     );
   // pdf.js makes what it can of half a file, which a phone's viewer may not open.
   if (!has(bytes.subarray(-MARKER_REACH), '%%EOF')) throw damaged();
@@ -98,9 +94,10 @@ export async function readPdf(bytes: Uint8Array): Promise<DocumentText> {
   try {
     const pdf = await getDocumentProxy(bytes, { verbosity: 0 });
     if (pdf.numPages > limits.pdfPages)
-      throw new PdfRefusal(
+      throw refusal(
         'too_many_pages',
         `A PDF can have at most ${limits.pdfPages.toLocaleString('en')} pages, and this one has ${pdf.numPages.toLocaleString('en')}. Split it into parts.`,
+        413,
       );
     if (pdf.numPages === 0) throw damaged();
     const reflow = new Reflow();
@@ -110,9 +107,9 @@ export async function readPdf(bytes: Uint8Array): Promise<DocumentText> {
     await pdf.loadingTask.destroy();
     return { outline, pages: reflow.finish() };
   } catch (error) {
-    if (error instanceof PdfRefusal) throw error;
+    if (error instanceof ApiError) throw error;
     if ((error as Error).name === 'PasswordException')
-      throw new PdfRefusal(
+      throw refusal(
         'pdf_needs_password',
         'This PDF needs a password. Save a copy without one and upload that.',
       );

@@ -1,0 +1,33 @@
+import { createHash } from 'node:crypto';
+import { writeTextFile, type DocumentText } from '@hunting/core/documents';
+
+/** One version of a document: the columns that describe its two files, and the second file. */
+export interface Edition {
+  facts: {
+    size_bytes: number;
+    sha256: string;
+    page_count: number;
+    searchable: boolean;
+    text_size_bytes: number;
+    text_sha256: string;
+  };
+  textFile: Uint8Array;
+}
+
+const sha256Of = (bytes: Uint8Array): string =>
+  createHash('sha256').update(bytes).digest('hex');
+
+export function editionOf(pdf: Uint8Array, text: DocumentText): Edition {
+  const textFile = Buffer.from(writeTextFile(text));
+  return {
+    facts: {
+      size_bytes: pdf.length,
+      sha256: sha256Of(pdf),
+      page_count: text.pages.length,
+      searchable: text.pages.some((page) => /\p{L}{2}/u.test(page)),
+      text_size_bytes: textFile.length,
+      text_sha256: sha256Of(textFile),
+    },
+    textFile,
+  };
+}

@@ -1,0 +1,115 @@
+import { idParamsSchema, pageOf, pageQuerySchema } from '@hunting/core/api';
+import {
+  documentHitSchema,
+  documentSchema,
+  documentSearchSchema,
+} from '@hunting/core/documents';
+import * as z from 'zod';
+import { type Sql, sql } from '../../database';
+import {
+  ApiError,
+  attachAs,
+  listPage,
+  route,
+  type RouteContext,
+  storedFile,
+} from '../../http';
+import { allDocuments } from './queries';
+import { shelfOf } from './search';
+
+const FILE_NAME_LENGTH = 100;
+const versionQuery = z.object({ version: z.coerce.number().int().optional() });
+
+interface StoredVersion {
+  title: string;
+  version: number;
+  key: string;
+  size: number;
+  tag: string;
+}
+
+async function findVersion(
+  {
+    db,
+    params,
+    query,
+  }: RouteContext<{ id: string }, z.infer<typeof versionQuery>>,
+  file: Sql,
+): Promise<StoredVersion> {
+  const stored = await db.one<StoredVersion>(
+    sql`select title, version, ${file} from documents where id = ${params.id}`,
+  );
+  if ((query.version ?? stored.version) !== stored.version)
+    throw new ApiError(
+      410,
+      'old_version',
+      'This document has another version now.',
+    );
+  return stored;
+}
+
+export const readerRoutes = [
+  route({
+    method: 'GET',
+    url: '/documents',
+    access: 'anyone',
+    summary:
+      'Every document, newest first, with withdrawn and replaced ones marked',
+    query: pageQuerySchema,
+    response: pageOf(documentSchema),
+    handler: ({ db, query: { cursor } }) =>
+      listPage(db, {
+        select: allDocuments,
+        orderBy: ['published_on', 'id'],
+        descending: true,
+        cursor,
+      }),
+  }),
+  route({
+    method: 'GET',
+    url: '/documents/search',
+    access: 'anyone',
+    summary: 'Pages that have every word, those with the exact phrase first',
+    query: documentSearchSchema,
+    response: pageOf(documentHitSchema),
+    handler: ({ db, query, services }) =>
+      shelfOf(services).search(db, query.q, query.cursor),
+  }),
+  route({
+    method: 'GET',
+    url: '/documents/:id/file',
+    access: 'anyone',
+    summary: 'The PDF, whole or by range',
+    params: idParamsSchema,
+    query: versionQuery,
+    response: 'application/pdf',
+    async handler(context) {
+      const stored = await findVersion(
+        context,
+        sql`pdf_key as key, size_bytes as size, sha256 as tag`,
+      );
+      attachAs(
+        context.reply,
+        `${[...stored.title].slice(0, FILE_NAME_LENGTH).join('')}.pdf`,
+      );
+      return storedFile(context, stored);
+    },
+  }),
+  route({
+    method: 'GET',
+    url: '/documents/:id/text',
+    access: 'anyone',
+    summary: "The document's outline, text and search index, for use offline",
+    params: idParamsSchema,
+    query: versionQuery,
+    response: 'application/x-ndjson',
+    handler: async (context) =>
+      storedFile(
+        context,
+        await findVersion(
+          context,
+          sql`text_key as key, text_size_bytes as size, text_sha256 as tag`,
+        ),
+      ),
+  }),
+];

@@ -1,0 +1,58 @@
+import { text } from 'node:stream/consumers';
+import type { Page } from '@hunting/core/api';
+import {
+  inLibraryOrder,
+  TextLibrary,
+  type DocumentHit,
+  type LibraryDocument,
+} from '@hunting/core/documents';
+import { type Queries, sql } from '../../database';
+import type { Services } from '../../services';
+import { allDocuments } from './queries';
+
+/** One server's view of the library. The database says when another server has changed it. */
+class Shelf {
+  private listed?: { state: string; documents: LibraryDocument[] };
+  private readonly library: TextLibrary;
+
+  constructor({ database, files }: Services) {
+    this.library = new TextLibrary(async ({ id, text_sha256 }) => {
+      const row = await database.system.maybe<{ text_key: string }>(
+        sql`select text_key from documents where id = ${id} and text_sha256 = ${text_sha256}`,
+      );
+      return row ? text(await files.read(row.text_key)) : null;
+    });
+  }
+
+  async search(
+    db: Queries,
+    typed: string,
+    cursor?: string,
+  ): Promise<Page<DocumentHit>> {
+    // A row's xmin changes with every write to it.
+    const { today, rows } = await db.one<{
+      today: string;
+      rows: string | null;
+    }>(sql`
+      select app.today() as today, sum(uuid_hash_extended(id, xmin::text::bigint))::text as rows
+      from documents`);
+    const state = `${today} ${rows}`;
+    if (this.listed?.state !== state) {
+      const documents = inLibraryOrder(
+        await db.rows<LibraryDocument>(allDocuments),
+        today,
+      );
+      this.library.keepOnly(documents);
+      this.listed = { state, documents };
+    }
+    return this.library.search(this.listed.documents, typed, cursor);
+  }
+}
+
+const shelves = new WeakMap<Services, Shelf>();
+
+export function shelfOf(services: Services): Shelf {
+  const shelf = shelves.get(services) ?? new Shelf(services);
+  shelves.set(services, shelf);
+  return shelf;
+}

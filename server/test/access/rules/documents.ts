@@ -1,0 +1,36 @@
+import { publishPdf } from '../../../../testing/pdfFixtures';
+import { defineRules, EVERYONE, STAFF } from '../rules';
+
+export default defineRules({
+  seed: ({ staff }) => publishPdf(staff, ['Open season']),
+  tables: {
+    documents: { read: EVERYONE, insert: STAFF, update: STAFF, delete: STAFF },
+  },
+  routes: {
+    'GET /documents': { allow: EVERYONE, path: () => '/documents' },
+    'GET /documents/search': {
+      allow: EVERYONE,
+      path: () => '/documents/search?q=season',
+    },
+    'GET /documents/:id/file': {
+      allow: EVERYONE,
+      path: (document) => document.file_path,
+    },
+    'GET /documents/:id/text': {
+      allow: EVERYONE,
+      path: (document) => document.text_path,
+    },
+    'POST /documents': STAFF,
+    'POST /documents/:id/versions': STAFF,
+    'PUT /documents/:id': {
+      allow: STAFF,
+      path: ({ id }) => `/documents/${id}`,
+      body: () => ({ withdrawn: true }),
+    },
+    'DELETE /documents/:id': {
+      allow: STAFF,
+      path: ({ id }) => `/documents/${id}`,
+      body: () => ({}),
+    },
+  },
+});
