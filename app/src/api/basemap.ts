@@ -9,7 +9,7 @@ import {
   tileSizesSchema,
 } from '@hunting/core/basemap';
 import { defineRecord } from './cache';
-import { request, requestBytes } from './client';
+import { ApiFailure, request, requestBytes } from './client';
 
 export const basemapStatus = defineRecord({
   name: 'basemap',
@@ -54,9 +54,15 @@ export async function fetchTile(
   { version }: Basemap,
   tile: Tile,
 ): Promise<Uint8Array | null> {
-  const { bytes } = await requestBytes({
-    path: `/basemap/${tileName(tile)}`,
-    query: { version },
-  });
-  return bytes.length > 0 ? bytes : null;
+  try {
+    return (
+      await requestBytes({
+        path: `/basemap/${tileName(tile)}`,
+        query: { version },
+      })
+    ).bytes;
+  } catch (failure) {
+    if (failure instanceof ApiFailure && failure.status === 404) return null;
+    throw failure;
+  }
 }

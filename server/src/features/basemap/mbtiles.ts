@@ -5,9 +5,10 @@ import { type Basemap, boxOfTile, type Tile } from '@hunting/core/basemap';
 import { type Box, boxSchema, joinBoxes } from '@hunting/core/geometry';
 import Database from 'libsql';
 import sharp from 'sharp';
+import { StartError } from '../../StartError';
+import { imageTypeOf } from './imageType';
 import type { TileSource } from './tileSource';
 
-const RASTER_FORMATS = ['png', 'jpeg', 'webp'];
 const ONE_TILE =
   'from tiles where zoom_level = ? and tile_column = ? and tile_row = ?';
 const EXPORT_ADVICE =
@@ -98,7 +99,7 @@ async function describe(db: Database.Database, file: string): Promise<Basemap> {
     (await sharp(sample)
       .metadata()
       .catch(() => null));
-  if (!sample || !image || !RASTER_FORMATS.includes(image.format)) {
+  if (!sample || !image || !imageTypeOf(sample)) {
     throw new UnusableMap(
       `holds tiles that are not pictures, such as vector tiles. ${EXPORT_ADVICE}`,
     );
@@ -144,7 +145,7 @@ async function sampleOfFile(file: string): Promise<Buffer[]> {
 /** Reads tiles as they are asked for. An unusable file is refused with what to do about it. */
 export async function openMbtiles(file: string): Promise<TileSource> {
   const refuse = (reason: string, cause?: unknown): Error =>
-    new Error(`BASEMAP_FILE (${file}) ${reason}`, { cause });
+    new StartError(`BASEMAP_FILE: ${file} ${reason}`, { cause });
   if (!(await stat(file).catch(() => null))?.isFile()) {
     throw refuse(
       'is not a file. Give the path of an .mbtiles file, or leave the setting out.',

@@ -50,6 +50,10 @@ async function* batchesOf(
   if (batch.length > 0) yield batch;
 }
 
+export function digestOf(pack: Uint8Array): string {
+  return createHash('sha256').update(pack).digest('hex');
+}
+
 /** Nothing is stored: a pack's address names its tiles, so any server builds the same bytes. */
 export async function planPacks(
   source: TileSource,
@@ -61,7 +65,7 @@ export async function planPacks(
     packs.push({
       path: `/basemap/pack?version=${source.basemap.version}&tiles=${encodeTiles(batch.map(({ tile }) => tile))}`,
       bytes: pack.length,
-      sha256: createHash('sha256').update(pack).digest('hex'),
+      sha256: digestOf(pack),
     });
   }
   return packs;

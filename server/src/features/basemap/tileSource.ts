@@ -1,4 +1,5 @@
 import type { Basemap, Tile } from '@hunting/core/basemap';
+import type { Services } from '../../services';
 
 /** Where the federation's map comes from: its MBTiles file, or the demo's drawing. */
 export interface TileSource {
@@ -9,3 +10,6 @@ export interface TileSource {
   sizeOf: (tile: Tile) => Promise<number>;
   close: () => void;
 }
+
+/** Of each running server that has a map. */
+export const tileSources = new WeakMap<Services, TileSource>();
