@@ -28,7 +28,7 @@ export async function nationalIdMatches(
 ): Promise<boolean> {
   const { matches } = await request({
     method: 'POST',
-    path: `${VERIFICATIONS}/${id}/check`,
+    path: `${VERIFICATIONS}/${id}/national-id`,
     body,
     schema: nationalIdVerdictSchema,
   });
