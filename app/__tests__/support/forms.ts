@@ -1,0 +1,38 @@
+import { mockAndroidDialogDateChange } from '@react-native-community/datetimepicker/jest';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform, View } from 'react-native';
+
+export async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function type(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Answers a `confirm` question, whose button may be named like the one that asked. */
+export async function answer(title: string, button: string) {
+  await screen.findByRole('heading', { name: title });
+  fireEvent.press(screen.getAllByRole('button', { name: button }).at(-1));
+}
+
+export async function chooseOption(label: string, option: string | RegExp) {
+  // The dropdown opens only once it knows where it is.
+  jest.mocked(View.prototype.measureInWindow).mockImplementation((report) => report(0, 100, 300, 50));
+  await press(new RegExp(`^${label}: `));
+  await press(option, 'radio');
+}
+
+/** Sets the platform's picker to a moment of the phone's own clock. */
+export async function pickDate(label: string, date: Date) {
+  if (Platform.OS === 'android') {
+    mockAndroidDialogDateChange(date);
+    await press(new RegExp(`^${label}: `));
+    await act(async () => {});
+    return;
+  }
+  await press(new RegExp(`^${label}: `));
+  fireEvent(await screen.findByTestId('date-wheel'), 'change', { nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } });
+  await press('Done');
+  await waitFor(() => expect(screen.queryByTestId('date-wheel')).toBeNull());
+}
