@@ -1,7 +1,8 @@
-import { fork } from 'node:child_process';
+import { execFile, fork } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { dirname, join } from 'node:path';
+import { promisify } from 'node:util';
 
 export interface RunningServer {
   url: string;
@@ -18,12 +19,29 @@ export function projectRoot(folder = process.cwd()): string {
     : projectRoot(dirname(folder));
 }
 
+function builtCommand(): string {
+  return join(projectRoot(), 'dist/server/cli.js');
+}
+
+/** Runs the built command to its end and gives what it printed, or throws with its complaint. */
+export async function runCommand(
+  commandLine: string[],
+  settings: Record<string, string | undefined> = {},
+): Promise<string> {
+  const { stdout } = await promisify(execFile)(
+    process.execPath,
+    [builtCommand(), ...commandLine],
+    { env: settings as never },
+  );
+  return stdout;
+}
+
 /** Runs the built command on a free loopback port. It stops with this process at the latest. */
 export function startServerProcess(
   commandLine: string[],
   settings: Record<string, string | undefined> = {},
 ): Promise<RunningServer> {
-  const child = fork(join(projectRoot(), 'dist/server/cli.js'), commandLine, {
+  const child = fork(builtCommand(), commandLine, {
     env: {
       PATH: process.env.PATH,
       HOST: '127.0.0.1',

@@ -45,6 +45,14 @@ end $$;
 grant execute on function app.caller_id, app.is_member, app.is_staff, app.time_zone,
   app.day_of, app.today, app.fail to hunting_caller;
 
+create table installation (
+  only_row boolean primary key default true check (only_row),
+  -- Tells a server that it was given another secret than the one that keyed the stored hashes.
+  secret_check text not null,
+  created_at timestamptz not null default now()
+);
+alter table installation enable row level security;
+
 -- The name of a stored file. A file that no column of this type names is removed.
 create domain file_key as text;
 

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import manifest from '../../package.json';
+import { backup, restore } from './commands/backupCommands';
 import { runServer } from './commands/runServer';
 import { StartError } from './StartError';
 
@@ -26,6 +27,18 @@ program
   )
   .option('--empty', 'start with no demo data')
   .action((options: { empty?: boolean }) => runServer('stand-in', options));
+
+program
+  .command('backup <folder>')
+  .description('copy the database, the files and the secret to a new folder')
+  .option('--demo', "back up a demo's data folder")
+  .action(backup);
+
+program
+  .command('restore <folder>')
+  .description('load a backup into an empty database, embedded or PostgreSQL')
+  .option('--demo', "restore into a demo's data folder")
+  .action(restore);
 
 try {
   await program.parseAsync();

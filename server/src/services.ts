@@ -1,66 +1,50 @@
-import { createHmac, createSecretKey } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Logger } from 'pino';
-import { Database, type Engine, migrate, openEngine } from './database';
-import { claimDataFolder, readSecret } from './dataFolder';
-import { type FileStore, openFileStore } from './files';
+import { type Engine, migrate } from './database';
+import { readSecret } from './dataFolder';
 import { createLog } from './log';
 import { createMailer, type Mailer } from './mail';
+import { checkSecret, type KeyedHash, keyedHashWith } from './secret';
 import type { Settings } from './settings';
+import { openStores, type Stores } from './stores';
 
-export interface Services {
+export interface Services extends Stores {
   settings: Settings;
-  database: Database;
-  files: FileStore;
   mail: Mailer;
   log: Logger;
   /** The address that links use. Final once the server listens. */
   publicUrl: string;
-  /** A hex HMAC under the server's secret. `purpose` keeps different uses apart. */
-  keyedHash(purpose: string, value: string): string;
-  close(): Promise<void>;
-}
-
-export interface ServiceOptions {
-  engine?: Engine;
-  log?: Logger;
+  keyedHash: KeyedHash;
 }
 
 export async function openServices(
   given: Settings,
-  options: ServiceOptions = {},
+  options: { engine?: Engine; log?: Logger } = {},
 ): Promise<Services> {
   const temporary = given.mode === 'stand-in';
   const settings = temporary
     ? { ...given, DATA_DIR: await mkdtemp(join(tmpdir(), 'stand-in-')) }
     : given;
-  if (!(settings.DATABASE_URL && settings.S3_URL)) {
-    await claimDataFolder(settings);
-  }
-  const engine = options.engine ?? (await openEngine(settings));
-  const database = new Database(engine, settings.FEDERATION_TIME_ZONE);
+  const stores = await openStores(settings, options.engine);
   const mail = createMailer(settings);
   const close = async (): Promise<void> => {
     mail.close();
-    await engine.close();
+    await stores.close();
     if (temporary) await rm(settings.DATA_DIR, { recursive: true });
   };
   try {
-    await migrate(database);
-    const secret = createSecretKey(await readSecret(settings), 'utf8');
+    await migrate(stores.database);
+    const keyedHash = keyedHashWith(await readSecret(settings));
+    await checkSecret(stores.database, keyedHash);
     return {
+      ...stores,
       settings,
-      database,
-      files: await openFileStore(settings),
       mail,
       log: options.log ?? createLog(settings.LOG_LEVEL),
       publicUrl: settings.PUBLIC_URL ?? `http://localhost:${settings.PORT}`,
-      keyedHash: (purpose, value) =>
-        createHmac('sha256', secret)
-          .update(`${purpose}:${value}`)
-          .digest('hex'),
+      keyedHash,
       close,
     };
   } catch (error) {

@@ -4,13 +4,16 @@ import type { Services } from '../services';
 /** A file this young may belong to a row that has not been committed yet. */
 const GRACE_MS = 24 * 60 * 60 * 1000;
 
+export const BACKUP_LOCK = raw('1, 3');
+
 /** Removes the files whose rows have gone. */
 export async function removeReleasedFiles({
   database: { system },
   files,
 }: Services): Promise<void> {
   const released = await system.rows<{ key: string }>(
-    sql`select key from released_files`,
+    // A running backup holds this lock, since it may still need the files.
+    sql`select key from released_files where (select pg_try_advisory_xact_lock_shared(${BACKUP_LOCK}))`,
   );
   if (released.length === 0) return;
   for (const { key } of released) await files.remove(key);
@@ -35,11 +38,22 @@ export async function keysInUse(db: Queries): Promise<Set<string>> {
 
 /** Removes what a crash left behind between storing a file and committing its row. */
 export async function removeUnusedFiles(
-  { database, files }: Services,
+  services: Services,
   olderThan = new Date(Date.now() - GRACE_MS),
 ): Promise<void> {
+  const { database, files } = services;
   const used = await keysInUse(database.system);
+  // Files older than the database are another's: a wrong DATABASE_URL must not empty the store.
+  const { created_at } = await database.system.one<{ created_at: string }>(
+    sql`select date_trunc('second', created_at) as created_at from installation`,
+  );
   for await (const { key, modifiedAt } of files.list()) {
-    if (modifiedAt < olderThan && !used.has(key)) await files.remove(key);
+    const ours = modifiedAt >= new Date(created_at);
+    if (ours && modifiedAt < olderThan && !used.has(key)) {
+      await database.system.rows(
+        sql`insert into released_files values (${key}) on conflict do nothing`,
+      );
+    }
   }
+  await removeReleasedFiles(services);
 }

@@ -16,6 +16,7 @@ export default defineRules({
   },
   tables: {
     migrations: {},
+    installation: {},
     job_runs: {},
     mail_outbox: {},
     rate_limits: {},

@@ -1,0 +1,116 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { Readable } from 'node:stream';
+import { createGzip } from 'node:zlib';
+import { join as joinSql, Queries, sql } from '../database';
+import { runBatch } from '../database/Batch';
+import { BACKUP_LOCK, keysInUse } from '../files/cleanUp';
+import { writeDurably } from '../files/writeDurably';
+import { StartError } from '../StartError';
+import type { Stores } from '../stores';
+import { BACKUP_FORMAT, type Manifest, MANIFEST_NAME } from './manifest';
+import { dataTables, quoted, type Table, tableFileName } from './tables';
+
+async function copyTable(
+  db: Queries,
+  { name, columns }: Table,
+  folder: string,
+): Promise<number> {
+  const values = joinSql(columns.map((column) => sql`${quoted(column)}::text`));
+  const cursor = quoted(`rows_of_${name}`);
+  await db.rows(sql`declare ${cursor} no scroll cursor for
+    select to_json(array[${values}])::text as line from ${quoted(name)}`);
+  let count = 0;
+  async function* lines(): AsyncGenerator<string> {
+    for (;;) {
+      const rows = await db.rows<{ line: string }>(
+        sql`fetch 500 from ${cursor}`,
+      );
+      if (rows.length === 0) return;
+      count += rows.length;
+      yield rows.map(({ line }) => `${line}\n`).join('');
+    }
+  }
+  await writeDurably(
+    join(folder, tableFileName(name)),
+    Readable.from(lines()).compose(createGzip()),
+  );
+  return count;
+}
+
+async function copyFile(
+  { files }: Stores,
+  key: string,
+  folder: string,
+): Promise<string> {
+  const hash = createHash('sha256');
+  const content = (await files.read(key)).map((chunk: Buffer) => {
+    hash.update(chunk);
+    return chunk;
+  });
+  await writeDurably(join(folder, 'files', key), content);
+  return hash.digest('hex');
+}
+
+async function copySnapshot(
+  db: Queries,
+  stores: Stores,
+  folder: string,
+): Promise<Manifest> {
+  const migrations = await db.rows<{ name: string }>(
+    sql`select name from migrations order by name`,
+  );
+  const sequences = await db.rows<{ name: string; value: string }>(sql`
+    select format('%I.%I', schemaname, sequencename) as name, last_value::text as value
+    from pg_sequences where last_value is not null`);
+  const manifest: Manifest = {
+    format: BACKUP_FORMAT,
+    made_at: new Date().toISOString(),
+    migrations: migrations.map(({ name }) => name),
+    sequences: Object.fromEntries(
+      sequences.map(({ name, value }) => [name, value]),
+    ),
+    tables: {},
+    files: {},
+  };
+  for (const table of await dataTables(db)) {
+    const rows = await copyTable(db, table, folder);
+    manifest.tables[table.name] = { columns: table.columns, rows };
+  }
+  for (const key of await keysInUse(db)) {
+    manifest.files[key] = await copyFile(stores, key, folder);
+  }
+  return manifest;
+}
+
+/** One consistent moment of the database, the files that it names, and the secret. */
+export async function makeBackup(
+  stores: Stores,
+  secret: string,
+  folder: string,
+): Promise<Manifest> {
+  if (existsSync(folder) && readdirSync(folder).length > 0) {
+    throw new StartError(
+      `${folder} is not empty. Name a new folder for the backup.`,
+    );
+  }
+  const manifest = await stores.database.withConnection(async (client) => {
+    const db = new Queries((statements) => runBatch(client, statements));
+    // Before the snapshot, so that no file that it names can be removed while it is copied.
+    await db.rows(sql`select pg_advisory_lock(${BACKUP_LOCK})`);
+    try {
+      await db.rows(sql`begin isolation level repeatable read read only`);
+      return await copySnapshot(db, stores, folder);
+    } finally {
+      await client.query('rollback; select pg_advisory_unlock_all()');
+    }
+  });
+  await writeDurably(join(folder, 'secret'), Buffer.from(secret));
+  // Last, so that only a whole backup has one.
+  await writeDurably(
+    join(folder, MANIFEST_NAME),
+    Buffer.from(`${JSON.stringify(manifest, null, 2)}\n`),
+  );
+  return manifest;
+}

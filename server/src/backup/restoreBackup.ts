@@ -1,0 +1,125 @@
+import { createHash } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { createGunzip } from 'node:zlib';
+import { MEGABYTE } from '@hunting/core/limits';
+import { join as joinSql, migrate, type Queries, raw, sql } from '../database';
+import { StartError } from '../StartError';
+import type { Stores } from '../stores';
+import type { Manifest } from './manifest';
+import { dataTables, quoted, type Table, tableFileName } from './tables';
+
+const BYTES_PER_INSERT = 2 * MEGABYTE;
+
+function damaged(what: string): StartError {
+  return new StartError(
+    `The backup is damaged at ${what}. No records were restored.`,
+  );
+}
+
+async function* rowBatches(
+  folder: string,
+  table: string,
+): AsyncGenerator<string[]> {
+  const name = tableFileName(table);
+  let batch: string[] = [];
+  let bytes = 0;
+  try {
+    const input = createReadStream(join(folder, name)).compose(createGunzip());
+    for await (const line of createInterface({ input })) {
+      batch.push(line);
+      bytes += line.length;
+      if (bytes < BYTES_PER_INSERT) continue;
+      yield batch;
+      [batch, bytes] = [[], 0];
+    }
+  } catch {
+    throw damaged(name);
+  }
+  yield batch;
+}
+
+async function loadTable(
+  db: Queries,
+  table: Table,
+  folder: string,
+  manifest: Manifest,
+): Promise<void> {
+  const stored = manifest.tables[table.name];
+  if (stored?.columns.join() !== table.columns.join())
+    throw damaged(`the table ${table.name}`);
+  const values = table.types.map((type, index) =>
+    raw(`(line ->> ${index})::${type}`),
+  );
+  let count = 0;
+  for await (const lines of rowBatches(folder, table.name)) {
+    await db.rows(sql`
+      insert into ${quoted(table.name)} (${joinSql(table.columns.map(quoted))}) overriding system value
+      select ${joinSql(values)} from jsonb_array_elements(${`[${lines.join()}]`}) as line`);
+    count += lines.length;
+  }
+  if (count !== stored.rows) throw damaged(tableFileName(table.name));
+}
+
+/** Triggers would repeat their effects, and tables may refer to each other, so both wait. */
+async function loadTables(
+  db: Queries,
+  folder: string,
+  manifest: Manifest,
+): Promise<void> {
+  const tables = await dataTables(db);
+  const steps = await db.rows<{ before: string; after: string }>(sql`
+    select format('alter table %s drop constraint %I', conrelid::regclass, conname) as before,
+      format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as after
+    from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace
+    union all
+    select format('alter table %I disable trigger user', name), format('alter table %I enable trigger user', name)
+    from unnest(${tables.map(({ name }) => name)}::text[]) as name`);
+  await db.batch(steps.map(({ before }) => raw(before)));
+  await db.rows(
+    sql`truncate ${joinSql(tables.map(({ name }) => quoted(name)))}`,
+  );
+  for (const table of tables) await loadTable(db, table, folder, manifest);
+  await db.batch([
+    ...steps.map(({ after }) => raw(after)),
+    ...Object.entries(manifest.sequences).map(
+      ([name, value]) => sql`select setval(${name}, ${value})`,
+    ),
+  ]);
+}
+
+export async function refuseUnlessEmpty({ database }: Stores): Promise<void> {
+  const { system } = database;
+  const started = (await dataTables(system)).some(
+    ({ name }) => name === 'installation',
+  );
+  if (started && (await system.maybe(sql`select from installation`))) {
+    throw new StartError(
+      'A server has already run on this database, and restore never overwrites one. Restore into a new DATA_DIR or an empty DATABASE_URL.',
+    );
+  }
+}
+
+/** Loads the backup in the format that it was made in, all or nothing, and then migrates it. */
+export async function restoreBackup(
+  stores: Stores,
+  folder: string,
+  manifest: Manifest,
+): Promise<void> {
+  const { database, files } = stores;
+  for (const [key, sha256] of Object.entries(manifest.files)) {
+    const bytes = await readFile(join(folder, 'files', key)).catch(
+      () => undefined,
+    );
+    if (!bytes || createHash('sha256').update(bytes).digest('hex') !== sha256) {
+      throw damaged(`files/${key}`);
+    }
+    await files.put(key, bytes);
+  }
+  await migrate(database, manifest.migrations);
+  await database.system.transaction((tx) => loadTables(tx, folder, manifest));
+  await migrate(database);
+  await database.withConnection((client) => client.query('analyze'));
+}
