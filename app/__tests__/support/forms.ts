@@ -1,6 +1,6 @@
-import { mockAndroidDialogDateChange } from '@react-native-community/datetimepicker/jest';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform, View } from 'react-native';
+import { dateDialog } from '../../__mocks__/device/dateDialog';
 
 export async function press(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
@@ -18,21 +18,21 @@ export async function answer(title: string, button: string) {
 
 export async function chooseOption(label: string, option: string | RegExp) {
   // The dropdown opens only once it knows where it is.
-  jest.mocked(View.prototype.measureInWindow).mockImplementation((report) => report(0, 100, 300, 50));
+  jest
+    .mocked(View.prototype.measureInWindow)
+    .mockImplementation((report) => report(0, 100, 300, 50));
   await press(new RegExp(`^${label}: `));
   await press(option, 'radio');
 }
 
 /** Sets the platform's picker to a moment of the phone's own clock. */
 export async function pickDate(label: string, date: Date) {
-  if (Platform.OS === 'android') {
-    mockAndroidDialogDateChange(date);
-    await press(new RegExp(`^${label}: `));
-    await act(async () => {});
-    return;
-  }
   await press(new RegExp(`^${label}: `));
-  fireEvent(await screen.findByTestId('date-wheel'), 'change', { nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } });
+  if (Platform.OS === 'android')
+    return act(async () => dateDialog.choose(date));
+  fireEvent(await screen.findByTestId('date-wheel'), 'change', {
+    nativeEvent: { timestamp: date.getTime(), utcOffset: 0 },
+  });
   await press('Done');
   await waitFor(() => expect(screen.queryByTestId('date-wheel')).toBeNull());
 }
