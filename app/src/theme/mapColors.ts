@@ -33,7 +33,7 @@ export const areaStyles = {
   ground: {
     stroke: colors.action,
     width: 3.5,
-    fill: 'rgba(73, 46, 209, 0.08)',
+    fill: 'rgba(73, 46, 209, 0.05)',
   },
   selected: { stroke: colors.pink, width: 3.5, fill: 'rgba(226, 0, 98, 0.14)' },
   muted: { stroke: colors.muted, width: 2, fill: 'rgba(92, 92, 107, 0.08)' },

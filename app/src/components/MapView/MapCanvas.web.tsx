@@ -75,13 +75,17 @@ export function MapCanvas({
     ref,
     () => ({
       show(box, animate) {
-        const width = leaflet.current?.getSize().x;
-        if (width)
-          leaflet.current?.setView(
-            toLeaflet(middleOfView(box)),
-            zoomOfBox(box, width),
-            { animate },
-          );
+        const current = leaflet.current;
+        const width = current?.getSize().x;
+        if (!current || !width) return;
+        const zoom = zoomOfBox(box, width);
+        // Leaflet glides only while the zoom stays exactly as it is.
+        const isSameZoom = Math.abs(zoom - current.getZoom()) < 0.01;
+        current.setView(
+          toLeaflet(middleOfView(box)),
+          isSameZoom ? current.getZoom() : zoom,
+          { animate },
+        );
       },
     }),
     [],

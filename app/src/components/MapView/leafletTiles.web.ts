@@ -44,6 +44,13 @@ async function paint(
 export function tileLayer(tiles: TileLayer): L.Layer {
   const { bounds, min_zoom, tile_size } = tiles.basemap;
   class SavedTiles extends L.GridLayer {
+    // Leaflet would drop every tile at each jump of the view, and the map would blink.
+    override getEvents(): Record<string, L.LeafletEventHandlerFn> {
+      const { viewprereset: _dropAll, ...events } =
+        L.GridLayer.prototype.getEvents?.call(this) ?? {};
+      return events;
+    }
+
     protected override createTile(
       { x, y, z }: L.Coords,
       done: L.DoneCallback,

@@ -83,7 +83,11 @@ export function useCamera(
   const centreOn = useStableHandler(
     (point: Point, leastZoom: number = MIN_ZOOM) =>
       move((size, { zoom }) =>
-        viewAround(point, Math.max(zoom, leastZoom), size, insets),
+        viewAround(point, Math.max(zoom, leastZoom), size, {
+          ...insets,
+          left: 0,
+          right: 0,
+        }),
       ),
   );
   const zoomBy = useStableHandler((levels: number) =>

@@ -66,7 +66,7 @@ export const map = {
     outside: 'Outside ground boundary',
     lowAccuracy: 'Low accuracy',
     noGround: 'No ground chosen',
-    noGroundDetail: 'Choose one to see whether you are inside it.',
+    noGroundDetail: 'Choose one to see if you are inside.',
     loadingGround: 'Loading the boundary',
     loadingGroundDetail: 'It stays on this phone afterwards.',
     toBoundary: (distance: string, direction: string): string =>

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Icon, IconButton, Text, Touchable } from '../../components/ui';
 import { strings } from '../../i18n';
-import { colors } from '../../theme';
+import { colors, sizes } from '../../theme';
 import { LARGEST_TEXT, styles } from './styles';
 
 interface ControlsProps {
@@ -23,8 +23,14 @@ export function Controls({
   onZoom,
   onLayers,
 }: ControlsProps): ReactElement {
+  const [hasRoomToZoom, setRoomToZoom] = useState(true);
   return (
-    <View style={styles.controls}>
+    <View
+      style={styles.controls}
+      onLayout={({ nativeEvent }) =>
+        setRoomToZoom(nativeEvent.layout.height > 2 * sizes.target)
+      }
+    >
       <Touchable
         role="switch"
         aria-label={words.followMe}
@@ -46,18 +52,25 @@ export function Controls({
           onPress={onFitGround}
         />
       )}
-      <IconButton
-        variant="floating"
-        icon="magnify-minus-outline"
-        label={words.zoomOut}
-        onPress={() => onZoom(-1)}
-      />
-      <IconButton
-        variant="floating"
-        icon="magnify-plus-outline"
-        label={words.zoomIn}
-        onPress={() => onZoom(1)}
-      />
+      {hasRoomToZoom && (
+        <View style={styles.zoom}>
+          <IconButton
+            variant="tonal"
+            icon="plus"
+            label={words.zoomIn}
+            onPress={() => onZoom(1)}
+            style={styles.zoomButton}
+          />
+          <View style={styles.zoomDivider} />
+          <IconButton
+            variant="tonal"
+            icon="minus"
+            label={words.zoomOut}
+            onPress={() => onZoom(-1)}
+            style={styles.zoomButton}
+          />
+        </View>
+      )}
       <IconButton
         variant="floating"
         icon="layers-outline"

@@ -20,12 +20,13 @@ import {
 } from '../../components/MapView';
 import { MarkerFilterChips } from '../../components/MarkerFilterChips';
 import { MarkerSheet } from '../../components/MarkerSheet';
-import { IconButton, useSheet } from '../../components/ui';
+import { IconButton, OfflineLabel, useSheet } from '../../components/ui';
 import { keepAwakePreference } from '../../constants/mapPreferences';
 import type { ScreenProps } from '../../helpers/navigation';
 import { useChosenGround } from '../../hooks/useChosenGround';
 import { useGroundMap } from '../../hooks/useGroundMap';
 import { useLocation } from '../../hooks/useLocation';
+import { useMarkers } from '../../hooks/useMarkers';
 import { usePreference } from '../../hooks/usePreference';
 import { useStableHandler } from '../../hooks/useStableHandler';
 import { strings } from '../../i18n';
@@ -62,6 +63,7 @@ export function MapScreen({
   const [keepsAwake] = usePreference(keepAwakePreference);
   useKeepAwake(useIsFocused() && keepsAwake === true);
 
+  const { offline, fetchedAt } = useMarkers();
   const [region, setRegion] = useState<MapRegion | null>(null);
   const [markerId, setMarkerId] = useState<string | null>(null);
   const { pins, boxOfCluster } = usePins(
@@ -139,47 +141,52 @@ export function MapScreen({
 
   return (
     <View style={styles.grow}>
-      <MapView
-        ref={map}
-        initialBox={groundBox}
-        insets={INSETS}
-        areas={areas}
-        pins={pins}
-        fix={fix}
-        staleFix={location.lastFix}
-        onLongPress={mark}
-        onPinPress={openPin}
-        onRegionChange={setRegion}
-        onUserPan={() => framing.setFollowing(false)}
-      />
-      <View style={styles.overlay}>
-        <View style={styles.top}>
-          <Banner
-            location={location}
-            chosen={chosen}
-            verdict={verdict}
-            onPress={positionSheet.open}
-          />
-          <Prompt
-            ground={ground}
-            groundMap={groundMap}
-            hasVerdict={verdict !== null}
-            onOpenBasemap={basemapSheet.open}
-          />
-          <MarkerFilterChips />
-        </View>
-        <Controls
-          isFollowing={framing.isFollowing}
-          onFollow={framing.setFollowing}
-          onFitGround={groundBox && (() => framing.fit(groundBox))}
-          onZoom={(levels) => map.current?.zoomBy(levels)}
-          onLayers={basemapSheet.open}
+      <OfflineLabel offline={offline} fetchedAt={fetchedAt} />
+      <View style={styles.grow}>
+        <MapView
+          ref={map}
+          initialBox={groundBox}
+          insets={INSETS}
+          areas={areas}
+          pins={pins}
+          fix={fix}
+          staleFix={location.lastFix}
+          onLongPress={mark}
+          onPinPress={openPin}
+          onRegionChange={setRegion}
+          onUserPan={() => framing.setFollowing(false)}
         />
-        <View style={styles.bottom}>
-          <GroundButton name={ground?.name} onPress={groundSheet.open} />
+        <View style={styles.overlay}>
+          <View style={styles.top}>
+            <Banner
+              location={location}
+              chosen={chosen}
+              verdict={verdict}
+              onPress={positionSheet.open}
+            />
+            <Prompt
+              ground={ground}
+              groundMap={groundMap}
+              hasVerdict={verdict !== null}
+              onOpenBasemap={basemapSheet.open}
+            />
+            <View style={styles.chips}>
+              <MarkerFilterChips />
+            </View>
+          </View>
+          <Controls
+            isFollowing={framing.isFollowing}
+            onFollow={framing.setFollowing}
+            onFitGround={groundBox && (() => framing.fit(groundBox))}
+            onZoom={(levels) => map.current?.zoomBy(levels)}
+            onLayers={basemapSheet.open}
+          />
+          <View style={styles.bottom}>
+            <GroundButton name={ground?.name} onPress={groundSheet.open} />
+          </View>
         </View>
+        <SpeedDial actions={actions} />
       </View>
-      <SpeedDial actions={actions} />
 
       <GroundPickerSheet
         visible={groundSheet.props.visible}

@@ -36,6 +36,7 @@ export const styles = StyleSheet.create({
     maxWidth: sizes.readableWidth,
     alignSelf: 'center',
   },
+  chips: { marginLeft: spacing.sm, pointerEvents: 'box-none' },
   bottom: {
     height: DIAL_SIZE,
     justifyContent: 'center',
@@ -103,6 +104,13 @@ export const styles = StyleSheet.create({
     gap: spacing.sm,
     marginRight: EDGE + (DIAL_SIZE - sizes.target) / 2,
     pointerEvents: 'box-none',
+  },
+  zoom: { ...floatingPill, width: sizes.target },
+  zoomButton: { backgroundColor: colors.surface },
+  zoomDivider: {
+    height: 1,
+    marginHorizontal: spacing.sm,
+    backgroundColor: colors.border,
   },
   follow: {
     ...floatingPill,
