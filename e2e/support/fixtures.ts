@@ -1,3 +1,6 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import {
   test as base,
   expect,
@@ -11,7 +14,11 @@ import {
   type Account,
   type Persona,
 } from '../../testing/client';
-import { startStandIn, type RunningServer } from '../../testing/standIn';
+import {
+  startServerProcess,
+  startStandIn,
+  type RunningServer,
+} from '../../testing/standIn';
 
 interface TestFixtures {
   /** A new account in that state, for API calls and for `openApp`. */
@@ -32,16 +39,21 @@ interface WorkerFixtures {
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   server: [
     async ({}, use) => {
-      const server = await startStandIn();
+      // Only the demo draws a basemap, which the manual's pictures need.
+      const folder = await mkdtemp(join(tmpdir(), 'browser-test-'));
+      const server = await (process.env.DOCS_IMAGES
+        ? startServerProcess(['demo'], { DATA_DIR: folder })
+        : startStandIn());
       await use(server);
       await server.stop();
+      await rm(folder, { recursive: true });
     },
     { scope: 'worker', timeout: 180_000 },
   ],
 
   baseURL: async ({ server }, use) => {
     await use(server.url);
-    await new Client(server.url).setMode({});
+    if (!process.env.DOCS_IMAGES) await new Client(server.url).setMode({});
   },
 
   persona: ({ server }, use) => use((kind) => createPersona(server.url, kind)),

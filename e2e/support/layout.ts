@@ -73,7 +73,10 @@ export function findClipped(ignored: string): string[] {
       }
       if (style.position === 'fixed') break;
     }
-    return sticksOut(0, axis.size);
+    const pageScrolls =
+      axis.overflow === 'overflowY' &&
+      getComputedStyle(document.body).overflowY !== 'hidden';
+    return !pageScrolls && sticksOut(0, axis.size);
   };
 
   const faults = new Set<string>();

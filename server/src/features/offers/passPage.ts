@@ -92,6 +92,7 @@ svg{width:64px;fill:none;stroke:#fff;stroke-width:2;stroke-linecap:round;stroke-
 h1{font-size:2.25rem;line-height:1.2}h2{margin-bottom:8px;font-size:1.375rem}
 dl{background:#fff;border:1px solid #ddd}
 dt{color:#5c5c6b;font-size:.875rem}dd+dt{margin-top:12px}b{color:#1d1283;font-size:1.125rem}
+form{position:sticky;bottom:12px}
 button{width:100%;min-height:60px;border:0;border-radius:10px;background:#0034a5;color:#fff;font:inherit;font-weight:700}
 button:active{background:#1d1283}`;
 

@@ -1,0 +1,113 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  createCompetition,
+  inDays,
+  registerFor,
+} from '../../../testing/competitionFixtures';
+import { network } from '../../__mocks__/device/network';
+import { tray } from '../../__mocks__/device/tray';
+import {
+  goOffline,
+  goOnline,
+  open,
+  renderApp,
+  reopenApp,
+} from '../support/app';
+import { persona, staff } from '../support/server';
+
+const press = async (name) =>
+  fireEvent.press(await screen.findByRole('button', { name }));
+
+async function openDetail(fields = {}) {
+  const competition = await createCompetition(await staff(), fields);
+  const member = await persona('member');
+  await renderApp({ as: member });
+  await open('CompetitionDetail', { id: competition.id });
+  await screen.findByText(competition.title);
+  return { competition, member };
+}
+
+async function register() {
+  await press('Register');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Junior' }));
+  await press('Confirm');
+}
+
+beforeEach(() => tray.reset());
+
+test('acceptance check 2: a pending member is told so, and has no register button', async () => {
+  await renderApp({ as: await persona('pending') });
+  fireEvent.press(await screen.findByRole('tab', { name: /^Competitions/ }));
+  await screen.findByText('Your membership is awaiting verification');
+  expect(screen.queryByRole('button', { name: 'Register' })).toBeNull();
+});
+
+test('acceptance check 7: the waitlisted member is confirmed and notified when the first cancels', async () => {
+  const { competition } = await openDetail({ capacity: 1 });
+  const first = await persona('member');
+  const { id } = await registerFor(first, competition);
+  await register();
+  await screen.findByText('Waitlisted');
+
+  await first.delete(`/registrations/${id}`);
+  await reopenApp();
+  await screen.findByText('You have a place. Category: Junior.');
+  await waitFor(() =>
+    expect(
+      tray.raised.filter(
+        ({ content }) => content.data.record_id === competition.id,
+      ),
+    ).toMatchObject([{ content: { title: 'You have a place' } }]),
+  );
+});
+
+test('acceptance check 8: after the closing time the button is disabled and says so', async () => {
+  await openDetail({ registration_closes_at: inDays(-1) });
+  expect(
+    screen.getByRole('button', { name: 'Registration closed' }),
+  ).toBeDisabled();
+});
+
+test('registering offline says "Connection required", and is never queued', async () => {
+  const { member } = await openDetail();
+  await goOffline();
+  await register();
+  await screen.findByText('Connection required');
+
+  const before = network.requests.length;
+  await goOnline();
+  await waitFor(() =>
+    expect(
+      network.requests
+        .slice(before)
+        .some(({ path, status }) => path === '/registrations' && status),
+    ).toBe(true),
+  );
+  expect(await member.list('/registrations')).toEqual([]);
+});
+
+test('a 409 shows its reason', async () => {
+  const { competition } = await openDetail();
+  await press('Register');
+  await (
+    await staff()
+  ).put(`/competitions/${competition.id}`, {
+    ...competition,
+    status: 'closed',
+  });
+  fireEvent.press(await screen.findByRole('radio', { name: 'Junior' }));
+  await press('Confirm');
+  await screen.findByText('Registration closed.');
+});
+
+test('a member cancels after a question', async () => {
+  const { member } = await openDetail();
+  await register();
+  await press('Cancel registration');
+  await screen.findByText('Cancel your registration?');
+  fireEvent.press(
+    screen.getAllByRole('button', { name: 'Cancel registration' }).at(-1),
+  );
+  await screen.findByRole('button', { name: 'Register' });
+  expect(await member.list('/registrations')).toEqual([]);
+});
