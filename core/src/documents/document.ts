@@ -47,10 +47,10 @@ export const documentSchema = z.object({
 });
 export type LibraryDocument = z.infer<typeof documentSchema>;
 
-/** A multipart form has no null: it sends an empty field. */
-function orNothing<Value>(
-  schema: z.ZodType<Value, string>,
-): z.ZodType<Value | null | undefined, string | null | undefined> {
+/** A cleared field arrives as null or as empty text. */
+function orNothing(
+  schema: z.ZodType<string, string>,
+): z.ZodOptional<z.ZodType<string | null, string | null>> {
   return z
     .string()
     .nullable()

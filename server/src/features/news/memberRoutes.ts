@@ -1,0 +1,74 @@
+import {
+  DONE,
+  doneSchema,
+  idParamsSchema,
+  pageOf,
+  pageQuerySchema,
+} from '@hunting/core/api';
+import { newsItemSchema, newsReadSchema } from '@hunting/core/news';
+import * as z from 'zod';
+import { sql } from '../../database';
+import { listPage, route, storedFile } from '../../http';
+import { NEWEST_FIRST, newsFields } from './queries';
+
+export const memberRoutes = [
+  route({
+    method: 'GET',
+    url: '/news',
+    access: 'member',
+    summary: 'Published news, newest first',
+    query: pageQuerySchema,
+    response: pageOf(newsItemSchema),
+    handler: ({ db, query: { cursor } }) =>
+      listPage(db, {
+        // Said again here for a member who is staff too, and may read what is scheduled.
+        select: sql`select ${newsFields} from news where published_at <= now()`,
+        ...NEWEST_FIRST,
+        cursor,
+      }),
+  }),
+  route({
+    method: 'GET',
+    url: '/news/reads',
+    access: 'member',
+    summary: 'The items that the caller has read',
+    query: pageQuerySchema,
+    response: pageOf(newsReadSchema),
+    handler: ({ db, query: { cursor } }) =>
+      listPage(db, {
+        select: sql`select news_id from news_reads`,
+        orderBy: ['news_id'],
+        cursor,
+      }),
+  }),
+  route({
+    method: 'POST',
+    url: '/news/:id/read',
+    access: 'member',
+    summary: 'Mark an item as read. Repeating it changes nothing',
+    params: idParamsSchema,
+    response: doneSchema,
+    async handler({ db, params: { id } }) {
+      await db.one(
+        sql`insert into news_reads (news_id) select id from news where id = ${id} on conflict do nothing`,
+        sql`select from news where id = ${id}`,
+      );
+      return DONE;
+    },
+  }),
+  route({
+    method: 'GET',
+    url: '/news/:id/image/:version',
+    access: 'member_or_staff',
+    summary: "An item's image, at the path that the item gives",
+    params: idParamsSchema.extend({ version: z.string() }),
+    response: 'image/jpeg',
+    handler: async (context) =>
+      storedFile(
+        context,
+        await context.db.one<{ key: string }>(
+          sql`select image_key as key from news where id = ${context.params.id} and image_key is not null`,
+        ),
+      ),
+  }),
+];
