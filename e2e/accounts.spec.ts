@@ -12,13 +12,18 @@ async function askForCode(page, email) {
   return /\d{6}/.exec(await page.getByText(/Your code is/).innerText())[0];
 }
 
-test('acceptance check 1: a guest reads the calendar, directory and regulations, and Map asks to sign in', async ({ page, server }) => {
+test('acceptance check 1: a guest reads the calendar, directory and regulations, and Map asks to sign in', async ({
+  page,
+  server,
+}) => {
   await openApp(page, { firstRun: true });
   await expect(page.getByText('Demo accounts')).toBeVisible();
   await checkScreen(page, 'welcome');
   await docsImage(page, 'welcome');
   await button(page, 'Continue as guest').click();
-  await expect(page.getByRole('radio', { name: /\d+ events?$/ }).first()).toBeVisible();
+  await expect(
+    page.getByRole('radio', { name: /\d+ events?$/ }).first(),
+  ).toBeVisible();
 
   await tab(page, 'Directory').click();
   await expect(page.getByText('Demo licences desk')).toBeVisible();
@@ -27,7 +32,9 @@ test('acceptance check 1: a guest reads the calendar, directory and regulations,
   await checkScreen(page, 'more-guest');
   await button(page, 'Regulations').click();
   const documents = await new Client(server.url).list('/documents');
-  const anyTitle = documents.map(({ title }) => page.getByText(title, { exact: true })).reduce((either, other) => either.or(other));
+  const anyTitle = documents
+    .map(({ title }) => page.getByText(title, { exact: true }))
+    .reduce((either, other) => either.or(other));
   await expect(anyTitle.first()).toBeVisible();
 
   await tab(page, 'Map, members only').click();
@@ -35,7 +42,11 @@ test('acceptance check 1: a guest reads the calendar, directory and regulations,
   await checkScreen(page, 'sign-in-prompt');
 });
 
-test('acceptance check 3: a newcomer asks, staff approve, and Map and Competitions unlock', async ({ page, newPhone, staff }) => {
+test('acceptance check 3: a newcomer asks, staff approve, and Map and Competitions unlock', async ({
+  page,
+  newPhone,
+  staff,
+}) => {
   const email = newEmail();
   const name = `Test ${email.slice(0, 8)}`;
   await openApp(page, { firstRun: true });
@@ -77,8 +88,16 @@ test('acceptance check 3: a newcomer asks, staff approve, and Map and Competitio
   await expect(tab(page, 'My registrations')).toBeVisible();
 });
 
-test('staff reject with a reason that the applicant reads, and end a membership', async ({ page, newPhone, persona, staff }) => {
-  const [applicant, member] = [await persona('pending'), await persona('member')];
+test('staff reject with a reason that the applicant reads, and end a membership', async ({
+  page,
+  newPhone,
+  persona,
+  staff,
+}) => {
+  const [applicant, member] = [
+    await persona('pending'),
+    await persona('member'),
+  ];
   await openApp(page, { as: staff, path: '/app/more/verifications' });
   await page.getByRole('button', { name: applicant.profile.email }).click();
   await button(page, 'Reject').click();
@@ -99,14 +118,27 @@ test('staff reject with a reason that the applicant reads, and end a membership'
   await card.click();
   await checkScreen(page, 'member');
   await button(page, 'End membership').click();
-  await page.getByRole('dialog', { name: 'End this membership?' }).getByRole('button', { name: 'End membership' }).click();
+  await page
+    .getByRole('dialog', { name: 'End this membership?' })
+    .getByRole('button', { name: 'End membership' })
+    .click();
   await expect(card).toContainText('Expired');
 });
 
-test('acceptance check 12: after deletion the same e-mail gets a fresh profile with no markers', async ({ page, server, persona, staff }) => {
+test('acceptance check 12: after deletion the same e-mail gets a fresh profile with no markers', async ({
+  page,
+  server,
+  persona,
+  staff,
+}) => {
   const member = await persona('member');
   const { email, id } = member.profile;
-  await member.post('/markers', { type: 'feeder', name: 'Oak feeder', lat: 42.8, lon: -1.45 });
+  await member.post('/markers', {
+    type: 'feeder',
+    name: 'Oak feeder',
+    lat: 42.8,
+    lon: -1.45,
+  });
   await openApp(page, { as: member, path: '/app/more/markers' });
   await expect(page.getByText('Oak feeder')).toBeVisible();
   await button(page, 'Back').click();
@@ -118,7 +150,8 @@ test('acceptance check 12: after deletion the same e-mail gets a fresh profile w
   await button(page, 'Delete for good').click();
   await expect(page.getByText('Account deleted')).toBeVisible();
   const stored = await page.evaluate(() => JSON.stringify(localStorage));
-  for (const trace of [id, email, 'Oak feeder']) expect(stored).not.toContain(trace);
+  for (const trace of [id, email, 'Oak feeder'])
+    expect(stored).not.toContain(trace);
 
   await tab(page, 'More').click();
   await button(page, 'Sign in').click();
@@ -132,7 +165,8 @@ test('acceptance check 12: after deletion the same e-mail gets a fresh profile w
 });
 
 test('an address holds no position', async ({ page, persona }) => {
-  await openApp(page, { as: await persona('member'), path: '/app/map/marker-editor?lat=42.8&lon=-1.45' });
+  await openApp(page, { as: await persona('member'), path: '/app/map' });
+  await page.locator('.leaflet-container').click({ button: 'right' });
   await expect(page.getByRole('heading', { name: 'New marker' })).toBeVisible();
   await expect(page).toHaveURL(/\/app\/map\/marker-editor$/);
 });

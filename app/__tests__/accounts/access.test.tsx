@@ -1,6 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { newEmail, signIn, become } from '../../../testing/client';
-import { goOffline, open, renderApp, reopenApp, restartApp } from '../support/app';
+import {
+  goOffline,
+  open,
+  renderApp,
+  reopenApp,
+  restartApp,
+} from '../support/app';
 import { answer, pickDate, press, type } from '../support/forms';
 import { guest, persona, serverUrl, staff } from '../support/server';
 
@@ -19,7 +25,11 @@ async function signInAs(email) {
 
 async function applicant(full_name, licence_number = newEmail().slice(0, 13)) {
   const account = await persona('user');
-  account.profile = await account.post('/verification', { full_name, licence_number, national_id: '12345678Z' });
+  account.profile = await account.post('/verification', {
+    full_name,
+    licence_number,
+    national_id: '12345678Z',
+  });
   return account;
 }
 
@@ -27,18 +37,22 @@ test('acceptance check 1: a guest reads the calendar, directory and regulations,
   const documents = await guest.list('/documents');
   await renderApp({ firstRun: true });
   await press('Continue as guest');
-  expect((await screen.findAllByRole('radio', { name: /\d+ events?$/ })).length).toBeGreaterThan(0);
+  expect(
+    (await screen.findAllByRole('radio', { name: /\d+ events?$/ })).length,
+  ).toBeGreaterThan(0);
 
   await press('Directory', 'tab');
   expect(await screen.findByText('Demo head office')).toBeOnTheScreen();
 
   await press('More', 'tab');
   await press('Regulations');
-  await waitFor(() => expect(documents.some(({ title }) => screen.queryByText(title))).toBe(true));
+  await waitFor(() =>
+    expect(documents.some(({ title }) => screen.queryByText(title))).toBe(true),
+  );
 
   await press('Map, members only', 'tab');
   expect(await screen.findByText('Sign in to continue')).toBeOnTheScreen();
-  expect(screen.queryByTestId('map')).toBeNull();
+  expect(screen.queryByTestId('map')).not.toBeOnTheScreen();
 
   await restartApp();
   expect(await screen.findByRole('tab', { name: 'Calendar' })).toBeSelected();
@@ -54,7 +68,9 @@ test('a newcomer mends a wrong code, asks for verification and lands on the cale
   await press('Send code');
   const code = await shownCode();
   await type('Sign-in code', code === '000000' ? '111111' : '000000');
-  await waitFor(() => expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue(''));
+  await waitFor(() =>
+    expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue(''),
+  );
   await type('Sign-in code', `${code.slice(0, 3)} ${code.slice(3)}`);
 
   await type('Full name', 'Test Newcomer');
@@ -66,7 +82,9 @@ test('a newcomer mends a wrong code, asks for verification and lands on the cale
   await screen.findByRole('heading', { name: 'Calendar' });
 
   await press('Map, members only', 'tab');
-  expect(await screen.findByText('Your membership is awaiting verification')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Your membership is awaiting verification'),
+  ).toBeOnTheScreen();
 });
 
 test('acceptance check 3: after staff approve, Map and Competitions unlock when the app is reopened', async () => {
@@ -75,13 +93,19 @@ test('acceptance check 3: after staff approve, Map and Competitions unlock when 
   await screen.findByRole('tab', { name: 'Map, members only' });
   await screen.findByRole('tab', { name: 'Competitions, members only' });
 
-  await (await staff()).post(`/staff/verifications/${account.profile.id}/approve`, { membership_expires: `${nextYear}-06-30` });
+  await (
+    await staff()
+  ).post(`/staff/verifications/${account.profile.id}/approve`, {
+    membership_expires: `${nextYear}-06-30`,
+  });
   await reopenApp();
 
   await press(/^Map$/, 'tab');
   await screen.findByTestId('map');
   await press(/^Competitions$/, 'tab');
-  expect(await screen.findByRole('tab', { name: 'My registrations' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('tab', { name: 'My registrations' }),
+  ).toBeOnTheScreen();
 });
 
 test('a rejected user reads why, and an expired one asks to renew', async () => {
@@ -107,12 +131,18 @@ describe('the profile', () => {
     await renderApp({ as: member });
     await open('Profile');
     await press('News', 'switch');
-    await waitFor(async () => expect((await member.get('/me')).notify_news).toBe(false));
+    await waitFor(async () =>
+      expect((await member.get('/me')).notify_news).toBe(false),
+    );
 
     await goOffline();
     await press('Competitions', 'switch');
     await screen.findByText('Connection required');
-    await waitFor(() => expect(screen.getByRole('switch', { name: 'Competitions' })).toBeChecked());
+    await waitFor(() =>
+      expect(
+        screen.getByRole('switch', { name: 'Competitions' }),
+      ).toBeChecked(),
+    );
   });
 
   test('says how much is unsent before signing out', async () => {
@@ -128,13 +158,20 @@ describe('the profile', () => {
     await press('Sign out');
     await screen.findByText(/1 item has not been sent/);
     await answer('Sign out?', 'Sign out');
-    expect(await screen.findByRole('tab', { name: 'Map, members only' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('tab', { name: 'Map, members only' }),
+    ).toBeOnTheScreen();
   });
 
   test('acceptance check 12: after deletion the same e-mail gets a fresh profile with no markers', async () => {
     const member = await persona('member');
     const { email, id } = member.profile;
-    await member.post('/markers', { type: 'feeder', name: 'Oak feeder', lat: 42.8, lon: -1.45 });
+    await member.post('/markers', {
+      type: 'feeder',
+      name: 'Oak feeder',
+      lat: 42.8,
+      lon: -1.45,
+    });
     await renderApp({ as: member });
     await open('Markers');
     await screen.findByText('Oak feeder');
@@ -150,7 +187,10 @@ describe('the profile', () => {
     expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('');
 
     const fresh = await signIn(serverUrl, email);
-    expect(fresh.profile).toMatchObject({ membership_status: 'none', licence_number: null });
+    expect(fresh.profile).toMatchObject({
+      membership_status: 'none',
+      licence_number: null,
+    });
     expect(fresh.profile.id).not.toBe(id);
     await become('member', fresh, await staff());
     await reopenApp();
@@ -182,9 +222,14 @@ describe('staff', () => {
     await screen.findByText('The expiry date cannot be in the past.');
     await pickDate('Membership valid until', new Date(nextYear, 2, 31));
     await press('Approve');
-    await waitFor(() => expect(screen.queryByRole('button', { name })).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name })).not.toBeOnTheScreen(),
+    );
     await waitFor(async () =>
-      expect(await account.get('/me')).toMatchObject({ membership_status: 'active', membership_expires: `${nextYear}-03-31` }),
+      expect(await account.get('/me')).toMatchObject({
+        membership_status: 'active',
+        membership_expires: `${nextYear}-03-31`,
+      }),
     );
   });
 
@@ -199,7 +244,9 @@ describe('staff', () => {
     await screen.findByText('Membership ended');
     expect((await member.get('/me')).membership_status).toBe('expired');
 
-    await waitFor(() => expect(screen.queryByText('Active member')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('Active member')).not.toBeOnTheScreen(),
+    );
     await press(member.profile.email);
     await pickDate('Membership valid until', new Date(nextYear, 5, 1));
     await press('Save');

@@ -3,7 +3,14 @@ import { addMonths, monthOf } from '@hunting/core/events';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { handover } from '../../__mocks__/device/handover';
-import { goOffline, goOnline, open, renderApp, reopenApp, restartApp } from '../support/app';
+import {
+  goOffline,
+  goOnline,
+  open,
+  renderApp,
+  reopenApp,
+  restartApp,
+} from '../support/app';
 import { answer, chooseOption, pickDate, press, type } from '../support/forms';
 import { guest, staff } from '../support/server';
 
@@ -20,7 +27,9 @@ describe('the calendar', () => {
     await goToMonth();
     await screen.findByText('No events this month.');
 
-    await (await staff()).post('/events', {
+    await (
+      await staff()
+    ).post('/events', {
       title: 'Night count',
       category: 'other',
       place: 'North ridge',
@@ -30,8 +39,14 @@ describe('the calendar', () => {
     });
     await reopenApp();
     await screen.findByText('Night count');
-    expect(screen.getAllByRole('radio', { name: /1 event$/ }).map(({ props }) => props.accessibilityLabel)).toEqual(
-      ['10', '11'].map((day) => `${formatDay(`${month}-${day}`, 'dddd D MMMM')}, 1 event`),
+    expect(
+      screen
+        .getAllByRole('radio', { name: /1 event$/ })
+        .map(({ props }) => props.accessibilityLabel),
+    ).toEqual(
+      ['10', '11'].map(
+        (day) => `${formatDay(`${month}-${day}`, 'dddd D MMMM')}, 1 event`,
+      ),
     );
 
     await press('Meeting', 'radio');
@@ -49,7 +64,7 @@ describe('the calendar', () => {
     await goOffline();
     await renderApp();
     await screen.findByRole('button', { name: 'Retry' });
-    expect(screen.queryByText('No events this month.')).toBeNull();
+    expect(screen.queryByText('No events this month.')).not.toBeOnTheScreen();
   });
 
   test('staff add an event by the federation’s clock, and lose nothing to a failed save or Back', async () => {
@@ -70,12 +85,16 @@ describe('the calendar', () => {
     await goOffline();
     await press('Save');
     await screen.findByText('Connection required');
-    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Winter assembly');
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue(
+      'Winter assembly',
+    );
 
     await goOnline();
     await press('Save');
     await screen.findByRole('button', { name: 'Winter assembly' });
-    const saved = (await guest.list('/events')).find(({ title }) => title === 'Winter assembly');
+    const saved = (await guest.list('/events')).find(
+      ({ title }) => title === 'Winter assembly',
+    );
     expect(saved.category).toBe('season_date');
     expect(Date.parse(saved.starts_at)).toBe(Date.UTC(year, 0, 15, 8));
   });
@@ -105,14 +124,18 @@ describe('the directory', () => {
     await press('Copy the number of Demo head office');
     await screen.findByText('Number copied');
     expect(handover.clipboard).toBe('+34999000001');
-    expect(screen.queryByRole('button', { name: /^Call / })).toBeNull();
+    expect(
+      screen.queryByRole('button', { name: /^Call / }),
+    ).not.toBeOnTheScreen();
   });
 
   test('field rule 40: a dialler that fails to open leaves the number on screen', async () => {
     await openDirectory();
     openUrl.mockRejectedValue(new Error('No Activity found to handle Intent'));
     await press('Call Demo head office');
-    expect(await screen.findByText('The number is 999 00 00 01.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('The number is 999 00 00 01.'),
+    ).toBeOnTheScreen();
   });
 
   test('staff type a number as people write it, and search ignores accents', async () => {
@@ -128,10 +151,14 @@ describe('the directory', () => {
     await screen.findByText('999 00 00 77');
 
     await type('Search by name', 'guarderia MONTANA');
-    await waitFor(() => expect(screen.queryByText('Demo head office')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('Demo head office')).not.toBeOnTheScreen(),
+    );
     await press('Guardería de Montaña');
     await press('Delete');
     await answer('Delete this contact?', 'Delete');
-    expect(await screen.findByText('No contact has that name')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('No contact has that name'),
+    ).toBeOnTheScreen();
   });
 });

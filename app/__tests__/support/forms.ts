@@ -1,5 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform, View } from 'react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import { Modal, Platform, View } from 'react-native';
 import { dateDialog } from '../../__mocks__/device/dateDialog';
 
 export async function press(name: string | RegExp, role = 'button') {
@@ -13,7 +19,12 @@ export async function type(label: string, text: string) {
 /** Answers a `confirm` question, whose button may be named like the one that asked. */
 export async function answer(title: string, button: string) {
   await screen.findByRole('heading', { name: title });
-  fireEvent.press(screen.getAllByRole('button', { name: button }).at(-1));
+  const question = within(
+    screen
+      .UNSAFE_getAllByType(Modal)
+      .find(({ props }) => props['aria-label'] === title),
+  );
+  fireEvent.press(question.getByRole('button', { name: button }));
 }
 
 export async function chooseOption(label: string, option: string | RegExp) {
@@ -34,5 +45,7 @@ export async function pickDate(label: string, date: Date) {
     nativeEvent: { timestamp: date.getTime(), utcOffset: 0 },
   });
   await press('Done');
-  await waitFor(() => expect(screen.queryByTestId('date-wheel')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByTestId('date-wheel')).not.toBeOnTheScreen(),
+  );
 }

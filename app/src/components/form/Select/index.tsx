@@ -1,12 +1,17 @@
 import { useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { nameDialogAround } from '../../../helpers/nameDialog';
 import { strings } from '../../../i18n';
 import { colors } from '../../../theme';
 import { MenuRow, type Choice } from '../../ui';
 import { FieldFrame, PickerBox, type FrameProps } from '../FieldFrame';
 import { styles } from './styles';
 
-export interface SelectProps<Value extends string> extends Omit<FrameProps, 'children'> {
+export interface SelectProps<Value extends string> extends Omit<
+  FrameProps,
+  'children'
+> {
   options: readonly Choice<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value | null) => void;
@@ -17,9 +22,18 @@ export interface SelectProps<Value extends string> extends Omit<FrameProps, 'chi
 const NONE = '';
 
 /** A dropdown outside a form. The library's own box and rows have no roles, so ours stand in. */
-export function Select<Value extends string>({ options, value, onChange, noneLabel, ...frame }: SelectProps<Value>): ReactElement {
+export function Select<Value extends string>({
+  options,
+  value,
+  onChange,
+  noneLabel,
+  ...frame
+}: SelectProps<Value>): ReactElement {
   const dropdown = useRef<IDropdownRef>(null);
-  const choices: Choice[] = noneLabel === undefined ? [...options] : [{ value: NONE, label: noneLabel }, ...options];
+  const choices: Choice[] =
+    noneLabel === undefined
+      ? [...options]
+      : [{ value: NONE, label: noneLabel }, ...options];
   const chosen = choices.find((choice) => choice.value === (value ?? NONE));
 
   function choose(choice: Choice): void {
@@ -43,7 +57,13 @@ export function Select<Value extends string>({ options, value, onChange, noneLab
         selectedTextStyle={styles.hidden}
         containerStyle={styles.list}
         activeColor={colors.surface}
-        flatListProps={{ role: 'radiogroup', accessibilityLabel: frame.label }}
+        flatListProps={{
+          role: 'radiogroup',
+          ListHeaderComponent: (
+            <View ref={(view) => nameDialogAround(view, frame.label)} />
+          ),
+          accessibilityLabel: frame.label,
+        }}
         renderLeftIcon={() => (
           <PickerBox
             label={frame.label}
@@ -56,7 +76,12 @@ export function Select<Value extends string>({ options, value, onChange, noneLab
         )}
         renderRightIcon={() => null}
         renderItem={(choice: Choice) => (
-          <MenuRow label={choice.label} icon={choice.icon} selected={choice === chosen} onPress={() => choose(choice)} />
+          <MenuRow
+            label={choice.label}
+            icon={choice.icon}
+            selected={choice === chosen}
+            onPress={() => choose(choice)}
+          />
         )}
       />
     </FieldFrame>
