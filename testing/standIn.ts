@@ -40,8 +40,9 @@ export async function runCommand(
 export function startServerProcess(
   commandLine: string[],
   settings: Record<string, string | undefined> = {},
+  command = builtCommand(),
 ): Promise<RunningServer> {
-  const child = fork(builtCommand(), commandLine, {
+  const child = fork(command, commandLine, {
     env: {
       PATH: process.env.PATH,
       HOST: '127.0.0.1',

@@ -1,0 +1,33 @@
+# One server on PostgreSQL. Copy .env.example to .env first, and put a proxy with TLS in front.
+services:
+  server:
+    build: .
+    init: true
+    restart: unless-stopped
+    stop_grace_period: 20s
+    env_file: .env
+    environment:
+      DATABASE_URL: postgres://federation:${DATABASE_PASSWORD:?set it in .env}@database/federation
+    ports:
+      - 127.0.0.1:3000:3000
+    volumes:
+      - files:/data
+    depends_on:
+      database:
+        condition: service_healthy
+
+  database:
+    image: postgres:15
+    restart: unless-stopped
+    environment:
+      POSTGRES_USER: federation
+      POSTGRES_PASSWORD: ${DATABASE_PASSWORD:?set it in .env}
+    healthcheck:
+      test: [CMD, pg_isready, --host, 127.0.0.1, --username, federation]
+      interval: 5s
+    volumes:
+      - database:/var/lib/postgresql/data
+
+volumes:
+  files:
+  database:
