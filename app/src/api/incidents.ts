@@ -5,7 +5,7 @@ import {
   type Review,
 } from '@hunting/core/incidents';
 import { defineList } from './cache';
-import { ApiFailure, request, requestBytes, type Query } from './client';
+import { request } from './client';
 
 export const TRIAGE_PATH = '/staff/incidents';
 /** The name of the one new report that a member may have unfinished. */
@@ -32,22 +32,4 @@ export function reviewIncident(
     body: review,
     schema: incidentCaseSchema,
   });
-}
-
-const EXPORT_DEADLINE_MS = 60_000;
-
-export async function fetchExport(
-  path: string,
-  query: Query,
-  mimeType: string,
-): Promise<Uint8Array<ArrayBuffer>> {
-  const { bytes, headers } = await requestBytes({
-    path,
-    query,
-    deadlineMs: EXPORT_DEADLINE_MS,
-  });
-  // A captive portal answers 200 with its own page.
-  if (!headers['content-type']?.startsWith(mimeType))
-    throw new ApiFailure('unreachable');
-  return bytes as Uint8Array<ArrayBuffer>;
 }

@@ -1,5 +1,5 @@
 import type { Query } from '../api/client';
-import { fetchExport } from '../api/incidents';
+import { fetchExport } from '../api/fetchExport';
 import { shareFile } from '../helpers/shareFile';
 import { strings } from '../i18n';
 import { useAction, type Action } from './useAction';

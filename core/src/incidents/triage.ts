@@ -66,15 +66,14 @@ export const triageMapSchema = z.object({
   partial: z.boolean(),
 });
 
-export const groundSearchSchema = pageQuerySchema.extend({
-  q: optionalText('Search', 120).default(''),
-});
-
-/** A ground that has reports, whether or not it is still in the register. */
-export const reportedGroundSchema = z.object({
-  id: idSchema,
-  name: z.string(),
-  registry_code: z.string().nullable(),
+export const reportedGroundsSchema = z.object({
+  grounds: z.array(
+    z.object({
+      id: idSchema,
+      name: z.string(),
+      registry_code: z.string().nullable(),
+    }),
+  ),
 });
 
 export const historyEntrySchema = timelineEntrySchema.extend({

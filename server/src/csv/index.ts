@@ -14,10 +14,20 @@ export function csvFile<Row>(
   columns: CsvColumns<Row>,
   rows: readonly Row[],
 ): string {
+  return `\uFEFF${csvLines([Object.keys(columns)])}${csvRows(columns, rows)}`;
+}
+
+/** More rows for a file that `csvFile` began. */
+export function csvRows<Row>(
+  columns: CsvColumns<Row>,
+  rows: readonly Row[],
+): string {
   const cells = Object.values(columns);
-  const lines = rows.map((row) => cells.map((cell) => cell(row)));
-  return stringify([Object.keys(columns), ...lines], {
-    bom: true,
+  return csvLines(rows.map((row) => cells.map((cell) => cell(row))));
+}
+
+function csvLines(lines: CsvCell[][]): string {
+  return stringify(lines, {
     escape_formulas: true,
     record_delimiter: 'windows',
     // Some spreadsheets also split on these unless the cell is quoted.

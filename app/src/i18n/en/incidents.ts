@@ -97,6 +97,7 @@ export const incidents = {
     showMap: 'Show map',
     showList: 'Show list',
     map: 'Map of the incidents',
+    cluster: (count: number): string => `${count} incidents`,
     newestOnly: (count: number): string =>
       `The map shows the newest ${count}. Narrow the filters to see older ones.`,
     emptyTitle: 'No reports yet',

@@ -1,5 +1,6 @@
-import { reportedGroundSchema } from '@hunting/core/incidents';
-import type { ReactElement } from 'react';
+import { reportedGroundsSchema } from '@hunting/core/incidents';
+import { searchableList } from '@hunting/core/text';
+import { useMemo, type ReactElement } from 'react';
 import { TRIAGE_PATH } from '../../api/incidents';
 import { FieldFrame, PickerBox } from '../../components/form';
 import {
@@ -10,7 +11,7 @@ import {
   useSearch,
   useSheet,
 } from '../../components/ui';
-import { usePagedList } from '../../hooks/useLive';
+import { useLiveRecord } from '../../hooks/useLive';
 import { strings } from '../../i18n';
 
 const { triage } = strings.incidents;
@@ -28,12 +29,20 @@ interface Props {
 export function GroundFilter({ value, onChange }: Props): ReactElement {
   const sheet = useSheet();
   const search = useSearch();
-  const grounds = usePagedList({
+  const source = useLiveRecord({
     path: `${TRIAGE_PATH}/grounds`,
-    query: { q: search.query },
-    item: reportedGroundSchema,
+    schema: reportedGroundsSchema,
     enabled: sheet.props.visible,
   });
+  const find = useMemo(
+    () =>
+      searchableList(
+        source.record?.grounds ?? [],
+        ({ name, registry_code }) => `${name} ${registry_code ?? ''}`,
+      ),
+    [source.record],
+  );
+  const grounds = useMemo(() => find(search.query), [find, search.query]);
 
   function choose(ground?: NamedGround): void {
     onChange(ground);
@@ -51,7 +60,7 @@ export function GroundFilter({ value, onChange }: Props): ReactElement {
       />
       <Sheet tall flush title={triage.ground} {...sheet.props}>
         <List
-          source={grounds}
+          source={source}
           toolbar={<SearchBar label={triage.findGround} {...search.bar} />}
           header={
             <MenuRow
@@ -60,7 +69,7 @@ export function GroundFilter({ value, onChange }: Props): ReactElement {
               onPress={() => choose(undefined)}
             />
           }
-          items={grounds.items}
+          items={grounds}
           extraData={value}
           renderItem={(ground) => (
             <MenuRow
@@ -70,7 +79,6 @@ export function GroundFilter({ value, onChange }: Props): ReactElement {
               onPress={() => choose(ground)}
             />
           )}
-          onEndReached={grounds.loadMore}
           empty={{ compact: true, title: triage.noGrounds }}
         />
       </Sheet>

@@ -67,7 +67,13 @@ export function TriageMap({ query, tilesByView }: Props): ReactElement {
           ),
     [all],
   );
-  const { pins, boxOfCluster } = useClusters(all, region);
+  const { pins, boxOfCluster } = useClusters(all, region, triage.cluster);
+
+  function open({ id }: MapPin): void {
+    const cluster = boxOfCluster(id);
+    if (cluster) map.current?.fit(cluster);
+    else navigation.navigate('IncidentCase', { id });
+  }
 
   if (failure) return <ErrorState failure={failure} onRetry={refresh} />;
   return (
@@ -83,11 +89,7 @@ export function TriageMap({ query, tilesByView }: Props): ReactElement {
           pins={pins}
           tilesByView={tilesByView}
           onRegionChange={setRegion}
-          onPinPress={({ id, symbol }) =>
-            symbol === 'cluster'
-              ? map.current?.fit(boxOfCluster(id))
-              : navigation.navigate('IncidentCase', { id })
-          }
+          onPinPress={open}
         />
         <Stack gap="sm" style={styles.zoom}>
           <IconButton

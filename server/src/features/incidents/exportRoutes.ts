@@ -1,0 +1,75 @@
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { idParamsSchema } from '@hunting/core/api';
+import {
+  dossierQuerySchema,
+  type IncidentCase,
+  triageFilterSchema,
+} from '@hunting/core/incidents';
+import { CSV_CONTENT_TYPE } from '../../csv';
+import { sql } from '../../database';
+import { attachAs, type Route, route } from '../../http';
+import { incidentsCsv, incidentsGeoJson } from './listExports';
+import { incidentCase } from './queries';
+
+function listExport(
+  extension: string,
+  contentType: string,
+  write: typeof incidentsCsv,
+): Route {
+  return route({
+    method: 'GET',
+    url: `/staff/incidents.${extension}`,
+    access: 'staff',
+    summary:
+      'Every incident that matches the filters, without reporters or internal notes',
+    query: triageFilterSchema,
+    response: contentType,
+    async handler({ db, query, admit, reply }) {
+      await admit();
+      attachAs(reply, `incidents.${extension}`);
+      return Readable.from(write(db, query), { objectMode: false });
+    },
+  });
+}
+
+export const exportRoutes = [
+  listExport('csv', CSV_CONTENT_TYPE, incidentsCsv),
+  listExport('geojson', 'application/geo+json', incidentsGeoJson),
+  route({
+    method: 'GET',
+    url: '/staff/incidents/:id/report.pdf',
+    access: 'staff',
+    summary: 'One incident as a PDF for the authorities',
+    params: idParamsSchema,
+    query: dossierQuerySchema,
+    response: 'application/pdf',
+    async handler({
+      db,
+      params: { id },
+      query,
+      reply,
+      services: { files, settings },
+    }) {
+      const incident = await db.one<IncidentCase>(incidentCase(id));
+      const stored = await db.rows<{ key: string; sha256: string }>(sql`
+        select file_key::text as key, sha256 from incident_photos where record_id = ${id} order by created_at, id`);
+      const photos = await Promise.all(
+        stored.map(async ({ key, sha256 }) => ({
+          jpeg: await buffer(await files.read(key)),
+          sha256,
+        })),
+      );
+      // Loaded on first use, which keeps the PDF library out of the server's start.
+      const { printDossier } = await import('./dossier');
+      attachAs(reply, `incident-${incident.reference}.pdf`);
+      return printDossier({
+        incident,
+        photos,
+        withReporter: query.reporter,
+        federationName: settings.FEDERATION_NAME,
+        timeZone: settings.FEDERATION_TIME_ZONE,
+      });
+    },
+  }),
+];

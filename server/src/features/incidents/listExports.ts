@@ -1,0 +1,108 @@
+import {
+  type IncidentCategory,
+  incidentCategoryNames,
+  type IncidentStatus,
+  incidentStatusNames,
+  type TriageFilter,
+} from '@hunting/core/incidents';
+import { type CsvColumns, csvFile, csvRows } from '../../csv';
+import { empty, type Queries, sql } from '../../database';
+import { matching } from './queries';
+
+/** Neither the reporter nor the internal notes: an exported list travels. */
+interface ExportRow {
+  id: string;
+  reference: string;
+  status: IncidentStatus;
+  category: IncidentCategory;
+  description: string;
+  lat: number;
+  lon: number;
+  accuracy_m: number | null;
+  ground_name: string | null;
+  registry_code: string | null;
+  photos: number;
+  staff_note: string | null;
+  seen_at: string;
+  created_at: string;
+  seen_locally: string;
+  created_locally: string;
+}
+
+const BATCH_ROWS = 1_000;
+
+/** In batches, so that memory stays flat and other requests go on. */
+async function* batchesOf(
+  db: Queries,
+  filter: TriageFilter,
+): AsyncGenerator<ExportRow[]> {
+  for (let rest = empty; ;) {
+    const rows: ExportRow[] = await db.rows<ExportRow>(sql`
+      select i.id, reference, status, category, description, lat, lon, accuracy_m,
+        g.name as ground_name, g.registry_code, cardinality(photo_paths) as photos, staff_note,
+        seen_at, created_at,
+        to_char(seen_at at time zone app.time_zone(), 'YYYY-MM-DD HH24:MI') as seen_locally,
+        to_char(created_at at time zone app.time_zone(), 'YYYY-MM-DD HH24:MI') as created_locally
+      from (
+        select * from incidents where ${matching(filter)} ${rest}
+        order by created_at desc, id desc limit ${BATCH_ROWS}
+      ) i left join grounds g on g.id = i.ground_id
+      order by created_at desc, i.id desc`);
+    const last = rows.at(-1);
+    if (!last) return;
+    yield rows;
+    rest = sql`and (created_at, id) < (${last.created_at}, ${last.id})`;
+  }
+}
+
+const csvColumns: CsvColumns<ExportRow> = {
+  Reference: (row) => row.reference,
+  Status: (row) => incidentStatusNames[row.status],
+  Category: (row) => incidentCategoryNames[row.category],
+  Description: (row) => row.description,
+  Seen: (row) => row.seen_locally,
+  Received: (row) => row.created_locally,
+  Latitude: (row) => row.lat,
+  Longitude: (row) => row.lon,
+  'Accuracy (m)': (row) => row.accuracy_m && Math.round(row.accuracy_m),
+  Ground: (row) => row.ground_name,
+  'Registry code': (row) => row.registry_code,
+  Photos: (row) => row.photos,
+  'Note to the reporter': (row) => row.staff_note,
+};
+
+export async function* incidentsCsv(
+  db: Queries,
+  filter: TriageFilter,
+): AsyncGenerator<string> {
+  yield csvFile(csvColumns, []);
+  for await (const rows of batchesOf(db, filter))
+    yield csvRows(csvColumns, rows);
+}
+
+function featureOf({
+  lat,
+  lon,
+  seen_locally,
+  created_locally,
+  ...properties
+}: ExportRow): string {
+  return JSON.stringify({
+    type: 'Feature',
+    geometry: { type: 'Point', coordinates: [lon, lat] },
+    properties,
+  });
+}
+
+export async function* incidentsGeoJson(
+  db: Queries,
+  filter: TriageFilter,
+): AsyncGenerator<string> {
+  yield '{"type":"FeatureCollection","features":[';
+  let separator = '\n';
+  for await (const rows of batchesOf(db, filter)) {
+    yield separator + rows.map(featureOf).join(',\n');
+    separator = ',\n';
+  }
+  yield '\n]}\n';
+}

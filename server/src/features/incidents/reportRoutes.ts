@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import {
+  DONE,
+  doneSchema,
+  idParamsSchema,
+  pageOf,
+  pageQuerySchema,
+} from '@hunting/core/api';
+import {
+  incidentChangesSchema,
+  incidentSchema,
+  newIncidentSchema,
+} from '@hunting/core/incidents';
+import { type Sql, sql } from '../../database';
+import { listPage, route } from '../../http';
+import { ownIncidents } from './queries';
+
+const ownIncident = (id: string): Sql => sql`${ownIncidents} and i.id = ${id}`;
+
+export const reportRoutes = [
+  route({
+    method: 'GET',
+    url: '/incidents',
+    access: 'member',
+    summary: 'Your incident reports, newest first',
+    query: pageQuerySchema,
+    response: pageOf(incidentSchema),
+    handler: ({ db, query: { cursor } }) =>
+      listPage(db, {
+        select: ownIncidents,
+        orderBy: ['created_at', 'id'],
+        descending: true,
+        cursor,
+      }),
+  }),
+  route({
+    method: 'POST',
+    url: '/incidents',
+    access: 'member',
+    summary: 'Report an incident; repeating its id changes nothing',
+    body: newIncidentSchema,
+    response: incidentSchema,
+    status: 201,
+    handler({ db, body: { id = randomUUID(), ...report }, services }) {
+      const link = `${services.publicUrl}/app/more/incident-case?id=${id}`;
+      return db.json(
+        sql`select app.report_incident(${id}, ${JSON.stringify(report)}::text::jsonb, ${link})`,
+        ownIncident(id),
+      );
+    },
+  }),
+  route({
+    method: 'PUT',
+    url: '/incidents/:id',
+    access: 'member',
+    summary: 'Change some fields of your report, until staff take it up',
+    params: idParamsSchema,
+    body: incidentChangesSchema,
+    response: incidentSchema,
+    handler: ({ db, params: { id }, body, writeKey }) =>
+      db.json(
+        sql`select app.revise_incident(${id}, ${JSON.stringify(body)}::text::jsonb, ${writeKey})`,
+        ownIncident(id),
+      ),
+  }),
+  route({
+    method: 'DELETE',
+    url: '/incidents/:id',
+    access: 'member',
+    summary: 'Withdraw your report for good, until staff take it up',
+    params: idParamsSchema,
+    response: doneSchema,
+    async handler({ db, params: { id } }) {
+      await db.rows(sql`select app.withdraw_incident(${id})`);
+      return DONE;
+    },
+  }),
+];
