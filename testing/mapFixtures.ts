@@ -1,5 +1,4 @@
 import { strToU8, zipSync } from 'fflate';
-import iconv from 'iconv-lite';
 
 export const ETRS89_UTM_30 =
   'PROJCS["ETRS_1989_UTM_Zone_30N",GEOGCS["GCS_ETRS_1989",DATUM["D_ETRS_1989",SPHEROID["GRS_1980",6378137.0,298.257222101]],PRIMEM["Greenwich",0.0],UNIT["Degree",0.0174532925199433]],PROJECTION["Transverse_Mercator"],PARAMETER["False_Easting",500000.0],PARAMETER["False_Northing",0.0],PARAMETER["Central_Meridian",-3.0],PARAMETER["Scale_Factor",0.9996],PARAMETER["Latitude_Of_Origin",0.0],UNIT["Meter",1.0]]';
@@ -68,7 +67,8 @@ export interface ShapefileRow {
 interface ShapefileOptions {
   prj?: string;
   cpg?: string;
-  encoding?: string;
+  /** UTF-8 by default. */
+  encode?: (text: string) => Uint8Array;
   languageByte?: number;
 }
 
@@ -114,7 +114,7 @@ function shxOf(shp: Buffer, count: number): Buffer {
 
 function dbfOf(
   rows: ShapefileRow[],
-  { encoding = 'utf8', languageByte = 0 }: ShapefileOptions,
+  { encode = (text) => Buffer.from(text), languageByte = 0 }: ShapefileOptions,
 ): Buffer {
   const width = 60;
   const columns = Object.keys(rows[0]?.cells ?? {});
@@ -140,9 +140,7 @@ function dbfOf(
     const start = headerBytes + row * rowBytes;
     if (deleted) file.write('*', start);
     columns.forEach((column, index) =>
-      iconv
-        .encode(cells[column] ?? '', encoding)
-        .copy(file, start + 1 + index * width),
+      file.set(encode(cells[column] ?? ''), start + 1 + index * width),
     );
   });
   return file;

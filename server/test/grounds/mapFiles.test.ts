@@ -1,4 +1,5 @@
 import { distanceMetres, toPoint } from '@hunting/core/geometry';
+import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import {
   ETRS89_UTM_30,
@@ -26,8 +27,17 @@ async function read(file, options?) {
     shape: feature.geometry() as never,
   }));
 }
-const shapefile = (options, rings = [FIELD], NAME = 'Oak') =>
-  zipFile(shapefileParts([{ rings, cells: { NAME } }], options));
+const shapefile = (
+  { encoding = 'utf8', ...options },
+  rings = [FIELD],
+  NAME = 'Oak',
+) =>
+  zipFile(
+    shapefileParts([{ rings, cells: { NAME } }], {
+      ...options,
+      encode: (text) => iconv.encode(text, encoding),
+    }),
+  );
 const kml = (body) =>
   `<kml xmlns="http://www.opengis.net/kml/2.2"><Document>${body}</Document></kml>`;
 const placemark = (name, coordinates = FIELD.join(' ')) =>

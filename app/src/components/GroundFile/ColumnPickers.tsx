@@ -12,12 +12,8 @@ interface Props {
   onChange: (choices: ImportChoices) => void;
 }
 
-export function ColumnPickers({
-  report,
-  onChange,
-}: Props): ReactElement | null {
+export function ColumnPickers({ report, onChange }: Props): ReactElement {
   const words = strings.grounds.file;
-  if (report.fields.length === 0) return null;
   const options = report.fields.map((field) => ({
     value: field,
     label: words.column(field, report.examples[field] ?? ''),

@@ -40,14 +40,14 @@ export function GroundCard({
   notes,
   tick,
 }: Props): ReactElement {
-  const details = code ? `${code} · ${area}` : area;
+  const details = code ? [code, area] : [area];
   const content = (
     <>
       <Row gap="md">
         {boundary && <Outline boundary={boundary} />}
         <Stack grow gap="xs">
           <Text variant="strong">{name}</Text>
-          <Text variant="caption">{details}</Text>
+          <Text variant="caption">{details.join('\n')}</Text>
         </Stack>
         {tick && (
           <Icon
@@ -71,7 +71,7 @@ export function GroundCard({
           role="checkbox"
           aria-label={tick.label}
           aria-checked={tick.ticked}
-          accessibilityHint={[details, ...notes].join(' ')}
+          accessibilityHint={[...details, ...notes].join(' ')}
           onPress={tick.onPress}
           style={styles.card}
         >

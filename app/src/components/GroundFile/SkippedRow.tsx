@@ -1,7 +1,7 @@
 import type { SkippedFeature } from '@hunting/core/grounds';
 import { useMemo, type ReactElement } from 'react';
 import { strings } from '../../i18n';
-import { Button, List, Sheet, Text, useSheet } from '../ui';
+import { Divider, List, MenuRow, Sheet, Text, useSheet } from '../ui';
 
 /** Says how much of the file is left out, and opens the list of it. */
 export function SkippedRow({
@@ -18,9 +18,10 @@ export function SkippedRow({
   if (items.length === 0) return null;
   return (
     <>
-      <Button
-        variant="secondary"
+      <Divider />
+      <MenuRow
         icon="alert-outline"
+        tone="warning"
         label={words.skipped(items.length)}
         onPress={sheet.open}
       />

@@ -1,6 +1,5 @@
-export { ColumnPickers } from './ColumnPickers';
+export { FileCard } from './FileCard';
 export { FileStep } from './FileStep';
 export { describeNotes, GroundCard } from './GroundCard';
-export { SkippedRow } from './SkippedRow';
 export { type GroundFile, useGroundFile } from './useGroundFile';
 export { useTicks } from './useTicks';

@@ -5,7 +5,7 @@ const count = (value: number, one: string): string =>
   `${whole(value)} ${one}${value === 1 ? '' : 's'}`;
 
 const hectares = (area: number): string =>
-  `${area < 100 ? area.toFixed(area < 1 ? 2 : 1) : whole(area)} ha`;
+  `${area < 100 ? area.toFixed(area < 1 ? 2 : 1) : whole(area)}\u00a0ha`;
 
 export const grounds = {
   hectares,
@@ -77,6 +77,9 @@ export const grounds = {
     nameColumn: 'Column with the name',
     codeColumn: 'Column with the registry code',
     noColumn: 'None',
+    columns: 'Columns',
+    columnsInUse: (name: string | null, code: string | null): string =>
+      `Name: ${name ?? 'none'} · Code: ${code ?? 'none'}`,
     column: (field: string, example: string): string => `${field} (${example})`,
     skipped: (value: number): string => `${count(value, 'item')} skipped`,
     skippedTitle: 'Skipped',

@@ -5,18 +5,16 @@ import type {
 } from '@hunting/core/grounds';
 import { useMemo, useState, type ReactElement } from 'react';
 import {
-  ColumnPickers,
   describeNotes,
+  FileCard,
   GroundCard,
   type GroundFile,
-  SkippedRow,
   useTicks,
 } from '../../components/GroundFile';
 import { GroundsMap } from '../../components/GroundsMap';
 import type { MapArea } from '../../components/MapView';
 import {
   Button,
-  Card,
   failureMessage,
   List,
   Notice,
@@ -67,7 +65,14 @@ export function Preview({ preview, reading, known }: Props): ReactElement {
   );
 
   const areas = useMemo(
-    () => rows.slice(0, MOST_SHAPES_ON_MAP).map(({ id, ground }): MapArea => ({ id, boundary: ground.boundary, tone: ticked.has(id) ? 'ground' : 'muted' })),
+    () =>
+      rows
+        .slice(0, MOST_SHAPES_ON_MAP)
+        .map(({ id, ground }): MapArea => ({
+          id,
+          boundary: ground.boundary,
+          tone: ticked.has(id) ? 'ground' : 'muted',
+        })),
     [rows, ticked],
   );
 
@@ -98,17 +103,7 @@ export function Preview({ preview, reading, known }: Props): ReactElement {
       header={
         <Stack>
           {areas.length > 0 && <GroundsMap label={words.map} areas={areas} />}
-          <Card title={reading.file?.name}>
-            {rows.length > 0 && (
-              <ColumnPickers report={preview} onChange={reading.reread} />
-            )}
-            <SkippedRow skipped={preview.skipped} />
-            <Button
-              variant="text"
-              label={strings.grounds.file.chooseAnother}
-              onPress={reading.pick}
-            />
-          </Card>
+          <FileCard reading={reading} report={preview} />
           {rows.length > 0 && (
             <Row wrap justify="space-between">
               <Text role="heading" variant="title">

@@ -1,12 +1,7 @@
 import type { ReactElement } from 'react';
 import { readRegister } from '../../api/groundRegister';
-import {
-  ColumnPickers,
-  FileStep,
-  SkippedRow,
-  useGroundFile,
-} from '../../components/GroundFile';
-import { Button, Card, Notice, Screen } from '../../components/ui';
+import { FileCard, FileStep, useGroundFile } from '../../components/GroundFile';
+import { Notice, Screen } from '../../components/ui';
 import { strings } from '../../i18n';
 import { Review } from './Review';
 
@@ -25,18 +20,11 @@ export function RegisterImportScreen(): ReactElement {
 
   const { report, counts } = result;
   const fileCard = (
-    <Card title={reading.file?.name}>
-      {report.code_field === null && (
-        <Notice tone="warning" message={words.needsCode} />
-      )}
-      <ColumnPickers report={report} onChange={reading.reread} />
-      <SkippedRow skipped={report.skipped} />
-      <Button
-        variant="text"
-        label={strings.grounds.file.chooseAnother}
-        onPress={reading.pick}
-      />
-    </Card>
+    <FileCard
+      reading={reading}
+      report={report}
+      needsCode={report.code_field === null}
+    />
   );
   return report.code_field !== null && counts ? (
     <Review
@@ -45,6 +33,9 @@ export function RegisterImportScreen(): ReactElement {
       fileCard={fileCard}
     />
   ) : (
-    <Screen>{fileCard}</Screen>
+    <Screen>
+      <Notice tone="warning" message={words.needsCode} />
+      {fileCard}
+    </Screen>
   );
 }

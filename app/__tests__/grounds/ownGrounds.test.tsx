@@ -1,0 +1,223 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  geoJsonFile,
+  gpxFile,
+  polygon,
+  shapefileParts,
+  square,
+  zipFile,
+} from '../../../testing/mapFixtures';
+import { gps } from '../../__mocks__/device/gps';
+import { handover } from '../../__mocks__/device/handover';
+import { dragPin, pressMap } from '../map/gestures';
+import {
+  goOffline,
+  goOnline,
+  open,
+  renderApp,
+  restartApp,
+} from '../support/app';
+import { persona, staff } from '../support/server';
+import {
+  officialGround,
+  openPicker,
+  ownGrounds,
+  press,
+  startOnMap,
+} from './steps';
+
+const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+const namesOn = async (member) =>
+  (await ownGrounds(member)).map(({ name }) => name).sort();
+
+test('a ground is drawn offline with undo and drag, is used at once, and is sent on reconnect', async () => {
+  gps.position = { lat: 42.005, lon: 1.005 };
+  const member = await startOnMap();
+  await goOffline();
+  await openPicker();
+  await press('Draw a ground');
+  await screen.findByText('0 corners');
+  for (const [lon, lat] of [
+    [1, 42],
+    [1, 42.01],
+    [1.01, 42.01],
+  ])
+    pressMap({ lat, lon });
+  screen.getByText('46.0 ha · 3 corners');
+  pressMap({ lat: 42.005, lon: 0.99 });
+  screen.getByText(/The edges cross/);
+  expect(screen.getByRole('button', { name: 'Finish' })).toBeDisabled();
+  dragPin('Corner 4', { lat: 42, lon: 1.01 });
+  screen.getByText('92.0 ha · 4 corners');
+  dragPin('Corner 4', { lat: 41.9, lon: 1.01 });
+  await press('Undo');
+  screen.getByText('92.0 ha · 4 corners');
+
+  await press('Finish');
+  await press('Save');
+  await screen.findByText('Name is required');
+  await type('Name', 'Home wood');
+  await press('Save');
+  await screen.findByText('Inside Home wood');
+  await restartApp();
+  await open('Map');
+  await screen.findByText('Inside Home wood');
+
+  await goOnline();
+  await waitFor(async () =>
+    expect(await namesOn(member)).toEqual(['Home wood']),
+  );
+  const [{ id }] = await ownGrounds(member);
+  expect((await member.get(`/grounds/${id}`)).boundary).toEqual(
+    polygon(square(1, 42, 0.01)),
+  );
+  screen.getByText('Inside Home wood');
+});
+
+test('renaming and deleting work offline, and deleting the chosen ground leaves none chosen', async () => {
+  const member = await persona('member');
+  for (const name of ['Old', 'Spare'])
+    await member.post('/grounds', {
+      name,
+      boundary: polygon(square(1, 42, 0.01)),
+    });
+  gps.position = { lat: 42.005, lon: 1.005 };
+  await startOnMap(member);
+  await openPicker();
+  await press('Spare', 'radio');
+  await screen.findByText('Inside Spare');
+  await goOffline();
+
+  await openPicker();
+  await press('Edit Old');
+  await type('Name', 'New');
+  await press('Save');
+  await openPicker();
+  await screen.findByRole('radio', { name: 'New' });
+  await press('Edit Spare');
+  await press('Delete');
+  await screen.findByText('Your markers on it are kept.');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+  await screen.findByText('No ground chosen');
+
+  await goOnline();
+  await waitFor(async () => expect(await namesOn(member)).toEqual(['New']));
+});
+
+describe('importing', () => {
+  async function importFile(name, content, as?) {
+    const member = as ?? (await persona('member'));
+    await renderApp({ as: member });
+    await open('GroundImport');
+    handover.document = { name, content, mimeType: 'application/octet-stream' };
+    await press('Choose a file');
+    return member;
+  }
+
+  test('field rule 19: a mislabelled GPX is read, and a wide gap waits to be confirmed', async () => {
+    const walk = square(1, 42, 0.01);
+    const member = await importFile(
+      'walk.bin',
+      gpxFile({
+        Loop: [walk],
+        Open: [walk.slice(0, 4)],
+        Short: [walk.slice(0, 2)],
+      }),
+    );
+    await screen.findByText('2 grounds found');
+    screen.getByText(/ends are 826 m apart/);
+    expect(screen.getByRole('checkbox', { name: 'Open' })).not.toBeChecked();
+    await press('1 item skipped');
+    await screen.findByText('Too few points to enclose an area.');
+    await press('Close');
+    await press('Open', 'checkbox');
+    await press('Save 2 grounds');
+    await waitFor(async () =>
+      expect(await namesOn(member)).toEqual(['Loop', 'Open']),
+    );
+  });
+
+  test('a shapefile with no .prj takes an EPSG code, then another column for the name', async () => {
+    const rows = [
+      {
+        rings: [square(626000, 4740000, 1000)],
+        cells: { NAME: 'Plot 7', LUGAR: 'Peña' },
+      },
+    ];
+    const member = await importFile('plots.zip', zipFile(shapefileParts(rows)));
+    await screen.findByText(/names no coordinate system/);
+    await type('EPSG code', '25830');
+    await press('Read the file');
+    await screen.findByRole('checkbox', { name: 'Plot 7' });
+    await press('Columns');
+    await press(/Column with the name/);
+    await press('LUGAR (Peña)', 'radio');
+    await screen.findByRole('checkbox', { name: 'Peña' });
+    await press('Save 1 ground');
+    await waitFor(async () => expect(await namesOn(member)).toEqual(['Peña']));
+  });
+
+  test('a ground that is already saved starts unticked, and a repair is shown', async () => {
+    const member = await persona('member');
+    const boundary = polygon(square(1, 42, 0.01));
+    await member.post('/grounds', { name: 'Oak', boundary });
+    const bowTie = polygon([
+      [1, 42],
+      [1.01, 42.01],
+      [1.01, 42],
+      [1, 42.01],
+    ]);
+    await importFile(
+      'a.geojson',
+      geoJsonFile([
+        [{ name: 'Oak' }, boundary],
+        [{ name: 'Ash' }, bowTie],
+      ]),
+      member,
+    );
+    await screen.findByText('You already have this ground.');
+    screen.getByText(/^Repaired/);
+    screen.getByRole('button', { name: 'Save 1 ground' });
+  });
+
+  test('a file that is no map, or no connection, says what to do', async () => {
+    await importFile('rules.pdf', '%PDF-1.7');
+    await screen.findByText(/This is not a map file/);
+    await goOffline();
+    handover.document = {
+      name: 'a.gpx',
+      content: gpxFile({ Loop: [square(1, 42, 0.01)] }),
+    };
+    await press('Choose a file');
+    await screen.findByText('Connection required');
+    await goOnline();
+    await press('Retry');
+    await screen.findByText('1 ground found');
+  });
+});
+
+test('staff review a register, tick a missing ground and apply it', async () => {
+  const [grown, gone] = [officialGround(), officialGround()];
+  await grown.publish(0.01);
+  await gone.publish(0.01);
+  await renderApp({ as: await staff() });
+  await open('RegisterImport');
+  handover.document = { name: 'register.geojson', content: grown.file(0.02) };
+  await press('Choose a file');
+  await screen.findByText(/62\.2 ha → 249 ha \(\+186 ha\)/);
+  await press(/^Missing/, 'radio');
+  await press(`Archive ${gone.name}`, 'checkbox');
+  await press('Apply to the register');
+  await press('Apply');
+  await screen.findByText('The register is up to date');
+  screen.getByText('0 new, 1 changed, 1 archived.');
+
+  const names = (await (await persona('member')).list('/grounds')).map(
+    ({ name }) => name,
+  );
+  expect(names).toEqual(
+    expect.arrayContaining([grown.name, 'Demo Beech Ridge']),
+  );
+  expect(names).not.toContain(gone.name);
+});
