@@ -1,0 +1,101 @@
+import { addDays, dayIn } from '@hunting/core/dates';
+import { screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { handover } from '../../__mocks__/device/handover';
+import { walkTo } from '../map/gestures';
+import { goOffline, goOnline, open, restartApp } from '../support/app';
+import { guest } from '../support/server';
+import { postMarker, press, serverHolds, startOn, type } from './steps';
+
+const shownNames = () =>
+  screen.getAllByText(/^(Near|Far|Pond)$/).map(({ props }) => props.children);
+
+test('the list is sorted by distance as the member walks, and filtered by type', async () => {
+  await startOn('Markers', async (member) => {
+    await postMarker(member, { name: 'Far', lat: 42.82 });
+    await postMarker(member, { name: 'Near', lat: 42.801 });
+    await postMarker(member, { name: 'Pond', type: 'water_point', lat: 42.79 });
+  });
+  expect(shownNames()).toEqual(['Near', 'Pond', 'Far']);
+  screen.getByText('Feeder · 111 m north');
+  await walkTo({ lat: 42.819, lon: -1.45, accuracy: 5 });
+  await screen.findByText('Water point · 3.2 km south');
+
+  await press('Water point', 'checkbox');
+  await waitFor(() => expect(shownNames()).toEqual(['Pond']));
+});
+
+test('a check made offline clears the overdue badge and joins the history', async () => {
+  const { time_zone } = await guest.get('/federation');
+  const earlier = {
+    id: randomUUID(),
+    checked_on: addDays(dayIn(time_zone), -10),
+    note: 'Empty',
+  };
+  const member = await startOn('Markers', async (account) => {
+    await postMarker(account, { name: 'Pond', lat: 42.79 });
+    const { id } = await postMarker(account, { check_interval_days: 7 });
+    await account.put(`/markers/${id}`, { added_checks: [earlier] });
+  });
+  await goOffline();
+  await press('Overdue (1)', 'checkbox');
+  await screen.findByText('1 marker, nearest first');
+  await press(/Oak/);
+  await press('Checked today');
+  await type('Note (optional)', 'Refilled');
+  await press('Save check');
+  await screen.findByText('Refilled');
+
+  await restartApp();
+  await open('Markers');
+  await screen.findByText(/^Due in/);
+  expect(screen.queryByText(/^Overdue/)).toBeNull();
+  await goOnline();
+  await serverHolds(member, [
+    { checks: [] },
+    { checks: [{ note: 'Refilled' }, earlier] },
+  ]);
+});
+
+test('field rule 19: a mislabelled GPX is imported, and neither it nor our export makes twins', async () => {
+  const member = await startOn('Markers');
+  const waypoint = (lat, inner) =>
+    `<wpt lat="${lat}" lon="-1.45">${inner}</wpt>`;
+  const handheld = {
+    name: 'handheld.gpx',
+    mimeType: 'application/octet-stream',
+    content: `<gpx>${waypoint(42.81, '<name>Peña</name><sym>Tree Stand</sym>')}${waypoint(42.82, `<name>${'n'.repeat(70)}</name>`)}${waypoint(42.83, '<name>Unwanted</name>')}</gpx>`,
+  };
+  async function preview(file) {
+    handover.document = file;
+    await open('MarkerImport');
+    await press('Choose a file');
+  }
+
+  await preview(handheld);
+  await screen.findByText('Name cut to 60 characters');
+  await press(/Unwanted/, 'checkbox');
+  await goOffline();
+  await press('Import 2 markers');
+  await screen.findByText('2 markers, nearest first');
+
+  await press('Import and export');
+  await press('Export 2 markers as GeoJSON');
+  await waitFor(() =>
+    expect(handover.shared).toMatchObject([
+      { mimeType: 'application/geo+json' },
+    ]),
+  );
+  await goOnline();
+  await serverHolds(member, [{}, {}]);
+  expect(await member.list('/markers')).toContainEqual(
+    expect.objectContaining({ name: 'Peña', type: 'blind', lat: 42.81 }),
+  );
+
+  await preview(handover.shared[0]);
+  await screen.findByText('You already have every waypoint in this file.');
+  handover.document = handheld;
+  await press('Choose another file');
+  await screen.findByText('1 new');
+  screen.getByText('2 already yours');
+});
