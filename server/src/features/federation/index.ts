@@ -20,11 +20,12 @@ export const federationFeature: Feature = {
       access: 'anyone',
       summary: "The federation's name, time zone and country",
       response: federationSchema,
-      handler: ({ services: { settings, publicUrl } }) => ({
+      handler: ({ services: { settings }, request }) => ({
         name: settings.FEDERATION_NAME,
         time_zone: settings.FEDERATION_TIME_ZONE,
         country: settings.FEDERATION_COUNTRY,
-        public_url: publicUrl,
+        public_url:
+          settings.PUBLIC_URL ?? `${request.protocol}://${request.host}`,
         demo:
           settings.mode === 'serve'
             ? undefined
