@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   geoJsonFile,
   gpxFile,
@@ -17,17 +17,16 @@ import {
   renderApp,
   restartApp,
 } from '../support/app';
+import { answer, chooseOption, press, type } from '../support/forms';
 import { persona, staff } from '../support/server';
 import {
   officialGround,
   openPicker,
   ownGrounds,
-  press,
   startOnMap,
+  tap,
 } from './steps';
 
-const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 const namesOn = async (member) =>
   (await ownGrounds(member)).map(({ name }) => name).sort();
 
@@ -36,7 +35,7 @@ test('a ground is drawn offline with undo and drag, is used at once, and is sent
   const member = await startOnMap();
   await goOffline();
   await openPicker();
-  await press('Draw a ground');
+  await tap('Draw a ground');
   await screen.findByText('0 corners');
   for (const [lon, lat] of [
     [1, 42],
@@ -85,20 +84,20 @@ test('renaming and deleting work offline, and deleting the chosen ground leaves 
   gps.position = { lat: 42.005, lon: 1.005 };
   await startOnMap(member);
   await openPicker();
-  await press('Spare', 'radio');
+  await tap('Spare');
   await screen.findByText('Inside Spare');
   await goOffline();
 
   await openPicker();
-  await press('Edit Old');
+  await tap('Edit Old');
   await type('Name', 'New');
   await press('Save');
   await openPicker();
-  await screen.findByRole('radio', { name: 'New' });
-  await press('Edit Spare');
+  await screen.findByLabelText('New');
+  await tap('Edit Spare');
   await press('Delete');
   await screen.findByText('Your markers on it are kept.');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+  await answer('Delete this ground?', 'Delete');
   await screen.findByText('No ground chosen');
 
   await goOnline();
@@ -151,8 +150,7 @@ describe('importing', () => {
     await press('Read the file');
     await screen.findByRole('checkbox', { name: 'Plot 7' });
     await press('Columns');
-    await press(/Column with the name/);
-    await press('LUGAR (Peña)', 'radio');
+    await chooseOption('Column with the name', 'LUGAR (Peña)');
     await screen.findByRole('checkbox', { name: 'Peña' });
     await press('Save 1 ground');
     await waitFor(async () => expect(await namesOn(member)).toEqual(['Peña']));

@@ -22,7 +22,7 @@ import {
   officialGround,
   openPicker,
   pickerCloses,
-  press,
+  tap,
   startOnMap,
 } from './steps';
 
@@ -34,7 +34,7 @@ const listed = () =>
 
 async function choose(name: string) {
   await openPicker();
-  await press(name, 'radio');
+  await tap(name);
   await pickerCloses();
 }
 
@@ -87,9 +87,9 @@ test('offline, a recent ground can be chosen, and a new one leaves the choice as
   await screen.findByText(`Inside ${ridge.name}`);
 
   await openPicker();
-  await press(hollow.name, 'radio');
+  await tap(hollow.name);
   await screen.findByText(/is not on this phone yet/);
-  expect(screen.getByRole('radio', { name: ridge.name })).toBeChecked();
+  expect(screen.getByLabelText(ridge.name)).toBeChecked();
 });
 
 test('the chosen ground follows the register, and says when it has left it', async () => {

@@ -5,8 +5,9 @@ import { applyRegister, stageRegister } from '../../../testing/register';
 import { open, renderApp } from '../support/app';
 import { persona, staff } from '../support/server';
 
-export async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+/** By label: a query by role takes seconds over the whole app with a list open. */
+export async function tap(label: string | RegExp) {
+  fireEvent.press(await screen.findByLabelText(label));
 }
 
 export async function startOnMap(as?) {
@@ -16,11 +17,11 @@ export async function startOnMap(as?) {
   return member;
 }
 
-export const openPicker = () => press(/Choose a ground/);
+export const openPicker = () => tap(/Choose a ground/);
 
 export const pickerCloses = () =>
   waitFor(() =>
-    expect(screen.queryByLabelText('Filter by name or code')).toBeNull(),
+    expect(screen.queryAllByLabelText('Filter by name or code').length).toBe(0),
   );
 
 export const ownGrounds = async (member) =>
