@@ -42,7 +42,8 @@ export class Database {
       if (!this.configured.has(client)) await this.configure(client);
       return await work(client);
     } catch (error) {
-      broken = error instanceof pg.DatabaseError && error.severity === 'FATAL';
+      broken =
+        error instanceof pg.DatabaseError && /^(08|57P)/.test(error.code ?? '');
       throw broken || this.engine.hasLost(client)
         ? new UnavailableError('database', error)
         : error;

@@ -4,6 +4,9 @@ import { paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
 import { UnavailableError } from '../http/ApiError';
 import type { FileStore } from './FileStore';
 
+// The SDK is pinned to a release that supports Node.js 20; its notice would break the JSON log.
+process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
+
 function unavailable(cause: unknown): never {
   throw new UnavailableError('file_store', cause);
 }
