@@ -1,7 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
-import PdfDocument from 'pdfkit';
 import type { Client } from './client';
+import { projectRoot } from './standIn';
+
+// Node's own loader, because Jest's phone presets would pick pdfkit's browser build.
+const pdfkit = process
+  .getBuiltinModule('module')
+  .createRequire(`${projectRoot()}/`)('pdfkit');
+const PdfDocument = pdfkit.default ?? pdfkit;
 
 interface Options {
   /** Titles by page number. */

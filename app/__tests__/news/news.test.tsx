@@ -1,0 +1,91 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { camera } from '../../__mocks__/device/camera';
+import { disk } from '../../__mocks__/device/disk';
+import { network } from '../../__mocks__/device/network';
+import {
+  goOffline,
+  goOnline,
+  open,
+  renderApp,
+  restartApp,
+} from '../support/app';
+import { answer, press } from '../support/forms';
+import { persona, staff } from '../support/server';
+
+const cardNamed = (name) => screen.findByRole('button', { name });
+
+test('reading offline clears the dot, and the server learns after a restart', async () => {
+  const member = await persona('member');
+  const { id } = (await member.list('/news')).find(({ title }) =>
+    title.startsWith('Volunteers'),
+  );
+  await renderApp({ as: member });
+  await open('News');
+  await cardNamed(/^Volunteers.*, Unread$/);
+  await goOffline();
+  await press(/^Volunteers/);
+  await screen.findByText(/^Teams of two walk/);
+  await waitFor(() =>
+    expect([...disk.values.keys()].join()).toContain('unsent-news-reads'),
+  );
+
+  await restartApp();
+  await open('News');
+  await screen.findByText(/^Offline, last updated/);
+  await cardNamed(/^Found a dead.*, Unread$/);
+  await cardNamed(/^Volunteers.*\d{4}$/);
+  expect(await member.list('/news/reads')).toEqual([]);
+
+  await goOnline();
+  await waitFor(async () =>
+    expect(await member.list('/news/reads')).toEqual([{ news_id: id }]),
+  );
+  await cardNamed(/^Volunteers.*\d{4}$/);
+});
+
+test('what was read on another phone has no dot', async () => {
+  const member = await persona('member');
+  const { id } = (await member.list('/news')).find(({ title }) =>
+    title.startsWith('Volunteers'),
+  );
+  await member.post(`/news/${id}/read`);
+  await renderApp({ as: member });
+  await open('News');
+  await cardNamed(/^Found a dead.*, Unread$/);
+  await cardNamed(/^Volunteers.*\d{4}$/);
+});
+
+test('staff publish once, even when the image must be sent again, and delete', async () => {
+  const editor = await staff();
+  const title = `News ${randomUUID()}`;
+  const stored = async () =>
+    (await editor.list('/staff/news')).filter((item) => item.title === title);
+  await renderApp({ as: editor });
+  await open('StaffNews');
+  await press('Write news');
+  fireEvent.changeText(await screen.findByLabelText('Title'), title);
+  await press('Save');
+  await screen.findByText('Text is required');
+  fireEvent.changeText(screen.getByLabelText('Text'), 'The office moves.');
+  camera.next = [{ width: 2000, height: 1000 }];
+  await press('Choose an image');
+  await cardNamed('Remove image');
+
+  network.intercept = ({ path }) =>
+    path.endsWith('/image') ? 'lose_request' : undefined;
+  await press('Save');
+  await screen.findByText('Connection required');
+  network.intercept = null;
+  await press('Save');
+  await screen.findByText('News saved');
+  expect(await stored()).toMatchObject([
+    { body: 'The office moves.', image_path: expect.any(String) },
+  ]);
+
+  await press(new RegExp(`^${title}`));
+  await press('Delete');
+  await answer('Delete this news item?', 'Delete');
+  await screen.findByText('News deleted');
+  expect(await stored()).toEqual([]);
+});
