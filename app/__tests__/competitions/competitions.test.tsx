@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   createCompetition,
   inDays,
@@ -13,10 +13,8 @@ import {
   renderApp,
   reopenApp,
 } from '../support/app';
+import { answer, press } from '../support/forms';
 import { persona, staff } from '../support/server';
-
-const press = async (name) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 async function openDetail(fields = {}) {
   const competition = await createCompetition(await staff(), fields);
@@ -29,7 +27,7 @@ async function openDetail(fields = {}) {
 
 async function register() {
   await press('Register');
-  fireEvent.press(await screen.findByRole('radio', { name: 'Junior' }));
+  await press('Junior', 'radio');
   await press('Confirm');
 }
 
@@ -37,7 +35,7 @@ beforeEach(() => tray.reset());
 
 test('acceptance check 2: a pending member is told so, and has no register button', async () => {
   await renderApp({ as: await persona('pending') });
-  fireEvent.press(await screen.findByRole('tab', { name: /^Competitions/ }));
+  await press(/^Competitions/, 'tab');
   await screen.findByText('Your membership is awaiting verification');
   expect(screen.queryByRole('button', { name: 'Register' })).toBeNull();
 });
@@ -95,7 +93,7 @@ test('a 409 shows its reason', async () => {
     ...competition,
     status: 'closed',
   });
-  fireEvent.press(await screen.findByRole('radio', { name: 'Junior' }));
+  await press('Junior', 'radio');
   await press('Confirm');
   await screen.findByText('Registration closed.');
 });
@@ -104,10 +102,7 @@ test('a member cancels after a question', async () => {
   const { member } = await openDetail();
   await register();
   await press('Cancel registration');
-  await screen.findByText('Cancel your registration?');
-  fireEvent.press(
-    screen.getAllByRole('button', { name: 'Cancel registration' }).at(-1),
-  );
+  await answer('Cancel your registration?', 'Cancel registration');
   await screen.findByRole('button', { name: 'Register' });
   expect(await member.list('/registrations')).toEqual([]);
 });

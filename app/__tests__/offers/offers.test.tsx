@@ -14,10 +14,9 @@ import {
   reopenApp,
   restartApp,
 } from '../support/app';
+import { answer, press } from '../support/forms';
 import { guest, persona, staff } from '../support/server';
 
-const press = async (name) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const search = async (text) =>
   fireEvent.changeText(await screen.findByLabelText('Search offers'), text);
 const storedLogos = ({ profile }) =>
@@ -159,7 +158,6 @@ test('staff share the figures, and withdraw an offer on its first day', async ()
   );
 
   await press('Withdraw');
-  await screen.findByText('Withdraw this offer?');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Withdraw' }).at(-1));
+  await answer('Withdraw this offer?', 'Withdraw');
   await screen.findByText('Withdrawn');
 });

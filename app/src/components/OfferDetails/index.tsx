@@ -40,17 +40,22 @@ export function OfferDetails({
           </Stack>
           {trailing}
         </Row>
-        {offer.discount_text !== '' && (
-          <Text variant="display" tone="danger" maxFontSizeMultiplier={1.4}>
-            {offer.discount_text}
-          </Text>
-        )}
+        <Row wrap>
+          {offer.discount_text !== '' && (
+            <Text
+              variant="display"
+              tone="danger"
+              maxFontSizeMultiplier={1.4}
+              style={styles.discount}
+            >
+              {offer.discount_text}
+            </Text>
+          )}
+          <OfferBadges offer={offer} today={today} />
+        </Row>
         <Text variant="heading" role="heading">
           {offer.title}
         </Text>
-        <Row wrap>
-          <OfferBadges offer={offer} today={today} />
-        </Row>
         {offer.description !== '' && <Text>{offer.description}</Text>}
       </Card>
       <Card style={styles.facts}>

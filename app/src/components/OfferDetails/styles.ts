@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { colors, radius, spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
+  discount: { flexShrink: 1, marginRight: 'auto' },
   facts: { gap: spacing.md },
   coupon: {
     gap: spacing.md,

@@ -1,4 +1,4 @@
-import { isPast } from '@hunting/core/competitions';
+import { isPast, registrationWindow } from '@hunting/core/competitions';
 import { useMemo, type ReactElement } from 'react';
 import { CompetitionCard } from '../../components/CompetitionCard';
 import {
@@ -12,6 +12,8 @@ import { useCompetitions } from '../../hooks/useCompetitions';
 import { strings } from '../../i18n';
 
 const TABS = ['open', 'mine', 'past'] as const;
+
+const WINDOW_ORDER = ['open', 'not_yet_open', 'closed'] as const;
 
 function CompetitionsTab({
   tab,
@@ -27,8 +29,11 @@ function CompetitionsTab({
     const past = competitions.filter((each) => isPast(each, today)).reverse();
     if (tab === 'mine')
       return [...coming, ...past].filter(({ id }) => registrations.has(id));
-    return tab === 'open' ? coming : past;
-  }, [competitions, registrations, tab, today]);
+    if (tab === 'past') return past;
+    return WINDOW_ORDER.flatMap((window) =>
+      coming.filter((each) => registrationWindow(each, now) === window),
+    );
+  }, [competitions, registrations, tab, today, now]);
 
   return (
     <List

@@ -14,6 +14,9 @@ import { useBrightScreen } from './useBrightScreen';
 
 const WIDEST_BARCODE = 420;
 const WIDEST_QR = 290;
+const NARROWEST_QR = 190;
+/** About what the header and the ticket take above the pass. */
+const ABOVE_QR = 400;
 
 export function ShowInStoreScreen({
   route,
@@ -21,7 +24,9 @@ export function ShowInStoreScreen({
   const text = strings.offers;
   const { source, offer, usesLeft } = useOffer(route.params.id);
   const { profile } = useSession();
-  const room = useWindowDimensions().width - 2 * spacing.md;
+  const { width, height } = useWindowDimensions();
+  const room = width - 2 * spacing.md;
+  const qrRoom = Math.min(room, Math.max(NARROWEST_QR, height - ABOVE_QR));
   useBrightScreen();
 
   if (!offer || !profile) {
@@ -83,7 +88,7 @@ export function ShowInStoreScreen({
         <View style={[styles.part, styles.stub]}>
           <RollingPass
             offerId={offer.id}
-            maxWidth={Math.min(room, WIDEST_QR)}
+            maxWidth={Math.min(qrRoom, WIDEST_QR)}
           />
         </View>
       </View>

@@ -3,7 +3,7 @@ import { colors, spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  month: { minWidth: 72 },
+  month: { width: '28%' },
   track: {
     flex: 1,
     height: 18,
@@ -16,5 +16,5 @@ export const styles = StyleSheet.create({
     borderRadius: spacing.xs,
     backgroundColor: colors.action,
   },
-  count: { minWidth: 36, textAlign: 'right' },
+  count: { minWidth: '12%', textAlign: 'right' },
 });
