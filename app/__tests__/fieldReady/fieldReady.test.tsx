@@ -1,19 +1,36 @@
 import { addDays, dayIn } from '@hunting/core/dates';
 import { screen } from '@testing-library/react-native';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { staffOf } from '../../../testing/client';
+import { writeMbtiles } from '../../../testing/mbtiles';
+import { startStandIn } from '../../../testing/standIn';
 import { disk } from '../../__mocks__/device/disk';
 import { gps } from '../../__mocks__/device/gps';
 import { network } from '../../__mocks__/device/network';
 import { rememberChoice } from '../../src/api/groundChoice';
-import {
-  fillIn,
-  postMarker,
-  postPhoto,
-  press,
-  save,
-  startOn,
-} from '../markers/steps';
+import { press } from '../support/forms';
+import { fillIn, postMarker, postPhoto, save, startOn } from '../markers/steps';
 import { goOffline, open, reopenApp } from '../support/app';
-import { guest, staff } from '../support/server';
+
+// A server of its own, which has a basemap.
+const folder = mkdtempSync(join(tmpdir(), 'field-ready-'));
+let server;
+beforeAll(async () => {
+  const BASEMAP_FILE = writeMbtiles(join(folder, 'map.mbtiles'), {
+    bounds: [-1.5, 42.75, -1.4, 42.85],
+    zooms: [11, 15],
+  });
+  server = await startStandIn({ settings: { BASEMAP_FILE } });
+});
+beforeEach(() => {
+  network.apiUrl = server.url;
+});
+afterAll(async () => {
+  await server.stop();
+  rmSync(folder, { recursive: true });
+});
 
 const line = (start: string) => screen.findByLabelText(new RegExp(`^${start}`));
 
@@ -85,11 +102,11 @@ test('unsent work is counted, and the button sends it', async () => {
 test('what only the member can mend is named: the ground, a membership about to end, and location', async () => {
   const member = await startOn('Map');
   const tomorrow = addDays(
-    dayIn((await guest.get('/federation')).time_zone),
+    dayIn((await member.get('/federation')).time_zone),
     1,
   );
   await (
-    await staff()
+    await staffOf(server.url)
   ).put(`/staff/members/${member.profile.id}`, {
     membership_expires: tomorrow,
   });

@@ -10,22 +10,21 @@ import {
   walkTo,
 } from '../map/gestures';
 import { goOffline, goOnline, open, restartApp } from '../support/app';
+import { answer, press, type } from '../support/forms';
 import {
+  editorHasClosed,
   fillIn,
   HERE,
   postMarker,
-  press,
   save,
   serverHolds,
   startOn,
-  type,
 } from './steps';
 
 async function deleteMarker() {
   await press('Delete marker');
-  await screen.findByText('Delete this marker?');
-  await press('Delete marker');
-  await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
+  await answer('Delete this marker?', 'Delete marker');
+  await editorHasClosed();
 }
 
 async function editFromList(name: RegExp) {
@@ -81,7 +80,7 @@ test('a create, an edit and a delete made offline outlive a restart and then arr
     { name: 'Renamed' },
     { name: 'High seat', type: 'blind', ...HERE },
   ]);
-  await waitFor(() => expect(screen.queryByText('Queued')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText('Queued').length).toBe(0));
 });
 
 test("field rule 27: an edit at home keeps the position and another phone's notes, until the pin is dragged", async () => {

@@ -5,7 +5,8 @@ import { handover } from '../../__mocks__/device/handover';
 import { walkTo } from '../map/gestures';
 import { goOffline, goOnline, open, restartApp } from '../support/app';
 import { guest } from '../support/server';
-import { postMarker, press, serverHolds, startOn, type } from './steps';
+import { press, type } from '../support/forms';
+import { postMarker, serverHolds, startOn } from './steps';
 
 const shownNames = () =>
   screen.getAllByText(/^(Near|Far|Pond)$/).map(({ props }) => props.children);

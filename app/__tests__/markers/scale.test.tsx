@@ -14,7 +14,8 @@ import { groundList } from '../../src/api/grounds';
 import { markerList } from '../../src/api/markers';
 import { panMapTo, pinLabels, walkTo } from '../map/gestures';
 import { goOffline, open, renderApp } from '../support/app';
-import { HERE, press, type } from './steps';
+import { press, type } from '../support/forms';
+import { HERE } from './steps';
 
 // A server of its own, since so many grounds would crowd the other tests' picker.
 let server;

@@ -1,29 +1,28 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { createPersona, type Account } from '../../../testing/client';
+import { network } from '../../__mocks__/device/network';
 import { SMALL_JPEG } from '../../__mocks__/expo-image-manipulator';
 import { gps } from '../../__mocks__/device/gps';
 import { open, renderApp } from '../support/app';
-import { persona, type Account } from '../support/server';
+import { chooseOption, press, type } from '../support/forms';
 
 export const HERE = { lat: 42.8, lon: -1.45 };
 
-/** The one in front, when a sheet repeats a button of the screen behind it. */
-export async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
-}
-
-export async function type(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 export async function fillIn(markerType: string, name: string) {
-  await press(/^Type:/);
-  await press(markerType, 'radio');
+  await chooseOption('Type', markerType);
   await type('Name', name);
+}
+
+/** Counts, because Jest takes seconds to print an element each time that it is still there. */
+export function editorHasClosed() {
+  return waitFor(() =>
+    expect(screen.queryAllByLabelText('Name').length).toBe(0),
+  );
 }
 
 export async function save() {
   await press('Save');
-  await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
+  await editorHasClosed();
 }
 
 export async function addPhoto(source: 'Camera' | 'Gallery') {
@@ -53,7 +52,7 @@ export async function startOn(
   name: 'Map' | 'Markers',
   prepare?: (member: Account) => unknown,
 ) {
-  const member = await persona('member');
+  const member = await createPersona(network.apiUrl, 'member');
   await prepare?.(member);
   gps.position = { ...HERE, accuracy: 5 };
   await renderApp({ as: member });

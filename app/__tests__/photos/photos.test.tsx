@@ -4,13 +4,13 @@ import { Platform } from 'react-native';
 import { camera } from '../../__mocks__/device/camera';
 import { disk } from '../../__mocks__/device/disk';
 import { CAPTIVE_PORTAL, network } from '../../__mocks__/device/network';
+import { press } from '../support/forms';
 import {
   addPhoto,
   fillIn,
   HERE,
   postMarker,
   postPhoto,
-  press,
   save,
   serverHolds,
   startOn,
@@ -81,7 +81,9 @@ test('field rule 13: the form comes back after a kill at the camera, on Android 
   camera.killsApp = true;
   await addPhoto('Camera');
   await waitFor(() => expect(camera.pending).not.toBeNull());
-  await restartApp();
+  // A killed process runs no clean-up, so the disk is put back as it was.
+  const values = new Map(disk.values);
+  await restartApp(() => (disk.values = values));
   await screen.findByDisplayValue('Oak');
   const recovered = Platform.OS === 'android' ? [expect.any(String)] : [];
   if (recovered.length > 0) await tile('Photo 1 of 1');
@@ -165,4 +167,19 @@ test('an edit swaps one photo for another', async () => {
   await serverHolds(member, [
     { photo_paths: [expect.not.stringContaining(old.id)] },
   ]);
+});
+
+test('a draft that outlived its own save is not offered again, so its photo cannot be discarded', async () => {
+  await newMarker();
+  await goOffline();
+  await addPhoto('Camera');
+  await tile('Photo 1 of 1');
+  const [key, draft] = [...disk.values].find(([name]) =>
+    name.endsWith('/drafts/marker/new'),
+  );
+  await save();
+  await restartApp(() => disk.values.set(key, draft));
+  await open('MarkerEditor');
+  expect((await screen.findByLabelText('Name')).props.value).toBe('');
+  expect(photoFiles()).toHaveLength(1);
 });

@@ -14,13 +14,12 @@ import {
   type OwnMarker,
 } from './useMarkers';
 
+const NO_PINS: MapPin[] = [];
+
 /** An unchanged marker keeps its pin, and so is not drawn again. */
 const drawn = new WeakMap<OwnMarker, MapPin>();
 
-export function badgeOf(
-  marker: OwnMarker,
-  overdue: boolean,
-): PinBadge | undefined {
+function badgeOf(marker: OwnMarker, overdue: boolean): PinBadge | undefined {
   if (marker.unsent) return 'unsent';
   return overdue ? 'overdue' : undefined;
 }
@@ -39,8 +38,11 @@ function pinOf(marker: OwnMarker, badge: PinBadge | undefined): MapPin {
   return pin;
 }
 
-/** The filtered markers in view, clustered. A marker's pin has the marker's id. */
-export function useMarkerPins(region: MapRegion | null): Clustered {
+/** The filtered markers in view, clustered together with `others`. A marker's pin has the marker's id. */
+export function useMarkerPins(
+  region: MapRegion | null,
+  others: MapPin[] = NO_PINS,
+): Clustered {
   const markers = useFilteredMarkers(useMarkers().items);
   const isOverdue = useIsOverdue();
   const pins = useMemo(
@@ -50,5 +52,6 @@ export function useMarkerPins(region: MapRegion | null): Clustered {
       ),
     [markers, isOverdue],
   );
-  return useClusters(pins, region, strings.markers.cluster);
+  const all = useMemo(() => [...pins, ...others], [pins, others]);
+  return useClusters(all, region, strings.markers.cluster);
 }

@@ -25,7 +25,7 @@ export const fieldReady = {
     },
     lacking: (count: number): { title: string; message: string } => ({
       title: 'Not ready yet',
-      message: `${counted(count, 'thing')} to see to before you leave coverage.`,
+      message: `${count === 1 ? 'One thing needs' : `${count} things need`} attention.`,
     }),
   },
   mendAll: 'Get everything ready',

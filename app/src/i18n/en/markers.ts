@@ -33,7 +33,7 @@ export const markers = {
       `${counted(count, 'marker')}, newest first until your position is known`,
     emptyTitle: 'No markers yet',
     emptyMessage:
-      'Hold a finger on the map to mark a feeder, a blind or a track, or bring your waypoints from a GPS.',
+      'Hold a finger on the map to mark a feeder, a blind or a track. Or import from your GPS.',
     noMatchTitle: 'No marker matches',
     showAll: 'Show all',
     files: 'Import and export',
@@ -135,7 +135,7 @@ export const markers = {
     skippedSection: 'Skipped',
     noWaypoints: 'This file holds no waypoints.',
     nothingNew: 'You already have every waypoint in this file.',
-    fallbackType: 'Type for waypoints that name none',
+    fallbackType: 'Type for waypoints that have none',
     cut: {
       name: (most: number): string => `Name cut to ${most} characters`,
       notes: (most: number): string => `Notes cut to ${most} characters`,

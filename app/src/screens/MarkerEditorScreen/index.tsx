@@ -11,6 +11,7 @@ import { newId } from '../../helpers/ids';
 import type { ScreenProps } from '../../helpers/navigation';
 import { useDraft, useReopenAfterKill } from '../../hooks/useDraft';
 import { useMarker, type OwnMarker } from '../../hooks/useMarkers';
+import { useQueueLoaded } from '../../hooks/useUnsent';
 import { strings } from '../../i18n';
 import { MarkerEditorForm } from './MarkerEditorForm';
 import type { MarkerDraft } from './markerDraft';
@@ -31,9 +32,13 @@ function blankDraft({ lat, lon }: Partial<Point>): MarkerDraft {
   };
 }
 
+function photoIdsOf(marker: OwnMarker): string[] {
+  return photoPathsOf('markers', marker).map(photoIdOf);
+}
+
 function draftOf(marker: OwnMarker): MarkerDraft {
   const { id, type, name, notes, check_interval_days, lat, lon } = marker;
-  const photo_ids = photoPathsOf('markers', marker).map(photoIdOf);
+  const photo_ids = photoIdsOf(marker);
   const saved = {
     type,
     name,
@@ -43,6 +48,19 @@ function draftOf(marker: OwnMarker): MarkerDraft {
     position: { lat, lon },
   };
   return { id, saved, values: saved };
+}
+
+/** The app may have been killed between queueing a marker and erasing its draft. */
+function wasSaved(
+  { id, saved, values }: MarkerDraft,
+  markers: OwnMarker[],
+): boolean {
+  const marker = markers.find((each) => each.id === id);
+  if (!marker || !saved) return marker !== undefined;
+  return photoIdsOf(marker).some(
+    (photo) =>
+      values.photo_ids?.includes(photo) && !saved.photo_ids.includes(photo),
+  );
 }
 
 export function MarkerEditorScreen({
@@ -61,8 +79,13 @@ export function MarkerEditorScreen({
   const [start, setStart] = useState<MarkerDraft>();
   const fresh = (): MarkerDraft =>
     marker ? draftOf(marker) : blankDraft(place);
-  if (!start && draft.restored !== undefined && (marker || !id)) {
-    setStart(draft.restored ?? fresh());
+  const queueLoaded = useQueueLoaded();
+  const known = queueLoaded && !source.loading && draft.restored !== undefined;
+  if (!start && known && (marker || !id)) {
+    const { restored } = draft;
+    setStart(
+      restored && !wasSaved(restored, source.items) ? restored : fresh(),
+    );
   }
 
   if (start) {
@@ -88,11 +111,7 @@ export function MarkerEditorScreen({
   }
   return (
     <Screen>
-      {draft.restored === undefined ? (
-        <SkeletonCards />
-      ) : (
-        <Placeholder source={source} />
-      )}
+      {known ? <Placeholder source={source} /> : <SkeletonCards />}
     </Screen>
   );
 }

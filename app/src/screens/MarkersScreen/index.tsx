@@ -43,7 +43,7 @@ export function MarkersScreen({
       headerRight: () => (
         <IconButton
           variant="header"
-          icon="swap-vertical"
+          icon="dots-vertical"
           label={text.files}
           onPress={openFiles}
         />
