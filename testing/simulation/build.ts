@@ -83,6 +83,8 @@ async function compile<Exports>(
     bundle: true,
     write: false,
     format: 'cjs',
+    // Some fakes reset themselves between Jest's tests.
+    banner: { js: 'const beforeEach = () => {};' },
     define: { 'process.env.NODE_ENV': '"production"' },
     platform,
     plugins,
