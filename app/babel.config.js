@@ -1,5 +1,14 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Bundles only the parts of Paper that are in use.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: {
+    // Bundles only the parts of Paper that the app uses.
+    production: {
+      plugins: [
+        [
+          'react-native-paper/babel',
+          { mappings: require.resolve('./config/paperMappings') },
+        ],
+      ],
+    },
+  },
 };
