@@ -1,10 +1,15 @@
 import { become, Client, newEmail, signIn } from '../testing/client';
-import { checkScreen, docsImage, expect, openApp, test } from './support';
+import { button, checkScreen, docsImage, expect, field, openApp, test } from './support';
 
 const nextYear = new Date().getFullYear() + 1;
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const tab = (page, name) => page.getByRole('tab', { name, exact: true });
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+/** Other tests leave requests behind, and the list draws only those in view. */
+async function clearOlderRequests(staff) {
+  for (const { id, email } of await staff.list('/staff/verifications')) {
+    if (!email.endsWith('@demo.example')) await staff.post(`/staff/verifications/${id}/reject`);
+  }
+}
 
 async function askForCode(page, email) {
   await field(page, 'E-mail address').fill(email);
@@ -47,8 +52,9 @@ test('acceptance check 3: a newcomer asks, staff approve, and Map and Competitio
   newPhone,
   staff,
 }) => {
+  await clearOlderRequests(staff);
   const email = newEmail();
-  const name = `Test ${email.slice(0, 8)}`;
+  const name = 'Test Newcomer';
   await openApp(page, { firstRun: true });
   const code = await askForCode(page, email);
   await checkScreen(page, 'code-sheet');
@@ -94,6 +100,7 @@ test('staff reject with a reason that the applicant reads, and end a membership'
   persona,
   staff,
 }) => {
+  await clearOlderRequests(staff);
   const [applicant, member] = [
     await persona('pending'),
     await persona('member'),
@@ -102,6 +109,8 @@ test('staff reject with a reason that the applicant reads, and end a membership'
   await page.getByRole('button', { name: applicant.profile.email }).click();
   await button(page, 'Reject').click();
   await field(page, 'Reason').fill('The licence is from another region.');
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
   await button(page, 'Reject request').click();
   await expect(page.getByText('Request rejected')).toBeVisible();
 

@@ -1,7 +1,6 @@
 import { dayIn } from '@hunting/core/dates';
-import { checkScreen, docsImage, expect, openApp, test } from './support';
+import { button, checkScreen, docsImage, expect, openApp, test } from './support';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('staff publish an event, and a guest follows it to its competition', async ({ page, newPhone, staff }) => {
   const today = dayIn('Europe/Madrid');

@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { strings } from '../../i18n';
-import { confirm } from '../ui';
+import { confirmDiscard } from '../ui';
 
 /** Runs work that may leave the screen on purpose, such as saving. */
 export type Unguarded = (work: () => unknown) => Promise<void>;
@@ -13,14 +12,7 @@ export function useLeaveGuard(unsaved: boolean, onDiscard?: () => void): Unguard
 
   usePreventRemove(unsaved, async ({ data }) => {
     if (!mayLeave.current) {
-      const discard = await confirm({
-        title: strings.common.discardTitle,
-        message: strings.common.discardMessage,
-        confirmLabel: strings.common.discard,
-        cancelLabel: strings.common.keepEditing,
-        destructive: true,
-      });
-      if (!discard) return;
+      if (!(await confirmDiscard())) return;
       onDiscard?.();
     }
     navigation.dispatch(data.action);

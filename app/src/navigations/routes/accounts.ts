@@ -35,7 +35,7 @@ export const accountsRoutes: FeatureRoutes = {
     Verification: {
       component: VerificationScreen,
       title: verification.title,
-      access: 'signed_in',
+      access: 'signed_in', hideTabBar: true,
     },
     StaffConsole: {
       component: StaffConsoleScreen,

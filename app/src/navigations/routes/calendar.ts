@@ -21,7 +21,7 @@ export const calendarRoutes: FeatureRoutes = {
     Calendar: { component: CalendarScreen, title: strings.common.tabs.Calendar, access: 'anyone' },
     EventDetail: { component: EventDetailScreen, title: event, access: 'anyone' },
     StaffEvents: { component: StaffEventsScreen, title: staff.title, access: 'staff' },
-    EventEditor: { component: EventEditorScreen, title: event, access: 'staff' },
+    EventEditor: { component: EventEditorScreen, title: event, access: 'staff', hideTabBar: true, },
   },
   staffMenu: [{ screen: 'StaffEvents', label: staff.title, description: staff.description, icon: 'calendar-edit', order: 50 }],
 };

@@ -13,7 +13,7 @@ import {
   useSubmit,
   useZodForm,
 } from '../../components/form';
-import { Button, confirm, toast } from '../../components/ui';
+import { Button, confirm, toast, useUnsavedInSheet } from '../../components/ui';
 import { useFederation } from '../../context';
 import { useAction } from '../../hooks/useAction';
 import { strings } from '../../i18n';
@@ -33,6 +33,7 @@ export function MemberForm({ member, onDone }: Props): ReactElement {
     membership_expires: member.membership_expires ?? undefined,
   });
   const { control } = form;
+  useUnsavedInSheet(form.formState.isDirty);
 
   const saving = useSubmit(form, async ({ membership_expires, ...details }) => {
     // Correcting a lapsed member's name is no renewal.

@@ -16,7 +16,7 @@ import {
   useSubmit,
   useZodForm,
 } from '../../components/form';
-import { Button, Divider, Fact, Notice, toast } from '../../components/ui';
+import { Button, Divider, Fact, Notice, toast, useUnsavedInSheet } from '../../components/ui';
 import { useFederation } from '../../context';
 import { strings } from '../../i18n';
 import { NationalIdCheck } from './NationalIdCheck';
@@ -51,6 +51,8 @@ export function Review({ request, onDecided }: Props): ReactElement {
   const refusing = useSubmit(rejection, (values) =>
     announce(rejectVerification(request.id, values), text.rejected),
   );
+
+  useUnsavedInSheet(rejection.formState.isDirty);
 
   if (rejecting) {
     return (

@@ -1,7 +1,7 @@
 import { codeRequestSchema } from '@hunting/core/accounts';
 import { StackActions } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { requestCode } from '../../api/accounts';
 import { useSubmit, useZodForm } from '../../components/form';
@@ -19,6 +19,8 @@ import { styles } from './styles';
 
 export const welcomeSeen: Preference<boolean> = { name: 'welcome-seen', initial: false };
 
+const SHORT_SCREEN = 700;
+
 const text = strings.accounts.welcome;
 
 const openFeatures: [IconName, string][] = [
@@ -31,6 +33,7 @@ const verificationOverCalendar = { screen: 'CalendarTab', params: { screen: 'Ver
 
 export function WelcomeScreen(): ReactElement {
   const navigation = useAppNavigation();
+  const { height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const { name, federation } = useFederation();
   const { profile } = useSession();
@@ -66,7 +69,7 @@ export function WelcomeScreen(): ReactElement {
       <KeyboardAware>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, { paddingBottom: bottom + styles.content.padding }]}>
           <Stack style={styles.centred}>
-            <Logo size={128} />
+            <Logo size={height < SHORT_SCREEN ? 64 : 128} />
             <Text role="heading" variant="display" centered maxFontSizeMultiplier={1.2} style={styles.white}>
               <Text variant="heading" maxFontSizeMultiplier={1.2} style={styles.pale}>{`${text.greeting}\n`}</Text>
               {name}

@@ -6,6 +6,7 @@ import { strings } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { ToastHost } from '../ToastHost';
 import { afterClosingSheets, markClosing, markGone } from './closingSheets';
 import { styles } from './styles';
 
@@ -94,7 +95,6 @@ export function SheetFrame({ visible, title, onClose, onHidden, footer, flush, t
     >
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={[styles.dock, { paddingTop: insets.top + spacing.xl }]}>
         <View
-          accessibilityViewIsModal
           onAccessibilityEscape={onClose}
           style={[styles.sheet, tall && styles.tall, { paddingBottom: insets.bottom + spacing.lg }]}
         >
@@ -112,6 +112,7 @@ export function SheetFrame({ visible, title, onClose, onHidden, footer, flush, t
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
+      {open && <ToastHost />}
     </Modal>
   );
 }

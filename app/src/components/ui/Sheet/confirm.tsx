@@ -46,6 +46,10 @@ export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => update({ asked: { ...question, resolve } }));
 }
 
+export function confirmDiscard(): Promise<boolean> {
+  return confirm({ title: strings.common.discardTitle, message: strings.common.discardMessage, confirmLabel: strings.common.discard, cancelLabel: strings.common.keepEditing, destructive: true });
+}
+
 /** The innermost host asks, since iOS shows a second modal only from within the first. */
 export function ConfirmHost(): ReactElement | null {
   const id = useId();

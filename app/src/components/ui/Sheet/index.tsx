@@ -1,15 +1,28 @@
-import { useRef, useState, type ReactElement } from 'react';
-import { ConfirmHost } from './confirm';
+import { createContext, use, useEffect, useRef, useState, type ReactElement } from 'react';
+import { confirmDiscard, ConfirmHost } from './confirm';
 import { SheetFrame, type SheetProps } from './SheetFrame';
 
-export { confirm, type Question } from './confirm';
+export { confirm, confirmDiscard, type Question } from './confirm';
 export type { SheetProps };
 
+const MarkUnsaved = createContext<(unsaved: boolean) => void>(() => undefined);
+
+/** For a sheet's content: while this holds, dismissing the sheet asks first. */
+export function useUnsavedInSheet(unsaved: boolean): void {
+  const mark = use(MarkUnsaved);
+  useEffect(() => {
+    mark(unsaved);
+    return () => mark(false);
+  }, [mark, unsaved]);
+}
+
 /** Keep it mounted and switch `visible`, so that it can slide away. */
-export function Sheet({ children, ...frame }: SheetProps): ReactElement {
+export function Sheet({ children, onClose, ...frame }: SheetProps): ReactElement {
+  const [unsaved, setUnsaved] = useState(false);
+  const askThenClose = (): void => void confirmDiscard().then((discard) => discard && onClose());
   return (
-    <SheetFrame {...frame}>
-      {children}
+    <SheetFrame {...frame} onClose={unsaved ? askThenClose : onClose}>
+      <MarkUnsaved value={setUnsaved}>{children}</MarkUnsaved>
       {frame.visible && <ConfirmHost />}
     </SheetFrame>
   );

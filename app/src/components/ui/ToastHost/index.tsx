@@ -1,18 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { TOAST_MS } from '../../../constants/timing';
+import { repeatToastShownSince } from '../../../helpers/toast';
 import { spacing, tones, type Tone } from '../../../theme';
-import { paperTheme } from '../../../theme/libraryThemes';
 import { Icon } from '../Icon';
 import { toneIcons } from '../Notice';
-import { ConfirmHost } from '../Sheet/confirm';
 import { Text } from '../Text';
 import { styles } from './styles';
-
-const BELOW_HEADER = 60 + spacing.sm;
 
 function toastIn(tone: Tone): ToastConfig[string] {
   return function ToastCard({ isVisible, text1, text2 }) {
@@ -35,17 +31,19 @@ const toasts: ToastConfig = {
   error: toastIn('danger'),
 };
 
-/** The theme, and the places where questions and toasts appear. */
-export function KitProvider({ children }: { children: ReactNode }): ReactElement {
+/**
+ * The host mounted last shows the toast: a sheet has its own, or would hide it.
+ * It lies over the header, clear of the map's banner, and lets touches through.
+ */
+export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    const mountedAt = Date.now();
+    return () => repeatToastShownSince(mountedAt);
+  }, []);
   return (
-    <PaperProvider theme={paperTheme}>
-      <ConfirmHost />
-      {children}
-      {/* A toast lets touches through, so that it never blocks the next tap. */}
-      <View style={styles.layer}>
-        <Toast config={toasts} topOffset={top + BELOW_HEADER} visibilityTime={TOAST_MS} swipeable={false} />
-      </View>
-    </PaperProvider>
+    <View style={styles.layer}>
+      <Toast config={toasts} topOffset={top + spacing.xs} visibilityTime={TOAST_MS} swipeable={false} />
+    </View>
   );
 }

@@ -1,8 +1,0 @@
-import { StyleSheet } from 'react-native';
-import { colors, radius, shadows, spacing } from '../../../theme';
-
-export const styles = StyleSheet.create({
-layer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
-toast: { ...shadows.floating, pointerEvents: 'none', width: '92%', maxWidth: 480, padding: spacing.md, flexDirection: 'row', alignItems: 'center', gap: spacing.md, borderRadius: radius.card, borderLeftWidth: 5, backgroundColor: colors.surface },
-texts: { flex: 1 },
-});
