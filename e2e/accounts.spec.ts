@@ -1,5 +1,13 @@
 import { become, Client, newEmail, signIn } from '../testing/client';
-import { button, checkScreen, docsImage, expect, field, openApp, test } from './support';
+import {
+  button,
+  checkScreen,
+  docsImage,
+  expect,
+  field,
+  openApp,
+  test,
+} from './support';
 
 const nextYear = new Date().getFullYear() + 1;
 const tab = (page, name) => page.getByRole('tab', { name, exact: true });
@@ -7,7 +15,8 @@ const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 /** Other tests leave requests behind, and the list draws only those in view. */
 async function clearOlderRequests(staff) {
   for (const { id, email } of await staff.list('/staff/verifications')) {
-    if (!email.endsWith('@demo.example')) await staff.post(`/staff/verifications/${id}/reject`);
+    if (!email.endsWith('@demo.example'))
+      await staff.post(`/staff/verifications/${id}/reject`);
   }
 }
 

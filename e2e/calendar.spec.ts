@@ -1,8 +1,18 @@
 import { dayIn } from '@hunting/core/dates';
-import { button, checkScreen, docsImage, expect, openApp, test } from './support';
+import {
+  button,
+  checkScreen,
+  docsImage,
+  expect,
+  openApp,
+  test,
+} from './support';
 
-
-test('staff publish an event, and a guest follows it to its competition', async ({ page, newPhone, staff }) => {
+test('staff publish an event, and a guest follows it to its competition', async ({
+  page,
+  newPhone,
+  staff,
+}) => {
   const today = dayIn('Europe/Madrid');
   await openApp(page, { as: staff, path: '/app/more/staff-events' });
   await expect(page.getByText('Coming up')).toBeVisible();
@@ -21,7 +31,9 @@ test('staff publish an event, and a guest follows it to its competition', async 
   await button(page, 'Keep editing').click();
   await expect(page.getByLabel('Title')).toHaveValue('Draw for the stands');
   await button(page, 'Save').click();
-  await expect(page.getByRole('button', { name: 'Draw for the stands' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Draw for the stands' }),
+  ).toBeVisible();
 
   const phone = await newPhone({ timezoneId: 'America/Los_Angeles' });
   await openApp(phone);
@@ -32,7 +44,9 @@ test('staff publish an event, and a guest follows it to its competition', async 
   await card.click();
   await expect(phone).toHaveURL(/event-detail\?id=/);
   await phone.reload();
-  await expect(phone.getByRole('heading', { name: 'Draw for the stands' })).toBeVisible();
+  await expect(
+    phone.getByRole('heading', { name: 'Draw for the stands' }),
+  ).toBeVisible();
   await checkScreen(phone, 'event');
   await button(phone, 'View the competition').click();
   await expect(phone.getByText('Sign in to continue')).toBeVisible();
@@ -42,12 +56,15 @@ test('staff publish an event, and a guest follows it to its competition', async 
 
   await phone.context().setOffline(true);
   await expect(phone.getByText(/^Offline, last updated /)).toBeVisible();
-  for (let step = 0; step < 9; step += 1) await button(phone, 'Previous month').click();
+  for (let step = 0; step < 9; step += 1)
+    await button(phone, 'Previous month').click();
   await expect(phone.getByText('No events this month.')).toBeVisible();
   await checkScreen(phone, 'calendar-empty');
 });
 
-test('acceptance check 10: Call opens the dialler with the stored E.164 number', async ({ page }) => {
+test('acceptance check 10: Call opens the dialler with the stored E.164 number', async ({
+  page,
+}) => {
   await openApp(page, { path: '/app/directory' });
   await expect(page.getByText('999 00 00 01')).toBeVisible();
   await checkScreen(page, 'directory');
@@ -61,15 +78,22 @@ test('acceptance check 10: Call opens the dialler with the stored E.164 number',
     }),
   );
   await button(page, 'Call Demo head office').click();
-  await expect.poll(() => page.evaluate(() => window.dialled)).toBe('tel:+34999000001');
+  await expect
+    .poll(() => page.evaluate(() => window.dialled))
+    .toBe('tel:+34999000001');
 });
 
-test('staff add a contact, which search finds without its accents', async ({ page, staff }) => {
+test('staff add a contact, which search finds without its accents', async ({
+  page,
+  staff,
+}) => {
   await openApp(page, { as: staff, path: '/app/more/staff-contacts' });
   await expect(page.getByText('Demo head office')).toBeVisible();
   await checkScreen(page, 'staff-contacts');
   await button(page, 'New contact').click();
-  await page.getByLabel('Name', { exact: true }).fill('Guardería de Montaña de la Comarca Nororiental');
+  await page
+    .getByLabel('Name', { exact: true })
+    .fill('Guardería de Montaña de la Comarca Nororiental');
   await page.getByLabel('Phone number').fill('999 00 00');
   await button(page, 'Save').click();
   await expect(page.getByText('Enter one whole phone number')).toBeVisible();

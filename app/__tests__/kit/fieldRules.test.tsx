@@ -2,11 +2,30 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { runInThisContext } from 'node:vm';
 import { addDays, dayIn, instantAt } from '@hunting/core/dates';
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { DeviceEventEmitter, KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import {
+  DeviceEventEmitter,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  View,
+} from 'react-native';
 import * as z from 'zod';
 import { DateField, useZodForm } from '../../src/components/form';
-import { Button, confirm, Sheet, Text, useSheet } from '../../src/components/ui';
+import {
+  Button,
+  confirm,
+  Sheet,
+  Text,
+  toast,
+  useSheet,
+} from '../../src/components/ui';
 import { open, renderApp, renderPart } from '../support/app';
 import { answer, pickDate, press } from '../support/forms';
 import { persona, staff } from '../support/server';
@@ -23,7 +42,9 @@ describe.each([
 
   test('the day that is picked is the day that is stored', async () => {
     function Picker() {
-      const form = useZodForm(z.object({ day: z.string() }), { day: '2030-01-01' });
+      const form = useZodForm(z.object({ day: z.string() }), {
+        day: '2030-01-01',
+      });
       return (
         <>
           <DateField control={form.control} name="day" label="Day" />
@@ -42,45 +63,67 @@ describe.each([
 
 test('field rule 39: a form and its button end above the keyboard', async () => {
   const [header, height, keyboardTop] = [84, 700, 500];
-  jest.mocked(View.prototype.measure).mockImplementation((report) => report(0, 0, 400, height, 0, header));
+  jest
+    .mocked(View.prototype.measure)
+    .mockImplementation((report) => report(0, 0, 400, height, 0, header));
   await renderApp({ as: await persona('user') });
   await open('Verification');
   await screen.findByLabelText('National ID');
 
   const frame = screen
     .UNSAFE_getAllByType(KeyboardAvoidingView)
-    .find((view) => within(view).queryByRole('button', { name: 'Send for verification' }));
+    .find((view) =>
+      within(view).queryByRole('button', { name: 'Send for verification' }),
+    );
   const [padded] = frame.findAll(({ type }) => type === 'View');
-  const layout = { persist() {}, nativeEvent: { layout: { x: 0, y: 0, width: 400, height } } };
+  const layout = {
+    persist() {},
+    nativeEvent: { layout: { x: 0, y: 0, width: 400, height } },
+  };
   await act(async () => {
     frame.parent.props.onLayout(layout);
     await padded.props.onLayout(layout);
   });
   await act(async () => {
-    const shown = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
-    DeviceEventEmitter.emit(shown, { endCoordinates: { screenX: 0, screenY: keyboardTop, width: 400, height: 344 } });
+    const shown =
+      Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+    DeviceEventEmitter.emit(shown, {
+      endCoordinates: {
+        screenX: 0,
+        screenY: keyboardTop,
+        width: 400,
+        height: 344,
+      },
+    });
   });
   expect(padded).toHaveStyle({ paddingBottom: header + height - keyboardTop });
 });
 
-  const openModals = () => screen.UNSAFE_queryAllByType(Modal).filter(({ props }) => props.visible);
+const openModals = () =>
+  screen.UNSAFE_queryAllByType(Modal).filter(({ props }) => props.visible);
 
-  function Chooser({ onChoose }) {
-    const sheet = useSheet();
-    return (
-      <>
-        <Button label="Open" onPress={sheet.open} />
-        <Sheet {...sheet.props} title="Source">
-          <Button label="Choose" onPress={() => onChoose(sheet)} />
-        </Sheet>
-      </>
-    );
-  }
+function Chooser({ onChoose }) {
+  const sheet = useSheet();
+  return (
+    <>
+      <Button label="Open" onPress={sheet.open} />
+      <Sheet {...sheet.props} title="Source">
+        <Button label="Choose" onPress={() => onChoose(sheet)} />
+      </Sheet>
+    </>
+  );
+}
 
 describe('field rule 41', () => {
   test('a picker opens only when its sheet has gone', async () => {
     const openWhenPicking = [];
-    await renderPart(<Chooser onChoose={(sheet) => sheet.closeThen(() => openWhenPicking.push(openModals().length))} />);
+    await renderPart(
+      <Chooser
+        onChoose={(sheet) =>
+          sheet.closeThen(() => openWhenPicking.push(openModals().length))
+        }
+      />,
+    );
     await press('Open');
     await press('Choose');
     expect(openWhenPicking).toEqual([]);
@@ -91,7 +134,11 @@ describe('field rule 41', () => {
     const answers = [];
     async function closeAndAsk(sheet) {
       sheet.close();
-      const sure = await confirm({ title: 'Sure?', message: 'For good.', confirmLabel: 'Yes' });
+      const sure = await confirm({
+        title: 'Sure?',
+        message: 'For good.',
+        confirmLabel: 'Yes',
+      });
       answers.push([sure, openModals().length]);
     }
     await renderPart(<Chooser onChoose={closeAndAsk} />);
@@ -121,15 +168,27 @@ describe('field rule 42', () => {
   test('no code on the phone uses what Node has and Hermes may lack', () => {
     const users = ['app/src', 'core/src']
       .map((folder) => path.resolve(__dirname, '../../..', folder))
-      .flatMap((folder) => readdirSync(folder, { recursive: true }).map((file) => path.join(folder, file)))
+      .flatMap((folder) =>
+        readdirSync(folder, { recursive: true }).map((file) =>
+          path.join(folder, file),
+        ),
+      )
       .filter((file) => /(?<!\.web)\.tsx?$/.test(file))
       .filter((file) => NOT_ON_EVERY_PHONE.test(readFileSync(file, 'utf8')));
     expect(users).toEqual([]);
   });
 
   test('the calendar needs no Intl for the federation’s time zone', async () => {
-    const at = (days, time) => instantAt('Europe/Madrid', addDays(dayIn('Europe/Madrid'), days), time);
-    await (await staff()).post('/events', { title: 'Count', category: 'other', starts_at: at(-1, '00:10'), ends_at: at(1, '23:40') });
+    const at = (days, time) =>
+      instantAt('Europe/Madrid', addDays(dayIn('Europe/Madrid'), days), time);
+    await (
+      await staff()
+    ).post('/events', {
+      title: 'Count',
+      category: 'other',
+      starts_at: at(-1, '00:10'),
+      ends_at: at(1, '23:40'),
+    });
     const { Intl } = globalThis;
     globalThis.Intl = undefined;
     try {

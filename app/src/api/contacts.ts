@@ -1,4 +1,9 @@
 import { contactSchema } from '@hunting/core/contacts';
 import { defineList } from './cache';
 
-export const contactsList = defineList({ name: 'contacts', path: '/contacts', item: contactSchema, access: 'anyone' });
+export const contactsList = defineList({
+  name: 'contacts',
+  path: '/contacts',
+  item: contactSchema,
+  access: 'anyone',
+});

@@ -1,4 +1,9 @@
 import { eventSchema } from '@hunting/core/events';
 import { defineList } from './cache';
 
-export const eventsList = defineList({ name: 'events', path: '/events', item: eventSchema, access: 'anyone' });
+export const eventsList = defineList({
+  name: 'events',
+  path: '/events',
+  item: eventSchema,
+  access: 'anyone',
+});

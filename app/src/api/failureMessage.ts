@@ -4,5 +4,7 @@ import { isUnreachable } from './failure';
 /** Why a request failed, in words for the user. */
 export function failureMessage(failure: unknown): string {
   if (isUnreachable(failure)) return strings.common.connectionRequired;
-  return failure instanceof Error ? failure.message : strings.common.checkConnection;
+  return failure instanceof Error
+    ? failure.message
+    : strings.common.checkConnection;
 }

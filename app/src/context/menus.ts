@@ -18,4 +18,7 @@ export type MenuItem = MenuEntry & { access: Access };
 export type Menus = Record<'moreMenu' | 'staffMenu', MenuItem[]>;
 
 /** The navigator hands the features' entries down, since screens cannot import it. */
-export const MenusContext = createContext<Menus>({ moreMenu: [], staffMenu: [] });
+export const MenusContext = createContext<Menus>({
+  moreMenu: [],
+  staffMenu: [],
+});

@@ -7,7 +7,10 @@ let latest: { params: ToastShowParams; shownAt: number } | undefined;
 const show =
   (type: 'success' | 'info' | 'error') =>
   (title: string, detail?: string): void => {
-    latest = { params: { type, text1: title, text2: detail }, shownAt: Date.now() };
+    latest = {
+      params: { type, text1: title, text2: detail },
+      shownAt: Date.now(),
+    };
     Toast.show(latest.params);
     AccessibilityInfo.announceForAccessibility([title, detail].join(' '));
   };

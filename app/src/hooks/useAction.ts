@@ -8,7 +8,10 @@ export interface Action<Args extends unknown[]> {
 }
 
 /** A button's work: says while it runs, and shows a failure under the given title. */
-export function useAction<Args extends unknown[]>(failureTitle: string, work: (...args: Args) => unknown): Action<Args> {
+export function useAction<Args extends unknown[]>(
+  failureTitle: string,
+  work: (...args: Args) => unknown,
+): Action<Args> {
   const [running, setRunning] = useState(false);
 
   async function attempt(...args: Args): Promise<void> {

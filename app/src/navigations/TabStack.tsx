@@ -1,4 +1,7 @@
-import { createNativeStackNavigator, type NativeStackHeaderProps } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackHeaderProps,
+} from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { AccessGate } from '../components/AccessGate';
 import { Header } from '../components/ui';
@@ -7,10 +10,18 @@ import { accessOf, screensOfTab } from './screens';
 
 const Stack = createNativeStackNavigator<ParamList>();
 
-function header({ options, back, navigation }: NativeStackHeaderProps): ReactElement {
+function header({
+  options,
+  back,
+  navigation,
+}: NativeStackHeaderProps): ReactElement {
   const canGoBack = back !== undefined;
   return (
-    <Header title={options.title ?? ''} onBack={canGoBack ? navigation.goBack : undefined} actions={options.headerRight?.({ canGoBack })} />
+    <Header
+      title={options.title ?? ''}
+      onBack={canGoBack ? navigation.goBack : undefined}
+      actions={options.headerRight?.({ canGoBack })}
+    />
   );
 }
 
@@ -19,10 +30,17 @@ export function TabStack({ tab }: { tab: TabName }): ReactElement {
     <Stack.Navigator
       initialRouteName={tab}
       screenOptions={{ header }}
-      screenLayout={({ route, children }) => <AccessGate access={accessOf(route.name)}>{children}</AccessGate>}
+      screenLayout={({ route, children }) => (
+        <AccessGate access={accessOf(route.name)}>{children}</AccessGate>
+      )}
     >
       {screensOfTab(tab).map(([name, { component, title }]) => (
-        <Stack.Screen key={name} name={name} component={component} options={{ title }} />
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ title }}
+        />
       ))}
     </Stack.Navigator>
   );

@@ -22,14 +22,24 @@ const menuOf = (menu: keyof Menus): Menus[keyof Menus] =>
     .sort((first, second) => first.order - second.order)
     .map((entry) => ({ ...entry, access: accessOf(entry.screen) }));
 
-const menus: Menus = { moreMenu: menuOf('moreMenu'), staffMenu: menuOf('staffMenu') };
-const rootComponents = features.flatMap((feature) => feature.rootComponents ?? []);
+const menus: Menus = {
+  moreMenu: menuOf('moreMenu'),
+  staffMenu: menuOf('staffMenu'),
+};
+const rootComponents = features.flatMap(
+  (feature) => feature.rootComponents ?? [],
+);
 
 function FiveTabs(): ReactElement {
   return (
-    <Tabs.Navigator screenOptions={noHeader} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs.Navigator
+      screenOptions={noHeader}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {tabs.map((tab) => (
-        <Tabs.Screen key={tab} name={`${tab}Tab`}>{() => <TabStack tab={tab} />}</Tabs.Screen>
+        <Tabs.Screen key={tab} name={`${tab}Tab`}>
+          {() => <TabStack tab={tab} />}
+        </Tabs.Screen>
       ))}
     </Tabs.Navigator>
   );
@@ -39,12 +49,21 @@ export function Navigation({ firstRun }: { firstRun: boolean }): ReactElement {
   const [ready, setReady] = useState(false);
   return (
     <MenusContext value={menus}>
-      <NavigationContainer ref={navigationRef} theme={navigationTheme} linking={linking} onReady={() => setReady(true)}>
-        <Root.Navigator initialRouteName={firstRun ? 'Welcome' : 'Tabs'} screenOptions={noHeader}>
+      <NavigationContainer
+        ref={navigationRef}
+        theme={navigationTheme}
+        linking={linking}
+        onReady={() => setReady(true)}
+      >
+        <Root.Navigator
+          initialRouteName={firstRun ? 'Welcome' : 'Tabs'}
+          screenOptions={noHeader}
+        >
           <Root.Screen name="Tabs" component={FiveTabs} />
           <Root.Screen name="Welcome" component={WelcomeScreen} />
         </Root.Navigator>
-        {ready && rootComponents.map((Component, index) => <Component key={index} />)}
+        {ready &&
+          rootComponents.map((Component, index) => <Component key={index} />)}
       </NavigationContainer>
     </MenusContext>
   );

@@ -4,14 +4,21 @@ import { TAB_NAMES } from '../helpers/navigation';
 import { features } from './routes';
 import type { ScreenEntry } from './types';
 
-export const screens: Partial<Record<string, ScreenEntry>> = Object.assign({}, ...features.map((feature) => feature.screens));
+export const screens: Partial<Record<string, ScreenEntry>> = Object.assign(
+  {},
+  ...features.map((feature) => feature.screens),
+);
 
-export const accessOf = (screen: string): Access => screens[screen]?.access ?? 'anyone';
+export const accessOf = (screen: string): Access =>
+  screens[screen]?.access ?? 'anyone';
 
 export const tabs = TAB_NAMES.filter((tab) => tab in screens);
 
 /** Any screen can open on any tab, so Back always returns to where the user was. */
 export function screensOfTab(tab: TabName): [ScreenName, ScreenEntry][] {
-  const isOtherTab = (name: string): boolean => name !== tab && TAB_NAMES.some((other) => other === name);
-  return (Object.entries(screens) as [ScreenName, ScreenEntry][]).filter(([name]) => !isOtherTab(name));
+  const isOtherTab = (name: string): boolean =>
+    name !== tab && TAB_NAMES.some((other) => other === name);
+  return (Object.entries(screens) as [ScreenName, ScreenEntry][]).filter(
+    ([name]) => !isOtherTab(name),
+  );
 }

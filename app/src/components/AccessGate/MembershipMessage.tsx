@@ -9,7 +9,11 @@ import { EmptyState, toast } from '../ui';
 
 const { gate } = strings.accounts;
 
-export function MembershipMessage({ step }: { step: MembershipStep }): ReactElement {
+export function MembershipMessage({
+  step,
+}: {
+  step: MembershipStep;
+}): ReactElement {
   const { profile, setProfile } = useSession();
   const navigation = useAppNavigation();
   const { title, message, action } = gate[step];
@@ -28,8 +32,16 @@ export function MembershipMessage({ step }: { step: MembershipStep }): ReactElem
       message={reason ? `${gate.reason(reason)}\n${message}` : message}
       action={
         step === 'pending'
-          ? { label: action, variant: 'secondary', loading: check.running, onPress: check.run }
-          : { label: action, onPress: () => navigation.navigate('Verification') }
+          ? {
+              label: action,
+              variant: 'secondary',
+              loading: check.running,
+              onPress: check.run,
+            }
+          : {
+              label: action,
+              onPress: () => navigation.navigate('Verification'),
+            }
       }
     />
   );

@@ -20,12 +20,21 @@ function Refusal({ access }: { access: Access }): ReactElement {
         illustration="locked"
         title={gate.guest}
         message={expired ? gate.signedOutMessage : gate.guestMessage}
-        action={{ label: strings.accounts.signIn, onPress: () => navigation.navigate('Welcome') }}
+        action={{
+          label: strings.accounts.signIn,
+          onPress: () => navigation.navigate('Welcome'),
+        }}
       />
     );
   }
   if (access === 'staff' || step === null) {
-    return <EmptyState illustration="locked" title={gate.staffOnly} message={gate.staffOnlyMessage} />;
+    return (
+      <EmptyState
+        illustration="locked"
+        title={gate.staffOnly}
+        message={gate.staffOnlyMessage}
+      />
+    );
   }
   return <MembershipMessage step={step} />;
 }

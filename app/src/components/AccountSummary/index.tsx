@@ -9,18 +9,32 @@ import { Badge, Icon, Row, Stack, Text } from '../ui';
 import { styles } from './styles';
 
 function initialsOf(name: string): string {
-  return name.split(/\s+/, 2).map(([first]) => first).join('').toUpperCase();
+  return name
+    .split(/\s+/, 2)
+    .map(([first]) => first)
+    .join('')
+    .toUpperCase();
 }
 
 /** Who is signed in, and where they stand. */
-export function AccountSummary({ profile }: { profile: Profile }): ReactElement {
+export function AccountSummary({
+  profile,
+}: {
+  profile: Profile;
+}): ReactElement {
   const { membership } = useSession();
   const { full_name, email, role } = profile;
   return (
     <Row gap="md" grow>
       <View aria-hidden style={styles.avatar}>
         {full_name ? (
-          <Text variant="heading" allowFontScaling={false} style={styles.initials}>{initialsOf(full_name)}</Text>
+          <Text
+            variant="heading"
+            allowFontScaling={false}
+            style={styles.initials}
+          >
+            {initialsOf(full_name)}
+          </Text>
         ) : (
           <Icon name="account" size={32} color={colors.onDark} />
         )}
@@ -29,8 +43,16 @@ export function AccountSummary({ profile }: { profile: Profile }): ReactElement 
         <Text variant="title">{full_name ?? email}</Text>
         {full_name !== null && <Text variant="caption">{email}</Text>}
         <Row wrap gap="xs">
-          {(role !== 'staff' || membership !== 'none') && <MembershipBadge status={membership} />}
-          {role === 'staff' && <Badge tone="brand" icon="shield-account-outline" label={strings.accounts.profile.staff} />}
+          {(role !== 'staff' || membership !== 'none') && (
+            <MembershipBadge status={membership} />
+          )}
+          {role === 'staff' && (
+            <Badge
+              tone="brand"
+              icon="shield-account-outline"
+              label={strings.accounts.profile.staff}
+            />
+          )}
         </Row>
       </Stack>
     </Row>

@@ -8,7 +8,11 @@ import { styles } from './styles';
 
 const text = strings.directory;
 
-export function ContactSummary({ contact }: { contact: Contact }): ReactElement {
+export function ContactSummary({
+  contact,
+}: {
+  contact: Contact;
+}): ReactElement {
   return (
     <Stack gap="xs" style={styles.summary}>
       <Text variant="title">{contact.name}</Text>
@@ -18,16 +22,25 @@ export function ContactSummary({ contact }: { contact: Contact }): ReactElement 
   );
 }
 
-type Props = Pick<ComponentProps<typeof List<Contact>>, 'renderItem' | 'action'>;
+type Props = Pick<
+  ComponentProps<typeof List<Contact>>,
+  'renderItem' | 'action'
+>;
 
 /** The four groups, with search by name. */
 export function ContactList(props: Props): ReactElement {
   const contacts = useContacts();
   const { query, bar } = useSearch();
-  const search = useMemo(() => searchableList(contacts.items, ({ name }) => name), [contacts.items]);
+  const search = useMemo(
+    () => searchableList(contacts.items, ({ name }) => name),
+    [contacts.items],
+  );
   const sections = useMemo(() => {
     const found = search(query);
-    return contactGroups.map((group) => ({ title: text.groups[group], items: found.filter((contact) => contact.group === group) }));
+    return contactGroups.map((group) => ({
+      title: text.groups[group],
+      items: found.filter((contact) => contact.group === group),
+    }));
   }, [search, query]);
 
   return (
@@ -36,7 +49,15 @@ export function ContactList(props: Props): ReactElement {
       source={contacts}
       toolbar={<SearchBar label={text.search} {...bar} />}
       sections={sections}
-      empty={query === '' ? { title: text.empty, message: text.emptyMessage } : { illustration: 'search', title: text.noMatch, message: text.noMatchMessage }}
+      empty={
+        query === ''
+          ? { title: text.empty, message: text.emptyMessage }
+          : {
+              illustration: 'search',
+              title: text.noMatch,
+              message: text.noMatchMessage,
+            }
+      }
     />
   );
 }

@@ -4,7 +4,10 @@ import type { IconName } from '../../constants/icons';
 import { strings } from '../../i18n';
 import { colors, type Tone } from '../../theme';
 
-export const categoryLooks: Record<EventCategory, { icon: IconName; tone: Tone; dot: string }> = {
+export const categoryLooks: Record<
+  EventCategory,
+  { icon: IconName; tone: Tone; dot: string }
+> = {
   competition: { icon: 'trophy-outline', tone: 'danger', dot: colors.pink },
   season_date: { icon: 'leaf', tone: 'success', dot: colors.green },
   meeting: { icon: 'account-group-outline', tone: 'info', dot: colors.sky },
@@ -12,7 +15,10 @@ export const categoryLooks: Record<EventCategory, { icon: IconName; tone: Tone; 
 };
 
 /** When an event is, by the federation's clock. */
-export function eventTimes({ starts_at, ends_at }: CalendarEvent, timeZone: string): string {
+export function eventTimes(
+  { starts_at, ends_at }: CalendarEvent,
+  timeZone: string,
+): string {
   const partsOf = (instant: string): { day: string; time: string } => ({
     day: formatInstant(timeZone, instant, 'ddd D MMM YYYY'),
     time: formatInstant(timeZone, instant, 'HH:mm'),
@@ -21,7 +27,9 @@ export function eventTimes({ starts_at, ends_at }: CalendarEvent, timeZone: stri
   const until = partsOf(ends_at);
   const oneDay = from.day === until.day;
   if (from.time === '00:00' && until.time === '23:59') {
-    return oneDay ? `${from.day}, ${strings.calendar.allDay}` : `${from.day} – ${until.day}`;
+    return oneDay
+      ? `${from.day}, ${strings.calendar.allDay}`
+      : `${from.day} – ${until.day}`;
   }
   const start = `${from.day}, ${from.time}`;
   if (!oneDay) return `${start} – ${until.day}, ${until.time}`;

@@ -5,9 +5,19 @@ import { strings } from '../../i18n';
 import { Badge, Card, MetaLine, Text } from '../ui';
 import { categoryLooks, eventTimes } from './eventLooks';
 
-export function CategoryBadge({ category }: { category: EventCategory }): ReactElement {
+export function CategoryBadge({
+  category,
+}: {
+  category: EventCategory;
+}): ReactElement {
   const { icon, tone } = categoryLooks[category];
-  return <Badge label={strings.calendar.categories[category]} icon={icon} tone={tone} />;
+  return (
+    <Badge
+      label={strings.calendar.categories[category]}
+      icon={icon}
+      tone={tone}
+    />
+  );
 }
 
 interface Props {
@@ -22,7 +32,9 @@ export function EventCard({ event, onPress }: Props): ReactElement {
       <CategoryBadge category={event.category} />
       <Text variant="title">{event.title}</Text>
       <MetaLine icon="clock-outline" text={eventTimes(event, timeZone)} />
-      {event.place !== null && <MetaLine icon="map-marker-outline" text={event.place} />}
+      {event.place !== null && (
+        <MetaLine icon="map-marker-outline" text={event.place} />
+      )}
     </Card>
   );
 }

@@ -12,6 +12,10 @@ const looks: Record<MembershipStatus, { tone: Tone; icon: IconName }> = {
   rejected: { tone: 'danger', icon: 'close-circle-outline' },
 };
 
-export function MembershipBadge({ status }: { status: MembershipStatus }): ReactElement {
+export function MembershipBadge({
+  status,
+}: {
+  status: MembershipStatus;
+}): ReactElement {
   return <Badge label={strings.accounts.statuses[status]} {...looks[status]} />;
 }

@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { useSession } from '../../context';
 import type { MenuItem } from '../../context/menus';
-import { useNavigation, type NavigationProp, type ParamListBase } from '@react-navigation/native';
+import { openScreen } from '../../helpers/navigation';
 import { Card, Divider, MenuRow } from '../ui';
 
 interface RowProps {
@@ -10,12 +10,28 @@ interface RowProps {
   locked?: boolean;
 }
 
-function EntryRow({ item: { screen, label, description, icon }, ...state }: RowProps): ReactElement {
-  const navigation = useNavigation<NavigationProp<ParamListBase>>();
-  return <MenuRow {...state} label={label} description={description} icon={icon} onPress={() => navigation.navigate(screen)} />;
+function EntryRow({
+  item: { screen, label, description, icon },
+  ...state
+}: RowProps): ReactElement {
+  return (
+    <MenuRow
+      {...state}
+      label={label}
+      description={description}
+      icon={icon}
+      onPress={() => openScreen(screen)}
+    />
+  );
 }
 
-function CountedRow({ item, useCount }: { item: MenuItem; useCount: () => number }): ReactElement {
+function CountedRow({
+  item,
+  useCount,
+}: {
+  item: MenuItem;
+  useCount: () => number;
+}): ReactElement {
   return <EntryRow item={item} count={useCount()} />;
 }
 

@@ -1,7 +1,16 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { strings } from '../../i18n';
-import { Button, confirm, failureMessage, Notice, Screen, Text, toast, type IconName } from '../ui';
+import {
+  Button,
+  confirm,
+  failureMessage,
+  Notice,
+  Screen,
+  Text,
+  toast,
+  type IconName,
+} from '../ui';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useSubmit } from './useSubmit';
 import type { ZodForm } from './useZodForm';
@@ -33,17 +42,38 @@ interface Props<Input extends FieldValues, Output> {
 
 /** A whole form screen. Its button stays in reach above the keyboard. */
 export function Form<Input extends FieldValues, Output>({
-  form, onSubmit, submitLabel = strings.common.save, submitIcon, unsaved, onDiscard, removal, footer, wide, children,
+  form,
+  onSubmit,
+  submitLabel = strings.common.save,
+  submitIcon,
+  unsaved,
+  onDiscard,
+  removal,
+  footer,
+  wide,
+  children,
 }: Props<Input, Output>): ReactElement {
   const unguarded = useLeaveGuard(unsaved ?? form.formState.isDirty, onDiscard);
-  const { submit, submitting, problem, invalid } = useSubmit(form, (values) => unguarded(() => onSubmit(values)));
+  const { submit, submitting, problem, invalid } = useSubmit(form, (values) =>
+    unguarded(() => onSubmit(values)),
+  );
   const [removing, setRemoving] = useState(false);
   const removeLabel = removal?.label ?? strings.common.delete;
 
   async function remove({ title, message, run }: Removal): Promise<void> {
-    if (!(await confirm({ title, message, confirmLabel: removeLabel, destructive: true }))) return;
+    if (
+      !(await confirm({
+        title,
+        message,
+        confirmLabel: removeLabel,
+        destructive: true,
+      }))
+    )
+      return;
     setRemoving(true);
-    await unguarded(run).catch((failure: unknown) => toast.error(strings.common.notDeleted, failureMessage(failure)));
+    await unguarded(run).catch((failure: unknown) =>
+      toast.error(strings.common.notDeleted, failureMessage(failure)),
+    );
     setRemoving(false);
   }
 
@@ -52,16 +82,37 @@ export function Form<Input extends FieldValues, Output>({
       wide={wide}
       footer={
         <>
-          {problem !== undefined && <Notice tone="danger" title={strings.common.notSaved} message={problem} />}
-          {invalid && <Text variant="label" tone="danger" centered>{strings.common.checkFields}</Text>}
+          {problem !== undefined && (
+            <Notice
+              tone="danger"
+              title={strings.common.notSaved}
+              message={problem}
+            />
+          )}
+          {invalid && (
+            <Text variant="label" tone="danger" centered>
+              {strings.common.checkFields}
+            </Text>
+          )}
           {footer}
-          <Button label={submitLabel} icon={submitIcon} loading={submitting} onPress={submit} />
+          <Button
+            label={submitLabel}
+            icon={submitIcon}
+            loading={submitting}
+            onPress={submit}
+          />
         </>
       }
     >
       {children}
       {removal && (
-        <Button variant="dangerText" icon="trash-can-outline" label={removeLabel} loading={removing} onPress={() => void remove(removal)} />
+        <Button
+          variant="dangerText"
+          icon="trash-can-outline"
+          label={removeLabel}
+          loading={removing}
+          onPress={() => void remove(removal)}
+        />
       )}
     </Screen>
   );

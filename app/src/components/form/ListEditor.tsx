@@ -21,7 +21,12 @@ interface Props<Row> {
 }
 
 /** Finds the record that a staff form edits, and saves or deletes it. */
-export function ListEditor<Row extends Identified>({ list, id, text, form: RecordForm }: Props<Row>): ReactElement {
+export function ListEditor<Row extends Identified>({
+  list,
+  id,
+  text,
+  form: RecordForm,
+}: Props<Row>): ReactElement {
   const navigation = useAppNavigation();
   const source = useCachedList(list);
   const found = source.items.find((row) => row.id === id);
@@ -47,7 +52,13 @@ export function ListEditor<Row extends Identified>({ list, id, text, form: Recor
     <RecordForm
       record={record}
       onSubmit={(values) => finish(saveToList(list, id, values), text.saved)}
-      removal={record && { title: text.deleteTitle, message: text.deleteMessage, run: () => finish(deleteFromList(list, record.id), text.deleted) }}
+      removal={
+        record && {
+          title: text.deleteTitle,
+          message: text.deleteMessage,
+          run: () => finish(deleteFromList(list, record.id), text.deleted),
+        }
+      }
     />
   );
 }

@@ -9,15 +9,37 @@ import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './useZodForm';
 
 /** Holds `YYYY-MM-DD`. An optional one can be cleared, to null. */
-export function DateField<Input extends FieldValues, Output>({ control, name, optional, ...frame }: FieldProps<Input, Output> & { optional?: boolean }): ReactElement {
-  const { field, fieldState: { error } } = useController({ control, name });
-  const change = (day: string): void => field.onChange(day === '' && optional ? null : day);
+export function DateField<Input extends FieldValues, Output>({
+  control,
+  name,
+  optional,
+  ...frame
+}: FieldProps<Input, Output> & { optional?: boolean }): ReactElement {
+  const {
+    field,
+    fieldState: { error },
+  } = useController({ control, name });
+  const change = (day: string): void =>
+    field.onChange(day === '' && optional ? null : day);
   return (
-    <FieldFrame {...frame} error={error && (field.value ? error.message : strings.common.chooseDate)}>
+    <FieldFrame
+      {...frame}
+      error={error && (field.value ? error.message : strings.common.chooseDate)}
+    >
       <Row>
-        <DateInput mode="date" label={frame.label} value={field.value ?? ''} onChange={change} invalid={error !== undefined} />
+        <DateInput
+          mode="date"
+          label={frame.label}
+          value={field.value ?? ''}
+          onChange={change}
+          invalid={error !== undefined}
+        />
         {optional && Boolean(field.value) && (
-          <IconButton icon="close" label={strings.common.clearField(frame.label)} onPress={() => change('')} />
+          <IconButton
+            icon="close"
+            label={strings.common.clearField(frame.label)}
+            onPress={() => change('')}
+          />
         )}
       </Row>
     </FieldFrame>
@@ -27,16 +49,30 @@ export function DateField<Input extends FieldValues, Output>({ control, name, op
 const FIRST_TIME = '09:00';
 
 /** Holds an instant, shown and picked by the federation's clock. */
-export function DateTimeField<Input extends FieldValues, Output>({ control, name, ...frame }: FieldProps<Input, Output>): ReactElement {
+export function DateTimeField<Input extends FieldValues, Output>({
+  control,
+  name,
+  ...frame
+}: FieldProps<Input, Output>): ReactElement {
   const { timeZone } = useFederation();
-  const { field, fieldState: { error } } = useController({ control, name });
+  const {
+    field,
+    fieldState: { error },
+  } = useController({ control, name });
   // Half-typed parts make no instant, and must survive until they do.
-  const [typed, setTyped] = useState({ day: '', time: FIRST_TIME, instant: '' });
+  const [typed, setTyped] = useState({
+    day: '',
+    time: FIRST_TIME,
+    instant: '',
+  });
   const instant: string = field.value ?? '';
   const { day, time } =
     instant === '' || instant === typed.instant
       ? typed
-      : { day: dayIn(timeZone, instant), time: formatInstant(timeZone, instant, 'HH:mm') };
+      : {
+          day: dayIn(timeZone, instant),
+          time: formatInstant(timeZone, instant, 'HH:mm'),
+        };
 
   function change(newDay: string, newTime: string): void {
     const made = newDay && newTime ? instantAt(timeZone, newDay, newTime) : '';
@@ -46,10 +82,27 @@ export function DateTimeField<Input extends FieldValues, Output>({ control, name
 
   const invalid = error !== undefined;
   return (
-    <FieldFrame {...frame} error={error && (instant ? error.message : strings.common.chooseDateAndTime)}>
+    <FieldFrame
+      {...frame}
+      error={
+        error && (instant ? error.message : strings.common.chooseDateAndTime)
+      }
+    >
       <Row wrap>
-        <DateInput mode="date" label={strings.common.dateOf(frame.label)} value={day} onChange={(next) => change(next, time)} invalid={invalid} />
-        <DateInput mode="time" label={strings.common.timeOf(frame.label)} value={time} onChange={(next) => change(day, next)} invalid={invalid} />
+        <DateInput
+          mode="date"
+          label={strings.common.dateOf(frame.label)}
+          value={day}
+          onChange={(next) => change(next, time)}
+          invalid={invalid}
+        />
+        <DateInput
+          mode="time"
+          label={strings.common.timeOf(frame.label)}
+          value={time}
+          onChange={(next) => change(day, next)}
+          invalid={invalid}
+        />
       </Row>
     </FieldFrame>
   );

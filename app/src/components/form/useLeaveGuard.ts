@@ -6,7 +6,10 @@ import { confirmDiscard } from '../ui';
 export type Unguarded = (work: () => unknown) => Promise<void>;
 
 /** Asks before the screen closes on unsaved work. */
-export function useLeaveGuard(unsaved: boolean, onDiscard?: () => void): Unguarded {
+export function useLeaveGuard(
+  unsaved: boolean,
+  onDiscard?: () => void,
+): Unguarded {
   const navigation = useNavigation();
   const mayLeave = useRef(false);
 

@@ -31,7 +31,11 @@ export function useSubmit<Input extends FieldValues, Output>(
       const field = fieldOf(failure);
       const message = failureMessage(failure);
       if (field !== undefined && field in form.getValues()) {
-        form.setError(field as FieldPath<Input>, { message }, { shouldFocus: true });
+        form.setError(
+          field as FieldPath<Input>,
+          { message },
+          { shouldFocus: true },
+        );
       } else {
         setProblem(message);
       }

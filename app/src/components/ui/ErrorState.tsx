@@ -19,8 +19,14 @@ export function ErrorState({ failure, onRetry, compact }: Props): ReactElement {
       compact={compact}
       illustration={offline ? 'offline' : 'error'}
       title={strings.common.loadFailed}
-      message={offline ? strings.common.checkConnection : failureMessage(failure)}
-      action={{ label: strings.common.retry, icon: 'refresh', onPress: onRetry }}
+      message={
+        offline ? strings.common.checkConnection : failureMessage(failure)
+      }
+      action={{
+        label: strings.common.retry,
+        icon: 'refresh',
+        onPress: onRetry,
+      }}
     />
   );
 }
@@ -33,11 +39,20 @@ interface PlaceholderProps {
 }
 
 /** What stands in for missing content: a skeleton, the failure, or the empty state. */
-export function Placeholder({ source, empty = { title: strings.common.notFound }, skeleton }: PlaceholderProps): ReactElement {
+export function Placeholder({
+  source,
+  empty = { title: strings.common.notFound },
+  skeleton,
+}: PlaceholderProps): ReactElement {
   if (source?.loading) return skeleton ?? <SkeletonCards />;
-  const neverLoaded = source && !source.fetchedAt && (source.failure || source.offline);
+  const neverLoaded =
+    source && !source.fetchedAt && (source.failure || source.offline);
   return neverLoaded ? (
-    <ErrorState failure={source.failure} onRetry={source.refresh} compact={empty.compact} />
+    <ErrorState
+      failure={source.failure}
+      onRetry={source.refresh}
+      compact={empty.compact}
+    />
   ) : (
     <EmptyState {...empty} />
   );

@@ -22,18 +22,28 @@ export function Fact({ label, value, icon }: FactProps): ReactElement {
       {icon && <IconTile name={icon} />}
       <View style={shrink}>
         <Text variant="caption">{label}</Text>
-        <Text variant="strong" selectable>{value}</Text>
+        <Text variant="strong" selectable>
+          {value}
+        </Text>
       </View>
     </Row>
   );
 }
 
 /** A small icon and a line of text on a card. */
-export function MetaLine({ icon, text }: { icon: IconName; text: string }): ReactElement {
+export function MetaLine({
+  icon,
+  text,
+}: {
+  icon: IconName;
+  text: string;
+}): ReactElement {
   return (
     <Row>
       <Icon name={icon} size={18} color={colors.muted} />
-      <Text variant="caption" style={shrink}>{text}</Text>
+      <Text variant="caption" style={shrink}>
+        {text}
+      </Text>
     </Row>
   );
 }

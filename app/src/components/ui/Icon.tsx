@@ -12,7 +12,11 @@ interface Props {
 }
 
 /** Decoration only: what holds it carries the label. */
-export function Icon({ name, size = sizes.icon, color = colors.indigo }: Props): ReactElement {
+export function Icon({
+  name,
+  size = sizes.icon,
+  color = colors.indigo,
+}: Props): ReactElement {
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       <MaterialCommunityIcons name={name} size={size} color={color} />

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme';
 
-const { indigo, action, amber, pink, surface, tint, hillFar, hillNear } = colors;
+const { indigo, action, amber, pink, surface, tint, hillFar, hillNear } =
+  colors;
 
 const subjects = {
   empty: (
@@ -42,7 +43,10 @@ const subjects = {
     <>
       <Path d="m60 74 26-8 28 8 26-8v46l-26 8-28-8-26 8Z" fill={surface} />
       <Path d="M86 66v46m28-38v46" />
-      <Path d="M100 92c-11-14-17-22-17-32a17 17 0 0 1 34 0c0 10-6 18-17 32Z" fill={pink} />
+      <Path
+        d="M100 92c-11-14-17-22-17-32a17 17 0 0 1 34 0c0 10-6 18-17 32Z"
+        fill={pink}
+      />
       <Circle cx={100} cy={60} r={6} fill={surface} />
     </>
   ),
@@ -63,7 +67,10 @@ const subjects = {
   ),
   offline: (
     <>
-      <Path d="M78 104a17 17 0 0 1-2-34 25 25 0 0 1 48 2 16 16 0 0 1-1 32Z" fill={surface} />
+      <Path
+        d="M78 104a17 17 0 0 1-2-34 25 25 0 0 1 48 2 16 16 0 0 1-1 32Z"
+        fill={surface}
+      />
       <Path d="m90 74 20 20m0-20L90 94" stroke={pink} strokeWidth={5} />
     </>
   ),
@@ -86,16 +93,31 @@ const pine = (x: number, y: number): string =>
   `M${x} ${y}l8 14h-4l7 12h-9v6h-4v-6h-9l7-12h-4Z`;
 
 /** A subject in front of the same hills. */
-export function Illustration({ name, width = 200 }: { name: IllustrationName; width?: number }): ReactElement {
+export function Illustration({
+  name,
+  width = 200,
+}: {
+  name: IllustrationName;
+  width?: number;
+}): ReactElement {
   return (
     <View aria-hidden>
       <Svg width={width} height={width * 0.7} viewBox="0 0 200 140">
         <Path d="M12 124a88 104 0 0 1 176 0Z" fill={tint} />
         <Circle cx={148} cy={58} r={9} fill={surface} />
         <Path d="m12 124 40-46 30 28 52-34 54 52Z" fill={hillFar} />
-        <Path d={pine(36, 92) + pine(162, 92) + pine(178, 94)} fill={hillNear} />
+        <Path
+          d={pine(36, 92) + pine(162, 92) + pine(178, 94)}
+          fill={hillNear}
+        />
         <Rect x={2} y={122} width={196} height={5} rx={2.5} fill={hillNear} />
-        <G stroke={indigo} strokeWidth={3.5} strokeLinecap="round" strokeLinejoin="round" fill="none">
+        <G
+          stroke={indigo}
+          strokeWidth={3.5}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+          fill="none"
+        >
           {subjects[name]}
         </G>
       </Svg>

@@ -1,5 +1,10 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 const fill = { flex: 1 };
 
@@ -21,10 +26,19 @@ export function KeyboardAware({ style, children }: Props): ReactElement {
       ref={frame}
       collapsable={false}
       pointerEvents="box-none"
-      onLayout={() => frame.current?.measure((_x, _y, _width, _height, _pageX, pageY) => setTop(pageY))}
+      onLayout={() =>
+        frame.current?.measure((_x, _y, _width, _height, _pageX, pageY) =>
+          setTop(pageY),
+        )
+      }
       style={fill}
     >
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} pointerEvents="box-none" style={[fill, style]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={top}
+        pointerEvents="box-none"
+        style={[fill, style]}
+      >
         {children}
       </KeyboardAvoidingView>
     </View>

@@ -5,7 +5,11 @@ import { ConfirmHost } from './Sheet/confirm';
 import { ToastHost } from './ToastHost';
 
 /** The theme, and the places where questions and toasts appear. */
-export function KitProvider({ children }: { children: ReactNode }): ReactElement {
+export function KitProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
   return (
     <PaperProvider theme={paperTheme}>
       <ConfirmHost />

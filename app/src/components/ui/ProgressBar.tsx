@@ -18,7 +18,9 @@ export function ProgressBar({ label, progress, tone }: Props): ReactElement {
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={progress === undefined ? undefined : Math.round(progress * 100)}
+      aria-valuenow={
+        progress === undefined ? undefined : Math.round(progress * 100)
+      }
     >
       <Bar
         progress={progress}

@@ -14,11 +14,28 @@ interface RowProps extends StackProps {
   justify?: ViewStyle['justifyContent'];
 }
 
-export function Stack({ gap = 'md', grow, style, ...rest }: StackProps): ReactElement {
-  return <View {...rest} style={[{ gap: spacing[gap] }, grow && { flex: 1 }, style]} />;
+export function Stack({
+  gap = 'md',
+  grow,
+  style,
+  ...rest
+}: StackProps): ReactElement {
+  return (
+    <View
+      {...rest}
+      style={[{ gap: spacing[gap] }, grow && { flex: 1 }, style]}
+    />
+  );
 }
 
-export function Row({ gap = 'sm', wrap, align = 'center', justify, style, ...rest }: RowProps): ReactElement {
+export function Row({
+  gap = 'sm',
+  wrap,
+  align = 'center',
+  justify,
+  style,
+  ...rest
+}: RowProps): ReactElement {
   const row: ViewStyle = {
     flexDirection: 'row',
     flexWrap: wrap ? 'wrap' : 'nowrap',

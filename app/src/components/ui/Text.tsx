@@ -8,7 +8,13 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-export function Text({ variant = 'body', tone, centered, style, ...rest }: Props): ReactElement {
+export function Text({
+  variant = 'body',
+  tone,
+  centered,
+  style,
+  ...rest
+}: Props): ReactElement {
   return (
     <NativeText
       {...rest}

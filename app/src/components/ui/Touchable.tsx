@@ -3,8 +3,16 @@ import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { colors } from '../../theme';
 
-export interface TouchableProps
-  extends Omit<PressableProps, 'style' | 'children' | 'disabled' | 'onPress' | 'onLongPress' | 'onPressIn' | 'onPressOut'> {
+export interface TouchableProps extends Omit<
+  PressableProps,
+  | 'style'
+  | 'children'
+  | 'disabled'
+  | 'onPress'
+  | 'onLongPress'
+  | 'onPressIn'
+  | 'onPressOut'
+> {
   onPress: () => void;
   onLongPress?: () => void;
   disabled?: boolean;
@@ -14,7 +22,12 @@ export interface TouchableProps
 }
 
 /** Anything that can be pressed: it has a role, and shows the press. */
-export function Touchable({ onDark, onPress, children, ...rest }: TouchableProps): ReactElement {
+export function Touchable({
+  onDark,
+  onPress,
+  children,
+  ...rest
+}: TouchableProps): ReactElement {
   return (
     <TouchableRipple
       role="button"

@@ -24,7 +24,16 @@ export { OfflineLabel } from './OfflineLabel';
 export { ProgressBar } from './ProgressBar';
 export { Screen } from './Screen';
 export { SearchBar, useSearch } from './SearchBar';
-export { confirm, Sheet, useSheet, type Question, type SheetControl, type SheetProps } from './Sheet';
+export {
+  confirm,
+  confirmDiscard,
+  Sheet,
+  useSheet,
+  useUnsavedInSheet,
+  type Question,
+  type SheetControl,
+  type SheetProps,
+} from './Sheet';
 export { Skeleton, SkeletonCards } from './Skeleton';
 export type { Source } from './source';
 export { Row, Stack } from './Stack';

@@ -11,7 +11,9 @@ export const calendar = {
   nextMonth: 'Next month',
   today: 'Today',
   dayLabel: (day: string, events: number): string =>
-    events === 0 ? day : `${day}, ${events} ${events === 1 ? 'event' : 'events'}`,
+    events === 0
+      ? day
+      : `${day}, ${events} ${events === 1 ? 'event' : 'events'}`,
   emptyMonth: 'No events this month.',
   emptyDay: 'No events on this day.',
   emptyDayMessage: 'Days with a dot have events.',

@@ -19,7 +19,11 @@ const icons: Record<TabName, [active: IconName, idle: IconName]> = {
   More: ['dots-horizontal-circle', 'dots-horizontal-circle-outline'],
 };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
+export function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement | null {
   const { can } = useSession();
   const keyboardShown = useKeyboardShown();
   const current = state.routes[state.index];
@@ -27,13 +31,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const clearOfHomeBar = { paddingBottom: insets.bottom };
 
   if (keyboardShown) return null;
-  if (shown && screens[shown]?.hideTabBar) return <View style={[styles.spacer, clearOfHomeBar]} />;
+  if (shown && screens[shown]?.hideTabBar)
+    return <View style={[styles.spacer, clearOfHomeBar]} />;
 
   function press(index: number): void {
     const route = state.routes[index];
     if (!route) return;
     // The tab's stack listens, and returns to its first screen on a second tap.
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.emit({
+      type: 'tabPress',
+      target: route.key,
+      canPreventDefault: true,
+    });
     if (index !== state.index) navigation.navigate(route.name);
   }
 
@@ -46,16 +55,34 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           const label = strings.common.tabs[tab];
           const color = selected ? colors.black : colors.muted;
           return (
-            <Touchable key={tab} role="tab" aria-label={locked ? strings.common.lockedLabel(label) : label} aria-selected={selected} onPress={() => press(index)} style={styles.tab}>
+            <Touchable
+              key={tab}
+              role="tab"
+              aria-label={locked ? strings.common.lockedLabel(label) : label}
+              aria-selected={selected}
+              onPress={() => press(index)}
+              style={styles.tab}
+            >
               <View style={[styles.iconPill, selected && styles.selectedPill]}>
-                <Icon name={icons[tab][selected ? 0 : 1]} size={sizes.tabIcon} color={color} />
+                <Icon
+                  name={icons[tab][selected ? 0 : 1]}
+                  size={sizes.tabIcon}
+                  color={color}
+                />
                 {locked && (
                   <View style={styles.lock}>
                     <Icon name="lock" size={11} color={colors.onDark} />
                   </View>
                 )}
               </View>
-              <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.15} style={[styles.label, { color }]}>{label}</Text>
+              <Text
+                variant="label"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.15}
+                style={[styles.label, { color }]}
+              >
+                {label}
+              </Text>
             </Touchable>
           );
         })}

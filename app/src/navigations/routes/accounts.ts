@@ -35,7 +35,8 @@ export const accountsRoutes: FeatureRoutes = {
     Verification: {
       component: VerificationScreen,
       title: verification.title,
-      access: 'signed_in', hideTabBar: true,
+      access: 'signed_in',
+      hideTabBar: true,
     },
     StaffConsole: {
       component: StaffConsoleScreen,

@@ -18,10 +18,35 @@ const { event, staff } = strings.calendar;
 
 export const calendarRoutes: FeatureRoutes = {
   screens: {
-    Calendar: { component: CalendarScreen, title: strings.common.tabs.Calendar, access: 'anyone' },
-    EventDetail: { component: EventDetailScreen, title: event, access: 'anyone' },
-    StaffEvents: { component: StaffEventsScreen, title: staff.title, access: 'staff' },
-    EventEditor: { component: EventEditorScreen, title: event, access: 'staff', hideTabBar: true, },
+    Calendar: {
+      component: CalendarScreen,
+      title: strings.common.tabs.Calendar,
+      access: 'anyone',
+    },
+    EventDetail: {
+      component: EventDetailScreen,
+      title: event,
+      access: 'anyone',
+    },
+    StaffEvents: {
+      component: StaffEventsScreen,
+      title: staff.title,
+      access: 'staff',
+    },
+    EventEditor: {
+      component: EventEditorScreen,
+      title: event,
+      access: 'staff',
+      hideTabBar: true,
+    },
   },
-  staffMenu: [{ screen: 'StaffEvents', label: staff.title, description: staff.description, icon: 'calendar-edit', order: 50 }],
+  staffMenu: [
+    {
+      screen: 'StaffEvents',
+      label: staff.title,
+      description: staff.description,
+      icon: 'calendar-edit',
+      order: 50,
+    },
+  ],
 };

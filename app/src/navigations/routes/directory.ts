@@ -16,9 +16,30 @@ const { staff } = strings.directory;
 
 export const directoryRoutes: FeatureRoutes = {
   screens: {
-    Directory: { component: DirectoryScreen, title: strings.common.tabs.Directory, access: 'anyone' },
-    StaffContacts: { component: StaffContactsScreen, title: staff.title, access: 'staff' },
-    ContactEditor: { component: ContactEditorScreen, title: staff.editor, access: 'staff', hideTabBar: true, },
+    Directory: {
+      component: DirectoryScreen,
+      title: strings.common.tabs.Directory,
+      access: 'anyone',
+    },
+    StaffContacts: {
+      component: StaffContactsScreen,
+      title: staff.title,
+      access: 'staff',
+    },
+    ContactEditor: {
+      component: ContactEditorScreen,
+      title: staff.editor,
+      access: 'staff',
+      hideTabBar: true,
+    },
   },
-  staffMenu: [{ screen: 'StaffContacts', label: staff.title, description: staff.description, icon: 'phone-outline', order: 100 }],
+  staffMenu: [
+    {
+      screen: 'StaffContacts',
+      label: staff.title,
+      description: staff.description,
+      icon: 'phone-outline',
+      order: 100,
+    },
+  ],
 };

@@ -1,9 +1,20 @@
 import { formatDay } from '@hunting/core/dates';
-import { eventCategories, eventsByDay, monthOf, type EventCategory } from '@hunting/core/events';
+import {
+  eventCategories,
+  eventsByDay,
+  monthOf,
+  type EventCategory,
+} from '@hunting/core/events';
 import { useMemo, useState, type ReactElement } from 'react';
 import { eventsList } from '../../api/events';
 import { EventCard } from '../../components/EventCard';
-import { Chips, List, SectionTitle, SkeletonCards, type Choice } from '../../components/ui';
+import {
+  Chips,
+  List,
+  SectionTitle,
+  SkeletonCards,
+  type Choice,
+} from '../../components/ui';
 import { useFederation } from '../../context';
 import type { ScreenProps } from '../../helpers/navigation';
 import { useCachedList } from '../../hooks/useCached';
@@ -19,7 +30,9 @@ const filters: Choice<Filter>[] = [
   ...eventCategories.map((value) => ({ value, label: text.categories[value] })),
 ];
 
-export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactElement {
+export function CalendarScreen({
+  navigation,
+}: ScreenProps<'Calendar'>): ReactElement {
   const { today, timeZone } = useFederation();
   const events = useCachedList(eventsList);
   const [filter, setFilter] = useState<Filter>('all');
@@ -27,7 +40,14 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
   const month = chosen.month ?? monthOf(today);
 
   const byDay = useMemo(
-    () => eventsByDay(events.items.filter(({ category }) => filter === 'all' || category === filter), month, timeZone),
+    () =>
+      eventsByDay(
+        events.items.filter(
+          ({ category }) => filter === 'all' || category === filter,
+        ),
+        month,
+        timeZone,
+      ),
     [events.items, filter, month, timeZone],
   );
   const [firstBusyDay = `${month}-01`] = byDay.keys();
@@ -36,7 +56,14 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
   return (
     <List
       source={events}
-      toolbar={<Chips label={text.filter} options={filters} value={filter} onChange={setFilter} />}
+      toolbar={
+        <Chips
+          label={text.filter}
+          options={filters}
+          value={filter}
+          onChange={setFilter}
+        />
+      }
       header={
         <>
           <MonthCard
@@ -46,16 +73,25 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
             onMonth={(next) => setChosen({ month: next })}
             onDay={(next) => setChosen({ month, day: next })}
           />
-          {byDay.size > 0 && <SectionTitle title={formatDay(day, 'dddd D MMMM')} />}
+          {byDay.size > 0 && (
+            <SectionTitle title={formatDay(day, 'dddd D MMMM')} />
+          )}
         </>
       }
       items={byDay.get(day)}
-      renderItem={(event) => <EventCard event={event} onPress={() => navigation.navigate('EventDetail', { id: event.id })} />}
+      renderItem={(event) => (
+        <EventCard
+          event={event}
+          onPress={() => navigation.navigate('EventDetail', { id: event.id })}
+        />
+      )}
       skeleton={<SkeletonCards count={1} />}
       empty={{
         compact: true,
         illustration: 'calendar',
-        ...(byDay.size === 0 ? { title: text.emptyMonth } : { title: text.emptyDay, message: text.emptyDayMessage }),
+        ...(byDay.size === 0
+          ? { title: text.emptyMonth }
+          : { title: text.emptyDay, message: text.emptyDayMessage }),
       }}
     />
   );

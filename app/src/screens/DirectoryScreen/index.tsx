@@ -10,7 +10,8 @@ import { strings } from '../../i18n';
 const text = strings.directory;
 
 async function call({ phone_e164, phone_display }: Contact): Promise<void> {
-  if (!(await dial(phone_e164))) toast.info(text.notDialled, text.dialByHand(phone_display));
+  if (!(await dial(phone_e164)))
+    toast.info(text.notDialled, text.dialByHand(phone_display));
 }
 
 async function copy({ phone_e164 }: Contact): Promise<void> {
@@ -26,9 +27,19 @@ export function DirectoryScreen(): ReactElement {
         <Card>
           <Row>
             <ContactSummary contact={contact} />
-            <IconButton variant="tonal" icon="content-copy" label={text.copy(contact.name)} onPress={() => void copy(contact)} />
+            <IconButton
+              variant="tonal"
+              icon="content-copy"
+              label={text.copy(contact.name)}
+              onPress={() => void copy(contact)}
+            />
             {canDial && (
-              <IconButton variant={contact.group === 'emergency' ? 'urgent' : 'filled'} icon="phone" label={text.call(contact.name)} onPress={() => void call(contact)} />
+              <IconButton
+                variant={contact.group === 'emergency' ? 'urgent' : 'filled'}
+                icon="phone"
+                label={text.call(contact.name)}
+                onPress={() => void call(contact)}
+              />
             )}
           </Row>
         </Card>

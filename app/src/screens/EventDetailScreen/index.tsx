@@ -2,7 +2,15 @@ import type { ReactElement } from 'react';
 import { eventsList } from '../../api/events';
 import { CategoryBadge } from '../../components/EventCard';
 import { eventTimes } from '../../components/EventCard/eventLooks';
-import { Button, Card, Fact, Placeholder, Screen, Stack, Text } from '../../components/ui';
+import {
+  Button,
+  Card,
+  Fact,
+  Placeholder,
+  Screen,
+  Stack,
+  Text,
+} from '../../components/ui';
 import { useFederation } from '../../context';
 import type { ScreenProps } from '../../helpers/navigation';
 import { useCachedList } from '../../hooks/useCached';
@@ -10,7 +18,10 @@ import { strings } from '../../i18n';
 
 const text = strings.calendar;
 
-export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetail'>): ReactElement {
+export function EventDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'EventDetail'>): ReactElement {
   const { timeZone } = useFederation();
   const events = useCachedList(eventsList);
   const event = events.items.find(({ id }) => id === route.params.id);
@@ -28,9 +39,21 @@ export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetai
       <Card>
         <Stack>
           <CategoryBadge category={event.category} />
-          <Text role="heading" variant="heading">{event.title}</Text>
-          <Fact icon="clock-outline" label={text.when} value={eventTimes(event, timeZone)} />
-          {event.place !== null && <Fact icon="map-marker-outline" label={text.place} value={event.place} />}
+          <Text role="heading" variant="heading">
+            {event.title}
+          </Text>
+          <Fact
+            icon="clock-outline"
+            label={text.when}
+            value={eventTimes(event, timeZone)}
+          />
+          {event.place !== null && (
+            <Fact
+              icon="map-marker-outline"
+              label={text.place}
+              value={event.place}
+            />
+          )}
         </Stack>
       </Card>
       {event.description !== '' && (
@@ -39,7 +62,13 @@ export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetai
         </Card>
       )}
       {competition_id !== null && (
-        <Button icon="trophy-outline" label={text.openCompetition} onPress={() => navigation.navigate('CompetitionDetail', { id: competition_id })} />
+        <Button
+          icon="trophy-outline"
+          label={text.openCompetition}
+          onPress={() =>
+            navigation.navigate('CompetitionDetail', { id: competition_id })
+          }
+        />
       )}
     </Screen>
   );

@@ -12,5 +12,8 @@ const linkable = defineList({
 });
 
 export function useCompetitionChoices(): Choice[] {
-  return useCachedList(linkable).items.map(({ id, title, date }) => ({ value: id, label: `${title}, ${formatDay(date)}` }));
+  return useCachedList(linkable).items.map(({ id, title, date }) => ({
+    value: id,
+    label: `${title}, ${formatDay(date)}`,
+  }));
 }

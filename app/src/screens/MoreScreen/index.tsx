@@ -1,7 +1,15 @@
 import { use, type ReactElement } from 'react';
 import { AccountSummary } from '../../components/AccountSummary';
 import { Menu } from '../../components/Menu';
-import { Button, Card, Icon, MenuRow, Row, Screen, Text } from '../../components/ui';
+import {
+  Button,
+  Card,
+  Icon,
+  MenuRow,
+  Row,
+  Screen,
+  Text,
+} from '../../components/ui';
 import { useFederation, useSession } from '../../context';
 import { MenusContext } from '../../context/menus';
 import type { ScreenProps } from '../../helpers/navigation';
@@ -17,7 +25,10 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
   return (
     <Screen>
       {profile ? (
-        <Card accessibilityLabel={strings.accounts.profile.title} onPress={() => navigation.navigate('Profile')}>
+        <Card
+          accessibilityLabel={strings.accounts.profile.title}
+          onPress={() => navigation.navigate('Profile')}
+        >
           <Row>
             <AccountSummary profile={profile} />
             <Icon name="chevron-right" color={colors.muted} />
@@ -26,16 +37,27 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
       ) : (
         <Card title={more.guestTitle}>
           <Text>{expired ? gate.signedOutMessage : more.guestMessage}</Text>
-          <Button label={strings.accounts.signIn} icon="login" onPress={() => navigation.navigate('Welcome')} />
+          <Button
+            label={strings.accounts.signIn}
+            icon="login"
+            onPress={() => navigation.navigate('Welcome')}
+          />
         </Card>
       )}
       {can('staff') && (
         <Card flush>
-          <MenuRow icon="shield-account-outline" label={staff.console} description={more.staffDescription} onPress={() => navigation.navigate('StaffConsole')} />
+          <MenuRow
+            icon="shield-account-outline"
+            label={staff.console}
+            description={more.staffDescription}
+            onPress={() => navigation.navigate('StaffConsole')}
+          />
         </Card>
       )}
       <Menu items={moreMenu} />
-      <Text variant="caption" centered>{name}</Text>
+      <Text variant="caption" centered>
+        {name}
+      </Text>
     </Screen>
   );
 }

@@ -15,7 +15,10 @@ export function LeaveCard(): ReactElement {
   const leaving = useAction(text.notSignedOut, async () => {
     const sure = await confirm({
       title: text.signOutTitle,
-      message: unsent > 0 ? `${text.unsent(unsent)}\n\n${text.signOutMessage}` : text.signOutMessage,
+      message:
+        unsent > 0
+          ? `${text.unsent(unsent)}\n\n${text.signOutMessage}`
+          : text.signOutMessage,
       confirmLabel: text.signOut,
     });
     if (!sure) return;
@@ -25,7 +28,12 @@ export function LeaveCard(): ReactElement {
   });
 
   const deleting = useAction(strings.common.notDeleted, async () => {
-    const sure = await confirm({ title: text.deleteTitle, message: text.deleteMessage, confirmLabel: text.deleteConfirm, destructive: true });
+    const sure = await confirm({
+      title: text.deleteTitle,
+      message: text.deleteMessage,
+      confirmLabel: text.deleteConfirm,
+      destructive: true,
+    });
     if (!sure) return;
     await deleteAccount();
     resetNavigation();
@@ -35,9 +43,22 @@ export function LeaveCard(): ReactElement {
   const busy = leaving.running || deleting.running;
   return (
     <Card flush>
-      <MenuRow icon="logout" label={text.signOut} trailing={null} disabled={busy} onPress={leaving.run} />
+      <MenuRow
+        icon="logout"
+        label={text.signOut}
+        trailing={null}
+        disabled={busy}
+        onPress={leaving.run}
+      />
       <Divider />
-      <MenuRow icon="trash-can-outline" tone="danger" label={text.deleteAccount} trailing={null} disabled={busy} onPress={deleting.run} />
+      <MenuRow
+        icon="trash-can-outline"
+        tone="danger"
+        label={text.deleteAccount}
+        trailing={null}
+        disabled={busy}
+        onPress={deleting.run}
+      />
     </Card>
   );
 }

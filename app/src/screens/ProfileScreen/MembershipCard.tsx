@@ -9,7 +9,11 @@ import { strings } from '../../i18n';
 
 const { gate, verification, profile: text } = strings.accounts;
 
-export function MembershipCard({ profile }: { profile: Profile }): ReactElement {
+export function MembershipCard({
+  profile,
+}: {
+  profile: Profile;
+}): ReactElement {
   const navigation = useAppNavigation();
   const { today } = useFederation();
   const step = useMembershipStep();
@@ -20,15 +24,29 @@ export function MembershipCard({ profile }: { profile: Profile }): ReactElement 
   return (
     <Card title={text.membership}>
       <Stack>
-        {licence_number !== null && <Fact icon="card-account-details-outline" label={verification.licence} value={licence_number} />}
+        {licence_number !== null && (
+          <Fact
+            icon="card-account-details-outline"
+            label={verification.licence}
+            value={licence_number}
+          />
+        )}
         {membership_expires !== null && (
           <Fact
             icon="calendar-check-outline"
-            label={membership_expires < today ? text.expiredOn : text.validUntil}
+            label={
+              membership_expires < today ? text.expiredOn : text.validUntil
+            }
             value={formatDay(membership_expires, 'D MMMM YYYY')}
           />
         )}
-        {rejection_reason !== null && !waiting && <Notice tone="danger" title={gate.rejected.title} message={gate.reason(rejection_reason)} />}
+        {rejection_reason !== null && !waiting && (
+          <Notice
+            tone="danger"
+            title={gate.rejected.title}
+            message={gate.reason(rejection_reason)}
+          />
+        )}
         {renewing ? (
           <Notice icon="clock-outline" message={text.renewalWaiting} />
         ) : (

@@ -9,17 +9,36 @@ import { strings } from '../../i18n';
 
 const { notifications, toggles } = strings.accounts.profile;
 
-function Toggle({ name, saved }: { name: keyof ProfileChanges; saved: boolean }): ReactElement {
+function Toggle({
+  name,
+  saved,
+}: {
+  name: keyof ProfileChanges;
+  saved: boolean;
+}): ReactElement {
   const { setProfile } = useSession();
   const [wanted, setWanted] = useState(saved);
-  const { run, running } = useAction(strings.common.notSaved, async (value: boolean) => {
-    setWanted(value);
-    setProfile(await changeProfile({ [name]: value }));
-  });
-  return <SwitchRow label={toggles[name]} value={running ? wanted : saved} onChange={(value) => running || run(value)} />;
+  const { run, running } = useAction(
+    strings.common.notSaved,
+    async (value: boolean) => {
+      setWanted(value);
+      setProfile(await changeProfile({ [name]: value }));
+    },
+  );
+  return (
+    <SwitchRow
+      label={toggles[name]}
+      value={running ? wanted : saved}
+      onChange={(value) => running || run(value)}
+    />
+  );
 }
 
-export function NotificationsCard({ profile }: { profile: Profile }): ReactElement {
+export function NotificationsCard({
+  profile,
+}: {
+  profile: Profile;
+}): ReactElement {
   return (
     <Card title={notifications}>
       {(Object.keys(toggles) as (keyof typeof toggles)[]).map((name) => (

@@ -4,12 +4,21 @@ import { Card, Icon, Row } from '../../components/ui';
 import type { ScreenProps } from '../../helpers/navigation';
 import { strings } from '../../i18n';
 
-export function StaffContactsScreen({ navigation }: ScreenProps<'StaffContacts'>): ReactElement {
+export function StaffContactsScreen({
+  navigation,
+}: ScreenProps<'StaffContacts'>): ReactElement {
   return (
     <ContactList
-      action={{ label: strings.directory.staff.add, onPress: () => navigation.navigate('ContactEditor') }}
+      action={{
+        label: strings.directory.staff.add,
+        onPress: () => navigation.navigate('ContactEditor'),
+      }}
       renderItem={(contact) => (
-        <Card onPress={() => navigation.navigate('ContactEditor', { id: contact.id })}>
+        <Card
+          onPress={() =>
+            navigation.navigate('ContactEditor', { id: contact.id })
+          }
+        >
           <Row>
             <ContactSummary contact={contact} />
             <Icon name="pencil-outline" />

@@ -10,15 +10,27 @@ import { strings } from '../../i18n';
 
 const text = strings.calendar.staff;
 
-export function StaffEventsScreen({ navigation }: ScreenProps<'StaffEvents'>): ReactElement {
+export function StaffEventsScreen({
+  navigation,
+}: ScreenProps<'StaffEvents'>): ReactElement {
   const { today, timeZone } = useFederation();
   const events = useCachedList(eventsList);
   const sections = useMemo(() => {
     const midnight = startOfDayIn(timeZone, today);
-    const byStart = [...events.items].sort((a, b) => Date.parse(a.starts_at) - Date.parse(b.starts_at));
+    const byStart = [...events.items].sort(
+      (a, b) => Date.parse(a.starts_at) - Date.parse(b.starts_at),
+    );
     return [
-      { title: text.coming, items: byStart.filter(({ ends_at }) => Date.parse(ends_at) >= midnight) },
-      { title: text.past, items: byStart.filter(({ ends_at }) => Date.parse(ends_at) < midnight).reverse() },
+      {
+        title: text.coming,
+        items: byStart.filter(({ ends_at }) => Date.parse(ends_at) >= midnight),
+      },
+      {
+        title: text.past,
+        items: byStart
+          .filter(({ ends_at }) => Date.parse(ends_at) < midnight)
+          .reverse(),
+      },
     ];
   }, [events.items, today, timeZone]);
 
@@ -26,9 +38,21 @@ export function StaffEventsScreen({ navigation }: ScreenProps<'StaffEvents'>): R
     <List
       source={events}
       sections={sections}
-      renderItem={(event) => <EventCard event={event} onPress={() => navigation.navigate('EventEditor', { id: event.id })} />}
-      empty={{ illustration: 'calendar', title: text.empty, message: text.emptyMessage }}
-      action={{ label: text.add, onPress: () => navigation.navigate('EventEditor') }}
+      renderItem={(event) => (
+        <EventCard
+          event={event}
+          onPress={() => navigation.navigate('EventEditor', { id: event.id })}
+        />
+      )}
+      empty={{
+        illustration: 'calendar',
+        title: text.empty,
+        message: text.emptyMessage,
+      }}
+      action={{
+        label: text.add,
+        onPress: () => navigation.navigate('EventEditor'),
+      }}
     />
   );
 }

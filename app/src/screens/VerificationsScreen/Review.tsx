@@ -16,7 +16,14 @@ import {
   useSubmit,
   useZodForm,
 } from '../../components/form';
-import { Button, Divider, Fact, Notice, toast, useUnsavedInSheet } from '../../components/ui';
+import {
+  Button,
+  Divider,
+  Fact,
+  Notice,
+  toast,
+  useUnsavedInSheet,
+} from '../../components/ui';
 import { useFederation } from '../../context';
 import { strings } from '../../i18n';
 import { NationalIdCheck } from './NationalIdCheck';

@@ -17,15 +17,26 @@ export function DigitBoxes({ code, wrong, onChange }: Props): ReactElement {
     <View>
       <View aria-hidden style={styles.digits}>
         {Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => (
-          <View key={index} style={[styles.digit, wrong && styles.wrongDigit, index === code.length && styles.nextDigit]}>
-            <Text variant="heading" maxFontSizeMultiplier={1.5}>{code[index]}</Text>
+          <View
+            key={index}
+            style={[
+              styles.digit,
+              wrong && styles.wrongDigit,
+              index === code.length && styles.nextDigit,
+            ]}
+          >
+            <Text variant="heading" maxFontSizeMultiplier={1.5}>
+              {code[index]}
+            </Text>
           </View>
         ))}
       </View>
       <TextInput
         aria-label={strings.accounts.code.label}
         value={code}
-        onChangeText={(typed) => onChange(typed.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))}
+        onChangeText={(typed) =>
+          onChange(typed.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))
+        }
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

@@ -12,11 +12,16 @@ interface Props {
 }
 
 export function EmailField({ control, onSubmit }: Props): ReactElement {
-  const { field: { value, onChange }, fieldState: { error } } = useController({ control, name: 'email' });
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control, name: 'email' });
   const label = strings.accounts.welcome.email;
   return (
     <Stack gap="xs">
-      <Text variant="label" style={styles.white}>{label}</Text>
+      <Text variant="label" style={styles.white}>
+        {label}
+      </Text>
       <TextInput
         aria-label={label}
         value={value}
@@ -30,7 +35,9 @@ export function EmailField({ control, onSubmit }: Props): ReactElement {
         selectionColor={colors.onDarkMuted}
         style={styles.email}
       />
-      {error?.message !== undefined && <Notice tone="danger" message={error.message} />}
+      {error?.message !== undefined && (
+        <Notice tone="danger" message={error.message} />
+      )}
     </Stack>
   );
 }

@@ -11,13 +11,26 @@ interface Props {
   loading?: boolean;
 }
 
-export function Pill({ label, onPress, outlined, loading }: Props): ReactElement {
+export function Pill({
+  label,
+  onPress,
+  outlined,
+  loading,
+}: Props): ReactElement {
   return (
-    <Touchable aria-label={label} onDark={outlined} disabled={loading} onPress={onPress} style={[styles.pill, outlined && styles.outlined]}>
+    <Touchable
+      aria-label={label}
+      onDark={outlined}
+      disabled={loading}
+      onPress={onPress}
+      style={[styles.pill, outlined && styles.outlined]}
+    >
       {loading ? (
         <ActivityIndicator aria-hidden color={colors.indigo} />
       ) : (
-        <Text variant="title" centered style={outlined && styles.white}>{label}</Text>
+        <Text variant="title" centered style={outlined && styles.white}>
+          {label}
+        </Text>
       )}
     </Touchable>
   );

@@ -5,7 +5,17 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { requestCode } from '../../api/accounts';
 import { useSubmit, useZodForm } from '../../components/form';
-import { Icon, KeyboardAware, Logo, Notice, Row, Stack, Text, useSheet, type IconName } from '../../components/ui';
+import {
+  Icon,
+  KeyboardAware,
+  Logo,
+  Notice,
+  Row,
+  Stack,
+  Text,
+  useSheet,
+  type IconName,
+} from '../../components/ui';
 import { useFederation, useSession } from '../../context';
 import { useAppNavigation } from '../../helpers/navigation';
 import { usePreference, type Preference } from '../../hooks/usePreference';
@@ -17,7 +27,10 @@ import { EmailField } from './EmailField';
 import { Pill } from './Pill';
 import { styles } from './styles';
 
-export const welcomeSeen: Preference<boolean> = { name: 'welcome-seen', initial: false };
+export const welcomeSeen: Preference<boolean> = {
+  name: 'welcome-seen',
+  initial: false,
+};
 
 const SHORT_SCREEN = 700;
 
@@ -29,7 +42,10 @@ const openFeatures: [IconName, string][] = [
   ['phone-outline', text.directory],
 ];
 
-const verificationOverCalendar = { screen: 'CalendarTab', params: { screen: 'Verification', initial: false } };
+const verificationOverCalendar = {
+  screen: 'CalendarTab',
+  params: { screen: 'Verification', initial: false },
+};
 
 export function WelcomeScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -49,14 +65,22 @@ export function WelcomeScreen(): ReactElement {
     setSheetShown(true);
     sheet.open();
   }
-  const { submit, submitting, problem } = useSubmit(form, ({ email }) => sendCode(email));
+  const { submit, submitting, problem } = useSubmit(form, ({ email }) =>
+    sendCode(email),
+  );
 
   const signedIn = profile !== null && !sheetShown;
-  const unverified = profile?.membership_status === 'none' && profile.role !== 'staff';
+  const unverified =
+    profile?.membership_status === 'none' && profile.role !== 'staff';
   useEffect(() => {
     if (!signedIn) return;
     setSeen(true);
-    navigation.dispatch(StackActions.popTo('Tabs', unverified ? verificationOverCalendar : undefined));
+    navigation.dispatch(
+      StackActions.popTo(
+        'Tabs',
+        unverified ? verificationOverCalendar : undefined,
+      ),
+    );
   }, [signedIn, unverified, navigation, setSeen]);
 
   function continueAsGuest(): void {
@@ -67,29 +91,57 @@ export function WelcomeScreen(): ReactElement {
   return (
     <View style={[styles.ground, { paddingTop: top }]}>
       <KeyboardAware>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, { paddingBottom: bottom + styles.content.padding }]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: bottom + styles.content.padding },
+          ]}
+        >
           <Stack style={styles.centred}>
             <Logo size={height < SHORT_SCREEN ? 64 : 128} />
-            <Text role="heading" variant="display" centered maxFontSizeMultiplier={1.2} style={styles.white}>
-              <Text variant="heading" maxFontSizeMultiplier={1.2} style={styles.pale}>{`${text.greeting}\n`}</Text>
+            <Text
+              role="heading"
+              variant="display"
+              centered
+              maxFontSizeMultiplier={1.2}
+              style={styles.white}
+            >
+              <Text
+                variant="heading"
+                maxFontSizeMultiplier={1.2}
+                style={styles.pale}
+              >{`${text.greeting}\n`}</Text>
               {name}
             </Text>
           </Stack>
 
           <Stack>
-            <Text centered style={styles.pale}>{text.signInHint}</Text>
+            <Text centered style={styles.pale}>
+              {text.signInHint}
+            </Text>
             <EmailField control={form.control} onSubmit={submit} />
-            {problem !== undefined && <Notice tone="danger" message={problem} />}
+            {problem !== undefined && (
+              <Notice tone="danger" message={problem} />
+            )}
             <Pill label={text.sendCode} loading={submitting} onPress={submit} />
           </Stack>
 
           <Stack>
             <Pill outlined label={text.guest} onPress={continueAsGuest} />
-            <Row wrap justify="center" gap="md" role="group" aria-label={text.openFeatures}>
+            <Row
+              wrap
+              justify="center"
+              gap="md"
+              role="group"
+              aria-label={text.openFeatures}
+            >
               {openFeatures.map(([icon, label]) => (
                 <Row key={icon} gap="xs">
                   <Icon name={icon} size={18} color={colors.onDarkMuted} />
-                  <Text variant="caption" style={styles.pale}>{label}</Text>
+                  <Text variant="caption" style={styles.pale}>
+                    {label}
+                  </Text>
                 </Row>
               ))}
             </Row>
@@ -106,7 +158,12 @@ export function WelcomeScreen(): ReactElement {
           )}
         </ScrollView>
       </KeyboardAware>
-      <CodeSheet {...sheet.props} onHidden={() => setSheetShown(false)} sent={sent} onResend={() => sendCode(sent.email)} />
+      <CodeSheet
+        {...sheet.props}
+        onHidden={() => setSheetShown(false)}
+        sent={sent}
+        onResend={() => sendCode(sent.email)}
+      />
     </View>
   );
 }

@@ -1,4 +1,6 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import moment from 'moment';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
@@ -9,11 +11,21 @@ import type { DateInputProps } from './types';
 
 // Read and written in local parts. Through UTC, a date lands a day off.
 const modes = {
-  date: { stored: 'YYYY-MM-DD', shown: 'D MMM YYYY', icon: 'calendar-blank-outline' },
+  date: {
+    stored: 'YYYY-MM-DD',
+    shown: 'D MMM YYYY',
+    icon: 'calendar-blank-outline',
+  },
   time: { stored: 'HH:mm', shown: 'HH:mm', icon: 'clock-outline' },
 } as const;
 
-export function DateInput({ label, mode, value, onChange, invalid }: DateInputProps): ReactElement {
+export function DateInput({
+  label,
+  mode,
+  value,
+  onChange,
+  invalid,
+}: DateInputProps): ReactElement {
   const { stored, shown, icon } = modes[mode];
   const current = value === '' ? moment() : moment(value, stored);
   const sheet = useSheet();
@@ -22,7 +34,12 @@ export function DateInput({ label, mode, value, onChange, invalid }: DateInputPr
 
   function open(): void {
     if (Platform.OS === 'android') {
-      DateTimePickerAndroid.open({ mode, value: current.toDate(), is24Hour: true, onValueChange: (_event, date) => pick(date) });
+      DateTimePickerAndroid.open({
+        mode,
+        value: current.toDate(),
+        is24Hour: true,
+        onValueChange: (_event, date) => pick(date),
+      });
     } else {
       setTurnedTo(current.toDate());
       sheet.open();
@@ -31,7 +48,14 @@ export function DateInput({ label, mode, value, onChange, invalid }: DateInputPr
 
   return (
     <>
-      <PickerBox label={label} value={value === '' ? undefined : current.format(shown)} placeholder={strings.common.choose} icon={icon} invalid={invalid} onPress={open} />
+      <PickerBox
+        label={label}
+        value={value === '' ? undefined : current.format(shown)}
+        placeholder={strings.common.choose}
+        icon={icon}
+        invalid={invalid}
+        onPress={open}
+      />
       {Platform.OS === 'ios' && (
         <Sheet
           {...sheet.props}

@@ -16,7 +16,13 @@ const look: CSSProperties = {
   font: `${typography.body.fontSize}px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif`,
 };
 
-export function DateInput({ label, mode, value, onChange, invalid }: DateInputProps): ReactElement {
+export function DateInput({
+  label,
+  mode,
+  value,
+  onChange,
+  invalid,
+}: DateInputProps): ReactElement {
   return (
     <input
       type={mode}

@@ -12,14 +12,22 @@ export interface FrameProps {
 }
 
 /** The label above a control, and its error or hint below. */
-export function FieldFrame({ label, hint, error, counter, children }: FrameProps): ReactElement {
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  counter,
+  children,
+}: FrameProps): ReactElement {
   return (
     <Stack gap="xs">
       <Text variant="label">{label}</Text>
       {children}
       {Boolean(error ?? hint ?? counter) && (
         <Row align="flex-start">
-          {error !== undefined && <Icon name="alert-circle-outline" size={20} color={colors.danger} />}
+          {error !== undefined && (
+            <Icon name="alert-circle-outline" size={20} color={colors.danger} />
+          )}
           <Text
             variant="caption"
             role={error === undefined ? undefined : 'alert'}
@@ -45,10 +53,26 @@ interface BoxProps {
 }
 
 /** Looks like a text field, and opens a picker. */
-export function PickerBox({ label, value, placeholder, icon, invalid, onPress }: BoxProps): ReactElement {
+export function PickerBox({
+  label,
+  value,
+  placeholder,
+  icon,
+  invalid,
+  onPress,
+}: BoxProps): ReactElement {
   return (
-    <Touchable aria-label={`${label}: ${value ?? placeholder}`} onPress={onPress} style={[styles.box, styles.picker, invalid && styles.invalid]}>
-      <Text tone={value === undefined ? 'neutral' : undefined} style={styles.fill}>{value ?? placeholder}</Text>
+    <Touchable
+      aria-label={`${label}: ${value ?? placeholder}`}
+      onPress={onPress}
+      style={[styles.box, styles.picker, invalid && styles.invalid]}
+    >
+      <Text
+        tone={value === undefined ? 'neutral' : undefined}
+        style={styles.fill}
+      >
+        {value ?? placeholder}
+      </Text>
       <Icon name={icon} color={colors.muted} />
     </Touchable>
   );

@@ -12,9 +12,21 @@ interface Props {
 }
 
 /** The whole row is the switch: the platform's own is too small for a glove. */
-export function SwitchRow({ label, hint, value, onChange }: Props): ReactElement {
+export function SwitchRow({
+  label,
+  hint,
+  value,
+  onChange,
+}: Props): ReactElement {
   return (
-    <Touchable role="switch" aria-label={label} aria-checked={value} accessibilityHint={hint} onPress={() => onChange(!value)} style={styles.row}>
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={hint}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
       <Stack grow style={styles.texts}>
         <Text variant="strong">{label}</Text>
         {hint !== undefined && <Text variant="caption">{hint}</Text>}

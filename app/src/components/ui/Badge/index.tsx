@@ -16,7 +16,9 @@ export function Badge({ label, tone = 'neutral', icon }: Props): ReactElement {
   return (
     <View style={[styles.badge, { backgroundColor: tones[tone].soft }]}>
       {icon && <Icon name={icon} size={16} color={tones[tone].text} />}
-      <Text variant="label" tone={tone} style={styles.label}>{label}</Text>
+      <Text variant="label" tone={tone} style={styles.label}>
+        {label}
+      </Text>
     </View>
   );
 }

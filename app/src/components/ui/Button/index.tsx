@@ -1,5 +1,9 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import type { IconName } from '../../../constants/icons';
 import { colors, tones } from '../../../theme';
 import { Icon } from '../Icon';
@@ -15,7 +19,11 @@ const looks = {
   text: { fill: transparent, edge: transparent, ink: primary },
   danger: { fill: danger, edge: danger, ink: onDark },
   dangerText: { fill: transparent, edge: transparent, ink: danger },
-  disabled: { fill: tones.neutral.soft, edge: tones.neutral.soft, ink: tones.neutral.text },
+  disabled: {
+    fill: tones.neutral.soft,
+    edge: tones.neutral.soft,
+    ink: tones.neutral.text,
+  },
 };
 
 export interface ButtonProps {
@@ -32,7 +40,14 @@ export interface ButtonProps {
 
 /** Unlike Paper's button, its label wraps when the text is large. */
 export function Button({
-  label, onPress, variant = 'primary', icon, loading = false, disabled = false, accessibilityLabel, style,
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  loading = false,
+  disabled = false,
+  accessibilityLabel,
+  style,
 }: ButtonProps): ReactElement {
   const { fill, edge, ink } = looks[disabled ? 'disabled' : variant];
   return (
@@ -42,7 +57,11 @@ export function Button({
       disabled={disabled || loading}
       onDark={ink === onDark}
       onPress={onPress}
-      style={[styles.button, { backgroundColor: fill, borderColor: edge }, style]}
+      style={[
+        styles.button,
+        { backgroundColor: fill, borderColor: edge },
+        style,
+      ]}
     >
       {loading ? (
         <ActivityIndicator aria-hidden color={ink} />

@@ -17,7 +17,14 @@ interface Props {
 }
 
 /** It has no margin: `Screen` and `List` space their children. */
-export function Card({ title, onPress, flush, style, children, ...rest }: Props): ReactElement {
+export function Card({
+  title,
+  onPress,
+  flush,
+  style,
+  children,
+  ...rest
+}: Props): ReactElement {
   const look = [styles.card, flush ? styles.flush : styles.padded, style];
   const content = (
     <>
@@ -30,8 +37,12 @@ export function Card({ title, onPress, flush, style, children, ...rest }: Props)
     </>
   );
   return onPress ? (
-    <Touchable {...rest} onPress={onPress} style={look}>{content}</Touchable>
+    <Touchable {...rest} onPress={onPress} style={look}>
+      {content}
+    </Touchable>
   ) : (
-    <View {...rest} style={look}>{content}</View>
+    <View {...rest} style={look}>
+      {content}
+    </View>
   );
 }

@@ -21,14 +21,28 @@ interface ChipProps {
   role?: 'checkbox' | 'radio';
 }
 
-export function Chip({ label, selected, onPress, icon, role = 'checkbox' }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  selected,
+  onPress,
+  icon,
+  role = 'checkbox',
+}: ChipProps): ReactElement {
   const ink = selected ? colors.onDark : colors.indigo;
   const shown = selected ? 'check' : icon;
   return (
-    <Touchable role={role} aria-label={label} aria-checked={selected} onPress={onPress} style={styles.target}>
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={selected}
+      onPress={onPress}
+      style={styles.target}
+    >
       <View style={[styles.chip, selected && styles.selected]}>
         {shown && <Icon name={shown} size={18} color={ink} />}
-        <Text variant="label" style={[styles.label, { color: ink }]}>{label}</Text>
+        <Text variant="label" style={[styles.label, { color: ink }]}>
+          {label}
+        </Text>
       </View>
     </Touchable>
   );
@@ -42,15 +56,29 @@ interface RowProps {
   children: ReactNode;
 }
 
-export function ChipRow({ label, wrap, role = 'group', children }: RowProps): ReactElement {
+export function ChipRow({
+  label,
+  wrap,
+  role = 'group',
+  children,
+}: RowProps): ReactElement {
   const row = (
-    <View role={role} aria-label={label} style={[styles.row, wrap && styles.wrap]}>
+    <View
+      role={role}
+      aria-label={label}
+      style={[styles.row, wrap && styles.wrap]}
+    >
       {children}
     </View>
   );
   if (wrap) return row;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scroller}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
       {row}
     </ScrollView>
   );
@@ -65,7 +93,12 @@ interface ChipsProps<Value extends string> {
 }
 
 /** One of several. For several of several, put `Chip`s in a `ChipRow`. */
-export function Chips<Value extends string>({ options, value, onChange, ...row }: ChipsProps<Value>): ReactElement {
+export function Chips<Value extends string>({
+  options,
+  value,
+  onChange,
+  ...row
+}: ChipsProps<Value>): ReactElement {
   return (
     <ChipRow {...row} role="radiogroup">
       {options.map((option) => (

@@ -15,12 +15,25 @@ export interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ title, message, illustration = 'empty', action, compact, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  title,
+  message,
+  illustration = 'empty',
+  action,
+  compact,
+  children,
+}: EmptyStateProps): ReactElement {
   return (
     <View style={[styles.state, compact && styles.compact]}>
       <Illustration name={illustration} width={compact ? 130 : 220} />
-      <Text variant="title" centered>{title}</Text>
-      {message ? <Text centered style={styles.message}>{message}</Text> : null}
+      <Text variant="title" centered>
+        {title}
+      </Text>
+      {message ? (
+        <Text centered style={styles.message}>
+          {message}
+        </Text>
+      ) : null}
       {action && <Button style={styles.action} {...action} />}
       {children}
     </View>

@@ -12,9 +12,18 @@ export interface MainAction {
   icon?: IconName;
 }
 
-export function FloatingAction({ label, onPress, icon = 'plus' }: MainAction): ReactElement {
+export function FloatingAction({
+  label,
+  onPress,
+  icon = 'plus',
+}: MainAction): ReactElement {
   return (
-    <Touchable onDark aria-label={label} onPress={onPress} style={styles.button}>
+    <Touchable
+      onDark
+      aria-label={label}
+      onPress={onPress}
+      style={styles.button}
+    >
       <Icon name={icon} color={colors.onDark} />
       <Text variant="strong" maxFontSizeMultiplier={1.4} style={styles.label}>
         {label}

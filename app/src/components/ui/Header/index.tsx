@@ -17,16 +17,32 @@ interface Props {
 export function Header({ title, onBack, actions }: Props): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <View style={[styles.band, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    <View
+      style={[
+        styles.band,
+        { paddingTop: top, paddingLeft: left, paddingRight: right },
+      ]}
+    >
       <View style={styles.row}>
         {onBack ? (
-          <IconButton variant="header" icon="arrow-left" label={strings.common.back} onPress={onBack} />
+          <IconButton
+            variant="header"
+            icon="arrow-left"
+            label={strings.common.back}
+            onPress={onBack}
+          />
         ) : (
           <View style={styles.logo}>
             <Logo size={38} />
           </View>
         )}
-        <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.title}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}
+        >
           {title}
         </Text>
         {actions}

@@ -25,7 +25,14 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({ icon, label, onPress, variant = 'plain', disabled, style }: Props): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'plain',
+  disabled,
+  style,
+}: Props): ReactElement {
   const { fill, ink } = looks[variant];
   return (
     <Touchable

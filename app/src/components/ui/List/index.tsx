@@ -15,7 +15,10 @@ export interface Section<Item> {
 
 type Line<Item> = { key: string; title: string } | { key: string; item: Item };
 
-interface Props<Item> extends PageProps, Pick<FlashListProps<Item>, 'onEndReached' | 'extraData' | 'testID'> {
+interface Props<Item>
+  extends
+    PageProps,
+    Pick<FlashListProps<Item>, 'onEndReached' | 'extraData' | 'testID'> {
   /** Give `items` or `sections`. A section with no items is left out. */
   items?: readonly Item[];
   sections?: readonly Section<Item>[];
@@ -36,13 +39,26 @@ const keepScrollOffset = { disabled: true };
 
 export function SectionTitle({ title }: { title: string }): ReactElement {
   return (
-    <Text role="heading" variant="label" style={styles.sectionTitle}>{title}</Text>
+    <Text role="heading" variant="label" style={styles.sectionTitle}>
+      {title}
+    </Text>
   );
 }
 
 /** A whole screen of cards, with its loading, empty, error and offline states. */
 export function List<Item>({
-  items, sections, renderItem, keyOf = idOf, empty, skeleton, header, after, onEndReached, extraData, testID, ...page
+  items,
+  sections,
+  renderItem,
+  keyOf = idOf,
+  empty,
+  skeleton,
+  header,
+  after,
+  onEndReached,
+  extraData,
+  testID,
+  ...page
 }: Props<Item>): ReactElement {
   const lines = useMemo((): Line<Item>[] => {
     const linesOf = (group: readonly Item[], prefix = ''): Line<Item>[] =>
@@ -50,7 +66,10 @@ export function List<Item>({
     if (!sections) return linesOf(items ?? []);
     return sections
       .filter((section) => section.items.length > 0)
-      .flatMap(({ title, items: group }) => [{ key: title, title }, ...linesOf(group, title)]);
+      .flatMap(({ title, items: group }) => [
+        { key: title, title },
+        ...linesOf(group, title),
+      ]);
   }, [items, sections, keyOf]);
 
   const cell = [page.wide ? pageStyles.wide : pageStyles.readable, styles.cell];
@@ -64,14 +83,22 @@ export function List<Item>({
         getItemType={(line) => ('title' in line ? 'title' : 'item')}
         renderItem={({ item: line }) => (
           <View style={cell}>
-            {'title' in line ? <SectionTitle title={line.title} /> : renderItem(line.item)}
+            {'title' in line ? (
+              <SectionTitle title={line.title} />
+            ) : (
+              renderItem(line.item)
+            )}
           </View>
         )}
         ListHeaderComponent={header ? <View style={cell}>{header}</View> : null}
         ListFooterComponent={after ? <View style={cell}>{after}</View> : null}
         ListEmptyComponent={
           <View style={cell}>
-            <Placeholder source={page.source} empty={empty} skeleton={skeleton} />
+            <Placeholder
+              source={page.source}
+              empty={empty}
+              skeleton={skeleton}
+            />
           </View>
         }
         onEndReached={onEndReached}
@@ -79,7 +106,9 @@ export function List<Item>({
         maintainVisibleContentPosition={keepScrollOffset}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
-        contentContainerStyle={page.action ? pageStyles.clearOfAction : styles.content}
+        contentContainerStyle={
+          page.action ? pageStyles.clearOfAction : styles.content
+        }
       />
     </Page>
   );

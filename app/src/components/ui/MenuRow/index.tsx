@@ -25,12 +25,22 @@ interface Props {
 }
 
 function endIcon({ locked, selected }: Props): IconName {
-  if (selected !== undefined) return selected ? 'radiobox-marked' : 'radiobox-blank';
+  if (selected !== undefined)
+    return selected ? 'radiobox-marked' : 'radiobox-blank';
   return locked ? 'lock-outline' : 'chevron-right';
 }
 
 export function MenuRow(props: Props): ReactElement {
-  const { label, description, icon, tone, count = 0, locked, selected, trailing } = props;
+  const {
+    label,
+    description,
+    icon,
+    tone,
+    count = 0,
+    locked,
+    selected,
+    trailing,
+  } = props;
   const name = count > 0 ? `${label}, ${count}` : label;
   return (
     <Touchable
@@ -44,16 +54,23 @@ export function MenuRow(props: Props): ReactElement {
     >
       {icon && <IconTile name={icon} tone={tone} />}
       <View style={styles.texts}>
-        <Text variant="strong" tone={tone === 'danger' ? tone : undefined}>{label}</Text>
+        <Text variant="strong" tone={tone === 'danger' ? tone : undefined}>
+          {label}
+        </Text>
         {description ? <Text variant="caption">{description}</Text> : null}
       </View>
       {count > 0 && (
         <View style={styles.count}>
-          <Text variant="label" style={styles.countText}>{count}</Text>
+          <Text variant="label" style={styles.countText}>
+            {count}
+          </Text>
         </View>
       )}
       {trailing === undefined ? (
-        <Icon name={endIcon(props)} color={selected ? colors.primary : colors.muted} />
+        <Icon
+          name={endIcon(props)}
+          color={selected ? colors.primary : colors.muted}
+        />
       ) : (
         trailing
       )}

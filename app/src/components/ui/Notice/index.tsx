@@ -25,7 +25,13 @@ interface Props {
   action?: ButtonProps;
 }
 
-export function Notice({ message, title, tone = 'info', icon, action }: Props): ReactElement {
+export function Notice({
+  message,
+  title,
+  tone = 'info',
+  icon,
+  action,
+}: Props): ReactElement {
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
@@ -33,9 +39,15 @@ export function Notice({ message, title, tone = 'info', icon, action }: Props): 
     >
       <Icon name={icon ?? toneIcons[tone]} color={tones[tone].text} />
       <Stack grow gap="xs">
-        {title !== undefined && <Text variant="strong" tone={tone}>{title}</Text>}
+        {title !== undefined && (
+          <Text variant="strong" tone={tone}>
+            {title}
+          </Text>
+        )}
         <Text>{message}</Text>
-        {action && <Button variant="secondary" style={styles.action} {...action} />}
+        {action && (
+          <Button variant="secondary" style={styles.action} {...action} />
+        )}
       </Stack>
     </View>
   );

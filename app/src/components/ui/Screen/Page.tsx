@@ -20,7 +20,9 @@ export interface PageProps {
   action?: MainAction;
 }
 
-export function pullToRefresh(source?: Source): ReactElement<RefreshControlProps> | undefined {
+export function pullToRefresh(
+  source?: Source,
+): ReactElement<RefreshControlProps> | undefined {
   return (
     source && (
       <RefreshControl
@@ -34,11 +36,20 @@ export function pullToRefresh(source?: Source): ReactElement<RefreshControlProps
 }
 
 /** What `Screen` and `List` have around their scrolling part. */
-export function Page({ source, wide, toolbar, footer, action, children }: PageProps & { children: ReactNode }): ReactElement {
+export function Page({
+  source,
+  wide,
+  toolbar,
+  footer,
+  action,
+  children,
+}: PageProps & { children: ReactNode }): ReactElement {
   const column = wide ? styles.wide : styles.readable;
   return (
     <KeyboardAware>
-      {source && <OfflineLabel offline={source.offline} fetchedAt={source.fetchedAt} />}
+      {source && (
+        <OfflineLabel offline={source.offline} fetchedAt={source.fetchedAt} />
+      )}
       {toolbar ? <View style={[column, styles.toolbar]}>{toolbar}</View> : null}
       <View style={styles.fill}>
         {children}

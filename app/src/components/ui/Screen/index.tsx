@@ -10,7 +10,11 @@ export interface ScreenFrameProps extends PageProps {
 }
 
 /** A padded, scrolling column that spaces its children. The navigator handles the insets. */
-export function Screen({ scroll = true, children, ...page }: ScreenFrameProps): ReactElement {
+export function Screen({
+  scroll = true,
+  children,
+  ...page
+}: ScreenFrameProps): ReactElement {
   const column = page.wide ? styles.wide : styles.readable;
   return (
     <Page {...page}>
@@ -19,7 +23,11 @@ export function Screen({ scroll = true, children, ...page }: ScreenFrameProps): 
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={pullToRefresh(page.source)}
-          contentContainerStyle={[column, styles.content, page.action && styles.clearOfAction]}
+          contentContainerStyle={[
+            column,
+            styles.content,
+            page.action && styles.clearOfAction,
+          ]}
         >
           {children}
         </ScrollView>

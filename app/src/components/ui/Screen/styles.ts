@@ -2,12 +2,25 @@ import { StyleSheet } from 'react-native';
 import { colors, sizes, spacing } from '../../../theme';
 
 export const styles = StyleSheet.create({
-fill: { flex: 1 },
-readable: { width: '100%', maxWidth: sizes.readableWidth, alignSelf: 'center' },
-wide: { width: '100%', maxWidth: sizes.wideWidth, alignSelf: 'center' },
-content: { flexGrow: 1, padding: spacing.md, gap: spacing.md },
-clearOfAction: { paddingBottom: 88 },
-toolbar: { paddingHorizontal: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.xs, gap: spacing.xs },
-footer: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.border },
-footerContent: { padding: spacing.md, gap: spacing.sm },
+  fill: { flex: 1 },
+  readable: {
+    width: '100%',
+    maxWidth: sizes.readableWidth,
+    alignSelf: 'center',
+  },
+  wide: { width: '100%', maxWidth: sizes.wideWidth, alignSelf: 'center' },
+  content: { flexGrow: 1, padding: spacing.md, gap: spacing.md },
+  clearOfAction: { paddingBottom: 88 },
+  toolbar: {
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    gap: spacing.xs,
+  },
+  footer: {
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  footerContent: { padding: spacing.md, gap: spacing.sm },
 });

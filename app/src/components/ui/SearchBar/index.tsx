@@ -14,7 +14,12 @@ interface Props extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
   onChangeText: (text: string) => void;
 }
 
-export function SearchBar({ label, value, onChangeText, ...rest }: Props): ReactElement {
+export function SearchBar({
+  label,
+  value,
+  onChangeText,
+  ...rest
+}: Props): ReactElement {
   const [focused, setFocused] = useState(false);
   return (
     <View style={[styles.bar, focused && styles.focused]}>
@@ -36,7 +41,11 @@ export function SearchBar({ label, value, onChangeText, ...rest }: Props): React
         style={styles.input}
       />
       {value !== '' && (
-        <IconButton icon="close" label={strings.common.clearSearch} onPress={() => onChangeText('')} />
+        <IconButton
+          icon="close"
+          label={strings.common.clearSearch}
+          onPress={() => onChangeText('')}
+        />
       )}
     </View>
   );

@@ -1,5 +1,19 @@
-import { useEffect, useId, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, Pressable, ScrollView, View } from 'react-native';
+import {
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  ScrollView,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { strings } from '../../../i18n';
@@ -29,7 +43,16 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-export function SheetFrame({ visible, title, onClose, onHidden, footer, flush, tall, children }: SheetProps): ReactElement {
+export function SheetFrame({
+  visible,
+  title,
+  onClose,
+  onHidden,
+  footer,
+  flush,
+  tall,
+  children,
+}: SheetProps): ReactElement {
   const id = useId();
   const insets = useSafeAreaInsets();
   const [hasTurn, setHasTurn] = useState(false);
@@ -83,7 +106,14 @@ export function SheetFrame({ visible, title, onClose, onHidden, footer, flush, t
       isVisible={open}
       aria-label={title}
       onBackButtonPress={onClose}
-      customBackdrop={<Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />}
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.backdrop}
+        />
+      }
       backdropOpacity={1}
       animationInTiming={SLIDE_MS}
       animationOutTiming={SLIDE_MS}
@@ -93,19 +123,44 @@ export function SheetFrame({ visible, title, onClose, onHidden, footer, flush, t
       statusBarTranslucent
       style={styles.modal}
     >
-      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={[styles.dock, { paddingTop: insets.top + spacing.xl }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        style={[styles.dock, { paddingTop: insets.top + spacing.xl }]}
+      >
         <View
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, tall && styles.tall, { paddingBottom: insets.bottom + spacing.lg }]}
+          style={[
+            styles.sheet,
+            tall && styles.tall,
+            { paddingBottom: insets.bottom + spacing.lg },
+          ]}
         >
           <View style={styles.top}>
-            <Text role="heading" variant="title" numberOfLines={3} style={styles.title}>{title}</Text>
-            <IconButton icon="close" label={strings.common.close} onPress={onClose} />
+            <Text
+              role="heading"
+              variant="title"
+              numberOfLines={3}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              label={strings.common.close}
+              onPress={onClose}
+            />
           </View>
           {tall ? (
-            <View style={[styles.tall, !flush && styles.content]}>{children}</View>
+            <View style={[styles.tall, !flush && styles.content]}>
+              {children}
+            </View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroller} contentContainerStyle={!flush && styles.content}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroller}
+              contentContainerStyle={!flush && styles.content}
+            >
               {children}
             </ScrollView>
           )}

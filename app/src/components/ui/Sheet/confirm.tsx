@@ -1,4 +1,9 @@
-import { useEffect, useId, useSyncExternalStore, type ReactElement } from 'react';
+import {
+  useEffect,
+  useId,
+  useSyncExternalStore,
+  type ReactElement,
+} from 'react';
 import { strings } from '../../../i18n';
 import { Button } from '../Button';
 import { Text } from '../Text';
@@ -47,7 +52,13 @@ export function confirm(question: Question): Promise<boolean> {
 }
 
 export function confirmDiscard(): Promise<boolean> {
-  return confirm({ title: strings.common.discardTitle, message: strings.common.discardMessage, confirmLabel: strings.common.discard, cancelLabel: strings.common.keepEditing, destructive: true });
+  return confirm({
+    title: strings.common.discardTitle,
+    message: strings.common.discardMessage,
+    confirmLabel: strings.common.discard,
+    cancelLabel: strings.common.keepEditing,
+    destructive: true,
+  });
 }
 
 /** The innermost host asks, since iOS shows a second modal only from within the first. */
@@ -59,7 +70,8 @@ export function ConfirmHost(): ReactElement | null {
     update({ hosts: [...state.hosts, id] });
     return () => {
       update({ hosts: state.hosts.filter((host) => host !== id) });
-      if (state.asked?.answer !== undefined || state.hosts.length === 0) settle();
+      if (state.asked?.answer !== undefined || state.hosts.length === 0)
+        settle();
     };
   }, [id]);
 
@@ -72,8 +84,16 @@ export function ConfirmHost(): ReactElement | null {
       onHidden={settle}
       footer={
         <>
-          <Button label={asked.confirmLabel} variant={asked.destructive ? 'danger' : 'primary'} onPress={() => answer(true)} />
-          <Button label={asked.cancelLabel ?? strings.common.cancel} variant="secondary" onPress={() => answer(false)} />
+          <Button
+            label={asked.confirmLabel}
+            variant={asked.destructive ? 'danger' : 'primary'}
+            onPress={() => answer(true)}
+          />
+          <Button
+            label={asked.cancelLabel ?? strings.common.cancel}
+            variant="secondary"
+            onPress={() => answer(false)}
+          />
         </>
       }
     >

@@ -1,4 +1,11 @@
-import { createContext, use, useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { confirmDiscard, ConfirmHost } from './confirm';
 import { SheetFrame, type SheetProps } from './SheetFrame';
 
@@ -17,9 +24,14 @@ export function useUnsavedInSheet(unsaved: boolean): void {
 }
 
 /** Keep it mounted and switch `visible`, so that it can slide away. */
-export function Sheet({ children, onClose, ...frame }: SheetProps): ReactElement {
+export function Sheet({
+  children,
+  onClose,
+  ...frame
+}: SheetProps): ReactElement {
   const [unsaved, setUnsaved] = useState(false);
-  const askThenClose = (): void => void confirmDiscard().then((discard) => discard && onClose());
+  const askThenClose = (): void =>
+    void confirmDiscard().then((discard) => discard && onClose());
   return (
     <SheetFrame {...frame} onClose={unsaved ? askThenClose : onClose}>
       <MarkUnsaved value={setUnsaved}>{children}</MarkUnsaved>

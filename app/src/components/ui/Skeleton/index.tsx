@@ -10,11 +10,20 @@ interface BlockProps {
   height?: number;
 }
 
-export function Skeleton({ width = '100%', height = 14 }: BlockProps): ReactElement {
+export function Skeleton({
+  width = '100%',
+  height = 14,
+}: BlockProps): ReactElement {
   return <View style={[styles.block, { width, height }]} />;
 }
 
-export function SkeletonCards({ count = 4, picture }: { count?: number; picture?: boolean }): ReactElement {
+export function SkeletonCards({
+  count = 4,
+  picture,
+}: {
+  count?: number;
+  picture?: boolean;
+}): ReactElement {
   return (
     <Stack accessible role="progressbar" aria-label={strings.common.loading}>
       {Array.from({ length: count }, (_, index) => (

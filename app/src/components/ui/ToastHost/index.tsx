@@ -14,7 +14,10 @@ function toastIn(tone: Tone): ToastConfig[string] {
   return function ToastCard({ isVisible, text1, text2 }) {
     if (!isVisible) return null;
     return (
-      <View role="status" style={[styles.toast, { borderLeftColor: tones[tone].text }]}>
+      <View
+        role="status"
+        style={[styles.toast, { borderLeftColor: tones[tone].text }]}
+      >
         <Icon name={toneIcons[tone]} color={tones[tone].text} />
         <View style={styles.texts}>
           <Text variant="strong">{text1}</Text>
@@ -43,7 +46,12 @@ export function ToastHost(): ReactElement {
   }, []);
   return (
     <View style={styles.layer}>
-      <Toast config={toasts} topOffset={top + spacing.xs} visibilityTime={TOAST_MS} swipeable={false} />
+      <Toast
+        config={toasts}
+        topOffset={top + spacing.xs}
+        visibilityTime={TOAST_MS}
+        swipeable={false}
+      />
     </View>
   );
 }

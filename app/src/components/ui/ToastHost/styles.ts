@@ -2,7 +2,27 @@ import { StyleSheet } from 'react-native';
 import { colors, radius, shadows, spacing } from '../../../theme';
 
 export const styles = StyleSheet.create({
-layer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
-toast: { ...shadows.floating, pointerEvents: 'none', width: '94%', maxWidth: 480, minHeight: 52, paddingHorizontal: spacing.md, paddingVertical: spacing.xs, flexDirection: 'row', alignItems: 'center', gap: spacing.md, borderRadius: radius.card, borderLeftWidth: 5, backgroundColor: colors.surface },
-texts: { flex: 1 },
+  layer: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'none',
+  },
+  toast: {
+    ...shadows.floating,
+    pointerEvents: 'none',
+    width: '94%',
+    maxWidth: 480,
+    minHeight: 52,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    borderRadius: radius.card,
+    borderLeftWidth: 5,
+    backgroundColor: colors.surface,
+  },
+  texts: { flex: 1 },
 });

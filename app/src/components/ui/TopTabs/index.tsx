@@ -1,4 +1,7 @@
-import { createMaterialTopTabNavigator, type MaterialTopTabBarProps } from '@react-navigation/material-top-tabs';
+import {
+  createMaterialTopTabNavigator,
+  type MaterialTopTabBarProps,
+} from '@react-navigation/material-top-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../Text';
@@ -7,7 +10,11 @@ import { styles } from './styles';
 
 const Tabs = createMaterialTopTabNavigator();
 
-function TabStrip({ state, descriptors, navigation }: MaterialTopTabBarProps): ReactElement {
+function TabStrip({
+  state,
+  descriptors,
+  navigation,
+}: MaterialTopTabBarProps): ReactElement {
   return (
     <View style={styles.band}>
       <View role="tablist" style={styles.strip}>
@@ -23,7 +30,12 @@ function TabStrip({ state, descriptors, navigation }: MaterialTopTabBarProps): R
               onPress={() => navigation.navigate(route.name)}
               style={[styles.tab, selected && styles.selected]}
             >
-              <Text variant="label" centered tone={selected ? 'brand' : 'neutral'} maxFontSizeMultiplier={1.5}>
+              <Text
+                variant="label"
+                centered
+                tone={selected ? 'brand' : 'neutral'}
+                maxFontSizeMultiplier={1.5}
+              >
                 {title}
               </Text>
             </Touchable>
@@ -43,7 +55,11 @@ export interface TopTab {
 
 export function TopTabs({ tabs }: { tabs: TopTab[] }): ReactElement {
   return (
-    <Tabs.Navigator tabBar={(props) => <TabStrip {...props} />} backBehavior="none" screenOptions={{ lazy: true }}>
+    <Tabs.Navigator
+      tabBar={(props) => <TabStrip {...props} />}
+      backBehavior="none"
+      screenOptions={{ lazy: true }}
+    >
       {tabs.map(({ name, label, content }) => (
         <Tabs.Screen key={name} name={name} options={{ title: label }}>
           {() => content}

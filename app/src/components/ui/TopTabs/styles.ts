@@ -2,8 +2,25 @@ import { StyleSheet } from 'react-native';
 import { colors, sizes, spacing } from '../../../theme';
 
 export const styles = StyleSheet.create({
-band: { backgroundColor: colors.surface, borderBottomWidth: 1, borderBottomColor: colors.border },
-strip: { flexDirection: 'row', width: '100%', maxWidth: sizes.readableWidth, alignSelf: 'center' },
-tab: { flexGrow: 1, flexShrink: 1, minHeight: 50, paddingHorizontal: spacing.sm, justifyContent: 'center', borderBottomWidth: 3, borderBottomColor: colors.transparent },
-selected: { borderBottomColor: colors.action },
+  band: {
+    backgroundColor: colors.surface,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  strip: {
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: sizes.readableWidth,
+    alignSelf: 'center',
+  },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: 50,
+    paddingHorizontal: spacing.sm,
+    justifyContent: 'center',
+    borderBottomWidth: 3,
+    borderBottomColor: colors.transparent,
+  },
+  selected: { borderBottomColor: colors.action },
 });
