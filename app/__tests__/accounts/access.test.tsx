@@ -7,7 +7,7 @@ import {
   reopenApp,
   restartApp,
 } from '../support/app';
-import { answer, pickDate, press, type } from '../support/forms';
+import { answer, chooseOption, pickDate, press, type } from '../support/forms';
 import { guest, persona, serverUrl, staff } from '../support/server';
 
 const nextYear = new Date().getFullYear() + 1;
@@ -149,7 +149,7 @@ describe('the profile', () => {
     await renderApp({ as: await persona('member') });
     await goOffline();
     await open('MarkerEditor', { lat: 42.8, lon: -1.45 });
-    await press('Feeder', 'radio');
+    await chooseOption('Type', 'Feeder');
     await type('Name', 'Oak feeder');
     await press(/^Save/);
     await screen.findByText('Marker saved');
