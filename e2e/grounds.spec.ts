@@ -13,7 +13,14 @@ import {
 } from '../testing/mapFixtures';
 import { signIn, STAFF_EMAIL } from '../testing/client';
 import { startStandIn } from '../testing/standIn';
-import { checkScreen, docsImage, expect, openApp, test } from './support';
+import {
+  button,
+  checkScreen,
+  docsImage,
+  expect,
+  openApp,
+  test,
+} from './support';
 
 test.use({
   permissions: ['geolocation'],
@@ -24,7 +31,6 @@ test.use({
   },
 });
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const openPicker = (page) =>
   page.getByRole('button', { name: /Choose a ground/ }).click();
 const plot = (eastKm, radius, seed) =>

@@ -30,7 +30,7 @@ import {
 const namesOn = async (member) =>
   (await ownGrounds(member)).map(({ name }) => name).sort();
 
-test('a ground is drawn offline with undo and drag, is used at once, and is sent on reconnect', async () => {
+test('a ground is drawn offline with undo and drag, outlasts a restart, is used at once, and is sent on reconnect', async () => {
   gps.position = { lat: 42.005, lon: 1.005 };
   const member = await startOnMap();
   await goOffline();
@@ -43,15 +43,20 @@ test('a ground is drawn offline with undo and drag, is used at once, and is sent
     [1.01, 42.01],
   ])
     pressMap({ lat, lon });
-  screen.getByText('46.0 ha · 3 corners');
+  await screen.findByText('46.0 ha · 3 corners');
   pressMap({ lat: 42.005, lon: 0.99 });
-  screen.getByText(/The edges cross/);
+  await screen.findByText(/The edges cross/);
   expect(screen.getByRole('button', { name: 'Finish' })).toBeDisabled();
   dragPin('Corner 4', { lat: 42, lon: 1.01 });
-  screen.getByText('92.0 ha · 4 corners');
+  await screen.findByText('92.0 ha · 4 corners');
   dragPin('Corner 4', { lat: 41.9, lon: 1.01 });
+  await waitFor(() => expect(screen.queryAllByText(/^92.0/).length).toBe(0));
   await press('Undo');
-  screen.getByText('92.0 ha · 4 corners');
+  await screen.findByText('92.0 ha · 4 corners');
+  await restartApp();
+  await open('Map');
+  await open('GroundDraw');
+  await screen.findByText('92.0 ha · 4 corners');
 
   await press('Finish');
   await press('Save');
@@ -72,6 +77,8 @@ test('a ground is drawn offline with undo and drag, is used at once, and is sent
     polygon(square(1, 42, 0.01)),
   );
   screen.getByText('Inside Home wood');
+  await open('GroundDraw');
+  await screen.findByText('0 corners');
 });
 
 test('renaming and deleting work offline, and deleting the chosen ground leaves none chosen', async () => {

@@ -113,7 +113,10 @@ test('the chosen ground follows the register, and says when it has left it', asy
     [id],
   );
   await reopenApp();
-  await screen.findByText('Your ground has left the register');
+  await openPicker();
+  await screen.findByText(
+    `${official.name} is no longer in the official register. Its last boundary is still shown.`,
+  );
 });
 
 describe('the stored boundary', () => {

@@ -32,7 +32,6 @@ export const grounds = {
     notOnPhone: (name: string): string =>
       `${name} is not on this phone yet. Connect once to download its boundary.`,
     notChosen: 'Ground not changed',
-    archivedTitle: 'Your ground has left the register',
     archived: (name: string): string =>
       `${name} is no longer in the official register. Its last boundary is still shown.`,
   },

@@ -1,4 +1,11 @@
-import { boxAround, joinBoxes, toPoint } from '@hunting/core/geometry';
+import {
+  boxAround,
+  boxOfPositions,
+  growBox,
+  joinBoxes,
+  type Point,
+  toPoint,
+} from '@hunting/core/geometry';
 import { hasLowAccuracy } from '@hunting/core/position';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -21,6 +28,7 @@ import { styles } from './styles';
 import type { Drawing } from './useDrawing';
 
 const AROUND_ME_METRES = 900;
+const AROUND_CORNERS_METRES = 300;
 
 export function DrawingMap({ drawing }: { drawing: Drawing }): ReactElement {
   const words = strings.grounds.draw;
@@ -34,13 +42,20 @@ export function DrawingMap({ drawing }: { drawing: Drawing }): ReactElement {
   const [touched, setTouched] = useState(false);
 
   const start = useMemo(() => {
+    if (corners.length > 0)
+      return growBox(boxOfPositions(corners), AROUND_CORNERS_METRES);
     if (firstFix) return boxAround(firstFix, AROUND_ME_METRES);
     return (
       chosen?.bbox ??
       (known.length > 0 ? joinBoxes(known.map(({ bbox }) => bbox)) : null)
     );
-  }, [firstFix, chosen?.bbox, known]);
-  if (corners.length > 0 && !touched) setTouched(true);
+  }, [corners, firstFix, chosen?.bbox, known]);
+
+  // The view stays put from the first thing that the user does.
+  function add(point: Point): void {
+    setTouched(true);
+    drawing.add(point);
+  }
 
   const neighbour = chosen?.boundary;
   const areas = useMemo(() => {
@@ -82,8 +97,11 @@ export function DrawingMap({ drawing }: { drawing: Drawing }): ReactElement {
         lines={lines}
         pins={pins}
         fix={fix}
-        onPress={drawing.add}
-        onPinDragEnd={(pin, point) => drawing.move(Number(pin.id), point)}
+        onPress={add}
+        onPinDragEnd={(pin, point) => {
+          setTouched(true);
+          drawing.move(Number(pin.id), point);
+        }}
         onUserPan={() => setTouched(true)}
         onRegionChange={(next) => (region.current = next)}
       />
@@ -108,7 +126,7 @@ export function DrawingMap({ drawing }: { drawing: Drawing }): ReactElement {
           icon="vector-point-plus"
           label={words.atCentre}
           onPress={() =>
-            region.current && drawing.add(middleOfView(region.current.box))
+            region.current && add(middleOfView(region.current.box))
           }
         />
         {fix && !hasLowAccuracy(fix) && (
@@ -117,7 +135,7 @@ export function DrawingMap({ drawing }: { drawing: Drawing }): ReactElement {
             icon="crosshairs-gps"
             label={words.here}
             onPress={() => {
-              drawing.add(fix);
+              add(fix);
               map.current?.centreOn(fix);
             }}
           />

@@ -32,11 +32,12 @@ export function GroundDrawScreen({
   const { corners, boundary, crossing, hectares } = drawing;
   const { add } = useGroundActions();
   const naming = useSheet();
-  const unguarded = useLeaveGuard(corners.length > 0);
+  const unguarded = useLeaveGuard(corners.length > 0, drawing.clear);
   const form = useZodForm(groundNameSchema, { name: '' });
   const { submit, submitting, problem } = useSubmit(form, async ({ name }) => {
     if (!boundary || !naming.props.visible) return;
     await add([{ name, registry_code: null, boundary }]);
+    drawing.clear();
     toast.success(words.saved);
     naming.closeThen(() => void unguarded(() => navigation.goBack()));
   });

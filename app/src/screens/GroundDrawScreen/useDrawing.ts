@@ -7,8 +7,16 @@ import {
 } from '@hunting/core/geometry';
 import { closeRing, crossesItself } from '@hunting/core/grounds';
 import { useMemo, useState } from 'react';
+import { type Preference, usePreference } from '../../hooks/usePreference';
 
 const SMALLEST_HECTARES = 0.0001;
+
+/** Walking a boundary takes hours, and the system may close the app meanwhile. */
+const unfinishedDrawing: Preference<Position[]> = {
+  name: 'drawing',
+  initial: [],
+  perAccount: true,
+};
 
 export interface Drawing {
   corners: Position[];
@@ -21,13 +29,19 @@ export interface Drawing {
   move: (index: number, point: Point) => void;
   /** Takes back the last corner added or moved. */
   undo: () => void;
+  clear: () => void;
 }
 
 export function useDrawing(): Drawing {
-  const [history, setHistory] = useState<Position[][]>([[]]);
-  const corners = history[history.length - 1] as Position[];
-  const change = (edit: (corners: Position[]) => Position[]): void =>
-    setHistory((before) => [...before, edit(before[before.length - 1] ?? [])]);
+  const [corners, setCorners] = usePreference(unfinishedDrawing);
+  const [earlier, setEarlier] = useState<Position[][]>([]);
+
+  function change(edit: (corners: Position[]) => Position[]): void {
+    setCorners((before) => {
+      setEarlier((steps) => [...steps, before]);
+      return edit(before);
+    });
+  }
 
   const shape = useMemo(() => {
     const ring = closeRing(corners);
@@ -54,9 +68,11 @@ export function useDrawing(): Drawing {
           index === moved ? toPosition(point) : corner,
         ),
       ),
-    undo: () =>
-      setHistory((before) =>
-        before.length > 1 ? before.slice(0, -1) : before,
-      ),
+    undo: () => {
+      // After a restart only the corners are known, and not how they were moved.
+      setCorners(earlier[earlier.length - 1] ?? corners.slice(0, -1));
+      setEarlier(earlier.slice(0, -1));
+    },
+    clear: () => setCorners([]),
   };
 }
