@@ -9,13 +9,8 @@ import {
   type TableRule,
   type World,
 } from './rules';
+import { features, seedWorld } from './world';
 
-const features = Object.values(
-  import.meta.glob<AccessRules>('./rules/*.ts', {
-    eager: true,
-    import: 'default',
-  }),
-);
 const tableRules = features.flatMap(({ tables }) => Object.entries(tables));
 
 // What removes records or ends sessions goes last.
@@ -38,28 +33,12 @@ const routeRules = features
   .sort((a, b) => lateness(a.name) - lateness(b.name));
 
 const server = serverForFile();
-const seeded = new Map<AccessRules, unknown>();
+let seeded: Map<AccessRules, unknown>;
 let world: World;
 let operations: Record<string, { requestBody?: { content: object } }>;
 
 beforeAll(async () => {
-  world = {
-    server,
-    guest: server.guest,
-    staff: server.staff,
-    user: await server.create('user'),
-    pending: await server.create('pending'),
-    rejected: await server.create('rejected'),
-    expired: await server.create('member'),
-    member: await server.create('member'),
-    otherMember: await server.create('member'),
-  };
-  // Still `active` in the table, as before the nightly job has run.
-  await server.system.rows(
-    sql`update profiles set membership_expires = app.today() - 1 where id = ${world.expired.profile.id}`,
-  );
-  for (const feature of features)
-    seeded.set(feature, await feature.seed(world));
+  ({ world, seeded } = await seedWorld(server));
   const { paths } = await server.guest.get('/openapi.json');
   operations = Object.fromEntries(
     Object.entries<object>(paths).flatMap(([path, methods]) =>
