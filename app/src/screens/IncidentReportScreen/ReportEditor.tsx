@@ -42,6 +42,7 @@ export function ReportEditor({
   const form = useZodForm(reportFormSchema, start.values);
   const preparingPhoto = useRef(false);
   const closed = useRef(false);
+  const pickerOpened = useRef(false);
   const changed = form.formState.isDirty || resumed;
   useReopenAfterKill();
 
@@ -51,7 +52,9 @@ export function ReportEditor({
   });
   const keepUnlessBlank = useStableHandler(() => {
     if (closed.current) return;
-    void (isBlank(form.getValues()) ? draft.save(null) : keep());
+    // A photo that the camera still holds can only rejoin a draft that exists.
+    const blank = isBlank(form.getValues()) && !pickerOpened.current;
+    void (blank ? draft.save(null) : keep());
   });
   useEffect(
     () =>
@@ -138,7 +141,10 @@ export function ReportEditor({
         control={form.control}
         photoField={{
           savedIds: before?.photo_ids,
-          onBeforePick: keep,
+          onBeforePick: () => {
+            pickerOpened.current = true;
+            return keep();
+          },
           onBusyChange: (busy) => (preparingPhoto.current = busy),
         }}
       />
