@@ -197,6 +197,8 @@ test('at a desk, staff filter, export, review and print', async ({
   await openApp(page, { as: staff, path: '/app/more/incident-triage' });
   const card = button(page, new RegExp(`${reference} ·`));
   await expect(card).toContainText('1 photo on the way');
+  await expect(shown(page, /^New incident report/)).toBeVisible();
+  await expect(shown(page, /^New incident report/)).not.toBeInViewport();
   await checkScreen(page, 'triage-desk');
   await docsImage(page, 'incident-triage');
 

@@ -5,7 +5,12 @@ import { draftExistsKey, readDraft, writeDraft } from '../api/drafts';
 import { useSession } from '../context';
 import { bestEffort } from '../helpers/bestEffort';
 import { watchForeground } from '../helpers/foreground';
-import { openScreen, type ScreenName } from '../helpers/navigation';
+import {
+  navigationRef,
+  openScreen,
+  TAB_NAMES,
+  type ScreenName,
+} from '../helpers/navigation';
 
 export interface Draft<Value> {
   /** What the device held when the screen opened: undefined until it is read. */
@@ -90,8 +95,12 @@ export function ReopenInterruptedForm(): null {
     if (accountId === null) return;
     void bestEffort(
       readDraft<OpenForm>(accountId, OPEN_FORM).then((form) => {
-        if (form && Date.now() - form.at < REOPEN_WITHIN_MS)
+        // A link or a notification that started the app has already chosen a screen.
+        const plainStart =
+          navigationRef.getCurrentRoute()?.name === TAB_NAMES[0];
+        if (form && plainStart && Date.now() - form.at < REOPEN_WITHIN_MS) {
           openScreen(form.screen, form.params);
+        }
       }),
     );
   }, [accountId]);

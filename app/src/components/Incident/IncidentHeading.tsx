@@ -1,9 +1,10 @@
 import { formatInstant } from '@hunting/core/dates';
 import { incidentCategoryNames, type Incident } from '@hunting/core/incidents';
 import type { ReactElement } from 'react';
-import { categoryIcons } from '../../constants/incidentLooks';
+import { incidentSymbol } from '../../constants/mapPins';
 import { useFederation } from '../../context';
-import { IconTile, Row, Stack, Text } from '../ui';
+import { PinSymbol } from '../PinSymbol';
+import { Row, Stack, Text } from '../ui';
 
 interface Props extends Pick<Incident, 'category' | 'reference'> {
   at: string;
@@ -17,7 +18,7 @@ export function IncidentHeading({
   const { timeZone } = useFederation();
   return (
     <Row gap="md">
-      <IconTile name={categoryIcons[category]} tone="danger" />
+      <PinSymbol symbol={incidentSymbol(category)} size={48} />
       <Stack grow gap="xs">
         <Text variant="title">{incidentCategoryNames[category]}</Text>
         <Text variant="caption">

@@ -3,12 +3,12 @@ import { incidentCategoryNames, type Incident } from '@hunting/core/incidents';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { incidentSymbol, type MapPin } from '../../constants/mapPins';
 import { strings } from '../../i18n';
-import { MapView } from '../MapView';
+import { MapView, type MapArea } from '../MapView';
 import { Card, Fact, MetaLine } from '../ui';
 import { styles } from './styles';
 
 const { detail } = strings.incidents;
-const SURROUNDINGS_M = 400;
+const SURROUNDINGS_M = 700;
 
 interface Props {
   incident: Pick<
@@ -21,12 +21,14 @@ interface Props {
     | 'accuracy_m'
     | 'ground_name'
   >;
+  areas: MapArea[];
   tilesByView?: boolean;
   children?: ReactNode;
 }
 
 export function PlaceCard({
   incident,
+  areas,
   tilesByView,
   children,
 }: Props): ReactElement {
@@ -53,6 +55,7 @@ export function PlaceCard({
         label={detail.map}
         initialBox={box}
         fitBox={box}
+        areas={areas}
         pins={pins}
         interactive={false}
         tilesByView={tilesByView}

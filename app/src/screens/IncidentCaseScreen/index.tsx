@@ -20,6 +20,7 @@ import {
 } from '../../components/ui';
 import type { ScreenProps } from '../../helpers/navigation';
 import { useAtDesk } from '../../hooks/useAtDesk';
+import { useGroundArea } from '../../hooks/useGroundArea';
 import { useLiveRecord } from '../../hooks/useLive';
 import { strings } from '../../i18n';
 import { DossierButton } from './DossierButton';
@@ -80,6 +81,7 @@ export function IncidentCaseScreen({
     schema: incidentCaseSchema,
   });
   const incident = source.record;
+  const areas = useGroundArea(incident?.ground_id);
   if (!incident) {
     return (
       <Screen source={source}>
@@ -99,7 +101,7 @@ export function IncidentCaseScreen({
         <Stack grow={atDesk}>
           <Summary incident={incident} />
           <Duplicates duplicates={incident.duplicates} />
-          <PlaceCard incident={incident} tilesByView={atDesk} />
+          <PlaceCard incident={incident} areas={areas} tilesByView={atDesk} />
           <Reporter reporter={incident.reporter} />
         </Stack>
         <Stack grow={atDesk}>

@@ -3,7 +3,7 @@ import {
   reporterMayChange,
 } from '@hunting/core/incidents';
 import { photoPathsOf } from '@hunting/core/photos';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import {
   IncidentHeading,
   IncidentState,
@@ -24,6 +24,7 @@ import {
   Text,
 } from '../../components/ui';
 import { openTab, type ScreenProps } from '../../helpers/navigation';
+import { useChosenGround } from '../../hooks/useChosenGround';
 import { useOwnIncidents } from '../../hooks/useOwnIncidents';
 import { strings } from '../../i18n';
 import { OwnerActions } from './OwnerActions';
@@ -36,6 +37,8 @@ export function IncidentDetailScreen({
 }: ScreenProps<'IncidentDetail'>): ReactElement {
   const incidents = useOwnIncidents();
   const incident = incidents.items.find(({ id }) => id === route.params.id);
+  const { ground } = useChosenGround();
+  const areas = useMemo(() => (ground ? [ground] : []), [ground]);
   if (!incident) {
     return (
       <Screen source={incidents}>
@@ -79,7 +82,7 @@ export function IncidentDetailScreen({
           <PhotoGrid paths={photoPaths} />
         </Card>
       )}
-      <PlaceCard incident={incident}>
+      <PlaceCard incident={incident} areas={areas}>
         <Button
           variant="secondary"
           icon="map-outline"

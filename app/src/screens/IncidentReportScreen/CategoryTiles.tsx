@@ -4,13 +4,16 @@ import {
   type IncidentCategory,
 } from '@hunting/core/incidents';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { FieldFrame } from '../../components/form';
 import { Icon, Stack, Text, Touchable } from '../../components/ui';
 import { categoryIcons } from '../../constants/incidentLooks';
 import { strings } from '../../i18n';
 import { colors } from '../../theme';
 import { styles } from './styles';
+
+/** Narrower than this, the longest word does not fit half a row. */
+const TWO_COLUMNS_FROM = 290;
 
 interface Props {
   value?: IncidentCategory;
@@ -20,11 +23,14 @@ interface Props {
 
 export function CategoryTiles({ value, onChange, error }: Props): ReactElement {
   const label = strings.incidents.report.category;
+  const { width, fontScale } = useWindowDimensions();
+  const oneColumn = width / fontScale < TWO_COLUMNS_FROM;
   return (
     <FieldFrame label={label} error={error}>
       <View role="radiogroup" aria-label={label} style={styles.tiles}>
         {incidentCategories.map((category) => {
           const chosen = category === value;
+          const full = oneColumn || category === 'other';
           const ink = chosen ? colors.onDark : colors.indigo;
           return (
             <Touchable
@@ -36,13 +42,21 @@ export function CategoryTiles({ value, onChange, error }: Props): ReactElement {
               onPress={() => onChange(category)}
               style={[
                 styles.tile,
+                full && styles.fullTile,
                 chosen && styles.chosenTile,
                 error !== undefined && styles.invalidTile,
               ]}
             >
-              <Stack gap="xs" style={styles.tileContent}>
+              <Stack
+                gap="xs"
+                style={[styles.tileContent, full && styles.fullTileContent]}
+              >
                 <Icon name={categoryIcons[category]} size={32} color={ink} />
-                <Text variant="strong" centered style={{ color: ink }}>
+                <Text
+                  variant="strong"
+                  centered
+                  style={[styles.tileLabel, { color: ink }]}
+                >
                   {incidentCategoryNames[category]}
                 </Text>
               </Stack>

@@ -16,6 +16,14 @@ export const styles = StyleSheet.create({
   },
   chosenTile: { backgroundColor: colors.indigo, borderColor: colors.indigo },
   invalidTile: { borderColor: colors.danger },
+  fullTile: { flexBasis: '100%', minHeight: 56 },
   tileContent: { alignItems: 'center' },
+  fullTileContent: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+  },
+  tileLabel: { maxWidth: '100%', flexShrink: 1 },
   tick: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

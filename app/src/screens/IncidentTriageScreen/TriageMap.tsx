@@ -18,12 +18,15 @@ import { ErrorState, IconButton, Notice, Stack } from '../../components/ui';
 import { incidentSymbol } from '../../constants/mapPins';
 import { useAppNavigation } from '../../helpers/navigation';
 import { useClusters } from '../../hooks/useClusters';
+import { useGroundArea } from '../../hooks/useGroundArea';
 import { useLiveRecord } from '../../hooks/useLive';
 import { strings } from '../../i18n';
 import { styles } from './styles';
 
 const { triage } = strings.incidents;
 const MARGIN_M = 300;
+/** A pin stands above its point, and the zoom buttons are at the right. */
+const INSETS = { top: 48, right: 56, bottom: 0, left: 0 };
 
 interface Props {
   query: TriageFilter;
@@ -40,6 +43,7 @@ export function TriageMap({ query, tilesByView }: Props): ReactElement {
     schema: triageMapSchema,
   });
 
+  const areas = useGroundArea(query.ground_id);
   const all = useMemo(
     () =>
       (record?.pins ?? []).map(
@@ -86,6 +90,8 @@ export function TriageMap({ query, tilesByView }: Props): ReactElement {
           ref={map}
           label={triage.map}
           fitBox={fitBox}
+          insets={INSETS}
+          areas={areas}
           pins={pins}
           tilesByView={tilesByView}
           onRegionChange={setRegion}
