@@ -22,9 +22,12 @@ const ORDER = 'Sample order for this season';
 const opener = (page: Page, title: string) =>
   button(page, new RegExp(`^${title}`));
 
+const card = (page: Page, title: string) =>
+  page.getByTestId(/^document-/).filter({ hasText: title });
+
 async function save(page: Page, title: string) {
   await button(page, `Save offline: ${title}`).click();
-  await expect(opener(page, title)).toContainText('Saved');
+  await expect(card(page, title)).toContainText('Saved');
 }
 
 /** The page's text is there, and its canvas has ink on it. */
@@ -76,7 +79,7 @@ test('with no signal, a search leads to the paragraph', async ({
   );
   await checkScreen(page, 'regulations-save-sheet');
   await button(page, 'Everything').click();
-  await expect(opener(page, ORDER)).toContainText('Saved');
+  await expect(card(page, ORDER)).toContainText('Saved');
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await checkScreen(page, 'regulations');
   await docsImage(page, 'regulations-library');
@@ -103,6 +106,9 @@ test('with no signal, a search leads to the paragraph', async ({
   await button(page, 'Next hit').click();
   await button(page, 'Text view').click();
   await expect(page.getByText(/^Wild boar \(jabalí\)/)).toBeInViewport();
+  await expect(
+    page.getByRole('heading', { name: 'Article 6. Wild boar' }),
+  ).toBeVisible();
   await checkScreen(page, 'document-text-view');
 });
 
@@ -157,7 +163,7 @@ test('the viewer warns of an older copy, a replaced document and one that is not
   );
   await context.route(/\/file\?version=2/, (route) => route.abort());
   await page.reload();
-  await expect(opener(page, document.title)).toContainText('Update available');
+  await expect(card(page, document.title)).toContainText('Update available');
   await checkScreen(page, 'regulations-update');
   await opener(page, document.title).click();
   await expect(
@@ -171,6 +177,7 @@ test('the viewer warns of an older copy, a replaced document and one that is not
   await page.getByRole('searchbox').fill('last season');
   await opener(page, 'Sample order for last season').first().click();
   await expect(page.getByText(`Replaced by “${ORDER}”.`)).toBeVisible();
+  await expectDrawn(page, 1, 'Scope');
   await checkScreen(page, 'document-replaced');
   await context.setOffline(true);
   await button(page, 'Open the current one').click();

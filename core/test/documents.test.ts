@@ -64,6 +64,11 @@ describe('search', () => {
     expect(places(await search('(*'))).toEqual([]);
   });
 
+  test('a snippet sets a heading apart from what follows it', async () => {
+    const { items } = await shelf(['Wild boar\nTwo a day.\nDeer'])('boar');
+    expect(items[0].snippet).toBe('Wild boar · Two a day. Deer');
+  });
+
   test('a snippet is a short cut around the words', async () => {
     const filler = 'lorem ipsum '.repeat(100);
     const [hit] = (await shelf([`${filler}wild boar ${filler}`])('wild boar'))

@@ -9,7 +9,7 @@ beforeEach(() => {
   streams.stops = [];
 });
 
-/** Like the native one, it holds what has come until it is read, and then reports any failure. */
+/** Like any ReadableStream, it drops what has not been read once it fails. */
 function replyBody() {
   const chunks: Uint8Array[] = [];
   let end: 'done' | Error | undefined;
@@ -21,9 +21,8 @@ function replyBody() {
       async read() {
         while (chunks.length === 0 && !end)
           await new Promise<void>((resolve) => (wake = resolve));
-        if (chunks.length > 0) return { done: false, value: chunks.shift() };
-        if (end !== 'done') throw end;
-        return { done: true };
+        if (end instanceof Error) throw end;
+        return { done: chunks.length === 0, value: chunks.shift() };
       },
     }),
   };
@@ -86,7 +85,7 @@ export function fetch(
             sent.replyBytes += allowed.length;
             if (allowed.length > 0) body.add(new Uint8Array(allowed));
             if (stop?.then === 'cut' && sent.replyBytes === stop.afterBytes)
-              fail();
+              setTimeout(fail);
           });
         },
       );

@@ -1,7 +1,9 @@
 import { addDays } from '@hunting/core/dates';
 import { standingOf, type LibraryDocument } from '@hunting/core/documents';
 import { useQuery } from '@tanstack/react-query';
+import { refreshCached } from '../api/cache';
 import { isCopyIntact } from '../api/documentCopies';
+import { documentList } from '../api/documents';
 import { useFederation } from '../context';
 import {
   damageSuspected,
@@ -28,14 +30,17 @@ export interface SeasonOrdersReadiness {
 export function useSeasonOrdersReadiness(): SeasonOrdersReadiness {
   const dispatch = useAppDispatch();
   const { today } = useFederation();
-  const { documents, copies, loading, fetchedAt, refresh } = useDocuments();
-  const orders = documents.filter(
-    (document) =>
-      document.category === 'season_order' &&
-      [today, addDays(today, DAYS_AHEAD)].some(
-        (day) => standingOf(document, day) === 'in_force',
-      ),
-  );
+  const { documents, copies, loading, fetchedAt } = useDocuments();
+  const ordersAmong = (listed: LibraryDocument[]): LibraryDocument[] =>
+    listed.filter(
+      (document) =>
+        document.category === 'season_order' &&
+        [today, addDays(today, DAYS_AHEAD)].some(
+          (day) => standingOf(document, day) === 'in_force',
+        ),
+    );
+
+  const orders = ordersAmong(documents);
 
   async function isAtHand(order: LibraryDocument): Promise<boolean> {
     const copy = copies[order.id];
@@ -45,15 +50,19 @@ export function useSeasonOrdersReadiness(): SeasonOrdersReadiness {
     return false;
   }
 
+  async function lacking(
+    wanted: LibraryDocument[],
+  ): Promise<LibraryDocument[]> {
+    const verdicts = await Promise.all(wanted.map(isAtHand));
+    return wanted.filter((_, index) => !verdicts[index]);
+  }
+
   const { data, isFetching } = useQuery({
     queryKey: [
       'season-orders',
       orders.map((order) => [order, copies[order.id]]),
     ],
-    queryFn: async () => {
-      const verdicts = await Promise.all(orders.map(isAtHand));
-      return orders.filter((_, index) => !verdicts[index]);
-    },
+    queryFn: () => lacking(orders),
     gcTime: 0,
   });
   const missing = data ?? [];
@@ -76,8 +85,11 @@ export function useSeasonOrdersReadiness(): SeasonOrdersReadiness {
     total: orders.length,
     missing: missing.length,
     mend: async () => {
-      if (fetchedAt === null) await refresh();
-      else dispatch(saveAsked(missing));
+      const listed =
+        fetchedAt === null
+          ? await refreshCached(documentList).catch(() => undefined)
+          : undefined;
+      dispatch(saveAsked(await lacking(ordersAmong(listed ?? documents))));
     },
   };
 }

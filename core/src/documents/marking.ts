@@ -4,6 +4,8 @@ import { foldPage, LINE_END_HYPHEN, readingsOf, type Query } from './query';
 
 const LETTERS = `[${WORD_CHARACTERS}\\u0300-\\u036f\\u00b2\\u00b3\\u00b9]+`;
 const WRITTEN_WORD = new RegExp(`${LETTERS}(?:-?\\u00ad${LETTERS})*`, 'g');
+/** Where a heading or a table's row would run into what follows it. */
+const UNPUNCTUATED_BREAK = /([^.:;,])\n(.)/g;
 const SNIPPET_LEAD = 60;
 const SNIPPET_LENGTH = 200;
 
@@ -100,7 +102,12 @@ export function snippetOf(
   const passage = [
     paragraphs[at],
     ...paragraphs.slice(at + 1, at + 3).map(firstLines),
-  ].join(' ');
+  ]
+    .join('\n')
+    .replace(UNPUNCTUATED_BREAK, (_, last: string, first: string) =>
+      first === first.toLowerCase() ? `${last} ${first}` : `${last} · ${first}`,
+    )
+    .replaceAll('\n', ' ');
   const { text, marks } = markParagraph(passage, query);
   const anchor = anchorOf(marks);
   const from =

@@ -9,10 +9,12 @@ import {
   saveAsked,
   selectDocumentDownload,
 } from '../../reducers/regulations';
+import { DocumentBadges } from '../DocumentSummary';
 import { DownloadProgress } from '../DownloadProgress';
 import { Button, confirm, Row, Stack, type IconName } from '../ui';
+import { styles } from './styles';
 
-/** Whatever can be done next about a document's copy: save, cancel, update or remove. */
+/** A document's badges, and what can be done next about its copy: save, cancel, update or remove. */
 export function DocumentSaving({
   document,
 }: {
@@ -61,6 +63,7 @@ export function DocumentSaving({
       icon={icon}
       accessibilityLabel={saving.of(label, document.title)}
       onPress={onPress}
+      style={styles.button}
     />
   );
   const label = saveLabel();
@@ -74,16 +77,19 @@ export function DocumentSaving({
           download={download}
         />
       )}
-      <Row wrap gap="xs" justify="flex-end">
-        {cancellable
-          ? button(strings.common.cancel, 'close', () =>
-              dispatch(cancelAsked([document.id])),
-            )
-          : copy?.saved && button(saving.remove, 'trash-can-outline', remove)}
-        {label !== null &&
-          button(label, 'tray-arrow-down', () =>
-            dispatch(saveAsked([document])),
-          )}
+      <Row wrap gap="xs">
+        <DocumentBadges document={document} copy={copy} />
+        <Row wrap gap="xs" justify="flex-end" style={styles.actions}>
+          {cancellable
+            ? button(strings.common.cancel, 'close', () =>
+                dispatch(cancelAsked([document.id])),
+              )
+            : copy?.saved && button(saving.remove, 'trash-can-outline', remove)}
+          {label !== null &&
+            button(label, 'tray-arrow-down', () =>
+              dispatch(saveAsked([document])),
+            )}
+        </Row>
       </Row>
     </Stack>
   );

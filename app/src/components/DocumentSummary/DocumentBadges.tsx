@@ -24,6 +24,8 @@ const looks: Record<Name, { tone: Tone; icon: IconName }> = {
   scan: { tone: 'neutral', icon: 'image-outline' },
 };
 
+const shrink = { flexShrink: 1 };
+
 interface Props {
   document: LibraryDocument;
   copy?: DocumentCopy;
@@ -47,7 +49,7 @@ export function DocumentBadges({
   if (copy?.saved && hasUpdate(copy, document)) names.push('update');
   if (names.length === 0) return null;
   return (
-    <Row wrap gap="xs">
+    <Row wrap gap="xs" style={shrink}>
       {names.map((name) => (
         <Badge
           key={name}

@@ -27,7 +27,9 @@ interface Props {
   copy?: DocumentCopy;
 }
 
-export function DocumentSummary({ document, copy }: Props): ReactElement {
+export function DocumentHeading({
+  document,
+}: Pick<Props, 'document'>): ReactElement {
   const { in_force_from: from, in_force_to: to } = document;
   const facts = [
     formatDay(document.published_on),
@@ -35,19 +37,25 @@ export function DocumentSummary({ document, copy }: Props): ReactElement {
     formatSize(downloadSizeOf(document)),
   ];
   return (
+    <Stack gap="xs">
+      <Text variant="title">{document.title}</Text>
+      <Text variant="caption">{facts.join(' · ')}</Text>
+      {(from ?? to) !== null && (
+        <Text variant="caption">
+          {strings.regulations.inForce(
+            from && formatDay(from),
+            to && formatDay(to),
+          )}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+export function DocumentSummary({ document, copy }: Props): ReactElement {
+  return (
     <Stack gap="sm">
-      <Stack gap="xs">
-        <Text variant="title">{document.title}</Text>
-        <Text variant="caption">{facts.join(' · ')}</Text>
-        {(from ?? to) !== null && (
-          <Text variant="caption">
-            {strings.regulations.inForce(
-              from && formatDay(from),
-              to && formatDay(to),
-            )}
-          </Text>
-        )}
-      </Stack>
+      <DocumentHeading document={document} />
       <DocumentBadges document={document} copy={copy} />
     </Stack>
   );

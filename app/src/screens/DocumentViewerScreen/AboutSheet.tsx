@@ -2,7 +2,7 @@ import { formatDay } from '@hunting/core/dates';
 import type { LibraryDocument } from '@hunting/core/documents';
 import type { ReactElement } from 'react';
 import { DocumentSaving } from '../../components/DocumentSaving';
-import { DocumentSummary } from '../../components/DocumentSummary';
+import { DocumentHeading } from '../../components/DocumentSummary';
 import {
   Button,
   Fact,
@@ -11,7 +11,7 @@ import {
   type SheetControl,
 } from '../../components/ui';
 import { shareFile } from '../../helpers/shareFile';
-import { useAppSelector } from '../../hooks/useAppState';
+
 import { strings } from '../../i18n';
 import type { OpenCopy } from './useOpenCopy';
 
@@ -27,9 +27,7 @@ export function AboutSheet({
   open: { held, uri },
 }: Props): ReactElement {
   const { viewer, categories } = strings.regulations;
-  const copy = useAppSelector(
-    ({ regulations }) => regulations.copies[document.id],
-  );
+
   const share = (): void =>
     void shareFile({
       name: `${document.title}.pdf`,
@@ -48,7 +46,7 @@ export function AboutSheet({
         />
       }
     >
-      <DocumentSummary document={document} copy={copy} />
+      <DocumentHeading document={document} />
       {held.change_note !== null && (
         <Fact
           label={viewer.version(held.version, formatDay(held.uploaded_on))}

@@ -67,7 +67,10 @@ export function Reader({
 
   const pdf = useRef<PdfViewHandle>(null);
   const [page, setPage] = useState(() =>
-    Math.min(Math.max(start.page || place.page, 1), held.page_count),
+    Math.min(
+      Math.max(Math.trunc(start.page || place.page), 1),
+      held.page_count,
+    ),
   );
   const pageNow = useRef(page);
   const firstPage = useCallback(() => pageNow.current, []);
@@ -150,6 +153,7 @@ export function Reader({
         : [...before.bookmarks, page].sort((a, b) => a - b),
     }));
 
+  const outline = text?.outline ?? [];
   const pageText = text?.pages[page - 1];
   return (
     <KeyboardAware>
@@ -174,6 +178,9 @@ export function Reader({
             <TextPage
               key={`${page} ${settled}`}
               text={pageText}
+              headings={outline
+                .filter((entry) => entry.page === page)
+                .map(({ title }) => title)}
               query={query}
               scale={style.textScale}
             />
@@ -216,7 +223,7 @@ export function Reader({
       />
       <ContentsSheet
         sheet={contents}
-        outline={text?.outline ?? []}
+        outline={outline}
         bookmarks={bookmarks}
         page={page}
         goTo={goTo}

@@ -3,6 +3,7 @@ import {
   markParagraph,
   type Query,
 } from '@hunting/core/documents';
+import { foldText } from '@hunting/core/text';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { MarkedText } from '../../components/MarkedText';
@@ -13,15 +14,24 @@ import { styles } from './styles';
 
 const FONT_SIZE = 18;
 const LEADING = 1.5;
+const LONGEST_HEADING = 200;
+const HEADING = { role: 'heading', variant: 'title' } as const;
 
 interface Props {
   text: string;
+  /** The titles that the table of contents has for this page. */
+  headings: string[];
   query: Query | null;
   scale: number;
 }
 
 /** One page as flowing text. Give it a new key for each page and search. */
-export function TextPage({ text, query, scale }: Props): ReactElement {
+export function TextPage({
+  text,
+  headings,
+  query,
+  scale,
+}: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const { paragraphs, found } = useMemo(() => {
     const written = text.split('\n');
@@ -30,6 +40,9 @@ export function TextPage({ text, query, scale }: Props): ReactElement {
       found: query ? bestParagraph(written, query) : 0,
     };
   }, [text, query]);
+  const titles = new Set(headings.map(foldText));
+  const isHeading = (paragraph: string): boolean =>
+    paragraph.length < LONGEST_HEADING && titles.has(foldText(paragraph));
   const size = {
     fontSize: FONT_SIZE * scale,
     lineHeight: FONT_SIZE * scale * LEADING,
@@ -58,7 +71,12 @@ export function TextPage({ text, query, scale }: Props): ReactElement {
             key={index}
             onLayout={index > 0 && index === found ? reveal : undefined}
           >
-            <MarkedText selectable style={size} {...paragraph} />
+            <MarkedText
+              selectable
+              style={size}
+              {...(isHeading(paragraph.text) && HEADING)}
+              {...paragraph}
+            />
           </View>
         ))
       )}

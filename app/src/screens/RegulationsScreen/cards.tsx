@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { DocumentSaving } from '../../components/DocumentSaving';
 import {
   DocumentBadges,
-  DocumentSummary,
+  DocumentHeading,
 } from '../../components/DocumentSummary';
 import { MarkedText } from '../../components/MarkedText';
 import { Card, Text, Touchable } from '../../components/ui';
@@ -15,12 +15,10 @@ import { styles } from './styles';
 
 interface Props {
   document: LibraryDocument;
-  copy?: DocumentCopy;
 }
 
 export const DocumentCard = memo(function DocumentCard({
   document,
-  copy,
 }: Props): ReactElement {
   const navigation = useAppNavigation();
   return (
@@ -31,7 +29,7 @@ export const DocumentCard = memo(function DocumentCard({
           navigation.navigate('DocumentViewer', { id: document.id })
         }
       >
-        <DocumentSummary document={document} copy={copy} />
+        <DocumentHeading document={document} />
       </Touchable>
       <View style={styles.saving}>
         <DocumentSaving document={document} />
@@ -41,6 +39,7 @@ export const DocumentCard = memo(function DocumentCard({
 });
 
 interface HitProps extends Props {
+  copy?: DocumentCopy;
   hit: DocumentHit;
   query: string;
   /** The version of the document in which the hit was found. */

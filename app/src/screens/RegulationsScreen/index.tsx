@@ -110,7 +110,7 @@ export function RegulationsScreen(): ReactElement {
 
   function renderLine({ document, hit }: Line): ReactElement {
     const copy = copies[document.id];
-    if (!hit) return <DocumentCard document={document} copy={copy} />;
+    if (!hit) return <DocumentCard document={document} />;
     const { version } = (savedSearched !== null && copy?.document) || document;
     return (
       <HitCard
