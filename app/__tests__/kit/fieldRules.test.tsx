@@ -161,6 +161,15 @@ test('a toast shows over an open sheet, and outlives it', async () => {
   expect(screen.getByText('Not copied')).toBeOnTheScreen();
 });
 
+test('a toast with an action runs it on a tap, and goes', async () => {
+  const openRecord = jest.fn();
+  await renderPart(<Text>Screen</Text>);
+  act(() => toast.info('You have a place', undefined, openRecord));
+  await press('You have a place');
+  expect(openRecord).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('You have a place')).not.toBeOnTheScreen();
+});
+
 describe('field rule 42', () => {
   const NOT_ON_EVERY_PHONE =
     /\bIntl\.(?!NumberFormat|Collator)|\bcrypto\.(subtle|random|get)|new TextDecoder\([^)]|\.toSorted\(|\b(Object|Map)\.groupBy|\bBuffer\.from|AbortSignal\.(timeout|any)/;

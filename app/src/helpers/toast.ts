@@ -6,9 +6,9 @@ let latest: { params: ToastShowParams; shownAt: number } | undefined;
 
 const show =
   (type: 'success' | 'info' | 'error') =>
-  (title: string, detail?: string): void => {
+  (title: string, detail?: string, onPress?: () => void): void => {
     latest = {
-      params: { type, text1: title, text2: detail },
+      params: { type, text1: title, text2: detail, props: { onPress } },
       shownAt: Date.now(),
     };
     Toast.show(latest.params);

@@ -8,21 +8,37 @@ import { spacing, tones, type Tone } from '../../../theme';
 import { Icon } from '../Icon';
 import { toneIcons } from '../Notice';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { styles } from './styles';
 
 function toastIn(tone: Tone): ToastConfig[string] {
-  return function ToastCard({ isVisible, text1, text2 }) {
+  return function ToastCard({ isVisible, text1, text2, hide, props }) {
     if (!isVisible) return null;
-    return (
-      <View
-        role="status"
-        style={[styles.toast, { borderLeftColor: tones[tone].text }]}
-      >
+    const { onPress }: { onPress?: () => void } = props;
+    const look = [styles.toast, { borderLeftColor: tones[tone].text }];
+    const content = (
+      <>
         <Icon name={toneIcons[tone]} color={tones[tone].text} />
         <View style={styles.texts}>
           <Text variant="strong">{text1}</Text>
           {text2 ? <Text variant="caption">{text2}</Text> : null}
         </View>
+      </>
+    );
+    return onPress ? (
+      <Touchable
+        style={look}
+        onPress={() => {
+          hide();
+          onPress();
+        }}
+      >
+        {content}
+        <Icon name="chevron-right" />
+      </Touchable>
+    ) : (
+      <View role="status" style={[look, styles.passive]}>
+        {content}
       </View>
     );
   };
@@ -36,7 +52,8 @@ const toasts: ToastConfig = {
 
 /**
  * The host mounted last shows the toast: a sheet has its own, or would hide it.
- * It lies over the header, clear of the map's banner, and lets touches through.
+ * It lies over the header, clear of the map's banner. One with no action
+ * lets touches through.
  */
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();

@@ -7,11 +7,10 @@ export const styles = StyleSheet.create({
     top: 0,
     left: 0,
     right: 0,
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
   toast: {
     ...shadows.floating,
-    pointerEvents: 'none',
     width: '94%',
     maxWidth: 480,
     minHeight: 52,
@@ -24,5 +23,6 @@ export const styles = StyleSheet.create({
     borderLeftWidth: 5,
     backgroundColor: colors.surface,
   },
+  passive: { pointerEvents: 'none' },
   texts: { flex: 1 },
 });
