@@ -3,12 +3,12 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { MenusContext, type Menus } from '../context/menus';
-import { navigationRef } from '../helpers/navigation';
+import { navigationRef, TAB_NAMES } from '../helpers/navigation';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { navigationTheme } from '../theme/libraryThemes';
 import { linking } from './linking';
 import { features } from './routes';
-import { accessOf, tabs } from './screens';
+import { accessOf } from './screens';
 import { TabBar } from './TabBar';
 import { TabStack } from './TabStack';
 
@@ -36,7 +36,7 @@ function FiveTabs(): ReactElement {
       screenOptions={noHeader}
       tabBar={(props) => <TabBar {...props} />}
     >
-      {tabs.map((tab) => (
+      {TAB_NAMES.map((tab) => (
         <Tabs.Screen key={tab} name={`${tab}Tab`}>
           {() => <TabStack tab={tab} />}
         </Tabs.Screen>

@@ -5,7 +5,8 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { Platform } from 'react-native';
-import { screensOfTab, tabs } from './screens';
+import { TAB_NAMES } from '../helpers/navigation';
+import { screensOfTab } from './screens';
 
 type RootParams = {
   Welcome: undefined;
@@ -15,7 +16,7 @@ type RootParams = {
 const pathOf = (name: string): string =>
   name.replace(/(?<=[a-z])(?=[A-Z])/g, '-').toLowerCase();
 
-const tabPaths = tabs.map((tab) => {
+const tabPaths = TAB_NAMES.map((tab) => {
   const paths = screensOfTab(tab).map(([name, { numberParams = [] }]) => [
     name,
     {

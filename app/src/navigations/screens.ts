@@ -1,6 +1,9 @@
 import type { Access } from '@hunting/core/api';
-import type { ScreenName, TabName } from '../helpers/navigation';
-import { TAB_NAMES } from '../helpers/navigation';
+import {
+  TAB_NAMES,
+  type ScreenName,
+  type TabName,
+} from '../helpers/navigation';
 import { features } from './routes';
 import type { ScreenEntry } from './types';
 
@@ -11,8 +14,6 @@ export const screens: Partial<Record<string, ScreenEntry>> = Object.assign(
 
 export const accessOf = (screen: string): Access =>
   screens[screen]?.access ?? 'anyone';
-
-export const tabs = TAB_NAMES.filter((tab) => tab in screens);
 
 /** Any screen can open on any tab, so Back always returns to where the user was. */
 export function screensOfTab(tab: TabName): [ScreenName, ScreenEntry][] {

@@ -1,5 +1,4 @@
 export const common = {
-  appName: 'Hunting Federation',
   add: 'Add',
   all: 'All',
   back: 'Back',
@@ -47,7 +46,6 @@ export const common = {
   discardMessage: 'What you entered here has not been saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
-  membersOnly: 'Members only',
   lockedLabel: (label: string): string => `${label}, members only`,
   tabs: {
     Calendar: 'Calendar',

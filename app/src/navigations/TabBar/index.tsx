@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Text, Touchable, type IconName } from '../../components/ui';
 import { useSession } from '../../context';
-import type { TabName } from '../../helpers/navigation';
+import { TAB_NAMES, type TabName } from '../../helpers/navigation';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { strings } from '../../i18n';
 import { colors, sizes } from '../../theme';
-import { accessOf, screens, tabs } from '../screens';
+import { accessOf, screens } from '../screens';
 import { styles } from './styles';
 
 const icons: Record<TabName, [active: IconName, idle: IconName]> = {
@@ -49,7 +49,7 @@ export function TabBar({
   return (
     <View style={[styles.bar, clearOfHomeBar]}>
       <View role="tablist" style={styles.tabs}>
-        {tabs.map((tab, index) => {
+        {TAB_NAMES.map((tab, index) => {
           const selected = index === state.index;
           const locked = !can(accessOf(tab));
           const label = strings.common.tabs[tab];
