@@ -21,6 +21,7 @@ const INPUTS = [
   'app/app.config.ts',
   'app/assets',
   'app/babel.config.js',
+  'app/config',
   'app/index.ts',
   'app/metro.config.js',
   'app/public',

@@ -19,6 +19,7 @@ import { guest, persona, staff } from '../support/server';
 
 const search = async (text) =>
   fireEvent.changeText(await screen.findByLabelText('Search offers'), text);
+const cardCount = () => screen.queryAllByTestId('offer-card').length;
 const storedLogos = ({ profile }) =>
   listFiles(`${accountFolder(profile.id)}/logos`);
 const answered = (path) =>
@@ -36,9 +37,7 @@ test('acceptance check 11: an offer that ended yesterday is not listed', async (
   await open('Offers');
   await search(sponsor_name);
 
-  await waitFor(() =>
-    expect(screen.getAllByTestId('offer-card')).toHaveLength(1),
-  );
+  await waitFor(() => expect(cardCount()).toBe(1));
   expect(screen.getByText(live.title)).toBeOnTheScreen();
   expect(screen.queryByText(ended.title)).toBeNull();
 });
@@ -77,9 +76,7 @@ test('after a restart with no signal, logos show and a wrong clock still makes a
 
   await open('Offers');
   await search('demo optics');
-  await waitFor(() =>
-    expect(screen.getAllByTestId('offer-card')).toHaveLength(1),
-  );
+  await waitFor(() => expect(cardCount()).toBe(1));
   await screen.findByTestId('sponsor-logo', { includeHiddenElements: true });
 
   await open('ShowInStore', { id: offer.id });

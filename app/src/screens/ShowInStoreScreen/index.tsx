@@ -1,6 +1,8 @@
 import { formatDay } from '@hunting/core/dates';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { offerUseList } from '../../api/offers';
+import { refreshPaths } from '../../api/queryClient';
 import { Barcode } from '../../components/ScanCodes';
 import { Badge, Notice, Placeholder, Screen, Text } from '../../components/ui';
 import { useSession } from '../../context';
@@ -28,6 +30,8 @@ export function ShowInStoreScreen({
   const room = width - 2 * spacing.md;
   const qrRoom = Math.min(room, Math.max(NARROWEST_QR, height - ABOVE_QR));
   useBrightScreen();
+  // The shop may have recorded a use meanwhile.
+  useEffect(() => () => void refreshPaths(offerUseList.path), []);
 
   if (!offer || !profile) {
     return (
