@@ -4,6 +4,7 @@ import { disk } from '../../__mocks__/device/disk';
 import { tray } from '../../__mocks__/device/tray';
 import { LocalPushService } from '../../src/api/push';
 import { renderApp, renderPart, reopenApp, restartApp } from '../support/app';
+import { press } from '../support/forms';
 import { persona, staff } from '../support/server';
 import { reportBy, see } from './steps';
 
@@ -62,11 +63,12 @@ test('field rule 44: the channels exist before the prompt, and a tap that starts
   expect(tray.lastTap).toBeNull();
 });
 
-test('with notifications refused, the message shows in the app', async () => {
+test('with notifications refused, the message shows in the app and opens the report', async () => {
   const { member, reference } = await reviewedReport();
   tray.allows = false;
   await renderApp({ as: member });
-  await see(`Report ${reference}: In review`);
+  await press(new RegExp(`Report ${reference}: In review`));
+  await see(reference);
   expect(titles()).toEqual([]);
 });
 

@@ -50,9 +50,10 @@ export function PushListener(): null {
 
   useEffect(() => {
     if (!push) return undefined;
-    const stopMessages = push.onMessage(({ opens, title, body }, shown) => {
-      void refreshPaths(...targets[opens].paths);
-      if (!shown) toast.info(title, body);
+    const stopMessages = push.onMessage((message, shown) => {
+      void refreshPaths(...targets[message.opens].paths);
+      if (!shown)
+        toast.info(message.title, message.body, () => openTapped(message));
     });
     const stopTaps = onNotificationTap(openTapped);
     void push.register();
