@@ -146,6 +146,7 @@ test('a removed map stays removed until it is saved again, with its size shown f
 });
 
 test("the staff's triage map loads tiles by view", async ({ page, server }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
   await openApp(page, {
     as: await staffOf(server.url),
     path: '/app/more/incident-triage',

@@ -50,7 +50,6 @@ const entries = looks
 await writeFile(
   LIST,
   `// Written by scripts/draw-pins.ts.
-/* eslint-disable @typescript-eslint/no-require-imports -- Metro finds images by require() */
 // prettier-ignore
 export const pinImages: Record<string, number> = {
 ${entries.join('')}};

@@ -30,6 +30,8 @@ export interface GroundMap {
   obstacle?: 'no_ground' | 'no_basemap' | 'off_the_map' | 'too_large';
   /** Undefined until the server has been reached once. */
   basemap: Basemap | null | undefined;
+  /** When the server last said so. */
+  fetchedAt: number | null;
   download: Download | undefined;
   /** From 0 to 1, while saving. */
   progress: number | undefined;
@@ -79,7 +81,8 @@ function useMapOnDevice(
 /** Whether a ground's map is on the phone, judged from the tile files, and the way to save it. */
 export function useGroundMap(ground: MappedGround | null): GroundMap {
   const dispatch = useAppDispatch();
-  const { record, loading, refresh } = useCachedRecord(basemapStatus);
+  const { record, loading, refresh, fetchedAt } =
+    useCachedRecord(basemapStatus);
   const basemap = record?.basemap;
   const groundId = ground?.id ?? '';
   const download = useAppSelector((state) =>
@@ -130,6 +133,7 @@ export function useGroundMap(ground: MappedGround | null): GroundMap {
   return {
     ...judge(),
     basemap,
+    fetchedAt,
     download,
     progress:
       isSaving && download?.total

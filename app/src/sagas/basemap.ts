@@ -8,6 +8,7 @@ import {
 } from 'typed-redux-saga';
 import { basemapStatus, fetchTilePacks } from '../api/basemap';
 import { refreshCached } from '../api/cache';
+import { ApiFailure } from '../api/client';
 import { savePreference } from '../api/preferences';
 import {
   basemapFolder,
@@ -107,8 +108,9 @@ export function saveGroundMap(
         }),
       );
     } catch (failure) {
-      // The federation may have changed its map meanwhile.
-      void bestEffort(refreshCached(basemapStatus));
+      const hasChanged =
+        failure instanceof ApiFailure && failure.status === 410;
+      if (hasChanged) void bestEffort(refreshCached(basemapStatus));
       throw failure;
     } finally {
       dispatch(mapPrepared(ground.id));

@@ -86,8 +86,7 @@ function approach(
   }
 }
 
-/** Prepares a boundary, at full precision, so that each test reads only the edges that matter. */
-export function indexBoundary(boundary: Boundary): BoundaryIndex {
+function buildIndex(boundary: Boundary): BoundaryIndex {
   const runs = runsOf(boundary);
   const indexScale = Math.cos(centreOf(boxOf(boundary)).lat * RADIANS);
   const tree = new Flatbush(runs.length, 8);
@@ -146,4 +145,13 @@ export function indexBoundary(boundary: Boundary): BoundaryIndex {
       };
     },
   };
+}
+
+const indexes = new WeakMap<Boundary, BoundaryIndex>();
+
+/** Prepares a boundary once, at full precision, so that each test reads only the edges that matter. */
+export function indexBoundary(boundary: Boundary): BoundaryIndex {
+  const index = indexes.get(boundary) ?? buildIndex(boundary);
+  indexes.set(boundary, index);
+  return index;
 }

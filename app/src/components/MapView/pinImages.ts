@@ -1,5 +1,4 @@
 // Written by scripts/draw-pins.ts.
-/* eslint-disable @typescript-eslint/no-require-imports -- Metro finds images by require() */
 // prettier-ignore
 export const pinImages: Record<string, number> = {
   marker_feeder: require('../../../assets/pins/marker_feeder.png'),

@@ -22,7 +22,7 @@ export const basemap = {
   sizeUnknown: 'Connect to see the size and save it.',
   status: {
     missing: (ground: string): string =>
-      `Save the map of ${ground} and 500 m around it, to see it with no signal.`,
+      `Save the map of ${ground} and 500\u00a0m around it, to see it with no signal.`,
     partial: (ground: string): string =>
       `Part of the map of ${ground} is missing from this phone.`,
     outdated: (ground: string): string =>

@@ -1,6 +1,6 @@
 import type { Verdict } from '@hunting/core/position';
 import { type ReactElement, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button, Icon, Text, Touchable } from '../../components/ui';
 import { locationRemedy } from '../../helpers/locationRemedy';
 import type { ChosenGround } from '../../hooks/useChosenGround';
@@ -22,6 +22,8 @@ interface Props {
   onPress: () => void;
 }
 
+const NARROW_WIDTH = 370;
+
 function useAgeMs(since: number | undefined): number {
   const [now, setNow] = useState(0);
   useEffect(() => {
@@ -42,6 +44,7 @@ export function Banner({
   onPress,
 }: Props): ReactElement {
   const ageMs = useAgeMs(state === 'stale' ? lastFix?.at : undefined);
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const remedy = locationRemedy(state);
 
   function describe(): BannerContent {
@@ -68,13 +71,17 @@ export function Banner({
         onPress={onPress}
         style={styles.bannerRow}
       >
-        <Icon name={icon} size={34} color={ink} />
+        <Icon name={icon} size={isNarrow ? 28 : 34} color={ink} />
         <View style={styles.grow}>
           <Text
             aria-live="polite"
             numberOfLines={2}
             maxFontSizeMultiplier={LARGEST_TEXT}
-            style={[styles.bannerTitle, { color: ink }]}
+            style={[
+              styles.bannerTitle,
+              isNarrow && styles.narrowTitle,
+              { color: ink },
+            ]}
           >
             {title}
           </Text>
@@ -87,7 +94,7 @@ export function Banner({
             </Text>
           )}
         </View>
-        <Icon name="chevron-right" color={ink} />
+        {!isNarrow && <Icon name="chevron-right" color={ink} />}
       </Touchable>
       {doubt !== null && (
         <View style={styles.doubt}>

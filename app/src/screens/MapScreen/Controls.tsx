@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Icon, IconButton, Text, Touchable } from '../../components/ui';
 import { strings } from '../../i18n';
-import { colors, sizes } from '../../theme';
+import { colors, sizes, spacing } from '../../theme';
 import { LARGEST_TEXT, styles } from './styles';
 
 interface ControlsProps {
@@ -14,8 +14,9 @@ interface ControlsProps {
 }
 
 const words = strings.map;
+const COLUMN_HEIGHT = 5 * sizes.target + 3 * spacing.sm;
 
-/** Zoom has buttons because a pinch is hard in gloves. Short of height, the column folds. */
+/** Zoom has buttons because a pinch is hard in gloves. They go first when height is short. */
 export function Controls({
   isFollowing,
   onFollow,
@@ -28,7 +29,7 @@ export function Controls({
     <View
       style={styles.controls}
       onLayout={({ nativeEvent }) =>
-        setRoomToZoom(nativeEvent.layout.height > 2 * sizes.target)
+        setRoomToZoom(nativeEvent.layout.height >= COLUMN_HEIGHT)
       }
     >
       <Touchable

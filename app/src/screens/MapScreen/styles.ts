@@ -60,6 +60,7 @@ export const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   bannerTitle: { fontSize: 21, lineHeight: 26, fontWeight: '700' },
+  narrowTitle: { fontSize: 19, lineHeight: 24 },
   bannerDetail: { fontSize: 16, lineHeight: 21, fontWeight: '500' },
   doubt: {
     flexDirection: 'row',

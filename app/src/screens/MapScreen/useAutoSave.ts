@@ -12,19 +12,19 @@ export function useAutoSave(
   ground: MappedGround | null,
   groundMap: GroundMap,
 ): number | undefined {
-  const { status, basemap, download, save } = groundMap;
+  const { status, basemap, fetchedAt, download, save } = groundMap;
   const { connected, wifi } = useConnectivity();
   const [unwanted, , isRead] = usePreference(unwantedMapsPreference);
   const isDue =
     isRead &&
     ground !== null &&
     !!basemap &&
-    !download &&
+    (!download || download.problem === 'gone') &&
     needsSaving(status) &&
     !unwanted.includes(ground.id);
 
-  // One try for each ground, version and return to Wi-Fi, so that a failure cannot loop.
-  const occasion = wifi ? `${ground?.id}-${basemap?.version}` : null;
+  // One try for each ground, word from the server and return to Wi-Fi, so that a failure cannot loop.
+  const occasion = wifi ? `${ground?.id}-${fetchedAt}` : null;
   const tried = useRef<string>(null);
   useEffect(() => {
     if (tried.current !== occasion) tried.current = null;
