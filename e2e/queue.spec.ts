@@ -15,10 +15,10 @@ test.use({ geolocation: HERE, permissions: ['geolocation'] });
 async function saveMarker(page: Page, name: string) {
   await page.goto('/app/map/marker-editor');
   await page.getByRole('button', { name: /^Type/ }).click();
-  await page.getByText('Feeder', { exact: true }).click();
+  await page.getByRole('radio', { name: 'Feeder' }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
-  await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByRole('textbox', { name: 'Name' })).toBeHidden();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByText('Marker saved')).toBeVisible();
 }
 
 test('unsent work outlives a reload, shows why it waits, and is sent or discarded', async ({

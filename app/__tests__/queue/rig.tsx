@@ -69,6 +69,21 @@ export function newMarker(name: string, photoIds: string[] = []) {
   } satisfies Write;
 }
 
+export function importing(count: number, notes = '') {
+  const items = Array.from({ length: count }, (_, index) => ({
+    ...newMarker(`Waypoint ${index}`).payload,
+    id: randomUUID(),
+    notes,
+  }));
+  return {
+    kind: 'markers',
+    action: 'import',
+    path: '/markers/batch',
+    label: 'Waypoints',
+    payload: { items },
+  } as const;
+}
+
 export function renaming(recordId: string, name: string): Write {
   return {
     kind: 'markers',

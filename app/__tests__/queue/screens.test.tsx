@@ -10,14 +10,13 @@ import {
   reopenApp,
   restartApp,
 } from '../support/app';
+import { answer, press } from '../support/forms';
 import { persona, setServerMode, staff } from '../support/server';
 import { newMarker, save, sees, startAsMember, takePhotos } from './rig';
 
 const OFFLINE_LABEL = /^Offline, last updated/;
 
-async function press(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+const seesContacts = () => screen.findAllByText('Emergency');
 
 describe('the Unsent screen', () => {
   async function openWith(name: string) {
@@ -73,7 +72,7 @@ describe('the Unsent screen', () => {
     const member = await openWith('Feeder');
     await press('Discard Feeder');
     await sees(/cannot be brought back/);
-    await press('Discard');
+    await answer('Discard “Feeder”?', 'Discard');
     await sees('Everything has been sent');
 
     await restartApp(() => network.goOnline());
@@ -90,7 +89,7 @@ describe("the stand-in's modes", () => {
   async function withDirectoryLoaded(as?: Awaited<ReturnType<typeof persona>>) {
     await renderApp({ as });
     await open('Directory');
-    await sees('Emergency');
+    await seesContacts();
     expect(screen.queryByText(OFFLINE_LABEL)).toBeNull();
   }
 
@@ -103,7 +102,7 @@ describe("the stand-in's modes", () => {
     await setServerMode(mode);
     await restartApp();
     await open('Directory');
-    await sees('Emergency');
+    await seesContacts();
     await sees(OFFLINE_LABEL);
 
     await setServerMode({});
@@ -120,7 +119,7 @@ describe("the stand-in's modes", () => {
 
     await setServerMode({});
     await press('Retry');
-    await sees('Emergency');
+    await seesContacts();
   });
 
   test('401 signs the member out', async () => {
