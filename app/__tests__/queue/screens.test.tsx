@@ -90,7 +90,7 @@ describe("the stand-in's modes", () => {
     await renderApp({ as });
     await open('Directory');
     await seesContacts();
-    expect(screen.queryByText(OFFLINE_LABEL)).toBeNull();
+    expect(screen.queryByText(OFFLINE_LABEL)).not.toBeOnTheScreen();
   }
 
   test.each([
@@ -108,7 +108,9 @@ describe("the stand-in's modes", () => {
     await setServerMode({});
     network.cut();
     await reopenApp();
-    await waitFor(() => expect(screen.queryByText(OFFLINE_LABEL)).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText(OFFLINE_LABEL)).not.toBeOnTheScreen(),
+    );
   });
 
   test('with nothing cached, an error offers Retry', async () => {

@@ -40,6 +40,12 @@ console.error = (message, ...rest) => {
   if (!String(message).includes('not wrapped in act')) error(message, ...rest);
 };
 
+// react-native-modal still uses it.
+const { warn } = console;
+console.warn = (message, ...rest) => {
+  if (!String(message).startsWith('InteractionManager')) warn(message, ...rest);
+};
+
 beforeEach(() => {
   network.cut();
   network.apiUrl = serverUrl;
