@@ -147,6 +147,8 @@ test("the demo's markers are listed by distance, filtered and checked", async ({
     .getByRole('textbox', { name: 'Note (optional)' })
     .fill('Topped up');
   await checkScreen(page, 'marker-check');
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
   await button(page, 'Save check').click();
   await expect(page.getByText('Due in 7 days')).toBeVisible();
 

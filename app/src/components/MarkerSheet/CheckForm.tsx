@@ -9,22 +9,23 @@ import { useEnqueue } from '../../hooks/useUnsent';
 import { strings } from '../../i18n';
 import { newCheck } from '../../sagas/markerWrites';
 import { TextField, useSubmit, useZodForm } from '../form';
-import { Button, Notice, Row } from '../ui';
+import { Button, Notice, Row, useUnsavedInSheet } from '../ui';
 import { styles } from './styles';
 
 const noteSchema = markerCheckSchema.pick({ note: true });
 
 interface Props {
   marker: Marker;
-  onTyped: (note: string) => void;
+
   onDone: () => void;
 }
 
-export function CheckForm({ marker, onTyped, onDone }: Props): ReactElement {
+export function CheckForm({ marker, onDone }: Props): ReactElement {
   const { upkeep: text } = strings.markers;
   const { today } = useFederation();
   const enqueue = useEnqueue();
   const form = useZodForm(noteSchema, { note: '' });
+  useUnsavedInSheet(form.formState.isDirty);
   const { submit, submitting, problem } = useSubmit(form, async ({ note }) => {
     await enqueue(newCheck(marker, today, note));
     onDone();
@@ -38,7 +39,7 @@ export function CheckForm({ marker, onTyped, onDone }: Props): ReactElement {
         placeholder={text.notePlaceholder}
         limit={markerLimits.checkNote}
         returnKeyType="done"
-        onChange={({ nativeEvent }) => onTyped(nativeEvent.text)}
+
         onSubmitEditing={submit}
       />
       {problem !== undefined && <Notice tone="danger" message={problem} />}

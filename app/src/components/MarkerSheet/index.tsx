@@ -1,9 +1,9 @@
 import { boxAround, boxContains } from '@hunting/core/geometry';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { openTab, useAppNavigation } from '../../helpers/navigation';
 import { useMarker } from '../../hooks/useMarkers';
 import { strings } from '../../i18n';
-import { Button, confirm, Divider, MenuRow, Row, Sheet, Text } from '../ui';
+import { Button, Divider, MenuRow, Row, Sheet, Text } from '../ui';
 import { CheckForm } from './CheckForm';
 import { CheckHistory } from './CheckHistory';
 import { MarkerFacts } from './MarkerFacts';
@@ -37,7 +37,6 @@ export function MarkerSheet({
     setView({ asked: markerId, id: markerId ?? view.id, checking: false });
   }
   const { marker, source } = useMarker(view.id);
-  const typedNote = useRef('');
 
   const neighbours = useMemo(() => {
     if (!marker) return [];
@@ -48,14 +47,7 @@ export function MarkerSheet({
   }, [marker, source.items]);
 
   function setChecking(checking: boolean): void {
-    typedNote.current = '';
     setView((now) => ({ ...now, checking }));
-  }
-
-  async function close(): Promise<void> {
-    const typed = view.checking && typedNote.current.trim() !== '';
-    if (!typed || (await confirm({ ...upkeep.discardNote, destructive: true })))
-      onClose();
   }
 
   function leaveFor(open: () => void): void {
@@ -68,7 +60,7 @@ export function MarkerSheet({
     (view.checking ? (
       <CheckForm
         marker={marker}
-        onTyped={(note) => (typedNote.current = note)}
+
         onDone={() => setChecking(false)}
       />
     ) : (
@@ -97,7 +89,7 @@ export function MarkerSheet({
     <Sheet
       visible={markerId !== null}
       title={marker?.name ?? strings.markers.title}
-      onClose={() => void close()}
+      onClose={onClose}
       footer={footer}
     >
       {marker ? (

@@ -85,12 +85,6 @@ export const markers = {
     note: 'Note (optional)',
     notePlaceholder: 'Refilled, new batteries…',
     saveCheck: 'Save check',
-    discardNote: {
-      title: 'Discard this check?',
-      message: 'The check and its note have not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-    },
     earlier: (count: number): string => `Show earlier checks (${count})`,
     remove: (day: string): string => `Remove the check of ${day}`,
     removeTitle: 'Remove this check?',
