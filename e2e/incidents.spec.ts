@@ -148,7 +148,7 @@ test('a member sees what is missing, then what became of their reports', async (
   await expect(notice).toBeVisible();
   await expect(notice).not.toBeInViewport();
   await checkScreen(page, 'incidents');
-  await button(page, new RegExp(reference)).click();
+  await button(page, new RegExp(`${reference} ·`)).click();
   await expect(shown(page, 'Received by the federation')).toBeVisible();
   await checkScreen(page, 'incident');
   await docsImage(page, 'incident');

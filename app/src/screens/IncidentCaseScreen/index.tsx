@@ -1,6 +1,7 @@
 import { incidentCaseSchema, type IncidentCase } from '@hunting/core/incidents';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { TRIAGE_PATH } from '../../api/incidents';
+import { refreshPaths } from '../../api/queryClient';
 import {
   IncidentHeading,
   IncidentState,
@@ -27,10 +28,20 @@ import { DossierButton } from './DossierButton';
 import { Duplicates } from './Duplicates';
 import { ReviewCard } from './ReviewCard';
 
-const { detail, review, photosAwaited } = strings.incidents;
+const { review, photosAwaited } = strings.incidents;
+
+const PHOTO_POLL_MS = 15_000;
 
 function Summary({ incident }: { incident: IncidentCase }): ReactElement {
-  const { photo_paths, photos_pending } = incident;
+  const { id, photo_paths, photos_pending } = incident;
+  useEffect(() => {
+    if (photos_pending === 0) return undefined;
+    const poll = setInterval(
+      () => void refreshPaths(`${TRIAGE_PATH}/${id}`),
+      PHOTO_POLL_MS,
+    );
+    return () => clearInterval(poll);
+  }, [id, photos_pending]);
   return (
     <Card>
       <IncidentHeading

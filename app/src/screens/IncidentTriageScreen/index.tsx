@@ -2,6 +2,7 @@ import { triageItemSchema, type TriageFilter } from '@hunting/core/incidents';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { TRIAGE_PATH } from '../../api/incidents';
+import { refreshPaths } from '../../api/queryClient';
 import {
   IconButton,
   List,
@@ -14,6 +15,7 @@ import {
 } from '../../components/ui';
 import { useAtDesk } from '../../hooks/useAtDesk';
 import { usePagedList } from '../../hooks/useLive';
+import { usePull } from '../../hooks/usePull';
 import { strings } from '../../i18n';
 import { ExportSheet } from './ExportSheet';
 import { FilterBar, FilterButton, NO_FILTERS, queryOf } from './Filters';
@@ -23,6 +25,8 @@ import { TriageCard } from './TriageCard';
 import { TriageMap } from './TriageMap';
 
 const { triage } = strings.incidents;
+
+const refreshListCountsAndMap = (): Promise<void> => refreshPaths(TRIAGE_PATH);
 
 export function IncidentTriageScreen(): ReactElement {
   const atDesk = useAtDesk();
@@ -39,6 +43,8 @@ export function IncidentTriageScreen(): ReactElement {
     item: triageItemSchema,
   });
 
+  const pull = usePull(refreshListCountsAndMap);
+
   function clear(): void {
     setFilters(NO_FILTERS);
     search.bar.onChangeText('');
@@ -46,7 +52,7 @@ export function IncidentTriageScreen(): ReactElement {
 
   const list = (
     <List
-      source={incidents}
+      source={{ ...incidents, ...pull }}
       items={incidents.items}
       renderItem={(incident) => <TriageCard incident={incident} />}
       onEndReached={incidents.loadMore}
