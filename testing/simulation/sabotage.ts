@@ -38,4 +38,18 @@ export const sabotages: Sabotage[] = [
     with: 'pending_uploads',
     finds: 'wrong_account',
   },
+  {
+    name: 'takes a delete for done without an answer',
+    file: 'sagas/uploads/transmit.ts',
+    replace: "method: 'DELETE', path: pathOf(upload) })",
+    with: "method: 'DELETE', path: pathOf(upload) }).catch(() => {})",
+    finds: 'resurrected',
+  },
+  {
+    name: 'gives up at the first 5xx',
+    file: 'sagas/uploads/attempt.ts',
+    replace: "failure.kind === 'refused'",
+    with: "failure.kind !== 'unreachable'",
+    finds: 'stuck',
+  },
 ];

@@ -6,7 +6,6 @@ function currentState() {
 
 export default {
   configure(): void {},
-  fetch: async () => currentState(),
   /** Like the library, it gives a new listener the present state. */
   addEventListener(listener: (state: object) => void): () => void {
     const notify = (): void => listener(currentState());

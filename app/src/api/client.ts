@@ -30,7 +30,9 @@ function proved<Result>(reply: Reply, schema: z.ZodType<Result>): Result {
   return parsed.data;
 }
 
-export async function request<Result>(call: TypedCall<Result>): Promise<Result> {
+export async function request<Result>(
+  call: TypedCall<Result>,
+): Promise<Result> {
   return proved(await exchange(call), call.schema);
 }
 
@@ -43,19 +45,17 @@ export async function requestDone(call: Call): Promise<void> {
 export async function upload<Result>({
   fields = {},
   file,
-  fileField = 'file',
   method = 'POST',
   ...call
 }: TypedCall<Result> & {
   fields?: Record<string, string | number | undefined>;
   file: UploadFile;
-  fileField?: string;
 }): Promise<Result> {
   const body = new FormData();
   for (const [name, value] of Object.entries(fields)) {
     if (value !== undefined) body.append(name, String(value));
   }
-  await attachFile(body, fileField, file);
+  await attachFile(body, 'file', file);
   return request({ ...call, method, body });
 }
 
@@ -94,7 +94,7 @@ export async function requestWholeList<Item>(
   const first = await requestIfChanged({ ...call, schema }, etag);
   if (!first) return null;
   const pages = [first.value.items];
-  for (let cursor = first.value.next; cursor !== null; ) {
+  for (let cursor = first.value.next; cursor !== null;) {
     const page = await request({
       ...call,
       query: { ...call.query, cursor },

@@ -3,7 +3,7 @@ import { createSignal } from '../helpers/signal';
 import { readValue, writeValue } from '../helpers/storage';
 import { PUBLIC_FOLDER } from '../helpers/storagePaths';
 
-export interface ServerClock {
+interface ServerClock {
   /** The server's time minus the phone's, good to about a second. */
   offsetMs: number;
   /** The server's time at the last contact. */
@@ -26,11 +26,6 @@ export const clockChecked = createSignal();
 export async function loadServerClock(): Promise<void> {
   clock = saved = await readValue<ServerClock>(KEY);
   answering = true;
-}
-
-/** Null until the phone has reached the server once. */
-export function serverClock(): ServerClock | null {
-  return clock;
 }
 
 /** Right even when the phone's date is wrong, and never before the last contact. */

@@ -31,7 +31,6 @@ export interface Call {
   accountId?: string | null;
   /** Of the body being sent, from 0 to 1. */
   onProgress?: (fraction: number) => void;
-  onBytesReceived?: (received: number) => void;
 }
 
 export interface Reply {
@@ -77,10 +76,7 @@ async function transmit(
       signal: controller.signal,
       validateStatus: null,
       onUploadProgress: sending ? onUploadProgress : undefined,
-      onDownloadProgress: ({ loaded }) => {
-        extend();
-        call.onBytesReceived?.(loaded);
-      },
+      onDownloadProgress: extend,
     });
     return reply as Reply;
   } catch {

@@ -15,10 +15,6 @@ function summarise({ isConnected, type }: NetInfoState): Connectivity {
   return { connected, wifi: connected && String(type) !== 'cellular' };
 }
 
-export async function readConnectivity(): Promise<Connectivity> {
-  return summarise(await NetInfo.fetch());
-}
-
 /** Reports the present state, then each change. Returns the way to stop. */
 export function watchConnectivity(
   listener: (connectivity: Connectivity) => void,

@@ -22,7 +22,7 @@ export const queue = {
   sendingPhoto: (number: number, count: number): string =>
     `Sending photo ${number} of ${count}`,
   notSent: 'Not sent',
-  goesAgain: 'It will be tried again when the connection returns.',
+  goesAgain: 'It stays on this phone, and will be tried again by itself.',
 
   title: 'Unsent',
   menuDescription: 'What is saved on this phone and waits to be sent',
@@ -35,6 +35,8 @@ export const queue = {
     'All of this is safe on this phone. Keep the app open until it has been sent.',
   needsYou: 'Needs your attention',
   waiting: 'On its way',
+  stillOffline: 'No connection yet',
+  stillOfflineDetail: 'It will be sent as soon as there is signal.',
   retryAll: 'Send now',
   retryOne: (label: string): string => `Retry ${label}`,
   editOne: (label: string): string => `Edit ${label}`,

@@ -8,7 +8,7 @@ const FIRST_BACKOFF_MS = 2_000;
 const OFFLINE_PROBE_MS = 30_000;
 
 /** Doubles each time, with jitter so that phones leaving one valley do not call together. */
-export function backoffMs(attempts: number): number {
+function backoffMs(attempts: number): number {
   return FIRST_BACKOFF_MS * 2 ** (attempts - 1) * (0.75 + Math.random() / 2);
 }
 

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { Button, List, Notice } from '../../components/ui';
+import { Button, List, Notice, toast } from '../../components/ui';
 import { useConnectivity } from '../../hooks/useConnectivity';
 import { useQueue, useQueueLoaded } from '../../hooks/useUnsent';
 import { strings } from '../../i18n';
@@ -28,6 +28,11 @@ export function UnsentScreen(): ReactElement {
   );
   const waiting = records.length > 0;
 
+  function sendNow(): void {
+    if (!connected) toast.info(queue.stillOffline, queue.stillOfflineDetail);
+    void retry();
+  }
+
   return (
     <List
       source={{ loading: !loaded, refresh: () => retry() }}
@@ -46,7 +51,7 @@ export function UnsentScreen(): ReactElement {
           <Button
             label={queue.retryAll}
             icon="cloud-upload-outline"
-            onPress={() => void retry()}
+            onPress={sendNow}
           />
         )
       }
