@@ -33,10 +33,12 @@ export function Sheet({
   const askThenClose = (): void =>
     void confirmDiscard().then((discard) => discard && onClose());
   return (
-    <SheetFrame {...frame} onClose={unsaved ? askThenClose : onClose}>
-      <MarkUnsaved value={setUnsaved}>{children}</MarkUnsaved>
-      {frame.visible && <ConfirmHost />}
-    </SheetFrame>
+    <MarkUnsaved value={setUnsaved}>
+      <SheetFrame {...frame} onClose={unsaved ? askThenClose : onClose}>
+        {children}
+        {frame.visible && <ConfirmHost />}
+      </SheetFrame>
+    </MarkUnsaved>
   );
 }
 
