@@ -1,5 +1,6 @@
 import { Cron } from 'croner';
 import { sql } from '../database';
+import { tidyEmbeddedTables } from '../database/tidyTables';
 import { removeReleasedFiles, removeUnusedFiles } from '../files/cleanUp';
 import { deliverOutbox } from '../mail/outbox';
 import type { Services } from '../services';
@@ -59,6 +60,7 @@ export function startJobs(
     ),
     repeat('*/2 * * * * *', 'deliverOutbox', deliverOutbox),
     repeat('*/10 * * * * *', 'removeReleasedFiles', removeReleasedFiles),
+    repeat('*/30 * * * * *', 'tidyEmbeddedTables', tidyEmbeddedTables),
   ];
   return async () => {
     crons.forEach((cron) => cron.stop());

@@ -5,6 +5,7 @@ import { afterAll, describe, expect, test, vi } from 'vitest';
 import { accountOf, signIn } from '../../../testing/client';
 import { startServerProcess } from '../../../testing/standIn';
 import { sql } from '../../src/database';
+import { tidyEmbeddedTables } from '../../src/database/tidyTables';
 import { openServices } from '../../src/services';
 import { readSettings } from '../../src/settings';
 import { postgresUrl } from '../support/testServer';
@@ -47,6 +48,24 @@ describe.skipIf(postgresUrl)('the embedded database', () => {
     fsync.mockRestore();
     await services.close();
     expect(Math.min(...syncsAfterEach)).toBeGreaterThan(0);
+  });
+
+  test('learns the size of a table that has grown', async () => {
+    const services = await open();
+    const { system } = services.database;
+    await system.rows(
+      sql`insert into rate_limits select n, 1, now() from generate_series(1, 2000) n`,
+    );
+    await vi
+      .waitFor(async () => {
+        await tidyEmbeddedTables(services);
+        expect(
+          await system.one(
+            sql`select reltuples from pg_class where relname = 'rate_limits'`,
+          ),
+        ).toEqual({ reltuples: 2000 });
+      }, 30_000)
+      .finally(services.close);
   });
 
   test('refuses another secret than its own', async () => {
