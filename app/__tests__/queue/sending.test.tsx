@@ -262,6 +262,21 @@ test('field rule 7: a refused write is parked, the rest go on, and an edit can c
   expect(await member.list('/markers')).toHaveLength(2);
 });
 
+test("discarding a refused edit keeps the record's own waiting photos", async () => {
+  const member = await startAsMember();
+  network.intercept = ({ path }) =>
+    path.endsWith('/photos') ? BAD_GATEWAY : undefined;
+  const marker = newMarker('Feeder', await takePhotos(member, 2));
+  await save(marker, renaming(marker.recordId, 'x'.repeat(61)));
+  await sees(/x: Not sent/);
+
+  await act(() => app.discard(marker.recordId));
+  network.intercept = null;
+  await reopenApp();
+  await sees('Feeder: Sent');
+  expect((await member.list('/markers'))[0].photo_paths).toHaveLength(2);
+});
+
 test('a lapsed membership keeps the write, and sends it after renewal', async () => {
   const member = await startAsMember();
   const office = await staff();

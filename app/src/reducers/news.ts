@@ -1,9 +1,3 @@
-import { createAction, createSlice } from '@reduxjs/toolkit';
+import { createAction } from '@reduxjs/toolkit';
 
 export const newsOpened = createAction<string>('news/opened');
-
-export const newsReducer = createSlice({
-  name: 'news',
-  initialState: {},
-  reducers: {},
-}).reducer;

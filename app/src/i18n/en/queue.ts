@@ -66,7 +66,7 @@ export const queue = {
   discardWhole:
     'It will be erased from this phone, with its photos, and cannot be brought back.',
   discardChanges:
-    'The changes and photos that wait will be erased. What has already been sent stays.',
+    'The changes or photos that could not be sent will be erased. What has already been sent stays.',
   discardDeletion: 'It will not be deleted, and stays in your list.',
   keep: 'Keep',
   discarded: 'Discarded',

@@ -1,7 +1,8 @@
 import { createAction } from '@reduxjs/toolkit';
 import { strings } from '../../i18n';
 import { uploadsRemoved } from '../../reducers/uploads';
-import { recordIdsOf } from '../../reducers/uploads/steps';
+import { nextStepOf, recordIdsOf } from '../../reducers/uploads/steps';
+import type { Upload } from '../../reducers/uploads/types';
 import { revise, withFreshAttempts, type QueueTask } from './ledger';
 import { eraseUnsentPhotos, eraseUploads } from './pendingUploads';
 
@@ -27,12 +28,21 @@ export function retryUnsent(recordId?: string): QueueTask {
   };
 }
 
+/** With a refusal, only that write and those it holds up: the rest can still be sent. */
+function toDiscard(own: Upload[]): Upload[] {
+  const refused = own.find(({ problem }) => problem?.type === 'refused');
+  if (!refused) return own;
+  return nextStepOf(refused) ? own.slice(own.indexOf(refused)) : [refused];
+}
+
 /** Gives up what is unsent of a record. What the server already has stays. */
 export function discardUnsent(recordId: string): QueueTask {
   return async (dispatch, getState) => {
     const { device, uploads } = getState();
     if (device.accountId === null) return;
-    const own = uploads.items.filter((upload) => upload.recordId === recordId);
+    const own = toDiscard(
+      uploads.items.filter((upload) => upload.recordId === recordId),
+    );
     try {
       await eraseUploads(device.accountId, own);
     } catch (cause) {
