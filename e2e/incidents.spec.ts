@@ -199,8 +199,11 @@ test('at a desk, staff filter, export, review and print', async ({
   await expect(card).toContainText('1 photo on the way');
   await expect(shown(page, /^New incident report/)).toBeVisible();
   await expect(shown(page, /^New incident report/)).not.toBeInViewport();
-  await checkScreen(page, 'triage-desk');
+  await expect(page.locator('canvas:not([data-painted])')).toHaveCount(0, {
+    timeout: 60_000,
+  });
   await docsImage(page, 'incident-triage');
+  await checkScreen(page, 'triage-desk');
 
   await button(page, 'Category: Any category').click();
   await radio(page, 'Damaged infrastructure').click();

@@ -112,7 +112,7 @@ export function IncidentCaseScreen({
         <Stack grow={atDesk}>
           <Summary incident={incident} />
           <Duplicates duplicates={incident.duplicates} />
-          <PlaceCard incident={incident} areas={areas} tilesByView={atDesk} />
+          <PlaceCard incident={incident} areas={areas} tilesByView />
           <Reporter reporter={incident.reporter} />
         </Stack>
         <Stack grow={atDesk}>

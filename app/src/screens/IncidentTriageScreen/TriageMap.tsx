@@ -30,10 +30,9 @@ const INSETS = { top: 48, right: 56, bottom: 0, left: 0 };
 
 interface Props {
   query: TriageFilter;
-  tilesByView: boolean;
 }
 
-export function TriageMap({ query, tilesByView }: Props): ReactElement {
+export function TriageMap({ query }: Props): ReactElement {
   const navigation = useAppNavigation();
   const map = useRef<MapViewHandle>(null);
   const [region, setRegion] = useState<MapRegion | null>(null);
@@ -93,7 +92,7 @@ export function TriageMap({ query, tilesByView }: Props): ReactElement {
           insets={INSETS}
           areas={areas}
           pins={pins}
-          tilesByView={tilesByView}
+          tilesByView
           onRegionChange={setRegion}
           onPinPress={open}
         />

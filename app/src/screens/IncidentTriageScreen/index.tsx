@@ -68,7 +68,7 @@ export function IncidentTriageScreen(): ReactElement {
       }
     />
   );
-  const map = <TriageMap query={query} tilesByView={atDesk} />;
+  const map = <TriageMap query={query} />;
   const searchBar = (
     <Stack grow>
       <SearchBar label={triage.findReference} {...search.bar} />
