@@ -30,7 +30,7 @@ interface ExpoRun {
   stdio?: 'inherit' | 'pipe';
 }
 
-/** Runs Expo's command line, which is kept from contacting Expo's services. */
+/** Runs Expo's command line in its offline mode, with no telemetry. */
 export function tryExpo(
   args: string[],
   { env, cwd = APP, stdio = 'pipe' }: ExpoRun = {},
