@@ -145,7 +145,7 @@ test('a member sees what is missing, then what became of their reports', async (
 
   await openApp(page, { as: member, path: '/app/more/my-incidents' });
   const notice = shown(page, `Report ${reference}: In review`);
-  await expect(notice).toBeVisible();
+  await expect(notice).toBeInViewport();
   await expect(notice).not.toBeInViewport();
   await checkScreen(page, 'incidents');
   await button(page, new RegExp(`${reference} ·`)).click();
@@ -197,7 +197,7 @@ test('at a desk, staff filter, export, review and print', async ({
   await openApp(page, { as: staff, path: '/app/more/incident-triage' });
   const card = button(page, new RegExp(`${reference} ·`));
   await expect(card).toContainText('1 photo on the way');
-  await expect(shown(page, /^New incident report/)).toBeVisible();
+  await expect(shown(page, /^New incident report/)).toBeInViewport();
   await expect(shown(page, /^New incident report/)).not.toBeInViewport();
   await expect(page.locator('canvas:not([data-painted])')).toHaveCount(0, {
     timeout: 60_000,

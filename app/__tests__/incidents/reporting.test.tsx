@@ -280,6 +280,32 @@ describe('a report that was made', () => {
     await untilStored(member, []);
   });
 
+  test('dropping a change that came too late keeps the photos that the report announced', async () => {
+    const member = await startAsMember();
+    network.intercept = ({ path }) =>
+      path.endsWith('/photos') ? 'lose_request' : undefined;
+    await fillReport();
+    await addPhoto(1);
+    await press('Submit');
+    await untilStored(member, [{ photos_pending: 1 }]);
+    const [{ id }] = await member.list('/incidents');
+    await press('Edit report');
+    await type('Description', 'A different story');
+    await (
+      await staff()
+    ).put(`/staff/incidents/${id}`, { status: 'in_review' });
+    await press('Save');
+    await press('Drop my change');
+    await see(DESCRIPTION);
+
+    await goOffline();
+    network.intercept = () => undefined;
+    await goOnline();
+    await untilStored(member, [
+      { description: DESCRIPTION, photo_paths: [expect.any(String)] },
+    ]);
+  });
+
   test('says so when staff got there first, and shows their note', async () => {
     const member = await persona('member');
     const { id } = await reportBy(member);
