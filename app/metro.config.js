@@ -20,6 +20,11 @@ const TRIMS = [
     from: /zod\/v4\/(core\/index|classic\/external)\.js$/,
     module: /\/(locales\/index|compile|(de)?serialize|from-json-schema)\.js$/,
   },
+  {
+    from: /react-native-modal/,
+    module: /^react-native-web\/.*\/BackHandler$/,
+    use: require.resolve('./config/noBackButton'),
+  },
   { from: /@sentry/, module: /^@sentry(-internal)?\/replay/ },
   {
     from: /@sentry\/browser\/.*\/prod\/index\.js$/,

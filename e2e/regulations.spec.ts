@@ -99,6 +99,9 @@ test('with no signal, a search leads to the paragraph', async ({
   await hit.click();
   await expectDrawn(page, 3, 'Wild boar');
   await expect(page.getByText('2 of 2 pages')).toBeVisible();
+  const marks = page.locator('[data-page-number="3"] mark');
+  await expect(marks.first()).toBeInViewport();
+  await expect(marks.first()).toHaveText('bag limit');
   await docsImage(page, 'regulations-viewer');
   await checkScreen(page, 'document-viewer');
   await button(page, 'Previous hit').click();
@@ -110,6 +113,31 @@ test('with no signal, a search leads to the paragraph', async ({
     page.getByRole('heading', { name: 'Article 6. Wild boar' }),
   ).toBeVisible();
   await checkScreen(page, 'document-text-view');
+});
+
+test('Find marks a phrase that is hyphenated over two lines, and closing it clears the marks', async ({
+  page,
+  staff,
+}) => {
+  const { id } = await publishPdf(staff, [
+    'Cover',
+    `${'Line\n'.repeat(50)}El plan cine-\ngético anual`,
+  ]);
+  const errors = [];
+  page.on(
+    'console',
+    (line) => line.type() === 'error' && errors.push(line.text()),
+  );
+  await openApp(page, { path: `/app/more/document-viewer?id=${id}` });
+  await button(page, /^Find/).click();
+  await page.getByRole('searchbox').fill('plan cinegetico');
+  const marks = page.locator('.pdfViewer mark');
+  await expect(marks).toHaveText(['plan cine-', 'gético']);
+  await expect(marks.first()).toBeInViewport();
+  await button(page, /^Close/).click();
+  await expect(marks).toHaveCount(0);
+  await expect(page.locator('.pdfViewer')).toContainText('El plan cine-');
+  expect(errors).toEqual([]);
 });
 
 test('contents, go to page, zoom, share, and reopening where one left off', async ({

@@ -10,6 +10,7 @@ import {
 } from '@hunting/core/documents';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { mayHaveRun, runsIn, writeRunFilter } from '../src/documents/wordRuns';
 
 function shelf(...books) {
   const documents = books.map((_, index) => ({
@@ -144,6 +145,39 @@ describe('search', () => {
       text: 'recoger la caza',
       marks: [{ start: 11, end: 15 }],
     });
+  });
+});
+
+describe('the filter of word runs', () => {
+  const passes = (filter, typed) =>
+    runsIn(parseQuery(typed).phrase).every((run) => mayHaveRun(filter, run));
+
+  test('passes any phrase of the page, also with its last word half typed', () => {
+    const word = fc.stringMatching(/^[a-d]{1,7}$/);
+    fc.assert(
+      fc.property(
+        fc.array(word, { minLength: 2, maxLength: 60 }),
+        fc.nat(),
+        fc.integer({ min: 4, max: 7 }),
+        (words, at, letters) => {
+          const phrase = words.slice(at % (words.length - 1)).slice(0, 5);
+          phrase.push(phrase.pop().slice(0, letters));
+          expect(
+            passes(writeRunFilter([` ${words.join(' ')} `]), phrase.join(' ')),
+          ).toBe(true);
+        },
+      ),
+      { seed: 5, numRuns: 500 },
+    );
+  });
+
+  test('rules out most pairs whose words are there in another order', () => {
+    const words = Array.from({ length: 1000 }, (_, index) => `w${index}`);
+    const filter = writeRunFilter([` ${words.join(' ')} `]);
+    const passed = words
+      .slice(1)
+      .filter((word, index) => passes(filter, `${word} ${words[index]}`));
+    expect(passed.length).toBeLessThan(100);
   });
 });
 

@@ -154,13 +154,17 @@ begin
   return request;
 end $$;
 
-create function app.approve_verification(applicant uuid, expires date) returns void
+create function app.approve_verification(applicant uuid, expires date, reviewed timestamptz default null) returns void
 language plpgsql security definer set search_path = public as $$
 declare
   request verification_requests;
 begin
   perform app.check_may_decide(applicant, expires);
   request := app.take_request(applicant);
+  if request.requested_at <> reviewed then
+    perform app.fail(409, 'request_changed',
+      'The applicant has just changed their details. Open the request again and check them.');
+  end if;
   update profiles set membership_status = 'active', membership_expires = expires,
     full_name = request.full_name, licence_number = request.licence_number,
     national_id_hash = request.national_id_hash, search_text = request.search_text,

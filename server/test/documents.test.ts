@@ -17,7 +17,11 @@ import * as texts from '../src/demo/library/sampleTexts';
 import { readPdf } from '../src/features/documents/readPdf';
 import { removeReleasedFiles } from '../src/files/cleanUp';
 import { foldText } from '@hunting/core/text';
-import { serverForFile } from './support/testServer';
+import {
+  postgresUrl,
+  serverForFile,
+  startTestServer,
+} from './support/testServer';
 
 const server = serverForFile();
 const DETAILS = {
@@ -133,6 +137,66 @@ test('a new version keeps the id, replaces the text and frees the old files', as
   );
   expect(await storedFiles()).toHaveLength(files.length);
 });
+
+test('an upload sent again after a lost reply makes one document and one version', async () => {
+  const [pdf, corrected] = [await makePdf(['One']), await makePdf(['Two'])];
+  const headers = { 'idempotency-key': randomUUID() };
+  const create = (fields) =>
+    server.staff.call(
+      'POST',
+      '/documents',
+      multipart({ ...DETAILS, ...fields }, { bytes: pdf }),
+      { headers },
+    );
+  const { id } = await create({ in_force_to: '2030-01-01' });
+  const files = await storedFiles();
+  expect(await create({ title: 'Retyped' })).toMatchObject({
+    id,
+    title: 'Retyped',
+    in_force_to: null,
+    version: 1,
+  });
+
+  const revise = (change_note) =>
+    server.staff.send(
+      'POST',
+      `/documents/${id}/versions`,
+      multipart({ change_note }, { bytes: corrected }),
+    );
+  expect((await revise('Dates moved')).data.version).toBe(2);
+  expect((await revise('Dates moved')).data.version).toBe(2);
+  expect(await revise('Quota raised')).toMatchObject({
+    status: 409,
+    data: { code: 'same_file', field: 'file' },
+  });
+  expect(await storedFiles()).toHaveLength(files.length);
+});
+
+test.skipIf(!postgresUrl)(
+  "a second server's search follows the first's changes",
+  async () => {
+    const [before, after] = [uniqueWord(), uniqueWord()];
+    const { id } = await publishPdf(server.staff, [before]);
+    const { DATABASE_URL, DATA_DIR } = server.environment;
+    const second = await startTestServer({ DATABASE_URL, DATA_DIR });
+    const found = async () =>
+      Promise.all(
+        [before, after].map(
+          async (word) =>
+            (await second.guest.list(`/documents/search?q=${word}`)).length,
+        ),
+      );
+    try {
+      expect(await found()).toEqual([1, 0]);
+      await publishVersion(server.staff, id, [after]);
+      expect(await found()).toEqual([0, 1]);
+      await server.staff.delete(`/documents/${id}`);
+      expect(await found()).toEqual([0, 0]);
+    } finally {
+      await second.stop();
+    }
+  },
+);
 
 test('replacing, withdrawing and deleting', async () => {
   const word = uniqueWord();

@@ -3,6 +3,7 @@ import { addMonths, monthOf } from '@hunting/core/events';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { handover } from '../../__mocks__/device/handover';
+import { strings } from '../../src/i18n';
 import {
   goOffline,
   goOnline,
@@ -58,6 +59,33 @@ describe('the calendar', () => {
     await goToMonth();
     await press('Night count');
     expect(await screen.findByText('Bring a lamp.')).toBeOnTheScreen();
+  });
+
+  test('an event has no link to a competition that is still a draft', async () => {
+    const office = await staff();
+    const [{ id: _, ...model }] = await office.list('/staff/competitions');
+    const draft = await office.post('/competitions', {
+      ...model,
+      title: 'Draft cup',
+      status: 'draft',
+    });
+    const event = await office.post('/events', {
+      title: 'Cup day',
+      category: 'competition',
+      description: 'Details follow.',
+      starts_at: '2001-05-04T10:00:00Z',
+      ends_at: '2001-05-04T12:00:00Z',
+      competition_id: draft.id,
+    });
+    await renderApp();
+    await open('EventDetail', { id: event.id });
+    await screen.findByText('Details follow.');
+    expect(screen.queryByText(strings.calendar.openCompetition)).toBeNull();
+
+    await office.put(`/competitions/${draft.id}`, { ...draft, status: 'open' });
+    await reopenApp();
+    await screen.findByText(strings.calendar.openCompetition);
+    await office.delete(`/competitions/${draft.id}`);
   });
 
   test('offers Retry, not an empty month, when nothing was ever loaded', async () => {

@@ -44,6 +44,27 @@ test('reading offline clears the dot, and the server learns after a restart', as
   await cardNamed(/^Volunteers.*\d{4}$/);
 });
 
+test('a read not yet sent outlives signing out', async () => {
+  const member = await persona('member');
+  await renderApp({ as: member });
+  await open('News');
+  await cardNamed(/^Volunteers.*, Unread$/);
+  await goOffline();
+  await press(/^Volunteers/);
+  await screen.findByText(/^Teams of two walk/);
+  await open('Profile');
+  await press('Sign out');
+  await answer('Sign out?', 'Sign out');
+  await screen.findByText('Signed out');
+
+  screen.unmount();
+  await renderApp({ as: member });
+  await goOnline();
+  await waitFor(async () =>
+    expect(await member.list('/news/reads')).toHaveLength(1),
+  );
+});
+
 test('what was read on another phone has no dot', async () => {
   const member = await persona('member');
   const { id } = (await member.list('/news')).find(({ title }) =>
@@ -56,7 +77,7 @@ test('what was read on another phone has no dot', async () => {
   await cardNamed(/^Volunteers.*\d{4}$/);
 });
 
-test('staff publish once, even when the image must be sent again, and delete', async () => {
+test('staff publish once, even after a lost reply and a lost image, and delete', async () => {
   const editor = await staff();
   const title = `News ${randomUUID()}`;
   const stored = async () =>
@@ -72,9 +93,18 @@ test('staff publish once, even when the image must be sent again, and delete', a
   await press('Choose an image');
   await cardNamed('Remove image');
 
+  network.intercept = ({ method }) =>
+    method === 'POST' ? 'lose_reply' : undefined;
+  await press('Save');
+  await screen.findByText('Connection required');
   network.intercept = ({ path }) =>
     path.endsWith('/image') ? 'lose_request' : undefined;
   await press('Save');
+  await waitFor(() =>
+    expect(network.requests.some(({ path }) => path.endsWith('/image'))).toBe(
+      true,
+    ),
+  );
   await screen.findByText('Connection required');
   network.intercept = null;
   await press('Save');

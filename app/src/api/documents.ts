@@ -7,6 +7,7 @@ import {
 import type { PickedDocument } from '../helpers/pickDocument';
 import { defineList, removeRow, saveRows } from './cache';
 import { request, requestDone, upload } from './client';
+import { savingCall } from './editableList';
 import { refreshPaths } from './queryClient';
 
 const PATH = '/documents';
@@ -36,7 +37,9 @@ async function keep(
 }
 
 export function uploadPdf(
-  target: { details: DocumentInput } | { id: string; change_note: string },
+  target:
+    | { details: DocumentInput; writeKey: string }
+    | { id: string; change_note: string },
   { uri, name }: PickedDocument,
   onProgress: (fraction: number) => void,
 ): Promise<LibraryDocument> {
@@ -46,7 +49,9 @@ export function uploadPdf(
     : { change_note: target.change_note };
   return keep(
     upload({
-      path: creating ? PATH : `${PATH}/${target.id}/versions`,
+      ...(creating
+        ? savingCall(PATH, target)
+        : { path: `${PATH}/${target.id}/versions` }),
       fields: Object.fromEntries(
         Object.entries(fields).map(([field, value]) => [
           field,

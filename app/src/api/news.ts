@@ -7,7 +7,7 @@ import {
 import { shrinkPhoto } from '../helpers/photoPicker';
 import { changeCached, defineList, saveRows } from './cache';
 import { isRefusal, request, requestDone, upload } from './client';
-import { deleteFromList } from './editableList';
+import { deleteFromList, savingCall, type SaveTarget } from './editableList';
 import { readPreference, savePreference, type Preference } from './preferences';
 import { refreshPaths } from './queryClient';
 
@@ -39,6 +39,7 @@ export const UNSENT_READS: Preference<string[]> = {
   name: 'unsent-news-reads',
   initial: [],
   perAccount: true,
+  unsent: true,
 };
 
 /** Stops at the first that does not get through. */
@@ -74,13 +75,12 @@ async function keep(answer: Promise<NewsItem>): Promise<NewsItem> {
 }
 
 export function saveNews(
-  id: string | undefined,
+  target: SaveTarget,
   body: NewsInput,
 ): Promise<NewsItem> {
-  const target = id
-    ? ({ method: 'PUT', path: `${PATH}/${id}` } as const)
-    : ({ method: 'POST', path: PATH } as const);
-  return keep(request({ ...target, body, schema: newsItemSchema }));
+  return keep(
+    request({ ...savingCall(PATH, target), body, schema: newsItemSchema }),
+  );
 }
 
 /** Null removes the image. */

@@ -1,6 +1,6 @@
 import type { FetchQueryOptions } from '@tanstack/react-query';
 import { readValue, writeValue } from '../helpers/storage';
-import { ownerFolder } from '../helpers/storagePaths';
+import { ownerFolder, unsentFolder } from '../helpers/storagePaths';
 import { writeInTurn } from './cache/localCache';
 import { currentAccountId } from './credentials';
 import { queryClient } from './queryClient';
@@ -11,16 +11,19 @@ export interface Preference<Value> {
   initial: Value;
   /** Kept for the signed-in account alone, and erased when it signs out. */
   perAccount?: boolean;
+  /** With `perAccount`: work that the server has yet to hear of, so it outlives signing out. */
+  unsent?: boolean;
 }
 
 export type Update<Value> = Value | ((before: Value) => Value);
 
 function locate(
-  { name, perAccount }: Preference<unknown>,
+  { name, perAccount, unsent }: Preference<unknown>,
   accountId: string | null,
 ): { owner: string | null; key: string } {
   const owner = perAccount ? accountId : null;
-  return { owner, key: `${ownerFolder(owner)}/preferences/${name}` };
+  const folder = unsent && owner ? unsentFolder(owner) : ownerFolder(owner);
+  return { owner, key: `${folder}/preferences/${name}` };
 }
 
 export function preferenceQuery<Value>(

@@ -43,7 +43,11 @@ export const pendingVerificationSchema = z.object({
 });
 export type PendingVerification = z.infer<typeof pendingVerificationSchema>;
 
-export const approvalSchema = z.object({ membership_expires: daySchema });
+export const approvalSchema = z.object({
+  membership_expires: daySchema,
+  /** Of the request that staff checked. A newer one is then not approved unseen. */
+  requested_at: instantSchema.optional(),
+});
 export const rejectionSchema = z.object({
   reason: optionalText('Reason', 500).optional(),
 });

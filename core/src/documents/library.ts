@@ -8,6 +8,7 @@ import {
   type DocumentText,
   type IndexBlock,
 } from './textFile';
+import { mayHaveRun, runsIn } from './wordRuns';
 
 const HITS_PER_PAGE = 20;
 const LONGEST_STEP_MS = 8;
@@ -31,6 +32,31 @@ function pacer(): () => Promise<void> {
   };
 }
 
+interface Pass {
+  exact: boolean;
+  /** A quick test that rules most blocks out. */
+  inBlock(block: IndexBlock): boolean;
+  onPage(folded: string): boolean;
+}
+
+function passesOf(query: Query): Pass[] {
+  const { phrase, phraseWords, words } = query;
+  const runs = runsIn(phrase);
+  const exact: Pass = {
+    exact: true,
+    inBlock: (block) =>
+      runs.every((run) => mayHaveRun(block.runs, run)) &&
+      phraseWords.every((word) => blockHas(block, word)),
+    onPage: (folded) => folded.includes(phrase),
+  };
+  const scattered: Pass = {
+    exact: false,
+    inBlock: (block) => words.every((word) => blockHas(block, word)),
+    onPage: (folded) => hasEveryWord(folded, query) && !folded.includes(phrase),
+  };
+  return [exact, scattered];
+}
+
 /** Searches documents' text files. The server runs it on all of them, a phone on those it saved. */
 export class TextLibrary {
   private readonly indexes = new Map<string, IndexBlock[]>();
@@ -47,6 +73,11 @@ export class TextLibrary {
       this.recent.get(document.text_sha256)?.[0] ??
       (await this.load(document)).text
     );
+  }
+
+  /** Reads a document's index ahead of the first search. */
+  async prepare(document: TextSource): Promise<void> {
+    if (!this.indexes.has(document.text_sha256)) await this.load(document);
   }
 
   /** Frees the memory of every document but these. */
@@ -99,38 +130,21 @@ export class TextLibrary {
     breathe: () => Promise<void>,
   ): Promise<Place[]> {
     const places: Place[] = [];
-    const candidates: [TextSource, IndexBlock][] = [];
-    const collect = (
-      document: TextSource,
-      block: IndexBlock,
-      exact: boolean,
-    ): void =>
-      block.folded.forEach((folded, offset) => {
-        const found = exact
-          ? folded.includes(query.phrase)
-          : hasEveryWord(folded, query) && !folded.includes(query.phrase);
-        if (found)
-          places.push({ document, page: block.firstPage + offset, exact });
-      });
-
-    for (const document of documents) {
-      const index =
-        this.indexes.get(document.text_sha256) ??
-        (await this.load(document, breathe)).index;
-      for (const block of index) {
-        if (!query.words.every((word) => blockHas(block, word))) continue;
-        candidates.push([document, block]);
-        if (!query.phraseWords.every((word) => blockHas(block, word))) continue;
-        collect(document, block, true);
-        if (places.length >= wanted) return places;
-        await breathe();
+    for (const { exact, inBlock, onPage } of passesOf(query))
+      for (const document of documents) {
+        const index =
+          this.indexes.get(document.text_sha256) ??
+          (await this.load(document, breathe)).index;
+        for (const block of index) {
+          if (!inBlock(block)) continue;
+          block.folded.forEach((folded, offset) => {
+            if (onPage(folded))
+              places.push({ document, page: block.firstPage + offset, exact });
+          });
+          if (places.length >= wanted) return places;
+          await breathe();
+        }
       }
-    }
-    for (const [document, block] of candidates) {
-      collect(document, block, false);
-      if (places.length >= wanted) break;
-      await breathe();
-    }
     return places;
   }
 

@@ -3,7 +3,7 @@ import { foldedWords, foldText } from '../text';
 /** Stands in a page's text where a word was hyphenated across two lines. */
 export const LINE_END_HYPHEN = '\u00ad';
 const BROKEN_WORD = /-?\u00ad/g;
-const SHORTEST_STEM = 4;
+export const SHORTEST_STEM = 4;
 
 /** Strings to look for in a folded page, where every word has a space on both sides. */
 export interface Query {

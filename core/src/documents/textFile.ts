@@ -3,6 +3,7 @@
  * blocks, so that a phone can read a long document in short steps.
  */
 import { foldPage } from './query';
+import { writeRunFilter } from './wordRuns';
 
 const PAGES_PER_BLOCK = 50;
 
@@ -22,6 +23,8 @@ export interface IndexBlock {
   firstPage: number;
   /** Every word of the block once, sorted, with a space on both sides. */
   vocabulary: string;
+  /** See `wordRuns.ts`. */
+  runs: string;
   folded: string[];
 }
 
@@ -32,8 +35,9 @@ export function writeTextFile({ outline, pages }: DocumentText): string {
     const folded = block.map(foldPage);
     const words = [...new Set(folded.join('').split(' '))].filter(Boolean);
     const vocabulary = ` ${words.sort().join(' ')} `;
+    const runs = writeRunFilter(folded);
     lines.push(
-      JSON.stringify({ firstPage: first + 1, vocabulary, folded, block }),
+      JSON.stringify({ firstPage: first + 1, vocabulary, runs, folded, block }),
     );
   }
   return lines.join('\n');

@@ -1,7 +1,12 @@
 import * as z from 'zod';
 import { idSchema, instantSchema, optionalText, requiredText } from '../api';
 
-export const eventCategories = ['competition', 'season_date', 'meeting', 'other'] as const;
+export const eventCategories = [
+  'competition',
+  'season_date',
+  'meeting',
+  'other',
+] as const;
 export type EventCategory = (typeof eventCategories)[number];
 
 export const EVENT_DESCRIPTION_LIMIT = 4000;
@@ -17,6 +22,8 @@ export const eventSchema = z.object({
   place: z.string().nullable(),
   description: z.string(),
   competition_id: idSchema.nullable(),
+  /** Members cannot open the competition yet, so the link is not shown. */
+  competition_is_draft: z.boolean(),
 });
 export type CalendarEvent = z.infer<typeof eventSchema>;
 
@@ -27,11 +34,16 @@ export const eventInputSchema = z
     starts_at: instantSchema,
     ends_at: instantSchema,
     place: optionalText('Place', 200).nullish(),
-    description: optionalText('Description', EVENT_DESCRIPTION_LIMIT).default(''),
+    description: optionalText('Description', EVENT_DESCRIPTION_LIMIT).default(
+      '',
+    ),
     competition_id: idSchema.nullish(),
   })
-  .refine(({ starts_at, ends_at }) => !(Date.parse(ends_at) < Date.parse(starts_at)), {
-    path: ['ends_at'],
-    error: 'The end cannot be before the start',
-  });
+  .refine(
+    ({ starts_at, ends_at }) => !(Date.parse(ends_at) < Date.parse(starts_at)),
+    {
+      path: ['ends_at'],
+      error: 'The end cannot be before the start',
+    },
+  );
 export type EventInput = z.infer<typeof eventInputSchema>;

@@ -1,12 +1,21 @@
-import { DONE, doneSchema, idParamsSchema, pageOf, pageQuerySchema } from '@hunting/core/api';
+import {
+  DONE,
+  doneSchema,
+  idParamsSchema,
+  pageOf,
+  pageQuerySchema,
+} from '@hunting/core/api';
 import type * as z from 'zod';
-import { insertValues, raw, setColumns, sql } from '../database';
+import { raw, setColumns, type Sql, sql } from '../database';
 import { listPage, route, type Route } from '../http';
 import type { Services } from '../services';
+import { createOnce, newRecordId } from './createOnce';
 
 interface OpenList<Input> {
-  /** The table, whose columns are the record's fields. It names the routes too. */
+  /** It names the routes too. */
   table: string;
+  /** The record's fields, where they are more than the table's columns. */
+  fields?: Sql;
   /** With its article, for the routes' summaries. */
   noun: string;
   record: z.ZodType;
@@ -16,7 +25,15 @@ interface OpenList<Input> {
 }
 
 /** A list that anyone reads and staff edit. */
-export function openListRoutes<Input>({ table, noun, record, input, orderBy, toRow }: OpenList<Input>): Route[] {
+export function openListRoutes<Input>({
+  table,
+  fields = raw('*'),
+  noun,
+  record,
+  input,
+  orderBy,
+  toRow,
+}: OpenList<Input>): Route[] {
   const rows = raw(table);
   return [
     route({
@@ -26,7 +43,12 @@ export function openListRoutes<Input>({ table, noun, record, input, orderBy, toR
       summary: `The federation's ${table}`,
       query: pageQuerySchema,
       response: pageOf(record),
-      handler: ({ db, query }) => listPage(db, { select: sql`select * from ${rows}`, orderBy, cursor: query.cursor }),
+      handler: ({ db, query }) =>
+        listPage(db, {
+          select: sql`select ${fields} from ${rows}`,
+          orderBy,
+          cursor: query.cursor,
+        }),
     }),
     route({
       method: 'POST',
@@ -36,7 +58,10 @@ export function openListRoutes<Input>({ table, noun, record, input, orderBy, toR
       body: input,
       response: record,
       status: 201,
-      handler: ({ db, body, services }) => db.json(sql`insert into ${rows} ${insertValues(toRow(body, services))} returning *`),
+      handler: ({ db, body, services, ...sender }) =>
+        db.json(
+          sql`${createOnce(newRecordId(sender), table, toRow(body, services))} returning ${fields}`,
+        ),
     }),
     route({
       method: 'PUT',
@@ -47,7 +72,9 @@ export function openListRoutes<Input>({ table, noun, record, input, orderBy, toR
       body: input,
       response: record,
       handler: ({ db, params, body, services }) =>
-        db.json(sql`update ${rows} set ${setColumns(toRow(body, services))} where id = ${params.id} returning *`),
+        db.json(
+          sql`update ${rows} set ${setColumns(toRow(body, services))} where id = ${params.id} returning ${fields}`,
+        ),
     }),
     route({
       method: 'DELETE',
@@ -57,7 +84,9 @@ export function openListRoutes<Input>({ table, noun, record, input, orderBy, toR
       params: idParamsSchema,
       response: doneSchema,
       async handler({ db, params }) {
-        await db.one(sql`delete from ${rows} where id = ${params.id} returning id`);
+        await db.one(
+          sql`delete from ${rows} where id = ${params.id} returning id`,
+        );
         return DONE;
       },
     }),

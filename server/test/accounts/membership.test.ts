@@ -228,3 +228,25 @@ test('the accounts in STAFF_EMAILS are staff, and no others', async () => {
   await appointStaff(services);
   expect(roles).toEqual(['staff', 'user']);
 });
+
+test('details changed after staff checked them are not approved unseen', async () => {
+  const applicant = await server.create('pending');
+  const approve = ({ requested_at }) =>
+    decide(applicant, 'approve', {
+      membership_expires: '2099-01-01',
+      requested_at,
+    });
+  const checked = await pendingRow(applicant);
+  await applicant.post('/verification', {
+    ...request,
+    licence_number: 'NA-9999',
+  });
+  expect(await approve(checked)).toMatchObject({
+    status: 409,
+    data: { code: 'request_changed' },
+  });
+  expect((await approve(await pendingRow(applicant))).data).toMatchObject({
+    membership_status: 'active',
+    licence_number: 'NA-9999',
+  });
+});

@@ -1,6 +1,8 @@
+import type { Query } from '@hunting/core/documents';
 import type { PDFViewer } from 'pdfjs-dist/web/pdf_viewer.mjs';
 import {
   memo,
+  useCallback,
   useEffect,
   useImperativeHandle,
   useRef,
@@ -9,6 +11,7 @@ import {
 import { View } from 'react-native';
 import { loadPdfJs, VENDOR } from './pdfJs';
 import { styles } from './styles';
+import { markTextLayer } from './textMarks';
 import { clampZoom, type PdfViewProps } from './types';
 
 const SCROLLER = { position: 'absolute', inset: 0, overflow: 'auto' } as const;
@@ -26,9 +29,34 @@ export const PdfView = memo(function PdfView({
   const container = useRef<HTMLDivElement>(null);
   const open = useRef<{ viewer: PDFViewer; fit: number }>(null);
 
+  const search = useRef<{ query: Query | null; revealed: boolean }>({
+    query: null,
+    revealed: false,
+  });
+
+  /** Scrolls once to the page's first mark, as soon as the page has been drawn. */
+  const reveal = useCallback(() => {
+    const page = open.current?.viewer.currentPageNumber;
+    const mark = container.current?.querySelector(
+      `[data-page-number="${page}"] mark`,
+    );
+    if (!mark || search.current.revealed) return;
+    search.current.revealed = true;
+    mark.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+  }, []);
+
   useImperativeHandle(ref, () => ({
     goTo(page) {
       if (open.current) open.current.viewer.currentPageNumber = page;
+      search.current.revealed = false;
+      reveal();
+    },
+    mark(query) {
+      search.current = { query, revealed: false };
+      for (const layer of container.current?.querySelectorAll('.textLayer') ??
+        [])
+        markTextLayer(layer, query);
+      reveal();
     },
     zoomBy(factor) {
       if (!open.current) return;
@@ -73,6 +101,16 @@ export const PdfView = memo(function PdfView({
           onPageChange(pageNumber),
         );
       });
+      eventBus.on(
+        'textlayerrendered',
+        ({ pageNumber }: { pageNumber: number }) => {
+          const layer = element.querySelector(
+            `[data-page-number="${pageNumber}"] .textLayer`,
+          );
+          if (layer) markTextLayer(layer, search.current.query);
+          reveal();
+        },
+      );
       const loading = pdfjsLib.getDocument({
         url: uri,
         standardFontDataUrl: `${VENDOR}standard_fonts/`,
@@ -91,7 +129,7 @@ export const PdfView = memo(function PdfView({
     if (container.current)
       show(container.current).catch(() => signal.aborted || onError());
     return () => closing.abort();
-  }, [uri, firstPage, onPageChange, onError]);
+  }, [uri, firstPage, onPageChange, onError, reveal]);
 
   return (
     <View style={styles.pages}>

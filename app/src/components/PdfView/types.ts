@@ -1,8 +1,11 @@
+import type { Query } from '@hunting/core/documents';
 import type { Ref } from 'react';
 
 export interface PdfViewHandle {
   goTo(page: number): void;
   zoomBy(factor: number): void;
+  /** Marks a search's words on the pages. A phone's viewer cannot. */
+  mark?(query: Query | null): void;
 }
 
 /** Keep every prop stable: a new one makes the phone's viewer load the file again. */

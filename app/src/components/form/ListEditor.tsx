@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { CachedList, Identified } from '../../api/cache';
 import { deleteFromList, saveToList } from '../../api/editableList';
+import { newId } from '../../helpers/ids';
 import { useAppNavigation } from '../../helpers/navigation';
 import { useCachedList } from '../../hooks/useCached';
 import { Placeholder, Screen, toast } from '../ui';
@@ -33,6 +34,7 @@ export function ListEditor<Row extends Identified>({
   // Held on to, so that a record deleted meanwhile takes no typed text with it.
   const [record, setRecord] = useState(found);
   if (found && !record) setRecord(found);
+  const [writeKey] = useState(newId);
 
   if (id !== undefined && !record) {
     return (
@@ -51,7 +53,9 @@ export function ListEditor<Row extends Identified>({
   return (
     <RecordForm
       record={record}
-      onSubmit={(values) => finish(saveToList(list, id, values), text.saved)}
+      onSubmit={(values) =>
+        finish(saveToList(list, record ?? { writeKey }, values), text.saved)
+      }
       removal={
         record && {
           title: text.deleteTitle,

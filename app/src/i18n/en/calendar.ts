@@ -37,6 +37,8 @@ export const calendar = {
     place: 'Place (optional)',
     details: 'Description (optional)',
     competition: 'Linked competition',
+    competitionHint:
+      'The link shows once the competition is no longer a draft.',
     noCompetition: 'None',
     saved: 'Event saved',
     deleteTitle: 'Delete this event?',

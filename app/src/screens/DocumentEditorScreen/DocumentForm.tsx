@@ -15,6 +15,7 @@ import {
 } from '../../components/form';
 import { ProgressBar, Text, toast } from '../../components/ui';
 import { useFederation } from '../../context';
+import { newId } from '../../helpers/ids';
 import { useAppNavigation } from '../../helpers/navigation';
 import type { PickedDocument } from '../../helpers/pickDocument';
 import { strings } from '../../i18n';
@@ -40,6 +41,7 @@ export function DocumentForm({ document, others }: Props): ReactElement {
   const navigation = useAppNavigation();
   const { today } = useFederation();
   const [sent, setSent] = useState<number | null>(null);
+  const [writeKey] = useState(newId);
   const form = useZodForm(
     document ? existingDocumentSchema : newDocumentSchema,
     {
@@ -77,7 +79,9 @@ export function DocumentForm({ document, others }: Props): ReactElement {
     let scan = false;
     if (file) {
       setSent(0);
-      const target = document ? { id: document.id, change_note } : { details };
+      const target = document
+        ? { id: document.id, change_note }
+        : { details, writeKey };
       const stored = await uploadPdf(target, file, setSent).finally(() =>
         setSent(null),
       );

@@ -98,6 +98,7 @@ export function Reader({
     () => (finding ? parseQuery(settled) : null),
     [finding, settled],
   );
+  useEffect(() => pdf.current?.mark?.(query), [query, style.asText]);
   const hits = usePagesWith(held, settled);
   useEffect(() => {
     const nearest = hits?.find((hit) => hit >= pageNow.current) ?? hits?.[0];

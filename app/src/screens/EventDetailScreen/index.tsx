@@ -61,7 +61,7 @@ export function EventDetailScreen({
           <Text selectable>{event.description}</Text>
         </Card>
       )}
-      {competition_id !== null && (
+      {competition_id !== null && !event.competition_is_draft && (
         <Button
           icon="trophy-outline"
           label={text.openCompetition}

@@ -65,6 +65,7 @@ function EventForm({
         control={control}
         name="competition_id"
         label={text.competition}
+        hint={text.competitionHint}
         options={competitions}
         noneLabel={text.noCompetition}
       />

@@ -4,7 +4,7 @@ import {
   type NewsInput,
   type NewsItem,
 } from '@hunting/core/news';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { serverNow } from '../../api/contact';
 import {
   deleteNews,
@@ -21,6 +21,7 @@ import {
   type Editing,
 } from '../../components/form';
 import { toast } from '../../components/ui';
+import { newId } from '../../helpers/ids';
 import { useAppNavigation, type ScreenProps } from '../../helpers/navigation';
 import { strings } from '../../i18n';
 import { ImageField } from './ImageField';
@@ -36,8 +37,7 @@ function NewsForm({ record, removal }: Editing<NewsItem>): ReactElement {
   );
   const { control } = form;
   const [image, setImage] = useState<string | null>();
-  // Should the image fail, saving again must not publish the item twice.
-  const id = useRef(record?.id);
+  const [writeKey] = useState(newId);
 
   function leave(message: string): void {
     toast.success(message);
@@ -45,8 +45,8 @@ function NewsForm({ record, removal }: Editing<NewsItem>): ReactElement {
   }
 
   async function save(values: NewsInput): Promise<void> {
-    id.current = (await saveNews(id.current, values)).id;
-    if (image !== undefined) await saveNewsImage(id.current, image);
+    const { id } = await saveNews(record ?? { writeKey }, values);
+    if (image !== undefined) await saveNewsImage(id, image);
     leave(text.saved);
   }
 

@@ -50,6 +50,7 @@ export function Review({ request, onDecided }: Props): ReactElement {
 
   const approval = useZodForm(approvalSchema, {
     membership_expires: addDays(today, 365),
+    requested_at: request.requested_at,
   });
   const approving = useSubmit(approval, (values) =>
     announce(approveVerification(request.id, values), text.approved),

@@ -81,7 +81,7 @@ export const verificationRoutes = [
     response: memberSummarySchema,
     handler: ({ db, params: { profileId }, body }) =>
       db.json(
-        sql`select app.approve_verification(${profileId}, ${body.membership_expires})`,
+        sql`select app.approve_verification(${profileId}, ${body.membership_expires}, ${body.requested_at ?? null})`,
         memberById(profileId),
       ),
   }),

@@ -25,7 +25,7 @@ export async function storeEdition<Result>(
   files: FileStore,
   pdf: FileContent,
   { facts, textFile }: Edition,
-  write: (columns: object) => Promise<Result>,
+  write: (columns: Edition['facts']) => Promise<Result>,
 ): Promise<Result> {
   const keys = { pdf_key: newFileKey(), text_key: newFileKey() };
   await Promise.all([

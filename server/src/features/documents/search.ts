@@ -29,6 +29,18 @@ class Shelf {
     typed: string,
     cursor?: string,
   ): Promise<Page<DocumentHit>> {
+    return this.library.search(await this.documents(db), typed, cursor);
+  }
+
+  /** The last first, so that the text of those that rank highest is what stays in memory. */
+  async prepare(db: Queries, stopping: AbortSignal): Promise<void> {
+    for (const document of [...(await this.documents(db))].reverse()) {
+      if (stopping.aborted) return;
+      await this.library.prepare(document);
+    }
+  }
+
+  private async documents(db: Queries): Promise<LibraryDocument[]> {
     // A row's xmin changes with every write to it.
     const { today, rows } = await db.one<{
       today: string;
@@ -45,7 +57,7 @@ class Shelf {
       this.library.keepOnly(documents);
       this.listed = { state, documents };
     }
-    return this.library.search(this.listed.documents, typed, cursor);
+    return this.listed.documents;
   }
 }
 
@@ -55,4 +67,19 @@ export function shelfOf(services: Services): Shelf {
   const shelf = shelves.get(services) ?? new Shelf(services);
   shelves.set(services, shelf);
   return shelf;
+}
+
+/** Reads the index while the server already answers. Gives back a way to stop. */
+export function prepareSearch(services: Services): () => Promise<void> {
+  const stopping = new AbortController();
+  const preparing = shelfOf(services)
+    .prepare(services.database.system, stopping.signal)
+    // The first search reads whatever is missing.
+    .catch((err: unknown) =>
+      services.log.warn({ err }, 'The search index was not read ahead'),
+    );
+  return () => {
+    stopping.abort();
+    return preparing;
+  };
 }

@@ -1,23 +1,31 @@
-import { randomUUID } from 'node:crypto';
 import { DONE, doneSchema, idParamsSchema } from '@hunting/core/api';
 import {
   documentChangeSchema,
   documentInputSchema,
   documentSchema,
   documentVersionSchema,
+  type LibraryDocument,
 } from '@hunting/core/documents';
 import { limits } from '@hunting/core/limits';
-import { insertValues, setColumns, sql } from '../../database';
-import { route, type RouteContext } from '../../http';
+import { setColumns, sql } from '../../database';
+import { ApiError, route, type RouteContext } from '../../http';
 import { runInWorker } from '../../workerPool';
+import { createOnce, newRecordId } from '../createOnce';
 import type { Edition } from './edition';
 import { oneDocument, storeEdition } from './queries';
 
 const upload = { maxBytes: limits.pdfBytes, label: 'A PDF' };
 
+/** What a repeated upload clears, should it leave these out. */
+const BLANK_DETAILS = {
+  in_force_from: null,
+  in_force_to: null,
+  replaces_id: null,
+};
+
 async function storeUpload<Result>(
   { file: { path }, services }: RouteContext,
-  write: (columns: object) => Promise<Result>,
+  write: (columns: Edition['facts']) => Promise<Result>,
 ): Promise<Result> {
   const edition = await runInWorker<Edition>(
     'readPdf',
@@ -38,10 +46,11 @@ export const staffRoutes = [
     response: documentSchema,
     status: 201,
     handler(context) {
-      const id = randomUUID();
+      const id = newRecordId(context);
       return storeUpload(context, (columns) =>
         context.db.json(
-          sql`insert into documents ${insertValues({ id, ...context.body, ...columns })}`,
+          sql`${createOnce(id, 'documents', { ...BLANK_DETAILS, ...context.body, ...columns })},
+            version = documents.version + (documents.sha256 <> excluded.sha256)::int`,
           oneDocument(id),
         ),
       );
@@ -58,15 +67,27 @@ export const staffRoutes = [
     response: documentSchema,
     async handler(context) {
       const { db, params, body } = context;
-      await db.one(oneDocument(params.id));
-      return storeUpload(context, (columns) =>
-        db.json(
+      const current = await db.one<LibraryDocument>(oneDocument(params.id));
+      return storeUpload(context, (columns) => {
+        // With the same note, it is this upload again after a lost reply.
+        if (
+          columns.sha256 === current.sha256 &&
+          body.change_note !== current.change_note
+        )
+          throw new ApiError(
+            409,
+            'same_file',
+            `This file is already published, as version ${current.version}. Choose the changed one.`,
+            'file',
+          );
+        return db.json(
           sql`update documents
-            set ${setColumns({ ...body, ...columns })}, version = version + 1, uploaded_on = app.today()
+            set ${setColumns({ ...body, ...columns })}, uploaded_on = app.today(),
+              version = version + (sha256 <> ${columns.sha256})::int
             where id = ${params.id}`,
           oneDocument(params.id),
-        ),
-      );
+        );
+      });
     },
   }),
   route({

@@ -7,10 +7,11 @@ import {
   pageQuerySchema,
 } from '@hunting/core/api';
 import { newsInputSchema, newsItemSchema } from '@hunting/core/news';
-import { insertValues, type Queries, setColumns, sql } from '../../database';
+import { type Queries, setColumns, sql } from '../../database';
 import { newFileKey } from '../../files';
 import { listPage, type RawJson, route } from '../../http';
 import { photoUpload, preparePhoto } from '../../photos';
+import { createOnce, newRecordId } from '../createOnce';
 import { NEWEST_FIRST, newsFields } from './queries';
 
 function change(db: Queries, id: string, columns: object): Promise<RawJson> {
@@ -48,9 +49,9 @@ export const staffRoutes = [
     body: newsInputSchema,
     response: newsItemSchema,
     status: 201,
-    handler: ({ db, body }) =>
+    handler: ({ db, body, ...sender }) =>
       db.json(
-        sql`insert into news ${insertValues(body)} returning ${newsFields}`,
+        sql`${createOnce(newRecordId(sender), 'news', body)} returning ${newsFields}`,
       ),
   }),
   route({

@@ -52,8 +52,8 @@ const toasts: ToastConfig = {
 
 /**
  * The host mounted last shows the toast: a sheet has its own, or would hide it.
- * It lies over the header, clear of the map's banner. One with no action
- * lets touches through.
+ * It lies over the header's title, clear of Back and of the map's banner. One
+ * with no action lets touches through.
  */
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();

@@ -1,18 +1,17 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, shadows, spacing } from '../../../theme';
+import { colors, radius, shadows, sizes, spacing } from '../../../theme';
 
 export const styles = StyleSheet.create({
   layer: {
     position: 'absolute',
     top: 0,
-    left: 0,
-    right: 0,
+    left: sizes.target + spacing.sm,
+    right: spacing.sm,
     pointerEvents: 'box-none',
   },
   toast: {
     ...shadows.floating,
-    width: '94%',
-    maxWidth: 480,
+    maxWidth: '100%',
     minHeight: 52,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
@@ -24,5 +23,5 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   passive: { pointerEvents: 'none' },
-  texts: { flex: 1 },
+  texts: { flexShrink: 1, maxWidth: 400 },
 });
