@@ -6,12 +6,14 @@ import {
 } from 'react-native-safe-area-context';
 import { KitProvider } from './src/components/ui';
 import { DataProvider } from './src/context';
-import { startCrashReports } from './src/helpers/crashReports';
+import { keepFilesOutOfBackups } from './src/helpers/backups';
+import { reportCrash, startCrashReports } from './src/helpers/crashReports';
 import { Gate } from './src/navigations/Gate';
 import { ProblemScreen } from './src/screens/ProblemScreen';
 import { CrashBoundary } from './src/screens/ProblemScreen/CrashBoundary';
 
 startCrashReports();
+keepFilesOutOfBackups().catch(reportCrash);
 
 export default function App(): ReactElement {
   return (

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { disk, parentOf } from './device/disk';
 
 type Part = string | Entry;
@@ -10,6 +11,9 @@ abstract class Entry {
       .map((part) => (typeof part === 'string' ? part : part.at))
       .map((part) => part.replace(/\/$/, ''))
       .join('/');
+    // The library does not escape these, and `java.net.URI` refuses them.
+    if (Platform.OS === 'android' && /[[\]^|]/.test(this.at))
+      throw new Error(`Illegal character in path: ${this.at}`);
   }
 
   get name(): string {
@@ -78,7 +82,13 @@ export class File extends Entry {
   }
 
   write(content: string | Uint8Array, { append = false } = {}): void {
-    disk.write(this.at, Buffer.from(content), append ? this.size : 0);
+    try {
+      disk.write(this.at, Buffer.from(content), append ? this.size : 0);
+    } catch (error) {
+      // Android does not look at how many bytes its one system call wrote.
+      const isShort = disk.full && this.size > 0 && typeof content !== 'string';
+      if (!isShort || Platform.OS !== 'android') throw error;
+    }
   }
 
   async text(): Promise<string> {

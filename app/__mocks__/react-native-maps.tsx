@@ -1,5 +1,7 @@
-import { Component, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { Children, Component, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
+import { appState } from './device/appState';
 
 // Every part renders a view with its own properties and a test id: `map`, `map-marker`, `map-polygon`,
 // `map-polyline`, `map-circle` or `map-tiles`. Drive them with `__tests__/map/gestures`.
@@ -28,7 +30,31 @@ interface MapProps {
 }
 
 export default class MapView extends Component<MapProps, { isReady: boolean }> {
+  static override contextType = NavigationContext;
   override state = { isReady: false };
+  private mounted: ReactElement[] = [];
+  private readonly addedWhilePaused = new Set<unknown>();
+  private readonly strays: ReactElement[] = [];
+
+  /** Android keeps drawing what is removed while a screen covers the map, and whatever was added while the app was paused. */
+  private drawn(children: ReactElement[]): ReactElement[] {
+    if (Platform.OS !== 'android') return children;
+    const lacks = (list: ReactElement[]) => (child: ReactElement) =>
+      !list.some(({ key }) => key === child.key);
+    const isCovered = this.context?.isFocused() === false;
+    if (appState.currentState === 'background') {
+      for (const { key } of children.filter(lacks(this.mounted)))
+        this.addedWhilePaused.add(key);
+    }
+    this.strays.push(
+      ...this.mounted
+        .filter(lacks(children))
+        .filter(lacks(this.strays))
+        .filter(({ key }) => isCovered || this.addedWhilePaused.has(key)),
+    );
+    this.mounted = children;
+    return [...children, ...this.strays.filter(lacks(children))];
+  }
 
   override componentDidMount() {
     mapLog.release = () => {
@@ -49,7 +75,7 @@ export default class MapView extends Component<MapProps, { isReady: boolean }> {
     const { children, ...props } = this.props;
     return (
       <View testID="map" {...props}>
-        {this.state.isReady ? children : null}
+        {this.state.isReady ? this.drawn(Children.toArray(children)) : null}
       </View>
     );
   }
@@ -69,7 +95,16 @@ const part = (testID: string) =>
     return <View testID={testID} {...props} />;
   };
 
-export const Polygon = part('map-polygon');
+/** iOS may set the outline first, and then never looks at the holes. */
+export function Polygon({ holes, ...props }) {
+  return (
+    <View
+      testID="map-polygon"
+      {...props}
+      holes={Platform.OS === 'ios' ? [] : holes}
+    />
+  );
+}
 export const Polyline = part('map-polyline');
 export const Circle = part('map-circle');
 export const UrlTile = part('map-tiles');

@@ -1,9 +1,14 @@
 import { request as httpRequest } from 'node:http';
+import { Platform } from 'react-native';
 import { network, type SentRequest } from '../device/network';
 
-/** Lets a test stop a streamed reply part-way. Each stop is used once. */
+/** Lets a test stop a streamed reply part-way, or cut it before the app's first read. Each stop is used once. */
 export const streams = {
-  stops: [] as { path: RegExp; afterBytes: number; then: 'cut' | 'hang' }[],
+  stops: [] as {
+    path: RegExp;
+    afterBytes: number;
+    then: 'cut' | 'hang' | 'cut_unread';
+  }[],
 };
 beforeEach(() => {
   streams.stops = [];
@@ -18,6 +23,11 @@ function replyBody() {
     add: (chunk: Uint8Array) => (chunks.push(chunk), wake()),
     close: (reason: 'done' | Error) => ((end ??= reason), wake()),
     getReader: () => ({
+      async cancel() {
+        chunks.length = 0;
+        end ??= 'done';
+        wake();
+      },
       async read() {
         while (chunks.length === 0 && !end)
           await new Promise<void>((resolve) => (wake = resolve));
@@ -76,6 +86,18 @@ export function fetch(
           const at = streams.stops.findIndex((stop) => stop.path.test(path));
           const [stop] = at < 0 ? [] : streams.stops.splice(at, 1);
           answer(incoming.statusCode, incoming.headers);
+          if (stop?.then === 'cut_unread') {
+            // Android then gives what it had as the whole body. iOS's stream stays open, deaf to the signal.
+            init.signal.removeEventListener('abort', fail);
+            network.inFlight.delete(fail);
+            incoming.once('data', (chunk: Buffer) => {
+              incoming.destroy();
+              if (Platform.OS === 'ios') return;
+              body.add(new Uint8Array(chunk.subarray(0, stop.afterBytes)));
+              body.close('done');
+            });
+            return;
+          }
           incoming.on('error', fail).on('end', () => stop || finish('done'));
           incoming.on('data', (chunk: Buffer) => {
             const allowed = chunk.subarray(

@@ -136,7 +136,12 @@ async function receive(
     // A proxy may ignore the range and send it all.
     let received = reply.status === 206 ? from : 0;
     if (received < from) await removeFile(partOf(file));
+    const promised = received + Number(reply.headers.get('content-length'));
     const reader = reply.body.getReader();
+    // Cut before its first read, iOS's stream neither ends nor heeds the signal.
+    const release = (): void => void bestEffort(reader.cancel());
+    controller.signal.addEventListener('abort', release);
+    if (controller.signal.aborted) release();
     for (
       let read = await reader.read();
       !read.done;
@@ -149,6 +154,9 @@ async function receive(
       await writer.add(read.value);
       onProgress(received);
     }
+    // Android's, cut as early, ends as if it were whole.
+    if (controller.signal.aborted || received < promised)
+      throw new ApiFailure('unreachable');
   } catch (error) {
     const known =
       error instanceof ApiFailure || error instanceof DownloadFailure;

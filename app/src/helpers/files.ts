@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { StoredFile, UploadFile } from './fileTypes';
+import { writeWhole } from './writeWhole';
 
 // Paths are relative to the document folder, which iOS moves at each update.
 
@@ -62,12 +63,15 @@ export async function writeFile(
   path: string,
   content: string | Uint8Array,
 ): Promise<void> {
-  create(path, (file) => file.write(content));
+  create(path, (file) => writeWhole(file, content));
 }
 
 /** Copies in a file that a picker or the camera left in the system's cache. */
 export async function copyIn(uri: string, path: string): Promise<void> {
-  create(path, (file) => new File(uri).copySync(file, { overwrite: true }));
+  const source = new File(uri);
+  // On a full disk Android's image encoder leaves an empty file, and reports success.
+  if (source.size === 0) throw new Error('The file is empty');
+  create(path, (file) => source.copySync(file, { overwrite: true }));
 }
 
 export async function appendBytes(

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { safeFileName } from './safeFileName';
+import { writeWhole } from './writeWhole';
 
 export interface SharedFile {
   /** What the receiver sees, with its extension. */
@@ -25,7 +26,7 @@ export async function shareFile({
   if (typeof content === 'object' && 'uri' in content) {
     await new File(content.uri).copy(file);
   } else {
-    file.write(content);
+    writeWhole(file, content);
   }
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }

@@ -3,6 +3,8 @@ import {
   type NativeStackHeaderProps,
 } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AccessGate } from '../components/AccessGate';
 import { Header } from '../components/ui';
 import type { ParamList, TabName } from '../helpers/navigation';
@@ -26,12 +28,17 @@ function header({
 }
 
 export function TabStack({ tab }: { tab: TabName }): ReactElement {
+  // On its side, a phone has its camera at one edge, and Android its buttons at the other.
+  const { left, right } = useSafeAreaInsets();
+  const clearOfSides = { flex: 1, paddingLeft: left, paddingRight: right };
   return (
     <Stack.Navigator
       initialRouteName={tab}
       screenOptions={{ header }}
       screenLayout={({ route, children }) => (
-        <AccessGate access={accessOf(route.name)}>{children}</AccessGate>
+        <View style={clearOfSides}>
+          <AccessGate access={accessOf(route.name)}>{children}</AccessGate>
+        </View>
       )}
     >
       {screensOfTab(tab).map(([name, { component, title }]) => (

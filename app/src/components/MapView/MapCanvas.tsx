@@ -35,6 +35,7 @@ import { isDecoration } from './pinOrder';
 import { styles } from './styles';
 import type { CanvasProps, Size } from './types';
 import { useArrivalOrder } from './useArrivalOrder';
+import { useRenewal } from './useRenewal';
 import { middleOfView } from './viewport';
 
 const ANIMATION_MS = 350;
@@ -102,7 +103,10 @@ export function MapCanvas({
   const map = useRef<NativeMap>(null);
   const shownBox = useRef(initialBox);
   const lastPinPress = useRef<{ pin: MapPin; at: number }>(null);
-  const [initialCamera] = useState(() => cameraFor(initialBox));
+  const [start, setStart] = useState(() => ({
+    count: 0,
+    camera: cameraFor(initialBox),
+  }));
   const [size, setSize] = useState<Size | null>(null);
   const [isLoaded, setLoaded] = useState(false);
 
@@ -111,13 +115,15 @@ export function MapCanvas({
     () => ({
       show(box, animated) {
         shownBox.current = box;
+        // Android throws when a map with no size is moved.
+        if (!isLoaded || !size) return;
         map.current?.animateToRegion(
           regionFor(box),
           animated ? ANIMATION_MS : 0,
         );
       },
     }),
-    [],
+    [isLoaded, size],
   );
 
   useEffect(() => {
@@ -184,12 +190,19 @@ export function MapCanvas({
     )),
   ]);
 
+  useRenewal([isLoaded, ...features.map(({ key }) => key)].join(), () => {
+    setStart({ count: start.count + 1, camera: cameraFor(shownBox.current) });
+    setLoaded(false);
+    setSize(null);
+  });
+
   return (
     <NativeMap
+      key={start.count}
       ref={map}
       style={styles.canvas}
       accessibilityLabel={label}
-      initialCamera={initialCamera}
+      initialCamera={start.camera}
       mapType={tiles && Platform.OS === 'android' ? 'none' : platformMap}
       userInterfaceStyle="light"
       scrollEnabled={interactive}
@@ -204,6 +217,8 @@ export function MapCanvas({
       }}
       onMapReady={() => setLoaded(true)}
       onRegionChangeComplete={(region) => {
+        // The first camera is only near the view that is wanted.
+        if (!isLoaded || !size) return;
         shownBox.current = boxFor(region);
         onMoved(shownBox.current);
       }}

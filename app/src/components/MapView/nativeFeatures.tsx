@@ -19,6 +19,7 @@ import type { MapPin } from '../../constants/mapPins';
 import { colors } from '../../theme';
 import { areaStyles, type AreaTone, mapColors } from '../../theme/mapColors';
 import { anchorY, PIN_HEIGHT, pinName } from '../PinSymbol/drawing';
+import { joinRings } from './joinRings';
 import { pinImages } from './pinImages';
 import { isDecoration, isSamePin, pinLevel } from './pinOrder';
 import { styles } from './styles';
@@ -116,7 +117,10 @@ export const AreaFeature = memo(function AreaFeature({
   const { fill, stroke, width } = areaStyles[tone];
   return polygonsOf(boundary).map((rings, part) => {
     const paths = rings.map(toPath);
-    const [outline = [], ...holes] = paths;
+    // iOS takes properties in no set order, and ignores holes that come after the outline.
+    const [outline = [], ...holes] = isAndroid
+      ? paths
+      : [toPath(joinRings(rings))];
     return (
       <Fragment key={part}>
         <Polygon

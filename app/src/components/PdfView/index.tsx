@@ -11,6 +11,7 @@ import { styles } from './styles';
 import { clampZoom, ZOOM, type PdfViewProps } from './types';
 
 const FIT_WIDTH = 0;
+const UNSEEN_STEP = 0.001;
 
 export const PdfView = memo(function PdfView({
   ref,
@@ -33,7 +34,9 @@ export const PdfView = memo(function PdfView({
     },
     // iOS goes back to the `page` prop whenever any prop changes, so both are sent.
     zoomBy(factor) {
-      shown.current.scale = clampZoom(shown.current.scale * factor);
+      const scale = clampZoom(shown.current.scale * factor);
+      // A pinch leaves the prop as it was, and the same value is not sent again.
+      shown.current.scale = scale === asked.scale ? scale + UNSEEN_STEP : scale;
       ask({ ...shown.current });
     },
   }));

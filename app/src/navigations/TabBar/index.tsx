@@ -28,7 +28,11 @@ export function TabBar({
   const keyboardShown = useKeyboardShown();
   const current = state.routes[state.index];
   const shown = current && getFocusedRouteNameFromRoute(current);
-  const clearOfHomeBar = { paddingBottom: insets.bottom };
+  const clearOfHomeBar = {
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
 
   if (keyboardShown) return null;
   if (shown && screens[shown]?.hideTabBar)
