@@ -154,6 +154,10 @@ test.describe('on a phone in another time zone', () => {
     await expect(
       shop.getByRole('heading', { name: 'Use recorded' }),
     ).toBeVisible();
+    await shop.reload();
+    await expect(
+      shop.getByRole('heading', { name: 'Use recorded' }),
+    ).toBeVisible();
     await shop.goto(codes.QRCode);
     await expect(
       shop.getByRole('heading', { name: 'Already used' }),

@@ -179,3 +179,43 @@ begin
 end $$;
 create trigger give_up_places before delete on profiles
   for each row execute function app.give_up_places();
+
+-- Members hear once that registration is open. One that is entered long after it opened is no news.
+create function app.announce_competition() returns trigger
+language plpgsql security definer set search_path = public as $$
+declare
+  offered boolean := new.status = 'open' and app.is_coming(new) and new.registration_closes_at > now();
+  known boolean := case tg_op
+    when 'INSERT' then new.registration_opens_at < now() - interval '1 day'
+    else old.status = 'open' and now() between old.registration_opens_at and old.registration_closes_at end;
+begin
+  if offered and new.registration_opens_at <= now() and known then
+    return null;
+  end if;
+  delete from notifications where record_id = old.id and (audience = 'members' or tg_op = 'DELETE');
+  if offered then
+    perform app.notify_members('competitions', 'Registration is open', new.title,
+      'competition', new.id, greatest(new.registration_opens_at, now()));
+  end if;
+  return null;
+end $$;
+create trigger announce_competition
+  after insert or update of status, title, date, registration_opens_at, registration_closes_at or delete
+  on competitions for each row execute function app.announce_competition();
+
+create function app.tell_entrants_of_move() returns trigger
+language plpgsql security definer set search_path = public as $$
+begin
+  perform app.notify_profile(id, 'competitions', 'New date or venue',
+    format('%s is now on %s at %s.', new.title, to_char(new.date, 'FMDD FMMonth YYYY'), new.venue),
+    'competition', new.id)
+  from (
+    select id from profiles where app.is_coming(new) and id in (
+      select profile_id from registrations where competition_id = new.id and status <> 'cancelled')
+    -- As in fill_places.
+    for key share skip locked) as entrant;
+  return null;
+end $$;
+create trigger tell_entrants_of_move after update of date, venue on competitions
+  for each row when ((old.date, old.venue) <> (new.date, new.venue))
+  execute function app.tell_entrants_of_move();

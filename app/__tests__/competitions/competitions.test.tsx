@@ -59,6 +59,18 @@ test('acceptance check 7: the waitlisted member is confirmed and notified when t
   );
 });
 
+test('a waitlisted member whose notifications are off is warned', async () => {
+  const { competition, member } = await openDetail({ capacity: 1 });
+  await registerFor(await persona('member'), competition);
+  await register();
+  await screen.findByText('Waitlisted');
+  expect(screen.queryByText(/will not be told/)).toBeNull();
+
+  await member.put('/me', { notify_competitions: false });
+  await reopenApp();
+  await screen.findByText(/will not be told/);
+});
+
 test('acceptance check 8: after the closing time the button is disabled and says so', async () => {
   await openDetail({ registration_closes_at: inDays(-1) });
   expect(

@@ -40,13 +40,14 @@ export const staffOffersQuerySchema = pageQuerySchema.extend({
 
 const USE_LIMIT = 'Enter a whole number from 1 to 1000, or leave it empty';
 
+/** An edit that leaves out the discount or the limit keeps them. */
 export const offerInputSchema = z
   .object({
     /** Finds the sponsor whatever the case and accents, or makes it. */
     sponsor_name: sponsorNameSchema,
     title: requiredText('Title', 120),
     description: optionalText('Description', 2000).default(''),
-    discount_text: optionalText('Discount', 40).default(''),
+    discount_text: optionalText('Discount', 40).optional(),
     code: optionalText('Code', 40)
       .regex(
         /^[ -~]*$/,
@@ -61,8 +62,7 @@ export const offerInputSchema = z
       .int(USE_LIMIT)
       .min(1, USE_LIMIT)
       .max(1000, USE_LIMIT)
-      .nullable()
-      .default(null),
+      .nullish(),
   })
   .refine((offer) => offer.valid_from <= offer.valid_to, {
     path: ['valid_to'],

@@ -108,6 +108,22 @@ describe('dates', () => {
   });
 });
 
+test('an edit keeps the discount and the limit unless it names them', async () => {
+  const added = { discount_text: '15% off', max_uses_per_member: 1 };
+  const offer = await createOffer(server.staff, added);
+  const edit = (discount_text, max_uses_per_member) =>
+    server.staff.put(`/offers/${offer.id}`, {
+      ...offer,
+      discount_text,
+      max_uses_per_member,
+    });
+  expect(await edit(undefined, undefined)).toMatchObject(added);
+  expect(await edit('', null)).toMatchObject({
+    discount_text: '',
+    max_uses_per_member: null,
+  });
+});
+
 describe('sponsors', () => {
   test('an offer finds its sponsor whatever the case and accents', async () => {
     const first = await createOffer(server.staff, {

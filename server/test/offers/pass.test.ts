@@ -163,6 +163,26 @@ describe('recording', () => {
     expect(await member.list('/offer-uses')).toMatchObject([use, use]);
   });
 
+  test('a second tap on the same page confirms the use, while another scan is refused', async () => {
+    const { offer, path } = await atTheCounter({ max_uses_per_member: 1 });
+    const openPage = async () => {
+      const [, use_id] = /name="use_id" value="(.*?)"/.exec(
+        await server.guest.get(path),
+      );
+      return async () =>
+        verdictOf(
+          await server.guest.post(path, new URLSearchParams({ use_id })),
+        );
+    };
+    const [tapHere, tapAtAnotherTill] = [await openPage(), await openPage()];
+    expect(await Promise.all([tapHere(), tapHere()])).toEqual([
+      'Valid: Use recorded',
+      'Valid: Use recorded',
+    ]);
+    expect(await tapAtAnotherTill()).toBe('Not valid: Already used');
+    expect(await usesOf(offer)).toBe(1);
+  });
+
   test.each([1, null])(
     '50 taps at once, with a limit of %s, record one use',
     async (limit) => {

@@ -37,7 +37,9 @@ export const competitions = {
   category: 'Category',
   confirm: 'Confirm',
   willWait:
-    'This competition is full. You will join the waitlist, and be told if a place comes free.',
+    'This competition is full. You will join the waitlist, and move up as places come free.',
+  notTold:
+    'Competition notifications are off in your profile, so you will not be told when you get a place.',
   registrationStatuses: {
     confirmed: 'Confirmed',
     waitlisted: 'Waitlisted',

@@ -12,7 +12,7 @@ import {
   Text,
   useSheet,
 } from '../../components/ui';
-import { useFederation } from '../../context';
+import { useFederation, useSession } from '../../context';
 import type { ScreenProps } from '../../helpers/navigation';
 import { useCompetitions } from '../../hooks/useCompetitions';
 import { strings } from '../../i18n';
@@ -26,6 +26,7 @@ export function CompetitionDetailScreen({
   const text = strings.competitions;
   const { source, competitions, registrations, now } = useCompetitions();
   const { timeZone } = useFederation();
+  const { profile } = useSession();
   const sheet = useSheet();
   const competition = competitions.find(({ id }) => id === route.params.id);
 
@@ -59,6 +60,8 @@ export function CompetitionDetailScreen({
             : text.waitingIn)(registration.category)}
         />
       )}
+      {registration?.status === 'waitlisted' &&
+        !profile?.notify_competitions && <Notice message={text.notTold} />}
       <Card>
         <Stack>
           <Text variant="heading" role="heading">

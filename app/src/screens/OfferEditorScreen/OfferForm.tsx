@@ -41,7 +41,14 @@ function asMembersSeeIt(input: OfferInput, sponsors: Sponsor[]): Offer {
     website: null,
     logo_path: null,
   };
-  return { ...input, id: '', sponsor, sponsor_name: sponsor.name };
+  return {
+    ...input,
+    discount_text: input.discount_text ?? '',
+    max_uses_per_member: input.max_uses_per_member ?? null,
+    id: '',
+    sponsor,
+    sponsor_name: sponsor.name,
+  };
 }
 
 export function OfferForm({ initial, saved }: Props): ReactElement {

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { formatInstant } from '@hunting/core/dates';
 import { MINUTES_BETWEEN_USES } from '@hunting/core/offers';
 import escapeHtml from 'escape-html';
@@ -30,12 +30,12 @@ const WORDS: Record<
   valid: {
     valid: true,
     reason: 'Current member',
-    advice: 'Give the discount, then tap Record use.',
+    advice: 'Tap Record use, then give the discount.',
   },
   recorded: {
     valid: true,
     reason: 'Use recorded',
-    advice: 'Thank you. You can close this page.',
+    advice: 'Give the discount. You can close this page.',
   },
   just_used: {
     valid: true,
@@ -45,8 +45,7 @@ const WORDS: Record<
   used_up: {
     valid: false,
     reason: 'Already used',
-    advice:
-      'This member has had every use that the offer allows. If you recorded the last one just now, all is in order.',
+    advice: 'This member has had every use that the offer allows.',
   },
   offer_ended: {
     valid: false,
@@ -66,12 +65,14 @@ const WORDS: Record<
   too_old: {
     valid: false,
     reason: 'Pass too old',
-    advice: 'It may be a screenshot. Ask to see the app, and scan again.',
+    advice:
+      'It may be a screenshot. Ask to see the app, and scan again. If that fails too, the app needs a moment online to correct its clock.',
   },
   too_early: {
     valid: false,
     reason: "The phone's clock is wrong",
-    advice: 'Ask the member to set the time, and scan again.',
+    advice:
+      'Ask the member to open the app online for a moment, and scan again.',
   },
   not_genuine: {
     valid: false,
@@ -111,6 +112,10 @@ const fact = (label: string, main: string, ...rest: string[]): string =>
     .map((line) => `<br>${escapeHtml(line)}`)
     .join('')}</dd>`;
 
+/** The id tells a second tap or a reload of this page from another scan. */
+const recordButton = (): string =>
+  `<form method="post"><input type="hidden" name="use_id" value="${randomUUID()}"><button>Record use</button></form>`;
+
 export function passPage(
   { verdict, offer, holder, last_used_at }: Scan,
   federation: { name: string; timeZone: string },
@@ -148,7 +153,7 @@ export function passPage(
 <p>${advice}</p>
 </section>
 ${facts.length > 0 ? `<dl>${facts.join('')}</dl>` : ''}
-${verdict === 'valid' ? '<form method="post"><button>Record use</button></form>' : ''}
+${verdict === 'valid' ? recordButton() : ''}
 </main>
 </body>
 </html>`;

@@ -1,4 +1,4 @@
-import { timingSafeEqual } from 'node:crypto';
+import { randomUUID, timingSafeEqual } from 'node:crypto';
 import {
   makePass,
   MINUTES_BETWEEN_USES,
@@ -116,6 +116,7 @@ export async function checkPass(
 export async function recordUse(
   services: Services,
   token: string,
+  useId: string = randomUUID(),
 ): Promise<Scan> {
   const claim = provedClaim(services, token);
   if (!claim) return { verdict: 'not_genuine' };
@@ -125,10 +126,15 @@ export async function recordUse(
       sql`select from profiles where id = ${claim.profileId} for no key update`,
     );
     const scan = await judge(tx, claim);
+    const repeated = await tx.maybe<{ used_at: string }>(sql`
+      select used_at from offer_uses
+      where id = ${useId} and profile_id = ${claim.profileId} and offer_id = ${claim.offerId}`);
+    if (repeated)
+      return { ...scan, verdict: 'recorded', last_used_at: repeated.used_at };
     if (scan.verdict !== 'valid') return scan;
     const { used_at } = await tx.one<{ used_at: string }>(sql`
-      insert into offer_uses (profile_id, offer_id, offer_title, sponsor_name)
-      values (${claim.profileId}, ${claim.offerId}, ${scan.offer?.title}, ${scan.offer?.sponsor_name})
+      insert into offer_uses (id, profile_id, offer_id, offer_title, sponsor_name)
+      values (${useId}, ${claim.profileId}, ${claim.offerId}, ${scan.offer?.title}, ${scan.offer?.sponsor_name})
       returning used_at`);
     return { ...scan, verdict: 'recorded', last_used_at: used_at };
   });

@@ -1,39 +1,44 @@
+import { idSchema } from '@hunting/core/api';
 import * as z from 'zod';
-import { route, type Route } from '../../http';
-import { PASS_PAGE_HEADERS, passPage } from './passPage';
+import { route, type RouteContext } from '../../http';
+import { PASS_PAGE_HEADERS, passPage, type Scan } from './passPage';
 import { checkPass, recordUse } from './scanPass';
 
-function pageRoute(
-  method: Route['method'],
-  summary: string,
-  scan: typeof checkPass,
-): Route {
-  return route({
-    method,
-    url: '/pass/:token',
-    access: 'anyone',
-    summary,
-    params: z.object({ token: z.string() }),
-    response: PASS_PAGE_HEADERS['content-type'],
-    async handler({ params: { token }, services, reply }) {
-      const { FEDERATION_NAME: name, FEDERATION_TIME_ZONE: timeZone } =
-        services.settings;
-      const page = passPage(await scan(services, token), { name, timeZone });
-      reply.headers(PASS_PAGE_HEADERS);
-      return page;
-    },
-  });
+const page = {
+  url: '/pass/:token',
+  access: 'anyone',
+  params: z.object({ token: z.string() }),
+  response: PASS_PAGE_HEADERS['content-type'],
+} as const;
+
+function show({ services, reply }: RouteContext, scan: Scan): string {
+  const { FEDERATION_NAME: name, FEDERATION_TIME_ZONE: timeZone } =
+    services.settings;
+  reply.headers(PASS_PAGE_HEADERS);
+  return passPage(scan, { name, timeZone });
 }
 
 export const shopRoutes = [
-  pageRoute(
-    'GET',
-    'The page that tells a shop whether a pass is valid',
-    checkPass,
-  ),
-  pageRoute(
-    'POST',
-    'Record a use of a valid pass, and answer with the page',
-    recordUse,
-  ),
+  route({
+    ...page,
+    method: 'GET',
+    summary: 'The page that tells a shop whether a pass is valid',
+    async handler(context) {
+      const { services, params } = context;
+      return show(context, await checkPass(services, params.token));
+    },
+  }),
+  route({
+    ...page,
+    method: 'POST',
+    summary: 'Record a use of a valid pass, and answer with the page',
+    body: z.object({ use_id: idSchema.optional() }),
+    async handler(context) {
+      const { services, params, body } = context;
+      return show(
+        context,
+        await recordUse(services, params.token, body.use_id),
+      );
+    },
+  }),
 ];
