@@ -18,6 +18,8 @@ export interface MapViewHandle {
   /** Keeps the zoom, unless it is further out than `leastZoom`. */
   centreOn: (point: Point, leastZoom?: number) => void;
   zoomBy: (levels: number) => void;
+  /** Null until the map has a size. */
+  middle: () => Point | null;
 }
 
 interface Camera {
@@ -100,9 +102,12 @@ export function useCamera(
       ),
     ),
   );
+  const middle = useStableHandler(
+    () => view.current && middleOfView(view.current.region.box),
+  );
   const controls = useMemo(
-    () => ({ fit, centreOn, zoomBy }),
-    [fit, centreOn, zoomBy],
+    () => ({ fit, centreOn, zoomBy, middle }),
+    [fit, centreOn, zoomBy, middle],
   );
 
   return { canvas, region, controls, onReady, onMoved };

@@ -16,9 +16,9 @@ import { locationRemedy } from '../../helpers/locationRemedy';
 import { usePreference } from '../../hooks/usePreference';
 import { strings } from '../../i18n';
 import { FieldFrame } from '../form';
+import { MapButtons } from '../MapButtons';
 import { type MapArea, MapView, type MapViewHandle } from '../MapView';
-import { middleOfView } from '../MapView/viewport';
-import { Button, IconButton, Notice, Row, Stack, Text } from '../ui';
+import { Button, Notice, Row, Stack, Text } from '../ui';
 import { styles } from './styles';
 import { useOwnPosition } from './useOwnPosition';
 
@@ -128,28 +128,14 @@ export function PositionPicker({
             onPinDragEnd={(_pin, point) => place(point)}
             onRegionChange={(next) => (region.current = next)}
           />
-          <Stack gap="sm" style={styles.controls}>
-            <IconButton
-              variant="floating"
-              icon="plus"
-              label={strings.map.zoomIn}
-              onPress={() => map.current?.zoomBy(1)}
-            />
-            <IconButton
-              variant="floating"
-              icon="minus"
-              label={strings.map.zoomOut}
-              onPress={() => map.current?.zoomBy(-1)}
-            />
-            <IconButton
-              variant="floating"
-              icon="map-marker-down"
-              label={text.useCentre}
-              onPress={() =>
-                region.current && place(middleOfView(region.current.box))
-              }
-            />
-          </Stack>
+          <MapButtons
+            map={map}
+            aim={{
+              icon: 'map-marker-down',
+              label: text.useCentre,
+              onPick: place,
+            }}
+          />
         </View>
       </FieldFrame>
       <Row wrap>

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, spacing } from '../../theme';
+import { colors, radius } from '../../theme';
 
 export const styles = StyleSheet.create({
   frame: {
@@ -10,6 +10,5 @@ export const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   invalid: { borderColor: colors.danger, borderWidth: 2 },
-  controls: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   coordinates: { flexGrow: 1, fontVariant: ['tabular-nums'] },
 });

@@ -9,21 +9,19 @@ import {
 import { hasLowAccuracy } from '@hunting/core/position';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { MapButtons } from '../../components/MapButtons';
 import {
   type MapArea,
   type MapPin,
-  type MapRegion,
   MapView,
   type MapViewHandle,
 } from '../../components/MapView';
-import { middleOfView } from '../../components/MapView/viewport';
-import { Icon, IconButton, Stack } from '../../components/ui';
+import { IconButton } from '../../components/ui';
 import { useChosenGround } from '../../hooks/useChosenGround';
 import { useFirstFix } from '../../hooks/useFirstFix';
 import { useGrounds } from '../../hooks/useGrounds';
 import { useLocation } from '../../hooks/useLocation';
 import { strings } from '../../i18n';
-import { colors } from '../../theme';
 import { styles } from './styles';
 import type { Drawing } from './useDrawing';
 
@@ -34,7 +32,6 @@ export function DrawingMap({ drawing }: { drawing: Drawing }): ReactElement {
   const words = strings.grounds.draw;
   const { corners, boundary, crossing } = drawing;
   const map = useRef<MapViewHandle>(null);
-  const region = useRef<MapRegion>(null);
   const { fix } = useLocation();
   const firstFix = useFirstFix();
   const { ground: chosen } = useChosenGround();
@@ -103,36 +100,15 @@ export function DrawingMap({ drawing }: { drawing: Drawing }): ReactElement {
           drawing.move(Number(pin.id), point);
         }}
         onUserPan={() => setTouched(true)}
-        onRegionChange={(next) => (region.current = next)}
       />
-      <View style={styles.sight}>
-        <Icon name="plus" size={20} color={colors.muted} />
-      </View>
-      <Stack gap="sm" style={styles.controls}>
-        <IconButton
-          variant="floating"
-          icon="plus"
-          label={strings.map.zoomIn}
-          onPress={() => map.current?.zoomBy(1)}
-        />
-        <IconButton
-          variant="floating"
-          icon="minus"
-          label={strings.map.zoomOut}
-          onPress={() => map.current?.zoomBy(-1)}
-        />
-        <IconButton
-          variant="floating"
-          icon="vector-point-plus"
-          label={words.atCentre}
-          onPress={() =>
-            region.current && add(middleOfView(region.current.box))
-          }
-        />
+      <MapButtons
+        map={map}
+        aim={{ icon: 'vector-point-plus', label: words.atCentre, onPick: add }}
+      >
         {fix && !hasLowAccuracy(fix) && (
           <IconButton
             variant="floating"
-            icon="crosshairs-gps"
+            icon="map-marker-account"
             label={words.here}
             onPress={() => {
               add(fix);
@@ -140,7 +116,7 @@ export function DrawingMap({ drawing }: { drawing: Drawing }): ReactElement {
             }}
           />
         )}
-      </Stack>
+      </MapButtons>
     </View>
   );
 }

@@ -4,14 +4,6 @@ import { colors, spacing } from '../../theme';
 export const styles = StyleSheet.create({
   screen: { flex: 1 },
   map: { flex: 1 },
-  sight: {
-    position: 'absolute',
-    inset: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
-    pointerEvents: 'none',
-  },
-  controls: { position: 'absolute', top: spacing.md, right: spacing.md },
   panel: {
     padding: spacing.md,
     borderTopWidth: 1,

@@ -8,13 +8,14 @@ import {
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { TRIAGE_PATH } from '../../api/incidents';
+import { MapButtons } from '../../components/MapButtons';
 import {
   MapView,
   type MapPin,
   type MapRegion,
   type MapViewHandle,
 } from '../../components/MapView';
-import { ErrorState, IconButton, Notice, Stack } from '../../components/ui';
+import { ErrorState, Notice } from '../../components/ui';
 import { incidentSymbol } from '../../constants/mapPins';
 import { useAppNavigation } from '../../helpers/navigation';
 import { useClusters } from '../../hooks/useClusters';
@@ -96,20 +97,7 @@ export function TriageMap({ query }: Props): ReactElement {
           onRegionChange={setRegion}
           onPinPress={open}
         />
-        <Stack gap="sm" style={styles.zoom}>
-          <IconButton
-            variant="floating"
-            icon="plus"
-            label={strings.map.zoomIn}
-            onPress={() => map.current?.zoomBy(1)}
-          />
-          <IconButton
-            variant="floating"
-            icon="minus"
-            label={strings.map.zoomOut}
-            onPress={() => map.current?.zoomBy(-1)}
-          />
-        </Stack>
+        <MapButtons map={map} />
       </View>
     </View>
   );

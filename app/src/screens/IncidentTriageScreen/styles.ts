@@ -14,6 +14,5 @@ export const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   map: { flex: 1 },
-  zoom: { position: 'absolute', top: spacing.md, right: spacing.md },
   sheetHint: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -1,27 +1,29 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type RefObject, useState } from 'react';
 import { View } from 'react-native';
+import { ZoomButtons } from '../../components/MapButtons';
+import type { MapViewHandle } from '../../components/MapView';
 import { Icon, IconButton, Text, Touchable } from '../../components/ui';
 import { strings } from '../../i18n';
 import { colors, sizes, spacing } from '../../theme';
 import { LARGEST_TEXT, styles } from './styles';
 
 interface ControlsProps {
+  map: RefObject<MapViewHandle | null>;
   isFollowing: boolean;
   onFollow: (isFollowing: boolean) => void;
   onFitGround?: () => void;
-  onZoom: (levels: number) => void;
   onLayers: () => void;
 }
 
 const words = strings.map;
 const COLUMN_HEIGHT = 5 * sizes.target + 3 * spacing.sm;
 
-/** Zoom has buttons because a pinch is hard in gloves. They go first when height is short. */
+/** The zoom buttons go first when height is short. */
 export function Controls({
+  map,
   isFollowing,
   onFollow,
   onFitGround,
-  onZoom,
   onLayers,
 }: ControlsProps): ReactElement {
   const [hasRoomToZoom, setRoomToZoom] = useState(true);
@@ -53,25 +55,7 @@ export function Controls({
           onPress={onFitGround}
         />
       )}
-      {hasRoomToZoom && (
-        <View style={styles.zoom}>
-          <IconButton
-            variant="tonal"
-            icon="plus"
-            label={words.zoomIn}
-            onPress={() => onZoom(1)}
-            style={styles.zoomButton}
-          />
-          <View style={styles.zoomDivider} />
-          <IconButton
-            variant="tonal"
-            icon="minus"
-            label={words.zoomOut}
-            onPress={() => onZoom(-1)}
-            style={styles.zoomButton}
-          />
-        </View>
-      )}
+      {hasRoomToZoom && <ZoomButtons map={map} />}
       <IconButton
         variant="floating"
         icon="layers-outline"

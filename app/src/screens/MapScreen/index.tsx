@@ -175,10 +175,10 @@ export function MapScreen({
             </View>
           </View>
           <Controls
+            map={map}
             isFollowing={framing.isFollowing}
             onFollow={framing.setFollowing}
             onFitGround={groundBox && (() => framing.fit(groundBox))}
-            onZoom={(levels) => map.current?.zoomBy(levels)}
             onLayers={basemapSheet.open}
           />
           <View style={styles.bottom}>

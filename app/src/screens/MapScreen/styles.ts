@@ -106,13 +106,6 @@ export const styles = StyleSheet.create({
     marginRight: EDGE + (DIAL_SIZE - sizes.target) / 2,
     pointerEvents: 'box-none',
   },
-  zoom: { ...floatingPill, width: sizes.target },
-  zoomButton: { backgroundColor: colors.surface },
-  zoomDivider: {
-    height: 1,
-    marginHorizontal: spacing.sm,
-    backgroundColor: colors.border,
-  },
   follow: {
     ...floatingPill,
     ...centred,
