@@ -6,6 +6,7 @@ import type { MapFeature, MapFileOptions } from './types';
 import { readXml } from './xml';
 
 export { MapFileError } from './MapFileError';
+export { nameColumnOf } from './nameColumn';
 export type { MapFeature, MapFileOptions } from './types';
 
 const FORMATS = 'GeoJSON, KML, KMZ, GPX or a zipped shapefile';

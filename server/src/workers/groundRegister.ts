@@ -24,7 +24,7 @@ function stagedRow({
     name,
     registry_code,
     ...measures,
-    digest: digestOf(text),
+    digest: digestOf(boundary),
     to_check: notes.repaired || notes.name_cut || notes.gap_m !== null,
     notes,
     sketch: simplifyForDrawing(boundary, SKETCH_VERTICES),

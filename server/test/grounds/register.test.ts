@@ -105,6 +105,35 @@ test('a later import shows what is new, changed and missing, and archives only w
   expect((await register()).D.id).toBe(before.D.id);
 });
 
+test('the same shapes are unchanged, however their rows and rings are ordered and wound', async () => {
+  const [west, east, hole] = [
+    square(1, 42, 0.01),
+    square(1.5, 42, 0.01),
+    square(2.004, 42.004, 0.002),
+  ];
+  const turned = (ring) => [...ring.slice(2), ...ring.slice(1, 3)].reverse();
+  const named = (code, ...rings) => [{ code, name: code }, polygon(...rings)];
+  await publish([
+    named('A', west),
+    named('A', east),
+    named('B', square(2, 42, 0.01), hole),
+    row('C', 'Cedar', 3),
+  ]);
+  const staged = await stage([
+    named('B', turned(square(2, 42, 0.01)), turned(hole)),
+    named('A', turned(east)),
+    named('A', turned(west)),
+    row('C', 'Cedar', 3.000001),
+  ]);
+  expect(staged.counts).toEqual({
+    new: 0,
+    changed: 1,
+    missing: 0,
+    unchanged: 2,
+  });
+  expect(await changes(staged, 'changed')).toMatchObject([{ name: 'Cedar' }]);
+});
+
 test('an import that fails part of the way changes nothing, and can be applied again', async () => {
   await publish([row('A', 'Ash', 1), row('B', 'Beech', 2)]);
   const before = await register();

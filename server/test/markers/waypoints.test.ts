@@ -170,6 +170,20 @@ describe('POST /markers/preview', () => {
   });
 });
 
+test.each(['NOMBRE', 'Nom', 'point_name', 'label'])(
+  'a column headed %s gives the names',
+  async (heading) => {
+    const { items } = await read(
+      JSON.stringify({
+        type: 'Feature',
+        properties: { id: 7, [heading]: 'Comedero' },
+        geometry: { type: 'Point', coordinates: [-1.45, 42.8] },
+      }),
+    );
+    expect(items).toMatchObject([{ name: 'Comedero' }]);
+  },
+);
+
 test.skipIf(!hasSamples)('every sample file gives its waypoints', async () => {
   const sample = (name) => readFileSync(join(samplesFolder, 'waypoints', name));
   const { _about, ...expected } = JSON.parse(

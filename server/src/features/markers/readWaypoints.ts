@@ -9,7 +9,12 @@ import {
 import { foldText } from '@hunting/core/text';
 import type { Geometry, Position } from 'geojson';
 import { convert as htmlToText } from 'html-to-text';
-import { type MapFeature, MapFileError, readMapFile } from '../../mapFiles';
+import {
+  type MapFeature,
+  MapFileError,
+  nameColumnOf,
+  readMapFile,
+} from '../../mapFiles';
 
 type Columns = Record<string, string | undefined>;
 
@@ -95,10 +100,22 @@ function lowerCased(properties: MapFeature['properties']): Columns {
 export async function readWaypoints(file: Uint8Array): Promise<MarkerPreview> {
   const preview: MarkerPreview = { items: [], skipped: [] };
   const features = await readMapFile(file);
+  const headings = new Set(
+    features.flatMap(({ properties }) => Object.keys(properties)),
+  );
+  const nameColumn =
+    nameColumnOf([...headings])
+      ?.trim()
+      .toLowerCase() ?? 'name';
 
   features.forEach((feature, index) => {
     const columns = lowerCased(feature.properties);
-    const title = (columns.name ?? columns.title ?? columns.label)?.trim();
+    const title = (
+      columns[nameColumn] ??
+      columns.name ??
+      columns.title ??
+      columns.label
+    )?.trim();
     const geometry = feature.geometry();
     const points = pointsOf(geometry);
     if (points.length === 0) {

@@ -4,15 +4,10 @@ import {
   NO_COLUMN,
 } from '@hunting/core/grounds';
 import { foldText } from '@hunting/core/text';
-import { type MapFeature, MapFileError } from '../../../mapFiles';
+import { type MapFeature, MapFileError, nameColumnOf } from '../../../mapFiles';
 
 export type Columns = Omit<FileReport, 'skipped'>;
 
-const NAME_HEADINGS = [
-  /^(name|nombre|nom|nome|naam|nimi|namn|navn|nazwa|nazev|title|denominaci(on?)?)$/,
-  /^(nom(bre)?|name).?(coto|acotado|ground)|^(coto|acotado|ground|revier).?(name|nom(bre)?)?$/,
-  /name|nombre|naam|denomin/,
-];
 const CODE_HEADING =
   /^(registry.?code|matricula|code|codigo|cod|kod|(cod(igo)?|num|mat(ricula)?).?coto)$/;
 const EXAMPLE_LENGTH = 60;
@@ -34,11 +29,9 @@ export function chooseColumns(
   const fields = [...examples.keys()];
   const distinct = (field: string) =>
     new Set(rows.map(({ properties }) => properties[field])).size;
-  const headed = (pattern: RegExp) =>
-    fields.find((field) => pattern.test(foldText(field)));
 
   const guessName = () =>
-    NAME_HEADINGS.map(headed).find(Boolean) ??
+    nameColumnOf(fields) ??
     fields.find(
       (field) =>
         /\p{L}{4}/u.test(examples.get(field) ?? '') &&
