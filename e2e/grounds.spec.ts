@@ -21,6 +21,7 @@ import {
   openApp,
   test,
 } from './support';
+import { saveTerrainForDocs } from './support/map';
 
 test.use({
   permissions: ['geolocation'],
@@ -97,6 +98,7 @@ test('a member draws a ground with no signal', async ({
   persona,
 }) => {
   const member = await persona('member');
+  await saveTerrainForDocs(page, member);
   await openApp(page, { as: member, path: '/app/map' });
   await openPicker(page);
   await button(page, 'Draw a ground').click();

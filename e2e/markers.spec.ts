@@ -13,6 +13,7 @@ import {
   test,
   waitUntilKeptOffline,
 } from './support';
+import { saveTerrainForDocs } from './support/map';
 
 const HERE = { lat: 42.8, lon: -1.45 };
 test.use({
@@ -124,10 +125,9 @@ test("the demo's markers are listed by distance, filtered and checked", async ({
   page,
   server,
 }) => {
-  await openApp(page, {
-    as: await signIn(server.url, 'member@demo.example'),
-    path: '/app/more/markers',
-  });
+  const member = await signIn(server.url, 'member@demo.example');
+  await saveTerrainForDocs(page, member);
+  await openApp(page, { as: member, path: '/app/more/markers' });
   await expect(page.getByText(/markers, nearest first/)).toBeVisible();
   await expect(button(page, /^Demo/).first()).toContainText(
     'Demo beech feeder',

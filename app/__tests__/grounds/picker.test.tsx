@@ -6,7 +6,7 @@ import { applyRegister, stageRegister } from '../../../testing/register';
 import { disk } from '../../__mocks__/device/disk';
 import { gps } from '../../__mocks__/device/gps';
 import { network } from '../../__mocks__/device/network';
-import { rememberChoice } from '../../src/api/groundChoice';
+import { readStoredGround, rememberChoice } from '../../src/api/groundChoice';
 import { useChosenGround } from '../../src/hooks/useChosenGround';
 import { useGroundReadiness } from '../../src/hooks/useGroundReadiness';
 import {
@@ -113,10 +113,57 @@ test('the chosen ground follows the register, and says when it has left it', asy
     [id],
   );
   await reopenApp();
-  await openPicker();
+  await screen.findByText('This ground is no longer in the official register.');
+  await tap('Ready for the field');
+  await screen.findByLabelText(
+    /^Boundary: Needs attention. .* no longer in the official register/,
+  );
+  await tap('Choose a ground');
   await screen.findByText(
     `${official.name} is no longer in the official register. Its last boundary is still shown.`,
   );
+});
+
+test('a recent ground follows the register too, so choosing it with no signal gives no old verdict', async () => {
+  const official = officialGround();
+  await official.publish(0.03);
+  gps.position = { lat: 60.015, lon: 20.015 };
+  const member = await startOnMap();
+  await choose(official.name);
+  await screen.findByText(`Inside ${official.name}`);
+  await choose(ridge.name);
+
+  await official.publish(0.01);
+  await reopenApp();
+  const { id, updated_at } = (await member.list('/grounds')).find(
+    ({ name }) => name === official.name,
+  );
+  await waitFor(async () =>
+    expect(await readStoredGround(id, member.profile.id)).toMatchObject({
+      updatedAt: updated_at,
+    }),
+  );
+  await goOffline();
+  await restartApp();
+  await open('Map');
+  await choose(official.name);
+  await screen.findByLabelText(`${official.name}. Choose a ground`);
+  await screen.findByText('Outside ground boundary');
+});
+
+test('a chosen ground whose file is lost is said to be missing, and comes back with the signal', async () => {
+  gps.position = ridge.inside;
+  await startOnMap();
+  await choose(ridge.name);
+  await goOffline();
+  await restartApp(() => {
+    for (const uri of disk.files.keys())
+      if (uri.includes(ridge.id)) disk.files.delete(uri);
+  });
+  await open('Map');
+  await screen.findByText('Boundary not on this phone');
+  await goOnline();
+  await screen.findByText(`Inside ${ridge.name}`);
 });
 
 describe('the stored boundary', () => {

@@ -8,10 +8,16 @@ export interface ChosenGround {
   /** Its `boundary` keeps its identity until the server has a new one. */
   ground: WithUnsent<Ground> | null;
   loading: boolean;
+  /** One is chosen, but its boundary is not on the phone and cannot be fetched now. */
+  isMissing: boolean;
 }
 
 export function useChosenGround(): ChosenGround {
   const [{ chosenId }, , read] = usePreference(groundChoice);
-  const { ground, loading } = useGround(chosenId);
-  return { ground, loading: !read || loading };
+  const { ground, loading, offline } = useGround(chosenId);
+  return {
+    ground,
+    loading: !read || loading,
+    isMissing: !ground && !loading && offline,
+  };
 }

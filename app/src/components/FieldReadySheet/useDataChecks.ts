@@ -26,6 +26,9 @@ export function useGroundChecks(onChooseGround: () => void): {
   function boundaryFinding(): Finding {
     const text = fieldReady.boundary;
     if (status === 'checking') return CHECKING;
+    const action = { label: strings.map.chooseGround, onPress: onChooseGround };
+    if (status === 'current' && ground?.archived)
+      return { state: 'lacking', detail: text.archived(ground.name), action };
     if (status === 'current')
       return ground
         ? { state: 'ready', detail: text.current(ground.name) }
@@ -34,7 +37,7 @@ export function useGroundChecks(onChooseGround: () => void): {
       ? {
           state: 'lacking',
           detail: text.none,
-          action: { label: strings.map.chooseGround, onPress: onChooseGround },
+          action,
         }
       : { state: 'lacking', detail: text[status], mend };
   }

@@ -45,6 +45,8 @@ export const fieldReady = {
     none: 'No ground chosen',
     missing: 'Not on this phone',
     outdated: 'The register has a newer one',
+    archived: (ground: string): string =>
+      `${ground} is no longer in the official register`,
     current: (ground: string): string => `${ground} is on this phone`,
   },
   map: {

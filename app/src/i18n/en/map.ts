@@ -69,6 +69,8 @@ export const map = {
     noGroundDetail: 'Choose one to see if you are inside.',
     loadingGround: 'Loading the boundary',
     loadingGroundDetail: 'It stays on this phone afterwards.',
+    missingGround: 'Boundary not on this phone',
+    missingGroundDetail: 'It downloads as soon as there is signal.',
     toBoundary: (distance: string, direction: string): string =>
       `Boundary ${distance} to the ${direction}`,
     unsure: (distance: string, accuracy: string): string =>

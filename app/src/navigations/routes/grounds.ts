@@ -1,4 +1,4 @@
-import { ChosenGroundKeeper } from '../../components/ChosenGroundKeeper';
+import { GroundKeeper } from '../../components/GroundKeeper';
 import { strings } from '../../i18n';
 import { GroundDrawScreen } from '../../screens/GroundDrawScreen';
 import { GroundEditorScreen } from '../../screens/GroundEditorScreen';
@@ -53,5 +53,5 @@ export const groundsRoutes: FeatureRoutes = {
       order: 90,
     },
   ],
-  rootComponents: [ChosenGroundKeeper],
+  rootComponents: [GroundKeeper],
 };

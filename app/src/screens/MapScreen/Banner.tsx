@@ -52,7 +52,7 @@ export function Banner({
       return describeMissingFix(state, ageMs);
     if (chosen.ground && verdict && fix)
       return describeVerdict(verdict, fix, chosen.ground.name);
-    return describeMissingGround(chosen.loading);
+    return describeMissingGround(chosen);
   }
 
   const { tone, icon, title, detail, isDoubtful } = describe();

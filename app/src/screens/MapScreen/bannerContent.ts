@@ -1,6 +1,7 @@
 import { formatDistance } from '@hunting/core/geometry';
 import type { Fix, Verdict } from '@hunting/core/position';
 import type { IconName } from '../../constants/icons';
+import type { ChosenGround } from '../../hooks/useChosenGround';
 import type { LocationState } from '../../hooks/useLocation';
 import { strings } from '../../i18n';
 
@@ -51,8 +52,19 @@ export function describeMissingFix(
   return { ...content, detail: words.lastFix(age) };
 }
 
-export function describeMissingGround(isLoading: boolean): BannerContent {
-  return isLoading
+export function describeMissingGround({
+  loading,
+  isMissing,
+}: ChosenGround): BannerContent {
+  if (isMissing) {
+    return {
+      tone: 'caution',
+      icon: 'alert',
+      title: words.missingGround,
+      detail: words.missingGroundDetail,
+    };
+  }
+  return loading
     ? {
         tone: 'plain',
         icon: 'vector-polygon',
