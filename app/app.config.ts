@@ -108,7 +108,9 @@ export default function appConfig(): ExpoConfig {
             'Shows where you are in your hunting ground. Your live position never leaves this phone.',
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // The library links Apple's motion API, so the App Store refuses a build with no such text.
+          motionUsagePermission:
+            'This app never reads your motion or fitness data.',
         },
       ],
       [

@@ -26,6 +26,8 @@ const IOS_PERMISSIONS = [
   // Finds Metro in development; expo-dev-launcher strips it from release builds.
   'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  // Never asked for, but required of any app that holds expo-location.
+  'NSMotionUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 
