@@ -65,6 +65,13 @@ describe('search', () => {
     expect(places(await search('(*'))).toEqual([]);
   });
 
+  test('two-letter words neither choose the paragraph nor get marked', async () => {
+    const page =
+      'Los derechos y deberes de todos.\nUno.\nDos.\nLa pesca, la caza.';
+    const { items } = await shelf([page])('derecho de caza y pesca');
+    expect(marked(items[0])).toEqual(['pesca', 'caza']);
+  });
+
   test('a snippet sets a heading apart from what follows it', async () => {
     const { items } = await shelf(['Wild boar\nTwo a day.\nDeer'])('boar');
     expect(items[0].snippet).toBe('Wild boar · Two a day. Deer');

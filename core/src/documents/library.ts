@@ -41,17 +41,19 @@ interface Pass {
 
 function passesOf(query: Query): Pass[] {
   const { phrase, phraseWords, words } = query;
-  const runs = runsIn(phrase);
+  const blockTest =
+    (runs: number[], needles: string[]) =>
+    (block: IndexBlock): boolean =>
+      runs.every((run) => mayHaveRun(block.runs, run)) &&
+      needles.every((needle) => blockHas(block, needle));
   const exact: Pass = {
     exact: true,
-    inBlock: (block) =>
-      runs.every((run) => mayHaveRun(block.runs, run)) &&
-      phraseWords.every((word) => blockHas(block, word)),
+    inBlock: blockTest(runsIn(phrase), phraseWords),
     onPage: (folded) => folded.includes(phrase),
   };
   const scattered: Pass = {
     exact: false,
-    inBlock: (block) => words.every((word) => blockHas(block, word)),
+    inBlock: blockTest(words.flatMap(runsIn), words),
     onPage: (folded) => hasEveryWord(folded, query) && !folded.includes(phrase),
   };
   return [exact, scattered];

@@ -56,6 +56,12 @@ function withoutOverlaps(marks: Mark[]): Mark[] {
     });
 }
 
+/** A "de" or an "of" stands in every paragraph, so it points at none. */
+function tellingWords({ words }: Query): string[] {
+  const telling = words.filter((word) => !/^ [a-z]{1,2} $/.test(word));
+  return telling.length > 0 ? telling : words;
+}
+
 /** Marks the exact phrase where the paragraph has it, and otherwise each of the words. */
 export function markParagraph(
   paragraph: string,
@@ -68,7 +74,9 @@ export function markParagraph(
     readings.flatMap((words) => runsOf(words, needles));
   const phrases = query.phraseWords.length > 1 ? find(query.phraseWords) : [];
   const marks =
-    phrases.length > 0 ? phrases : query.words.flatMap((word) => find([word]));
+    phrases.length > 0
+      ? phrases
+      : tellingWords(query).flatMap((word) => find([word]));
   return { text, marks: withoutOverlaps(marks) };
 }
 
@@ -83,9 +91,10 @@ export function bestParagraph(paragraphs: string[], query: Query): number {
     `${paragraph.trimEnd()}${folded[index + 1] ?? ''}`.includes(query.phrase),
   );
   if (straddling >= 0) return straddling;
+  const words = tellingWords(query);
   const scores = folded.map(
     (paragraph) =>
-      query.words.filter((word) => paragraph.includes(word)).join('').length,
+      words.filter((word) => paragraph.includes(word)).join('').length,
   );
   return scores.indexOf(Math.max(...scores));
 }

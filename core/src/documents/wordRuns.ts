@@ -1,6 +1,6 @@
 /**
- * A Bloom filter of the pairs and triples of neighbouring words in a block of pages. Common words
- * are in every block, so only their order can rule a block out.
+ * A Bloom filter of the runs of one to three words in a block of pages. Common words are in every
+ * block, so only their order can rule a block out.
  */
 import { SHORTEST_STEM } from './query';
 
@@ -15,7 +15,7 @@ function extend(hash: number, word: string): number {
   return Math.imul(hash ^ 32, 0x01000193) >>> 0;
 }
 
-/** A hash for each run of two and of three words in folded text. */
+/** A hash for each run of one, two and three words in folded text. */
 export function runsIn(folded: string): number[] {
   const runs: number[] = [];
   let single: number | undefined;
@@ -23,7 +23,7 @@ export function runsIn(folded: string): number[] {
   for (const word of folded.trim().split(' ')) {
     if (pair !== undefined) runs.push(extend(pair, word));
     if (single !== undefined) runs.push((pair = extend(single, word)));
-    single = extend(0x811c9dc5, word);
+    runs.push((single = extend(0x811c9dc5, word)));
   }
   return runs;
 }

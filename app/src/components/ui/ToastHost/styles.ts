@@ -11,7 +11,8 @@ export const styles = StyleSheet.create({
   },
   toast: {
     ...shadows.floating,
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: 480,
     minHeight: 52,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
@@ -23,5 +24,5 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   passive: { pointerEvents: 'none' },
-  texts: { flexShrink: 1, maxWidth: 400 },
+  texts: { flex: 1 },
 });
