@@ -17,6 +17,7 @@ import {
   test,
   waitUntilKeptOffline,
 } from './support';
+import { addPhotos } from './support/photos';
 
 const HERE = { lat: 42.8, lon: -1.45 };
 const DESK = { width: 1280, height: 800 };
@@ -30,24 +31,6 @@ test.use({
 
 const radio = (page: Page, name: string | RegExp) =>
   page.getByRole('radio', { name, exact: true });
-
-async function addPhotos(page: Page, ...photos: Buffer[]) {
-  await button(page, 'Add photo').click();
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Gallery').click(),
-  ]);
-  await chooser.setFiles(
-    photos.map((buffer, index) => ({
-      name: `${index}.jpg`,
-      mimeType: 'image/jpeg',
-      buffer,
-    })),
-  );
-  await expect(
-    button(page, `Photo ${photos.length} of ${photos.length}`),
-  ).toBeVisible();
-}
 
 async function expectPhotoDrawn(page: Page, name: string) {
   await expect

@@ -110,6 +110,17 @@ end $$;
 create trigger guard_photo after insert or delete on incident_photos
   for each row execute function app.guard_incident_photo();
 
+-- A photo removed before it arrived is no longer due, whatever the status.
+create function app.stop_awaiting_photo() returns trigger
+language plpgsql security definer set search_path = public as $$
+begin
+  update incidents set awaited_photo_ids = array_remove(awaited_photo_ids, new.record_id)
+  where profile_id = new.profile_id and new.record_id = any (awaited_photo_ids);
+  return null;
+end $$;
+create trigger stop_awaiting_photo after insert on tombstones
+  for each row execute function app.stop_awaiting_photo();
+
 -- 'fire_risk' gives 'Fire risk'.
 create function app.in_words(value text) returns text language sql immutable
   return upper(left(value, 1)) || replace(substr(value, 2), '_', ' ');
@@ -213,7 +224,9 @@ declare
 begin
   if not app.is_staff() then perform app.fail(403, 'staff_only', 'This is for federation staff only.'); end if;
   select * into stored from incidents where id = incident for no key update;
-  if not found then return; end if;
+  if not found then
+    perform app.fail(404, 'not_found', 'This report is not there. Its reporter may have deleted it.');
+  end if;
   if version_read <> stored.version then
     perform app.fail(409, 'incident_changed',
       'Someone changed this report after you opened it. Check what changed, then save again.');
@@ -248,26 +261,28 @@ grant execute on function app.report_incident, app.revise_incident, app.withdraw
   app.review_incident to hunting_caller;
 
 -- Reporters sign their text, and staff address them by name.
-create function app.without_identity(words text, person profiles) returns text
+create function app.without_identity(words text, marks text[]) returns text
 language sql immutable as $$
   select coalesce(regexp_replace(words,
     '(?<!\w)(' || string_agg(regexp_replace(mark, '(\W)', '\\\1', 'g'), '|') || ')(?!\w)',
     '[removed]', 'gi'), words)
-  from unnest(array[person.email, person.full_name, person.licence_number]) as mark
+  from unnest(marks) as mark
   where length(mark) >= 4
 $$;
+grant execute on function app.without_identity to hunting_caller;
 
 create function app.anonymise_incidents() returns trigger
 language plpgsql security definer set search_path = public as $$
 declare
   kept uuid[] := array(select id from incidents where profile_id = old.id order by id for no key update);
+  marks text[] := array[old.email, old.full_name, old.licence_number];
 begin
-  update incident_reviews set staff_note = app.without_identity(staff_note, old),
-    internal_note = app.without_identity(internal_note, old)
+  update incident_reviews set staff_note = app.without_identity(staff_note, marks),
+    internal_note = app.without_identity(internal_note, marks)
   where incident_id = any (kept);
   update incidents set profile_id = null, awaited_photo_ids = '{}', timeline = app.timeline_of(id),
-    description = app.without_identity(description, old),
-    staff_note = app.without_identity(staff_note, old)
+    description = app.without_identity(description, marks),
+    staff_note = app.without_identity(staff_note, marks)
   where id = any (kept);
   delete from incident_photos where record_id = any (kept);
   return old;

@@ -1,9 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { camera } from '../../__mocks__/device/camera';
 import { disk } from '../../__mocks__/device/disk';
 import { gps } from '../../__mocks__/device/gps';
 import { network } from '../../__mocks__/device/network';
+import { navigationRef } from '../../src/helpers/navigation';
 import { dragPin, pinLabels, pressMap, walkTo } from '../map/gestures';
 import {
   goOffline,
@@ -331,4 +332,39 @@ describe('a report that was made', () => {
     expect(screen.queryByText(/SECRET/)).toBeNull();
     expect(screen.queryByRole('button', { name: 'Edit report' })).toBeNull();
   });
+});
+
+test('staff stop waiting for a photo that its owner discards', async () => {
+  const member = await startAsMember();
+  network.intercept = ({ method, path }) =>
+    method === 'POST' && path.endsWith('/photos') ? 'hang' : undefined;
+  await fillReport();
+  await addPhoto(1);
+  await press('Submit');
+  await untilStored(member, [{ photos_pending: 1 }]);
+  await see('Sending photo 1 of 1');
+  const [{ id }] = await member.list('/incidents');
+  await (await staff()).put(`/staff/incidents/${id}`, { status: 'in_review' });
+
+  await open('Unsent');
+  await press('Discard Other');
+  await answer('Discard “Other”?', 'Discard');
+  await untilStored(member, [{ photos_pending: 0, photo_paths: [] }]);
+  await see('Everything has been sent');
+});
+
+test('a second copy of the form takes the draft over, so that no two reports share an id', async () => {
+  const member = await startAsMember();
+  await fillReport();
+  await act(async () => navigationRef.navigate('Tabs', { screen: 'MoreTab' }));
+  await open('IncidentReport');
+  await see('Your unfinished report');
+  await press('Submit');
+  await untilStored(member, [{ description: DESCRIPTION }]);
+
+  await act(async () =>
+    navigationRef.navigate('Tabs', { screen: 'CalendarTab' }),
+  );
+  await press('Continue here');
+  expect(await screen.findByLabelText('Description')).toHaveDisplayValue('');
 });

@@ -183,3 +183,17 @@ test('a draft that outlived its own save is not offered again, so its photo cann
   expect((await screen.findByLabelText('Name')).props.value).toBe('');
   expect(photoFiles()).toHaveLength(1);
 });
+
+test('the photos of a record deleted on another phone leave this one', async () => {
+  const member = await newMarker();
+  await addPhoto('Camera');
+  await tile('Photo 1 of 1');
+  await save();
+  await waitFor(() =>
+    expect(photoFiles()).toEqual([expect.stringContaining('accounts/')]),
+  );
+  const [{ id }] = await member.list('/markers');
+  await restartApp(() => member.delete(`/markers/${id}`));
+  await open('Markers');
+  await waitFor(() => expect(photoFiles()).toEqual([]));
+});

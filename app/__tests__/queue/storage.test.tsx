@@ -7,6 +7,7 @@ import {
 } from '../../__mocks__/@react-native-async-storage/async-storage';
 import { disk } from '../../__mocks__/device/disk';
 import { CAPTIVE_PORTAL, network } from '../../__mocks__/device/network';
+import { writeDraft } from '../../src/api/drafts';
 import { refreshPaths } from '../../src/api/queryClient';
 import { readText, removeFile, writeFile } from '../../src/helpers/files';
 import { unsentPhotoPath } from '../../src/helpers/storagePaths';
@@ -264,4 +265,34 @@ test('replacing a file leaves the old content or the new, wherever it is cut', a
   await expect(writeFile('notes/a.txt', 'new')).rejects.toThrow('killed');
   move.mockRestore();
   expect(await readText('notes/a.txt')).toBe('new');
+});
+
+test('files that a kill left with no queue row or draft are erased a day later, and no others', async () => {
+  const member = await startAsMember();
+  const { id } = member.profile;
+  await goOffline();
+  const [queued, drafted, late, stray] = await takePhotos(member, 4);
+  await save(newMarker('Feeder', [queued]), importing(100));
+  await writeDraft(id, 'marker/new', { photo_ids: [drafted] });
+  const payload = `unsent/${id}/pending_uploads/${stray}.json`;
+  await writeFile(payload, '{}');
+  const files = () =>
+    disk.documents().filter((path) => path.includes('unsent/'));
+  const before = files();
+  const straysNoted = () => disk.values.has(`unsent/${id}/strays`);
+
+  await restartApp();
+  await waitFor(() => expect(straysNoted()).toBe(true));
+  expect(files()).toEqual(before);
+  await save(newMarker('Blind', [late]));
+
+  const now = Date.now;
+  const clock = jest
+    .spyOn(Date, 'now')
+    .mockImplementation(() => now() + 86_400_000);
+  await restartApp();
+  await waitFor(() => expect(straysNoted()).toBe(false));
+  clock.mockRestore();
+  expect(files()).toEqual(before.filter((path) => !path.includes(stray)));
+  expect(files()).toHaveLength(4);
 });

@@ -8,7 +8,7 @@ import { ApiFailure } from './failure';
 
 export { authHeaders } from './credentials';
 export { apiUrl, type Call, type Query } from './exchange';
-export { ApiFailure, isRefusal, isUnreachable } from './failure';
+export { ApiFailure, isRefusal } from './failure';
 
 export interface TypedCall<Result> extends Call {
   schema: z.ZodType<Result>;

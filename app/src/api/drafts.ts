@@ -1,10 +1,17 @@
-import { readValue, removeValues, writeValue } from '../helpers/storage';
+import {
+  readValue,
+  readValuesUnder,
+  removeValues,
+  writeValue,
+} from '../helpers/storage';
 import { unsentFolder } from '../helpers/storagePaths';
 import { queryClient } from './queryClient';
 
 // Beside the queue, so that signing out keeps a draft and deleting the account erases it.
+const folderOf = (accountId: string): string =>
+  `${unsentFolder(accountId)}/drafts`;
 const keyOf = (accountId: string, name: string): string =>
-  `${unsentFolder(accountId)}/drafts/${name}`;
+  `${folderOf(accountId)}/${name}`;
 
 export function draftExistsKey(accountId: string, name: string): unknown[] {
   return ['device', accountId, 'drafts', name];
@@ -15,6 +22,10 @@ export function readDraft<Value>(
   name: string,
 ): Promise<Value | null> {
   return readValue<Value>(keyOf(accountId, name));
+}
+
+export function readAllDrafts(accountId: string): Promise<unknown[]> {
+  return readValuesUnder(folderOf(accountId));
 }
 
 /** Null erases it. */

@@ -25,6 +25,16 @@ function keptPath(accountId: string, path: string): string {
     : `${accountFolder(accountId)}/images/${path.replace(/\W/g, '_')}`;
 }
 
+/** Where the device keeps these records' photos, if it has them. */
+export function keptPhotosOf(
+  records: { photo_paths: string[] }[],
+  accountId: string,
+): string[] {
+  return records.flatMap(({ photo_paths }) =>
+    photo_paths.map((path) => keptPhotoPath(accountId, photoIdOf(path))),
+  );
+}
+
 /** The device's own copy, sent or not. */
 export async function localImageUri(
   accountId: string,

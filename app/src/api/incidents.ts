@@ -6,6 +6,7 @@ import {
 } from '@hunting/core/incidents';
 import { defineList } from './cache';
 import { request } from './client';
+import { keptPhotosOf } from './images';
 
 export const TRIAGE_PATH = '/staff/incidents';
 /** The name of the one new report that a member may have unfinished. */
@@ -16,6 +17,7 @@ export const ownIncidents = defineList({
   path: '/incidents',
   item: incidentSchema,
   access: 'member',
+  filesOf: keptPhotosOf,
 });
 
 export function readIncidentCase(id: string): Promise<IncidentCase> {

@@ -6,6 +6,7 @@ import {
 import type { PickedDocument } from '../helpers/pickDocument';
 import { defineList } from './cache';
 import { upload } from './client';
+import { keptPhotosOf } from './images';
 
 /** The server answers only once it has read the whole file. */
 const READING_DEADLINE_MS = 120_000;
@@ -16,6 +17,7 @@ export const markerList = defineList({
   item: markerSchema,
   access: 'member',
   freshForMs: 5_000,
+  filesOf: keptPhotosOf,
 });
 
 export function previewWaypoints(

@@ -1,4 +1,3 @@
 export { DataProvider } from './DataProvider';
-export { useFederation, type FederationValue } from './federation';
-export type { StorageProblem } from './runtime';
+export { useFederation } from './federation';
 export { useSession, type SessionValue } from './session';

@@ -8,6 +8,7 @@ import { queryClient, SERVER } from '../api/queryClient';
 import { bestEffort } from '../helpers/bestEffort';
 import { watchConnectivity } from '../helpers/connectivity';
 import { watchForeground } from '../helpers/foreground';
+import { watchOtherTabs } from '../helpers/otherTabs';
 import { claimStorage } from '../helpers/storageFormat';
 import { connectivityChanged, resumed } from '../reducers/device';
 import { startStore, type AppStore } from '../sagas/store';
@@ -34,6 +35,7 @@ function connect(store: AppStore, session: SessionKeeper): (() => void)[] {
   let starting = true;
   return [
     tokenRejected.listen(session.expire),
+    watchOtherTabs(session.followOtherTab),
     // The fresh profile then puts the locked or pending message on screen.
     accessDenied.listen(() => void session.refreshProfile()),
     contactRestored.listen(() => {

@@ -28,6 +28,13 @@ const PROFILE_KEY = 'profile';
 /** Folders still to be erased, should the app be killed while it signs out. */
 const ERASING_KEY = 'erasing';
 
+function forgetQueriesOf(accountId: string | undefined): void {
+  if (accountId === undefined) return;
+  queryClient.removeQueries({
+    predicate: ({ queryKey }) => queryKey.includes(accountId),
+  });
+}
+
 /** Who is signed in, on the device and in every part of the app that must know. */
 export class SessionKeeper {
   private state: SessionState = { profile: null, expired: false };
@@ -99,6 +106,16 @@ export class SessionKeeper {
     }
   };
 
+  /** The tabs of a browser share one sign-in. The tab that changed it has done the storing and erasing. */
+  readonly followOtherTab = (key: string, value: unknown): void => {
+    if (key !== PROFILE_KEY) return;
+    const profile = value as Profile | null;
+    const id = this.state.profile?.id;
+    if (profile?.id === id) return;
+    this.become(profile);
+    forgetQueriesOf(id);
+  };
+
   /** Keeps the stored profile when the server cannot be reached. */
   readonly refreshProfile = async (): Promise<void> => {
     const before = this.state;
@@ -108,14 +125,13 @@ export class SessionKeeper {
     if (profile && this.state === before) this.setProfile(profile);
   };
 
-  private async leave(folders: string[], { expired = false } = {}): Promise<void> {
+  private async leave(
+    folders: string[],
+    { expired = false } = {},
+  ): Promise<void> {
     const id = this.state.profile?.id;
     this.become(null, { expired });
-    const done = this.erase(folders).finally(() =>
-      queryClient.removeQueries({
-        predicate: ({ queryKey }) => id !== undefined && queryKey.includes(id),
-      }),
-    );
+    const done = this.erase(folders).finally(() => forgetQueriesOf(id));
     this.leaving = bestEffort(done);
     await done;
   }

@@ -17,8 +17,12 @@ export function ownerFolder(accountId: string | null): string {
   return accountId === null ? PUBLIC_FOLDER : accountFolder(accountId);
 }
 
+export function unsentPhotoFolder(accountId: string): string {
+  return `${unsentFolder(accountId)}/photos`;
+}
+
 export function unsentPhotoPath(accountId: string, photoId: string): string {
-  return `${unsentFolder(accountId)}/photos/${photoId}.jpg`;
+  return `${unsentPhotoFolder(accountId)}/${photoId}.jpg`;
 }
 
 /** Where the queue moves a photo once the server has it. */

@@ -71,7 +71,9 @@ export const newIncidentSchema = z.object({
   lon: longitudeSchema,
   /** The radius of the fix in metres; null when placed by hand. */
   accuracy_m: z.number().min(0).max(20_000_000).nullish(),
-  seen_at: instantSchema.optional(),
+  seen_at: instantSchema
+    .refine((at) => Date.parse(at) >= 0, 'Check the year')
+    .optional(),
   /** The photos that will follow, in order. */
   photo_ids: z
     .array(idSchema)
@@ -81,7 +83,6 @@ export const newIncidentSchema = z.object({
     )
     .optional(),
 });
-export type NewIncident = z.infer<typeof newIncidentSchema>;
 
 export const incidentChangesSchema = newIncidentSchema
   .omit({ id: true })

@@ -46,9 +46,8 @@ export const triageCountsSchema = z.record(
   incidentStatusSchema,
   z.number().int(),
 );
-export type TriageCounts = z.infer<typeof triageCountsSchema>;
 
-export const triagePinSchema = incidentSchema.pick({
+const triagePinSchema = incidentSchema.pick({
   id: true,
   reference: true,
   category: true,
@@ -56,7 +55,6 @@ export const triagePinSchema = incidentSchema.pick({
   lat: true,
   lon: true,
 });
-export type TriagePin = z.infer<typeof triagePinSchema>;
 
 export const MOST_TRIAGE_PINS = 2_000;
 
@@ -76,18 +74,16 @@ export const reportedGroundsSchema = z.object({
   ),
 });
 
-export const historyEntrySchema = timelineEntrySchema.extend({
+const historyEntrySchema = timelineEntrySchema.extend({
   internal_note: z.string().nullable(),
   /** The staff member; null once their account is deleted. */
   by: z.string().nullable(),
 });
-export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 
-export const possibleDuplicateSchema = triagePinSchema.extend({
+const possibleDuplicateSchema = triagePinSchema.extend({
   seen_at: instantSchema,
   distance_m: z.number(),
 });
-export type PossibleDuplicate = z.infer<typeof possibleDuplicateSchema>;
 
 export const incidentCaseSchema = triageItemSchema.extend({
   reporter: z

@@ -19,7 +19,7 @@ export const photoSchema = z.object({
 });
 export type Photo = z.infer<typeof photoSchema>;
 
-export const TOO_MANY_PHOTOS = `At most ${limits.photosPerRecord} photos can be attached`;
+const TOO_MANY_PHOTOS = `At most ${limits.photosPerRecord} photos can be attached`;
 
 export const photoIdsSchema = z
   .array(idSchema)

@@ -1,7 +1,3 @@
 export { photoRoutes, photoUpload } from './photoRoutes';
-export {
-  type PhotoOptions,
-  preparePhoto,
-  type PreparedPhoto,
-} from './preparePhoto';
+export { preparePhoto } from './preparePhoto';
 export { storePhoto } from './storePhoto';

@@ -115,3 +115,23 @@ test('the PDF names the reporter when asked, in Latin, Greek and Cyrillic script
   ])
     expect(text).toContain(part);
 });
+
+test('a PDF that withholds the reporter does so in the description and the notes too', async () => {
+  const signer = await server.create('member');
+  const { full_name, licence_number, email } = signer.profile;
+  incident = await report(signer, {
+    description: `A "snare", {wire} \\ here. ${full_name}, licence ${licence_number}`,
+  });
+  const path = `/staff/incidents/${incident.id}`;
+  await server.staff.put(path, { status: 'in_review' });
+  await server.staff.put(path, { staff_note: `We wrote to ${email}` });
+  const { text } = await dossier();
+  expect(text).toContain(
+    'A "snare", {wire} \\ here. [removed], licence [removed]',
+  );
+  expect(text).toContain('In review');
+  expect(text).toContain('We wrote to [removed]');
+  expect((await dossier('?reporter=true')).text).toContain(
+    `We wrote to ${email}`,
+  );
+});

@@ -57,6 +57,17 @@ describe('a new report', () => {
     expect(seen_at).toBe(created_at);
   });
 
+  test('is refused with a year that would come back unreadable in the staff list', async () => {
+    const reply = await member.send('POST', '/incidents', {
+      ...FIELDS,
+      seen_at: '0001-01-01T00:00:00+05:00',
+    });
+    expect(reply.data).toMatchObject({
+      field: 'seen_at',
+      message: 'Check the year',
+    });
+  });
+
   test('names the official ground, and never a private one', async () => {
     const official = await addOfficialGround(server, 'Monte Alto', 10, 10);
     await member.post('/grounds', {

@@ -1,4 +1,9 @@
-export { changeCached, readCached, refreshCached } from './localCache';
+export {
+  changeCached,
+  readCached,
+  refreshCached,
+  rereadCached,
+} from './localCache';
 export {
   changeRow,
   removeRow,

@@ -1,5 +1,6 @@
 import type { FetchQueryOptions } from '@tanstack/react-query';
 import { bestEffort } from '../../helpers/bestEffort';
+import { removeFile } from '../../helpers/files';
 import type { Versioned } from '../client';
 import { currentAccountId } from '../credentials';
 import { ApiFailure, isRefusal, isUnreachable } from '../failure';
@@ -84,6 +85,18 @@ export function refreshQuery<Value>(
   };
 }
 
+function filesDropped<Value>(
+  source: CachedSource<Value>,
+  owner: string | null,
+  before: Held<Value>,
+  after: Held<Value>,
+): string[] {
+  if (owner === null || !before || before.rows === after?.rows) return [];
+  const kept = new Set(after && source.filesOf?.(after.rows, owner));
+  const owned = source.filesOf?.(before.rows, owner) ?? [];
+  return owned.filter((file) => !kept.has(file));
+}
+
 /** Shows a table at once, then writes it. */
 function hold<Value>(
   source: CachedSource<Value>,
@@ -96,8 +109,11 @@ function hold<Value>(
     return Promise.resolve();
   }
   const key = tableKey(owner, source.name);
+  const dropped = filesDropped(source, owner, heldNow(source, owner), table);
   queryClient.setQueryData(heldQuery(source, owner).queryKey, table);
-  return writeInTurn(owner, () => {
+  return writeInTurn(owner, async () => {
+    // Before the table that names them goes, so that a kill leaves none behind.
+    for (const file of dropped) await bestEffort(removeFile(file));
     if (write) return write(key);
     return table ? storeTable(key, table, source.isList) : dropTable(key);
   });
@@ -220,6 +236,16 @@ export async function readCached<Value>(
 ): Promise<Value | undefined> {
   const table = await queryClient.ensureQueryData(heldQuery(source, accountId));
   return table?.rows;
+}
+
+/** Shows what another tab has stored. */
+export async function rereadCached<Value>(
+  source: CachedSource<Value>,
+  accountId: string,
+): Promise<void> {
+  await writeInTurn(accountId, async () => undefined);
+  const stored = await loadTable<Value>(tableKey(accountId, source.name));
+  if (stored) await hold(source, accountId, stored, async () => undefined);
 }
 
 /** Refreshes outside a screen, and rejects with the `ApiFailure` if that fails. */

@@ -24,6 +24,8 @@ export interface CachedSource<Value> extends Definition {
     etag: string | null,
   ) => Promise<Versioned<Value> | null>;
   isList: boolean;
+  /** The files that a value owns, which are erased when it no longer names them. */
+  filesOf?(value: Value, accountId: string): string[];
 }
 
 export interface CachedList<Row> extends CachedSource<Row[]> {
@@ -31,7 +33,10 @@ export interface CachedList<Row> extends CachedSource<Row[]> {
 }
 
 export function defineList<Row>(
-  list: Definition & { item: z.ZodType<Row> },
+  list: Definition & { item: z.ZodType<Row> } & Pick<
+      CachedList<NoInfer<Row>>,
+      'filesOf'
+    >,
 ): CachedList<Row> {
   const { path, query, item } = list;
   return {

@@ -1,4 +1,4 @@
 export { IncidentHeading } from './IncidentHeading';
-export { IncidentState, stateLabel } from './IncidentState';
+export { IncidentState } from './IncidentState';
 export { PlaceCard } from './PlaceCard';
 export { Timeline } from './Timeline';

@@ -104,6 +104,8 @@ export function PhotoField({
       error={error}
       counter={strings.common.counter(value.length, limits.photosPerRecord)}
     >
+      {/* Above the tiles, which are often the last thing on screen. */}
+      {problem && <Problem problem={problem} />}
       <PhotoTiles paths={paths} onPress={openSheet}>
         {room > 0 && (
           <Touchable
@@ -128,7 +130,6 @@ export function PhotoField({
           </Touchable>
         )}
       </PhotoTiles>
-      {problem && <Problem problem={problem} />}
       <Sheet {...sheet.props} flush title={tapped?.title ?? text.sheetTitle}>
         {tapped ? (
           <>

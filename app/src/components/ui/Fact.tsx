@@ -34,14 +34,16 @@ export function Fact({ label, value, icon }: FactProps): ReactElement {
 export function MetaLine({
   icon,
   text,
+  lines,
 }: {
   icon: IconName;
   text: string;
+  lines?: number;
 }): ReactElement {
   return (
     <Row>
       <Icon name={icon} size={18} color={colors.muted} />
-      <Text variant="caption" style={shrink}>
+      <Text variant="caption" numberOfLines={lines} style={shrink}>
         {text}
       </Text>
     </Row>

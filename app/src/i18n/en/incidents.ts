@@ -136,7 +136,8 @@ export const incidents = {
     pdfHint:
       'For the authorities: facts, coordinates, timeline, and photos with their SHA-256. Internal notes stay out.',
     includeReporter: 'Include the reporter’s identity',
-    includeReporterHint: 'Name, licence number and e-mail address.',
+    includeReporterHint:
+      'Name, licence number and e-mail address. If not, they are also taken out of the text, but a first name alone stays: read it first.',
     createPdf: 'Create PDF',
   },
   photos,

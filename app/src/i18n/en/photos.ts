@@ -33,7 +33,7 @@ export const photos = {
       'That photo could not be opened. Choose another, or go on without it.',
   },
   notAttached: (count: number): string =>
-    `${count === 1 ? 'A photo' : `${count} photos`} could not be attached. The file may be damaged, or the phone may be full.`,
+    `${count === 1 ? 'A photo' : `${count} photos`} could not be attached. The file may be damaged or in a format that this device cannot read, or the storage may be full.`,
   tooMany: (most: number): string =>
     `Only ${most} photos fit, so the rest were left out.`,
 };

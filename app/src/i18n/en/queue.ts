@@ -71,6 +71,13 @@ export const queue = {
   keep: 'Keep',
   discarded: 'Discarded',
 
+  openedElsewhere: {
+    title: 'This form was opened somewhere else',
+    message:
+      'What you typed went with it. It can be open in one place at a time.',
+    action: 'Continue here',
+  },
+
   problems: {
     crash: {
       title: 'Something went wrong',

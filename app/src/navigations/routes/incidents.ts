@@ -1,3 +1,4 @@
+import { soleEditor } from '../../components/soleEditor';
 import { ReopenInterruptedForm } from '../../hooks/useDraft';
 import { strings } from '../../i18n';
 import { IncidentCaseScreen } from '../../screens/IncidentCaseScreen';
@@ -28,14 +29,14 @@ const { report, mine, detail, triage, review } = strings.incidents;
 export const incidentsRoutes: FeatureRoutes = {
   screens: {
     IncidentReport: {
-      component: IncidentReportScreen,
+      component: soleEditor(IncidentReportScreen),
       title: report.title,
       access: 'member',
       numberParams: ['lat', 'lon'],
       hideTabBar: true,
     },
     IncidentEdit: {
-      component: IncidentEditScreen,
+      component: soleEditor(IncidentEditScreen),
       title: report.editTitle,
       access: 'member',
       hideTabBar: true,

@@ -1,3 +1,4 @@
+import { soleEditor } from '../../components/soleEditor';
 import { useOverdueCount } from '../../hooks/useMarkers';
 import { strings } from '../../i18n';
 import { MarkerEditorScreen } from '../../screens/MarkerEditorScreen';
@@ -20,7 +21,7 @@ export const markersRoutes: FeatureRoutes = {
   screens: {
     Markers: { component: MarkersScreen, title: text.title, access: 'member' },
     MarkerEditor: {
-      component: MarkerEditorScreen,
+      component: soleEditor(MarkerEditorScreen),
       title: text.editor.newTitle,
       access: 'member',
       numberParams: ['lat', 'lon'],

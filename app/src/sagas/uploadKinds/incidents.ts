@@ -2,4 +2,7 @@ import type { Incident } from '@hunting/core/incidents';
 import { ownIncidents } from '../../api/incidents';
 import type { UploadKind } from './types';
 
-export const incidentUploads: UploadKind<Incident> = { list: ownIncidents };
+export const incidentUploads: UploadKind<Incident> = {
+  list: ownIncidents,
+  announcesPhotos: true,
+};

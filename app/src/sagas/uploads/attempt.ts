@@ -1,5 +1,6 @@
 import { SIGNED_OUT_CODE } from '@hunting/core/api';
 import { ApiFailure, isRefusal } from '../../api/client';
+import { inTurnWithOtherTabs } from '../../helpers/otherTabs';
 import { strings } from '../../i18n';
 import { sendingChanged, sendingProgressed } from '../../reducers/uploads';
 import { afterStep } from '../../reducers/uploads/steps';
@@ -104,8 +105,7 @@ function settleFailure(
   };
 }
 
-/** Sends one step and records what became of it. Never rejects. */
-export function attempt(tried: Attempt): QueueTask {
+function sendStep(tried: Attempt): QueueTask {
   const { accountId, upload, step, signal } = tried;
   return async (dispatch, getState) => {
     const { connected } = getState().device;
@@ -124,4 +124,15 @@ export function attempt(tried: Attempt): QueueTask {
       }
     }
   };
+}
+
+/** Sends one step and records what became of it. Never rejects. */
+export function attempt(tried: Attempt): QueueTask {
+  const { accountId, upload, signal } = tried;
+  return (dispatch, getState) =>
+    inTurnWithOtherTabs(`uploads/${accountId}`, async () => {
+      // Changed while it waited: the next step is chosen afresh.
+      const current = getState().uploads.items.includes(upload);
+      if (current && !signal.aborted) await dispatch(sendStep(tried));
+    });
 }

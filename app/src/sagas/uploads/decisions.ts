@@ -1,8 +1,11 @@
 import { createAction } from '@reduxjs/toolkit';
+import { bestEffort } from '../../helpers/bestEffort';
 import { strings } from '../../i18n';
 import { uploadsRemoved } from '../../reducers/uploads';
 import { nextStepOf, recordIdsOf } from '../../reducers/uploads/steps';
-import type { Upload } from '../../reducers/uploads/types';
+import type { Upload, Write } from '../../reducers/uploads/types';
+import { uploadKinds } from '../uploadKinds';
+import { enqueue } from './enqueue';
 import { revise, withFreshAttempts, type QueueTask } from './ledger';
 import { eraseUnsentPhotos, eraseUploads } from './pendingUploads';
 
@@ -35,6 +38,22 @@ function toDiscard(own: Upload[]): Upload[] {
   return nextStepOf(refused) ? own.slice(own.indexOf(refused)) : [refused];
 }
 
+/** Without these, staff would wait for the discarded photos for good. */
+function retractions(discarded: Upload[]): Write[] {
+  return discarded
+    .filter(
+      ({ kind, recordSent }) => recordSent && uploadKinds[kind].announcesPhotos,
+    )
+    .map(({ kind, label, recordId, photos }) => ({
+      kind,
+      label,
+      recordId,
+      action: 'edit',
+      payload: {},
+      removedPhotoIds: photos.map(({ id }) => id),
+    }));
+}
+
 /** Gives up what is unsent of a record. What the server already has stays. */
 export function discardUnsent(recordId: string): QueueTask {
   return async (dispatch, getState) => {
@@ -56,5 +75,7 @@ export function discardUnsent(recordId: string): QueueTask {
       device.accountId,
       own.flatMap(({ photos }) => photos),
     );
+    if (getState().device.accountId !== device.accountId) return;
+    await bestEffort(dispatch(enqueue(...retractions(own))));
   };
 }

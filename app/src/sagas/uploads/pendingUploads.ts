@@ -2,6 +2,7 @@ import { moveTablesToFiles } from '../../api/cache/tables';
 import { bestEffort } from '../../helpers/bestEffort';
 import { readText, removeFile, writeFile } from '../../helpers/files';
 import {
+  readValue,
   readValuesUnder,
   removeValues,
   writeValue,
@@ -17,12 +18,18 @@ type StoredUpload = Omit<Upload, keyof Content> & Partial<Content>;
 
 const LARGEST_INLINE_CONTENT = 4_000;
 
-const folderOf = (accountId: string): string =>
+export const queueFolder = (accountId: string): string =>
   `${unsentFolder(accountId)}/pending_uploads`;
 const keyOf = (accountId: string, id: string): string =>
-  `${folderOf(accountId)}/${id}`;
+  `${queueFolder(accountId)}/${id}`;
 const fileOf = (accountId: string, id: string): string =>
   `${keyOf(accountId, id)}.json`;
+
+/** Null for a storage key that is no row of this account's queue. */
+export function uploadIdOf(accountId: string, key: string): string | null {
+  const prefix = keyOf(accountId, '');
+  return key.startsWith(prefix) ? key.slice(prefix.length) : null;
+}
 
 /** Payloads that live in a file, and so are left out of their row. */
 const filed = new WeakSet<object>();
@@ -97,8 +104,20 @@ async function withContent(
   return { ...row, ...content };
 }
 
+export function readRows(accountId: string): Promise<StoredUpload[]> {
+  return readValuesUnder<StoredUpload>(queueFolder(accountId));
+}
+
+export async function loadUpload(
+  accountId: string,
+  id: string,
+): Promise<Upload | null> {
+  const row = await readValue<StoredUpload>(keyOf(accountId, id));
+  return row && withContent(accountId, row);
+}
+
 /** Rejects when the device cannot be read, which is not an empty queue. */
 export async function loadUploads(accountId: string): Promise<Upload[]> {
-  const rows = await readValuesUnder<StoredUpload>(folderOf(accountId));
+  const rows = await readRows(accountId);
   return Promise.all(rows.map((row) => withContent(accountId, row)));
 }

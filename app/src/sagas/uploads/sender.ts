@@ -1,10 +1,11 @@
 import type { Action, UnknownAction } from '@reduxjs/toolkit';
-import { buffers } from 'redux-saga';
+import { buffers, type EventChannel } from 'redux-saga';
 import {
   actionChannel,
   call,
   delay,
   flush,
+  fork,
   put,
   putResolve,
   race,
@@ -13,6 +14,7 @@ import {
   takeLatest,
   type SagaGenerator,
 } from 'typed-redux-saga';
+import { bestEffort } from '../../helpers/bestEffort';
 import type { AppState } from '../../reducers';
 import { accountChanged, resumed } from '../../reducers/device';
 import {
@@ -27,8 +29,10 @@ import { attempt, type Attempt } from './attempt';
 import { retryRequested } from './decisions';
 import { supersede } from './enqueue';
 import { revise, withFreshAttempts, type QueueTask } from './ledger';
+import { catchUp, uploadsChangedElsewhere } from './otherTabs';
 import { Pacing, serverHoldMs } from './pacing';
 import { loadUploads } from './pendingUploads';
+import { sweepStrayFiles } from './strayFiles';
 
 const REREAD_MS = 5_000;
 
@@ -50,6 +54,13 @@ function* load(accountId: string): SagaGenerator<void> {
   for (const upload of yield* select(selectQueue)) {
     yield* perform(supersede(accountId, upload));
   }
+}
+
+function* followOtherTabs(
+  accountId: string,
+  changed: EventChannel<string>,
+): SagaGenerator<void> {
+  for (;;) yield* perform(catchUp(accountId, yield* take(changed)));
 }
 
 function* resumeStalled(accountId: string): SagaGenerator<void> {
@@ -87,8 +98,11 @@ function* drain(accountId: string): SagaGenerator<void> {
     ),
     buffers.sliding<Action>(1),
   );
+  const changedElsewhere = uploadsChangedElsewhere(accountId);
   try {
     yield* load(accountId);
+    yield* fork(followOtherTabs, accountId, changedElsewhere);
+    void bestEffort(sweepStrayFiles(accountId));
     yield* resumeStalled(accountId);
     for (;;) {
       yield* flush(changes);
@@ -116,6 +130,7 @@ function* drain(accountId: string): SagaGenerator<void> {
   } finally {
     resumes.close();
     changes.close();
+    changedElsewhere.close();
   }
 }
 

@@ -9,7 +9,7 @@ import {
   type Call,
 } from '../../api/client';
 import { bestEffort } from '../../helpers/bestEffort';
-import { fileSize, moveFile, removeFile } from '../../helpers/files';
+import { fileSize, moveFile } from '../../helpers/files';
 import { keptPhotoPath, unsentPhotoPath } from '../../helpers/storagePaths';
 import { strings } from '../../i18n';
 import type { Upload, UploadStep } from '../../reducers/uploads/types';
@@ -116,7 +116,6 @@ async function removePhoto(
   await changePhotoPaths(upload, channel.accountId, (paths) =>
     paths.filter((each) => photoIdOf(each) !== photoId),
   );
-  await bestEffort(removeFile(keptPhotoPath(channel.accountId, photoId)));
 }
 
 /** Sends one step and caches its answer, so that the record never drops out of sight. */

@@ -50,8 +50,9 @@ export function IncidentDetailScreen({
   const { id, category, status, unsent, lat, lon } = incident;
   const photoPaths = photoPathsOf('incidents', incident);
   const tooLate = cameTooLate(unsent);
+  // Edit is at the bottom, so a new key scrolls back up to the refusal.
   return (
-    <Screen source={incidents}>
+    <Screen key={String(tooLate)} source={incidents}>
       {tooLate && (
         <Notice
           tone="danger"

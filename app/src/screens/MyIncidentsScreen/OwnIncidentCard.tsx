@@ -26,7 +26,7 @@ export function OwnIncidentCard({
           <Text numberOfLines={2}>{incident.description}</Text>
           <IncidentState status={incident.status} unsent={unsent} />
           {staff_note ? (
-            <MetaLine icon="message-text-outline" text={staff_note} />
+            <MetaLine icon="message-text-outline" text={staff_note} lines={3} />
           ) : null}
         </Stack>
       </Touchable>

@@ -12,6 +12,7 @@ import {
   toast,
   type IconName,
 } from '../../components/ui';
+import { cameTooLate } from '../../components/Incident/UnsentAction';
 import { UnsentStatus } from '../../components/UnsentStatus';
 import { useFederation, useSession } from '../../context';
 import { useAppNavigation } from '../../helpers/navigation';
@@ -42,7 +43,9 @@ export function UnsentCard({ record }: { record: UnsentRecord }): ReactElement {
   const navigation = useAppNavigation();
   const { action } = unsent;
   const edit =
-    can('member') && (action === 'create' || action === 'edit')
+    can('member') &&
+    !cameTooLate(unsent) &&
+    (action === 'create' || action === 'edit')
       ? editors[kind]
       : undefined;
 

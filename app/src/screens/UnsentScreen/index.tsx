@@ -27,6 +27,9 @@ export function UnsentScreen(): ReactElement {
     [records],
   );
   const waiting = records.length > 0;
+  const goesByItself = records.some(
+    ({ unsent }) => unsent.state !== 'not_sent' || !unsent.refused,
+  );
 
   function sendNow(): void {
     if (!connected) toast.info(queue.stillOffline, queue.stillOfflineDetail);
@@ -39,7 +42,7 @@ export function UnsentScreen(): ReactElement {
       sections={sections}
       renderItem={(record) => <UnsentCard record={record} />}
       header={
-        waiting && (
+        goesByItself && (
           <Notice
             icon={connected ? undefined : 'cloud-off-outline'}
             message={connected ? queue.keepOpen : queue.offline}

@@ -31,6 +31,10 @@ const PHOTO_HEIGHT = 300;
 const fontFile = (name: string): string =>
   createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
 
+/** The font draws a tab as an empty box. */
+const printable = (text: string): string =>
+  text.normalize().replaceAll('\t', ' ');
+
 /** One incident as a PDF for the authorities. Internal notes are never in it. */
 export async function printDossier(dossier: Dossier): Promise<Buffer> {
   const { incident, federationName, timeZone } = dossier;
@@ -50,7 +54,7 @@ export async function printDossier(dossier: Dossier): Promise<Buffer> {
   pdf.font('bold').fontSize(22).fillColor(INDIGO).text(title);
   printFacts(pdf, 'Facts', facts(dossier));
   printHeading(pdf, 'Description');
-  pdf.text(incident.description.normalize(), { lineGap: 2 });
+  pdf.text(printable(incident.description), { lineGap: 2 });
   printFacts(pdf, 'Reporter', reporter(dossier));
   printFacts(pdf, 'Timeline', timeline(dossier));
   printPhotos(pdf, dossier);
@@ -138,7 +142,7 @@ function printFacts(
     pdf.fillColor(MUTED).text(label, MARGIN, top);
     pdf
       .fillColor(TEXT)
-      .text(value.normalize() || ' ', MARGIN + LABEL_WIDTH, top, {
+      .text(printable(value) || ' ', MARGIN + LABEL_WIDTH, top, {
         lineGap: 2,
       });
     pdf.y += 3;

@@ -7,7 +7,7 @@ import {
   triageFilterSchema,
 } from '@hunting/core/incidents';
 import { CSV_CONTENT_TYPE } from '../../csv';
-import { sql } from '../../database';
+import { type Queries, sql } from '../../database';
 import { attachAs, type Route, route } from '../../http';
 import { incidentsCsv, incidentsGeoJson } from './listExports';
 import { incidentCase } from './queries';
@@ -31,6 +31,30 @@ function listExport(
       return Readable.from(write(db, query), { objectMode: false });
     },
   });
+}
+
+/** The description and the notes may name the reporter too. */
+async function withoutReporter(
+  db: Queries,
+  incident: IncidentCase,
+): Promise<IncidentCase> {
+  const { reporter, history } = incident;
+  if (!reporter) return incident;
+  const texts = [
+    incident.description,
+    ...history.map((step) => step.staff_note),
+  ];
+  const [description, ...notes] = await db.rows<{ words: string | null }>(sql`
+    select app.without_identity(words, ${Object.values(reporter)}::text[]) as words
+    from unnest(${texts}::text[]) with ordinality as given (words, place) order by place`);
+  return {
+    ...incident,
+    description: description?.words ?? '',
+    history: history.map((step, index) => ({
+      ...step,
+      staff_note: notes[index]?.words ?? null,
+    })),
+  };
 }
 
 export const exportRoutes = [
@@ -64,7 +88,9 @@ export const exportRoutes = [
       const { printDossier } = await import('./dossier');
       attachAs(reply, `incident-${incident.reference}.pdf`);
       return printDossier({
-        incident,
+        incident: query.reporter
+          ? incident
+          : await withoutReporter(db, incident),
         photos,
         withReporter: query.reporter,
         federationName: settings.FEDERATION_NAME,
