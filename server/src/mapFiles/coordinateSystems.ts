@@ -15,9 +15,39 @@ interface ListedSystem {
 const load = createRequire(import.meta.url);
 
 const WGS84_RADIUS = 6_378_137;
+const GREENWICH = 'PRIMEM["Greenwich"';
 const WEB_MERCATOR_ALIAS = 900913;
 /** National systems are used well past their nominal zone, as UTM 30 is for all of Spain. */
 const EXTENT_MARGIN_DEGREES = 15;
+
+/**
+ * The projections that proj4 reads from a .prj as PROJ does, in Esri's and the OGC's words. It
+ * takes others without complaint and puts them kilometres out: Mercator, the polar ones, NZMG.
+ */
+const TRUSTED_PROJECTIONS = new Set([
+  'albers',
+  'albersconicequalarea',
+  'cassini',
+  'cassinisoldner',
+  'doublestereographic',
+  'gausskruger',
+  'hotineobliquemercator',
+  'hotineobliquemercatorazimuthcenter',
+  'hotineobliquemercatorazimuthnaturalorigin',
+  'igacplanocartesiano',
+  'krovak',
+  'labordeobliquemercator',
+  'lambertazimuthalequalarea',
+  'lambertconformalconic',
+  'lambertconformalconic1sp',
+  'lambertconformalconic2sp',
+  'mercatorauxiliarysphere',
+  'obliquestereographic',
+  'polyconic',
+  'transversemercator',
+]);
+/** Datums whose shift in proj4 is 70 m or more from PROJ's, by EPSG code. */
+const DOUBTFUL_DATUMS = new Set([4144, 4240, 4630, 6990]);
 
 function inDegrees(lon: number, lat: number): boolean {
   return Math.abs(lon) <= 180 && Math.abs(lat) <= 90;
@@ -86,17 +116,28 @@ function misfit(label: string): MapFileError {
   );
 }
 
+function unsupported(label: string): MapFileError {
+  return unusable(
+    `The coordinate system of ${label} is not supported. Export the file as WGS84, or enter its EPSG code if it has another.`,
+  );
+}
+
 function converter(definition: string, label: string): ToWgs84 {
+  const method = plainName(definition, '(?:PROJECTION|METHOD)');
+  if (method !== undefined && !TRUSTED_PROJECTIONS.has(method)) {
+    throw unsupported(label);
+  }
   let projection: Converter;
   try {
     projection = proj4(definition, 'WGS84');
   } catch {
-    throw unusable(
-      `The coordinate system of ${label} is not supported. Enter its EPSG code, or export the file as WGS84.`,
-    );
+    throw unsupported(label);
   }
+  // proj4 knows Krovak only with axes east and north, where every easting is negative.
+  const mostX = method === 'krovak' ? 0 : Infinity;
   return (x, y) => {
     if (!Number.isFinite(x + y)) throw misfit(label);
+    if (x > mostX) throw unsupported(label);
     const position = projection.forward<[number, number]>([x, y]);
     if (!inDegrees(position[0], position[1])) throw misfit(label);
     return position;
@@ -112,26 +153,28 @@ function withDatumShift(wkt: string, label: string): string {
     /(?:SPHEROID|ELLIPSOID)\["[^"]*",\s*([\d.]+)/.exec(wkt)?.[1],
   );
   if (wkt.includes('TOWGS84') || Number.isNaN(radius)) return wkt;
-  const shift = datumShift(wkt);
-  if (shift) {
-    return wkt.replace(
-      /SPHEROID\["[^"]*"[^[\]]*(\[[^\]]*\])?\s*\]/,
-      `$&,TOWGS84[${shift.join()}]`,
-    );
+  const datum = datumCode(wkt);
+  if (datum === undefined || !DOUBTFUL_DATUMS.has(datum)) {
+    const shift = datum && datumShift(datum);
+    const spheroid = /SPHEROID\["[^"]*"[^[\]]*(\[[^\]]*\])?\s*\]/;
+    if (shift && spheroid.test(wkt)) {
+      return wkt.replace(spheroid, `$&,TOWGS84[${shift.join()}]`);
+    }
+    // ETRS89, NAD83 and the other satellite datums agree with WGS84 to a metre or two.
+    if (radius === WGS84_RADIUS) return wkt;
   }
-  // ETRS89, NAD83 and the other satellite datums agree with WGS84 to a metre or two.
-  if (radius === WGS84_RADIUS) return wkt;
   throw unusable(
     `The shift from the datum of ${label} to WGS84 is not known. Enter the EPSG code, or export the file as WGS84.`,
   );
 }
 
-function datumShift(wkt: string): string[] | undefined {
+function datumCode(wkt: string): number | undefined {
   const { GeographicCoordinateSystems: systems } = load(
     '@esri/proj-codes/pe_list_geogcs.json',
   ) as { GeographicCoordinateSystems: ListedSystem[] };
   const name = plainName(wkt, 'GEOGCS');
   const datum = plainName(wkt, 'DATUM');
+  if (datum === undefined) return undefined;
   const system =
     systems.find((listed) => plain(listed.name) === name) ??
     systems.find(
@@ -139,15 +182,27 @@ function datumShift(wkt: string): string[] | undefined {
         plainName(listed.wkt ?? '', 'DATUM') === datum ||
         plain(listed.description) === datum,
     );
-  if (!system) return undefined;
-  const definition = proj4.Proj(
-    `+proj=longlat +datum=EPSG_${system.latestWkid}`,
-  ) as { datum_params?: string[] };
+  if (!system?.wkt || system.wkt.includes(GREENWICH)) return system?.latestWkid;
+  // A shift does not depend on the prime meridian, and proj4's for MGI (Ferro) is 300 m out in Austria.
+  const shared = plainName(system.wkt, 'DATUM');
+  const twin = systems.find(
+    (listed) =>
+      listed.wkt?.includes(GREENWICH) &&
+      plainName(listed.wkt, 'DATUM') === shared,
+  );
+  return (twin ?? system).latestWkid;
+}
+
+function datumShift(code: number): string[] | undefined {
+  const definition = proj4.Proj(`+proj=longlat +datum=EPSG_${code}`) as {
+    datum_params?: string[];
+  };
   return definition.datum_params ?? undefined;
 }
 
-function plainName(wkt: string, keyword: string): string {
-  return plain(new RegExp(`${keyword}\\["([^"]*)"`).exec(wkt)?.[1] ?? keyword);
+function plainName(wkt: string, keyword: string): string | undefined {
+  const name = new RegExp(`${keyword}\\["([^"]*)"`).exec(wkt)?.[1];
+  return name === undefined ? undefined : plain(name);
 }
 
 function plain(name: string): string {

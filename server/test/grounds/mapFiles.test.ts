@@ -60,6 +60,7 @@ describe('coordinate systems', () => {
     [3003, [1600000, 4900000], [10.25211, 44.246221]],
     [2056, [2600000, 1200000], [7.438632, 46.951083]],
     [3857, [-161000, 5280000], [-1.446288, 42.78959]],
+    [31252, [20000, 260000], [13.597937, 47.478508]],
     [2263, [1000000, 200000], [-73.943185, 40.715616]],
   ])(
     'EPSG:%i lands where GDAL puts it',
@@ -103,6 +104,23 @@ describe('coordinate systems', () => {
       metresOff(shape.coordinates[0][0][0], [-1.460451, 42.800323]),
     ).toBeLessThan(10);
   });
+
+  test.each([
+    [27200, [2600000, 6100000]],
+    [3994, [5000000, -3800000]],
+    [3413, [0, -2000000]],
+    [4087, [-161000, 4764000]],
+    [5513, [1050000, 740000]],
+    [24047, [660000, 1520000]],
+  ])(
+    'EPSG:%i, which proj4 misplaces, is refused',
+    async (epsg, coordinates) => {
+      const crs = { type: 'name', properties: { name: `EPSG:${epsg}` } };
+      await expect(
+        read(geoJsonFile([[{}, { type: 'Point', coordinates }]], { crs })),
+      ).rejects.toThrow(/export the file as WGS84/i);
+    },
+  );
 
   test('an old datum with no known shift is refused rather than misplaced', async () => {
     const file = shapefile(
