@@ -272,6 +272,16 @@ describe('a boundary is refused', () => {
       /end where it starts/,
     ],
     [
+      'across the 180th meridian',
+      polygon([
+        [179.9, -17],
+        [-179.9, -17],
+        [-179.9, -16.9],
+        [179.9, -17],
+      ]),
+      /180th meridian/,
+    ],
+    [
       'in metres',
       polygon([
         [6e5, 4e6],

@@ -64,6 +64,16 @@ function isClosed(ring: Ring): boolean {
   return first?.[0] === last?.[0] && first?.[1] === last?.[1];
 }
 
+/** Such an edge would be read the long way round the world, with inside and outside swapped. */
+export function crossesAntimeridian(ring: readonly Position[]): boolean {
+  return ring.some(
+    (position, index) =>
+      Math.abs(position[0] - (ring[index - 1] ?? position)[0]) > 180,
+  );
+}
+export const ACROSS_ANTIMERIDIAN =
+  'The boundary crosses the 180th meridian. Split it there.';
+
 // One check for the whole ring: a schema for each of 100,000 positions would stall a phone.
 const ringSchema = (
   z.array(z.unknown()) as z.ZodArray<z.ZodType<Position, Position>>
@@ -73,7 +83,8 @@ const ringSchema = (
     error: 'Each corner must be [longitude, latitude] in degrees',
     abort: true,
   })
-  .refine(isClosed, 'Each ring must end where it starts');
+  .refine(isClosed, 'Each ring must end where it starts')
+  .refine((ring) => !crossesAntimeridian(ring), ACROSS_ANTIMERIDIAN);
 const polygonRingsSchema = z
   .array(ringSchema)
   .min(1, 'A boundary needs an outline');

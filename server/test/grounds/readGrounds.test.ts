@@ -24,6 +24,31 @@ const share = (item) => item.area_ha / FIELD_HA;
 const only = async (geometry) =>
   (await readAll(geoJsonFile([[{}, geometry]]))).items[0];
 
+test('a ground across the 180th meridian is listed as skipped, and is read once split there', async () => {
+  const whole = polygon([
+    [179.5, -17],
+    [-179.5, -17],
+    [-179.5, -16],
+    [179.5, -16],
+    [179.5, -17],
+  ]);
+  const split = {
+    type: 'MultiPolygon',
+    coordinates: [[square(179.5, -17, 0.5)], [square(-180, -17, 0.5)]],
+  };
+  expect(
+    await readAll(
+      geoJsonFile([
+        [{ name: 'Whole' }, whole],
+        [{ name: 'Split' }, split],
+      ]),
+    ),
+  ).toMatchObject({
+    items: [{ name: 'Split' }],
+    skipped: [{ name: 'Whole', reason: expect.stringContaining('180th') }],
+  });
+});
+
 describe('repair', () => {
   test('a sound shape is left as it is', async () => {
     const shape = polygon(FIELD, square(1.125, 42.125, 0.0625));

@@ -30,7 +30,7 @@ const AROUND_CORNERS_METRES = 300;
 
 export function DrawingMap({ drawing }: { drawing: Drawing }): ReactElement {
   const words = strings.grounds.draw;
-  const { corners, boundary, crossing } = drawing;
+  const { corners, boundary, fault } = drawing;
   const map = useRef<MapViewHandle>(null);
   const { fix } = useLocation();
   const firstFix = useFirstFix();
@@ -63,10 +63,10 @@ export function DrawingMap({ drawing }: { drawing: Drawing }): ReactElement {
       shown.push({
         id: 'drawn',
         boundary,
-        tone: crossing ? 'selected' : 'ground',
+        tone: fault ? 'selected' : 'ground',
       });
     return shown;
-  }, [neighbour, boundary, crossing]);
+  }, [neighbour, boundary, fault]);
   const lines = useMemo(
     () =>
       corners.length === 2 ? [{ id: 'first-edge', positions: corners }] : [],

@@ -29,7 +29,7 @@ export function GroundDrawScreen({
 }: ScreenProps<'GroundDraw'>): ReactElement {
   const words = strings.grounds.draw;
   const drawing = useDrawing();
-  const { corners, boundary, crossing, hectares } = drawing;
+  const { corners, boundary, fault, hectares } = drawing;
   const { add } = useGroundActions();
   const naming = useSheet();
   const unguarded = useLeaveGuard(corners.length > 0, drawing.clear);
@@ -55,8 +55,8 @@ export function GroundDrawScreen({
       <Stack gap="sm" style={styles.panel}>
         <View aria-live="polite">
           <Text variant="title">{measure}</Text>
-          <Text variant="caption" tone={crossing ? 'danger' : undefined}>
-            {crossing ? words.crossing : hint}
+          <Text variant="caption" tone={fault ? 'danger' : undefined}>
+            {fault ?? hint}
           </Text>
         </View>
         <Row wrap>

@@ -1,13 +1,17 @@
 import {
+  ACROSS_ANTIMERIDIAN,
   areaHectares,
   type Boundary,
+  crossesAntimeridian,
   type Point,
   type Position,
+  ringsOf,
   toPosition,
 } from '@hunting/core/geometry';
 import { closeRing, crossesItself } from '@hunting/core/grounds';
 import { useMemo, useState } from 'react';
 import { type Preference, usePreference } from '../../hooks/usePreference';
+import { strings } from '../../i18n';
 
 const SMALLEST_HECTARES = 0.0001;
 
@@ -22,7 +26,8 @@ export interface Drawing {
   corners: Position[];
   /** Null until there are three corners. */
   boundary: Boundary | null;
-  crossing: boolean;
+  /** Why the corners make no ground. */
+  fault: string | null;
   /** Null while the corners do not make a ground. */
   hectares: number | null;
   add: (point: Point) => void;
@@ -30,6 +35,11 @@ export interface Drawing {
   /** Takes back the last corner added or moved. */
   undo: () => void;
   clear: () => void;
+}
+
+function faultOf(boundary: Boundary): string | null {
+  if (ringsOf(boundary).some(crossesAntimeridian)) return ACROSS_ANTIMERIDIAN;
+  return crossesItself(boundary) ? strings.grounds.draw.crossing : null;
 }
 
 export function useDrawing(): Drawing {
@@ -49,11 +59,11 @@ export function useDrawing(): Drawing {
       type: 'Polygon',
       coordinates: [ring],
     };
-    const crossing = boundary !== null && crossesItself(boundary);
-    const area = boundary && !crossing ? areaHectares(boundary) : 0;
+    const fault = boundary && faultOf(boundary);
+    const area = boundary && !fault ? areaHectares(boundary) : 0;
     return {
       boundary,
-      crossing,
+      fault,
       hectares: area < SMALLEST_HECTARES ? null : area,
     };
   }, [corners]);

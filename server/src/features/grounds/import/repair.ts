@@ -1,6 +1,8 @@
 import {
+  ACROSS_ANTIMERIDIAN,
   type Boundary,
   boundaryOf,
+  crossesAntimeridian,
   type PolygonRings,
 } from '@hunting/core/geometry';
 import { countCrossings } from '@hunting/core/grounds';
@@ -27,6 +29,7 @@ export interface SoundBoundary {
 export function makeSound(polygons: PolygonRings[]): SoundBoundary | string {
   const closed = closeRings(polygons);
   if (closed.length === 0) return 'Too few points to enclose an area.';
+  if (closed.flat().some(crossesAntimeridian)) return ACROSS_ANTIMERIDIAN;
   const boundary = boundaryOf(closed);
   if (isSound(boundary)) {
     return {
