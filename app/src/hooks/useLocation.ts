@@ -7,7 +7,6 @@ import {
   subscribeToLocation,
 } from '../helpers/positionWatcher';
 
-export type { Fix } from '@hunting/core/position';
 export type {
   LocationReading,
   LocationState,

@@ -30,7 +30,7 @@ function simplifyRing(ring: Ring, metres: number, lonScale: number): Ring {
 }
 
 /** Every part and hole is kept. For drawing only: never test a position against the result. */
-export function simplifyBoundary(
+function simplifyBoundary(
   boundary: Boundary,
   toleranceMetres: number,
 ): Boundary {

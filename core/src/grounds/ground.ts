@@ -33,7 +33,5 @@ export const newGroundSchema = groundNameSchema.extend({
   registry_code: optionalText('Registry code', REGISTRY_CODE_LENGTH).nullish(),
   boundary: boundarySchema,
 });
-export type NewGround = z.infer<typeof newGroundSchema>;
 
 export const groundChangesSchema = newGroundSchema.omit({ id: true }).partial();
-export type GroundChanges = z.infer<typeof groundChangesSchema>;

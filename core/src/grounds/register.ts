@@ -3,13 +3,7 @@ import { errorSchema, idSchema, pageQuerySchema } from '../api';
 import { boundarySchema } from '../geometry';
 import { fileReportSchema, shapeNotesSchema } from './preview';
 
-export const registerChangeKinds = [
-  'new',
-  'changed',
-  'missing',
-  'unchanged',
-] as const;
-export type RegisterChangeKind = (typeof registerChangeKinds)[number];
+const registerChangeKinds = ['new', 'changed', 'missing', 'unchanged'] as const;
 const kindSchema = z.enum(registerChangeKinds);
 
 export const registerImportSchema = z.object({

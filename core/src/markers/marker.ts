@@ -35,7 +35,6 @@ export const markerCheckSchema = z.object({
   checked_on: daySchema,
   note: optionalText('Note', markerLimits.checkNote).default(''),
 });
-export type MarkerCheck = z.infer<typeof markerCheckSchema>;
 
 export const markerSchema = z.object({
   id: idSchema,
@@ -75,7 +74,6 @@ export const markerFieldsSchema = z.object({
     .max(markerLimits.checkIntervalDays, INTERVAL_RULE)
     .nullable(),
 });
-export type MarkerFields = z.infer<typeof markerFieldsSchema>;
 
 export const newMarkerSchema = markerFieldsSchema
   .partial({ notes: true, ground_id: true, check_interval_days: true })

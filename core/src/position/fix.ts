@@ -8,10 +8,10 @@ export interface Fix extends Point {
   at: number;
 }
 
-export const UPDATE_EVERY_MS = 5_000;
-export const UPDATE_EVERY_METRES = 10;
-export const STALE_AFTER_MS = 30_000;
-export const LOW_ACCURACY_METRES = 50;
+const UPDATE_EVERY_MS = 5_000;
+const UPDATE_EVERY_METRES = 10;
+const STALE_AFTER_MS = 30_000;
+const LOW_ACCURACY_METRES = 50;
 
 export function isStale(fix: Fix, now: number): boolean {
   return now - fix.at >= STALE_AFTER_MS;

@@ -29,7 +29,7 @@ export interface Layer {
   transform?: string;
 }
 
-export function isPlaceSymbol(symbol: string): symbol is PlaceSymbol {
+function isPlaceSymbol(symbol: string): symbol is PlaceSymbol {
   return symbol in placeArtwork;
 }
 

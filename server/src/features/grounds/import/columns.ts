@@ -71,7 +71,7 @@ function named(chosen: string, fields: string[]): string {
 }
 
 /** One line, without the control characters and broken pairs that the database refuses. */
-export function plainText(value: string): string {
+function plainText(value: string): string {
   return value
     .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
     .trim()
