@@ -199,6 +199,13 @@ test('staff import a new register', async ({ newPhone }) => {
       { name, code: registry_code },
       boundary,
     ];
+    const noMatch = page.getByText(/^No code in this file matches/);
+    await chooseFile(
+      page,
+      'other-codes.geojson',
+      geoJsonFile([row({ ...ridge, registry_code: '1' }, ridge.boundary)]),
+    );
+    await expect(noMatch).toBeVisible();
     await chooseFile(
       page,
       'demo-register.geojson',
@@ -214,6 +221,7 @@ test('staff import a new register', async ({ newPhone }) => {
     );
     await page.getByRole('radio', { name: 'Changed 2' }).click();
     await expect(page.getByText('Was called Demo Oak Hollow.')).toBeVisible();
+    await expect(noMatch).toBeHidden();
     await checkScreen(page, 'ground-register');
     await docsImage(page, 'ground-register');
     await page.getByRole('radio', { name: 'Missing 2' }).click();

@@ -133,6 +133,16 @@ test("the demo's markers are listed by distance, filtered and checked", async ({
     'Demo beech feeder',
   );
   await checkScreen(page, 'markers');
+
+  // The list ends above the floating button.
+  const lastCard = button(page, /^Demo pass hide/);
+  await page.mouse.move(150, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    const card = await lastCard.boundingBox();
+    const floating = await button(page, 'New marker').boundingBox();
+    expect(card.y + card.height).toBeLessThan(floating.y);
+  }).toPass();
   await docsImage(page, 'markers');
 
   await page.getByRole('checkbox', { name: 'Overdue (1)' }).click();

@@ -93,6 +93,8 @@ export const grounds = {
     title: 'Import a ground',
     prompt: 'Import your own ground',
     map: 'The shapes in the file',
+    partlyOnMap: (value: number): string =>
+      `The map shows the first ${whole(value)}. The list has them all.`,
     found: (value: number): string => `${count(value, 'ground')} found`,
     nothing: 'No boundaries in this file',
     nothingHint: 'It needs an area, or a track that goes round one.',
@@ -112,6 +114,8 @@ export const grounds = {
       'You see what is new, changed and missing before anything changes for members.',
     needsCode:
       'Choose the column with the registry code. Grounds are matched by it.',
+    noMatch:
+      'No code in this file matches the register. If these are the same grounds, choose another code column: applying would list each twice.',
     show: 'Show',
     listings: {
       new: 'New',

@@ -66,13 +66,11 @@ export function Preview({ preview, reading, known }: Props): ReactElement {
 
   const areas = useMemo(
     () =>
-      rows
-        .slice(0, MOST_SHAPES_ON_MAP)
-        .map(({ id, ground }): MapArea => ({
-          id,
-          boundary: ground.boundary,
-          tone: ticked.has(id) ? 'ground' : 'muted',
-        })),
+      rows.slice(0, MOST_SHAPES_ON_MAP).map(({ id, ground }): MapArea => ({
+        id,
+        boundary: ground.boundary,
+        tone: ticked.has(id) ? 'ground' : 'muted',
+      })),
     [rows, ticked],
   );
 
@@ -103,6 +101,9 @@ export function Preview({ preview, reading, known }: Props): ReactElement {
       header={
         <Stack>
           {areas.length > 0 && <GroundsMap label={words.map} areas={areas} />}
+          {rows.length > areas.length && (
+            <Text variant="caption">{words.partlyOnMap(areas.length)}</Text>
+          )}
           <FileCard reading={reading} report={preview} />
           {rows.length > 0 && (
             <Row wrap justify="space-between">

@@ -10,6 +10,7 @@ import {
   useState,
 } from 'react';
 import { View } from 'react-native';
+import { groundList } from '../../api/grounds';
 import { FieldReadySheet } from '../../components/FieldReadySheet';
 import { GroundPickerSheet } from '../../components/GroundPickerSheet';
 import {
@@ -23,6 +24,7 @@ import { MarkerSheet } from '../../components/MarkerSheet';
 import { IconButton, OfflineLabel, useSheet } from '../../components/ui';
 import { keepAwakePreference } from '../../constants/mapPreferences';
 import type { ScreenProps } from '../../helpers/navigation';
+import { useCachedList } from '../../hooks/useCached';
 import { useChosenGround } from '../../hooks/useChosenGround';
 import { useGroundMap } from '../../hooks/useGroundMap';
 import { useLocation } from '../../hooks/useLocation';
@@ -57,6 +59,8 @@ export function MapScreen({
   const { fix } = location;
   const chosen = useChosenGround();
   const { ground } = chosen;
+  // With no ground the picker comes next, and a large register takes seconds to arrive.
+  useCachedList(groundList, { enabled: !ground && !chosen.loading });
   const groundMap = useGroundMap(ground);
   const verdict = useVerdict(ground?.boundary, fix);
   const framing = useFraming(map, ground, chosen.loading, fix);

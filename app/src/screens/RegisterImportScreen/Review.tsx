@@ -77,12 +77,16 @@ export function Review({ importId, counts, fileCard }: Props): ReactElement {
   });
   useLeaveGuard(ticked.size > 0 && !applied);
   const summary = words.summary(counts.new, counts.changed, ticked.size);
+  const matchesNothing =
+    counts.new > 0 &&
+    counts.missing > 0 &&
+    counts.changed + counts.unchanged === 0;
 
   async function apply(): Promise<void> {
     if (
       !(await confirm({
         title: words.confirmTitle,
-        message: summary,
+        message: matchesNothing ? `${summary} ${words.noMatch}` : summary,
         confirmLabel: words.confirm,
       }))
     )
@@ -123,6 +127,7 @@ export function Review({ importId, counts, fileCard }: Props): ReactElement {
       header={
         <Stack>
           {fileCard}
+          {matchesNothing && <Notice tone="warning" message={words.noMatch} />}
           <Chips
             wrap
             label={words.show}
