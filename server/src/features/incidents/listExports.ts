@@ -6,12 +6,14 @@ import {
   type TriageFilter,
 } from '@hunting/core/incidents';
 import { type CsvColumns, csvFile, csvRows } from '../../csv';
-import { empty, type Queries, sql } from '../../database';
+import { empty, type Queries, type Sql, sql } from '../../database';
 import { matching } from './queries';
 
 /** Neither the reporter nor the internal notes: an exported list travels. */
-interface ExportRow {
-  id: string;
+const exported = sql`reference, status, category, description, accuracy_m, g.name as ground_name,
+  g.registry_code, cardinality(photo_paths) as photos, staff_note`;
+
+interface CsvRow {
   reference: string;
   status: IncidentStatus;
   category: IncidentCategory;
@@ -23,26 +25,24 @@ interface ExportRow {
   registry_code: string | null;
   photos: number;
   staff_note: string | null;
-  seen_at: string;
-  created_at: string;
   seen_locally: string;
   created_locally: string;
 }
 
 const BATCH_ROWS = 1_000;
 
-/** In batches, so that memory stays flat and other requests go on. */
-async function* batchesOf(
+/**
+ * In batches, so that memory stays flat and other requests go on. Instants come as text, since
+ * parsing them would cost more than all the rest.
+ */
+async function* batchesOf<Row>(
   db: Queries,
   filter: TriageFilter,
-): AsyncGenerator<ExportRow[]> {
+  columns: Sql,
+): AsyncGenerator<Row[]> {
   for (let rest = empty; ;) {
-    const rows: ExportRow[] = await db.rows<ExportRow>(sql`
-      select i.id, reference, status, category, description, lat, lon, accuracy_m,
-        g.name as ground_name, g.registry_code, cardinality(photo_paths) as photos, staff_note,
-        seen_at, created_at,
-        to_char(seen_at at time zone app.time_zone(), 'YYYY-MM-DD HH24:MI') as seen_locally,
-        to_char(created_at at time zone app.time_zone(), 'YYYY-MM-DD HH24:MI') as created_locally
+    const rows: (Row & { id: string; place: string })[] = await db.rows(sql`
+      select i.id, created_at::text as place, ${columns}
       from (
         select * from incidents where ${matching(filter)} ${rest}
         order by created_at desc, id desc limit ${BATCH_ROWS}
@@ -51,11 +51,15 @@ async function* batchesOf(
     const last = rows.at(-1);
     if (!last) return;
     yield rows;
-    rest = sql`and (created_at, id) < (${last.created_at}, ${last.id})`;
+    rest = sql`and (created_at, id) < (${last.place}, ${last.id})`;
   }
 }
 
-const csvColumns: CsvColumns<ExportRow> = {
+const csvFields = sql`${exported}, lat, lon,
+  to_char(seen_at at time zone app.time_zone(), 'YYYY-MM-DD HH24:MI') as seen_locally,
+  to_char(created_at at time zone app.time_zone(), 'YYYY-MM-DD HH24:MI') as created_locally`;
+
+const csvColumns: CsvColumns<CsvRow> = {
   Reference: (row) => row.reference,
   Status: (row) => incidentStatusNames[row.status],
   Category: (row) => incidentCategoryNames[row.category],
@@ -76,23 +80,14 @@ export async function* incidentsCsv(
   filter: TriageFilter,
 ): AsyncGenerator<string> {
   yield csvFile(csvColumns, []);
-  for await (const rows of batchesOf(db, filter))
+  for await (const rows of batchesOf<CsvRow>(db, filter, csvFields))
     yield csvRows(csvColumns, rows);
 }
 
-function featureOf({
-  lat,
-  lon,
-  seen_locally,
-  created_locally,
-  ...properties
-}: ExportRow): string {
-  return JSON.stringify({
-    type: 'Feature',
-    geometry: { type: 'Point', coordinates: [lon, lat] },
-    properties,
-  });
-}
+const geoJsonFeature = sql`(
+  select '{"type":"Feature","geometry":{"type":"Point","coordinates":[' || lon || ',' || lat
+    || ']},"properties":' || row_to_json(properties) || '}'
+  from (select i.id, ${exported}, seen_at, created_at) properties) as feature`;
 
 export async function* incidentsGeoJson(
   db: Queries,
@@ -100,8 +95,12 @@ export async function* incidentsGeoJson(
 ): AsyncGenerator<string> {
   yield '{"type":"FeatureCollection","features":[';
   let separator = '\n';
-  for await (const rows of batchesOf(db, filter)) {
-    yield separator + rows.map(featureOf).join(',\n');
+  for await (const rows of batchesOf<{ feature: string }>(
+    db,
+    filter,
+    geoJsonFeature,
+  )) {
+    yield separator + rows.map(({ feature }) => feature).join(',\n');
     separator = ',\n';
   }
   yield '\n]}\n';
