@@ -22,6 +22,12 @@ export async function startMailServer(port = 0): Promise<MailServer> {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo: ({ address }, _session, done) =>
+      done(
+        address.startsWith('nobody@')
+          ? new Error('No such mailbox')
+          : undefined,
+      ),
     async onData(stream, { envelope }, done) {
       const { subject = '', text = '' } = await simpleParser(stream);
       inbox.push(

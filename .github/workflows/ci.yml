@@ -17,9 +17,14 @@ jobs:
     runs-on: ubuntu-latest
     # Debian, because the script installs Debian's PostgreSQL and Chromium.
     container: node:20-bookworm
-    timeout-minutes: 60
+    timeout-minutes: 90
     steps:
       - uses: actions/checkout@v4
+      # SeaweedFS, for the fault tests, comes from conda-forge.
+      - uses: mamba-org/setup-micromamba@v2
+        with:
+          init-shell: none
+      - run: git config --global --add safe.directory '*'
       - run: .ci/run
       - if: failure()
         uses: actions/upload-artifact@v4

@@ -48,8 +48,7 @@ grant execute on function app.caller_id, app.is_member, app.is_staff, app.time_z
 create table installation (
   only_row boolean primary key default true check (only_row),
   -- Tells a server that it was given another secret than the one that keyed the stored hashes.
-  secret_check text not null,
-  created_at timestamptz not null default now()
+  secret_check text not null
 );
 alter table installation enable row level security;
 

@@ -61,7 +61,7 @@ create table sign_in_codes (
 alter table sign_in_codes enable row level security;
 
 create table tokens (
-  hash text primary key,
+  hash text collate "C" primary key,
   profile_id uuid not null references profiles on delete cascade,
   last_used_at timestamptz not null default now()
 );

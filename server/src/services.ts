@@ -8,7 +8,12 @@ import { createLog } from './log';
 import { createMailer, type Mailer } from './mail';
 import { checkSecret, type KeyedHash, keyedHashWith } from './secret';
 import type { Settings } from './settings';
-import { openStores, type Stores } from './stores';
+import {
+  isInstalled,
+  openStores,
+  refuseOthersFiles,
+  type Stores,
+} from './stores';
 
 export interface Services extends Stores {
   settings: Settings;
@@ -35,6 +40,7 @@ export async function openServices(
     if (temporary) await rm(settings.DATA_DIR, { recursive: true });
   };
   try {
+    if (!(await isInstalled(stores))) await refuseOthersFiles(stores);
     await migrate(stores.database);
     const keyedHash = keyedHashWith(await readSecret(settings));
     await checkSecret(stores.database, keyedHash);

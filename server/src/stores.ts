@@ -1,4 +1,4 @@
-import { Database, type Engine, openEngine } from './database';
+import { Database, type Engine, openEngine, sql } from './database';
 import { claimDataFolder } from './dataFolder';
 import { type FileStore, openFileStore } from './files';
 import type { Settings } from './settings';
@@ -28,4 +28,25 @@ export async function openStores(
     );
   });
   return { database, files, close: engine.close };
+}
+
+/** Whether a server has ever run on this database. */
+export async function isInstalled({
+  database: { system },
+}: Stores): Promise<boolean> {
+  const migrated = await system.maybe(
+    sql`select where to_regclass('installation') is not null`,
+  );
+  return Boolean(
+    migrated && (await system.maybe(sql`select from installation`)),
+  );
+}
+
+/** A new database would take another's files for unused ones, and remove them. */
+export async function refuseOthersFiles({ files }: Stores): Promise<void> {
+  for await (const { key } of files.list()) {
+    throw new StartError(
+      `DATA_DIR or S3_URL: the database is new, but the file store already holds files, such as ${key}. Check DATABASE_URL, or name an empty folder or bucket prefix.`,
+    );
+  }
 }

@@ -6,6 +6,7 @@ import { createGzip } from 'node:zlib';
 import { join as joinSql, Queries, sql } from '../database';
 import { runBatch } from '../database/Batch';
 import { BACKUP_LOCK, keysInUse } from '../files/cleanUp';
+import { isMissingFile } from '../files/FileStore';
 import { writeDurably } from '../files/writeDurably';
 import { StartError } from '../StartError';
 import type { Stores } from '../stores';
@@ -73,13 +74,19 @@ async function copySnapshot(
     ),
     tables: {},
     files: {},
+    missing_files: [],
   };
   for (const table of await dataTables(db)) {
     const rows = await copyTable(db, table, folder);
     manifest.tables[table.name] = { columns: table.columns, rows };
   }
   for (const key of await keysInUse(db)) {
-    manifest.files[key] = await copyFile(stores, key, folder);
+    try {
+      manifest.files[key] = await copyFile(stores, key, folder);
+    } catch (error) {
+      if (!isMissingFile(error)) throw error;
+      manifest.missing_files.push(key);
+    }
   }
   return manifest;
 }

@@ -20,6 +20,8 @@ const manifestSchema = versionSchema.extend({
     z.object({ columns: z.array(z.string()), rows: z.int() }),
   ),
   sequences: z.record(z.string(), z.string()),
+  /** Named by a record, but gone from the store. */
+  missing_files: z.array(z.string()),
   /** SHA-256 by file key. */
   files: z.record(z.string().regex(/^[\w-]+(\/[\w-][\w.-]*)*$/), z.string()),
 });

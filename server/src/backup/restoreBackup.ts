@@ -7,7 +7,7 @@ import { createGunzip } from 'node:zlib';
 import { MEGABYTE } from '@hunting/core/limits';
 import { join as joinSql, migrate, type Queries, raw, sql } from '../database';
 import { StartError } from '../StartError';
-import type { Stores } from '../stores';
+import { isInstalled, refuseOthersFiles, type Stores } from '../stores';
 import type { Manifest } from './manifest';
 import { dataTables, quoted, type Table, tableFileName } from './tables';
 
@@ -15,7 +15,7 @@ const BYTES_PER_INSERT = 2 * MEGABYTE;
 
 function damaged(what: string): StartError {
   return new StartError(
-    `The backup is damaged at ${what}. No records were restored.`,
+    `The backup is damaged at ${what}. Nothing was restored.`,
   );
 }
 
@@ -90,36 +90,40 @@ async function loadTables(
   ]);
 }
 
-export async function refuseUnlessEmpty({ database }: Stores): Promise<void> {
-  const { system } = database;
-  const started = (await dataTables(system)).some(
-    ({ name }) => name === 'installation',
-  );
-  if (started && (await system.maybe(sql`select from installation`))) {
+export async function refuseUnlessEmpty(stores: Stores): Promise<void> {
+  if (await isInstalled(stores)) {
     throw new StartError(
       'A server has already run on this database, and restore never overwrites one. Restore into a new DATA_DIR or an empty DATABASE_URL.',
     );
   }
+  await refuseOthersFiles(stores);
 }
 
 /** Loads the backup in the format that it was made in, all or nothing, and then migrates it. */
 export async function restoreBackup(
-  stores: Stores,
+  { database, files }: Stores,
   folder: string,
   manifest: Manifest,
 ): Promise<void> {
-  const { database, files } = stores;
-  for (const [key, sha256] of Object.entries(manifest.files)) {
-    const bytes = await readFile(join(folder, 'files', key)).catch(
-      () => undefined,
-    );
-    if (!bytes || createHash('sha256').update(bytes).digest('hex') !== sha256) {
-      throw damaged(`files/${key}`);
+  try {
+    for (const [key, sha256] of Object.entries(manifest.files)) {
+      const bytes = await readFile(join(folder, 'files', key)).catch(
+        () => undefined,
+      );
+      if (
+        !bytes ||
+        createHash('sha256').update(bytes).digest('hex') !== sha256
+      ) {
+        throw damaged(`files/${key}`);
+      }
+      await files.put(key, bytes);
     }
-    await files.put(key, bytes);
+    await migrate(database, manifest.migrations);
+    await database.system.transaction((tx) => loadTables(tx, folder, manifest));
+  } catch (error) {
+    for (const key of Object.keys(manifest.files)) await files.remove(key);
+    throw error;
   }
-  await migrate(database, manifest.migrations);
-  await database.system.transaction((tx) => loadTables(tx, folder, manifest));
   await migrate(database);
   await database.withConnection((client) => client.query('analyze'));
 }

@@ -38,7 +38,13 @@ export async function backup(
   try {
     const secret = await readSecret(settings);
     await checkSecret(stores.database, keyedHashWith(secret));
-    printSummary('Backed up', await makeBackup(stores, secret, folder));
+    const manifest = await makeBackup(stores, secret, folder);
+    printSummary('Backed up', manifest);
+    if (manifest.missing_files.length > 0) {
+      throw new StartError(
+        `The backup can be restored, but these files were missing from the store:\n${manifest.missing_files.join('\n')}`,
+      );
+    }
   } finally {
     await stores.close();
   }

@@ -48,6 +48,11 @@ export async function runServer(
     const stopJobs = startJobs(services, nightlyJobs);
     if (mode === 'serve') services.log.info({ address }, 'listening');
     else await announceDemo(services, address);
+    if (mode === 'serve' && !settings.PUBLIC_URL) {
+      services.log.warn(
+        'PUBLIC_URL is not set, so links in mail name the listening address',
+      );
+    }
     process.send?.({ address });
 
     await stopAsked;

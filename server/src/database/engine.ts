@@ -29,6 +29,7 @@ export async function openEngine(settings: Settings): Promise<Engine> {
       connectionTimeoutMillis: 15_000,
       idleTimeoutMillis: 0,
       keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
     });
   }
   const { openEmbeddedFolder, openEmbeddedMemory } = await import('./embedded');

@@ -18,3 +18,11 @@ export interface FileStore {
   remove(key: string): Promise<void>;
   list(): AsyncIterable<{ key: string; modifiedAt: Date }>;
 }
+
+/** Whether `read` failed because the file is not there, in a folder or in a bucket. */
+export function isMissingFile(error: unknown): boolean {
+  const { code, cause } = error as NodeJS.ErrnoException;
+  return (
+    code === 'ENOENT' || (cause as Error | undefined)?.name === 'NoSuchKey'
+  );
+}

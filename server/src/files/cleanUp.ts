@@ -43,13 +43,8 @@ export async function removeUnusedFiles(
 ): Promise<void> {
   const { database, files } = services;
   const used = await keysInUse(database.system);
-  // Files older than the database are another's: a wrong DATABASE_URL must not empty the store.
-  const { created_at } = await database.system.one<{ created_at: string }>(
-    sql`select date_trunc('second', created_at) as created_at from installation`,
-  );
   for await (const { key, modifiedAt } of files.list()) {
-    const ours = modifiedAt >= new Date(created_at);
-    if (ours && modifiedAt < olderThan && !used.has(key)) {
+    if (modifiedAt < olderThan && !used.has(key)) {
       await database.system.rows(
         sql`insert into released_files values (${key}) on conflict do nothing`,
       );

@@ -1,9 +1,8 @@
 import { Readable } from 'node:stream';
-import { SIGNED_OUT_CODE } from '@hunting/core/api';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type * as z from 'zod';
 import type { Services } from '../services';
-import { ApiError, invalidInput } from './ApiError';
+import { invalidInput } from './ApiError';
 import { jsonReply } from './jsonReply';
 import { withUpload } from './readUpload';
 import type { Route, RouteContext, Upload } from './route';
@@ -22,8 +21,14 @@ function parse(schema: z.ZodType | undefined, value: unknown): unknown {
   );
 }
 
-function bearerToken(request: FastifyRequest): string | undefined {
-  return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+function tokenHashOf(
+  request: FastifyRequest,
+  services: Services,
+): string | null {
+  const token = /^Bearer (\S+)$/i.exec(
+    request.headers.authorization ?? '',
+  )?.[1];
+  return token ? services.keyedHash('token', token) : null;
 }
 
 async function answer(
@@ -33,8 +38,7 @@ async function answer(
   reply: FastifyReply,
 ): Promise<unknown> {
   let admitted = route.access === 'anyone';
-  const token = admitted ? undefined : bearerToken(request);
-  const tokenHash = token ? services.keyedHash('token', token) : null;
+  const tokenHash = admitted ? null : tokenHashOf(request, services);
   const db = services.database.asCaller(tokenHash, route.access, () => {
     admitted = true;
   });
@@ -93,14 +97,14 @@ export function mountRoute(
     url: route.url,
     bodyLimit: route.bodyLimit,
     config: { route },
-    // Before the body is read, so that a guest cannot make the server parse one.
-    onRequest(request, _reply, done) {
-      done(
-        route.access === 'anyone' || request.headers.authorization
-          ? undefined
-          : new ApiError(401, SIGNED_OUT_CODE, 'Sign in to continue.'),
-      );
-    },
+    // Before a large body is read, so that a stranger cannot make the server parse one.
+    onRequest: route.bodyLimit
+      ? async (request) => {
+          await services.database
+            .asCaller(tokenHashOf(request, services), route.access)
+            .batch([]);
+        }
+      : [],
     handler: (request, reply) => answer(route, services, request, reply),
   });
 }

@@ -1,11 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
 import { rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { MEGABYTE } from '@hunting/core/limits';
 import type { FastifyRequest } from 'fastify';
+import { newSpoolPath } from '../files/spool';
 import { ApiError, invalidInput } from './ApiError';
 import type { Upload, UploadRule } from './route';
 
@@ -56,7 +54,7 @@ export async function withUpload(
   ) {
     throw tooLarge(rule);
   }
-  const path = join(tmpdir(), `upload-${randomUUID()}`);
+  const path = newSpoolPath();
   try {
     const { fields, file } = await readParts(request, rule, path).catch(
       (error: NodeJS.ErrnoException) => {

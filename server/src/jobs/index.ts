@@ -2,6 +2,7 @@ import { Cron } from 'croner';
 import { sql } from '../database';
 import { tidyEmbeddedTables } from '../database/tidyTables';
 import { removeReleasedFiles, removeUnusedFiles } from '../files/cleanUp';
+import { removeAbandonedSpools } from '../files/spool';
 import { deliverOutbox } from '../mail/outbox';
 import type { Services } from '../services';
 
@@ -58,6 +59,7 @@ export function startJobs(
     repeat('0 * * * * *', 'nightly', () =>
       runNightlyJobs(services, { ...nightly, removeUnusedFiles }),
     ),
+    repeat('0 0 * * * *', 'removeAbandonedSpools', removeAbandonedSpools),
     repeat('*/2 * * * * *', 'deliverOutbox', deliverOutbox),
     repeat('*/10 * * * * *', 'removeReleasedFiles', removeReleasedFiles),
     repeat('*/30 * * * * *', 'tidyEmbeddedTables', tidyEmbeddedTables),

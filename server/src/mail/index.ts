@@ -1,5 +1,5 @@
 import nodemailer from 'nodemailer';
-import { UnavailableError } from '../http/ApiError';
+import { invalidInput, UnavailableError } from '../http/ApiError';
 import type { Settings } from '../settings';
 
 export interface Mailer {
@@ -28,7 +28,16 @@ export function createMailer(settings: Settings): Mailer {
       await transport
         ?.sendMail({ from, ...message })
         .catch((cause: unknown) => {
-          throw new UnavailableError('mail', cause);
+          const { command, responseCode = 0 } = cause as {
+            command?: string;
+            responseCode?: number;
+          };
+          throw command === 'RCPT TO' && responseCode >= 500
+            ? invalidInput(
+                'The mail server refused this address. Check it for mistakes.',
+                'email',
+              )
+            : new UnavailableError('mail', cause);
         });
     },
     close: () => transport?.close(),

@@ -106,6 +106,17 @@ describe('limits', () => {
     expect(Number(refused.headers['retry-after'])).toBeGreaterThan(600);
   });
 
+  test('a code that cannot be sent says why, and costs nothing', async () => {
+    for (let n = 1; n <= 7; n += 1) {
+      const { status, data } = await ask(
+        server,
+        'nobody@test.example',
+        '192.0.2.1',
+      );
+      expect([status, data.field]).toEqual([400, 'email']);
+    }
+  });
+
   test('a network is an IPv6 /64', async () => {
     await ask(server, newEmail(), '2001:db8:0:1::1');
     await server.system.rows(sql`update rate_limits set uses = 300

@@ -14,6 +14,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { accountOf } from '../../../testing/client';
 import { createDatabase } from '../../../testing/postgres';
 import { runCommand, startServerProcess } from '../../../testing/standIn';
+import { readManifest } from '../../src/backup/manifest';
 import { raw, sql } from '../../src/database';
 import { seedDemo } from '../../src/demo';
 import { demoAccounts } from '../../src/demo/accounts';
@@ -121,6 +122,33 @@ test('a damaged backup is refused, and a good one then restores to the same plac
   }
   expect(await runCommand(['restore', backupFolder], target)).toContain(
     'Restored',
+  );
+});
+
+test("neither a restore nor a new database takes over a folder that holds another's files", async () => {
+  const target = await newTarget();
+  cpSync(join(source.DATA_DIR, 'files'), join(target.DATA_DIR, 'files'), {
+    recursive: true,
+  });
+  await expect(runCommand(['restore', backupFolder], target)).rejects.toThrow(
+    'already holds files',
+  );
+  await expect(openServices(readSettings('serve', target))).rejects.toThrow(
+    'already holds files',
+  );
+});
+
+test('a backup that finds a file missing names it, and keeps the rest', async () => {
+  const [lost, ...kept] = Object.keys(original.files);
+  const DATA_DIR = mkdtempSync(join(scratch, 'holed-'));
+  cpSync(source.DATA_DIR, DATA_DIR, { recursive: true });
+  rmSync(join(DATA_DIR, 'files', lost));
+  const folder = join(scratch, 'holed-backup');
+  await expect(runCommand(['backup', folder], { DATA_DIR })).rejects.toThrow(
+    lost,
+  );
+  expect(Object.keys((await readManifest(folder)).files).sort()).toEqual(
+    kept.sort(),
   );
 });
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync, rmSync, utimesSync, writeFileSync } from 'node:fs';
 import fc from 'fast-check';
 import pg from 'pg';
 import { describe, expect, test, vi } from 'vitest';
@@ -7,6 +8,7 @@ import { startStandIn } from '../../../testing/standIn';
 import { sql } from '../../src/database';
 import { newFileKey } from '../../src/files';
 import { removeUnusedFiles } from '../../src/files/cleanUp';
+import { newSpoolPath, removeAbandonedSpools } from '../../src/files/spool';
 import { listPage } from '../../src/http';
 import { serverForFile } from '../support/testServer';
 
@@ -125,24 +127,34 @@ test('answers carry the security headers, and the real server has no fault switc
   );
 });
 
-test('a file that no record uses is removed, unless it is young or older than the database', async () => {
+test('a file that no record uses is removed once it is a day old', async () => {
   const { files } = server.services;
   const key = newFileKey();
   await files.put(key, Buffer.from('left by a crash'));
-  const tomorrow = new Date(Date.now() + 86_400_000);
-  const databaseMade = (offset) =>
-    server.system.rows(
-      sql`update installation set created_at = now() + ${offset}::interval`,
-    );
-
   await removeUnusedFiles(server.services);
-  await databaseMade('1 hour');
-  await removeUnusedFiles(server.services, tomorrow);
   expect(await files.size(key)).toBe(15);
 
-  await databaseMade('-1 hour');
-  await removeUnusedFiles(server.services, tomorrow);
+  await removeUnusedFiles(server.services, new Date(Date.now() + 60_000));
   await expect(files.size(key)).rejects.toThrow('ENOENT');
+});
+
+test('an upload that a crash left in the temporary folder is removed', async () => {
+  const [abandoned, running] = [newSpoolPath(), newSpoolPath()];
+  for (const path of [abandoned, running]) writeFileSync(path, 'photo');
+  utimesSync(abandoned, 0, 0);
+  await removeAbandonedSpools();
+  expect([abandoned, running].map(existsSync)).toEqual([false, true]);
+  rmSync(running);
+});
+
+test('a stranger cannot have a large body parsed', async () => {
+  const answer = await new Client(server.url, 'made-up').send(
+    'POST',
+    '/grounds',
+    Buffer.from('{"name":'),
+    { headers: { 'content-type': 'application/json' } },
+  );
+  expect(answer.status).toBe(401);
 });
 
 test("the stand-in's latency, offline and error modes switch on and off", async () => {

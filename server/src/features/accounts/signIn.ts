@@ -12,7 +12,7 @@ import { profileColumns } from './queries';
 const CODE_MINUTES = 10;
 const CODE_TRIES = 5;
 
-/** A new code replaces the address's last one. */
+/** A new code replaces the address's last one, but only once it has been sent. */
 export async function issueCode(
   services: Services,
   email: string,
@@ -22,17 +22,17 @@ export async function issueCode(
     SIGN_IN_CODE_LENGTH,
     '0',
   );
+  await mail.send({
+    to: email,
+    subject: `Your sign-in code for ${settings.FEDERATION_NAME}`,
+    text: `Your sign-in code is ${code}\n\nIt works once, for ${CODE_MINUTES} minutes. If you did not ask for it, ignore this message.\n`,
+  });
   await database.system.rows(sql`
     insert into sign_in_codes (email_hash, code_hash, expires_at)
     values (${keyedHash('email', email)}, ${keyedHash('code', `${email}:${code}`)},
       now() + make_interval(mins => ${CODE_MINUTES}))
     on conflict (email_hash) do update
     set code_hash = excluded.code_hash, expires_at = excluded.expires_at, tries = 0`);
-  await mail.send({
-    to: email,
-    subject: `Your sign-in code for ${settings.FEDERATION_NAME}`,
-    text: `Your sign-in code is ${code}\n\nIt works once, for ${CODE_MINUTES} minutes. If you did not ask for it, ignore this message.\n`,
-  });
   return code;
 }
 

@@ -73,13 +73,26 @@ export async function limitCodeTries(
   await spend(services, TRIES_PER_NETWORK, await networkOf(services, ip));
 }
 
-export async function forgetAddress(
-  { database, keyedHash }: Services,
+function addressKeys({ keyedHash }: Services, email: string): string[] {
+  return PER_ADDRESS.map(({ name }) => keyedHash(name, email));
+}
+
+/** A code that could not be sent does not count, or a mail outage would lock members out. */
+export async function refundCodeRequest(
+  services: Services,
   email: string,
 ): Promise<void> {
-  const keys = PER_ADDRESS.map(({ name }) => keyedHash(name, email));
-  await database.system.batch([
-    sql`delete from rate_limits where key = any(${keys})`,
-    sql`delete from sign_in_codes where email_hash = ${keyedHash('email', email)}`,
+  await services.database.system.rows(
+    sql`update rate_limits set uses = uses - 1 where key = any(${addressKeys(services, email)})`,
+  );
+}
+
+export async function forgetAddress(
+  services: Services,
+  email: string,
+): Promise<void> {
+  await services.database.system.batch([
+    sql`delete from rate_limits where key = any(${addressKeys(services, email)})`,
+    sql`delete from sign_in_codes where email_hash = ${services.keyedHash('email', email)}`,
   ]);
 }

@@ -8,7 +8,11 @@ import { DONE, doneSchema } from '@hunting/core/api';
 import { sql } from '../../database';
 import { route } from '../../http';
 import { issueCode, openSession, redeemCode } from './signIn';
-import { limitCodeRequests, limitCodeTries } from './signInLimits';
+import {
+  limitCodeRequests,
+  limitCodeTries,
+  refundCodeRequest,
+} from './signInLimits';
 
 export const signInRoutes = [
   route({
@@ -21,7 +25,12 @@ export const signInRoutes = [
     async handler({ body: { email }, services, request }) {
       const real = services.settings.mode === 'serve';
       if (real) await limitCodeRequests(services, email, request.ip);
-      const code = await issueCode(services, email);
+      const code = await issueCode(services, email).catch(
+        async (error: unknown) => {
+          await refundCodeRequest(services, email);
+          throw error;
+        },
+      );
       return { sent: true, demo_code: real ? undefined : code };
     },
   }),
