@@ -49,9 +49,12 @@ export async function startTestServer(
   };
   const logLines: string[] = [];
   const services = await openServices(readSettings('serve', environment), {
-    engine: environment.DATABASE_URL
-      ? undefined
-      : await openEmbeddedMemory(new Blob([await readFile(emptyDatabasePath)])),
+    engine:
+      environment.DATABASE_URL || overrides.DATA_DIR
+        ? undefined
+        : await openEmbeddedMemory(
+            new Blob([await readFile(emptyDatabasePath)]),
+          ),
     log: createLog('info', { write: (line) => void logLines.push(line) }),
   });
   const http = await assembleServer(services);
