@@ -1,6 +1,6 @@
 import * as Brightness from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 const TAG = 'bright-screen';
 
@@ -32,5 +32,13 @@ async function restore(): Promise<void> {
 /** Keeps the screen awake and at full brightness until the returned function is called. */
 export function holdScreenBright(): () => void {
   inTurn(() => [brighten(), activateKeepAwakeAsync(TAG)]);
-  return () => inTurn(() => [restore(), deactivateKeepAwake(TAG)]);
+  // iOS's brightness is the whole phone's. It is put back while the app is still leaving, and can still set it.
+  const leaving = AppState.addEventListener('change', (state) => {
+    if (state === 'inactive') inTurn(() => [restore()]);
+    if (state === 'active') inTurn(() => [brighten()]);
+  });
+  return () => {
+    leaving.remove();
+    inTurn(() => [restore(), deactivateKeepAwake(TAG)]);
+  };
 }
