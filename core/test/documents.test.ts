@@ -10,7 +10,7 @@ import {
 } from '@hunting/core/documents';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { mayHaveRun, runsIn, writeRunFilter } from '../src/documents/wordRuns';
+import { mayHaveRuns, runsIn, writeRunFilter } from '../src/documents/wordRuns';
 
 function shelf(...books) {
   const documents = books.map((_, index) => ({
@@ -157,7 +157,7 @@ describe('search', () => {
 
 describe('the filter of word runs', () => {
   const passes = (filter, typed) =>
-    runsIn(parseQuery(typed).phrase).every((run) => mayHaveRun(filter, run));
+    mayHaveRuns(filter, runsIn(parseQuery(typed).phrase));
 
   test('passes any phrase of the page, also with its last word half typed', () => {
     const word = fc.stringMatching(/^[a-d]{1,7}$/);

@@ -35,7 +35,7 @@ export interface Download extends StoredDownload {
 export type Downloads = Record<string, Download>;
 type State = { downloads: Downloads; device: DeviceState };
 
-export function sizeOfFiles(files: DownloadFile[]): number {
+function sizeOfFiles(files: DownloadFile[]): number {
   return files.reduce((sum, file) => sum + file.bytes, 0);
 }
 
@@ -101,10 +101,7 @@ export function selectDownload(
   return downloads[id];
 }
 
-export function mayRun(
-  { job, status }: Download,
-  device: DeviceState,
-): boolean {
+function mayRun({ job, status }: Download, device: DeviceState): boolean {
   return status !== 'failed' && (device.wifi || !job.wifiOnly);
 }
 

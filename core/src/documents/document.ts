@@ -14,7 +14,6 @@ export const documentCategories = [
   'federation_rules',
   'forms',
 ] as const;
-export type DocumentCategory = (typeof documentCategories)[number];
 
 const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
 
@@ -96,7 +95,7 @@ export const documentVersionSchema = z.object({
   change_note: requiredText('What changed', 300),
 });
 
-export const SEARCH_LENGTH_LIMIT = 200;
+const SEARCH_LENGTH_LIMIT = 200;
 
 export const documentSearchSchema = pageQuerySchema.extend({
   q: optionalText('The search', SEARCH_LENGTH_LIMIT),

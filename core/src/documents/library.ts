@@ -8,7 +8,7 @@ import {
   type DocumentText,
   type IndexBlock,
 } from './textFile';
-import { mayHaveRun, runsIn } from './wordRuns';
+import { mayHaveRuns, runsIn } from './wordRuns';
 
 const HITS_PER_PAGE = 20;
 const LONGEST_STEP_MS = 8;
@@ -44,7 +44,7 @@ function passesOf(query: Query): Pass[] {
   const blockTest =
     (runs: number[], needles: string[]) =>
     (block: IndexBlock): boolean =>
-      runs.every((run) => mayHaveRun(block.runs, run)) &&
+      mayHaveRuns(block.runs, runs) &&
       needles.every((needle) => blockHas(block, needle));
   const exact: Pass = {
     exact: true,
@@ -132,11 +132,17 @@ export class TextLibrary {
     breathe: () => Promise<void>,
   ): Promise<Place[]> {
     const places: Place[] = [];
-    for (const { exact, inBlock, onPage } of passesOf(query))
-      for (const document of documents) {
+    const stems = query.words.flatMap(runsIn);
+    // The first pass narrows them for the second.
+    let candidates = documents;
+    for (const { exact, inBlock, onPage } of passesOf(query)) {
+      const promising: TextSource[] = [];
+      for (const document of candidates) {
         const index =
           this.indexes.get(document.text_sha256) ??
           (await this.load(document, breathe)).index;
+        if (!index.some((block) => mayHaveRuns(block.runs, stems))) continue;
+        promising.push(document);
         for (const block of index) {
           if (!inBlock(block)) continue;
           block.folded.forEach((folded, offset) => {
@@ -147,6 +153,8 @@ export class TextLibrary {
           await breathe();
         }
       }
+      candidates = promising;
+    }
     return places;
   }
 

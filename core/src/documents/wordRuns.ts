@@ -12,7 +12,8 @@ const PROBES = 3;
 function extend(hash: number, word: string): number {
   for (let at = 0; at < Math.min(word.length, SHORTEST_STEM); at++)
     hash = Math.imul(hash ^ word.charCodeAt(at), 0x01000193);
-  return Math.imul(hash ^ 32, 0x01000193) >>> 0;
+  // 29 bits keep the sums below within the engine's fast integers.
+  return Math.imul(hash ^ 32, 0x01000193) >>> 3;
 }
 
 /** A hash for each run of one, two and three words in folded text. */
@@ -28,13 +29,11 @@ export function runsIn(folded: string): number[] {
   return runs;
 }
 
-function placeOf(run: number, probe: number, size: number): [number, number] {
-  const bit = (run + probe * (run >>> 9)) % (size * BITS_PER_CHARACTER);
-  return [
-    Math.floor(bit / BITS_PER_CHARACTER),
-    1 << (bit % BITS_PER_CHARACTER),
-  ];
+function bitOf(run: number, probe: number, size: number): number {
+  return (run + probe * (run >> 9)) % (size * BITS_PER_CHARACTER);
 }
+const cellOf = (bit: number): number => (bit / BITS_PER_CHARACTER) | 0;
+const maskOf = (bit: number): number => 1 << (bit % BITS_PER_CHARACTER);
 
 /** One character for each distinct run, at which about 6% of absent runs pass. */
 export function writeRunFilter(foldedPages: string[]): string {
@@ -42,19 +41,21 @@ export function writeRunFilter(foldedPages: string[]): string {
   const cells = new Array<number>(runs.size + 1).fill(0);
   for (const run of runs)
     for (let probe = 0; probe < PROBES; probe++) {
-      const [cell, mask] = placeOf(run, probe, cells.length);
-      cells[cell] = (cells[cell] ?? 0) | mask;
+      const bit = bitOf(run, probe, cells.length);
+      cells[cellOf(bit)] = (cells[cellOf(bit)] ?? 0) | maskOf(bit);
     }
   return cells
     .map((cell) => String.fromCharCode(FIRST_CHARACTER + cell))
     .join('');
 }
 
-/** False only when no page of the block has the run. */
-export function mayHaveRun(filter: string, run: number): boolean {
-  for (let probe = 0; probe < PROBES; probe++) {
-    const [cell, mask] = placeOf(run, probe, filter.length);
-    if (!((filter.charCodeAt(cell) - FIRST_CHARACTER) & mask)) return false;
-  }
+/** False only when the block lacks one of the runs. */
+export function mayHaveRuns(filter: string, runs: number[]): boolean {
+  for (const run of runs)
+    for (let probe = 0; probe < PROBES; probe++) {
+      const bit = bitOf(run, probe, filter.length);
+      const cell = filter.charCodeAt(cellOf(bit)) - FIRST_CHARACTER;
+      if (!(cell & maskOf(bit))) return false;
+    }
   return true;
 }

@@ -46,4 +46,3 @@ export const eventInputSchema = z
       error: 'The end cannot be before the start',
     },
   );
-export type EventInput = z.infer<typeof eventInputSchema>;

@@ -8,12 +8,10 @@ export { Chip, ChipRow, Chips, type Choice } from './Chips';
 export { EmptyState, type EmptyStateProps } from './EmptyState';
 export { ErrorState, Placeholder } from './ErrorState';
 export { Fact, MetaLine } from './Fact';
-export { FloatingAction } from './FloatingAction';
 export { Header } from './Header';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
-export { Illustration } from './Illustration';
 export { KeyboardAware } from './KeyboardAware';
 export { KitProvider } from './KitProvider';
 export { List, SectionTitle, type Section } from './List';
@@ -30,12 +28,9 @@ export {
   Sheet,
   useSheet,
   useUnsavedInSheet,
-  type Question,
   type SheetControl,
-  type SheetProps,
 } from './Sheet';
-export { Skeleton, SkeletonCards } from './Skeleton';
-export type { Source } from './source';
+export { SkeletonCards } from './Skeleton';
 export { Row, Stack } from './Stack';
 export { Text } from './Text';
 export { TopTabs } from './TopTabs';
