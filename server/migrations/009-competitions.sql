@@ -16,7 +16,7 @@ create table competitions (
 create index on competitions (date, id);
 alter table competitions enable row level security;
 grant select, delete,
-  insert (title, modality, venue, date, capacity, categories, registration_opens_at,
+  insert (id, title, modality, venue, date, capacity, categories, registration_opens_at,
     registration_closes_at, rules_document_id, status),
   update (title, modality, venue, date, capacity, categories, registration_opens_at,
     registration_closes_at, rules_document_id, status)

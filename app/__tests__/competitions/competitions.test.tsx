@@ -96,6 +96,17 @@ test('registering offline says "Connection required", and is never queued', asyn
   expect(await member.list('/registrations')).toEqual([]);
 });
 
+test('a registration whose reply is lost ends as confirmed, not as an error', async () => {
+  await openDetail({ capacity: 1 });
+  network.intercept = ({ path }) =>
+    path.endsWith('/register') ? 'lose_reply' : undefined;
+  await register();
+  await screen.findByText('You have a place. Category: Junior.');
+  await waitFor(() =>
+    expect(screen.queryAllByText(/Connection required|is full/).length).toBe(0),
+  );
+});
+
 test('a 409 shows its reason', async () => {
   const { competition } = await openDetail();
   await press('Register');

@@ -7,6 +7,7 @@ import {
 } from '@hunting/core/competitions';
 import { defineList, removeRow, saveRows } from './cache';
 import { request, requestDone } from './client';
+import { savingCall, type SaveTarget } from './editableList';
 import { refreshPaths } from './queryClient';
 
 export const competitionList = defineList({
@@ -67,12 +68,11 @@ export async function cancelRegistration(id: string): Promise<void> {
 }
 
 export function saveCompetition(
-  id: string | undefined,
+  target: SaveTarget,
   body: CompetitionInput,
 ): Promise<Competition> {
   return request({
-    method: id ? 'PUT' : 'POST',
-    path: id ? `/competitions/${id}` : '/competitions',
+    ...savingCall(competitionList.path, target),
     body,
     schema: competitionSchema,
   }).finally(refreshLists);

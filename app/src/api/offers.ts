@@ -11,6 +11,7 @@ import {
 } from '@hunting/core/offers';
 import { defineList, defineRecord } from './cache';
 import { request, requestDone, upload } from './client';
+import { savingCall, type SaveTarget } from './editableList';
 import { refreshPaths } from './queryClient';
 
 export const offerList = defineList({
@@ -50,13 +51,12 @@ async function refreshedAfter<Result>(write: Promise<Result>): Promise<Result> {
 }
 
 export function saveOffer(
-  id: string | undefined,
+  target: SaveTarget,
   body: OfferInput,
 ): Promise<StaffOffer> {
   return refreshedAfter(
     request({
-      method: id ? 'PUT' : 'POST',
-      path: id ? `/offers/${id}` : '/offers',
+      ...savingCall('/offers', target),
       body,
       schema: staffOfferSchema,
     }),
@@ -80,13 +80,12 @@ export function deleteOffer(id: string): Promise<void> {
 }
 
 export function saveSponsor(
-  id: string | undefined,
+  target: SaveTarget,
   body: SponsorInput,
 ): Promise<Sponsor> {
   return refreshedAfter(
     request({
-      method: id ? 'PUT' : 'POST',
-      path: id ? `/sponsors/${id}` : '/sponsors',
+      ...savingCall('/sponsors', target),
       body,
       schema: sponsorSchema,
     }),

@@ -18,7 +18,6 @@ export const pinColors = {
 export const mapColors = {
   /** Shown where there are no tiles. */
   blank: '#E9EBE3',
-  blankGrid: '#DADDD2',
   casing: colors.surface,
   dot: '#1467F2',
   staleDot: colors.outline,

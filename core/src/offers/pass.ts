@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { idSchema } from '../api';
 
 export const PASS_STEP_MS = 30_000;
-export const PASS_LIFETIME_MS = 5 * 60_000;
+const PASS_LIFETIME_MS = 5 * 60_000;
 /** A corrected phone clock may still run a little ahead of the server's. */
 const PASS_LEAD_MS = 60_000;
 const SIGNATURE_BYTES = 12;

@@ -14,7 +14,6 @@ export const EVERYONE = [
 export type Caller = (typeof EVERYONE)[number];
 export type Callers = readonly Caller[];
 
-export const NOBODY: Callers = [];
 export const SIGNED_IN: Callers = EVERYONE.filter((name) => name !== 'guest');
 export const MEMBERS: Callers = ['member', 'otherMember'];
 export const STAFF: Callers = ['staff'];

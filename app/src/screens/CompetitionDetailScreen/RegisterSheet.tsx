@@ -2,8 +2,9 @@ import {
   registrationInputSchema,
   type Competition,
 } from '@hunting/core/competitions';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { register } from '../../api/competitions';
+import { isUnreachable } from '../../api/failure';
 import { ChipsField, useSubmit, useZodForm } from '../../components/form';
 import {
   Button,
@@ -17,22 +18,36 @@ import { strings } from '../../i18n';
 export function RegisterSheet({
   sheet,
   competition,
+  registered,
 }: {
   sheet: SheetControl;
   competition: Competition;
+  registered: boolean;
 }): ReactElement {
   const text = strings.competitions;
+  const { close } = sheet;
   const { id, title, categories, places_left } = competition;
   const form = useZodForm(registrationInputSchema, {
     category: categories.length === 1 ? categories[0] : '',
   });
+  const [unanswered, setUnanswered] = useState(false);
   const { submit, submitting, problem } = useSubmit(
     form,
     async ({ category }) => {
-      await register(id, category);
-      sheet.close();
+      try {
+        await register(id, category);
+      } catch (failure) {
+        setUnanswered(isUnreachable(failure));
+        throw failure;
+      }
+      close();
     },
   );
+  // Only the reply was lost: the refreshed list shows that the request got through.
+  const gotThrough = unanswered && registered;
+  useEffect(() => {
+    if (gotThrough) close();
+  }, [gotThrough, close]);
   return (
     <Sheet
       {...sheet.props}
@@ -45,7 +60,7 @@ export function RegisterSheet({
       }
     >
       <Text variant="strong">{title}</Text>
-      {places_left === 0 && <Notice tone="warning" message={text.willWait} />}
+      {places_left === 0 && !registered && <Notice tone="warning" message={text.willWait} />}
       <ChipsField
         control={form.control}
         name="category"

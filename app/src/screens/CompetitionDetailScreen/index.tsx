@@ -110,7 +110,7 @@ export function CompetitionDetailScreen({
           />
         </Card>
       )}
-      <RegisterSheet sheet={sheet} competition={competition} />
+      <RegisterSheet sheet={sheet} competition={competition} registered={registration !== undefined} />
     </Screen>
   );
 }

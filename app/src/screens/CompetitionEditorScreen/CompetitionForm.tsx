@@ -3,7 +3,7 @@ import {
   competitionStatuses,
   type Competition,
 } from '@hunting/core/competitions';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { deleteCompetition, saveCompetition } from '../../api/competitions';
 import { documentList } from '../../api/documents';
 import {
@@ -17,6 +17,7 @@ import {
   useZodForm,
 } from '../../components/form';
 import { toast } from '../../components/ui';
+import { newId } from '../../helpers/ids';
 import { useAppNavigation } from '../../helpers/navigation';
 import { useCachedList } from '../../hooks/useCached';
 import { strings } from '../../i18n';
@@ -52,11 +53,12 @@ export function CompetitionForm({
     },
   );
   const { control } = form;
+  const [writeKey] = useState(newId);
   return (
     <Form
       form={form}
       onSubmit={async (input) => {
-        await saveCompetition(saved?.id, input);
+        await saveCompetition(saved ?? { writeKey }, input);
         toast.success(strings.common.saved);
         navigation.goBack();
       }}

@@ -18,6 +18,7 @@ import {
 } from '../../components/form';
 import { OfferPreviewSheet } from '../../components/OfferPreviewSheet';
 import { Button, Notice, toast, useSheet } from '../../components/ui';
+import { newId } from '../../helpers/ids';
 import { useAppNavigation } from '../../helpers/navigation';
 import { useCachedList } from '../../hooks/useCached';
 import { strings } from '../../i18n';
@@ -64,6 +65,7 @@ export function OfferForm({ initial, saved }: Props): ReactElement {
     ...initial,
   });
   const { control } = form;
+  const [writeKey] = useState(newId);
   const sheet = useSheet();
   const [previewed, setPreviewed] = useState<Offer>();
 
@@ -76,7 +78,7 @@ export function OfferForm({ initial, saved }: Props): ReactElement {
     <Form
       form={form}
       onSubmit={async (input) => {
-        const { id } = await saveOffer(saved?.id, input);
+        const { id } = await saveOffer(saved ?? { writeKey }, input);
         toast.success(strings.common.saved);
         if (saved) navigation.goBack();
         else navigation.replace('StaffOffer', { id });

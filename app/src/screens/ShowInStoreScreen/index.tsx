@@ -19,6 +19,8 @@ const WIDEST_QR = 290;
 const NARROWEST_QR = 190;
 /** About what the header and the ticket take above the pass. */
 const ABOVE_QR = 400;
+/** A longer code in the largest type would wrap, and push the pass off a small screen. */
+const LONGEST_LARGE_CODE = 13;
 
 export function ShowInStoreScreen({
   route,
@@ -64,16 +66,16 @@ export function ShowInStoreScreen({
           )}
         </View>
         <View style={styles.part}>
-          <Text variant="strong" centered style={styles.words}>
+          <Text variant="strong" centered numberOfLines={2} style={styles.words}>
             {[offer.discount_text, offer.title].filter(Boolean).join(' · ')}
           </Text>
-          <Text variant="caption" centered style={styles.words}>
+          <Text variant="caption" centered numberOfLines={1} style={styles.words}>
             {offer.sponsor_name}
           </Text>
           {offer.code !== null && (
             <>
               <Text
-                variant="display"
+                variant={offer.code.length > LONGEST_LARGE_CODE ? 'heading' : 'display'}
                 centered
                 selectable
                 maxFontSizeMultiplier={1.2}

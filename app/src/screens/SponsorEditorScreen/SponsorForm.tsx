@@ -4,7 +4,7 @@ import {
   type Sponsor,
   type SponsorInput,
 } from '@hunting/core/offers';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
   deleteSponsor,
   saveLogo,
@@ -20,6 +20,7 @@ import {
 import { ShareCsvButton } from '../../components/ShareCsvButton';
 import { Card, Text, toast } from '../../components/ui';
 import { sponsorIcons } from '../../constants/sponsorIcons';
+import { newId } from '../../helpers/ids';
 import { useAppNavigation } from '../../helpers/navigation';
 import { strings } from '../../i18n';
 import { LogoField, type LogoChange } from './LogoField';
@@ -42,12 +43,11 @@ export function SponsorForm({ saved }: { saved?: Sponsor }): ReactElement {
   });
   const { control } = form;
   const [logo, setLogo] = useState<LogoChange>();
-  // If only the logo is refused, the next try must not make the sponsor again.
-  const id = useRef(saved?.id);
+  const [writeKey] = useState(newId);
 
   async function save(input: SponsorInput): Promise<void> {
-    id.current = (await saveSponsor(id.current, input)).id;
-    if (logo) await saveLogo(id.current, logo.uri);
+    const { id } = await saveSponsor(saved ?? { writeKey }, input);
+    if (logo) await saveLogo(id, logo.uri);
     toast.success(strings.common.saved);
     navigation.goBack();
   }

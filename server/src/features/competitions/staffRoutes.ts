@@ -13,8 +13,9 @@ import {
 } from '@hunting/core/competitions';
 import { formatInstant } from '@hunting/core/dates';
 import { CSV_CONTENT_TYPE, csvFile } from '../../csv';
-import { insertValues, setColumns, sql } from '../../database';
+import { setColumns, sql } from '../../database';
 import { attachAs, listPage, route } from '../../http';
+import { createOnce, newRecordId } from '../createOnce';
 import { competitionById, competitionColumns, entrantsOf } from './queries';
 
 const ON_SCROLL = { pageSize: 50, keptWhole: false };
@@ -68,9 +69,9 @@ export const staffRoutes = [
     body: competitionInputSchema,
     response: competitionSchema,
     status: 201,
-    handler: ({ db, body }) =>
+    handler: ({ db, body, ...sender }) =>
       db.json(
-        sql`insert into competitions ${insertValues(body)} returning ${competitionColumns}`,
+        sql`${createOnce(newRecordId(sender), 'competitions', body)} returning ${competitionColumns}`,
       ),
   }),
   route({

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import {
   DONE,
@@ -10,8 +9,9 @@ import {
 import { limits } from '@hunting/core/limits';
 import { sponsorInputSchema, sponsorSchema } from '@hunting/core/offers';
 import * as z from 'zod';
-import { insertValues, setColumns, sql, type Sql } from '../../database';
+import { setColumns, sql, type Sql } from '../../database';
 import { listPage, route, storedFile } from '../../http';
+import { createOnce, newRecordId } from '../createOnce';
 import { sponsorColumns } from './queries';
 import { refuseTakenName, sponsorValues, storeLogo } from './sponsors';
 
@@ -41,11 +41,11 @@ export const sponsorRoutes = [
     body: sponsorInputSchema,
     response: sponsorSchema,
     status: 201,
-    handler({ db, body, services }) {
-      const id = randomUUID();
+    handler({ db, body, services, ...sender }) {
+      const id = newRecordId(sender);
       return db.json(
         refuseTakenName(body.name, id),
-        sql`insert into sponsors ${insertValues({ id, ...sponsorValues(services, body) })} returning ${sponsorColumns}`,
+        sql`${createOnce(id, 'sponsors', sponsorValues(services, body))} returning ${sponsorColumns}`,
       );
     },
   }),

@@ -1,12 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import { DONE, doneSchema, idParamsSchema, pageOf } from '@hunting/core/api';
 import {
   offerInputSchema,
   staffOfferSchema,
   staffOffersQuerySchema,
 } from '@hunting/core/offers';
-import { empty, insertValues, setColumns, sql } from '../../database';
+import { empty, setColumns, sql } from '../../database';
 import { listPage, route } from '../../http';
+import { createOnce, newRecordId } from '../createOnce';
 import {
   makeSponsorIfNew,
   offerStage,
@@ -50,11 +50,11 @@ export const staffRoutes = [
     body: offerInputSchema,
     response: staffOfferSchema,
     status: 201,
-    handler({ db, body: { sponsor_name, ...offer } }) {
-      const id = randomUUID();
+    handler({ db, body: { sponsor_name, ...offer }, ...sender }) {
+      const id = newRecordId(sender);
       return db.json(
         makeSponsorIfNew(sponsor_name),
-        sql`insert into offers ${insertValues({ ...offer, id, sponsor_id: sponsorIdOf(sponsor_name) })}`,
+        createOnce(id, 'offers', { ...offer, sponsor_id: sponsorIdOf(sponsor_name) }),
         staffOfferById(id),
       );
     },
