@@ -82,7 +82,7 @@ export function TabBar({
               <Text
                 variant="label"
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.15}
+                maxFontSizeMultiplier={1.07}
                 style={[styles.label, { color }]}
               >
                 {label}

@@ -39,5 +39,5 @@ export const styles = StyleSheet.create({
     borderColor: colors.surface,
     backgroundColor: colors.indigo,
   },
-  label: { fontSize: 13, lineHeight: 17 },
+  label: { lineHeight: 17 },
 });
