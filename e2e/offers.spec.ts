@@ -106,14 +106,21 @@ test('acceptance check 11: an offer that ended yesterday is not listed', async (
 test.describe('on a small phone', () => {
   test.use({ viewport: { width: 360, height: 680 }, deviceScaleFactor: 2 });
 
-  test('the longest words and code leave both codes on screen', async ({ page, persona, staff }) => {
+  test('the longest words and code leave both codes on screen', async ({
+    page,
+    persona,
+    staff,
+  }) => {
     const code = 'FEDERATION-AUTUMN-SEASON-CARTRIDGES-2030';
     const { id } = await createOffer(staff, {
       code,
       sponsor_name: 'Long name '.repeat(12),
       title: 'Long title '.repeat(10),
     });
-    await openApp(page, { as: await persona('member'), path: `/app/more/show-in-store?id=${id}` });
+    await openApp(page, {
+      as: await persona('member'),
+      path: `/app/more/show-in-store?id=${id}`,
+    });
     await expect
       .poll(() => scan(page))
       .toEqual({ Code128: code, QRCode: expect.stringContaining('/pass/') });

@@ -114,7 +114,10 @@ describe('the waitlist', () => {
 
 test('a create that is sent again makes one competition', async () => {
   const headers = { 'idempotency-key': 'form-1' };
-  const send = (title) => server.staff.call('POST', '/competitions', competitionInput({ title }), { headers });
+  const send = (title) =>
+    server.staff.call('POST', '/competitions', competitionInput({ title }), {
+      headers,
+    });
   const { id } = await send('First try');
   expect(await send('Corrected')).toMatchObject({ id, title: 'Corrected' });
 });

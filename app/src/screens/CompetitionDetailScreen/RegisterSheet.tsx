@@ -60,7 +60,9 @@ export function RegisterSheet({
       }
     >
       <Text variant="strong">{title}</Text>
-      {places_left === 0 && !registered && <Notice tone="warning" message={text.willWait} />}
+      {places_left === 0 && !registered && (
+        <Notice tone="warning" message={text.willWait} />
+      )}
       <ChipsField
         control={form.control}
         name="category"

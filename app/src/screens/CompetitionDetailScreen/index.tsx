@@ -110,7 +110,11 @@ export function CompetitionDetailScreen({
           />
         </Card>
       )}
-      <RegisterSheet sheet={sheet} competition={competition} registered={registration !== undefined} />
+      <RegisterSheet
+        sheet={sheet}
+        competition={competition}
+        registered={registration !== undefined}
+      />
     </Screen>
   );
 }

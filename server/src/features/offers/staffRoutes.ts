@@ -54,7 +54,10 @@ export const staffRoutes = [
       const id = newRecordId(sender);
       return db.json(
         makeSponsorIfNew(sponsor_name),
-        createOnce(id, 'offers', { ...offer, sponsor_id: sponsorIdOf(sponsor_name) }),
+        createOnce(id, 'offers', {
+          ...offer,
+          sponsor_id: sponsorIdOf(sponsor_name),
+        }),
         staffOfferById(id),
       );
     },
