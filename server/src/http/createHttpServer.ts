@@ -10,7 +10,8 @@ import { serveWebBuild } from './webBuild';
 
 function defaultHeaders({ publicUrl }: Services): Record<string, string> {
   return {
-    'cache-control': 'private, no-cache',
+    // A phone's HTTP cache would keep a member's data past Sign out. The app keeps its own copies.
+    'cache-control': 'no-store',
     'content-security-policy':
       "default-src 'none'; style-src 'unsafe-inline'; img-src 'self' data:; form-action 'self'; frame-ancestors 'none'",
     'referrer-policy': 'no-referrer',

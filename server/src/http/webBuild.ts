@@ -24,9 +24,12 @@ export async function serveWebBuild(server: FastifyInstance): Promise<void> {
   if (!existsSync(root)) return;
   server.addHook('onRequest', (request, reply, done) => {
     reply.header('content-security-policy', WEB_POLICY);
-    if (HASHED_NAME.test(request.url)) {
-      reply.header('cache-control', 'public, max-age=31536000, immutable');
-    }
+    reply.header(
+      'cache-control',
+      HASHED_NAME.test(request.url)
+        ? 'public, max-age=31536000, immutable'
+        : 'no-cache',
+    );
     done();
   });
   await server.register(fastifyStatic, {

@@ -121,6 +121,9 @@ test('answers carry the security headers, and the real server has no fault switc
     { offline: true },
   );
   expect([status, data.code]).toEqual([404, 'not_found']);
+  expect((await server.staff.send('GET', '/me')).headers['cache-control']).toBe(
+    'no-store',
+  );
   expect(headers['x-content-type-options']).toBe('nosniff');
   expect(headers['content-security-policy']).toContain(
     "frame-ancestors 'none'",
