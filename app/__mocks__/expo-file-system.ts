@@ -1,6 +1,9 @@
 import { Platform } from 'react-native';
 import { disk, parentOf } from './device/disk';
 
+// Read now: `Platform` loads lazily, which Jest refuses once a file's tests are over.
+const isAndroid = Platform.OS === 'android';
+
 type Part = string | Entry;
 
 abstract class Entry {
@@ -12,7 +15,7 @@ abstract class Entry {
       .map((part) => part.replace(/\/$/, ''))
       .join('/');
     // The library does not escape these, and `java.net.URI` refuses them.
-    if (Platform.OS === 'android' && /[[\]^|]/.test(this.at))
+    if (isAndroid && /[[\]^|]/.test(this.at))
       throw new Error(`Illegal character in path: ${this.at}`);
   }
 
@@ -87,7 +90,7 @@ export class File extends Entry {
     } catch (error) {
       // Android does not look at how many bytes its one system call wrote.
       const isShort = disk.full && this.size > 0 && typeof content !== 'string';
-      if (!isShort || Platform.OS !== 'android') throw error;
+      if (!isShort || !isAndroid) throw error;
     }
   }
 

@@ -2,6 +2,8 @@ import { request as httpRequest } from 'node:http';
 import { Platform } from 'react-native';
 import { network, type SentRequest } from '../device/network';
 
+const isIos = Platform.OS === 'ios';
+
 /** Lets a test stop a streamed reply part-way, or cut it before the app's first read. Each stop is used once. */
 export const streams = {
   stops: [] as {
@@ -92,7 +94,7 @@ export function fetch(
             network.inFlight.delete(fail);
             incoming.once('data', (chunk: Buffer) => {
               incoming.destroy();
-              if (Platform.OS === 'ios') return;
+              if (isIos) return;
               body.add(new Uint8Array(chunk.subarray(0, stop.afterBytes)));
               body.close('done');
             });
