@@ -32,6 +32,14 @@ Object.assign(globalThis, {
   FormData: require('react-native/Libraries/Network/FormData').default,
 });
 
+// A killed app's deadlines and Sentry's housekeeping outlive their test, and would hold the worker open.
+for (const name of ['setTimeout', 'setInterval'] as const) {
+  const start = globalThis[name];
+  Object.assign(globalThis, {
+    [name]: (...given: Parameters<typeof start>) => start(...given).unref(),
+  });
+}
+
 configure({ asyncUtilTimeout: 30_000 });
 
 // Real requests and sagas finish in their own time, outside any `act`.

@@ -51,12 +51,18 @@ export function PhotoViewer({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       onRequestClose={close}
     >
       <GestureHandlerRootView
         style={[
           styles.viewer,
-          { paddingTop: insets.top, paddingBottom: insets.bottom },
+          {
+            paddingTop: insets.top,
+            paddingBottom: insets.bottom,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
         ]}
       >
         <Row justify="space-between" style={styles.bar}>
