@@ -106,6 +106,8 @@ test('renaming and deleting work offline, and deleting the chosen ground leaves 
   await screen.findByText('Your markers on it are kept.');
   await answer('Delete this ground?', 'Delete');
   await screen.findByText('No ground chosen');
+  await tap('Ready for the field');
+  await screen.findByLabelText('Boundary: Needs attention. No ground chosen');
 
   await goOnline();
   await waitFor(async () => expect(await namesOn(member)).toEqual(['New']));

@@ -48,6 +48,13 @@ export async function forgetGround(
   accountId: string,
 ): Promise<void> {
   await saveRecord(groundRecord(id), undefined, accountId);
+  await forgetChoice(id, accountId);
+}
+
+export async function forgetChoice(
+  id: string,
+  accountId: string,
+): Promise<void> {
   await savePreference(
     groundChoice,
     ({ chosenId, recentIds }) => ({

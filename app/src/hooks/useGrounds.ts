@@ -2,6 +2,7 @@ import { areaHectares, type Boundary, boxOf } from '@hunting/core/geometry';
 import type { GroundSummary } from '@hunting/core/grounds';
 import {
   downloadGround,
+  forgetChoice,
   readStoredGround,
   rememberChoice,
 } from '../api/groundChoice';
@@ -87,7 +88,14 @@ export function useGroundActions(): GroundActions {
         label: name,
         payload: { name },
       }),
-    remove: ({ id, name }) =>
-      enqueue({ kind: 'grounds', action: 'delete', recordId: id, label: name }),
+    async remove({ id, name }) {
+      await enqueue({
+        kind: 'grounds',
+        action: 'delete',
+        recordId: id,
+        label: name,
+      });
+      await bestEffort(forgetChoice(id, accountId));
+    },
   };
 }
