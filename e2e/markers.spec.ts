@@ -129,9 +129,14 @@ test("the demo's markers are listed by distance, filtered and checked", async ({
   await saveTerrainForDocs(page, member);
   await openApp(page, { as: member, path: '/app/more/markers' });
   await expect(page.getByText(/markers, nearest first/)).toBeVisible();
-  await expect(button(page, /^Demo/).first()).toContainText(
-    'Demo beech feeder',
-  );
+  // By place, since the list recycles its rows and leaves them in any order in the page.
+  const topOf = async (name) => (await button(page, name).boundingBox()).y;
+  await expect(async () => {
+    const tops = await Promise.all(
+      [/^Demo beech/, /^Demo lower/, /^Demo wallow/, /^Demo ridge/].map(topOf),
+    );
+    expect(tops).toEqual(tops.toSorted((a, b) => a - b));
+  }).toPass();
   await checkScreen(page, 'markers');
 
   // The list ends above the floating button.
@@ -171,6 +176,7 @@ test("the demo's markers are listed by distance, filtered and checked", async ({
   await expect(
     page.getByRole('textbox', { name: 'Days between checks' }),
   ).toHaveValue('7');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await docsImage(page, 'marker-editor');
 });
 

@@ -82,6 +82,9 @@ export async function checkScreen(
 /** Redraws docs/images/<name>.png, only when `DOCS_IMAGES` is set. */
 export async function docsImage(page: Page, name: string) {
   if (!process.env.DOCS_IMAGES) return;
+  await expect(
+    page.locator('.leaflet-pane canvas:not([data-painted]):visible'),
+  ).toHaveCount(0);
   const picture = await sharp(await page.screenshot({ animations: 'disabled' }))
     .png({ palette: true })
     .toBuffer();
