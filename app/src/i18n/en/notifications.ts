@@ -1,7 +1,0 @@
-export const notifications = {
-  channels: {
-    news: 'News',
-    competitions: 'Competitions',
-    incidents: 'Incident updates',
-  },
-};
