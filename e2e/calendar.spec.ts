@@ -1,4 +1,5 @@
 import { dayIn } from '@hunting/core/dates';
+import { createCompetition } from '../testing/competitionFixtures';
 import {
   button,
   checkScreen,
@@ -14,6 +15,7 @@ test('staff publish an event, and a guest follows it to its competition', async 
   staff,
 }) => {
   const today = dayIn('Europe/Madrid');
+  const competition = await createCompetition(staff);
   await openApp(page, { as: staff, path: '/app/more/staff-events' });
   await expect(page.getByText('Coming up')).toBeVisible();
   await checkScreen(page, 'staff-events');
@@ -24,7 +26,7 @@ test('staff publish an event, and a guest follows it to its competition', async 
   await page.getByLabel('Ends, time').fill('11:30');
   await page.getByRole('button', { name: 'Linked competition' }).click();
   await checkScreen(page, 'event-editor-dropdown');
-  await page.getByRole('radio').nth(1).click();
+  await page.getByRole('radio', { name: competition.title }).click();
   await checkScreen(page, 'event-editor');
 
   await page.goBack();

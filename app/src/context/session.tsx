@@ -16,7 +16,8 @@ import { useFederation } from './federation';
 import type { SessionKeeper, SessionState } from './sessionKeeper';
 
 export interface SessionValue
-  extends SessionState,
+  extends
+    SessionState,
     Pick<
       SessionKeeper,
       'signIn' | 'signOut' | 'deleteAccount' | 'setProfile' | 'refreshProfile'

@@ -3,5 +3,8 @@ import { keysUnder, removeValues } from './storage';
 
 /** Erases both the values and the files under a storage path. */
 export async function eraseFolder(folder: string): Promise<void> {
-  await Promise.all([keysUnder(folder).then(removeValues), removeFolder(folder)]);
+  await Promise.all([
+    keysUnder(folder).then(removeValues),
+    removeFolder(folder),
+  ]);
 }

@@ -6,6 +6,5 @@ export interface StoredFile {
 
 /** A file of ours, by its `path`, or one that a picker gave, by its `uri`. */
 export type UploadFile = { name: string; type: string } & (
-  | { path: string }
-  | { uri: string }
+  { path: string } | { uri: string }
 );

@@ -1,7 +1,5 @@
 import * as Location from 'expo-location';
 
-export { openLocationSettings } from './locationSettings';
-
 export type LocationAccess =
   'granted' | 'not_asked' | 'denied' | 'off' | 'approximate';
 

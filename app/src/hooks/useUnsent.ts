@@ -1,19 +1,11 @@
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { overlay } from '../reducers/uploads/overlay';
-import type {
-  RecordKind,
-  WithUnsent,
-  Write,
-} from '../reducers/uploads/types';
+import type { RecordKind, WithUnsent, Write } from '../reducers/uploads/types';
 import { discardUnsent, enqueue, retryUnsent } from '../sagas/uploads';
 import { useAppDispatch, useAppSelector } from './useAppState';
 
-export type {
-  UnsentState,
-  WithUnsent,
-  Write,
-} from '../reducers/uploads/types';
+export type { UnsentState, WithUnsent, Write } from '../reducers/uploads/types';
 
 export interface QueueActions {
   /** Resolves once the writes are safe on the device; rejects with a message fit to show. */

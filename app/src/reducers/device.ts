@@ -1,4 +1,8 @@
-import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createAction,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import type { Connectivity } from '../helpers/connectivity';
 
 /** At start, at sign-in and at sign-out (null). A slice resets an account's state on it. */

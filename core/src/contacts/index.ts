@@ -2,7 +2,12 @@ import * as z from 'zod';
 import { idSchema, optionalText, requiredText } from '../api';
 import { foldText } from '../text';
 
-export const contactGroups = ['federation_offices', 'official_bodies', 'emergency', 'other'] as const;
+export const contactGroups = [
+  'federation_offices',
+  'official_bodies',
+  'emergency',
+  'other',
+] as const;
 export type ContactGroup = (typeof contactGroups)[number];
 
 const groupSchema = z.enum(contactGroups, 'Choose a group');
@@ -35,6 +40,10 @@ export type ContactInput = z.infer<typeof contactInputSchema>;
 export function inDirectoryOrder(contacts: readonly Contact[]): Contact[] {
   return contacts
     .map((contact) => ({ contact, name: foldText(contact.name) }))
-    .sort((a, b) => a.contact.sort - b.contact.sort || Number(a.name > b.name) - Number(a.name < b.name))
+    .sort(
+      (a, b) =>
+        a.contact.sort - b.contact.sort ||
+        Number(a.name > b.name) - Number(a.name < b.name),
+    )
     .map(({ contact }) => contact);
 }

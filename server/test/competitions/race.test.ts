@@ -47,13 +47,11 @@ test.runIf(postgresUrl)(
         const phones = [first, second].map(({ url }) => new Client(url, token));
         if (index % 2) phones.reverse();
         const taps = await Promise.all(
-          phones
-            .slice(0, index % 3 === 0 ? 2 : 1)
-            .map((phone) =>
-              phone.send('POST', `/competitions/${id}/register`, {
-                category: 'Senior',
-              }),
-            ),
+          phones.slice(0, index % 3 === 0 ? 2 : 1).map((phone) =>
+            phone.send('POST', `/competitions/${id}/register`, {
+              category: 'Senior',
+            }),
+          ),
         );
         expect(taps.map(({ status }) => status).sort()).toEqual(
           [201, 409].slice(0, taps.length),

@@ -16,7 +16,11 @@ const earlierMail = [];
 const startServer = () => startServerProcess(['serve'], settings);
 
 beforeAll(async () => {
-  [cluster, bucket, mail] = await Promise.all([startCluster(), startBucket(), startMailServer()]);
+  [cluster, bucket, mail] = await Promise.all([
+    startCluster(),
+    startBucket(),
+    startMailServer(),
+  ]);
   settings = {
     DATABASE_URL: await createDatabase(cluster.url),
     S3_URL: bucket.url,
@@ -31,7 +35,11 @@ beforeAll(async () => {
 
 afterAll(async () => {
   await load?.stop();
-  await Promise.all([...(servers ?? []).map((server) => server.stop()), bucket?.remove(), mail?.stop()]);
+  await Promise.all([
+    ...(servers ?? []).map((server) => server.stop()),
+    bucket?.remove(),
+    mail?.stop(),
+  ]);
   cluster?.remove();
 });
 
@@ -48,7 +56,9 @@ test('a server is killed 50 times', async () => {
 test('PostgreSQL crashes: errors say so, and service returns by itself', async () => {
   cluster.control('stop', 'immediate');
   await load.untilRefused('503 database_unavailable');
-  expect((await new Client(servers[0].url).send('GET', '/health')).status).toBe(503);
+  expect((await new Client(servers[0].url).send('GET', '/health')).status).toBe(
+    503,
+  );
   cluster.control('start');
   await load.untilServing();
   cluster.control('restart');
@@ -65,10 +75,17 @@ test('the bucket stops: errors say so, and service returns by itself', async () 
 test('the mail server stops: sign-in says so, and reports are still taken', async () => {
   await mail.stop();
   earlierMail.push(...mail.inbox);
-  const { status, data } = await new Client(servers[0].url).send('POST', '/auth/code', { email: newEmail() });
+  const { status, data } = await new Client(servers[0].url).send(
+    'POST',
+    '/auth/code',
+    { email: newEmail() },
+  );
   expect([status, data.code]).toEqual([503, 'mail_unavailable']);
   const before = load.incidentCount();
-  await vi.waitFor(() => expect(load.incidentCount()).toBeGreaterThan(before), 60_000);
+  await vi.waitFor(
+    () => expect(load.incidentCount()).toBeGreaterThan(before),
+    60_000,
+  );
   mail = await startMailServer(mail.port);
   await signInByMail(servers[1].url, mail);
 });
@@ -83,9 +100,21 @@ test('clearing unused files takes a stray one, and nothing else in the bucket', 
   await bucket.client.headObject({ Bucket: 'federation', Key: 'not-ours.txt' });
 });
 
-test('no acknowledged write was lost, and no record points at a missing file', () => load.expectNothingLost());
+test('no acknowledged write was lost, and no record points at a missing file', () =>
+  load.expectNothingLost());
 
 test('staff were mailed about every report', async () => {
-  const reports = () => new Set([...earlierMail, ...mail.inbox].filter(({ to, subject }) => to === STAFF_EMAIL && !subject.includes('sign-in')).map(({ subject }) => subject));
-  await vi.waitFor(() => expect(reports().size).toBeGreaterThanOrEqual(load.incidentCount()), 180_000);
+  const reports = () =>
+    new Set(
+      [...earlierMail, ...mail.inbox]
+        .filter(
+          ({ to, subject }) =>
+            to === STAFF_EMAIL && !subject.includes('sign-in'),
+        )
+        .map(({ subject }) => subject),
+    );
+  await vi.waitFor(
+    () => expect(reports().size).toBeGreaterThanOrEqual(load.incidentCount()),
+    180_000,
+  );
 });

@@ -2,14 +2,30 @@ import { createHash, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
 import { expect, vi } from 'vitest';
-import { become, Client, accountOf, multipart, newEmail, STAFF_EMAIL } from '../../../testing/client';
+import {
+  become,
+  Client,
+  accountOf,
+  multipart,
+  newEmail,
+  STAFF_EMAIL,
+} from '../../../testing/client';
 import type { MailServer } from '../../../testing/mailServer';
 
-export async function signInByMail(url: string, mail: MailServer, email = newEmail()) {
+export async function signInByMail(
+  url: string,
+  mail: MailServer,
+  email = newEmail(),
+) {
   const guest = new Client(url);
   await guest.post('/auth/code', { email });
-  const { text } = mail.inbox.findLast(({ to, subject }) => to === email && subject.includes('sign-in'));
-  return accountOf(url, await guest.post('/auth/verify', { email, code: /\d{6}/.exec(text)[0] }));
+  const { text } = mail.inbox.findLast(
+    ({ to, subject }) => to === email && subject.includes('sign-in'),
+  );
+  return accountOf(
+    url,
+    await guest.post('/auth/verify', { email, code: /\d{6}/.exec(text)[0] }),
+  );
 }
 
 const MOST_ROUNDS = 5000;
@@ -19,12 +35,24 @@ export async function startMixedLoad(urls: () => string[], mail: MailServer) {
   const staff = await signInByMail(urls()[0], mail, STAFF_EMAIL);
   const members = [];
   for (let n = 0; n < 3; n += 1) {
-    const { token } = await become('member', await signInByMail(urls()[0], mail), staff);
+    const { token } = await become(
+      'member',
+      await signInByMail(urls()[0], mail),
+      staff,
+    );
     members.push({ token, records: new Map(), photos: new Map() });
   }
   const photo = await sharp({
-    create: { width: 200, height: 150, channels: 3, background: 'green', noise: { type: 'gaussian', mean: 128, sigma: 40 } },
-  }).jpeg().toBuffer();
+    create: {
+      width: 200,
+      height: 150,
+      channels: 3,
+      background: 'green',
+      noise: { type: 'gaussian', mean: 128, sigma: 40 },
+    },
+  })
+    .jpeg()
+    .toBuffer();
   const refusals = new Set<string>();
   let turn = 0;
   let photosSaved = 0;
@@ -32,7 +60,9 @@ export async function startMixedLoad(urls: () => string[], mail: MailServer) {
 
   async function send(member, method, path, body?) {
     const client = new Client(urls()[turn++ % urls().length], member.token);
-    const { status, data } = await client.send(method, path, body, { timeout: 60_000 });
+    const { status, data } = await client.send(method, path, body, {
+      timeout: 60_000,
+    });
     if (status < 300) return data;
     refusals.add(`${status} ${data.code}`);
     throw new Error(data.code);
@@ -43,11 +73,23 @@ export async function startMixedLoad(urls: () => string[], mail: MailServer) {
     const [path, fields] =
       round % 4
         ? ['/markers', { type: 'feeder', name: `Feeder ${round}` }]
-        : ['/incidents', { category: 'other', description: `A fallen tree, number ${round}`, photo_ids: [photoId] }];
+        : [
+            '/incidents',
+            {
+              category: 'other',
+              description: `A fallen tree, number ${round}`,
+              photo_ids: [photoId],
+            },
+          ];
     await send(member, 'POST', path, { id, lat: 42.8, lon: -1.45, ...fields });
     member.records.set(id, path);
     await send(member, 'GET', '/events');
-    const stored = await send(member, 'POST', `${path}/${id}/photos`, multipart({ id: photoId }, { bytes: photo }));
+    const stored = await send(
+      member,
+      'POST',
+      `${path}/${id}/photos`,
+      multipart({ id: photoId }, { bytes: photo }),
+    );
     member.photos.set(stored.path, stored.sha256);
     photosSaved += 1;
   }
@@ -68,30 +110,51 @@ export async function startMixedLoad(urls: () => string[], mail: MailServer) {
   return {
     refusals,
     stop,
-    incidentCount: () => members.flatMap(({ records }) => [...records.values()]).filter((path) => path === '/incidents').length,
+    incidentCount: () =>
+      members
+        .flatMap(({ records }) => [...records.values()])
+        .filter((path) => path === '/incidents').length,
     /** Waits until whole records, photo included, are being saved again. */
     async untilServing() {
       const before = photosSaved;
-      await vi.waitFor(() => expect(photosSaved).toBeGreaterThan(before + members.length), 90_000);
+      await vi.waitFor(
+        () => expect(photosSaved).toBeGreaterThan(before + members.length),
+        90_000,
+      );
     },
-    untilRefused: (refusal: string) => vi.waitFor(() => expect([...refusals]).toContain(refusal), 90_000),
+    untilRefused: (refusal: string) =>
+      vi.waitFor(() => expect([...refusals]).toContain(refusal), 90_000),
     /** Every acknowledged record and photo is there, and no record names a missing file. */
     async expectNothingLost() {
       await stop();
       for (const { token, records, photos } of members) {
         const client = new Client(urls()[0], token);
-        const stored = [...(await client.list('/markers')), ...(await client.list('/incidents'))];
+        const stored = [
+          ...(await client.list('/markers')),
+          ...(await client.list('/incidents')),
+        ];
         const ids = new Set(stored.map(({ id }) => id));
         expect(records.size).toBeGreaterThan(0);
         expect([...records.keys()].filter((id) => !ids.has(id))).toEqual([]);
         const hashes = new Map();
         for (const path of stored.flatMap(({ photo_paths }) => photo_paths)) {
-          hashes.set(path, createHash('sha256').update(await client.bytes(path)).digest('hex'));
+          hashes.set(
+            path,
+            createHash('sha256')
+              .update(await client.bytes(path))
+              .digest('hex'),
+          );
           await client.bytes(`${path}/thumbnail`);
         }
-        expect([...photos].filter(([path, sha256]) => hashes.get(path) !== sha256)).toEqual([]);
+        expect(
+          [...photos].filter(([path, sha256]) => hashes.get(path) !== sha256),
+        ).toEqual([]);
       }
-      expect([...refusals].filter((refusal) => !/^503 \w+_unavailable$/.test(refusal))).toEqual([]);
+      expect(
+        [...refusals].filter(
+          (refusal) => !/^503 \w+_unavailable$/.test(refusal),
+        ),
+      ).toEqual([]);
     },
   };
 }

@@ -33,8 +33,7 @@ export async function loadTable<Value>(
     readValue<number>(stampOf(key)),
   ]);
   const table =
-    row ??
-    (JSON.parse((await readText(fileOf(key))) ?? 'null') as typeof row);
+    row ?? (JSON.parse((await readText(fileOf(key))) ?? 'null') as typeof row);
   return table && { ...table, fetched_at: checkedAt ?? table.fetched_at };
 }
 

@@ -46,7 +46,8 @@ export function revise(
       eraseUploads(accountId, removed),
     ];
     if (saved.length > 0) dispatch(uploadsSaved(saved));
-    if (removed.length > 0) dispatch(uploadsRemoved(removed.map(({ id }) => id)));
+    if (removed.length > 0)
+      dispatch(uploadsRemoved(removed.map(({ id }) => id)));
     await Promise.all(writes.map(bestEffort));
   };
 }

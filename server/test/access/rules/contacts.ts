@@ -1,11 +1,17 @@
 import { defineRules, EVERYONE, STAFF } from '../rules';
 
-const body = () => ({ name: 'Emergency', group: 'emergency', phone_e164: '112' });
+const body = () => ({
+  name: 'Emergency',
+  group: 'emergency',
+  phone_e164: '112',
+});
 const path = ({ id }) => `/contacts/${id}`;
 
 export default defineRules({
   seed: ({ staff }) => staff.post('/contacts', body()),
-  tables: { contacts: { read: EVERYONE, insert: STAFF, update: STAFF, delete: STAFF } },
+  tables: {
+    contacts: { read: EVERYONE, insert: STAFF, update: STAFF, delete: STAFF },
+  },
   routes: {
     'GET /contacts': EVERYONE,
     'POST /contacts': { allow: STAFF, path: () => '/contacts', body },

@@ -1,11 +1,18 @@
 import { defineRules, EVERYONE, STAFF } from '../rules';
 
-const body = () => ({ title: 'Assembly', category: 'meeting', starts_at: '2030-05-04T10:00:00Z', ends_at: '2030-05-04T12:00:00Z' });
+const body = () => ({
+  title: 'Assembly',
+  category: 'meeting',
+  starts_at: '2030-05-04T10:00:00Z',
+  ends_at: '2030-05-04T12:00:00Z',
+});
 const path = ({ id }) => `/events/${id}`;
 
 export default defineRules({
   seed: ({ staff }) => staff.post('/events', body()),
-  tables: { events: { read: EVERYONE, insert: STAFF, update: STAFF, delete: STAFF } },
+  tables: {
+    events: { read: EVERYONE, insert: STAFF, update: STAFF, delete: STAFF },
+  },
   routes: {
     'GET /events': EVERYONE,
     'POST /events': { allow: STAFF, path: () => '/events', body },
