@@ -15,6 +15,7 @@ export { IconTile } from './IconTile';
 export { KeyboardAware } from './KeyboardAware';
 export { KitProvider } from './KitProvider';
 export { List, SectionTitle, type Section } from './List';
+export { ListCell } from './List/ListCell';
 export { Logo } from './Logo';
 export { Divider, MenuRow } from './MenuRow';
 export { Notice } from './Notice';

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import {
   Chips,
   EmptyState,
+  ListCell,
   Row,
   Sheet,
   Text,
@@ -104,6 +105,7 @@ function Entries({
         />
       </View>
       <FlashList
+        CellRendererComponent={ListCell}
         key={tab}
         data={entries}
         renderItem={renderEntry}

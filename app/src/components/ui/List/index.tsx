@@ -6,6 +6,7 @@ import { Placeholder } from '../ErrorState';
 import { Page, pullToRefresh, type PageProps } from '../Screen/Page';
 import { styles as pageStyles } from '../Screen/styles';
 import { Text } from '../Text';
+import { ListCell } from './ListCell';
 import { styles } from './styles';
 
 export interface Section<Item> {
@@ -76,6 +77,7 @@ export function List<Item>({
   return (
     <Page {...page}>
       <FlashList
+        CellRendererComponent={ListCell}
         testID={testID}
         data={lines}
         extraData={extraData}
