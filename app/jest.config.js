@@ -38,6 +38,7 @@ function project(platform) {
       [SOURCE]: [transformer, { ...options, configFile }],
     },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
+    testEnvironment: '<rootDir>/__tests__/support/environment.ts',
     resolver: '<rootDir>/__tests__/support/resolver.js',
     setupFiles: [
       ...preset.setupFiles,
@@ -49,8 +50,6 @@ function project(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(project),
-  globalSetup: '<rootDir>/__tests__/support/startServers.ts',
-  globalTeardown: '<rootDir>/__tests__/support/stopServers.ts',
   maxWorkers: Math.min(4, availableParallelism()),
   // On a cold cache the first test of a worker also compiles the app.
   testTimeout: 300_000,

@@ -8,10 +8,8 @@ import {
 
 export type { Account };
 
-/** This worker's stand-in, with the demo data. Other test files have used it before. */
-export const serverUrl = (process.env.STAND_IN_URLS ?? '').split(' ')[
-  Number(process.env.JEST_WORKER_ID) - 1
-] as string;
+/** This file's own stand-in, with the demo data. */
+export const serverUrl = process.env.STAND_IN_URL as string;
 
 /** These calls go round the fake phone, so they work while it is offline. */
 export const guest = new Client(serverUrl);

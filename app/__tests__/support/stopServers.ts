@@ -1,3 +1,0 @@
-export default async function stopServers() {
-  await Promise.all(standIns.map((server) => server.stop()));
-}
