@@ -28,16 +28,12 @@ export async function startMailServer(port = 0): Promise<MailServer> {
           ? new Error('No such mailbox')
           : undefined,
       ),
-    async onData(stream, { envelope }, done) {
-      const { subject = '', text = '' } = await simpleParser(stream);
-      inbox.push(
-        ...envelope.rcptTo.map(({ address }) => ({
-          to: address,
-          subject,
-          text,
-        })),
-      );
-      done();
+    onData(stream, { envelope }, done) {
+      simpleParser(stream).then(({ subject = '', text = '' }) => {
+        for (const { address } of envelope.rcptTo)
+          inbox.push({ to: address, subject, text });
+        done();
+      }, done);
     },
   });
   // A client that is killed in mid-message is no fault of the test.
