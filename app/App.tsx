@@ -6,11 +6,14 @@ import {
 } from 'react-native-safe-area-context';
 import { KitProvider } from './src/components/ui';
 import { DataProvider } from './src/context';
-import { keepFilesOutOfBackups } from './src/helpers/backups';
-import { reportCrash, startCrashReports } from './src/helpers/crashReports';
+import { keepFilesOutOfBackups } from './src/helpers/storage/backups';
+import {
+  reportCrash,
+  startCrashReports,
+} from './src/helpers/crashes/crashReports';
 import { Gate } from './src/navigations/Gate';
-import { ProblemScreen } from './src/screens/ProblemScreen';
-import { CrashBoundary } from './src/screens/ProblemScreen/CrashBoundary';
+import { ProblemScreen } from './src/screens/crashes/ProblemScreen';
+import { CrashBoundary } from './src/screens/crashes/ProblemScreen/CrashBoundary';
 
 startCrashReports();
 keepFilesOutOfBackups().catch(reportCrash);

@@ -1,17 +1,17 @@
 // Phones draw map pins from ready images. Run this after changing the artwork in PinSymbol.
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
-import { placeArtwork } from '../app/src/components/PinSymbol/artwork';
+import { placeArtwork } from '../app/src/components/map/PinSymbol/artwork';
 import {
   CLUSTER_STEPS,
   pinName,
   pinSvg,
-} from '../app/src/components/PinSymbol/drawing';
+} from '../app/src/components/map/PinSymbol/drawing';
 import type { PinLook, PlaceSymbol } from '../app/src/constants/mapPins';
 
 const FOLDER = new URL('../app/assets/pins/', import.meta.url);
 const LIST = new URL(
-  '../app/src/components/MapView/pinImages.ts',
+  '../app/src/components/map/MapView/pinImages.ts',
   import.meta.url,
 );
 const SCALE = 3;

@@ -1,4 +1,4 @@
 export { startRuntime } from '../../app/src/context/runtime';
-export { writeFile } from '../../app/src/helpers/files';
-export { unsentPhotoPath } from '../../app/src/helpers/storagePaths';
+export { writeFile } from '../../app/src/helpers/storage/files';
+export { unsentPhotoPath } from '../../app/src/helpers/storage/storagePaths';
 export { enqueue } from '../../app/src/sagas/uploads';

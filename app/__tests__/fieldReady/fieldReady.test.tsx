@@ -9,7 +9,7 @@ import { startStandIn } from '../../../testing/standIn';
 import { disk } from '../../__mocks__/device/disk';
 import { gps } from '../../__mocks__/device/gps';
 import { network } from '../../__mocks__/device/network';
-import { rememberChoice } from '../../src/api/groundChoice';
+import { rememberChoice } from '../../src/api/resources/grounds/choice';
 import { press } from '../support/forms';
 import { fillIn, postMarker, postPhoto, save, startOn } from '../markers/steps';
 import { goOffline, open, reopenApp } from '../support/app';

@@ -6,9 +6,12 @@ import { applyRegister, stageRegister } from '../../../testing/register';
 import { disk } from '../../__mocks__/device/disk';
 import { gps } from '../../__mocks__/device/gps';
 import { network } from '../../__mocks__/device/network';
-import { readStoredGround, rememberChoice } from '../../src/api/groundChoice';
-import { useChosenGround } from '../../src/hooks/useChosenGround';
-import { useGroundReadiness } from '../../src/hooks/useGroundReadiness';
+import {
+  readStoredGround,
+  rememberChoice,
+} from '../../src/api/resources/grounds/choice';
+import { useChosenGround } from '../../src/hooks/grounds/useChosenGround';
+import { useGroundReadiness } from '../../src/hooks/grounds/useGroundReadiness';
 import {
   goOffline,
   goOnline,

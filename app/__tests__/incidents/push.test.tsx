@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { disk } from '../../__mocks__/device/disk';
 import { tray } from '../../__mocks__/device/tray';
-import { LocalPushService } from '../../src/api/push';
+import { LocalPushService } from '../../src/api/resources/notifications';
 import { renderApp, renderPart, reopenApp, restartApp } from '../support/app';
 import { press } from '../support/forms';
 import { persona, staff } from '../support/server';

@@ -4,7 +4,7 @@ import { camera } from '../../__mocks__/device/camera';
 import { disk } from '../../__mocks__/device/disk';
 import { gps } from '../../__mocks__/device/gps';
 import { network } from '../../__mocks__/device/network';
-import { navigationRef } from '../../src/helpers/navigation';
+import { navigationRef } from '../../src/helpers/ui/navigation';
 import { dragPin, pinLabels, pressMap, walkTo } from '../map/gestures';
 import {
   goOffline,

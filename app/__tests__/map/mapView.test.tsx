@@ -3,10 +3,10 @@ import { dirname, join } from 'node:path';
 import { act, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { type MapPin, MapView } from '../../src/components/MapView';
-import { pinImages } from '../../src/components/MapView/pinImages';
-import { placeArtwork } from '../../src/components/PinSymbol/artwork';
-import { pinName } from '../../src/components/PinSymbol/drawing';
+import { type MapPin, MapView } from '../../src/components/map/MapView';
+import { pinImages } from '../../src/components/map/MapView/pinImages';
+import { placeArtwork } from '../../src/components/map/PinSymbol/artwork';
+import { pinName } from '../../src/components/map/PinSymbol/drawing';
 import { renderPart } from '../support/app';
 import { pinLabels, pressMap, pressPin } from './gestures';
 

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { writeValue } from '../../src/helpers/storage';
+import { writeValue } from '../../src/helpers/storage/keyValues';
 import { open, renderApp } from '../support/app';
 import type { Account } from '../support/server';
 

@@ -6,7 +6,7 @@ import {
   currentLocation,
   requestLocation,
   subscribeToLocation,
-} from '../../src/helpers/positionWatcher';
+} from '../../src/helpers/position/positionWatcher';
 
 const HERE = { lat: 42.8, lon: -1.45 };
 const east = (metres: number) => offsetPoint(HERE, metres, 0);

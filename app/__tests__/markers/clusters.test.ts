@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { MOST_PINS, PinClusters } from '../../src/helpers/PinClusters';
+import { MOST_PINS, PinClusters } from '../../src/helpers/map/PinClusters';
 
 const pinAt = ([lat, lon], at) => ({
   id: `m${at}`,

@@ -1,6 +1,6 @@
 import { appState } from '../../__mocks__/device/appState';
 import { display } from '../../__mocks__/device/display';
-import { holdScreenBright } from '../../src/helpers/brightScreen';
+import { holdScreenBright } from '../../src/helpers/offers/brightScreen';
 
 async function brightnessAfter(change: () => void): Promise<number> {
   change();

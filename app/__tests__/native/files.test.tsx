@@ -9,10 +9,10 @@ import { streams } from '../../__mocks__/expo/fetch';
 import { notBackedUp } from '../../__mocks__/react-native-blob-util';
 import { network } from '../../__mocks__/device/network';
 import '../../App';
-import { downloadFile } from '../../src/api/download';
-import { PdfView } from '../../src/components/PdfView';
-import { copyIn, readBytes, writeFile } from '../../src/helpers/files';
-import { shareFile } from '../../src/helpers/shareFile';
+import { downloadFile } from '../../src/api/transport/download';
+import { PdfView } from '../../src/components/documents/PdfView';
+import { copyIn, readBytes, writeFile } from '../../src/helpers/storage/files';
+import { shareFile } from '../../src/helpers/files/shareFile';
 import { staff } from '../support/server';
 
 test("the app's files stay out of iCloud's backup", () => {

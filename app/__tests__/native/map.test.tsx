@@ -8,8 +8,8 @@ import { act, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { appState } from '../../__mocks__/device/appState';
 import { mapLog } from '../../__mocks__/react-native-maps';
-import { MapView } from '../../src/components/MapView';
-import { joinRings } from '../../src/components/MapView/joinRings';
+import { MapView } from '../../src/components/map/MapView';
+import { joinRings } from '../../src/components/map/MapView/joinRings';
 import { renderPart, reopenApp } from '../support/app';
 import { panMapTo, pinLabels, shownMap } from '../map/gestures';
 

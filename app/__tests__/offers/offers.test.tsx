@@ -4,9 +4,9 @@ import { appState } from '../../__mocks__/device/appState';
 import { display } from '../../__mocks__/device/display';
 import { handover } from '../../__mocks__/device/handover';
 import { CAPTIVE_PORTAL, network } from '../../__mocks__/device/network';
-import { QrCode } from '../../src/components/ScanCodes';
-import { accountFolder } from '../../src/helpers/storagePaths';
-import { listFiles } from '../../src/helpers/files';
+import { QrCode } from '../../src/components/offers/ScanCodes';
+import { accountFolder } from '../../src/helpers/storage/storagePaths';
+import { listFiles } from '../../src/helpers/storage/files';
 import {
   goOffline,
   open,

@@ -12,8 +12,11 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { Text } from 'react-native';
 import { disk } from '../../__mocks__/device/disk';
-import { reportCrash, startCrashReports } from '../../src/helpers/crashReports';
-import { CrashBoundary } from '../../src/screens/ProblemScreen/CrashBoundary';
+import {
+  reportCrash,
+  startCrashReports,
+} from '../../src/helpers/crashes/crashReports';
+import { CrashBoundary } from '../../src/screens/crashes/ProblemScreen/CrashBoundary';
 
 const PRIVATE = {
   nationalId: '12345678Z',

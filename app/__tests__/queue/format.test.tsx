@@ -6,7 +6,7 @@ import { disk, parentOf } from '../../__mocks__/device/disk';
 import { keychain } from '../../__mocks__/device/keychain';
 import { network } from '../../__mocks__/device/network';
 import App from '../../App';
-import { STORAGE_FORMAT } from '../../src/helpers/storageFormat';
+import { STORAGE_FORMAT } from '../../src/helpers/storage/storageFormat';
 import { goOffline, goOnline, renderPart } from '../support/app';
 import { press } from '../support/forms';
 import { persona, type Account } from '../support/server';

@@ -1,12 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { Text } from 'react-native';
-import { markerList } from '../../src/api/markers';
-import { unsentLabel } from '../../src/components/UnsentStatus';
+import { markerList } from '../../src/api/resources/markers';
+import { unsentLabel } from '../../src/components/queue/UnsentStatus';
 import { useSession, type SessionValue } from '../../src/context';
-import { writeFile } from '../../src/helpers/files';
-import { unsentPhotoPath } from '../../src/helpers/storagePaths';
-import { useCachedList } from '../../src/hooks/useCached';
+import { writeFile } from '../../src/helpers/storage/files';
+import { unsentPhotoPath } from '../../src/helpers/storage/storagePaths';
+import { useCachedList } from '../../src/hooks/data/useCached';
 import {
   useQueue,
   useQueueLoaded,
@@ -14,7 +14,7 @@ import {
   useWithUnsent,
   type QueueActions,
   type Write,
-} from '../../src/hooks/useUnsent';
+} from '../../src/hooks/queue/useUnsent';
 import { renderPart } from '../support/app';
 import { persona, type Account } from '../support/server';
 

@@ -7,10 +7,14 @@ import {
 } from '../../__mocks__/@react-native-async-storage/async-storage';
 import { disk } from '../../__mocks__/device/disk';
 import { CAPTIVE_PORTAL, network } from '../../__mocks__/device/network';
-import { writeDraft } from '../../src/api/drafts';
-import { refreshPaths } from '../../src/api/queryClient';
-import { readText, removeFile, writeFile } from '../../src/helpers/files';
-import { unsentPhotoPath } from '../../src/helpers/storagePaths';
+import { writeDraft } from '../../src/api/storage/drafts';
+import { refreshPaths } from '../../src/api/storage/queryClient';
+import {
+  readText,
+  removeFile,
+  writeFile,
+} from '../../src/helpers/storage/files';
+import { unsentPhotoPath } from '../../src/helpers/storage/storagePaths';
 import { goOffline, goOnline, reopenApp, restartApp } from '../support/app';
 import {
   app,

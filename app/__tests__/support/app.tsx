@@ -7,13 +7,13 @@ import { network, type ConnectionType } from '../../__mocks__/device/network';
 import App from '../../App';
 import { KitProvider } from '../../src/components/ui';
 import { DataProvider } from '../../src/context';
-import { saveToken } from '../../src/helpers/keychain';
+import { saveToken } from '../../src/helpers/storage/keychain';
 import {
   navigationRef,
   openScreen,
   type ScreenName,
-} from '../../src/helpers/navigation';
-import { writeValue } from '../../src/helpers/storage';
+} from '../../src/helpers/ui/navigation';
+import { writeValue } from '../../src/helpers/storage/keyValues';
 
 interface Start {
   /** Who is signed in on the phone. By default, whoever was. */

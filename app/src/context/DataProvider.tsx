@@ -7,7 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
-import { queryClient } from '../api/queryClient';
+import { queryClient } from '../api/storage/queryClient';
 import { FederationProvider } from './federation';
 import { startRuntime, type Runtime, type StorageProblem } from './runtime';
 import { SessionProvider } from './session';

@@ -10,9 +10,9 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { heldQuery, refreshQuery } from '../api/cache/localCache';
-import { clockChecked, serverNow } from '../api/contact';
-import { federationRecord } from '../api/federation';
+import { heldQuery, refreshQuery } from '../api/storage/cache/localCache';
+import { clockChecked, serverNow } from '../api/transport/serverClock';
+import { federationRecord } from '../api/resources/federation';
 import { watchForeground } from '../helpers/foreground';
 import { strings } from '../i18n';
 

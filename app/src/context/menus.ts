@@ -1,7 +1,7 @@
 import type { Access } from '@hunting/core/api';
 import { createContext } from 'react';
 import type { IconName } from '../constants/icons';
-import type { ScreenName } from '../helpers/navigation';
+import type { ScreenName } from '../helpers/ui/navigation';
 
 export interface MenuEntry {
   screen: ScreenName;

@@ -1,15 +1,19 @@
 import { focusManager } from '@tanstack/react-query';
-import { readCached } from '../api/cache';
-import { repeatFailedRefreshes } from '../api/cache/localCache';
-import { contactRestored, loadServerClock } from '../api/contact';
-import { accessDenied, actAs, tokenRejected } from '../api/credentials';
-import { federationRecord } from '../api/federation';
-import { queryClient, SERVER } from '../api/queryClient';
+import { readCached } from '../api/storage/cache';
+import { repeatFailedRefreshes } from '../api/storage/cache/localCache';
+import { contactRestored, loadServerClock } from '../api/transport/serverClock';
+import {
+  accessDenied,
+  actAs,
+  tokenRejected,
+} from '../api/transport/credentials';
+import { federationRecord } from '../api/resources/federation';
+import { queryClient, SERVER } from '../api/storage/queryClient';
 import { bestEffort } from '../helpers/bestEffort';
-import { watchConnectivity } from '../helpers/connectivity';
+import { watchConnectivity } from '../helpers/network/connectivity';
 import { watchForeground } from '../helpers/foreground';
-import { watchOtherTabs } from '../helpers/otherTabs';
-import { claimStorage } from '../helpers/storageFormat';
+import { watchOtherTabs } from '../helpers/storage/otherTabs';
+import { claimStorage } from '../helpers/storage/storageFormat';
 import { connectivityChanged, resumed } from '../reducers/device';
 import { startStore, type AppStore } from '../sagas/store';
 import { SessionKeeper } from './sessionKeeper';

@@ -4,16 +4,20 @@ import {
   fetchProfile,
   revokeToken,
   verifyCode,
-} from '../api/accounts';
-import { writeInTurn } from '../api/cache/localCache';
-import { actAs, authHeaders } from '../api/credentials';
-import { queryClient } from '../api/queryClient';
+} from '../api/resources/accounts';
+import { writeInTurn } from '../api/storage/cache/localCache';
+import { actAs, authHeaders } from '../api/transport/credentials';
+import { queryClient } from '../api/storage/queryClient';
 import { bestEffort } from '../helpers/bestEffort';
-import { eraseFolder } from '../helpers/eraseFolder';
-import { eraseToken, saveToken } from '../helpers/keychain';
+import { eraseFolder } from '../helpers/storage/eraseFolder';
+import { eraseToken, saveToken } from '../helpers/storage/keychain';
 import { createSignal } from '../helpers/signal';
-import { readValue, removeValues, writeValue } from '../helpers/storage';
-import { accountFolder, unsentFolder } from '../helpers/storagePaths';
+import {
+  readValue,
+  removeValues,
+  writeValue,
+} from '../helpers/storage/keyValues';
+import { accountFolder, unsentFolder } from '../helpers/storage/storagePaths';
 import { strings } from '../i18n';
 import { accountChanged, resumed } from '../reducers/device';
 import type { AppDispatch } from '../sagas/store';

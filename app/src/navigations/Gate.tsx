@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useSession } from '../context';
-import { usePreference } from '../hooks/usePreference';
-import { welcomeSeen } from '../screens/WelcomeScreen';
+import { usePreference } from '../hooks/data/usePreference';
+import { welcomeSeen } from '../screens/accounts/WelcomeScreen';
 import { Navigation } from '.';
 
 /** Waits for the device's stored state, never for the network, and lets guests in. */

@@ -5,9 +5,9 @@ import {
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AccessGate } from '../components/AccessGate';
+import { AccessGate } from '../components/accounts/AccessGate';
 import { Header } from '../components/ui';
-import type { ParamList, TabName } from '../helpers/navigation';
+import type { ParamList, TabName } from '../helpers/ui/navigation';
 import { accessOf, screensOfTab } from './screens';
 
 const Stack = createNativeStackNavigator<ParamList>();

@@ -5,7 +5,7 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { Platform } from 'react-native';
-import { TAB_NAMES } from '../helpers/navigation';
+import { TAB_NAMES } from '../helpers/ui/navigation';
 import { screensOfTab } from './screens';
 
 type RootParams = {

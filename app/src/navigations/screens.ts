@@ -3,7 +3,7 @@ import {
   TAB_NAMES,
   type ScreenName,
   type TabName,
-} from '../helpers/navigation';
+} from '../helpers/ui/navigation';
 import { features } from './routes';
 import type { ScreenEntry } from './types';
 

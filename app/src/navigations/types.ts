@@ -1,7 +1,7 @@
 import type { Access } from '@hunting/core/api';
 import type { ComponentType } from 'react';
 import type { MenuEntry } from '../context/menus';
-import type { ScreenName, ScreenProps } from '../helpers/navigation';
+import type { ScreenName, ScreenProps } from '../helpers/ui/navigation';
 
 export interface ScreenEntry<Name extends ScreenName = ScreenName> {
   component: ComponentType<ScreenProps<Name>>;

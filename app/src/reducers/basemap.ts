@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { SavedMap } from '../api/savedMaps';
+import type { SavedMap } from '../api/resources/basemap/savedMaps';
 import { accountChanged } from './device';
 
 export interface BasemapState {

@@ -3,7 +3,7 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import type { Connectivity } from '../helpers/connectivity';
+import type { Connectivity } from '../helpers/network/connectivity';
 
 /** At start, at sign-in and at sign-out (null). A slice resets an account's state on it. */
 export const accountChanged = createAction<string | null>('accountChanged');

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { DownloadFile, DownloadProblem } from '../api/download';
+import type { DownloadFile, DownloadProblem } from '../api/transport/download';
 import { accountChanged, type DeviceState } from './device';
 
 export type { DownloadFile, DownloadProblem };

@@ -3,7 +3,7 @@ import { basemapReducer } from './basemap';
 import { deviceSlice } from './device';
 import { downloadsReducer } from './downloads';
 import { markersReducer } from './markers';
-import { regulationsReducer } from './regulations';
+import { regulationsReducer } from './documents';
 import { uploadsSlice } from './uploads';
 
 export const appReducer = combineReducers({

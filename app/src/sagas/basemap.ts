@@ -6,10 +6,10 @@ import {
   select,
   takeLatest,
 } from 'typed-redux-saga';
-import { basemapStatus, fetchTilePacks } from '../api/basemap';
-import { refreshCached } from '../api/cache';
-import { ApiFailure } from '../api/client';
-import { savePreference } from '../api/preferences';
+import { basemapStatus, fetchTilePacks } from '../api/resources/basemap';
+import { refreshCached } from '../api/storage/cache';
+import { ApiFailure } from '../api/transport/client';
+import { savePreference } from '../api/storage/preferences';
 import {
   basemapFolder,
   finishManifest,
@@ -21,7 +21,7 @@ import {
   tileFolder,
   unpackInto,
   writeManifest,
-} from '../api/savedMaps';
+} from '../api/resources/basemap/savedMaps';
 import { unwantedMapsPreference } from '../constants/mapPreferences';
 import { bestEffort } from '../helpers/bestEffort';
 import type { AppState } from '../reducers';

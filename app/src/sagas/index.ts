@@ -1,7 +1,7 @@
 import { basemapSaga } from './basemap';
 import { downloadsSaga } from './downloads';
 import { newsSaga } from './news';
-import { regulationsSaga } from './regulations';
+import { regulationsSaga } from './documents';
 import { uploadsSaga } from './uploads';
 
 export const featureSagas: (() => Generator)[] = [

@@ -9,8 +9,8 @@ import {
   takeEvery,
   type SagaGenerator,
 } from 'typed-redux-saga';
-import { sendNewsReads, UNSENT_READS } from '../api/news';
-import { savePreference } from '../api/preferences';
+import { sendNewsReads, UNSENT_READS } from '../api/resources/news';
+import { savePreference } from '../api/storage/preferences';
 import { bestEffort } from '../helpers/bestEffort';
 import type { AppState } from '../reducers';
 import { accountChanged, resumed } from '../reducers/device';

@@ -6,7 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 import createSagaMiddleware from 'redux-saga';
 import { featureSagas } from '.';
-import { reportCrash } from '../helpers/crashReports';
+import { reportCrash } from '../helpers/crashes/crashReports';
 import { appReducer, type AppState } from '../reducers';
 
 export type AppDispatch = ThunkDispatch<AppState, undefined, UnknownAction>;

@@ -1,9 +1,9 @@
 import type { Access } from '@hunting/core/api';
 import pg from 'pg';
 import sql, { type Sql } from 'sql-template-tag';
-import { UnavailableError } from '../http/ApiError';
+import { UnavailableError } from '../errors/ApiError';
 import { runBatch } from './Batch';
-import type { Engine } from './engine';
+import type { Engine } from './poolEngine';
 import { Queries, type Session } from './Queries';
 
 export class Database {

@@ -1,6 +1,6 @@
 import sql, { type Sql } from 'sql-template-tag';
-import { notFound } from '../http/ApiError';
-import { RawJson } from '../http/RawJson';
+import { notFound } from '../errors/ApiError';
+import { RawJson } from './RawJson';
 import type { Row } from './Batch';
 
 /**

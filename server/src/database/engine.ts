@@ -1,25 +1,6 @@
 import { join } from 'node:path';
-import pg from 'pg';
 import type { Settings } from '../settings';
-
-export interface Engine {
-  pool: pg.Pool;
-  hasLost(client: pg.Client): boolean;
-  close(): Promise<void>;
-}
-
-export function poolEngine(config: pg.PoolConfig): Engine {
-  const pool = new pg.Pool(config);
-  const lost = new WeakSet<pg.Client>();
-  // The pool replaces a lost connection; without listeners its error would end the process.
-  pool.on('connect', (client) => client.on('error', () => lost.add(client)));
-  pool.on('error', () => {});
-  return {
-    pool,
-    hasLost: (client) => lost.has(client),
-    close: () => pool.end(),
-  };
-}
+import { type Engine, poolEngine } from './poolEngine';
 
 export async function openEngine(settings: Settings): Promise<Engine> {
   if (settings.DATABASE_URL) {

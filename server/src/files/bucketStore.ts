@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import { paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
-import { UnavailableError } from '../http/ApiError';
+import { UnavailableError } from '../errors/ApiError';
 import type { FileStore } from './FileStore';
 
 // The SDK is pinned to a release that supports Node.js 20; its notice would break the JSON log.

@@ -2,7 +2,7 @@ import formbody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 import type { Services } from '../services';
-import { notFound } from './ApiError';
+import { notFound } from '../errors/ApiError';
 import { mountRoute } from './mountRoute';
 import type { Route } from './route';
 import { toApiError } from './toApiError';

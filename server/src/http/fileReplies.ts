@@ -3,7 +3,7 @@ import contentDisposition from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import parseRange from 'range-parser';
 import type { ByteRange } from '../files';
-import { ApiError } from './ApiError';
+import { ApiError } from '../errors/ApiError';
 import { isUnchanged } from './jsonReply';
 import type { RouteContext } from './route';
 

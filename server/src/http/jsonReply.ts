@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { RawJson } from './RawJson';
+import { RawJson } from '../database/RawJson';
 
 const compress = promisify(gzip);
 const WORTH_COMPRESSING = 4096;

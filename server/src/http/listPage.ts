@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { empty, join, type Queries, raw, type Sql, sql } from '../database';
-import { invalidInput } from './ApiError';
+import { invalidInput } from '../errors/ApiError';
 import { tagOf } from './jsonReply';
-import { RawJson } from './RawJson';
+import { RawJson } from '../database/RawJson';
 
 export interface Listing {
   /** Gives the items' fields, with no `order by` or `limit`. */

@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type * as z from 'zod';
 import type { Services } from '../services';
-import { invalidInput } from './ApiError';
+import { invalidInput } from '../errors/ApiError';
 import { jsonReply } from './jsonReply';
 import { withUpload } from './readUpload';
 import type { Route, RouteContext, Upload } from './route';

@@ -4,7 +4,7 @@ import { pipeline } from 'node:stream/promises';
 import { MEGABYTE } from '@hunting/core/limits';
 import type { FastifyRequest } from 'fastify';
 import { newSpoolPath } from '../files/spool';
-import { ApiError, invalidInput } from './ApiError';
+import { ApiError, invalidInput } from '../errors/ApiError';
 import type { Upload, UploadRule } from './route';
 
 const ROOM_FOR_FIELDS = 64 * 1024;

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { ApiError, invalidInput, UnavailableError } from './ApiError';
+import { ApiError, invalidInput, UnavailableError } from '../errors/ApiError';
 
 function fromDatabase(error: pg.DatabaseError): ApiError | undefined {
   const code = error.code ?? '';

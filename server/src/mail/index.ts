@@ -1,5 +1,5 @@
 import nodemailer from 'nodemailer';
-import { invalidInput, UnavailableError } from '../http/ApiError';
+import { invalidInput, UnavailableError } from '../errors/ApiError';
 import type { Settings } from '../settings';
 
 export interface Mailer {

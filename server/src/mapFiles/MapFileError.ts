@@ -1,4 +1,4 @@
-import { ApiError } from '../http/ApiError';
+import { ApiError } from '../errors/ApiError';
 
 const STATUSES = {
   unreadable_map_file: 422,

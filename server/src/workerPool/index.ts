@@ -2,7 +2,7 @@ import { fork } from 'node:child_process';
 import { setPriority } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import pLimit from 'p-limit';
-import { ApiError } from '../http/ApiError';
+import { ApiError } from '../errors/ApiError';
 import { codeFolder, runsFromSource } from '../paths';
 import type { TaskMessage, TaskOrder } from './messages';
 

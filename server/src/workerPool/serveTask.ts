@@ -1,6 +1,6 @@
 import { Worker } from 'node:worker_threads';
 import { MEGABYTE } from '@hunting/core/limits';
-import { ApiError } from '../http/ApiError';
+import { ApiError } from '../errors/ApiError';
 import type { TaskMessage, TaskOrder } from './messages';
 
 /** On a thread, because the task keeps the main one busy. It also ends an orphaned worker. */

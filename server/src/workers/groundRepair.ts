@@ -1,7 +1,7 @@
 import { boundarySchema, type PolygonRings } from '@hunting/core/geometry';
 import { makeSound } from '../features/grounds/import/repair';
 import { measured, type MeasuredBoundary } from '../features/grounds/measured';
-import { invalidInput } from '../http/ApiError';
+import { invalidInput } from '../errors/ApiError';
 import { serveTask } from '../workerPool/serveTask';
 
 serveTask((polygons: PolygonRings[]): MeasuredBoundary => {

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import type { CachedList, Identified } from '../../api/cache';
-import { deleteFromList, saveToList } from '../../api/editableList';
+import type { CachedList, Identified } from '../../api/storage/cache';
+import { deleteFromList, saveToList } from '../../api/resources/editableList';
 import { newId } from '../../helpers/ids';
-import { useAppNavigation } from '../../helpers/navigation';
-import { useCachedList } from '../../hooks/useCached';
+import { useAppNavigation } from '../../helpers/ui/navigation';
+import { useCachedList } from '../../hooks/data/useCached';
 import { Placeholder, Screen, toast } from '../ui';
 import type { Removal } from './Form';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { isUnreachable } from '../../api/failure';
-import { failureMessage } from '../../api/failureMessage';
+import { isUnreachable } from '../../api/transport/failure';
+import { failureMessage } from '../../api/transport/failureMessage';
 import { strings } from '../../i18n';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import type { Source } from './source';

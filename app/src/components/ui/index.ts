@@ -1,6 +1,6 @@
-export { failureMessage } from '../../api/failureMessage';
+export { failureMessage } from '../../api/transport/failureMessage';
 export type { IconName } from '../../constants/icons';
-export { toast } from '../../helpers/toast';
+export { toast } from '../../helpers/ui/toast';
 export { Badge } from './Badge';
 export { Button, type ButtonProps } from './Button';
 export { Card } from './Card';

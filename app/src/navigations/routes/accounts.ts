@@ -1,10 +1,10 @@
 import { strings } from '../../i18n';
-import { MembersScreen } from '../../screens/MembersScreen';
-import { MoreScreen } from '../../screens/MoreScreen';
-import { ProfileScreen } from '../../screens/ProfileScreen';
-import { StaffConsoleScreen } from '../../screens/StaffConsoleScreen';
-import { VerificationScreen } from '../../screens/VerificationScreen';
-import { VerificationsScreen } from '../../screens/VerificationsScreen';
+import { MembersScreen } from '../../screens/accounts/MembersScreen';
+import { MoreScreen } from '../../screens/menus/MoreScreen';
+import { ProfileScreen } from '../../screens/accounts/ProfileScreen';
+import { StaffConsoleScreen } from '../../screens/menus/StaffConsoleScreen';
+import { VerificationScreen } from '../../screens/accounts/VerificationScreen';
+import { VerificationsScreen } from '../../screens/accounts/VerificationsScreen';
 import type { FeatureRoutes } from '../types';
 
 declare global {

@@ -1,8 +1,8 @@
 import { strings } from '../../i18n';
-import { CalendarScreen } from '../../screens/CalendarScreen';
-import { EventDetailScreen } from '../../screens/EventDetailScreen';
-import { EventEditorScreen } from '../../screens/EventEditorScreen';
-import { StaffEventsScreen } from '../../screens/StaffEventsScreen';
+import { CalendarScreen } from '../../screens/events/CalendarScreen';
+import { EventDetailScreen } from '../../screens/events/EventDetailScreen';
+import { EventEditorScreen } from '../../screens/events/EventEditorScreen';
+import { StaffEventsScreen } from '../../screens/events/StaffEventsScreen';
 import type { FeatureRoutes } from '../types';
 
 declare global {
@@ -14,7 +14,7 @@ declare global {
   }
 }
 
-const { event, staff } = strings.calendar;
+const { event, staff } = strings.events;
 
 export const calendarRoutes: FeatureRoutes = {
   screens: {

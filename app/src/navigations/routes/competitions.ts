@@ -1,9 +1,9 @@
 import { strings } from '../../i18n';
-import { CompetitionDetailScreen } from '../../screens/CompetitionDetailScreen';
-import { CompetitionEditorScreen } from '../../screens/CompetitionEditorScreen';
-import { CompetitionsScreen } from '../../screens/CompetitionsScreen';
-import { RegistrationListScreen } from '../../screens/RegistrationListScreen';
-import { StaffCompetitionsScreen } from '../../screens/StaffCompetitionsScreen';
+import { CompetitionDetailScreen } from '../../screens/competitions/CompetitionDetailScreen';
+import { CompetitionEditorScreen } from '../../screens/competitions/CompetitionEditorScreen';
+import { CompetitionsScreen } from '../../screens/competitions/CompetitionsScreen';
+import { RegistrationListScreen } from '../../screens/competitions/RegistrationListScreen';
+import { StaffCompetitionsScreen } from '../../screens/competitions/StaffCompetitionsScreen';
 import type { FeatureRoutes } from '../types';
 
 declare global {

@@ -1,7 +1,7 @@
 import { strings } from '../../i18n';
-import { ContactEditorScreen } from '../../screens/ContactEditorScreen';
-import { DirectoryScreen } from '../../screens/DirectoryScreen';
-import { StaffContactsScreen } from '../../screens/StaffContactsScreen';
+import { ContactEditorScreen } from '../../screens/contacts/ContactEditorScreen';
+import { DirectoryScreen } from '../../screens/contacts/DirectoryScreen';
+import { StaffContactsScreen } from '../../screens/contacts/StaffContactsScreen';
 import type { FeatureRoutes } from '../types';
 
 declare global {
@@ -12,7 +12,7 @@ declare global {
   }
 }
 
-const { staff } = strings.directory;
+const { staff } = strings.contacts;
 
 export const directoryRoutes: FeatureRoutes = {
   screens: {

@@ -1,9 +1,9 @@
-import { GroundKeeper } from '../../components/GroundKeeper';
+import { GroundKeeper } from '../../components/grounds/GroundKeeper';
 import { strings } from '../../i18n';
-import { GroundDrawScreen } from '../../screens/GroundDrawScreen';
-import { GroundEditorScreen } from '../../screens/GroundEditorScreen';
-import { GroundImportScreen } from '../../screens/GroundImportScreen';
-import { RegisterImportScreen } from '../../screens/RegisterImportScreen';
+import { GroundDrawScreen } from '../../screens/grounds/GroundDrawScreen';
+import { GroundEditorScreen } from '../../screens/grounds/GroundEditorScreen';
+import { GroundImportScreen } from '../../screens/grounds/GroundImportScreen';
+import { RegisterImportScreen } from '../../screens/grounds/RegisterImportScreen';
 import type { FeatureRoutes } from '../types';
 
 declare global {

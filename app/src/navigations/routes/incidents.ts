@@ -1,16 +1,16 @@
-import { soleEditor } from '../../components/soleEditor';
-import { ReopenInterruptedForm } from '../../hooks/useDraft';
+import { soleEditor } from '../../components/form/soleEditor';
+import { ReopenInterruptedForm } from '../../hooks/data/useDraft';
 import { strings } from '../../i18n';
-import { IncidentCaseScreen } from '../../screens/IncidentCaseScreen';
-import { IncidentDetailScreen } from '../../screens/IncidentDetailScreen';
+import { IncidentCaseScreen } from '../../screens/incidents/IncidentCaseScreen';
+import { IncidentDetailScreen } from '../../screens/incidents/IncidentDetailScreen';
 import {
   IncidentEditScreen,
   IncidentReportScreen,
   KeepEmergencyNumber,
-} from '../../screens/IncidentReportScreen';
-import { IncidentTriageScreen } from '../../screens/IncidentTriageScreen';
-import { useSubmittedCount } from '../../screens/IncidentTriageScreen/StatusChips';
-import { MyIncidentsScreen } from '../../screens/MyIncidentsScreen';
+} from '../../screens/incidents/IncidentReportScreen';
+import { IncidentTriageScreen } from '../../screens/incidents/IncidentTriageScreen';
+import { useSubmittedCount } from '../../screens/incidents/IncidentTriageScreen/StatusChips';
+import { MyIncidentsScreen } from '../../screens/incidents/MyIncidentsScreen';
 import type { FeatureRoutes } from '../types';
 
 declare global {

@@ -1,5 +1,5 @@
 import { strings } from '../../i18n';
-import { MapScreen } from '../../screens/MapScreen';
+import { MapScreen } from '../../screens/map/MapScreen';
 import type { FeatureRoutes } from '../types';
 
 declare global {

@@ -1,9 +1,9 @@
-import { soleEditor } from '../../components/soleEditor';
-import { useOverdueCount } from '../../hooks/useMarkers';
+import { soleEditor } from '../../components/form/soleEditor';
+import { useOverdueCount } from '../../hooks/markers/useMarkers';
 import { strings } from '../../i18n';
-import { MarkerEditorScreen } from '../../screens/MarkerEditorScreen';
-import { MarkerImportScreen } from '../../screens/MarkerImportScreen';
-import { MarkersScreen } from '../../screens/MarkersScreen';
+import { MarkerEditorScreen } from '../../screens/markers/MarkerEditorScreen';
+import { MarkerImportScreen } from '../../screens/markers/MarkerImportScreen';
+import { MarkersScreen } from '../../screens/markers/MarkersScreen';
 import type { FeatureRoutes } from '../types';
 
 declare global {

@@ -1,9 +1,9 @@
-import { useUnreadNewsCount } from '../../hooks/useNews';
+import { useUnreadNewsCount } from '../../hooks/news/useNews';
 import { strings } from '../../i18n';
-import { NewsDetailScreen } from '../../screens/NewsDetailScreen';
-import { NewsEditorScreen } from '../../screens/NewsEditorScreen';
-import { NewsScreen } from '../../screens/NewsScreen';
-import { StaffNewsScreen } from '../../screens/StaffNewsScreen';
+import { NewsDetailScreen } from '../../screens/news/NewsDetailScreen';
+import { NewsEditorScreen } from '../../screens/news/NewsEditorScreen';
+import { NewsScreen } from '../../screens/news/NewsScreen';
+import { StaffNewsScreen } from '../../screens/news/StaffNewsScreen';
 import type { FeatureRoutes } from '../types';
 
 declare global {

@@ -1,4 +1,4 @@
-import { PushListener } from '../../components/PushListener';
+import { PushListener } from '../../components/notifications/PushListener';
 import type { FeatureRoutes } from '../types';
 
 export const notificationsRoutes: FeatureRoutes = {

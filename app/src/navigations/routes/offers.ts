@@ -1,15 +1,15 @@
-import { OffersKeeper } from '../../components/OffersKeeper';
+import { OffersKeeper } from '../../components/offers/OffersKeeper';
 import { strings } from '../../i18n';
-import { OfferDetailScreen } from '../../screens/OfferDetailScreen';
-import { OfferEditorScreen } from '../../screens/OfferEditorScreen';
-import { OffersScreen } from '../../screens/OffersScreen';
-import { OfferUsesScreen } from '../../screens/OfferUsesScreen';
-import { ShowInStoreScreen } from '../../screens/ShowInStoreScreen';
-import { SponsorEditorScreen } from '../../screens/SponsorEditorScreen';
-import { SponsorScreen } from '../../screens/SponsorScreen';
-import { StaffOfferScreen } from '../../screens/StaffOfferScreen';
-import { StaffOffersScreen } from '../../screens/StaffOffersScreen';
-import { StaffSponsorsScreen } from '../../screens/StaffSponsorsScreen';
+import { OfferDetailScreen } from '../../screens/offers/OfferDetailScreen';
+import { OfferEditorScreen } from '../../screens/offers/OfferEditorScreen';
+import { OffersScreen } from '../../screens/offers/OffersScreen';
+import { OfferUsesScreen } from '../../screens/offers/OfferUsesScreen';
+import { ShowInStoreScreen } from '../../screens/offers/ShowInStoreScreen';
+import { SponsorEditorScreen } from '../../screens/offers/SponsorEditorScreen';
+import { SponsorScreen } from '../../screens/offers/SponsorScreen';
+import { StaffOfferScreen } from '../../screens/offers/StaffOfferScreen';
+import { StaffOffersScreen } from '../../screens/offers/StaffOffersScreen';
+import { StaffSponsorsScreen } from '../../screens/offers/StaffSponsorsScreen';
 import type { FeatureRoutes } from '../types';
 
 declare global {

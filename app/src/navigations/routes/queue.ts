@@ -1,6 +1,6 @@
-import { useUnsentCount } from '../../hooks/useUnsent';
+import { useUnsentCount } from '../../hooks/queue/useUnsent';
 import { strings } from '../../i18n';
-import { UnsentScreen } from '../../screens/UnsentScreen';
+import { UnsentScreen } from '../../screens/queue/UnsentScreen';
 import type { FeatureRoutes } from '../types';
 
 declare global {

@@ -1,9 +1,9 @@
-import { SavedDocumentsKeeper } from '../../components/SavedDocumentsKeeper';
+import { SavedDocumentsKeeper } from '../../components/documents/SavedDocumentsKeeper';
 import { strings } from '../../i18n';
-import { DocumentEditorScreen } from '../../screens/DocumentEditorScreen';
-import { DocumentViewerScreen } from '../../screens/DocumentViewerScreen';
-import { RegulationsScreen } from '../../screens/RegulationsScreen';
-import { StaffDocumentsScreen } from '../../screens/StaffDocumentsScreen';
+import { DocumentEditorScreen } from '../../screens/documents/DocumentEditorScreen';
+import { DocumentViewerScreen } from '../../screens/documents/DocumentViewerScreen';
+import { RegulationsScreen } from '../../screens/documents/RegulationsScreen';
+import { StaffDocumentsScreen } from '../../screens/documents/StaffDocumentsScreen';
 import type { FeatureRoutes } from '../types';
 
 declare global {
@@ -15,7 +15,7 @@ declare global {
   }
 }
 
-const { title, menuDescription, viewer, staff } = strings.regulations;
+const { title, menuDescription, viewer, staff } = strings.documents;
 
 export const regulationsRoutes: FeatureRoutes = {
   screens: {

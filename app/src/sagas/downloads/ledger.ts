@@ -6,15 +6,15 @@ import {
   takeEvery,
   type SagaGenerator,
 } from 'typed-redux-saga';
-import { discardPartial } from '../../api/download';
+import { discardPartial } from '../../api/transport/download';
 import { bestEffort } from '../../helpers/bestEffort';
 import {
   listFiles,
   readText,
   removeFile,
   writeFile,
-} from '../../helpers/files';
-import { ownerFolder } from '../../helpers/storagePaths';
+} from '../../helpers/storage/files';
+import { ownerFolder } from '../../helpers/storage/storagePaths';
 import type { AppState } from '../../reducers';
 import { accountChanged } from '../../reducers/device';
 import {

@@ -8,8 +8,8 @@ import {
   take,
   type SagaGenerator,
 } from 'typed-redux-saga';
-import { ApiFailure } from '../../api/client';
-import { downloadFile, DownloadFailure } from '../../api/download';
+import { ApiFailure } from '../../api/transport/client';
+import { downloadFile, DownloadFailure } from '../../api/transport/download';
 import type { AppState } from '../../reducers';
 import { resumed } from '../../reducers/device';
 import {

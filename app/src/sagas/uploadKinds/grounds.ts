@@ -4,9 +4,9 @@ import {
   type GroundSummary,
   groundSummarySchema,
 } from '@hunting/core/grounds';
-import { saveRecord, saveRows } from '../../api/cache';
-import { forgetGround } from '../../api/groundChoice';
-import { groundList, groundRecord } from '../../api/grounds';
+import { saveRecord, saveRows } from '../../api/storage/cache';
+import { forgetGround } from '../../api/resources/grounds/choice';
+import { groundList, groundRecord } from '../../api/resources/grounds';
 import type { UploadKind } from './types';
 
 export const groundUploads: UploadKind<GroundSummary, Ground> = {

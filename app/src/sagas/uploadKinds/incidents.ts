@@ -1,5 +1,5 @@
 import type { Incident } from '@hunting/core/incidents';
-import { ownIncidents } from '../../api/incidents';
+import { ownIncidents } from '../../api/resources/incidents';
 import type { UploadKind } from './types';
 
 export const incidentUploads: UploadKind<Incident> = {

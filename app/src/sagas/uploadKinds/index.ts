@@ -1,4 +1,4 @@
-import type { Identified } from '../../api/cache';
+import type { Identified } from '../../api/storage/cache';
 import type { RecordKind } from '../../reducers/uploads/types';
 import { groundUploads } from './grounds';
 import { incidentUploads } from './incidents';

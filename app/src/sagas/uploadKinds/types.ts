@@ -1,5 +1,5 @@
 import type * as z from 'zod';
-import type { CachedList, Identified } from '../../api/cache';
+import type { CachedList, Identified } from '../../api/storage/cache';
 
 /** How the queue keeps the server's answers for one kind of record. */
 export interface UploadKind<Row extends Identified, Answer = Row> {

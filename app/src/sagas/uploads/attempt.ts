@@ -1,6 +1,6 @@
 import { SIGNED_OUT_CODE } from '@hunting/core/api';
-import { ApiFailure, isRefusal } from '../../api/client';
-import { inTurnWithOtherTabs } from '../../helpers/otherTabs';
+import { ApiFailure, isRefusal } from '../../api/transport/client';
+import { inTurnWithOtherTabs } from '../../helpers/storage/otherTabs';
 import { strings } from '../../i18n';
 import { sendingChanged, sendingProgressed } from '../../reducers/uploads';
 import { afterStep } from '../../reducers/uploads/steps';

@@ -1,6 +1,6 @@
 import { buffers, eventChannel, type EventChannel } from 'redux-saga';
-import { rereadCached } from '../../api/cache';
-import { watchOtherTabs } from '../../helpers/otherTabs';
+import { rereadCached } from '../../api/storage/cache';
+import { watchOtherTabs } from '../../helpers/storage/otherTabs';
 import { uploadsRemoved, uploadsSaved } from '../../reducers/uploads';
 import { uploadKinds } from '../uploadKinds';
 import type { QueueTask } from './ledger';

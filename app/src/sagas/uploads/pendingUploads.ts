@@ -1,13 +1,16 @@
-import { moveTablesToFiles } from '../../api/cache/tables';
+import { moveTablesToFiles } from '../../api/storage/cache/tables';
 import { bestEffort } from '../../helpers/bestEffort';
-import { readText, removeFile, writeFile } from '../../helpers/files';
+import { readText, removeFile, writeFile } from '../../helpers/storage/files';
 import {
   readValue,
   readValuesUnder,
   removeValues,
   writeValue,
-} from '../../helpers/storage';
-import { unsentFolder, unsentPhotoPath } from '../../helpers/storagePaths';
+} from '../../helpers/storage/keyValues';
+import {
+  unsentFolder,
+  unsentPhotoPath,
+} from '../../helpers/storage/storagePaths';
 import { strings } from '../../i18n';
 import type { Upload } from '../../reducers/uploads/types';
 

@@ -1,7 +1,14 @@
-import { readAllDrafts } from '../../api/drafts';
-import { listFiles, removeFile } from '../../helpers/files';
-import { readValue, removeValues, writeValue } from '../../helpers/storage';
-import { unsentFolder, unsentPhotoFolder } from '../../helpers/storagePaths';
+import { readAllDrafts } from '../../api/storage/drafts';
+import { listFiles, removeFile } from '../../helpers/storage/files';
+import {
+  readValue,
+  removeValues,
+  writeValue,
+} from '../../helpers/storage/keyValues';
+import {
+  unsentFolder,
+  unsentPhotoFolder,
+} from '../../helpers/storage/storagePaths';
 import { queueFolder, readRows } from './pendingUploads';
 
 /** A file is written before whatever names it, and another tab may be between the two. */

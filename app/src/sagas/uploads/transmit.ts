@@ -1,16 +1,19 @@
 import { photoIdOf, photoSchema } from '@hunting/core/photos';
 import * as z from 'zod';
-import { changeRow, removeRow, saveRows } from '../../api/cache';
+import { changeRow, removeRow, saveRows } from '../../api/storage/cache';
 import {
   ApiFailure,
   request,
   requestDone,
   upload as uploadFile,
   type Call,
-} from '../../api/client';
+} from '../../api/transport/client';
 import { bestEffort } from '../../helpers/bestEffort';
-import { fileSize, moveFile } from '../../helpers/files';
-import { keptPhotoPath, unsentPhotoPath } from '../../helpers/storagePaths';
+import { fileSize, moveFile } from '../../helpers/storage/files';
+import {
+  keptPhotoPath,
+  unsentPhotoPath,
+} from '../../helpers/storage/storagePaths';
 import { strings } from '../../i18n';
 import type { Upload, UploadStep } from '../../reducers/uploads/types';
 import { uploadKinds } from '../uploadKinds';

@@ -1,7 +1,7 @@
 import type { DocumentText, OutlineEntry } from '@hunting/core/documents';
 import { limits } from '@hunting/core/limits';
 import { getDocumentProxy } from 'unpdf';
-import { ApiError } from '../../http/ApiError';
+import { ApiError } from '../../errors/ApiError';
 import { Reflow, type TextRun } from './paragraphs';
 
 type Pdf = Awaited<ReturnType<typeof getDocumentProxy>>;

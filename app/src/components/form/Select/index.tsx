@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
-import { nameDialogAround } from '../../../helpers/nameDialog';
+import { nameDialogAround } from '../../../helpers/ui/nameDialog';
 import { strings } from '../../../i18n';
 import { colors } from '../../../theme';
 import { MenuRow, type Choice } from '../../ui';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { TOAST_MS } from '../../../constants/timing';
-import { repeatToastShownSince } from '../../../helpers/toast';
+import { repeatToastShownSince } from '../../../helpers/ui/toast';
 import { spacing, tones, type Tone } from '../../../theme';
 import { Icon } from '../Icon';
 import { toneIcons } from '../Notice';

@@ -1,9 +1,0 @@
-import { eventSchema } from '@hunting/core/events';
-import { defineList } from './cache';
-
-export const eventsList = defineList({
-  name: 'events',
-  path: '/events',
-  item: eventSchema,
-  access: 'anyone',
-});

@@ -1,0 +1,10 @@
+import { federationSchema } from '@hunting/core/federation';
+import { defineRecord } from '../../storage/cache';
+
+export const federationRecord = defineRecord({
+  name: 'federation',
+  path: '/federation',
+  schema: federationSchema,
+  access: 'anyone',
+  freshForMs: 60_000,
+});

@@ -1,0 +1,104 @@
+import { groundSchema } from '@hunting/core/grounds';
+import { changeCached, readCached, saveRecord } from '../../storage/cache';
+import { loadTable, tableKey } from '../../storage/cache/tables';
+import { groundList, groundRecord } from '.';
+import {
+  type Preference,
+  readPreference,
+  savePreference,
+} from '../../storage/preferences';
+
+const RECENT_GROUNDS = 5;
+
+interface GroundChoice {
+  chosenId: string | null;
+  /** The latest first. Their boundaries stay on the device. */
+  recentIds: string[];
+}
+
+export const groundChoice: Preference<GroundChoice> = {
+  name: 'ground',
+  initial: { chosenId: null, recentIds: [] },
+  perAccount: true,
+};
+
+/** Rejects if the boundary cannot be fetched, or cannot be written to the device. */
+export async function downloadGround(
+  id: string,
+  accountId: string,
+): Promise<void> {
+  const source = groundRecord(id);
+  const fresh = await source.fetch(accountId, null);
+  await changeCached(source, () => fresh?.value, accountId);
+}
+
+export async function rememberChoice(
+  id: string,
+  accountId: string,
+): Promise<void> {
+  const before = await readPreference(groundChoice, accountId);
+  const recentIds = [id, ...before.recentIds.filter((other) => other !== id)];
+  const [dropped] = recentIds.splice(RECENT_GROUNDS);
+  await savePreference(groundChoice, { chosenId: id, recentIds }, accountId);
+  if (!dropped) return;
+  const source = groundRecord(dropped);
+  const held = await readCached(source, accountId).catch(() => undefined);
+  if (held?.owner_profile_id === null)
+    await saveRecord(source, undefined, accountId);
+}
+
+export async function forgetGround(
+  id: string,
+  accountId: string,
+): Promise<void> {
+  await saveRecord(groundRecord(id), undefined, accountId);
+  await forgetChoice(id, accountId);
+}
+
+export async function forgetChoice(
+  id: string,
+  accountId: string,
+): Promise<void> {
+  await savePreference(
+    groundChoice,
+    ({ chosenId, recentIds }) => ({
+      chosenId: chosenId === id ? null : chosenId,
+      recentIds: recentIds.filter((other) => other !== id),
+    }),
+    accountId,
+  );
+}
+
+/** Reads the stored file itself, since what is on screen may be in memory only. */
+export async function readStoredGround(
+  id: string,
+  accountId: string,
+): Promise<{ updatedAt: string; etag: string | null } | null> {
+  const key = tableKey(accountId, groundRecord(id).name);
+  const table = await loadTable<unknown>(key).catch(() => null);
+  const { data } = groundSchema.safeParse(table?.rows);
+  return table && data
+    ? { updatedAt: data.updated_at, etag: table.etag }
+    : null;
+}
+
+export type StoredGroundStatus = 'missing' | 'outdated' | 'current';
+
+/** Judges the stored boundary by the server's, or with no signal by the list last loaded. */
+export async function checkStoredGround(
+  id: string,
+  accountId: string,
+): Promise<StoredGroundStatus> {
+  const stored = await readStoredGround(id, accountId);
+  if (!stored) return 'missing';
+  const latest = await groundRecord(id)
+    .fetch(accountId, stored.etag)
+    .then((fresh) => fresh?.value)
+    .catch(async () => {
+      const listed = await readCached(groundList, accountId).catch(() => []);
+      return listed?.find((ground) => ground.id === id);
+    });
+  return latest && Date.parse(latest.updated_at) > Date.parse(stored.updatedAt)
+    ? 'outdated'
+    : 'current';
+}

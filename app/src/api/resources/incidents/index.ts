@@ -1,0 +1,37 @@
+import {
+  incidentCaseSchema,
+  incidentSchema,
+  type IncidentCase,
+  type Review,
+} from '@hunting/core/incidents';
+import { defineList } from '../../storage/cache';
+import { request } from '../../transport/client';
+import { keptPhotosOf } from '../../storage/images';
+
+export const TRIAGE_PATH = '/staff/incidents';
+/** The name of the one new report that a member may have unfinished. */
+export const INCIDENT_DRAFT = 'incident';
+
+export const ownIncidents = defineList({
+  name: 'incidents',
+  path: '/incidents',
+  item: incidentSchema,
+  access: 'member',
+  filesOf: keptPhotosOf,
+});
+
+export function readIncidentCase(id: string): Promise<IncidentCase> {
+  return request({ path: `${TRIAGE_PATH}/${id}`, schema: incidentCaseSchema });
+}
+
+export function reviewIncident(
+  id: string,
+  review: Review,
+): Promise<IncidentCase> {
+  return request({
+    method: 'PUT',
+    path: `${TRIAGE_PATH}/${id}`,
+    body: review,
+    schema: incidentCaseSchema,
+  });
+}

@@ -1,0 +1,64 @@
+import type { Marker } from '@hunting/core/markers';
+import { strings } from '../../../i18n';
+import { changeCached, readCached, refreshCached } from '../../storage/cache';
+import { writeInTurn } from '../../storage/cache/localCache';
+import { loadTable, tableKey } from '../../storage/cache/tables';
+import { ApiFailure, isRefusal } from '../../transport/client';
+import { keepImage, localImageUri } from '../../storage/images';
+import { markerList } from '.';
+
+export interface StoredMarkers {
+  /** What the next start would read is what the app shows now. */
+  saved: boolean;
+  markers: number;
+  photos: number;
+  missingPhotos: string[];
+}
+
+/** Reads the stored table and looks for each photo's file. */
+export async function checkStoredMarkers(
+  accountId: string,
+): Promise<StoredMarkers> {
+  const shown = (await readCached(markerList, accountId).catch(() => [])) ?? [];
+  // A table is shown before it is written: wait for the writes under way.
+  await writeInTurn(accountId, async () => undefined);
+  const table = await loadTable<Marker[]>(
+    tableKey(accountId, markerList.name),
+  ).catch(() => null);
+  const paths = shown.flatMap((marker) => marker.photo_paths);
+  const missingPhotos = [];
+  for (const path of paths) {
+    if (!(await localImageUri(accountId, path))) missingPhotos.push(path);
+  }
+  return {
+    saved:
+      Boolean(table?.fetched_at) &&
+      JSON.stringify(table?.rows) === JSON.stringify(shown),
+    markers: shown.length,
+    photos: paths.length,
+    missingPhotos,
+  };
+}
+
+/** Rejects with a message fit to show. What was saved before the failure stays. */
+export async function storeMarkers(
+  accountId: string,
+  onProgress: (fraction: number) => void,
+): Promise<void> {
+  try {
+    await refreshCached(markerList, accountId);
+    const { saved, missingPhotos } = await checkStoredMarkers(accountId);
+    // An unchanged refresh writes nothing, even when the file has gone.
+    if (!saved) await changeCached(markerList, (rows) => rows, accountId);
+    for (const [done, path] of missingPhotos.entries()) {
+      onProgress(done / missingPhotos.length);
+      await keepImage(accountId, path).catch((failure: unknown) => {
+        // One photo that the server has lost must not cost the rest.
+        if (!isRefusal(failure)) throw failure;
+      });
+    }
+  } catch (cause) {
+    if (cause instanceof ApiFailure) throw cause;
+    throw new Error(strings.fieldReady.markers.phoneFull, { cause });
+  }
+}

@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { markerList } from '../../../api/resources/markers';
+import { useCachedList } from '../../../hooks/data/useCached';
+import { useConnectivity } from '../../../hooks/data/useConnectivity';
+import { strings } from '../../../i18n';
+import { Button, Notice, Stack, Text } from '../../ui';
+import { ReadinessRow } from './ReadinessRow';
+import {
+  useGroundChecks,
+  useMarkersCheck,
+  useOrdersCheck,
+} from './useDataChecks';
+import { useMending } from './useMending';
+import {
+  useLocationCheck,
+  useMembershipCheck,
+  useUnsentCheck,
+} from './useStandingChecks';
+
+interface Props {
+  onChooseGround: () => void;
+  onReviewUnsent: () => void;
+}
+
+export function Checklist({
+  onChooseGround,
+  onReviewUnsent,
+}: Props): ReactElement {
+  const { fieldReady: text } = strings;
+  const { connected, wifi } = useConnectivity();
+  const { offline } = useCachedList(markerList);
+  const { boundary, map } = useGroundChecks(onChooseGround);
+  const { checks, mendAll, problem } = useMending([
+    {
+      title: text.membership.title,
+      icon: 'card-account-details-outline',
+      ...useMembershipCheck(),
+    },
+    { title: text.boundary.title, icon: 'vector-polygon', ...boundary },
+    { title: text.map.title, icon: 'map-outline', ...map },
+    {
+      title: text.markers.title,
+      icon: 'map-marker-multiple-outline',
+      ...useMarkersCheck(),
+    },
+    {
+      title: text.orders.title,
+      icon: 'file-document-outline',
+      ...useOrdersCheck(),
+    },
+    {
+      title: text.unsent.title,
+      icon: 'cloud-upload-outline',
+      ...useUnsentCheck(onReviewUnsent),
+    },
+    {
+      title: text.location.title,
+      icon: 'crosshairs-gps',
+      ...useLocationCheck(),
+    },
+  ]);
+  const lacking = checks.filter(({ state }) => state === 'lacking').length;
+  const working = checks.some(({ state }) => state === 'working');
+
+  function verdict(): ReactElement {
+    const { verdicts } = text;
+    if (lacking > 0)
+      return <Notice tone="warning" {...verdicts.lacking(lacking)} />;
+    if (working) return <Notice icon="timer-sand" {...verdicts.working} />;
+    return (
+      <Notice
+        tone="success"
+        {...(offline || !connected ? verdicts.readyOffline : verdicts.ready)}
+      />
+    );
+  }
+
+  return (
+    <Stack>
+      <Stack aria-live="polite">{verdict()}</Stack>
+      {problem !== undefined && lacking > 0 && (
+        <Notice tone="danger" title={text.notMended} message={problem} />
+      )}
+      {checks.some(({ mend }) => mend) && (
+        <Stack gap="xs">
+          <Button icon="download" label={text.mendAll} onPress={mendAll} />
+          {!wifi && (
+            <Text variant="caption" centered>
+              {connected ? text.mobileData : text.needsConnection}
+            </Text>
+          )}
+        </Stack>
+      )}
+      {checks.map((check) => (
+        <ReadinessRow key={check.title} {...check} />
+      ))}
+    </Stack>
+  );
+}

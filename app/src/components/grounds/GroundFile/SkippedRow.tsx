@@ -1,0 +1,42 @@
+import type { SkippedFeature } from '@hunting/core/grounds';
+import { useMemo, type ReactElement } from 'react';
+import { strings } from '../../../i18n';
+import { Divider, List, MenuRow, Sheet, Text, useSheet } from '../../ui';
+
+/** Says how much of the file is left out, and opens the list of it. */
+export function SkippedRow({
+  skipped,
+}: {
+  skipped: SkippedFeature[];
+}): ReactElement | null {
+  const words = strings.grounds.file;
+  const sheet = useSheet();
+  const items = useMemo(
+    () => skipped.map((item, index) => ({ ...item, id: String(index) })),
+    [skipped],
+  );
+  if (items.length === 0) return null;
+  return (
+    <>
+      <Divider />
+      <MenuRow
+        icon="alert-outline"
+        tone="warning"
+        label={words.skipped(items.length)}
+        onPress={sheet.open}
+      />
+      <Sheet tall flush title={words.skippedTitle} {...sheet.props}>
+        <List
+          items={items}
+          empty={{ title: words.skippedTitle }}
+          renderItem={({ name, reason }) => (
+            <>
+              <Text variant="strong">{name}</Text>
+              <Text variant="caption">{reason}</Text>
+            </>
+          )}
+        />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import type { ImportChoices } from '@hunting/core/grounds';
+import { limits, MEGABYTE } from '@hunting/core/limits';
+import { useEffect, useRef, useState } from 'react';
+import type {
+  FileReading,
+  ReadingProgress,
+} from '../../../api/resources/grounds';
+import {
+  pickDocument,
+  type PickedDocument,
+} from '../../../helpers/files/pickDocument';
+import { strings } from '../../../i18n';
+
+interface State<Result> {
+  file?: PickedDocument;
+  choices: ImportChoices;
+  progress?: ReadingProgress;
+  failure?: unknown;
+  result?: Result;
+}
+
+export interface GroundFile<Result> extends State<Result> {
+  pick: () => void;
+  /** Reads the same file again with other columns or another coordinate system. */
+  reread: (changes: ImportChoices) => void;
+  cancel: () => void;
+}
+
+/** A map file on its way from the picker, through the server, to a result. */
+export function useGroundFile<Result>(
+  send: (reading: FileReading) => Promise<Result>,
+): GroundFile<Result> {
+  const [state, setState] = useState<State<Result>>({ choices: {} });
+  const running = useRef<AbortController>(undefined);
+  useEffect(() => () => running.current?.abort(), []);
+
+  async function read(
+    file: PickedDocument,
+    choices: ImportChoices,
+  ): Promise<void> {
+    running.current?.abort();
+    running.current = new AbortController();
+    const { signal } = running.current;
+    const show = (outcome: Partial<State<Result>>): void => {
+      if (!signal.aborted) setState({ file, choices, ...outcome });
+    };
+    show({ progress: { step: 'sending', fraction: 0 } });
+    try {
+      const result = await send({
+        file: { uri: file.uri, name: file.name, type: file.mimeType },
+        choices,
+        signal,
+        onProgress: (progress) => show({ progress }),
+      });
+      show({ result });
+    } catch (failure) {
+      show({ failure });
+    }
+  }
+
+  async function pick(): Promise<void> {
+    const file = await pickDocument();
+    if (!file) return;
+    if ((file.size ?? 0) > limits.mapFileBytes) {
+      throw new Error(
+        strings.grounds.file.tooLarge(limits.mapFileBytes / MEGABYTE),
+      );
+    }
+    await read(file, {});
+  }
+
+  return {
+    ...state,
+    pick: () =>
+      void pick().catch((failure: unknown) =>
+        setState({ choices: {}, failure }),
+      ),
+    reread: (changes) => {
+      if (state.file) void read(state.file, { ...state.choices, ...changes });
+    },
+    cancel: () => {
+      running.current?.abort();
+      setState({ choices: {} });
+    },
+  };
+}

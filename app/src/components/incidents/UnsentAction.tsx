@@ -1,0 +1,55 @@
+import { INCIDENT_LOCKED_CODE } from '@hunting/core/incidents';
+import { useEffect, type ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { ownIncidents } from '../../api/resources/incidents';
+import { refreshPaths } from '../../api/storage/queryClient';
+import { useQueue, type UnsentState } from '../../hooks/queue/useUnsent';
+import { strings } from '../../i18n';
+import { Button, failureMessage, toast } from '../ui';
+
+export function cameTooLate(unsent?: UnsentState): boolean {
+  return unsent?.state === 'not_sent' && unsent.code === INCIDENT_LOCKED_CODE;
+}
+
+interface Props {
+  id: string;
+  name: string;
+  unsent?: UnsentState;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** What the owner can do about a report that was not sent. Otherwise nothing. */
+export function UnsentAction({
+  id,
+  name,
+  unsent,
+  style,
+}: Props): ReactElement | null {
+  const { retry, discard } = useQueue();
+  const tooLate = cameTooLate(unsent);
+  useEffect(() => {
+    if (tooLate) void refreshPaths(ownIncidents.path);
+  }, [tooLate]);
+
+  if (unsent?.state !== 'not_sent') return null;
+  return tooLate ? (
+    <Button
+      variant="secondary"
+      label={strings.incidents.detail.dropChange}
+      style={style}
+      onPress={() =>
+        void discard(id).catch((failure: unknown) =>
+          toast.error(failureMessage(failure)),
+        )
+      }
+    />
+  ) : (
+    <Button
+      icon="refresh"
+      label={strings.common.retry}
+      accessibilityLabel={strings.incidents.mine.retry(name)}
+      style={style}
+      onPress={() => void retry(id)}
+    />
+  );
+}

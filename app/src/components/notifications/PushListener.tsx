@@ -1,0 +1,76 @@
+import {
+  notificationTargetSchema,
+  type NotificationTarget,
+} from '@hunting/core/notifications';
+import { useEffect, useMemo } from 'react';
+import {
+  LocalPushService,
+  type PushService,
+} from '../../api/resources/notifications';
+import { refreshPaths } from '../../api/storage/queryClient';
+import { useSession } from '../../context';
+import { bestEffort } from '../../helpers/bestEffort';
+import {
+  dismissNotifications,
+  onNotificationTap,
+} from '../../helpers/notifications/deviceNotifications';
+import { openScreen } from '../../helpers/ui/navigation';
+import { toast } from '../ui';
+
+const targets = {
+  news: { screen: 'NewsDetail', paths: ['/news'] },
+  competition: {
+    screen: 'CompetitionDetail',
+    paths: ['/competitions', '/registrations'],
+  },
+  incident: { screen: 'IncidentDetail', paths: ['/incidents'] },
+  staff_incident: { screen: 'IncidentCase', paths: ['/staff/incidents'] },
+} as const satisfies Record<NotificationTarget['opens'], unknown>;
+
+function openTapped(data: unknown): void {
+  const { data: target } = notificationTargetSchema.safeParse(data);
+  if (target)
+    openScreen(targets[target.opens].screen, { id: target.record_id });
+}
+
+/** Runs the push service for whoever may be notified, and opens what they tap. */
+export function PushListener(): null {
+  const { accountId, profile, can } = useSession();
+  const listener = can('member_or_staff') ? accountId : null;
+  const push = useMemo<PushService | null>(
+    () => (listener === null ? null : new LocalPushService(listener)),
+    [listener],
+  );
+
+  useEffect(() => {
+    if (!profile) return;
+    push?.setTopics(
+      profile.notify_news,
+      profile.notify_competitions,
+      profile.notify_incidents,
+    );
+  }, [push, profile]);
+
+  useEffect(() => {
+    if (!push) return undefined;
+    const stopMessages = push.onMessage((message, shown) => {
+      void refreshPaths(...targets[message.opens].paths);
+      if (!shown)
+        toast.info(message.title, message.body, () => openTapped(message));
+    });
+    const stopTaps = onNotificationTap(openTapped);
+    void push.register();
+    return () => {
+      stopMessages();
+      stopTaps();
+      push.unregister();
+    };
+  }, [push]);
+
+  // What one account was told must not stay in the tray for the next.
+  useEffect(() => {
+    if (accountId === null) void bestEffort(dismissNotifications());
+  }, [accountId]);
+
+  return null;
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import {
+  useSendingProgress,
+  type UnsentState,
+} from '../../hooks/queue/useUnsent';
+import { strings } from '../../i18n';
+import { Badge, ProgressBar, Stack, Text } from '../ui';
+
+interface Props {
+  unsent: UnsentState;
+}
+
+export function unsentLabel(unsent: UnsentState): string {
+  const { queue } = strings;
+  if (unsent.state === 'not_sent') return queue.notSent;
+  if (unsent.state === 'sending') {
+    const { photo } = unsent;
+    return photo
+      ? queue.sendingPhoto(photo.number, photo.count)
+      : queue.sending;
+  }
+  return unsent.action === 'create' &&
+    unsent.recordArrived &&
+    unsent.photoIds.length > 0
+    ? queue.photosQueued(unsent.photoIds.length)
+    : queue.queued;
+}
+
+const looks = {
+  queued: { tone: 'warning', icon: 'clock-outline' },
+  sending: { tone: 'info', icon: 'cloud-upload-outline' },
+  not_sent: { tone: 'danger', icon: 'cloud-alert-outline' },
+} as const;
+
+export function UnsentBadge({ unsent }: Props): ReactElement {
+  return <Badge label={unsentLabel(unsent)} {...looks[unsent.state]} />;
+}
+
+function SendingBar({ unsent }: Props): ReactElement {
+  return (
+    <ProgressBar label={unsentLabel(unsent)} progress={useSendingProgress()} />
+  );
+}
+
+/** The badge, with the progress while it is sent and the reason when it is not. */
+export function UnsentStatus({ unsent }: Props): ReactElement {
+  return (
+    <Stack gap="sm">
+      <UnsentBadge unsent={unsent} />
+      {unsent.state === 'sending' && <SendingBar unsent={unsent} />}
+      {unsent.state === 'not_sent' && <Text>{unsent.reason}</Text>}
+    </Stack>
+  );
+}

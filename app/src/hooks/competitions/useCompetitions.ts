@@ -1,0 +1,41 @@
+import type { Competition, Registration } from '@hunting/core/competitions';
+import { useMemo } from 'react';
+import {
+  competitionList,
+  registrationList,
+} from '../../api/resources/competitions';
+import { useCachedList, type CacheStatus } from '../data/useCached';
+import { useServerTime } from '../data/useServerTime';
+
+const CLOCK_INTERVAL_MS = 15_000;
+
+interface Competitions {
+  source: CacheStatus;
+  competitions: Competition[];
+  /** The member's own, by competition id. */
+  registrations: Map<string, Registration>;
+  now: number;
+}
+
+export function useCompetitions(): Competitions {
+  const competitions = useCachedList(competitionList);
+  const registrations = useCachedList(registrationList);
+  return {
+    source: {
+      ...competitions,
+      loading: competitions.loading || registrations.loading,
+      refresh: async () =>
+        void (await Promise.all([
+          competitions.refresh(),
+          registrations.refresh(),
+        ])),
+    },
+    competitions: competitions.items,
+    registrations: useMemo(
+      () =>
+        new Map(registrations.items.map((each) => [each.competition_id, each])),
+      [registrations.items],
+    ),
+    now: useServerTime(CLOCK_INTERVAL_MS),
+  };
+}

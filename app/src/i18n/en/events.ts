@@ -1,0 +1,48 @@
+export const events = {
+  categories: {
+    competition: 'Competition',
+    season_date: 'Season date',
+    meeting: 'Meeting',
+    other: 'Other',
+  },
+  filter: 'Category',
+  weekdays: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'],
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  today: 'Today',
+  dayLabel: (day: string, events: number): string =>
+    events === 0
+      ? day
+      : `${day}, ${events} ${events === 1 ? 'event' : 'events'}`,
+  emptyMonth: 'No events this month.',
+  emptyDay: 'No events on this day.',
+  emptyDayMessage: 'Days with a dot have events.',
+  allDay: 'all day',
+  event: 'Event',
+  when: 'When',
+  place: 'Place',
+  openCompetition: 'View the competition',
+  staff: {
+    title: 'Events',
+    description: 'Dates in the calendar',
+    add: 'New event',
+    coming: 'Coming up',
+    past: 'Past',
+    empty: 'No events yet',
+    emptyMessage: 'What you add appears in everyone’s calendar.',
+    name: 'Title',
+    starts: 'Starts',
+    ends: 'Ends',
+    allDayHint: 'For whole days, use 00:00 to 23:59.',
+    place: 'Place (optional)',
+    details: 'Description (optional)',
+    competition: 'Linked competition',
+    competitionHint:
+      'The link shows once the competition is no longer a draft.',
+    noCompetition: 'None',
+    saved: 'Event saved',
+    deleteTitle: 'Delete this event?',
+    deleteMessage: 'It leaves everyone’s calendar.',
+    deleted: 'Event deleted',
+  },
+};

@@ -1,0 +1,140 @@
+import { counted, hectares, whole } from '../numbers';
+
+export const grounds = {
+  hectares,
+  name: 'Name',
+  picker: {
+    title: 'Choose a ground',
+    filter: 'Filter by name or code',
+    mine: 'My grounds',
+    recent: 'Recent',
+    nearest: 'Nearest first',
+    register: 'Official register',
+    aroundYou: 'around you',
+    away: (distance: string): string => `about ${distance} away`,
+    edit: (name: string): string => `Edit ${name}`,
+    importFile: 'Import',
+    importLabel: 'Import a file',
+    draw: 'Draw',
+    drawLabel: 'Draw a ground',
+    none: 'No grounds yet',
+    noneHint:
+      'The federation has not published its register. You can import or draw your own ground.',
+    noMatch: 'No ground matches',
+    noMatchHint: 'Try part of the name, or the registry code.',
+    notOnPhone: (name: string): string =>
+      `${name} is not on this phone yet. Connect once to download its boundary.`,
+    notChosen: 'Ground not changed',
+    archived: (name: string): string =>
+      `${name} is no longer in the official register. Its last boundary is still shown.`,
+  },
+  editor: {
+    title: 'My ground',
+    map: 'The boundary',
+    privateNote: 'Only you can see this ground.',
+    deleteTitle: 'Delete this ground?',
+    deleteMessage: 'Your markers on it are kept.',
+  },
+  draw: {
+    title: 'Draw a ground',
+    map: 'Map to draw on',
+    corner: (number: number): string => `Corner ${number}`,
+    corners: (value: number): string => counted(value, 'corner'),
+    start: 'Tap the map at each corner, in order.',
+    adjust: 'Tap to add a corner, or drag one to move it.',
+    crossing: 'The edges cross. Drag a corner, or undo.',
+    undo: 'Undo',
+    here: 'Add a corner at my position',
+    atCentre: 'Add a corner at the middle of the map',
+    next: 'Finish',
+    nameTitle: 'Name your ground',
+    saved: 'Ground saved',
+  },
+  file: {
+    formats: 'GeoJSON, KML, KMZ, a walked GPX track or a zipped shapefile.',
+    choose: 'Choose a file',
+    chooseAnother: 'Choose another file',
+    tooLarge: (megabytes: number): string =>
+      `A map file can be at most ${megabytes} MB.`,
+    sending: 'Sending the file',
+    reading: 'Reading the boundaries',
+    readSoFar: (done: number, total: number): string =>
+      `Read ${whole(done)} of ${counted(total, 'ground')}`,
+    failed: 'The file could not be read',
+    needsSystem: 'Which coordinate system?',
+    epsg: 'EPSG code',
+    epsgHint:
+      'Whoever made the file can tell you. ETRS89 / UTM zone 30N is 25830.',
+    readAgain: 'Read the file',
+    nameColumn: 'Column with the name',
+    codeColumn: 'Column with the registry code',
+    noColumn: 'None',
+    columns: 'Columns',
+    columnsInUse: (name: string | null, code: string | null): string =>
+      `Name: ${name ?? 'none'} · Code: ${code ?? 'none'}`,
+    column: (field: string, example: string): string => `${field} (${example})`,
+    skipped: (value: number): string => `${counted(value, 'item')} skipped`,
+    skippedTitle: 'Skipped',
+    repaired: 'Repaired: its outline crossed or overlapped itself.',
+    gap: (distance: string): string =>
+      `The track's ends are ${distance} apart, and a straight line closes it.`,
+    rows: (value: number): string =>
+      `Made of ${value} rows that share its code.`,
+    nameCut: 'Its name was too long and was cut.',
+  },
+  import: {
+    title: 'Import a ground',
+    prompt: 'Import your own ground',
+    map: 'The shapes in the file',
+    partlyOnMap: (value: number): string =>
+      `The map shows the first ${whole(value)}. The list has them all.`,
+    found: (value: number): string => `${counted(value, 'ground')} found`,
+    nothing: 'No boundaries in this file',
+    nothingHint: 'It needs an area, or a track that goes round one.',
+    confirmGap: 'Tick it to accept that.',
+    alreadySaved: 'You already have this ground.',
+    tickAll: 'Tick all',
+    tickNone: 'Untick all',
+    save: (value: number): string =>
+      value === 0
+        ? 'Tick a ground to save'
+        : `Save ${counted(value, 'ground')}`,
+    saved: (value: number): string => `${counted(value, 'ground')} saved`,
+  },
+  register: {
+    title: 'Ground register',
+    menuDescription: 'Import the official boundaries',
+    prompt: 'Import the official register',
+    promptHint:
+      'You see what is new, changed and missing before anything changes for members.',
+    needsCode:
+      'Choose the column with the registry code. Grounds are matched by it.',
+    noMatch:
+      'No code in this file matches the register. If these are the same grounds, choose another code column: applying would list each twice.',
+    show: 'Show',
+    listings: {
+      new: 'New',
+      changed: 'Changed',
+      missing: 'Missing',
+      unchanged: 'Unchanged',
+      to_check: 'To check',
+    },
+    listing: (label: string, value: number): string =>
+      `${label} ${whole(value)}`,
+    emptyListing: 'None in this file',
+    missingHint:
+      'These are in the register but not in the file. They stay unless you tick them to be archived.',
+    archive: (name: string): string => `Archive ${name}`,
+    areaChange: (before: number, after: number): string =>
+      `${hectares(before)} → ${hectares(after)} (${after < before ? '−' : '+'}${hectares(Math.abs(after - before))})`,
+    renamed: (before: string): string => `Was called ${before}.`,
+    apply: 'Apply to the register',
+    applying: 'Applying. Members see all of it or none of it.',
+    confirmTitle: 'Apply to the register?',
+    confirm: 'Apply',
+    summary: (added: number, changed: number, archived: number): string =>
+      `${whole(added)} new, ${whole(changed)} changed, ${whole(archived)} archived.`,
+    notApplied: 'Not confirmed',
+    applied: 'The register is up to date',
+  },
+};

@@ -1,0 +1,39 @@
+import { accounts } from './accounts';
+import { basemap } from './basemap';
+import { common } from './common';
+import { competitions } from './competitions';
+import { contacts } from './contacts';
+import { documents } from './documents';
+import { downloads } from './downloads';
+import { events } from './events';
+import { fieldReady } from './fieldReady';
+import { grounds } from './grounds';
+import { incidents } from './incidents';
+import { map } from './map';
+import { markers } from './markers';
+import { news } from './news';
+import { notifications } from './notifications';
+import { offers } from './offers';
+import { photos } from './photos';
+import { queue } from './queue';
+
+export const en = {
+  accounts,
+  basemap,
+  common,
+  competitions,
+  contacts,
+  documents,
+  downloads,
+  events,
+  fieldReady,
+  grounds,
+  incidents,
+  map,
+  markers,
+  news,
+  notifications,
+  offers,
+  photos,
+  queue,
+};

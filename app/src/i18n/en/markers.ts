@@ -1,0 +1,145 @@
+import type { MarkerType } from '@hunting/core/markers';
+import { counted } from '../numbers';
+
+export const markers = {
+  title: 'Markers',
+  menuDescription: 'Feeders, water points, blinds and their upkeep',
+  types: {
+    feeder: 'Feeder',
+    water_point: 'Water point',
+    blind: 'Blind',
+    trail_camera: 'Trail camera',
+    track: 'Track',
+    other: 'Other',
+  } satisfies Record<MarkerType, string>,
+  cluster: (count: number): string => counted(count, 'marker'),
+  away: (distance: string, direction: string): string =>
+    `${distance} ${direction}`,
+  unsent: 'not sent yet',
+
+  filter: {
+    label: 'Filter the markers',
+    overdue: (count: number): string => `Overdue (${count})`,
+  },
+
+  list: {
+    add: 'New marker',
+    search: 'Search names and notes',
+    nearestFirst: (count: number): string =>
+      `${counted(count, 'marker')}, nearest first`,
+    newestFirst: (count: number): string =>
+      `${counted(count, 'marker')}, newest first until your position is known`,
+    emptyTitle: 'No markers yet',
+    emptyMessage:
+      'Hold a finger on the map to mark a feeder, a blind or a track. Or import from your GPS.',
+    noMatchTitle: 'No marker matches',
+    showAll: 'Show all',
+    files: 'Import and export',
+  },
+
+  editor: {
+    newTitle: 'New marker',
+    editTitle: 'Edit marker',
+    type: 'Type',
+    name: 'Name',
+    notes: 'Notes',
+    interval: 'Days between checks',
+    intervalHint: 'Optional. The marker shows as overdue when a check is late.',
+    saved: 'Marker saved',
+    deleted: 'Marker deleted',
+    sentLater: 'It is sent when you have a connection.',
+    deleteLabel: 'Delete marker',
+    deleteTitle: 'Delete this marker?',
+    deleteMessage: (name: string): string =>
+      `"${name}" is removed from all your phones, with its photos and checks.`,
+    restored: 'This is the marker that you had not finished.',
+    startAgain: 'Start again',
+    discardDraft: {
+      title: 'Start again?',
+      message: 'The unfinished text and its new photos are discarded.',
+      confirmLabel: 'Discard',
+    },
+    photosBusy: 'The photos are still being prepared. Save again in a moment.',
+    full: (most: number): string =>
+      `You can have at most ${most.toLocaleString('en')} markers. Delete some first.`,
+  },
+
+  sheet: {
+    showOnMap: 'Show on map',
+    alsoHere: 'Also here',
+  },
+
+  upkeep: {
+    title: 'Upkeep',
+    overdue: 'Overdue',
+    overdueBy: (days: number): string => `Overdue by ${counted(days, 'day')}`,
+    dueToday: 'Due today',
+    dueIn: (days: number): string => `Due in ${counted(days, 'day')}`,
+    every: (days: number): string =>
+      days === 1 ? 'Every day' : `Every ${days} days`,
+    never: 'Not checked yet.',
+    today: 'Today',
+    check: 'Checked today',
+    note: 'Note (optional)',
+    notePlaceholder: 'Refilled, new batteries…',
+    saveCheck: 'Save check',
+    earlier: (count: number): string => `Show earlier checks (${count})`,
+    remove: (day: string): string => `Remove the check of ${day}`,
+    removeTitle: 'Remove this check?',
+    removeMessage: (day: string): string =>
+      `The check of ${day} leaves the history.`,
+    removeLabel: 'Remove',
+  },
+
+  exporting: {
+    fileName: (day: string, extension: string): string =>
+      `markers-${day}.${extension}`,
+    as: (count: number, format: string): string =>
+      `Export ${counted(count, 'marker')} as ${format}`,
+    formats: {
+      gpx: {
+        label: 'GPX',
+        description: 'For GPS handhelds and outdoor apps',
+      },
+      kml: { label: 'KML', description: 'For Google Earth' },
+      geojson: { label: 'GeoJSON', description: 'For QGIS and other GIS' },
+    },
+    failed: 'The file could not be shared',
+    failedDetail: 'Check that the phone has free space.',
+  },
+
+  importing: {
+    title: 'Import waypoints',
+    formats: 'From a GPX, KML, KMZ or GeoJSON file',
+    introTitle: 'Bring your waypoints',
+    intro:
+      'Choose a GPX, KML, KMZ or GeoJSON file. You see what it holds before anything is saved. Reading it needs a connection.',
+    choose: 'Choose a file',
+    chooseAnother: 'Choose another file',
+    reading: 'Reading the file',
+    unreadable: 'The file was not read',
+    tooLarge: (megabytes: number): string =>
+      `A map file can be at most ${megabytes} MB.`,
+    mapLabel: 'The waypoints on the map',
+    fresh: (count: number): string => `${count} new`,
+    known: (count: number): string => `${count} already yours`,
+    cutCount: (count: number): string => `${count} shortened`,
+    skippedCount: (count: number): string => `${count} skipped`,
+    freshSection: 'New',
+    knownSection: 'Already among your markers',
+    skippedSection: 'Skipped',
+    noWaypoints: 'This file holds no waypoints.',
+    nothingNew: 'You already have every waypoint in this file.',
+    fallbackType: 'Type for waypoints that have none',
+    cut: {
+      name: (most: number): string => `Name cut to ${most} characters`,
+      notes: (most: number): string => `Notes cut to ${most} characters`,
+    },
+    endsWith: (ending: string): string => `They now end: "…${ending}"`,
+    submit: (count: number): string => `Import ${counted(count, 'marker')}`,
+    done: (count: number): string => `${counted(count, 'marker')} imported`,
+    batchLabel: (count: number): string => counted(count, 'imported marker'),
+    noRoom: (room: number, most: number): string =>
+      `You have room for ${room} more: a member can have ${most.toLocaleString('en')} markers. Untick some, or delete old markers.`,
+  },
+};

@@ -1,0 +1,28 @@
+export const news = {
+  title: 'News',
+  menuDescription: 'From the federation and the sector',
+  unread: 'Unread',
+  empty: 'No news yet',
+  emptyHint: 'What the federation publishes appears here.',
+  staff: {
+    menuDescription: 'Write and schedule news',
+    editorTitle: 'News item',
+    add: 'Write news',
+    emptyHint: 'Members are notified of each item that you publish.',
+    scheduled: 'Scheduled',
+    itemTitle: 'Title',
+    body: 'Text',
+    publishedAt: 'Published',
+    publishedAtHint: 'Members see it, and are notified, from this time.',
+    image: 'Image (optional)',
+    chooseImage: 'Choose an image',
+    removeImage: 'Remove image',
+    imageDenied:
+      'Allow access to your photos in the settings, or go on without an image.',
+    imageNotChosen: 'That image could not be opened.',
+    saved: 'News saved',
+    deleted: 'News deleted',
+    deleteTitle: 'Delete this news item?',
+    deleteMessage: 'It disappears for every member.',
+  },
+};

@@ -1,0 +1,7 @@
+export const notifications = {
+  channels: {
+    news: 'News',
+    competitions: 'Competitions',
+    incidents: 'Incident updates',
+  },
+};

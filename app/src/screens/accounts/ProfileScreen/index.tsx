@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { AccountSummary } from '../../../components/accounts/AccountSummary';
+import { Card, Row, Screen } from '../../../components/ui';
+import { useSession } from '../../../context';
+import { usePull } from '../../../hooks/data/usePull';
+import { LeaveCard } from './LeaveCard';
+import { MembershipCard } from './MembershipCard';
+import { NotificationsCard } from './NotificationsCard';
+
+export function ProfileScreen(): ReactElement | null {
+  const { profile, refreshProfile } = useSession();
+  const pull = usePull(refreshProfile);
+  if (!profile) return null;
+  return (
+    <Screen source={{ ...pull, loading: false }}>
+      <Card>
+        <Row>
+          <AccountSummary profile={profile} />
+        </Row>
+      </Card>
+      <MembershipCard profile={profile} />
+      <NotificationsCard profile={profile} />
+      <LeaveCard />
+    </Screen>
+  );
+}

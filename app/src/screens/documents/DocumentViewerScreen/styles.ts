@@ -1,0 +1,43 @@
+import { StyleSheet } from 'react-native';
+import { colors, radius, sizes, spacing } from '../../../theme';
+
+const bar = { backgroundColor: colors.surface, borderColor: colors.border };
+
+export const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: sizes.readableWidth, alignSelf: 'center' },
+  notices: { flexGrow: 0, maxHeight: '35%' },
+  noticeList: { padding: spacing.sm, gap: spacing.sm },
+  findBar: {
+    ...bar,
+    borderBottomWidth: 1,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+  },
+  findResult: { paddingVertical: spacing.xs },
+  pageBar: { ...bar, borderTopWidth: 1, paddingVertical: spacing.xs },
+  pageButtons: { gap: 0, maxWidth: 440 },
+  position: {
+    flex: 1,
+    minHeight: sizes.target,
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    backgroundColor: colors.tint,
+  },
+  zoom: { position: 'absolute', right: spacing.md, bottom: spacing.md },
+  textPage: { flex: 1, backgroundColor: colors.surface },
+  // The last lines can be scrolled clear of the zoom buttons.
+  paragraphs: {
+    padding: spacing.lg,
+    paddingBottom: sizes.target + 2 * spacing.md,
+    gap: spacing.md,
+  },
+  inset: { paddingHorizontal: spacing.lg },
+  entry: {
+    minHeight: sizes.target,
+    justifyContent: 'center',
+    padding: spacing.sm,
+    paddingRight: spacing.lg,
+  },
+  currentEntry: { backgroundColor: colors.tint },
+});

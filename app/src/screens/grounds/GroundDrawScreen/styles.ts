@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+import { colors, spacing } from '../../../theme';
+
+export const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  map: { flex: 1 },
+  panel: {
+    padding: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  button: { flexGrow: 1 },
+});

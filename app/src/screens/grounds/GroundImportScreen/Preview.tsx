@@ -1,0 +1,165 @@
+import type {
+  GroundPreview,
+  GroundSummary,
+  PreviewedGround,
+} from '@hunting/core/grounds';
+import { useMemo, useState, type ReactElement } from 'react';
+import {
+  describeNotes,
+  FileCard,
+  GroundCard,
+  type GroundFile,
+  useTicks,
+} from '../../../components/grounds/GroundFile';
+import { GroundsMap } from '../../../components/grounds/GroundsMap';
+import type { MapArea } from '../../../components/map/MapView';
+import {
+  Button,
+  failureMessage,
+  List,
+  Notice,
+  Row,
+  Stack,
+  Text,
+  toast,
+} from '../../../components/ui';
+import { useAppNavigation } from '../../../helpers/ui/navigation';
+import { useGroundActions } from '../../../hooks/grounds/useGrounds';
+import { strings } from '../../../i18n';
+
+/** A phone's map slows down past this many shapes. Each has its thumbnail in the list. */
+const MOST_SHAPES_ON_MAP = 150;
+
+interface Props {
+  preview: GroundPreview;
+  reading: GroundFile<GroundPreview>;
+  /** The grounds that the member has already. */
+  known: GroundSummary[];
+}
+
+function likeness({ name, area_ha }: PreviewedGround | GroundSummary): string {
+  return `${area_ha.toFixed(2)} ${name}`;
+}
+
+export function Preview({ preview, reading, known }: Props): ReactElement {
+  const words = strings.grounds.import;
+  const navigation = useAppNavigation();
+  const { add } = useGroundActions();
+  const [saving, setSaving] = useState(false);
+  const [problem, setProblem] = useState<string>();
+
+  const [rows] = useState(() => {
+    const own = new Set(
+      known.filter((ground) => ground.owner_profile_id !== null).map(likeness),
+    );
+    return preview.items.map((ground, index) => ({
+      id: String(index),
+      ground,
+      twin: own.has(likeness(ground)),
+    }));
+  });
+  const { ticked, toggle, set } = useTicks(
+    rows
+      .filter(({ ground, twin }) => !twin && ground.gap_m === null)
+      .map(({ id }) => id),
+  );
+
+  const areas = useMemo(
+    () =>
+      rows.slice(0, MOST_SHAPES_ON_MAP).map(({ id, ground }): MapArea => ({
+        id,
+        boundary: ground.boundary,
+        tone: ticked.has(id) ? 'ground' : 'muted',
+      })),
+    [rows, ticked],
+  );
+
+  async function save(): Promise<void> {
+    setSaving(true);
+    try {
+      await add(
+        rows.filter(({ id }) => ticked.has(id)).map(({ ground }) => ground),
+      );
+      toast.success(words.saved(ticked.size));
+      navigation.goBack();
+    } catch (failure) {
+      setProblem(failureMessage(failure));
+      setSaving(false);
+    }
+  }
+
+  return (
+    <List
+      items={rows}
+      extraData={ticked}
+      empty={{
+        compact: true,
+        illustration: 'search',
+        title: words.nothing,
+        message: words.nothingHint,
+      }}
+      header={
+        <Stack>
+          {areas.length > 0 && <GroundsMap label={words.map} areas={areas} />}
+          {rows.length > areas.length && (
+            <Text variant="caption">{words.partlyOnMap(areas.length)}</Text>
+          )}
+          <FileCard reading={reading} report={preview} />
+          {rows.length > 0 && (
+            <Row wrap justify="space-between">
+              <Text role="heading" variant="title">
+                {words.found(rows.length)}
+              </Text>
+              {rows.length > 1 && (
+                <Button
+                  variant="text"
+                  label={ticked.size > 0 ? words.tickNone : words.tickAll}
+                  onPress={() =>
+                    set(ticked.size > 0 ? [] : rows.map(({ id }) => id))
+                  }
+                />
+              )}
+            </Row>
+          )}
+        </Stack>
+      }
+      renderItem={({ id, ground, twin }) => (
+        <GroundCard
+          name={ground.name}
+          code={ground.registry_code}
+          area={strings.grounds.hectares(ground.area_ha)}
+          boundary={ground.boundary}
+          notes={[
+            ...describeNotes(ground),
+            ...(ground.gap_m === null ? [] : [words.confirmGap]),
+            ...(twin ? [words.alreadySaved] : []),
+          ]}
+          tick={{
+            label: ground.name,
+            ticked: ticked.has(id),
+            onPress: () => toggle(id),
+          }}
+        />
+      )}
+      footer={
+        rows.length > 0 && (
+          <>
+            {problem !== undefined && (
+              <Notice
+                tone="danger"
+                title={strings.common.notSaved}
+                message={problem}
+              />
+            )}
+            <Button
+              label={words.save(ticked.size)}
+              disabled={ticked.size === 0}
+              loading={saving}
+              onPress={() => void save()}
+            />
+          </>
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { previewGrounds } from '../../../api/resources/grounds';
+import {
+  FileStep,
+  useGroundFile,
+} from '../../../components/grounds/GroundFile';
+import { useGrounds } from '../../../hooks/grounds/useGrounds';
+import { strings } from '../../../i18n';
+import { Preview } from './Preview';
+
+export function GroundImportScreen(): ReactElement {
+  const reading = useGroundFile(previewGrounds);
+  const known = useGrounds().items;
+  return reading.result ? (
+    <Preview preview={reading.result} reading={reading} known={known} />
+  ) : (
+    <FileStep
+      reading={reading}
+      title={strings.grounds.import.prompt}
+      hint={strings.grounds.editor.privateNote}
+    />
+  );
+}

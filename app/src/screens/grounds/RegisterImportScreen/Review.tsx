@@ -1,0 +1,188 @@
+import {
+  type RegisterChange,
+  registerChangeSchema,
+  type RegisterImport,
+  type RegisterListing,
+} from '@hunting/core/grounds';
+import { useState, type ReactElement } from 'react';
+import {
+  applyRegister,
+  registerChangesPath,
+} from '../../../api/resources/grounds/register';
+import { useLeaveGuard } from '../../../components/form';
+import {
+  describeNotes,
+  GroundCard,
+  useTicks,
+} from '../../../components/grounds/GroundFile';
+import {
+  Button,
+  Chips,
+  confirm,
+  EmptyState,
+  failureMessage,
+  List,
+  Notice,
+  ProgressBar,
+  Screen,
+  Stack,
+  Text,
+} from '../../../components/ui';
+import { useAppNavigation } from '../../../helpers/ui/navigation';
+import { usePagedList } from '../../../hooks/data/useLive';
+import { strings } from '../../../i18n';
+
+const LISTINGS: RegisterListing[] = [
+  'new',
+  'changed',
+  'missing',
+  'unchanged',
+  'to_check',
+];
+
+interface Props {
+  importId: string;
+  counts: Record<RegisterListing, number>;
+  fileCard: ReactElement;
+}
+
+function areaOf({ kind, area_ha, previous_area_ha }: RegisterChange): string {
+  return kind === 'changed' &&
+    previous_area_ha !== null &&
+    previous_area_ha !== area_ha
+    ? strings.grounds.register.areaChange(previous_area_ha, area_ha)
+    : strings.grounds.hectares(area_ha);
+}
+
+function notesOf({ name, previous_name, notes }: RegisterChange): string[] {
+  const renamed = previous_name !== null && previous_name !== name;
+  return [
+    ...(renamed ? [strings.grounds.register.renamed(previous_name)] : []),
+    ...(notes ? describeNotes(notes) : []),
+  ];
+}
+
+export function Review({ importId, counts, fileCard }: Props): ReactElement {
+  const words = strings.grounds.register;
+  const navigation = useAppNavigation();
+  const [kind, setKind] = useState(
+    LISTINGS.find((listing) => counts[listing] > 0) ?? 'new',
+  );
+  const { ticked, toggle } = useTicks<string>([]);
+  const [applying, setApplying] = useState(false);
+  const [problem, setProblem] = useState<string>();
+  const [applied, setApplied] = useState<RegisterImport['counts']>(null);
+  const changes = usePagedList({
+    path: registerChangesPath(importId),
+    query: { kind },
+    item: registerChangeSchema,
+    enabled: !applying && !applied,
+  });
+  useLeaveGuard(ticked.size > 0 && !applied);
+  const summary = words.summary(counts.new, counts.changed, ticked.size);
+  const matchesNothing =
+    counts.new > 0 &&
+    counts.missing > 0 &&
+    counts.changed + counts.unchanged === 0;
+
+  async function apply(): Promise<void> {
+    if (
+      !(await confirm({
+        title: words.confirmTitle,
+        message: matchesNothing ? `${summary} ${words.noMatch}` : summary,
+        confirmLabel: words.confirm,
+      }))
+    )
+      return;
+    setApplying(true);
+    setProblem(undefined);
+    try {
+      setApplied((await applyRegister(importId, [...ticked])).counts);
+    } catch (failure) {
+      setProblem(failureMessage(failure));
+    }
+    setApplying(false);
+  }
+
+  if (applied) {
+    return (
+      <Screen>
+        <EmptyState
+          illustration="done"
+          title={words.applied}
+          message={words.summary(applied.new, applied.changed, applied.missing)}
+          action={{
+            label: strings.common.done,
+            onPress: () => navigation.goBack(),
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <List
+      source={{ ...changes, loading: changes.loading || changes.outdated }}
+      items={changes.outdated ? [] : changes.items}
+      extraData={ticked}
+      onEndReached={changes.loadMore}
+      empty={{ compact: true, title: words.emptyListing }}
+      header={
+        <Stack>
+          {fileCard}
+          {matchesNothing && <Notice tone="warning" message={words.noMatch} />}
+          <Chips
+            wrap
+            label={words.show}
+            value={kind}
+            onChange={setKind}
+            options={LISTINGS.filter(
+              (listing) => listing !== 'to_check' || counts.to_check > 0,
+            ).map((listing) => ({
+              value: listing,
+              label: words.listing(words.listings[listing], counts[listing]),
+            }))}
+          />
+          {kind === 'missing' && counts.missing > 0 && (
+            <Notice message={words.missingHint} />
+          )}
+        </Stack>
+      }
+      renderItem={(change) => (
+        <GroundCard
+          name={change.name}
+          code={change.registry_code}
+          area={areaOf(change)}
+          boundary={change.sketch}
+          notes={notesOf(change)}
+          tick={
+            change.kind === 'missing'
+              ? {
+                  label: words.archive(change.name),
+                  ticked: ticked.has(change.id),
+                  onPress: () => toggle(change.id),
+                }
+              : undefined
+          }
+        />
+      )}
+      footer={
+        <>
+          {problem !== undefined && (
+            <Notice tone="danger" title={words.notApplied} message={problem} />
+          )}
+          <Text variant="label" centered>
+            {applying ? words.applying : summary}
+          </Text>
+          {applying && <ProgressBar label={words.applying} />}
+          <Button
+            label={words.apply}
+            loading={applying}
+            disabled={counts.new + counts.changed + ticked.size === 0}
+            onPress={() => void apply()}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { readRegister } from '../../../api/resources/grounds/register';
+import {
+  FileCard,
+  FileStep,
+  useGroundFile,
+} from '../../../components/grounds/GroundFile';
+import { Notice, Screen } from '../../../components/ui';
+import { strings } from '../../../i18n';
+import { Review } from './Review';
+
+export function RegisterImportScreen(): ReactElement {
+  const words = strings.grounds.register;
+  const reading = useGroundFile(readRegister);
+  const { result } = reading;
+  if (!result?.report)
+    return (
+      <FileStep
+        reading={reading}
+        title={words.prompt}
+        hint={words.promptHint}
+      />
+    );
+
+  const { report, counts } = result;
+  const fileCard = (
+    <FileCard
+      reading={reading}
+      report={report}
+      needsCode={report.code_field === null}
+    />
+  );
+  return report.code_field !== null && counts ? (
+    <Review
+      importId={result.id}
+      counts={{ ...counts, to_check: result.to_check }}
+      fileCard={fileCard}
+    />
+  ) : (
+    <Screen>
+      <Notice tone="warning" message={words.needsCode} />
+      {fileCard}
+    </Screen>
+  );
+}

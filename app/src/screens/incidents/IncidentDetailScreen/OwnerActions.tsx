@@ -1,0 +1,56 @@
+import { incidentCategoryNames, type Incident } from '@hunting/core/incidents';
+import type { ReactElement } from 'react';
+import { Button, confirm, failureMessage, toast } from '../../../components/ui';
+import { useAppNavigation } from '../../../helpers/ui/navigation';
+import { useEnqueue } from '../../../hooks/queue/useUnsent';
+import { strings } from '../../../i18n';
+
+const { detail, report } = strings.incidents;
+
+export function OwnerActions({
+  incident: { id, category },
+}: {
+  incident: Incident;
+}): ReactElement {
+  const navigation = useAppNavigation();
+  const enqueue = useEnqueue();
+
+  async function remove(): Promise<void> {
+    const agreed = await confirm({
+      title: detail.deleteTitle,
+      message: detail.deleteMessage,
+      confirmLabel: strings.common.delete,
+      destructive: true,
+    });
+    if (!agreed) return;
+    try {
+      await enqueue({
+        kind: 'incidents',
+        action: 'delete',
+        recordId: id,
+        label: incidentCategoryNames[category],
+      });
+      toast.success(detail.deleted);
+      navigation.goBack();
+    } catch (failure) {
+      toast.error(strings.common.notDeleted, failureMessage(failure));
+    }
+  }
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon="pencil-outline"
+        label={report.editTitle}
+        onPress={() => navigation.navigate('IncidentEdit', { id })}
+      />
+      <Button
+        variant="dangerText"
+        icon="trash-can-outline"
+        label={detail.delete}
+        onPress={() => void remove()}
+      />
+    </>
+  );
+}

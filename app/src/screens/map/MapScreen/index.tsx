@@ -1,0 +1,212 @@
+import type { Point } from '@hunting/core/geometry';
+import { hasLowAccuracy } from '@hunting/core/position';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  type ReactElement,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { View } from 'react-native';
+import { groundList } from '../../../api/resources/grounds';
+import { FieldReadySheet } from '../../../components/fieldReady/FieldReadySheet';
+import { GroundPickerSheet } from '../../../components/grounds/GroundPickerSheet';
+import {
+  type MapPin,
+  type MapRegion,
+  MapView,
+  type MapViewHandle,
+} from '../../../components/map/MapView';
+import { MarkerFilterChips } from '../../../components/markers/MarkerFilterChips';
+import { MarkerSheet } from '../../../components/markers/MarkerSheet';
+import { IconButton, OfflineLabel, useSheet } from '../../../components/ui';
+import { keepAwakePreference } from '../../../constants/mapPreferences';
+import type { ScreenProps } from '../../../helpers/ui/navigation';
+import { useCachedList } from '../../../hooks/data/useCached';
+import { useChosenGround } from '../../../hooks/grounds/useChosenGround';
+import { useGroundMap } from '../../../hooks/basemap/useGroundMap';
+import { useLocation } from '../../../hooks/position/useLocation';
+import { useMarkers } from '../../../hooks/markers/useMarkers';
+import { usePreference } from '../../../hooks/data/usePreference';
+import { useStableHandler } from '../../../hooks/ui/useStableHandler';
+import { strings } from '../../../i18n';
+import { colors } from '../../../theme';
+import { pinColors } from '../../../theme/mapColors';
+import { Banner } from './Banner';
+import { BasemapSheet } from './BasemapSheet';
+import { Controls, GroundButton } from './Controls';
+import { PositionSheet } from './PositionSheet';
+import { Prompt } from './Prompt';
+import { type DialAction, SpeedDial } from './SpeedDial';
+import { COVERED, styles } from './styles';
+import { useFraming } from './useFraming';
+import { useKeepAwake } from './useKeepAwake';
+import { usePins } from './usePins';
+import { useVerdict } from './useVerdict';
+
+const words = strings.map;
+/** The banner with a row of chips. Fixed, so that the view does not jump when a prompt comes or goes. */
+const INSETS = { ...COVERED, top: 130, left: 0 };
+
+export function MapScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'Map'>): ReactElement {
+  const map = useRef<MapViewHandle>(null);
+  const location = useLocation({ ask: true });
+  const { fix } = location;
+  const chosen = useChosenGround();
+  const { ground } = chosen;
+  // With no ground the picker comes next, and a large register takes seconds to arrive.
+  useCachedList(groundList, { enabled: !ground && !chosen.loading });
+  const groundMap = useGroundMap(ground);
+  const verdict = useVerdict(ground?.boundary, fix);
+  const framing = useFraming(map, ground, chosen.loading, fix);
+  const [keepsAwake] = usePreference(keepAwakePreference);
+  useKeepAwake(useIsFocused() && keepsAwake === true);
+
+  const { offline, fetchedAt } = useMarkers();
+  const [region, setRegion] = useState<MapRegion | null>(null);
+  const [markerId, setMarkerId] = useState<string | null>(null);
+  const { pins, boxOfCluster } = usePins(
+    region,
+    markerId ?? params?.markerId ?? null,
+  );
+  const areas = useMemo(
+    () => (ground ? [{ id: ground.id, boundary: ground.boundary }] : []),
+    [ground],
+  );
+
+  const groundSheet = useSheet();
+  const positionSheet = useSheet();
+  const basemapSheet = useSheet();
+  const readySheet = useSheet();
+
+  const { showPlace, groundBox } = framing;
+  useEffect(() => {
+    if (params?.lat !== undefined && params.lon !== undefined)
+      showPlace({ lat: params.lat, lon: params.lon });
+  }, [params, showPlace]);
+
+  const openReadySheet = useStableHandler(readySheet.open);
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => (
+        <>
+          <IconButton
+            variant="header"
+            icon="clipboard-check-outline"
+            label={words.fieldReady}
+            onPress={openReadySheet}
+          />
+          <IconButton
+            variant="header"
+            icon="format-list-bulleted"
+            label={words.markerList}
+            onPress={() => navigation.navigate('Markers')}
+          />
+        </>
+      ),
+    });
+  }, [navigation, openReadySheet]);
+
+  function mark(point: Point | null): void {
+    navigation.navigate(
+      'MarkerEditor',
+      point ? { lat: point.lat, lon: point.lon } : {},
+    );
+  }
+
+  function openPin({ id, symbol }: MapPin): void {
+    const cluster = symbol === 'cluster' && boxOfCluster(id);
+    if (cluster) framing.fit(cluster);
+    else if (symbol.startsWith('incident'))
+      navigation.navigate('IncidentDetail', { id });
+    else if (symbol.startsWith('marker')) setMarkerId(id);
+  }
+
+  const actions: DialAction[] = [
+    {
+      label: words.markHere,
+      icon: 'map-marker-plus',
+      colour: colors.action,
+      // Without a good fix the editor waits for one, and lets the marker be placed by hand.
+      onPress: () => mark(fix && !hasLowAccuracy(fix) ? fix : null),
+    },
+    {
+      label: words.reportIncident,
+      icon: 'alert',
+      colour: pinColors.incident,
+      onPress: () => navigation.navigate('IncidentReport', {}),
+    },
+  ];
+
+  return (
+    <View style={styles.grow}>
+      <OfflineLabel offline={offline} fetchedAt={fetchedAt} />
+      <View style={styles.grow}>
+        <MapView
+          ref={map}
+          initialBox={groundBox}
+          insets={INSETS}
+          areas={areas}
+          pins={pins}
+          fix={fix}
+          staleFix={location.lastFix}
+          onLongPress={mark}
+          onPinPress={openPin}
+          onRegionChange={setRegion}
+          onUserPan={() => framing.setFollowing(false)}
+        />
+        <View style={styles.overlay}>
+          <View style={styles.top}>
+            <Banner
+              location={location}
+              chosen={chosen}
+              verdict={verdict}
+              onPress={positionSheet.open}
+            />
+            <Prompt
+              ground={ground}
+              groundMap={groundMap}
+              hasVerdict={verdict !== null}
+              onOpenBasemap={basemapSheet.open}
+            />
+            <View style={styles.chips}>
+              <MarkerFilterChips />
+            </View>
+          </View>
+          <Controls
+            map={map}
+            isFollowing={framing.isFollowing}
+            onFollow={framing.setFollowing}
+            onFitGround={groundBox && (() => framing.fit(groundBox))}
+            onLayers={basemapSheet.open}
+          />
+          <View style={styles.bottom}>
+            <GroundButton name={ground?.name} onPress={groundSheet.open} />
+          </View>
+        </View>
+        <SpeedDial actions={actions} />
+      </View>
+
+      <GroundPickerSheet
+        visible={groundSheet.props.visible}
+        onClose={groundSheet.close}
+      />
+      <MarkerSheet markerId={markerId} onClose={() => setMarkerId(null)} />
+      <FieldReadySheet
+        visible={readySheet.props.visible}
+        onClose={readySheet.close}
+      />
+      <PositionSheet sheet={positionSheet} location={location} />
+      <BasemapSheet
+        sheet={basemapSheet}
+        ground={ground}
+        groundMap={groundMap}
+      />
+    </View>
+  );
+}

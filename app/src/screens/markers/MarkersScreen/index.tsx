@@ -1,0 +1,119 @@
+import { searchableList } from '@hunting/core/text';
+import { useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
+import { MarkerFilterChips } from '../../../components/markers/MarkerFilterChips';
+import { MarkerSheet } from '../../../components/markers/MarkerSheet';
+import {
+  IconButton,
+  List,
+  SearchBar,
+  Text,
+  useSearch,
+  useSheet,
+  type EmptyStateProps,
+} from '../../../components/ui';
+import type { ScreenProps } from '../../../helpers/ui/navigation';
+import { useAppDispatch } from '../../../hooks/data/useAppState';
+import {
+  useFilteredMarkers,
+  useMarkers,
+} from '../../../hooks/markers/useMarkers';
+import { useStableHandler } from '../../../hooks/ui/useStableHandler';
+import { strings } from '../../../i18n';
+import { markerFilterCleared } from '../../../reducers/markers';
+import { FilesSheet } from './FilesSheet';
+import { MarkerCard } from './MarkerCard';
+import { useNearestFirst } from './useNearestFirst';
+
+export function MarkersScreen({
+  navigation,
+}: ScreenProps<'Markers'>): ReactElement {
+  const { list: text, importing } = strings.markers;
+  const dispatch = useAppDispatch();
+  const source = useMarkers();
+  const search = useSearch();
+  const find = useMemo(
+    () => searchableList(source.items, ({ name, notes }) => `${name} ${notes}`),
+    [source.items],
+  );
+  const found = useMemo(() => find(search.query), [find, search.query]);
+  const { sorted, origin } = useNearestFirst(useFilteredMarkers(found));
+  const [openId, setOpenId] = useState<string | null>(null);
+
+  const files = useSheet();
+  const openFiles = useStableHandler(files.open);
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => (
+        <IconButton
+          variant="header"
+          icon="dots-vertical"
+          label={text.files}
+          onPress={openFiles}
+        />
+      ),
+    });
+  }, [navigation, openFiles, text.files]);
+
+  const hasAny = source.items.length > 0;
+  const empty: EmptyStateProps = hasAny
+    ? {
+        title: text.noMatchTitle,
+        illustration: 'search',
+        action: {
+          label: text.showAll,
+          onPress: () => {
+            search.bar.onChangeText('');
+            dispatch(markerFilterCleared());
+          },
+        },
+      }
+    : {
+        title: text.emptyTitle,
+        illustration: 'map',
+        message: text.emptyMessage,
+        action: {
+          variant: 'secondary',
+          label: importing.title,
+          onPress: () => navigation.navigate('MarkerImport'),
+        },
+      };
+
+  return (
+    <>
+      <List
+        source={source}
+        items={sorted}
+        extraData={origin}
+        renderItem={(marker) => (
+          <MarkerCard marker={marker} origin={origin} onOpen={setOpenId} />
+        )}
+        toolbar={
+          hasAny && (
+            <>
+              <SearchBar label={text.search} {...search.bar} />
+              <MarkerFilterChips />
+            </>
+          )
+        }
+        header={
+          sorted.length > 0 && (
+            <Text variant="caption">
+              {(origin ? text.nearestFirst : text.newestFirst)(sorted.length)}
+            </Text>
+          )
+        }
+        empty={empty}
+        action={{
+          label: text.add,
+          onPress: () => navigation.navigate('MarkerEditor'),
+        }}
+      />
+      <MarkerSheet
+        markerId={openId}
+        onClose={() => setOpenId(null)}
+        offersMap
+      />
+      <FilesSheet sheet={files} markers={sorted} />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { useMemo, type ReactElement } from 'react';
+import { Button, List, Notice, toast } from '../../../components/ui';
+import { useConnectivity } from '../../../hooks/data/useConnectivity';
+import { useQueue, useQueueLoaded } from '../../../hooks/queue/useUnsent';
+import { strings } from '../../../i18n';
+import { UnsentCard } from './UnsentCard';
+import { useUnsentRecords } from './useUnsentRecords';
+
+const { queue } = strings;
+
+export function UnsentScreen(): ReactElement {
+  const records = useUnsentRecords();
+  const loaded = useQueueLoaded();
+  const { connected } = useConnectivity();
+  const { retry } = useQueue();
+  const sections = useMemo(
+    () => [
+      {
+        title: queue.needsYou,
+        items: records.filter(({ unsent }) => unsent.state === 'not_sent'),
+      },
+      {
+        title: queue.waiting,
+        items: records.filter(({ unsent }) => unsent.state !== 'not_sent'),
+      },
+    ],
+    [records],
+  );
+  const waiting = records.length > 0;
+  const goesByItself = records.some(
+    ({ unsent }) => unsent.state !== 'not_sent' || !unsent.refused,
+  );
+
+  function sendNow(): void {
+    if (!connected) toast.info(queue.stillOffline, queue.stillOfflineDetail);
+    void retry();
+  }
+
+  return (
+    <List
+      source={{ loading: !loaded, refresh: () => retry() }}
+      sections={sections}
+      renderItem={(record) => <UnsentCard record={record} />}
+      header={
+        goesByItself && (
+          <Notice
+            icon={connected ? undefined : 'cloud-off-outline'}
+            message={connected ? queue.keepOpen : queue.offline}
+          />
+        )
+      }
+      footer={
+        waiting && (
+          <Button
+            label={queue.retryAll}
+            icon="cloud-upload-outline"
+            onPress={sendNow}
+          />
+        )
+      }
+      empty={{
+        illustration: 'done',
+        title: queue.emptyTitle,
+        message: queue.emptyMessage,
+      }}
+    />
+  );
+}
