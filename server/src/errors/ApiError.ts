@@ -40,3 +40,17 @@ export class UnavailableError extends ApiError {
     this.cause = cause;
   }
 }
+
+/** Work that was turned away before it began, so the same request is safe to send again. */
+export class BusyError extends ApiError {
+  override retryAfterSeconds = 5;
+
+  constructor(message = 'The server is busy. Try again shortly.') {
+    super(503, 'busy', message);
+  }
+}
+
+/** Ends the work for a client that has hung up. Only the log sees its status. */
+export function clientGone(): ApiError {
+  return new ApiError(499, 'client_gone', 'The connection was closed.');
+}

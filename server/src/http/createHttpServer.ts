@@ -2,7 +2,7 @@ import formbody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 import type { Services } from '../services';
-import { notFound } from '../errors/ApiError';
+import { BusyError, notFound } from '../errors/ApiError';
 import { mountRoute } from './mountRoute';
 import type { Route } from './route';
 import { toApiError } from './toApiError';
@@ -30,7 +30,7 @@ export function createHttpServer(
 
   function refuse(error: unknown, reply: FastifyReply): void {
     const refusal = toApiError(error);
-    if (refusal.status >= 500) {
+    if (refusal.status >= 500 && !(refusal instanceof BusyError)) {
       const route = reply.request.routeOptions.url;
       log.error({ err: refusal.cause ?? refusal, route }, refusal.code);
     }

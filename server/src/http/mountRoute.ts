@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type * as z from 'zod';
 import type { Services } from '../services';
-import { invalidInput } from '../errors/ApiError';
+import { clientGone, invalidInput } from '../errors/ApiError';
 import { jsonReply } from './jsonReply';
 import { withUpload } from './readUpload';
 import type { Route, RouteContext, Upload } from './route';
@@ -31,12 +31,23 @@ function tokenHashOf(
   return token ? services.keyedHash('token', token) : null;
 }
 
+/** Fastify's own `request.signal` also fires once a body has been read. */
+function signalOf({ raw }: FastifyReply): AbortSignal {
+  if (raw.destroyed) return AbortSignal.abort(clientGone());
+  const controller = new AbortController();
+  raw.once('close', () => {
+    if (!raw.writableFinished) controller.abort(clientGone());
+  });
+  return controller.signal;
+}
+
 async function answer(
   route: Route,
   services: Services,
   request: FastifyRequest,
   reply: FastifyReply,
 ): Promise<unknown> {
+  const signal = signalOf(reply);
   let admitted = route.access === 'anyone';
   const tokenHash = admitted ? null : tokenHashOf(request, services);
   const db = services.database.asCaller(tokenHash, route.access, () => {
@@ -56,6 +67,7 @@ async function answer(
       writeKey: typeof writeKey === 'string' ? writeKey : null,
       tokenHash,
       admit,
+      signal,
       services,
       request,
       reply,

@@ -35,6 +35,8 @@ export interface RouteContext<
   tokenHash: string | null;
   /** Refuses with 401 or 403 now. Call it before costly work that precedes the first query. */
   admit(): Promise<void>;
+  /** Fires when the client hangs up before its answer is complete. Throw its `reason`. */
+  signal: AbortSignal;
   services: Services;
   request: FastifyRequest;
   reply: FastifyReply;

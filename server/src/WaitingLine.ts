@@ -1,0 +1,102 @@
+import { BusyError } from './errors/ApiError';
+
+export interface LineRules {
+  /** How many may have their turn at the same time. */
+  atOnce: number;
+  mostWaiting: number;
+  longestWaitMs: number;
+  /** How many places, waiting or in their turn, one `owner` may hold. */
+  mostEach?: number;
+}
+
+export interface Ticket {
+  /** A small whole number. 0 goes first, and equals go in order of arrival. */
+  rank?: number;
+  owner?: string;
+  /** Leaves the line. A turn that has begun is not ended by it. */
+  signal?: AbortSignal;
+}
+
+interface Waiter {
+  begin(): void;
+  refuse(reason: unknown): void;
+}
+
+/** Gives turns at something scarce, and refuses with a `BusyError` past any of its rules. */
+export class WaitingLine {
+  private readonly ranks: Set<Waiter>[] = [];
+  private readonly placesOf = new Map<string, number>();
+  private running = 0;
+
+  constructor(private readonly rules: LineRules) {}
+
+  get waiting(): number {
+    return this.ranks.reduce((sum, { size }) => sum + size, 0);
+  }
+
+  async run<T>(work: () => Promise<T>, ticket: Ticket = {}): Promise<T> {
+    const { owner, signal } = ticket;
+    signal?.throwIfAborted();
+    const { mostEach = Infinity } = this.rules;
+    if (owner && (this.placesOf.get(owner) ?? 0) >= mostEach) {
+      throw new BusyError();
+    }
+    this.countPlace(owner, 1);
+    try {
+      if (this.running < this.rules.atOnce) this.running += 1;
+      else await this.waitForTurn(ticket);
+      try {
+        return await work();
+      } finally {
+        this.passTurnOn();
+      }
+    } finally {
+      this.countPlace(owner, -1);
+    }
+  }
+
+  private countPlace(owner: string | undefined, change: number): void {
+    if (!owner) return;
+    const places = (this.placesOf.get(owner) ?? 0) + change;
+    if (places === 0) this.placesOf.delete(owner);
+    else this.placesOf.set(owner, places);
+  }
+
+  private waitForTurn({ rank = 0, signal }: Ticket): Promise<void> {
+    if (this.waiting >= this.rules.mostWaiting) this.makeRoomFor(rank);
+    const peers = (this.ranks[rank] ??= new Set());
+    return new Promise((resolve, reject) => {
+      const leave = (): void => {
+        peers.delete(waiter);
+        clearTimeout(deadline);
+        signal?.removeEventListener('abort', onAbort);
+      };
+      const waiter: Waiter = {
+        begin: () => (leave(), resolve()),
+        refuse: (reason) => (leave(), reject(reason)),
+      };
+      const onAbort = (): void => waiter.refuse(signal?.reason);
+      const deadline = setTimeout(
+        () => waiter.refuse(new BusyError()),
+        this.rules.longestWaitMs,
+      );
+      signal?.addEventListener('abort', onAbort);
+      peers.add(waiter);
+    });
+  }
+
+  /** A full line turns away one of its last rank, so that they cannot keep the others out. */
+  private makeRoomFor(rank: number): void {
+    const [waiter] = this.ranks.findLast(
+      (peers, theirs) => theirs > rank && peers?.size,
+    ) ?? [undefined];
+    if (!waiter) throw new BusyError();
+    waiter.refuse(new BusyError());
+  }
+
+  private passTurnOn(): void {
+    const [next] = this.ranks.find((peers) => peers?.size) ?? [undefined];
+    if (next) next.begin();
+    else this.running -= 1;
+  }
+}
