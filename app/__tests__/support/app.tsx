@@ -12,6 +12,7 @@ import {
   navigationRef,
   openScreen,
   type ScreenName,
+  type ScreenParams,
 } from '../../src/helpers/ui/navigation';
 import { writeValue } from '../../src/helpers/storage/keyValues';
 

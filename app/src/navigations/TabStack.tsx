@@ -7,10 +7,10 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AccessGate } from '../components/accounts/AccessGate';
 import { Header } from '../components/ui';
-import type { ParamList, TabName } from '../helpers/ui/navigation';
-import { accessOf, screensOfTab } from './screens';
+import type { ScreenParams, TabName } from '../helpers/ui/navigation';
+import { entryOf, screensOfTab } from './screens';
 
-const Stack = createNativeStackNavigator<ParamList>();
+const Stack = createNativeStackNavigator<ScreenParams>();
 
 function header({
   options,
@@ -37,16 +37,18 @@ export function TabStack({ tab }: { tab: TabName }): ReactElement {
       screenOptions={{ header }}
       screenLayout={({ route, children }) => (
         <View style={clearOfSides}>
-          <AccessGate access={accessOf(route.name)}>{children}</AccessGate>
+          <AccessGate access={entryOf(route.name).access}>
+            {children}
+          </AccessGate>
         </View>
       )}
     >
-      {screensOfTab(tab).map(([name, { component, title }]) => (
+      {screensOfTab(tab).map((name) => (
         <Stack.Screen
           key={name}
           name={name}
-          component={component}
-          options={{ title }}
+          component={entryOf(name).component}
+          options={{ title: entryOf(name).title }}
         />
       ))}
     </Stack.Navigator>

@@ -16,13 +16,13 @@ type RootParams = {
 const pathOf = (name: string): string =>
   name.replace(/(?<=[a-z])(?=[A-Z])/g, '-').toLowerCase();
 
+/** A web address gives every param back as text. */
+const NUMBER_PARAMS = { lat: Number, lon: Number, page: Number };
+
 const tabPaths = TAB_NAMES.map((tab) => {
-  const paths = screensOfTab(tab).map(([name, { numberParams = [] }]) => [
+  const paths = screensOfTab(tab).map((name) => [
     name,
-    {
-      path: name === tab ? '' : pathOf(name),
-      parse: Object.fromEntries(numberParams.map((param) => [param, Number])),
-    },
+    { path: name === tab ? '' : pathOf(name), parse: NUMBER_PARAMS },
   ]);
   return [
     `${tab}Tab`,

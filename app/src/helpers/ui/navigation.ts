@@ -7,21 +7,15 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { ScreenParams } from './screenParams';
 
-declare global {
-  /** Each file in `navigations/routes` adds its screens and their params. */
-  interface ScreenParams {
-    Welcome: undefined;
-  }
-}
-
+export type { ScreenParams };
 export type ScreenName = keyof ScreenParams;
-export type ParamList = { [Name in ScreenName]: ScreenParams[Name] };
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<
-  ParamList,
+  ScreenParams,
   Name
 >;
-export type AppNavigation = NativeStackNavigationProp<ParamList>;
+export type AppNavigation = NativeStackNavigationProp<ScreenParams>;
 
 /** The first screen of each tab. Every other screen opens on the current tab. */
 export const TAB_NAMES = [

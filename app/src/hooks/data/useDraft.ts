@@ -14,6 +14,7 @@ import {
   openScreen,
   TAB_NAMES,
   type ScreenName,
+  type ScreenParams,
 } from '../../helpers/ui/navigation';
 
 export interface Draft<Value> {

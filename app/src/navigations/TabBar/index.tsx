@@ -8,7 +8,7 @@ import { TAB_NAMES, type TabName } from '../../helpers/ui/navigation';
 import { useKeyboardShown } from '../../hooks/ui/useKeyboardShown';
 import { strings } from '../../i18n';
 import { colors, sizes } from '../../theme';
-import { accessOf, screens } from '../screens';
+import { entryOf } from '../screens';
 import { styles } from './styles';
 
 const icons: Record<TabName, [active: IconName, idle: IconName]> = {
@@ -35,7 +35,7 @@ export function TabBar({
   };
 
   if (keyboardShown) return null;
-  if (shown && screens[shown]?.hideTabBar)
+  if (shown && entryOf(shown).hideTabBar)
     return <View style={[styles.spacer, clearOfHomeBar]} />;
 
   function press(index: number): void {
@@ -55,7 +55,7 @@ export function TabBar({
       <View role="tablist" style={styles.tabs}>
         {TAB_NAMES.map((tab, index) => {
           const selected = index === state.index;
-          const locked = !can(accessOf(tab));
+          const locked = !can(entryOf(tab).access);
           const label = strings.common.tabs[tab];
           const color = selected ? colors.black : colors.muted;
           return (

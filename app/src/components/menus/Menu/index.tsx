@@ -1,8 +1,19 @@
+import type { Access } from '@hunting/core/api';
 import { Fragment, type ReactElement } from 'react';
 import { useSession } from '../../../context';
-import type { MenuItem } from '../../../context/menus';
-import { openScreen } from '../../../helpers/ui/navigation';
-import { Card, Divider, MenuRow } from '../../ui';
+import { openScreen, type ScreenName } from '../../../helpers/ui/navigation';
+import { Card, Divider, MenuRow, type IconName } from '../../ui';
+
+export interface MenuItem {
+  screen: ScreenName;
+  label: string;
+  description: string;
+  icon: IconName;
+  /** The row shows a lock to anyone without it. */
+  access?: Access;
+  /** A hook that counts what is unread or waiting. Called only with access. */
+  useCount?: () => number;
+}
 
 interface RowProps {
   item: MenuItem;
@@ -37,15 +48,16 @@ function CountedRow({
 
 export function Menu({ items }: { items: MenuItem[] }): ReactElement {
   const { can } = useSession();
+  const isOpen = ({ access = 'anyone' }: MenuItem): boolean => can(access);
   return (
     <Card flush>
       {items.map((item, index) => (
         <Fragment key={item.screen}>
           {index > 0 && <Divider />}
-          {item.useCount && can(item.access) ? (
+          {item.useCount && isOpen(item) ? (
             <CountedRow item={item} useCount={item.useCount} />
           ) : (
-            <EntryRow item={item} locked={!can(item.access)} />
+            <EntryRow item={item} locked={!isOpen(item)} />
           )}
         </Fragment>
       ))}

@@ -1,4 +1,4 @@
-import { use, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { AccountSummary } from '../../../components/accounts/AccountSummary';
 import { Menu } from '../../../components/menus/Menu';
 import {
@@ -11,17 +11,16 @@ import {
   Text,
 } from '../../../components/ui';
 import { useFederation, useSession } from '../../../context';
-import { MenusContext } from '../../../context/menus';
 import type { ScreenProps } from '../../../helpers/ui/navigation';
 import { strings } from '../../../i18n';
 import { colors } from '../../../theme';
+import { moreMenu } from './menu';
 
 const { more, gate, staff } = strings.accounts;
 
 export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
   const { profile, expired, can } = useSession();
   const { name } = useFederation();
-  const { moreMenu } = use(MenusContext);
   return (
     <Screen>
       {profile ? (

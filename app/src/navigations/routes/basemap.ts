@@ -1,3 +1,0 @@
-import type { FeatureRoutes } from '../types';
-
-export const basemapRoutes: FeatureRoutes = {};
