@@ -93,7 +93,7 @@ function checkAndroid(): void {
     .map((data) => data.getAttribute('android:scheme'));
   assert.ok(
     queriedSchemes.includes('tel'),
-    'field rule 40: the manifest must query the dialler',
+    'the manifest must query the dialler',
   );
 
   const mapsKey = elements(manifest, 'meta-data').find(

@@ -81,14 +81,14 @@ test('a title is found without its accents, and the Saved filter leaves it out',
   await screen.findByText(/^Nothing found/);
 });
 
-test('field rule 36: the viewer gets a local file and trusts no certificate', async () => {
+test('the viewer gets a local file and trusts no certificate', async () => {
   await openOrder();
   expect(pdfLog.loads).toMatchObject([
     { trustAllCerts: false, source: { uri: expect.stringMatching(/^file:/) } },
   ]);
 });
 
-test('field rule 37: turning pages, bookmarking, searching and refreshing do not load it again', async () => {
+test('turning pages, bookmarking, searching and refreshing do not load it again', async () => {
   await openOrder();
   await press('Next page');
   await press('Bookmark this page');

@@ -129,7 +129,7 @@ test('a cancelled download leaves nothing, and does not come back', async () => 
   expect(filesOf(document)).toEqual([]);
 });
 
-test('field rule 14: text goes to files, and a failed read loses no copy', async () => {
+test('text goes to files, and a failed read loses no copy', async () => {
   const word = uniqueWord();
   const document = await publish([word]);
   await openLibrary();
@@ -146,7 +146,7 @@ test('field rule 14: text goes to files, and a failed read loses no copy', async
 });
 
 test.each(['before', 'during'])(
-  'field rule 15: a phone that fills up %s a download says so and keeps no part',
+  'a phone that fills up %s a download says so and keeps no part',
   async (when) => {
     const document = await sampleAct();
     await openLibrary();
@@ -177,7 +177,7 @@ test.each([
     (size) => ({ status: 200, body: 'x'.repeat(size) }),
     /arrived damaged/,
   ],
-])('field rule 35: %s is never saved as the PDF', async (_, reply, message) => {
+])('%s is never saved as the PDF', async (_, reply, message) => {
   const document = await sampleAct();
   network.intercept = ({ path }) =>
     path.endsWith('/file') ? reply(document.size_bytes) : undefined;

@@ -157,7 +157,7 @@ describe('the directory', () => {
     ).not.toBeOnTheScreen();
   });
 
-  test('field rule 40: a dialler that fails to open leaves the number on screen', async () => {
+  test('a dialler that fails to open leaves the number on screen', async () => {
     await openDirectory();
     openUrl.mockRejectedValue(new Error('No Activity found to handle Intent'));
     await press('Call Demo head office');

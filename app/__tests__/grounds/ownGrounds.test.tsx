@@ -123,7 +123,7 @@ describe('importing', () => {
     return member;
   }
 
-  test('field rule 19: a mislabelled GPX is read, and a wide gap waits to be confirmed', async () => {
+  test('a mislabelled GPX is read, and a wide gap waits to be confirmed', async () => {
     const walk = square(1, 42, 0.01);
     const member = await importFile(
       'walk.bin',

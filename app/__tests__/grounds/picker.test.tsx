@@ -188,7 +188,7 @@ describe('the stored boundary', () => {
     await waitFor(() => expect(seen.ground?.id).toBe(id));
   }
 
-  test('field rule 14: it is in a file at full precision, and a lost file is noticed and mended', async () => {
+  test('it is in a file at full precision, and a lost file is noticed and mended', async () => {
     await startWith(await persona('member'), ridge.id);
     await waitFor(() => expect(fileOf(ridge.id)).toBeDefined());
     await statusBecomes('current');
@@ -207,7 +207,7 @@ describe('the stored boundary', () => {
     expect(fileOf(ridge.id)).toBeDefined();
   });
 
-  test('field rule 15: an update that is on screen but could not be written is not current', async () => {
+  test('an update that is on screen but could not be written is not current', async () => {
     const member = await persona('member');
     const { id } = await member.post('/grounds', {
       name: 'Plot',

@@ -49,7 +49,7 @@ test('raises each change once, across restarts, and a tap opens the report', asy
   await see(reference);
 });
 
-test('field rule 44: the channels exist before the prompt, and a tap that starts the app opens the report', async () => {
+test('the channels exist before the prompt, and a tap that starts the app opens the report', async () => {
   const { member, reference } = await reviewedReport();
   await renderApp({ as: member });
   await untilHandled(member);

@@ -151,7 +151,7 @@ describe('the draft', () => {
     expect(await screen.findByLabelText('Description')).toHaveDisplayValue('');
   });
 
-  test('field rule 13: killed behind the camera, the app returns to the form with the photo', async () => {
+  test('killed behind the camera, the app returns to the form with the photo', async () => {
     await startAsMember();
     gps.loseSignal();
     await open('IncidentReport');
@@ -192,7 +192,7 @@ describe('the draft', () => {
     expect(stored('drafts/incident')).toBe(false);
   });
 
-  test('field rule 15: on a full phone nothing is confirmed, and the text stays', async () => {
+  test('on a full phone nothing is confirmed, and the text stays', async () => {
     const member = await startAsMember();
     await fillReport();
     disk.full = true;
@@ -258,7 +258,7 @@ describe('a report that was made', () => {
     ]);
   });
 
-  test('field rule 27: an edit at home sends only what changed, and a delete withdraws it', async () => {
+  test('an edit at home sends only what changed, and a delete withdraws it', async () => {
     const member = await persona('member');
     const { id } = await reportBy(member);
     gps.position = { lat: 40, lon: -3, accuracy: 5 };

@@ -96,7 +96,7 @@ describe('with no usable fix', () => {
   test.each([
     ['waiting', { position: null }, 'Finding your position', null],
     [
-      'field rule 21: stale',
+      'a stale fix',
       { position: { ...ground.inside, ageMs: 300_000 } },
       'Last fix 5 min ago',
       null,
@@ -108,7 +108,7 @@ describe('with no usable fix', () => {
       isAndroid ? 'sendIntent' : 'openSettings',
     ],
     [
-      'field rule 26: approximate',
+      'approximate location',
       { permission: 'approximate' },
       'Approximate location only',
       'openSettings',
@@ -209,7 +209,7 @@ test('coordinates are copied as decimal degrees or UTM', async () => {
   await waitFor(() => expect(handover.clipboard).toBe('30T 626748 4739771'));
 });
 
-test('field rule 29: boundary, markers, dot and banner need no tiles and no signal', async () => {
+test('boundary, markers, dot and banner need no tiles and no signal', async () => {
   const owner = await persona('member');
   await owner.post('/markers', {
     type: 'feeder',
@@ -233,7 +233,7 @@ test('field rule 29: boundary, markers, dot and banner need no tiles and no sign
   expect(screen.getAllByTestId('map-polygon')).toHaveLength(1);
 });
 
-test('field rule 31: pins are static images, and a fix draws none of them again', async () => {
+test('pins are static images, and a fix draws none of them again', async () => {
   const owner = await persona('member');
   const { id } = await owner.post('/markers', {
     type: 'blind',
@@ -258,7 +258,7 @@ test('field rule 31: pins are static images, and a fix draws none of them again'
   );
 });
 
-test('field rule 32: the ground is fitted only once the map has its size', async () => {
+test('the ground is fitted only once the map has its size', async () => {
   mapLog.holdsLayout = true;
   await openMap(member, ground.id);
   await bannerSays(INSIDE);
@@ -275,7 +275,7 @@ test('field rule 32: the ground is fitted only once the map has its size', async
   );
 });
 
-test('field rule 33: a hole has an outline of its own', async () => {
+test('a hole has an outline of its own', async () => {
   await openMap(member, ground.id);
   await screen.findByTestId('map-polygon');
   const rings = ringsOf(ground.boundary).map((ring) =>
@@ -288,7 +288,7 @@ test('field rule 33: a hole has an outline of its own', async () => {
   expect(outlined).toEqual(expect.arrayContaining(rings));
 });
 
-test("field rule 34: only the platform's own basemaps are offered, and the choice is remembered", async () => {
+test("only the platform's own basemaps are offered, and the choice is remembered", async () => {
   await openMap(member, ground.id);
   expect(shownMap().props.mapType).toBe(
     Platform.OS === 'ios' ? 'standard' : 'terrain',

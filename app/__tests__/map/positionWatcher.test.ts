@@ -27,7 +27,7 @@ afterEach(async () => {
   jest.useRealTimers();
 });
 
-test('field rule 21: a fix expires after 30 s, and a remembered one is never current', async () => {
+test('a fix expires after 30 s, and a remembered one is never current', async () => {
   gps.position = { ...HERE, ageMs: 600_000 };
   await listen();
   expect(currentLocation()).toMatchObject({
@@ -55,7 +55,7 @@ test('a remembered fix does not replace a newer one', async () => {
   expect(currentLocation().fix).toMatchObject(HERE);
 });
 
-test('field rules 22 and 25: asks for every fix and for no settings dialog', async () => {
+test('asks for every fix and for no settings dialog', async () => {
   await listen();
   expect([...gps.watchers].map(({ options }) => options)).toEqual([
     {
@@ -67,7 +67,7 @@ test('field rules 22 and 25: asks for every fix and for no settings dialog', asy
   ]);
 });
 
-test('field rule 25: shows a fix after 5 s or 10 m, whichever comes first', async () => {
+test('shows a fix after 5 s or 10 m, whichever comes first', async () => {
   const listener = await listen();
   gps.moveTo(HERE);
   listener.mockClear();
@@ -83,7 +83,7 @@ test('field rule 25: shows a fix after 5 s or 10 m, whichever comes first', asyn
   expect(listener).toHaveBeenCalledTimes(2);
 });
 
-test('field rule 23: screens share one watcher, which waits without hanging and ends with the last', async () => {
+test('screens share one watcher, which waits without hanging and ends with the last', async () => {
   await listen();
   await listen();
   await pass(60_000);
@@ -98,7 +98,7 @@ test('field rule 23: screens share one watcher, which waits without hanging and 
   expect(jest.getTimerCount()).toBe(0);
 });
 
-test('field rule 24: a watcher that has died is replaced before its fix expires', async () => {
+test('a watcher that has died is replaced before its fix expires', async () => {
   await listen();
   gps.moveTo(HERE);
   gps.fail();
@@ -108,7 +108,7 @@ test('field rule 24: a watcher that has died is replaced before its fix expires'
   expect(currentLocation().fix).toMatchObject(east(80));
 });
 
-test('field rule 28: nothing runs in the background, and coming back only checks', async () => {
+test('nothing runs in the background, and coming back only checks', async () => {
   gps.permission = 'undetermined';
   await listen();
   expect(currentLocation().state).toBe('not_asked');

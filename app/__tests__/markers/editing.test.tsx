@@ -83,7 +83,7 @@ test('a create, an edit and a delete made offline outlive a restart and then arr
   await waitFor(() => expect(screen.queryAllByText('Queued').length).toBe(0));
 });
 
-test("field rule 27: an edit at home keeps the position and another phone's notes, until the pin is dragged", async () => {
+test("an edit at home keeps the position and another phone's notes, until the pin is dragged", async () => {
   let marker;
   const member = await startOn(
     'Markers',

@@ -58,7 +58,7 @@ test('a check made offline clears the overdue badge and joins the history', asyn
   ]);
 });
 
-test('field rule 19: a mislabelled GPX is imported, and neither it nor our export makes twins', async () => {
+test('a mislabelled GPX is imported, and neither it nor our export makes twins', async () => {
   const member = await startOn('Markers');
   const waypoint = (lat, inner) =>
     `<wpt lat="${lat}" lon="-1.45">${inner}</wpt>`;

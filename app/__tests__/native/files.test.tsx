@@ -21,7 +21,7 @@ test("the app's files stay out of iCloud's backup", () => {
   );
 });
 
-test('field rule 15: bytes that a full disk takes only in part never replace a file, nor get shared', async () => {
+test('bytes that a full disk takes only in part never replace a file, nor get shared', async () => {
   await writeFile('tile', Uint8Array.of(1, 2));
   disk.full = true;
   const content = Uint8Array.of(3, 4, 5, 6);

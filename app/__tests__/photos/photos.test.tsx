@@ -36,7 +36,7 @@ async function shownFile() {
   return disk.read([props.source].flat()[0].uri);
 }
 
-test('field rules 16 and 17: photos are measured upright, never enlarged, and shrunk one at a time', async () => {
+test('photos are measured upright, never enlarged, and shrunk one at a time', async () => {
   await newMarker();
   camera.next = [
     { width: 3000, height: 4000, rotated: true },
@@ -58,7 +58,7 @@ test('field rules 16 and 17: photos are measured upright, never enlarged, and sh
   expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull();
 });
 
-test('field rules 11, 12 and 20: a photo outlives an emptied cache and a moved folder, and sets no position', async () => {
+test('a photo outlives an emptied cache and a moved folder, and sets no position', async () => {
   const member = await newMarker();
   await goOffline();
   await addPhoto('Camera');
@@ -76,7 +76,7 @@ test('field rules 11, 12 and 20: a photo outlives an emptied cache and a moved f
   expect(camera.launches).toMatchObject([{ options: { exif: false } }]);
 });
 
-test('field rule 13: the form comes back after a kill at the camera, on Android with the photo', async () => {
+test('the form comes back after a kill at the camera, on Android with the photo', async () => {
   const member = await newMarker();
   camera.killsApp = true;
   await addPhoto('Camera');
@@ -107,7 +107,7 @@ test('a denied camera or library is explained, and the marker is saved without p
   await serverHolds(member, [{ photo_paths: [] }]);
 });
 
-test('field rule 15: a damaged photo or a full phone costs that photo alone, and leaves no file', async () => {
+test('a damaged photo or a full phone costs that photo alone, and leaves no file', async () => {
   await newMarker();
   camera.next = [{ ...SMALL, damaged: true }, SMALL];
   await addPhoto('Gallery');

@@ -99,7 +99,7 @@ describe('with a DSN', () => {
     screen.getByText('Drawn');
   });
 
-  test('field rule 43: a report holds no national ID, position, token or e-mail address', async () => {
+  test('a report holds no national ID, position, token or e-mail address', async () => {
     Sentry.setUser({ email: PRIVATE.email });
     Sentry.setContext('form', PRIVATE);
     Sentry.setExtras(PRIVATE);

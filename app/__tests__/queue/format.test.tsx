@@ -128,7 +128,7 @@ test('data from a newer release is refused untouched', async () => {
   expect(network.requests).toEqual([]);
 });
 
-test('field rule 14: a profile that cannot be read is not a sign-out', async () => {
+test('a profile that cannot be read is not a sign-out', async () => {
   restore(STORAGE_FORMAT, await persona('member'));
   disk.unreadable = /^profile$/;
   render(<App />);

@@ -22,7 +22,7 @@ function answerWrites(
   network.intercept = ({ method }) => (method === 'GET' ? undefined : fault);
 }
 
-test('field rule 1: a write whose reply is lost is repeated and makes no twin', async () => {
+test('a write whose reply is lost is repeated and makes no twin', async () => {
   const member = await startAsMember();
   const seen = new Set();
   network.intercept = ({ method, path }) => {
@@ -72,7 +72,7 @@ test('a delete on another phone wins over an unsent edit', async () => {
   expect(await member.list('/markers')).toEqual([]);
 });
 
-test('field rule 3: no attempt is spent offline', async () => {
+test('no attempt is spent offline', async () => {
   await startAsMember();
   await goOffline();
   await withFakeTime(async (pass) => {
@@ -86,7 +86,7 @@ test('field rule 3: no attempt is spent offline', async () => {
   await sees('Feeder: Sent');
 });
 
-test('field rule 3: five retries with backoff, then five more at each foreground and reconnect', async () => {
+test('five retries with backoff, then five more at each foreground and reconnect', async () => {
   await startAsMember();
   const tries: number[] = [];
   network.intercept = ({ method }) => {
@@ -151,7 +151,7 @@ test('Retry-After holds the whole queue, through a foreground and Retry too', as
   });
 });
 
-test('field rule 4: a request that never ends is given up and tried again', async () => {
+test('a request that never ends is given up and tried again', async () => {
   await startAsMember();
   network.intercept = () => 'hang';
   await withFakeTime(async (pass) => {
@@ -165,7 +165,7 @@ test('field rule 4: a request that never ends is given up and tried again', asyn
   });
 });
 
-test("field rule 4: an upload's deadline runs from its last progress", async () => {
+test("an upload's deadline runs from its last progress", async () => {
   await startAsMember();
   network.intercept = () => 'hang';
   const send = jest.spyOn(XMLHttpRequest.prototype, 'send');
@@ -188,25 +188,22 @@ test.each([
   ['its page', CAPTIVE_PORTAL],
   ['JSON of its own', { status: 200, body: { ok: true } }],
   ['a 401', { status: 401, body: 'Authentication required' }],
-])(
-  'field rule 5: a captive portal that answers with %s proves nothing',
-  async (_, reply) => {
-    const member = await startAsMember();
-    network.intercept = () => reply;
-    await save(newMarker('Feeder'));
-    await waitFor(() =>
-      expect(network.requests.at(-1)?.status).toBe(reply.status),
-    );
-    await sees('Feeder: Queued');
-    expect(app.session.accountId).toBe(member.profile.id);
+])('a captive portal that answers with %s proves nothing', async (_, reply) => {
+  const member = await startAsMember();
+  network.intercept = () => reply;
+  await save(newMarker('Feeder'));
+  await waitFor(() =>
+    expect(network.requests.at(-1)?.status).toBe(reply.status),
+  );
+  await sees('Feeder: Queued');
+  expect(app.session.accountId).toBe(member.profile.id);
 
-    network.intercept = null;
-    await sees('Feeder: Sent');
-    expect(await member.list('/markers')).toHaveLength(1);
-  },
-);
+  network.intercept = null;
+  await sees('Feeder: Sent');
+  expect(await member.list('/markers')).toHaveLength(1);
+});
 
-test('field rule 5: a phone that wrongly says it is offline still sends and refreshes', async () => {
+test('a phone that wrongly says it is offline still sends and refreshes', async () => {
   await startAsMember();
   await act(async () => network.report('none'));
   await save(newMarker('Feeder'));
@@ -215,7 +212,7 @@ test('field rule 5: a phone that wrongly says it is offline still sends and refr
   expect(app.list.offline).toBe(false);
 });
 
-test('field rule 6: a record stays in the queue until its last photo is acknowledged', async () => {
+test('a record stays in the queue until its last photo is acknowledged', async () => {
   const member = await startAsMember();
   const photos = await takePhotos(member, 3);
   network.intercept = ({ body }) =>
@@ -245,7 +242,7 @@ test('all waiting text goes before any photo', async () => {
   ]);
 });
 
-test('field rule 7: a refused write is parked, the rest go on, and an edit can cure it', async () => {
+test('a refused write is parked, the rest go on, and an edit can cure it', async () => {
   const member = await startAsMember();
   const tooLong = newMarker('x'.repeat(61));
   await save(tooLong, newMarker('Good'));
@@ -292,7 +289,7 @@ test('a lapsed membership keeps the write, and sends it after renewal', async ()
   await sees('Feeder: Sent');
 });
 
-test('field rule 10: a photo goes as a named part with its type', async () => {
+test('a photo goes as a named part with its type', async () => {
   const member = await startAsMember();
   const [photo] = await takePhotos(member, 1);
   await save(newMarker('Feeder', [photo]));

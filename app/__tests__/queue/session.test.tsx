@@ -36,7 +36,7 @@ async function withSentAndUnsentWork(): Promise<Account> {
   return member;
 }
 
-test("field rule 2: a 401 keeps unsent work, hides it from others, and resumes at its owner's return", async () => {
+test("a 401 keeps unsent work, hides it from others, and resumes at its owner's return", async () => {
   const [member, other] = [
     await withSentAndUnsentWork(),
     await persona('member'),
@@ -111,7 +111,7 @@ test('deleting the account erases all of it from the phone', async () => {
   expect([...disk.values.values()].join()).not.toContain(member.profile.email);
 });
 
-test('field rule 18: a locked keychain is not a sign-out', async () => {
+test('a locked keychain is not a sign-out', async () => {
   const member = await startAsMember();
   await restartApp(() => {
     keychain.locked = true;

@@ -27,7 +27,7 @@ import {
   takePhotos,
 } from './rig';
 
-test('field rule 8: the last good data survives a failed refresh, a restart and a season offline', async () => {
+test('the last good data survives a failed refresh, a restart and a season offline', async () => {
   const member = await startAsMember();
   await member.post('/markers', newMarker('Feeder').payload);
   await act(() => app.list.refresh());
@@ -111,7 +111,7 @@ test('the offline label goes as soon as any request is answered', async () => {
   await waitFor(() => expect(app.list.offline).toBe(false));
 });
 
-test('field rule 9: creates, edits and deletes survive a kill, in order', async () => {
+test('creates, edits and deletes survive a kill, in order', async () => {
   const member = await startAsMember();
   await goOffline();
   const [kept, gone] = [
@@ -138,7 +138,7 @@ test('field rule 9: creates, edits and deletes survive a kill, in order', async 
   expect(left.filter((path) => path.startsWith('unsent/'))).toEqual([]);
 });
 
-test("field rule 11: a queued photo is found after iOS has moved the app's folder", async () => {
+test("a queued photo is found after iOS has moved the app's folder", async () => {
   const member = await startAsMember();
   await goOffline();
   await save(newMarker('Feeder', await takePhotos(member, 1)));
@@ -154,25 +154,22 @@ test("field rule 11: a queued photo is found after iOS has moved the app's folde
 test.each([
   ['missing', (path: string) => removeFile(path)],
   ['undecodable', (path: string) => writeFile(path, 'not a picture')],
-])(
-  'field rule 12: a %s photo costs that photo only, and is reported',
-  async (_, spoil) => {
-    const member = await startAsMember();
-    const photos = await takePhotos(member, 2);
-    await spoil(unsentPhotoPath(member.profile.id, photos[0]));
-    const marker = newMarker('Feeder', photos);
-    await save(marker);
+])('a %s photo costs that photo only, and is reported', async (_, spoil) => {
+  const member = await startAsMember();
+  const photos = await takePhotos(member, 2);
+  await spoil(unsentPhotoPath(member.profile.id, photos[0]));
+  const marker = newMarker('Feeder', photos);
+  await save(marker);
 
-    await sees('Feeder: Not sent');
-    expect((await member.list('/markers'))[0].photo_paths).toEqual([
-      expect.stringContaining(photos[1]),
-    ]);
-    await act(() => app.discard(marker.recordId));
-    await sees('Feeder: Sent');
-  },
-);
+  await sees('Feeder: Not sent');
+  expect((await member.list('/markers'))[0].photo_paths).toEqual([
+    expect.stringContaining(photos[1]),
+  ]);
+  await act(() => app.discard(marker.recordId));
+  await sees('Feeder: Sent');
+});
 
-test('field rule 14: 10,000 queued markers stay out of AsyncStorage and come back after a kill', async () => {
+test('10,000 queued markers stay out of AsyncStorage and come back after a kill', async () => {
   await startAsMember();
   await goOffline();
   const notes = 'n'.repeat(500);
@@ -184,7 +181,7 @@ test('field rule 14: 10,000 queued markers stay out of AsyncStorage and come bac
   expect(app.unsentCount).toBe(40);
 });
 
-test('field rule 14: a large list is cached in a file', async () => {
+test('a large list is cached in a file', async () => {
   await startAsMember();
   await save(importing(250));
   await waitFor(() => expect(app.unsentCount).toBe(0));
@@ -195,7 +192,7 @@ test('field rule 14: a large list is cached in a file', async () => {
   await waitFor(() => expect(app.list.items).toHaveLength(250));
 });
 
-test('field rule 14: a full cache gives way to the queue, and loses nothing', async () => {
+test('a full cache gives way to the queue, and loses nothing', async () => {
   await startAsMember();
   await save(importing(20));
   await waitFor(() => expect(app.unsentCount).toBe(0));
@@ -211,7 +208,7 @@ test('field rule 14: a full cache gives way to the queue, and loses nothing', as
   await waitFor(() => expect(app.list.items).toHaveLength(20));
 });
 
-test('field rule 14: a queue that cannot be read is not taken for an empty one', async () => {
+test('a queue that cannot be read is not taken for an empty one', async () => {
   const member = await startAsMember();
   await goOffline();
   await save(newMarker('Earlier'));
@@ -229,7 +226,7 @@ test('field rule 14: a queue that cannot be read is not taken for an empty one',
   expect(await member.list('/markers')).toHaveLength(2);
 });
 
-test('field rule 15: on a full phone a save fails aloud and leaves nothing behind', async () => {
+test('on a full phone a save fails aloud and leaves nothing behind', async () => {
   await startAsMember();
   const files = disk.documents();
   disk.full = true;
@@ -241,7 +238,7 @@ test('field rule 15: on a full phone a save fails aloud and leaves nothing behin
   expect(network.writes()).toEqual([]);
 });
 
-test('field rule 15: a phone that fills up still sends what it had queued', async () => {
+test('a phone that fills up still sends what it had queued', async () => {
   const member = await startAsMember();
   await goOffline();
   await save(newMarker('Feeder', await takePhotos(member, 2)));

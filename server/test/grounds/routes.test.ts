@@ -45,7 +45,7 @@ test('the list has names and boxes, and the record has the boundary', async () =
   ).not.toContain(id);
 });
 
-test('field rule 1: a repeated write changes nothing, and cannot bring back a deleted ground', async () => {
+test('a repeated write changes nothing, and cannot bring back a deleted ground', async () => {
   const id = randomUUID();
   const path = `/grounds/${id}`;
   const rename = (name, key) =>
@@ -161,7 +161,7 @@ test.each([
   expect([status, data.message]).toEqual([400, expect.stringMatching(message)]);
 });
 
-test('field rule 19: a preview goes by content, not by name, and stores nothing', async () => {
+test('a preview goes by content, not by name, and stores nothing', async () => {
   const bytes = geoJsonFile([
     [{ title: 'Oak', ref: 'A-1' }, boundary],
     [{ title: 'Gate' }, { type: 'Point', coordinates: [1, 42] }],

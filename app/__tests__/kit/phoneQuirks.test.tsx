@@ -33,7 +33,7 @@ import { persona, staff } from '../support/server';
 describe.each([
   ['Pacific/Kiritimati', 0],
   ['Pacific/Pago_Pago', 23],
-])('field rule 38: on a phone in %s', (zone, hour) => {
+])('a picked date keeps its day on a phone in %s', (zone, hour) => {
   // Jest's own `process.env` is a copy, which the clock does not read.
   const { env } = runInThisContext('process');
   const usualZone = env.TZ;
@@ -61,7 +61,7 @@ describe.each([
   });
 });
 
-test('field rule 39: a form and its button end above the keyboard', async () => {
+test('a form and its button end above the keyboard', async () => {
   const [header, height, keyboardTop] = [84, 700, 500];
   jest
     .mocked(View.prototype.measure)
@@ -114,7 +114,7 @@ function Chooser({ onChoose }) {
   );
 }
 
-describe('field rule 41', () => {
+describe('a picker opens only once its sheet has gone', () => {
   test('a picker opens only when its sheet has gone', async () => {
     const openWhenPicking = [];
     await renderPart(
@@ -170,7 +170,7 @@ test('a toast with an action runs it on a tap, and goes', async () => {
   expect(screen.queryByText('You have a place')).not.toBeOnTheScreen();
 });
 
-describe('field rule 42', () => {
+describe('Hermes lacks parts of what Node.js has', () => {
   const NOT_ON_EVERY_PHONE =
     /\bIntl\.(?!NumberFormat|Collator)|\bcrypto\.(subtle|random|get)|new TextDecoder\([^)]|\.toSorted\(|\b(Object|Map)\.groupBy|\bBuffer\.from|AbortSignal\.(timeout|any)/;
 
