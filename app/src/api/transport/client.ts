@@ -8,7 +8,8 @@ import { ApiFailure } from './failure';
 
 export { authHeaders } from './credentials';
 export { apiUrl, type Call, type Query } from './exchange';
-export { ApiFailure, isRefusal } from './failure';
+export { ApiFailure, isRefusal, UnknownOutcome } from './failure';
+export { repeatIfUnanswered } from './repeatIfUnanswered';
 
 export interface TypedCall<Result> extends Call {
   schema: z.ZodType<Result>;
@@ -24,7 +25,10 @@ function proved<Result>(reply: Reply, schema: z.ZodType<Result>): Result {
   const parsed = schema.safeParse(reply.data);
   if (!parsed.success) {
     noteSilence();
-    throw new ApiFailure('unreachable', { status: reply.status });
+    throw new ApiFailure('unreachable', {
+      status: reply.status,
+      mayHaveActed: true,
+    });
   }
   noteContact(reply.headers.date);
   return parsed.data;

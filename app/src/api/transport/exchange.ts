@@ -1,6 +1,7 @@
 import { errorSchema, SIGNED_OUT_CODE } from '@hunting/core/api';
 import axios, { type AxiosProgressEvent } from 'axios';
 import { apiAddress } from '../../helpers/network/apiAddress';
+import { isConnected } from '../../helpers/network/connectivity';
 import { strings } from '../../i18n';
 import { noteContact, noteSilence } from './serverClock';
 import {
@@ -65,6 +66,8 @@ async function transmit(
   };
   if (call.signal?.aborted) abort();
   call.signal?.addEventListener('abort', abort);
+  // A request with no answer does not tell how far it got: only the lack of any network does.
+  const hadNetwork = isConnected();
   try {
     const reply = await axios.request<unknown>({
       url: apiUrl(call.path),
@@ -81,7 +84,9 @@ async function transmit(
     return reply as Reply;
   } catch {
     if (!call.signal?.aborted) noteSilence();
-    throw new ApiFailure('unreachable');
+    throw new ApiFailure('unreachable', {
+      mayHaveActed: hadNetwork || isConnected(),
+    });
   } finally {
     clearTimeout(deadline);
     call.signal?.removeEventListener('abort', abort);
@@ -114,6 +119,8 @@ function failureOf(reply: Reply, body: unknown): ApiFailure {
       ...ours,
       status,
       retryAfterMs: retryAfterMs(reply),
+      // A gateway gives up on a slow server, and the server can fail after its commit.
+      mayHaveActed: status >= 500,
     });
   }
   if (ours) return new ApiFailure('refused', { ...ours, status });
@@ -124,7 +131,7 @@ function failureOf(reply: Reply, body: unknown): ApiFailure {
   }
   // A portal or a proxy answered in the server's place.
   noteSilence();
-  return new ApiFailure('unreachable', { status });
+  return new ApiFailure('unreachable', { status, mayHaveActed: true });
 }
 
 /** One HTTP exchange. Rejects with an `ApiFailure` unless the status is 2xx or 304. */

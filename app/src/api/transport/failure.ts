@@ -13,6 +13,7 @@ interface FailureDetails {
   message?: string;
   field?: string;
   retryAfterMs?: number;
+  mayHaveActed?: boolean;
 }
 
 /** How every request fails. Its message is fit to show. */
@@ -23,6 +24,8 @@ export class ApiFailure extends Error {
   readonly code?: string;
   readonly field?: string;
   readonly retryAfterMs?: number;
+  /** The request left the phone, and nothing says that the server turned it away. */
+  readonly mayHaveActed: boolean;
 
   constructor(kind: FailureKind, details: FailureDetails = {}) {
     super(details.message ?? strings.queue.failures[kind]);
@@ -31,6 +34,16 @@ export class ApiFailure extends Error {
     this.code = details.code;
     this.field = details.field;
     this.retryAfterMs = details.retryAfterMs;
+    this.mayHaveActed = details.mayHaveActed ?? false;
+  }
+}
+
+/** A write that may or may not have been carried out. */
+export class UnknownOutcome extends Error {
+  override readonly name = 'UnknownOutcome';
+
+  constructor() {
+    super(strings.common.outcomeUnknown.message);
   }
 }
 

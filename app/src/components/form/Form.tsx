@@ -1,16 +1,8 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { useAction } from '../../hooks/data/useAction';
 import { strings } from '../../i18n';
-import {
-  Button,
-  confirm,
-  failureMessage,
-  Notice,
-  Screen,
-  Text,
-  toast,
-  type IconName,
-} from '../ui';
+import { Button, confirm, Notice, Screen, Text, type IconName } from '../ui';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useSubmit } from './useSubmit';
 import type { ZodForm } from './useZodForm';
@@ -54,27 +46,21 @@ export function Form<Input extends FieldValues, Output>({
   children,
 }: Props<Input, Output>): ReactElement {
   const unguarded = useLeaveGuard(unsaved ?? form.formState.isDirty, onDiscard);
-  const { submit, submitting, problem, invalid } = useSubmit(form, (values) =>
-    unguarded(() => onSubmit(values)),
+  const { submit, submitting, problem, problemTitle, invalid } = useSubmit(
+    form,
+    (values) => unguarded(() => onSubmit(values)),
   );
-  const [removing, setRemoving] = useState(false);
+  const removing = useAction(strings.common.notDeleted, unguarded);
   const removeLabel = removal?.label ?? strings.common.delete;
 
   async function remove({ title, message, run }: Removal): Promise<void> {
-    if (
-      !(await confirm({
-        title,
-        message,
-        confirmLabel: removeLabel,
-        destructive: true,
-      }))
-    )
-      return;
-    setRemoving(true);
-    await unguarded(run).catch((failure: unknown) =>
-      toast.error(strings.common.notDeleted, failureMessage(failure)),
-    );
-    setRemoving(false);
+    const sure = await confirm({
+      title,
+      message,
+      confirmLabel: removeLabel,
+      destructive: true,
+    });
+    if (sure) removing.run(run);
   }
 
   return (
@@ -83,11 +69,7 @@ export function Form<Input extends FieldValues, Output>({
       footer={
         <>
           {problem !== undefined && (
-            <Notice
-              tone="danger"
-              title={strings.common.notSaved}
-              message={problem}
-            />
+            <Notice tone="danger" title={problemTitle} message={problem} />
           )}
           {invalid && (
             <Text variant="label" tone="danger" centered>
@@ -110,7 +92,7 @@ export function Form<Input extends FieldValues, Output>({
           variant="dangerText"
           icon="trash-can-outline"
           label={removeLabel}
-          loading={removing}
+          loading={removing.running}
           onPress={() => void remove(removal)}
         />
       )}

@@ -1,6 +1,8 @@
 import { useRef, useState } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
-import { failureMessage } from '../ui';
+import { isRefusal, UnknownOutcome } from '../../api/transport/failure';
+import { strings } from '../../i18n';
+import { failureMessage, failureTitle } from '../ui';
 import type { ZodForm } from './useZodForm';
 
 export interface Submission {
@@ -8,6 +10,8 @@ export interface Submission {
   submitting: boolean;
   /** What went wrong, when it belongs to no one field. */
   problem?: string;
+  /** "Not saved", unless that is not known. */
+  problemTitle: string;
   invalid: boolean;
 }
 
@@ -21,13 +25,18 @@ export function useSubmit<Input extends FieldValues, Output>(
   form: ZodForm<Input, Output>,
   save: (values: Output) => unknown,
 ): Submission {
-  const [problem, setProblem] = useState<string>();
+  const [failed, setFailed] = useState<unknown>();
+  const inDoubt = useRef<UnknownOutcome>(undefined);
   const busy = useRef(false);
 
   async function trySave(values: Output): Promise<void> {
     try {
       await save(values);
+      inDoubt.current = undefined;
     } catch (failure) {
+      // Only an answer from the server ends the doubt about an earlier try.
+      if (failure instanceof UnknownOutcome) inDoubt.current = failure;
+      else if (isRefusal(failure)) inDoubt.current = undefined;
       const field = fieldOf(failure);
       const message = failureMessage(failure);
       if (field !== undefined && field in form.getValues()) {
@@ -37,7 +46,7 @@ export function useSubmit<Input extends FieldValues, Output>(
           { shouldFocus: true },
         );
       } else {
-        setProblem(message);
+        setFailed(inDoubt.current ?? failure);
       }
     }
   }
@@ -45,7 +54,7 @@ export function useSubmit<Input extends FieldValues, Output>(
   async function submit(): Promise<void> {
     if (busy.current) return;
     busy.current = true;
-    setProblem(undefined);
+    setFailed(undefined);
     await form.handleSubmit(trySave)();
     busy.current = false;
   }
@@ -55,7 +64,8 @@ export function useSubmit<Input extends FieldValues, Output>(
   return {
     submit: () => void submit(),
     submitting: isSubmitting,
-    problem,
+    problem: failed === undefined ? undefined : failureMessage(failed),
+    problemTitle: failureTitle(failed, strings.common.notSaved),
     invalid,
   };
 }

@@ -1,4 +1,7 @@
-export { failureMessage } from '../../api/transport/failureMessage';
+export {
+  failureMessage,
+  failureTitle,
+} from '../../api/transport/failureMessage';
 export type { IconName } from '../../constants/icons';
 export { toast } from '../../helpers/ui/toast';
 export { Badge } from './Badge';

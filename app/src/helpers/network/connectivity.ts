@@ -10,9 +10,16 @@ export interface Connectivity {
 // By default the library probes a third party's address every minute.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-function summarise({ isConnected, type }: NetInfoState): Connectivity {
-  const connected = isConnected !== false;
-  return { connected, wifi: connected && String(type) !== 'cellular' };
+let lastConnected = true;
+
+/** What the system last told any watcher. */
+export function isConnected(): boolean {
+  return lastConnected;
+}
+
+function summarise(state: NetInfoState): Connectivity {
+  const connected = state.isConnected !== false;
+  return { connected, wifi: connected && String(state.type) !== 'cellular' };
 }
 
 /** Reports the present state, then each change. Returns the way to stop. */
@@ -22,6 +29,7 @@ export function watchConnectivity(
   let last: Connectivity | undefined;
   return NetInfo.addEventListener((state) => {
     const next = summarise(state);
+    lastConnected = next.connected;
     if (next.connected === last?.connected && next.wifi === last.wifi) return;
     last = next;
     listener(next);

@@ -1,5 +1,9 @@
-import { useState } from 'react';
-import { failureMessage } from '../../api/transport/failureMessage';
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+import {
+  failureMessage,
+  failureTitle,
+} from '../../api/transport/failureMessage';
 import { toast } from '../../helpers/ui/toast';
 
 export interface Action<Args extends unknown[]> {
@@ -7,22 +11,25 @@ export interface Action<Args extends unknown[]> {
   running: boolean;
 }
 
-/** A button's work: says while it runs, and shows a failure under the given title. */
+/** A button's mutation. A failure is shown in a toast under `notDone`, such as "Not deleted". */
 export function useAction<Args extends unknown[]>(
-  failureTitle: string,
+  notDone: string,
   work: (...args: Args) => unknown,
 ): Action<Args> {
-  const [running, setRunning] = useState(false);
+  // `isPending` arrives a moment late, which would let a double tap through.
+  const started = useRef(false);
+  const { mutate, isPending } = useMutation({
+    mutationFn: async (args: Args) => work(...args),
+    onError: (failure) =>
+      toast.error(failureTitle(failure, notDone), failureMessage(failure)),
+    onSettled: () => void (started.current = false),
+  });
 
-  async function attempt(...args: Args): Promise<void> {
-    setRunning(true);
-    try {
-      await work(...args);
-    } catch (failure) {
-      toast.error(failureTitle, failureMessage(failure));
-    }
-    setRunning(false);
+  function run(...args: Args): void {
+    if (started.current) return;
+    started.current = true;
+    mutate(args);
   }
 
-  return { run: (...args) => void attempt(...args), running };
+  return { run, running: isPending };
 }

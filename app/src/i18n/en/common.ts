@@ -39,6 +39,10 @@ export const common = {
   connectionRequired: 'Connection required',
   notFound: 'This is no longer available',
   notSaved: 'Not saved',
+  outcomeUnknown: {
+    title: 'No answer from the server',
+    message: 'This may or may not have gone through. It is safe to try again.',
+  },
   checkFields: 'Check the fields marked in red.',
   offline: 'Offline',
   offlineSince: (when: string): string => `Offline, last updated ${when}`,
