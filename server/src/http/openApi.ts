@@ -25,6 +25,15 @@ function requestBody({ body, upload }: Route): object | undefined {
   const schema = body && describe(body, 'input');
   if (!upload) return schema && { content: { 'application/json': { schema } } };
   const file = { type: 'string', format: 'binary', maxLength: upload.maxBytes };
+  if (upload.optional) {
+    const parts = { type: 'object', properties: { record: schema, file } };
+    return {
+      content: {
+        'application/json': { schema },
+        'multipart/form-data': { schema: parts },
+      },
+    };
+  }
   const withFile = {
     type: 'object',
     properties: { ...schema?.properties, file },

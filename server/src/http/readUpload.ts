@@ -7,7 +7,7 @@ import { newSpoolPath } from '../files/spool';
 import { ApiError, invalidInput } from '../errors/ApiError';
 import type { Upload, UploadRule } from './route';
 
-const ROOM_FOR_FIELDS = 64 * 1024;
+const ROOM_FOR_FIELDS = 128 * 1024;
 
 function tooLarge({ label, maxBytes }: UploadRule): ApiError {
   const message = `${label} can be at most ${maxBytes / MEGABYTE} MB.`;
@@ -40,12 +40,23 @@ async function readParts(
   return { fields, file };
 }
 
+function bodyOf(fields: Record<string, unknown>): unknown {
+  // A part that is labelled as JSON arrives parsed.
+  if (typeof fields.record !== 'string') return fields.record ?? fields;
+  try {
+    return JSON.parse(fields.record);
+  } catch {
+    throw invalidInput('The part "record" is not valid JSON.', 'record');
+  }
+}
+
 export async function withUpload(
   request: FastifyRequest,
   rule: UploadRule,
-  use: (fields: unknown, file: Upload) => unknown,
+  use: (fields: unknown, file?: Upload) => unknown,
 ): Promise<unknown> {
   if (!request.isMultipart()) {
+    if (rule.optional) return use(request.body);
     throw invalidInput('Send the file as the multipart part "file".', 'file');
   }
   if (
@@ -64,9 +75,10 @@ export async function withUpload(
           : invalidInput('The upload is incomplete or malformed.', 'file');
       },
     );
-    if (!file) throw invalidInput('No file was sent.', 'file');
-    if (file.size === 0) throw invalidInput('The file is empty.', 'file');
-    return await use(fields, file);
+    if (!file && !rule.optional)
+      throw invalidInput('No file was sent.', 'file');
+    if (file?.size === 0) throw invalidInput('The file is empty.', 'file');
+    return await use(bodyOf(fields), file);
   } finally {
     await rm(path, { force: true });
   }

@@ -15,6 +15,8 @@ export interface UploadRule {
   maxBytes: number;
   /** Begins the refusal: "A photo" can be at most 15 MB. */
   label: string;
+  /** The body may also be plain JSON, and the handler then gets no `file`. */
+  optional?: boolean;
 }
 
 export interface RouteContext<
@@ -26,7 +28,7 @@ export interface RouteContext<
   db: Session;
   params: Params;
   query: Query;
-  /** The JSON body, or the text fields of an upload. */
+  /** The JSON body. Of an upload, the JSON in its part `record`, or else its text fields. */
   body: Body;
   /** The multipart part `file`, on a route with `upload`. */
   file: Upload;
