@@ -56,32 +56,3 @@ export const competitionInputSchema = z
     },
   );
 export type CompetitionInput = z.infer<typeof competitionInputSchema>;
-
-export type RegistrationWindow = 'not_yet_open' | 'open' | 'closed';
-
-/** What to show. The database judges again when a member registers. */
-export function registrationWindow(
-  competition: Competition,
-  now: number,
-): RegistrationWindow {
-  if (
-    competition.status !== 'open' ||
-    now > Date.parse(competition.registration_closes_at)
-  ) {
-    return 'closed';
-  }
-  return now < Date.parse(competition.registration_opens_at)
-    ? 'not_yet_open'
-    : 'open';
-}
-
-export function canCancel(competition: Competition, now: number): boolean {
-  return (
-    competition.status !== 'finished' &&
-    now <= Date.parse(competition.registration_closes_at)
-  );
-}
-
-export function isPast(competition: Competition, today: string): boolean {
-  return competition.status === 'finished' || competition.date < today;
-}

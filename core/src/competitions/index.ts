@@ -1,2 +1,3 @@
 export * from './competition';
 export * from './registration';
+export * from './standing';

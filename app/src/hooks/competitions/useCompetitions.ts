@@ -5,16 +5,12 @@ import {
   registrationList,
 } from '../../api/resources/competitions';
 import { useCachedList, type CacheStatus } from '../data/useCached';
-import { useServerTime } from '../data/useServerTime';
-
-const CLOCK_INTERVAL_MS = 15_000;
 
 interface Competitions {
   source: CacheStatus;
   competitions: Competition[];
   /** The member's own, by competition id. */
   registrations: Map<string, Registration>;
-  now: number;
 }
 
 export function useCompetitions(): Competitions {
@@ -36,6 +32,5 @@ export function useCompetitions(): Competitions {
         new Map(registrations.items.map((each) => [each.competition_id, each])),
       [registrations.items],
     ),
-    now: useServerTime(CLOCK_INTERVAL_MS),
   };
 }

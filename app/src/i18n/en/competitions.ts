@@ -53,6 +53,8 @@ export const competitions = {
   cancelQuestion: 'Cancel your registration?',
   cancelMessage:
     'You give up your place. Registering again puts you behind anyone who is waiting.',
+  cancelForGood:
+    'You give up your place. Registration is closed, so you cannot register again.',
   keep: 'Keep it',
   cancelled: 'Registration cancelled',
   notCancelled: 'Not cancelled',

@@ -1,11 +1,13 @@
 import {
   registrationWindow,
+  statusAt,
   type Competition,
   type RegistrationStatus,
 } from '@hunting/core/competitions';
 import { formatInstant } from '@hunting/core/dates';
 import type { ReactElement } from 'react';
 import { useFederation } from '../../../context';
+import { useClock } from '../../../hooks/competitions/useClock';
 import { strings } from '../../../i18n';
 import { Badge } from '../../ui';
 
@@ -30,14 +32,12 @@ export function RegistrationBadge({
 
 export function AvailabilityBadge({
   competition,
-  now,
 }: {
   competition: Competition;
-  now: number;
 }): ReactElement {
   const text = strings.competitions;
   const { timeZone } = useFederation();
-  const window = registrationWindow(competition, now);
+  const window = registrationWindow(competition, useClock());
   if (window === 'closed')
     return <Badge icon="lock-outline" label={text.closed} />;
   if (window === 'not_yet_open') {
@@ -64,7 +64,8 @@ export function StaffBadges({
   competition: Competition;
 }): ReactElement {
   const text = strings.competitions.staff;
-  const { status, capacity, places_left } = competition;
+  const { capacity, places_left } = competition;
+  const status = statusAt(competition, useClock());
   return (
     <>
       <Badge

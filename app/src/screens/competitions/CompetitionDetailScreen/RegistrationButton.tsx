@@ -9,29 +9,30 @@ import type { ReactElement } from 'react';
 import { cancelRegistration } from '../../../api/resources/competitions';
 import { Button, confirm, toast } from '../../../components/ui';
 import { useFederation } from '../../../context';
+import { useClock } from '../../../hooks/competitions/useClock';
 import { useAction } from '../../../hooks/data/useAction';
 import { strings } from '../../../i18n';
 
 interface Props {
   competition: Competition;
   registration: Registration | undefined;
-  now: number;
   onRegister: () => void;
 }
 
 export function RegistrationButton({
   competition,
   registration,
-  now,
   onRegister,
 }: Props): ReactElement {
   const text = strings.competitions;
   const { timeZone } = useFederation();
+  const clock = useClock();
+  const window = registrationWindow(competition, clock);
 
   const cancel = useAction(text.notCancelled, async (id: string) => {
     const sure = await confirm({
       title: text.cancelQuestion,
-      message: text.cancelMessage,
+      message: window === 'open' ? text.cancelMessage : text.cancelForGood,
       confirmLabel: text.cancel,
       cancelLabel: text.keep,
       destructive: true,
@@ -41,7 +42,7 @@ export function RegistrationButton({
     toast.success(text.cancelled);
   });
 
-  if (registration && canCancel(competition, now)) {
+  if (registration && canCancel(competition, clock)) {
     return (
       <Button
         variant="dangerText"
@@ -51,7 +52,6 @@ export function RegistrationButton({
       />
     );
   }
-  const window = registrationWindow(competition, now);
   const labels = {
     open: text.register,
     closed: text.closed,

@@ -24,7 +24,7 @@ export function CompetitionDetailScreen({
   route,
 }: ScreenProps<'CompetitionDetail'>): ReactElement {
   const text = strings.competitions;
-  const { source, competitions, registrations, now } = useCompetitions();
+  const { source, competitions, registrations } = useCompetitions();
   const { timeZone } = useFederation();
   const { profile } = useSession();
   const sheet = useSheet();
@@ -46,7 +46,6 @@ export function CompetitionDetailScreen({
         <RegistrationButton
           competition={competition}
           registration={registration}
-          now={now}
           onRegister={sheet.open}
         />
       }

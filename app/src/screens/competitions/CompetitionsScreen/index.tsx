@@ -6,8 +6,8 @@ import {
   RegistrationBadge,
 } from '../../../components/competitions/CompetitionCard/badges';
 import { List, TopTabs } from '../../../components/ui';
-import { useFederation } from '../../../context';
 import { useAppNavigation } from '../../../helpers/ui/navigation';
+import { useClock } from '../../../hooks/competitions/useClock';
 import { useCompetitions } from '../../../hooks/competitions/useCompetitions';
 import { strings } from '../../../i18n';
 
@@ -21,19 +21,20 @@ function CompetitionsTab({
   tab: (typeof TABS)[number];
 }): ReactElement {
   const navigation = useAppNavigation();
-  const { source, competitions, registrations, now } = useCompetitions();
-  const { today } = useFederation();
+  const { source, competitions, registrations } = useCompetitions();
+  const clock = useClock();
 
   const items = useMemo(() => {
+    const { today } = clock;
     const coming = competitions.filter((each) => !isPast(each, today));
     const past = competitions.filter((each) => isPast(each, today)).reverse();
     if (tab === 'mine')
       return [...coming, ...past].filter(({ id }) => registrations.has(id));
     if (tab === 'past') return past;
     return WINDOW_ORDER.flatMap((window) =>
-      coming.filter((each) => registrationWindow(each, now) === window),
+      coming.filter((each) => registrationWindow(each, clock) === window),
     );
-  }, [competitions, registrations, tab, today, now]);
+  }, [competitions, registrations, tab, clock]);
 
   return (
     <List
@@ -51,9 +52,7 @@ function CompetitionsTab({
             {registration ? (
               <RegistrationBadge status={registration.status} />
             ) : (
-              tab === 'open' && (
-                <AvailabilityBadge competition={competition} now={now} />
-              )
+              tab === 'open' && <AvailabilityBadge competition={competition} />
             )}
           </CompetitionCard>
         );
