@@ -178,7 +178,7 @@ test('readiness is judged from the season orders’ files, and mended', async ()
   const order = await demoDocument(ORDER);
   await renderPart(<Probe />);
   await screen.findByText('missing 1/1');
-  await act(() => readiness.mend());
+  await act(() => readiness.fix());
   await screen.findByText('ready 0/1');
 
   await restartApp(() => (disk.files.get(uriOf(order))[500] ^= 1));
@@ -187,7 +187,7 @@ test('readiness is judged from the season orders’ files, and mended', async ()
     expect(String(disk.read(uriOf(order, 'json')))).toContain('"damaged":true'),
   );
   await screen.findByText('missing 1/1');
-  await act(() => readiness.mend());
+  await act(() => readiness.fix());
   await screen.findByText('ready 0/1');
 });
 

@@ -200,9 +200,9 @@ describe('the stored boundary', () => {
       disk.files.delete(`${disk.documentUri}/${fileOf(ridge.id)}`),
     );
     await statusBecomes('missing');
-    await act(() => expect(seen.mend()).rejects.toThrow());
+    await act(() => expect(seen.fix()).rejects.toThrow());
     await goOnline();
-    await act(() => seen.mend());
+    await act(() => seen.fix());
     await statusBecomes('current');
     expect(fileOf(ridge.id)).toBeDefined();
   });
@@ -223,7 +223,7 @@ describe('the stored boundary', () => {
     await waitFor(() => expect(seen.ground.bbox[3]).toBe(50.02));
     await statusBecomes('outdated');
     disk.full = false;
-    await act(() => seen.mend());
+    await act(() => seen.fix());
     await statusBecomes('current');
   });
 });

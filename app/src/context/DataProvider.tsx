@@ -41,7 +41,9 @@ export function DataProvider({ renderProblem, children }: Props): ReactNode {
     <StoreProvider store={runtime.store}>
       <QueryClientProvider client={queryClient}>
         <FederationProvider>
-          <SessionProvider keeper={runtime.session}>{children}</SessionProvider>
+          <SessionProvider session={runtime.session}>
+            {children}
+          </SessionProvider>
         </FederationProvider>
       </QueryClientProvider>
     </StoreProvider>

@@ -10,7 +10,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { heldQuery, refreshQuery } from '../api/storage/cache/localCache';
+import { storedQuery, refreshQuery } from '../api/storage/cache/localCache';
 import { clockChecked, serverNow } from '../api/transport/serverClock';
 import { federationRecord } from '../api/resources/federation';
 import { watchForeground } from '../helpers/foreground';
@@ -48,7 +48,7 @@ function useToday(timeZone: string): string {
 export function FederationProvider({
   children,
 }: PropsWithChildren): ReactElement {
-  const federation = useQuery(heldQuery(federationRecord, null)).data?.rows;
+  const federation = useQuery(storedQuery(federationRecord, null)).data?.rows;
   useQuery({
     ...refreshQuery(federationRecord, null),
     notifyOnChangeProps: [],

@@ -16,12 +16,12 @@ import { watchOtherTabs } from '../helpers/storage/otherTabs';
 import { claimStorage } from '../helpers/storage/storageFormat';
 import { connectivityChanged, resumed } from '../reducers/device';
 import { startStore, type AppStore } from '../sagas/store';
-import { SessionKeeper } from './sessionKeeper';
+import { SessionStore } from './sessionStore';
 
 /** Everything that runs behind the screens. */
 export interface Runtime {
   store: AppStore;
-  session: SessionKeeper;
+  session: SessionStore;
   stop: () => void;
 }
 
@@ -31,7 +31,7 @@ function refreshScreens(): void {
   void queryClient.invalidateQueries({ queryKey: [SERVER] });
 }
 
-function connect(store: AppStore, session: SessionKeeper): (() => void)[] {
+function connect(store: AppStore, session: SessionStore): (() => void)[] {
   const resume = (): void => {
     store.dispatch(resumed());
     void session.refreshProfile();
@@ -77,7 +77,7 @@ export async function startRuntime(): Promise<Runtime | StorageProblem> {
       bestEffort(readCached(federationRecord)),
     ]);
     const { store, stop: stopSagas } = startStore();
-    const session = new SessionKeeper(store.dispatch);
+    const session = new SessionStore(store.dispatch);
     stops.push(stopSagas, ...connect(store, session));
     await session.open();
     void session.refreshProfile();

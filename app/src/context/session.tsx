@@ -13,13 +13,13 @@ import {
   type ReactElement,
 } from 'react';
 import { useFederation } from './federation';
-import type { SessionKeeper, SessionState } from './sessionKeeper';
+import type { SessionStore, SessionState } from './sessionStore';
 
 export interface SessionValue
   extends
     SessionState,
     Pick<
-      SessionKeeper,
+      SessionStore,
       'signIn' | 'signOut' | 'deleteAccount' | 'setProfile' | 'refreshProfile'
     > {
   accountId: string | null;
@@ -31,10 +31,10 @@ export interface SessionValue
 const SessionContext = createContext<SessionValue | null>(null);
 
 export function SessionProvider({
-  keeper,
+  session,
   children,
-}: PropsWithChildren<{ keeper: SessionKeeper }>): ReactElement {
-  const state = useSyncExternalStore(keeper.subscribe, keeper.snapshot);
+}: PropsWithChildren<{ session: SessionStore }>): ReactElement {
+  const state = useSyncExternalStore(session.subscribe, session.snapshot);
   const { today } = useFederation();
   const value = useMemo<SessionValue>(
     () => ({
@@ -42,13 +42,13 @@ export function SessionProvider({
       accountId: state.profile?.id ?? null,
       membership: state.profile ? membershipOn(state.profile, today) : 'none',
       can: (access) => hasAccess(state.profile, access, today),
-      signIn: keeper.signIn,
-      signOut: keeper.signOut,
-      deleteAccount: keeper.deleteAccount,
-      setProfile: keeper.setProfile,
-      refreshProfile: keeper.refreshProfile,
+      signIn: session.signIn,
+      signOut: session.signOut,
+      deleteAccount: session.deleteAccount,
+      setProfile: session.setProfile,
+      refreshProfile: session.refreshProfile,
     }),
-    [keeper, state, today],
+    [session, state, today],
   );
   return <SessionContext value={value}>{children}</SessionContext>;
 }

@@ -9,23 +9,23 @@ import type { Download, DownloadJob, Downloads } from './downloads';
 
 export type { DocumentCopy };
 
-export interface DocumentOrder {
+export interface DocumentRequest {
   document: LibraryDocument;
   /** False when it is fetched only to be shown. */
   saved: boolean;
 }
-export type DocumentDownload = Download & { job: DownloadJob<DocumentOrder> };
+export type DocumentDownload = Download & { job: DownloadJob<DocumentRequest> };
 
-interface RegulationsState {
+interface DocumentsState {
   /** The device's copies have been read. */
   ready: boolean;
   copies: Record<string, DocumentCopy>;
 }
 
-const initialState: RegulationsState = { ready: false, copies: {} };
+const initialState: DocumentsState = { ready: false, copies: {} };
 
 const slice = createSlice({
-  name: 'regulations',
+  name: 'documents',
   initialState,
   reducers: {
     copiesRead: (_, { payload }: PayloadAction<DocumentCopy[]>) => ({
@@ -43,20 +43,18 @@ const slice = createSlice({
   },
 });
 
-export const regulationsReducer = slice.reducer;
+export const documentsReducer = slice.reducer;
 export const { copiesRead, copyStored, copyRemoved } = slice.actions;
 
-export const saveAsked = createAction<LibraryDocument[]>(
-  'regulations/saveAsked',
-);
-export const openAsked = createAction<LibraryDocument>('regulations/openAsked');
-export const removalAsked = createAction<string[]>('regulations/removalAsked');
-export const cancelAsked = createAction<string[]>('regulations/cancelAsked');
+export const saveAsked = createAction<LibraryDocument[]>('documents/saveAsked');
+export const openAsked = createAction<LibraryDocument>('documents/openAsked');
+export const removalAsked = createAction<string[]>('documents/removalAsked');
+export const cancelAsked = createAction<string[]>('documents/cancelAsked');
 export const damageSuspected = createAction<string>(
-  'regulations/damageSuspected',
+  'documents/damageSuspected',
 );
 export const libraryListed = createAction<LibraryDocument[]>(
-  'regulations/libraryListed',
+  'documents/libraryListed',
 );
 
 export function jobIdOf(documentId: string): string {
@@ -64,9 +62,9 @@ export function jobIdOf(documentId: string): string {
 }
 
 export function jobFor(
-  details: DocumentOrder,
+  details: DocumentRequest,
   { wifiOnly, urgent }: Pick<DownloadJob, 'wifiOnly' | 'urgent'>,
-): DownloadJob<DocumentOrder> {
+): DownloadJob<DocumentRequest> {
   const { document } = details;
   return {
     wifiOnly,

@@ -1,9 +1,13 @@
-import { combineReducers } from '@reduxjs/toolkit';
+import {
+  combineReducers,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { basemapReducer } from './basemap';
 import { deviceSlice } from './device';
 import { downloadsReducer } from './downloads';
 import { markersReducer } from './markers';
-import { regulationsReducer } from './documents';
+import { documentsReducer } from './documents';
 import { uploadsSlice } from './uploads';
 
 export const appReducer = combineReducers({
@@ -11,8 +15,14 @@ export const appReducer = combineReducers({
   uploads: uploadsSlice.reducer,
   markers: markersReducer,
   downloads: downloadsReducer,
-  regulations: regulationsReducer,
+  documents: documentsReducer,
   basemap: basemapReducer,
 });
 
 export type AppState = ReturnType<typeof appReducer>;
+export type AppThunk = ThunkAction<
+  Promise<void>,
+  AppState,
+  undefined,
+  UnknownAction
+>;

@@ -24,7 +24,7 @@ import {
 } from '../api/resources/basemap/savedMaps';
 import { unwantedMapsPreference } from '../constants/mapPreferences';
 import { bestEffort } from '../helpers/bestEffort';
-import type { AppState } from '../reducers';
+import type { AppState, AppThunk } from '../reducers';
 import {
   mapDownloadId,
   mapPrepared,
@@ -33,16 +33,13 @@ import {
 } from '../reducers/basemap';
 import { accountChanged } from '../reducers/device';
 import { downloadCancelled, downloadRequested } from '../reducers/downloads';
-import { serveDownloads } from './downloads';
-import type { AppDispatch } from './store';
+import { runDownloads } from './downloads';
 
 interface MapJob {
   accountId: string;
   groundId: string;
   version: string;
 }
-
-type Task = (dispatch: AppDispatch, getState: () => AppState) => Promise<void>;
 
 async function readSavedMaps(accountId: string): Promise<SavedMap[]> {
   const manifests = await readManifests(accountId).catch(() => []);
@@ -71,7 +68,7 @@ export function saveGroundMap(
   ground: MappedGround,
   basemap: Basemap,
   wifiOnly: boolean,
-): Task {
+): AppThunk {
   return async (dispatch, getState) => {
     const { accountId } = getState().device;
     const isPreparing = (): boolean =>
@@ -122,7 +119,7 @@ export function saveGroundMap(
 export function stopGroundMap(
   groundId: string,
   { erase }: { erase: boolean },
-): Task {
+): AppThunk {
   return async (dispatch, getState) => {
     const { accountId } = getState().device;
     if (!accountId) return;
@@ -145,7 +142,7 @@ function* showSavedMaps(): SagaGenerator<void> {
 
 export function* basemapSaga(): SagaGenerator<void> {
   yield* takeLatest(accountChanged, showSavedMaps);
-  yield* serveDownloads<MapJob>('basemap', {
+  yield* runDownloads<MapJob>('basemap', {
     fileSaved: ({ saveAs }, { details }) =>
       unpackInto(tileFolder(details.accountId, details.version), saveAs),
     *finished({ details }) {

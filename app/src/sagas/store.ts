@@ -5,9 +5,21 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import createSagaMiddleware from 'redux-saga';
-import { featureSagas } from '.';
 import { reportCrash } from '../helpers/crashes/crashReports';
 import { appReducer, type AppState } from '../reducers';
+import { basemapSaga } from './basemap';
+import { documentsSaga } from './documents';
+import { downloadsSaga } from './downloads';
+import { newsSaga } from './news';
+import { uploadsSaga } from './uploads';
+
+const featureSagas = [
+  uploadsSaga,
+  downloadsSaga,
+  documentsSaga,
+  newsSaga,
+  basemapSaga,
+];
 
 export type AppDispatch = ThunkDispatch<AppState, undefined, UnknownAction>;
 export type AppStore = Store<AppState> & { dispatch: AppDispatch };

@@ -55,10 +55,10 @@ export async function savePreference<Value>(
   accountId: string | null = currentAccountId(),
 ): Promise<void> {
   const query = preferenceQuery(preference, accountId);
-  const held = (): { value: Value } | undefined =>
+  const stored = (): { value: Value } | undefined =>
     queryClient.getQueryData(query.queryKey);
-  if (!held()) await queryClient.ensureQueryData(query);
-  const before = held() ?? { value: preference.initial };
+  if (!stored()) await queryClient.ensureQueryData(query);
+  const before = stored() ?? { value: preference.initial };
   const saved = {
     value: update instanceof Function ? update(before.value) : update,
   };

@@ -1,6 +1,7 @@
 import { MEGABYTE } from '@hunting/core/limits';
 import { fetch } from 'expo/fetch';
 import { bestEffort } from '../../helpers/bestEffort';
+import { inTurn } from '../../helpers/inTurn';
 import { sha256OfFile } from '../../helpers/storage/fileHash';
 import {
   appendBytes,
@@ -44,18 +45,6 @@ const RESERVE_BYTES = 10 * MEGABYTE;
 const partOf = ({ saveAs, sha256 }: DownloadFile): string =>
   `${saveAs}.${sha256.slice(0, 12)}.part`;
 
-/** A cancelled transfer takes a moment to stop writing, so work on one file takes turns. */
-const turns = new Map<string, Promise<void>>();
-
-function inTurn(file: DownloadFile, work: () => Promise<void>): Promise<void> {
-  const turn = (turns.get(file.saveAs) ?? Promise.resolve()).then(work);
-  const over = bestEffort(turn).then(() => {
-    if (turns.get(file.saveAs) === over) turns.delete(file.saveAs);
-  });
-  turns.set(file.saveAs, over);
-  return turn;
-}
-
 export async function isIntact(
   file: DownloadFile,
   at = file.saveAs,
@@ -72,25 +61,28 @@ function partWriter(part: string): {
   flush(): Promise<void>;
 } {
   let chunks: Uint8Array[] = [];
-  let held = 0;
+  let gathered = 0;
   let writtenAt = Date.now();
   async function flush(): Promise<void> {
-    if (held === 0) return;
-    const bytes = new Uint8Array(held);
+    if (gathered === 0) return;
+    const bytes = new Uint8Array(gathered);
     let at = 0;
     for (const chunk of chunks) {
       bytes.set(chunk, at);
       at += chunk.length;
     }
-    [chunks, held, writtenAt] = [[], 0, Date.now()];
+    [chunks, gathered, writtenAt] = [[], 0, Date.now()];
     await appendBytes(part, bytes).catch(() => {
       throw new DownloadFailure('no_space');
     });
   }
   async function add(chunk: Uint8Array): Promise<void> {
     chunks.push(chunk);
-    held += chunk.length;
-    if (held >= WRITE_EVERY_BYTES || Date.now() - writtenAt >= WRITE_EVERY_MS)
+    gathered += chunk.length;
+    if (
+      gathered >= WRITE_EVERY_BYTES ||
+      Date.now() - writtenAt >= WRITE_EVERY_MS
+    )
       await flush();
   }
   return { add, flush };
@@ -193,7 +185,8 @@ export function downloadFile(
   file: DownloadFile,
   transfer: Transfer,
 ): Promise<void> {
-  return inTurn(file, async () => {
+  // A cancelled transfer takes a moment to stop writing.
+  return inTurn(file.saveAs, async () => {
     try {
       if (!(await isIntact(file))) await complete(file, transfer);
       transfer.onProgress(file.bytes);
@@ -206,5 +199,5 @@ export function downloadFile(
 }
 
 export function discardPartial(file: DownloadFile): Promise<void> {
-  return inTurn(file, () => removeFile(partOf(file)));
+  return inTurn(file.saveAs, () => removeFile(partOf(file)));
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { fetchExport } from '../../api/transport/fetchExport';
+import { fetchFile } from '../../api/transport/fetchFile';
 import { shareFile } from '../../helpers/files/shareFile';
 import { useAction } from '../../hooks/data/useAction';
 import { strings } from '../../i18n';
@@ -19,7 +19,7 @@ export function ShareCsvButton({ path, fileName }: Props): ReactElement {
     shareFile({
       name: fileName,
       mimeType: CSV,
-      content: await fetchExport(path, {}, CSV),
+      content: await fetchFile(path, {}, CSV),
     }),
   );
   return (

@@ -1,18 +1,18 @@
 import * as Brightness from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, Platform } from 'react-native';
+import { inTurn } from '../inTurn';
 
 const TAG = 'bright-screen';
 
-let steps: Promise<unknown> = Promise.resolve();
 let brightnessBefore: number | null = null;
 
 /**
  * One step at a time, so that leaving quickly cannot restore before brightening.
  * A refusal is let go: browsers have no brightness, and the screen works without it.
  */
-function inTurn(step: () => Promise<unknown>[]): void {
-  steps = steps.then(() => Promise.allSettled(step()));
+function queueStep(step: () => Promise<unknown>[]): void {
+  void inTurn(TAG, () => Promise.allSettled(step()));
 }
 
 async function brighten(): Promise<void> {
@@ -30,15 +30,15 @@ async function restore(): Promise<void> {
 }
 
 /** Keeps the screen awake and at full brightness until the returned function is called. */
-export function holdScreenBright(): () => void {
-  inTurn(() => [brighten(), activateKeepAwakeAsync(TAG)]);
+export function brightenScreen(): () => void {
+  queueStep(() => [brighten(), activateKeepAwakeAsync(TAG)]);
   // iOS's brightness is the whole phone's. It is put back while the app is still leaving, and can still set it.
   const leaving = AppState.addEventListener('change', (state) => {
-    if (state === 'inactive') inTurn(() => [restore()]);
-    if (state === 'active') inTurn(() => [brighten()]);
+    if (state === 'inactive') queueStep(() => [restore()]);
+    if (state === 'active') queueStep(() => [brighten()]);
   });
   return () => {
     leaving.remove();
-    inTurn(() => [restore(), deactivateKeepAwake(TAG)]);
+    queueStep(() => [restore(), deactivateKeepAwake(TAG)]);
   };
 }

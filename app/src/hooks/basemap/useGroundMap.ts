@@ -44,7 +44,7 @@ export interface GroundMap {
 function useMapOnDevice(
   ground: MappedGround | null,
   basemap: Basemap | null | undefined,
-  occasion: string,
+  revision: string,
 ): MapOnDevice | undefined {
   const { accountId } = useSession();
   const { id, name, boundary } = ground ?? {};
@@ -57,9 +57,9 @@ function useMapOnDevice(
         accountId,
         ground: { id, name: name ?? '', boundary },
         basemap,
-        occasion,
+        revision,
       },
-    [accountId, id, name, boundary, basemap, occasion],
+    [accountId, id, name, boundary, basemap, revision],
   );
   const [answer, setAnswer] = useState<{
     question: unknown;

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 import type { CachedList, CachedSource } from '../../api/storage/cache';
-import { heldQuery, refreshQuery } from '../../api/storage/cache/localCache';
+import { storedQuery, refreshQuery } from '../../api/storage/cache/localCache';
 import type { ApiFailure } from '../../api/transport/failure';
 import { useSession } from '../../context';
 import { usePull, type Pull } from './usePull';
@@ -45,7 +45,10 @@ export function useCachedRecord<Value>(
 ): CacheStatus & { record: Value | undefined } {
   const { accountId, can } = useSession();
   const allowed = enabled && can(source.access);
-  const held = useQuery({ ...heldQuery(source, accountId), enabled: allowed });
+  const stored = useQuery({
+    ...storedQuery(source, accountId),
+    enabled: allowed,
+  });
   const { data, isFetching, refetch } = useQuery({
     ...refreshQuery(source, accountId),
     enabled: allowed && refreshes,
@@ -58,9 +61,9 @@ export function useCachedRecord<Value>(
   );
   const slow = useOverdue(allowed && isFetching);
 
-  const table = allowed ? held.data : null;
+  const table = allowed ? stored.data : null;
   const lastFailure = (allowed && data?.failure) || null;
-  const awaited = held.isPending || (refreshes && (isFetching || !data));
+  const awaited = stored.isPending || (refreshes && (isFetching || !data));
   return {
     ...pull,
     record: table?.rows,

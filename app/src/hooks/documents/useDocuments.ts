@@ -15,7 +15,7 @@ export interface DocumentLibrary extends CacheStatus {
 
 export function useDocuments(): DocumentLibrary {
   const { items, ...status } = useCachedList(documentList);
-  const { ready, copies } = useAppSelector(({ regulations }) => regulations);
+  const { ready, copies } = useAppSelector(({ documents }) => documents);
   const { today } = useFederation();
   const listKnown = status.fetchedAt !== null;
   const documents = useMemo(() => {

@@ -23,7 +23,7 @@ export interface SeasonOrdersReadiness {
   total: number;
   missing: number;
   /** Starts the downloads; `status` follows them. */
-  mend: () => Promise<void>;
+  fix: () => Promise<void>;
 }
 
 /** Whether the season orders in force are saved and current. It hashes the files at each mount. */
@@ -84,7 +84,7 @@ export function useSeasonOrdersReadiness(): SeasonOrdersReadiness {
     status: statusNow(),
     total: orders.length,
     missing: missing.length,
-    mend: async () => {
+    fix: async () => {
       const listed =
         fetchedAt === null
           ? await refreshCached(documentList).catch(() => undefined)

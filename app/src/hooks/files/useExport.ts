@@ -1,5 +1,5 @@
 import type { Query } from '../../api/transport/client';
-import { fetchExport } from '../../api/transport/fetchExport';
+import { fetchFile } from '../../api/transport/fetchFile';
 import { shareFile } from '../../helpers/files/shareFile';
 import { strings } from '../../i18n';
 import { useAction, type Action } from '../data/useAction';
@@ -19,7 +19,7 @@ export function useExport(): Action<[ExportRequest]> {
       shareFile({
         name,
         mimeType,
-        content: await fetchExport(path, query, mimeType),
+        content: await fetchFile(path, query, mimeType),
       }),
   );
 }

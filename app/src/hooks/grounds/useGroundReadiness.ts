@@ -12,7 +12,7 @@ import { usePreference } from '../data/usePreference';
 export interface GroundReadiness {
   status: 'checking' | 'none' | StoredGroundStatus;
   /** Downloads the boundary again. Rejects with a message fit to show. */
-  mend: () => Promise<void>;
+  fix: () => Promise<void>;
 }
 
 /** Whether the chosen ground's boundary is in its file on the device, and is the latest. */
@@ -35,11 +35,11 @@ export function useGroundReadiness(): GroundReadiness {
     gcTime: 0,
   });
 
-  async function mend(): Promise<void> {
+  async function fix(): Promise<void> {
     if (chosenId === null || accountId === null || queued) return;
     await downloadGround(chosenId, accountId).finally(refetch);
   }
 
-  if (read && chosenId === null) return { status: 'none', mend };
-  return { status: queued ? 'current' : (data ?? 'checking'), mend };
+  if (read && chosenId === null) return { status: 'none', fix };
+  return { status: queued ? 'current' : (data ?? 'checking'), fix };
 }

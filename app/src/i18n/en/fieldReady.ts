@@ -27,11 +27,11 @@ export const fieldReady = {
       message: `${count === 1 ? 'One thing needs' : `${count} things need`} attention.`,
     }),
   },
-  mendAll: 'Get everything ready',
+  fixAll: 'Get everything ready',
   mobileData: 'This uses mobile data.',
   needsConnection: 'This needs a connection.',
-  mending: 'Working on it…',
-  notMended: 'Not everything could be done',
+  fixing: 'Working on it…',
+  notFixed: 'Not everything could be done',
 
   membership: {
     title: 'Membership',

@@ -17,22 +17,22 @@ import {
   jobIdOf,
   selectDocumentDownload,
   type DocumentCopy,
-  type DocumentOrder,
+  type DocumentRequest,
 } from '../../reducers/documents';
 
 const OPENED_COPIES_KEPT = 3;
 
 export function* allCopies(): SagaGenerator<Record<string, DocumentCopy>> {
-  return yield* select(({ regulations }: AppState) => regulations.copies);
+  return yield* select(({ documents }: AppState) => documents.copies);
 }
 
 /** After a failed read the copies already known stay, and nothing on the device is touched. */
-export function* lookAtCopies(): SagaGenerator<void> {
+export function* loadCopies(): SagaGenerator<void> {
   const known = yield* allCopies();
   const found = yield* call(() =>
     readCopies().catch(() => Object.values(known)),
   );
-  const { ready } = yield* select(({ regulations }: AppState) => regulations);
+  const { ready } = yield* select(({ documents }: AppState) => documents);
   if (!ready || JSON.stringify(found) !== JSON.stringify(Object.values(known)))
     yield* put(copiesRead(found));
 }
@@ -55,7 +55,7 @@ export function* checkCopy(id: string): SagaGenerator<void> {
   if (intact === copy.damaged) yield* amendCopy(copy, { damaged: !intact });
 }
 
-function* tidy(id: string): SagaGenerator<void> {
+function* removeUnusedFiles(id: string): SagaGenerator<void> {
   const copies = yield* allCopies();
   const coming = yield* select(selectDocumentDownload, id);
   const kept = [copies[id]?.document, coming?.job.details.document].flatMap(
@@ -67,20 +67,20 @@ function* tidy(id: string): SagaGenerator<void> {
 
 export function* cancelDownload(id: string): SagaGenerator<void> {
   yield* put(downloadCancelled(jobIdOf(id)));
-  yield* tidy(id);
+  yield* removeUnusedFiles(id);
 }
 
 export function* dropCopy(id: string): SagaGenerator<void> {
   yield* call(() => bestEffort(removeCopy(id)));
   yield* put(copyRemoved(id));
-  yield* tidy(id);
+  yield* removeUnusedFiles(id);
 }
 
 /** Runs once the files are verified. Only now does the older version go. */
-export function* adoptFiles({
+export function* recordCopy({
   document,
   saved,
-}: DocumentOrder): SagaGenerator<void> {
+}: DocumentRequest): SagaGenerator<void> {
   const before = (yield* allCopies())[document.id];
   const copy = {
     document,
@@ -94,7 +94,7 @@ export function* adoptFiles({
   };
   yield* call(writeCopy, copy);
   yield* put(copyStored(copy));
-  yield* tidy(document.id);
+  yield* removeUnusedFiles(document.id);
   const opened = Object.values(yield* allCopies())
     .filter((other) => !other.saved && other.document.id !== document.id)
     .sort((a, b) => b.storedAt - a.storedAt);

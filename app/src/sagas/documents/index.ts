@@ -19,39 +19,42 @@ import {
   openAsked,
   removalAsked,
   saveAsked,
-  type DocumentOrder,
+  type DocumentRequest,
 } from '../../reducers/documents';
-import { serveDownloads } from '../downloads';
+import { runDownloads } from '../downloads';
 import {
-  adoptFiles,
+  recordCopy,
   cancelDownload,
   checkCopy,
   dropCopy,
-  lookAtCopies,
+  loadCopies,
 } from './copies';
-import { follow, open, save } from './orders';
+import { applyServerList, open, save } from './requests';
 
-const ADOPT = 'regulations/adopt';
+const FILES_ARRIVED = 'documents/filesArrived';
 
-interface Adoption extends UnknownAction {
-  order: DocumentOrder;
+interface FilesArrived extends UnknownAction {
+  request: DocumentRequest;
   settle: (failure?: unknown) => void;
 }
 
 /** Hands verified files to the loop below, and waits until their record is written. */
 function* finished({
   details,
-}: DownloadJob<DocumentOrder>): SagaGenerator<void> {
-  let settle: Adoption['settle'] = () => undefined;
+}: DownloadJob<DocumentRequest>): SagaGenerator<void> {
+  let settle: FilesArrived['settle'] = () => undefined;
   const outcome = new Promise((resolve) => (settle = resolve));
-  yield* put({ type: ADOPT, order: details, settle });
+  yield* put({ type: FILES_ARRIVED, request: details, settle });
   const failure = yield* call(() => outcome);
   if (failure) throw failure;
 }
 
-function* adopt({ order, settle }: Adoption): SagaGenerator<void> {
+function* recordArrival({
+  request,
+  settle,
+}: FilesArrived): SagaGenerator<void> {
   try {
-    yield* adoptFiles(order);
+    yield* recordCopy(request);
     settle();
   } catch (failure) {
     settle(failure);
@@ -61,15 +64,16 @@ function* adopt({ order, settle }: Adoption): SagaGenerator<void> {
 function* handle(action: UnknownAction): SagaGenerator<void> {
   if (saveAsked.match(action)) yield* save(action.payload);
   else if (openAsked.match(action)) yield* open(action.payload);
-  else if (libraryListed.match(action)) yield* follow(action.payload);
+  else if (libraryListed.match(action)) yield* applyServerList(action.payload);
   else if (damageSuspected.match(action)) yield* checkCopy(action.payload);
-  else if (resumed.match(action)) yield* lookAtCopies();
+  else if (resumed.match(action)) yield* loadCopies();
   else if (isAnyOf(cancelAsked, removalAsked)(action)) {
     for (const id of action.payload) {
       yield* cancelDownload(id);
       if (removalAsked.match(action)) yield* dropCopy(id);
     }
-  } else if (action.type === ADOPT) yield* adopt(action as Adoption);
+  } else if (action.type === FILES_ARRIVED)
+    yield* recordArrival(action as FilesArrived);
 }
 
 const concernsCopies = isAnyOf(
@@ -83,15 +87,15 @@ const concernsCopies = isAnyOf(
 );
 
 /** Every change to the copies goes through one loop, so that no two can cross. */
-export function* regulationsSaga(): SagaGenerator<void> {
+export function* documentsSaga(): SagaGenerator<void> {
   const actions = yield* actionChannel<UnknownAction>(
-    (action: Action) => action.type === ADOPT || concernsCopies(action),
+    (action: Action) => action.type === FILES_ARRIVED || concernsCopies(action),
     buffers.expanding(),
   );
   yield* takeEvery(downloadChanged, ({ payload }) => {
     if (payload.problem === 'gone') refreshDocuments();
   });
-  yield* lookAtCopies();
-  yield* fork(() => serveDownloads('document', { finished }));
+  yield* loadCopies();
+  yield* fork(() => runDownloads('document', { finished }));
   for (;;) yield* handle(yield* take(actions));
 }

@@ -1,2 +1,2 @@
-export { downloadsSaga } from './ledger';
-export { serveDownloads, type DownloadHandlers } from './worker';
+export { downloadsSaga } from './storedJobs';
+export { runDownloads, type DownloadHandlers } from './worker';

@@ -21,7 +21,7 @@ import {
   type DownloadJob,
   type DownloadProblem,
 } from '../../reducers/downloads';
-import { until } from './until';
+import { waitForState } from './waitForState';
 
 const FILES_AT_ONCE = 3;
 const PROGRESS_EVERY_MS = 200;
@@ -136,16 +136,16 @@ function* run(
 }
 
 /** Runs the jobs of one kind, for ever. */
-export function* serveDownloads<Details = unknown>(
+export function* runDownloads<Details = unknown>(
   kind: DownloadJob['kind'],
   handlers: DownloadHandlers<Details>,
 ): SagaGenerator<void> {
   const next = (state: AppState): DownloadJob | undefined =>
     selectNextJob(state, kind);
   for (;;) {
-    const job = yield* until(next);
+    const job = yield* waitForState(next);
     yield* race([
-      call(until, (state: AppState) => next(state) !== job),
+      call(waitForState, (state: AppState) => next(state) !== job),
       call(run, job, handlers as DownloadHandlers),
     ]);
     const left = yield* select(selectDownload, job.id);

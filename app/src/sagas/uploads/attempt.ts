@@ -2,11 +2,12 @@ import { SIGNED_OUT_CODE } from '@hunting/core/api';
 import { ApiFailure, isRefusal } from '../../api/transport/client';
 import { inTurnWithOtherTabs } from '../../helpers/storage/otherTabs';
 import { strings } from '../../i18n';
+import type { AppThunk } from '../../reducers';
 import { sendingChanged, sendingProgressed } from '../../reducers/uploads';
 import { afterStep } from '../../reducers/uploads/steps';
 import type { Upload, UploadStep } from '../../reducers/uploads/types';
-import { revise, reviseOne, type QueueTask } from './ledger';
-import { LONGEST_HOLD_MS, MOST_RETRIES, type Pacing } from './pacing';
+import { revise, reviseOne } from './revise';
+import { LONGEST_WAIT_MS, MOST_RETRIES, type Pacing } from './pacing';
 import { eraseUnsentPhotos } from './pendingUploads';
 import { forgetRecord, transmit } from './transmit';
 
@@ -19,7 +20,7 @@ export interface Attempt {
 }
 
 /** The record was deleted on another phone, and a delete wins. */
-function yieldToDeletion({ accountId, upload }: Attempt): QueueTask {
+function dropDeletedRecord({ accountId, upload }: Attempt): AppThunk {
   return async (dispatch, getState) => {
     await forgetRecord(upload, accountId);
     const isOwn = ({ recordId }: Upload): boolean =>
@@ -56,14 +57,14 @@ function afterRefusal(
   };
 }
 
-function afterSetback(
+function afterTemporaryFailure(
   upload: Upload,
   { kind, message, retryAfterMs }: ApiFailure,
   pacing: Pacing,
 ): Upload {
   const attempts = upload.attempts + 1;
   const holdUntil =
-    retryAfterMs && Date.now() + Math.min(retryAfterMs, LONGEST_HOLD_MS);
+    retryAfterMs && Date.now() + Math.min(retryAfterMs, LONGEST_WAIT_MS);
   if (attempts > MOST_RETRIES) {
     return {
       ...upload,
@@ -76,11 +77,11 @@ function afterSetback(
   return { ...upload, attempts, holdUntil };
 }
 
-function settleFailure(
+function recordFailure(
   tried: Attempt,
   error: unknown,
   wasConnected: boolean,
-): QueueTask {
+): AppThunk {
   const { accountId, upload, step, pacing } = tried;
   return async (dispatch, getState) => {
     const change = (next: (now: Upload) => Upload): Promise<void> =>
@@ -94,18 +95,18 @@ function settleFailure(
     if (failure.code === SIGNED_OUT_CODE) {
       pacing.backOff(upload, 1, true);
     } else if (isRefusal(error, 'deleted')) {
-      await dispatch(yieldToDeletion(tried));
+      await dispatch(dropDeletedRecord(tried));
     } else if (failure.kind === 'refused') {
       await change((now) => afterRefusal(now, step, failure));
     } else if (failure.kind === 'unreachable' && offline) {
       pacing.pauseWhileOffline();
     } else {
-      await change((now) => afterSetback(now, failure, pacing));
+      await change((now) => afterTemporaryFailure(now, failure, pacing));
     }
   };
 }
 
-function sendStep(tried: Attempt): QueueTask {
+function sendStep(tried: Attempt): AppThunk {
   const { accountId, upload, step, signal } = tried;
   return async (dispatch, getState) => {
     const { connected } = getState().device;
@@ -120,14 +121,14 @@ function sendStep(tried: Attempt): QueueTask {
       );
     } catch (error) {
       if (!signal.aborted) {
-        await dispatch(settleFailure(tried, error, connected));
+        await dispatch(recordFailure(tried, error, connected));
       }
     }
   };
 }
 
 /** Sends one step and records what became of it. Never rejects. */
-export function attempt(tried: Attempt): QueueTask {
+export function attempt(tried: Attempt): AppThunk {
   const { accountId, upload, signal } = tried;
   return (dispatch, getState) =>
     inTurnWithOtherTabs(`uploads/${accountId}`, async () => {

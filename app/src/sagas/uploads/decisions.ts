@@ -1,12 +1,13 @@
 import { createAction } from '@reduxjs/toolkit';
 import { bestEffort } from '../../helpers/bestEffort';
 import { strings } from '../../i18n';
+import type { AppThunk } from '../../reducers';
 import { uploadsRemoved } from '../../reducers/uploads';
 import { nextStepOf, recordIdsOf } from '../../reducers/uploads/steps';
 import type { Upload, Write } from '../../reducers/uploads/types';
-import { uploadKinds } from '../uploadKinds';
+import { uploadKinds } from './kinds';
 import { enqueue } from './enqueue';
-import { revise, withFreshAttempts, type QueueTask } from './ledger';
+import { revise, withFreshAttempts } from './revise';
 import { eraseUnsentPhotos, eraseUploads } from './pendingUploads';
 
 // What the owner may decide about a record's unsent work.
@@ -14,7 +15,7 @@ import { eraseUnsentPhotos, eraseUploads } from './pendingUploads';
 export const retryRequested = createAction('uploads/retryRequested');
 
 /** Of one record, or of everything. */
-export function retryUnsent(recordId?: string): QueueTask {
+export function retryUnsent(recordId?: string): AppThunk {
   return async (dispatch, getState) => {
     const { accountId } = getState().device;
     if (accountId === null) return;
@@ -55,7 +56,7 @@ function retractions(discarded: Upload[]): Write[] {
 }
 
 /** Gives up what is unsent of a record. What the server already has stays. */
-export function discardUnsent(recordId: string): QueueTask {
+export function discardUnsent(recordId: string): AppThunk {
   return async (dispatch, getState) => {
     const { device, uploads } = getState();
     if (device.accountId === null) return;

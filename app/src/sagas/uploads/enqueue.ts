@@ -1,10 +1,11 @@
 import { bestEffort } from '../../helpers/bestEffort';
 import { newId } from '../../helpers/ids';
 import { strings } from '../../i18n';
+import type { AppThunk } from '../../reducers';
 import { uploadsSaved } from '../../reducers/uploads';
 import { isFinished } from '../../reducers/uploads/steps';
 import type { Upload, Write } from '../../reducers/uploads/types';
-import { revise, withFreshAttempts, type QueueTask } from './ledger';
+import { revise, withFreshAttempts } from './revise';
 import { eraseUnsentPhotos, eraseUploads, storeUpload } from './pendingUploads';
 
 let lastOrder = 0;
@@ -37,7 +38,7 @@ function uploadOf(write: Write, queue: Upload[]): Upload {
 }
 
 /** What is left of an earlier upload once a later one deletes its record or removes its photos. */
-function outlasting(earlier: Upload, later: Upload): Upload | null {
+function leftAfter(earlier: Upload, later: Upload): Upload | null {
   if (later.action === 'delete') return null;
   const photos = earlier.photos.filter(
     ({ id }) => !later.removedPhotoIds.includes(id),
@@ -49,7 +50,7 @@ function outlasting(earlier: Upload, later: Upload): Upload | null {
 }
 
 /** Also run at start, since the app may have been killed between queueing and this. */
-export function supersede(accountId: string, later: Upload): QueueTask {
+export function supersede(accountId: string, later: Upload): AppThunk {
   return async (dispatch) => {
     if (later.action !== 'delete' && later.removedPhotoIds.length === 0) return;
     const dropped: { id: string }[] = [];
@@ -57,7 +58,7 @@ export function supersede(accountId: string, later: Upload): QueueTask {
       revise(accountId, (earlier) => {
         if (earlier.recordId !== later.recordId) return earlier;
         if (earlier.order >= later.order) return earlier;
-        const left = outlasting(earlier, later);
+        const left = leftAfter(earlier, later);
         dropped.push(
           ...earlier.photos.filter((photo) => !left?.photos.includes(photo)),
         );
@@ -72,7 +73,7 @@ export function supersede(accountId: string, later: Upload): QueueTask {
  * An edit may cure a refusal, so the refused write goes again with the new values. The
  * edit still follows it: an earlier try may have arrived, and a repeat changes nothing.
  */
-function amendRefused(accountId: string, edit: Upload): QueueTask {
+function amendRefused(accountId: string, edit: Upload): AppThunk {
   return async (dispatch, getState) => {
     const refused = getState().uploads.items.find(
       ({ recordId, action, problem, recordSent, damaged }) =>
@@ -106,7 +107,7 @@ function amendRefused(accountId: string, edit: Upload): QueueTask {
  * Resolves once every write is on the device, and only then may the user be told
  * that it is saved. Rejects, queueing none of them, with a message fit to show.
  */
-export function enqueue(...writes: Write[]): QueueTask {
+export function enqueue(...writes: Write[]): AppThunk {
   return async (dispatch, getState) => {
     const { accountId } = getState().device;
     if (accountId === null) throw new Error(strings.queue.signInToSave);

@@ -1,9 +1,9 @@
 import { buffers, eventChannel, type EventChannel } from 'redux-saga';
 import { rereadCached } from '../../api/storage/cache';
 import { watchOtherTabs } from '../../helpers/storage/otherTabs';
+import type { AppThunk } from '../../reducers';
 import { uploadsRemoved, uploadsSaved } from '../../reducers/uploads';
-import { uploadKinds } from '../uploadKinds';
-import type { QueueTask } from './ledger';
+import { uploadKinds } from './kinds';
 import { loadUpload, uploadIdOf } from './pendingUploads';
 
 // The tabs of a browser share one queue: each shows all of it, and any of them sends it.
@@ -23,7 +23,7 @@ export function uploadsChangedElsewhere(
 }
 
 /** Takes over what is stored now, and writes nothing. Never rejects. */
-export function catchUp(accountId: string, id: string): QueueTask {
+export function reloadUpload(accountId: string, id: string): AppThunk {
   return async (dispatch, getState) => {
     try {
       // The other tab has cached the server's answer, without which the record would drop out of sight.

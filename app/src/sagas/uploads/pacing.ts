@@ -1,7 +1,7 @@
 import type { Upload } from '../../reducers/uploads/types';
 
 export const MOST_RETRIES = 5;
-export const LONGEST_HOLD_MS = 60 * 60_000;
+export const LONGEST_WAIT_MS = 60 * 60_000;
 
 const FIRST_BACKOFF_MS = 2_000;
 /** The phone may be wrong about being offline, so the queue still tries now and then. */
@@ -42,10 +42,10 @@ export class Pacing {
 /** A wait longer than any that we set means that the clock was put back. */
 function remaining(at: number): number {
   const wait = at - Date.now();
-  return wait > 0 && wait <= LONGEST_HOLD_MS ? wait : 0;
+  return wait > 0 && wait <= LONGEST_WAIT_MS ? wait : 0;
 }
 
-export function serverHoldMs(uploads: Upload[]): number {
+export function retryAfterMs(uploads: Upload[]): number {
   return uploads.reduce(
     (longest, { holdUntil = 0 }) => Math.max(longest, remaining(holdUntil)),
     0,

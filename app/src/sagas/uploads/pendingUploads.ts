@@ -35,13 +35,13 @@ export function uploadIdOf(accountId: string, key: string): string | null {
 }
 
 /** Payloads that live in a file, and so are left out of their row. */
-const filed = new WeakSet<object>();
+const payloadsInFiles = new WeakSet<object>();
 
 export function rewriteUpload(
   accountId: string,
   upload: Upload,
 ): Promise<void> {
-  const row: StoredUpload = filed.has(upload.payload)
+  const row: StoredUpload = payloadsInFiles.has(upload.payload)
     ? { ...upload, payload: undefined, shows: undefined }
     : upload;
   return writeValue(keyOf(accountId, upload.id), row);
@@ -56,7 +56,7 @@ export async function storeUpload(
   const content = JSON.stringify({ payload, shows });
   if (content.length > LARGEST_INLINE_CONTENT) {
     await writeFile(fileOf(accountId, upload.id), content);
-    filed.add(payload);
+    payloadsInFiles.add(payload);
   }
   try {
     await rewriteUpload(accountId, upload).catch(async () => {
@@ -75,7 +75,8 @@ export async function eraseUploads(
 ): Promise<void> {
   await removeValues(uploads.map(({ id }) => keyOf(accountId, id)));
   for (const { id, payload } of uploads) {
-    if (filed.has(payload)) await bestEffort(removeFile(fileOf(accountId, id)));
+    if (payloadsInFiles.has(payload))
+      await bestEffort(removeFile(fileOf(accountId, id)));
   }
 }
 
@@ -103,7 +104,7 @@ async function withContent(
     };
   }
   const content = JSON.parse(text) as Content;
-  filed.add(content.payload);
+  payloadsInFiles.add(content.payload);
   return { ...row, ...content };
 }
 

@@ -15,7 +15,7 @@ import {
   type SagaGenerator,
 } from 'typed-redux-saga';
 import { bestEffort } from '../../helpers/bestEffort';
-import type { AppState } from '../../reducers';
+import type { AppState, AppThunk } from '../../reducers';
 import { accountChanged, resumed } from '../../reducers/device';
 import {
   sendingChanged,
@@ -28,9 +28,9 @@ import type { Upload } from '../../reducers/uploads/types';
 import { attempt, type Attempt } from './attempt';
 import { retryRequested } from './decisions';
 import { supersede } from './enqueue';
-import { revise, withFreshAttempts, type QueueTask } from './ledger';
-import { catchUp, uploadsChangedElsewhere } from './otherTabs';
-import { Pacing, serverHoldMs } from './pacing';
+import { revise, withFreshAttempts } from './revise';
+import { reloadUpload, uploadsChangedElsewhere } from './otherTabs';
+import { Pacing, retryAfterMs } from './pacing';
 import { loadUploads } from './pendingUploads';
 import { sweepStrayFiles } from './strayFiles';
 
@@ -38,7 +38,7 @@ const REREAD_MS = 5_000;
 
 const selectQueue = ({ uploads }: AppState): Upload[] => uploads.items;
 
-function* perform(task: QueueTask): SagaGenerator<void> {
+function* perform(task: AppThunk): SagaGenerator<void> {
   yield* putResolve(task as unknown as UnknownAction);
 }
 
@@ -60,7 +60,7 @@ function* followOtherTabs(
   accountId: string,
   changed: EventChannel<string>,
 ): SagaGenerator<void> {
-  for (;;) yield* perform(catchUp(accountId, yield* take(changed)));
+  for (;;) yield* perform(reloadUpload(accountId, yield* take(changed)));
 }
 
 function* resumeStalled(accountId: string): SagaGenerator<void> {
@@ -86,7 +86,7 @@ function* send(step: Omit<Attempt, 'signal'>): SagaGenerator<void> {
   }
 }
 
-function* drain(accountId: string): SagaGenerator<void> {
+function* sendQueue(accountId: string): SagaGenerator<void> {
   const pacing = new Pacing();
   const resumes = yield* actionChannel(
     [resumed.match, retryRequested.match],
@@ -111,10 +111,10 @@ function* drain(accountId: string): SagaGenerator<void> {
         yield* resumeStalled(accountId);
       }
       const queue = yield* select(selectQueue);
-      const hold = serverHoldMs(queue);
+      const serverWait = retryAfterMs(queue);
       const ready = readySteps(queue);
       const waits = ready.map(({ upload }) =>
-        Math.max(hold, pacing.waitMs(upload)),
+        Math.max(serverWait, pacing.waitMs(upload)),
       );
       const next = ready[waits.indexOf(0)];
       if (next) {
@@ -137,6 +137,6 @@ function* drain(accountId: string): SagaGenerator<void> {
 /** Runs the signed-in account's queue, and no other's. */
 export function* uploadsSaga(): SagaGenerator<void> {
   yield* takeLatest(accountChanged.match, function* ({ payload: accountId }) {
-    if (accountId !== null) yield* drain(accountId);
+    if (accountId !== null) yield* sendQueue(accountId);
   });
 }

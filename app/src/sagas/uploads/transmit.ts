@@ -16,9 +16,9 @@ import {
 } from '../../helpers/storage/storagePaths';
 import { strings } from '../../i18n';
 import type { Upload, UploadStep } from '../../reducers/uploads/types';
-import { uploadKinds } from '../uploadKinds';
+import { uploadKinds } from './kinds';
 
-export type Channel = Pick<Call, 'signal' | 'onProgress'> & {
+export type SendOptions = Pick<Call, 'signal' | 'onProgress'> & {
   accountId: string;
 };
 
@@ -48,14 +48,14 @@ function callFor(upload: Upload): Call {
   };
 }
 
-async function sendRecord(upload: Upload, channel: Channel): Promise<void> {
+async function sendRecord(upload: Upload, options: SendOptions): Promise<void> {
   if (upload.action === 'delete') {
-    await requestDone({ ...channel, method: 'DELETE', path: pathOf(upload) });
-    return forgetRecord(upload, channel.accountId);
+    await requestDone({ ...options, method: 'DELETE', path: pathOf(upload) });
+    return forgetRecord(upload, options.accountId);
   }
   const kind = uploadKinds[upload.kind];
   const schema = kind.answer ?? kind.list.item;
-  const call = { ...channel, ...callFor(upload) };
+  const call = { ...options, ...callFor(upload) };
   const answers =
     upload.action === 'import'
       ? (
@@ -66,8 +66,8 @@ async function sendRecord(upload: Upload, channel: Channel): Promise<void> {
         ).items
       : [await request({ ...call, schema })];
   await (kind.save
-    ? bestEffort(kind.save(answers, channel.accountId))
-    : saveRows(kind.list, answers, channel.accountId));
+    ? bestEffort(kind.save(answers, options.accountId))
+    : saveRows(kind.list, answers, options.accountId));
 }
 
 function changePhotoPaths(
@@ -86,37 +86,37 @@ function changePhotoPaths(
 async function sendPhoto(
   upload: Upload,
   photoId: string,
-  channel: Channel,
+  options: SendOptions,
 ): Promise<void> {
-  const unsent = unsentPhotoPath(channel.accountId, photoId);
-  const kept = keptPhotoPath(channel.accountId, photoId);
+  const unsent = unsentPhotoPath(options.accountId, photoId);
+  const kept = keptPhotoPath(options.accountId, photoId);
   if ((await fileSize(unsent)) === null) {
     // Moved means acknowledged, just before the app was killed.
     if ((await fileSize(kept)) !== null) return;
     throw new ApiFailure('refused', { message: strings.queue.photoMissing });
   }
   const { path } = await uploadFile({
-    ...channel,
+    ...options,
     path: `${pathOf(upload)}/photos`,
     fields: { id: photoId },
     file: { path: unsent, name: `${photoId}.jpg`, type: 'image/jpeg' },
     schema: photoSchema,
   });
-  await changePhotoPaths(upload, channel.accountId, (paths) =>
+  await changePhotoPaths(upload, options.accountId, (paths) =>
     paths.includes(path) ? paths : [...paths, path],
   );
   // After a sign-out it stays unsent, since the account's folder has been erased.
-  if (!channel.signal?.aborted) await bestEffort(moveFile(unsent, kept));
+  if (!options.signal?.aborted) await bestEffort(moveFile(unsent, kept));
 }
 
 async function removePhoto(
   upload: Upload,
   photoId: string,
-  channel: Channel,
+  options: SendOptions,
 ): Promise<void> {
   const path = `${pathOf(upload)}/photos/${photoId}`;
-  await requestDone({ ...channel, method: 'DELETE', path });
-  await changePhotoPaths(upload, channel.accountId, (paths) =>
+  await requestDone({ ...options, method: 'DELETE', path });
+  await changePhotoPaths(upload, options.accountId, (paths) =>
     paths.filter((each) => photoIdOf(each) !== photoId),
   );
 }
@@ -125,9 +125,9 @@ async function removePhoto(
 export function transmit(
   upload: Upload,
   step: UploadStep,
-  channel: Channel,
+  options: SendOptions,
 ): Promise<void> {
-  if (step.type === 'record') return sendRecord(upload, channel);
+  if (step.type === 'record') return sendRecord(upload, options);
   const send = step.type === 'photo' ? sendPhoto : removePhoto;
-  return send(upload, step.photoId, channel);
+  return send(upload, step.photoId, options);
 }

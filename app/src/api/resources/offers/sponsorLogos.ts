@@ -8,7 +8,7 @@ import {
 import { accountFolder } from '../../../helpers/storage/storagePaths';
 import { writeInTurn } from '../../storage/cache/localCache';
 import { isRefusal } from '../../transport/client';
-import { fetchExport } from '../../transport/fetchExport';
+import { fetchFile } from '../../transport/fetchFile';
 import { queryClient } from '../../storage/queryClient';
 
 const folderOf = (accountId: string): string =>
@@ -23,7 +23,7 @@ async function storedLogo(
   const file = `${folderOf(accountId)}/${nameOf(logoPath)}`;
   const stored = await fileUri(file);
   if (stored) return stored;
-  const bytes = await fetchExport(logoPath, {}, 'image/png');
+  const bytes = await fetchFile(logoPath, {}, 'image/png');
   await writeInTurn(accountId, () => writeFile(file, bytes));
   return fileUri(file);
 }

@@ -1,5 +1,6 @@
 import type { FetchQueryOptions } from '@tanstack/react-query';
 import { bestEffort } from '../../../helpers/bestEffort';
+import { inTurn } from '../../../helpers/inTurn';
 import { removeFile } from '../../../helpers/storage/files';
 import type { Versioned } from '../../transport/client';
 import { currentAccountId } from '../../transport/credentials';
@@ -18,7 +19,7 @@ import {
 // Each source is two queries: what the device holds, and the refresh that changes it.
 // A failed refresh therefore cannot take away the last good data.
 
-type Held<Value> = Table<Value> | null;
+type Stored<Value> = Table<Value> | null;
 type Change<Value> = (value: Value | undefined) => Value | undefined;
 
 export interface RefreshOutcome {
@@ -39,18 +40,14 @@ function journalsOf(key: string): Journal[] {
   return [...journals].flatMap(([journal, of]) => (of === key ? journal : []));
 }
 
-let lastWrite: Promise<void> = Promise.resolve();
-
 /** One write at a time, and none for an account that has signed out meanwhile. */
 export function writeInTurn(
   owner: string | null,
   write: () => Promise<void>,
 ): Promise<void> {
-  const turn = lastWrite.then(() =>
+  return inTurn('cache', () =>
     owner === null || owner === currentAccountId() ? write() : undefined,
   );
-  lastWrite = bestEffort(turn);
-  return turn;
 }
 
 function ownerOf(
@@ -60,10 +57,10 @@ function ownerOf(
   return access === 'anyone' ? null : accountId;
 }
 
-export function heldQuery<Value>(
+export function storedQuery<Value>(
   source: CachedSource<Value>,
   accountId: string | null,
-): FetchQueryOptions<Held<Value>> {
+): FetchQueryOptions<Stored<Value>> {
   const owner = ownerOf(source, accountId);
   return {
     queryKey: ['device', owner, 'cache', source.name],
@@ -88,8 +85,8 @@ export function refreshQuery<Value>(
 function filesDropped<Value>(
   source: CachedSource<Value>,
   owner: string | null,
-  before: Held<Value>,
-  after: Held<Value>,
+  before: Stored<Value>,
+  after: Stored<Value>,
 ): string[] {
   if (owner === null || !before || before.rows === after?.rows) return [];
   const kept = new Set(after && source.filesOf?.(after.rows, owner));
@@ -98,10 +95,10 @@ function filesDropped<Value>(
 }
 
 /** Shows a table at once, then writes it. */
-function hold<Value>(
+function replaceTable<Value>(
   source: CachedSource<Value>,
   accountId: string | null,
-  table: Held<Value>,
+  table: Stored<Value>,
   write?: (key: string) => Promise<void>,
 ): Promise<void> {
   const owner = ownerOf(source, accountId);
@@ -109,8 +106,8 @@ function hold<Value>(
     return Promise.resolve();
   }
   const key = tableKey(owner, source.name);
-  const dropped = filesDropped(source, owner, heldNow(source, owner), table);
-  queryClient.setQueryData(heldQuery(source, owner).queryKey, table);
+  const dropped = filesDropped(source, owner, storedNow(source, owner), table);
+  queryClient.setQueryData(storedQuery(source, owner).queryKey, table);
   return writeInTurn(owner, async () => {
     // Before the table that names them goes, so that a kill leaves none behind.
     for (const file of dropped) await bestEffort(removeFile(file));
@@ -119,13 +116,13 @@ function hold<Value>(
   });
 }
 
-function heldNow<Value>(
+function storedNow<Value>(
   source: CachedSource<Value>,
   accountId: string | null,
-): Held<Value> {
+): Stored<Value> {
   return (
-    queryClient.getQueryData<Held<Value>>(
-      heldQuery(source, accountId).queryKey,
+    queryClient.getQueryData<Stored<Value>>(
+      storedQuery(source, accountId).queryKey,
     ) ?? null
   );
 }
@@ -133,7 +130,7 @@ function heldNow<Value>(
 /** Tables shown but not written, whose next refresh must bring the rows again. */
 const unwritten = new WeakSet<object>();
 
-async function holdFresh<Value>(
+async function storeFresh<Value>(
   source: CachedSource<Value>,
   owner: string | null,
   fresh: Versioned<Value>,
@@ -146,18 +143,22 @@ async function holdFresh<Value>(
   const etag = changes.length > 0 ? null : fresh.etag;
   const table =
     rows === undefined ? null : { rows, etag, fetched_at: Date.now() };
-  await hold(source, owner, table).catch(() => table && unwritten.add(table));
+  await replaceTable(source, owner, table).catch(
+    () => table && unwritten.add(table),
+  );
 }
 
-function confirmHeld<Value>(
+function markUnchanged<Value>(
   source: CachedSource<Value>,
   owner: string | null,
 ): Promise<void> {
-  const held = heldNow(source, owner);
-  if (!held) return Promise.resolve();
+  const stored = storedNow(source, owner);
+  if (!stored) return Promise.resolve();
   const now = Date.now();
-  const table = { ...held, fetched_at: now };
-  return bestEffort(hold(source, owner, table, (key) => stampTable(key, now)));
+  const table = { ...stored, fetched_at: now };
+  return bestEffort(
+    replaceTable(source, owner, table, (key) => stampTable(key, now)),
+  );
 }
 
 async function refresh<Value>(
@@ -171,22 +172,22 @@ async function refresh<Value>(
   journals.set(journal, key);
   try {
     const before = await queryClient
-      .ensureQueryData(heldQuery(source, owner))
+      .ensureQueryData(storedQuery(source, owner))
       .catch(() => null);
     const etag = before && !unwritten.has(before) ? before.etag : null;
     const fresh = await source.fetch(accountId, etag);
     earlier.forEach((each) => (each.overtaken = true));
     if (journal.overtaken) return { failure: null };
     await (fresh
-      ? holdFresh(source, owner, fresh, journal)
-      : confirmHeld(source, owner));
+      ? storeFresh(source, owner, fresh, journal)
+      : markUnchanged(source, owner));
     return { failure: null };
   } catch (error) {
     if (!(error instanceof ApiFailure)) throw error;
     const gone = isRefusal(error) && [404, 410].includes(error.status ?? 0);
     const savedSince = journal.overtaken || journal.changes.length > 0;
     if (gone && !source.isList && !savedSince) {
-      await bestEffort(hold(source, owner, null));
+      await bestEffort(replaceTable(source, owner, null));
     }
     return { failure: error };
   } finally {
@@ -214,15 +215,15 @@ export async function changeCached<Value>(
   change: Change<Value>,
   accountId: string | null = currentAccountId(),
 ): Promise<void> {
-  await queryClient.ensureQueryData(heldQuery(source, accountId));
+  await queryClient.ensureQueryData(storedQuery(source, accountId));
   const key = tableKey(ownerOf(source, accountId), source.name);
   for (const { changes } of journalsOf(key)) {
     changes.push(change as Change<unknown>);
   }
-  const before = heldNow(source, accountId);
+  const before = storedNow(source, accountId);
   const rows = change(before?.rows);
   const fetched_at = before?.fetched_at ?? (source.isList ? null : Date.now());
-  await hold(
+  await replaceTable(
     source,
     accountId,
     rows === undefined ? null : { rows, etag: null, fetched_at },
@@ -234,7 +235,9 @@ export async function readCached<Value>(
   source: CachedSource<Value>,
   accountId: string | null = currentAccountId(),
 ): Promise<Value | undefined> {
-  const table = await queryClient.ensureQueryData(heldQuery(source, accountId));
+  const table = await queryClient.ensureQueryData(
+    storedQuery(source, accountId),
+  );
   return table?.rows;
 }
 
@@ -245,7 +248,8 @@ export async function rereadCached<Value>(
 ): Promise<void> {
   await writeInTurn(accountId, async () => undefined);
   const stored = await loadTable<Value>(tableKey(accountId, source.name));
-  if (stored) await hold(source, accountId, stored, async () => undefined);
+  if (stored)
+    await replaceTable(source, accountId, stored, async () => undefined);
 }
 
 /** Refreshes outside a screen, and rejects with the `ApiFailure` if that fails. */

@@ -25,9 +25,7 @@ export function DocumentSaving({
 }): ReactElement {
   const { saving } = strings.documents;
   const dispatch = useAppDispatch();
-  const copy = useAppSelector(
-    ({ regulations }) => regulations.copies[document.id],
-  );
+  const copy = useAppSelector(({ documents }) => documents.copies[document.id]);
   const fetching = useAppSelector((state) =>
     selectDocumentDownload(state, document.id),
   );

@@ -16,8 +16,8 @@ import {
 export function SavedDocumentsKeeper(): null {
   const dispatch = useAppDispatch();
   const enabled = useAppSelector(
-    ({ regulations, downloads }) =>
-      Object.keys(regulations.copies).length +
+    ({ documents, downloads }) =>
+      Object.keys(documents.copies).length +
         documentDownloads(downloads).length >
       0,
   );

@@ -10,7 +10,7 @@ import {
   useMarkersCheck,
   useOrdersCheck,
 } from './useDataChecks';
-import { useMending } from './useMending';
+import { useFixAll } from './useFixAll';
 import {
   useLocationCheck,
   useMembershipCheck,
@@ -30,7 +30,7 @@ export function Checklist({
   const { connected, wifi } = useConnectivity();
   const { offline } = useCachedList(markerList);
   const { boundary, map } = useGroundChecks(onChooseGround);
-  const { checks, mendAll, problem } = useMending([
+  const { checks, fixAll, problem } = useFixAll([
     {
       title: text.membership.title,
       icon: 'card-account-details-outline',
@@ -79,11 +79,11 @@ export function Checklist({
     <Stack>
       <Stack aria-live="polite">{verdict()}</Stack>
       {problem !== undefined && lacking > 0 && (
-        <Notice tone="danger" title={text.notMended} message={problem} />
+        <Notice tone="danger" title={text.notFixed} message={problem} />
       )}
-      {checks.some(({ mend }) => mend) && (
+      {checks.some(({ fix }) => fix) && (
         <Stack gap="xs">
-          <Button icon="download" label={text.mendAll} onPress={mendAll} />
+          <Button icon="download" label={text.fixAll} onPress={fixAll} />
           {!wifi && (
             <Text variant="caption" centered>
               {connected ? text.mobileData : text.needsConnection}

@@ -10,7 +10,7 @@ export interface Readiness {
   /** From 0 to 1, while it is being saved. */
   progress?: number;
   /** What the one button can do about it. */
-  mend?: () => Promise<unknown>;
+  fix?: () => Promise<unknown>;
   /** What only the member can do about it. */
   action?: { label: string; onPress: () => void };
 }

@@ -23,7 +23,7 @@ export function useGroundChecks(onChooseGround: () => void): {
   map: Finding;
 } {
   const { ground } = useChosenGround();
-  const { status, mend } = useGroundReadiness();
+  const { status, fix } = useGroundReadiness();
   const map = useGroundMap(ground);
 
   function boundaryFinding(): Finding {
@@ -42,7 +42,7 @@ export function useGroundChecks(onChooseGround: () => void): {
           detail: text.none,
           action,
         }
-      : { state: 'lacking', detail: text[status], mend };
+      : { state: 'lacking', detail: text[status], fix };
   }
 
   function mapFinding(): Finding {
@@ -63,7 +63,7 @@ export function useGroundChecks(onChooseGround: () => void): {
     return {
       state: 'lacking',
       detail: text[map.status],
-      mend: status === 'current' ? () => map.save() : undefined,
+      fix: status === 'current' ? () => map.save() : undefined,
     };
   }
 
@@ -93,7 +93,7 @@ export function useMarkersCheck(): Finding {
     gcTime: 0,
   });
 
-  async function mend(): Promise<void> {
+  async function fix(): Promise<void> {
     try {
       await storeMarkers(accountId, setProgress);
     } finally {
@@ -106,12 +106,12 @@ export function useMarkersCheck(): Finding {
     return { state: 'working', detail: text.saving, progress };
   if (!data || isFetching) return CHECKING;
   const { saved, markers, photos, missingPhotos } = data;
-  if (!saved) return { state: 'lacking', detail: text.unsaved, mend };
+  if (!saved) return { state: 'lacking', detail: text.unsaved, fix };
   if (missingPhotos.length > 0)
     return {
       state: 'lacking',
       detail: text.photosMissing(missingPhotos.length),
-      mend,
+      fix,
     };
   return {
     state: 'ready',
@@ -121,7 +121,7 @@ export function useMarkersCheck(): Finding {
 
 export function useOrdersCheck(): Finding {
   const text = fieldReady.orders;
-  const { status, total, missing, mend } = useSeasonOrdersReadiness();
+  const { status, total, missing, fix } = useSeasonOrdersReadiness();
   if (status === 'checking') return CHECKING;
   if (status === 'saving')
     return {
@@ -137,6 +137,6 @@ export function useOrdersCheck(): Finding {
   return {
     state: 'lacking',
     detail: status === 'unknown' ? text.unknown : text.missing(missing, total),
-    mend,
+    fix,
   };
 }

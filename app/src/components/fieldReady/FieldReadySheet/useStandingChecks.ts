@@ -50,7 +50,7 @@ export function useUnsentCheck(onReview: () => void): Finding {
   return {
     state: 'lacking',
     detail,
-    mend: () => retry(),
+    fix: () => retry(),
     action: { label: text.review, onPress: onReview },
   };
 }
@@ -70,7 +70,7 @@ export function useLocationCheck(): Finding {
     ? {
         state: 'lacking',
         detail,
-        mend: () => requestLocation().finally(refetch),
+        fix: () => requestLocation().finally(refetch),
       }
     : { state: 'lacking', detail, action: locationRemedy(access) };
 }

@@ -29,9 +29,7 @@ export function Notices({ document, replacement }: Props): ReactElement | null {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { today } = useFederation();
-  const copy = useAppSelector(
-    ({ regulations }) => regulations.copies[document.id],
-  );
+  const copy = useAppSelector(({ documents }) => documents.copies[document.id]);
   const download = useAppSelector((state) =>
     selectDocumentDownload(state, document.id),
   );

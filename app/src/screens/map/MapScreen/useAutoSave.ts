@@ -24,14 +24,14 @@ export function useAutoSave(
     !unwanted.includes(ground.id);
 
   // One try for each ground, word from the server and return to Wi-Fi, so that a failure cannot loop.
-  const occasion = wifi ? `${ground?.id}-${fetchedAt}` : null;
+  const attemptKey = wifi ? `${ground?.id}-${fetchedAt}` : null;
   const tried = useRef<string>(null);
   useEffect(() => {
-    if (tried.current !== occasion) tried.current = null;
-    if (!isDue || occasion === null || tried.current !== null) return;
-    tried.current = occasion;
+    if (tried.current !== attemptKey) tried.current = null;
+    if (!isDue || attemptKey === null || tried.current !== null) return;
+    tried.current = attemptKey;
     void bestEffort(save({ wifiOnly: true }));
-  }, [isDue, occasion, save]);
+  }, [isDue, attemptKey, save]);
 
   const asks = isDue && connected && !wifi;
   const size = useSaveSize(ground, groundMap, asks);

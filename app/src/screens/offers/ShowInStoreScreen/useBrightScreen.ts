@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { holdScreenBright } from '../../../helpers/offers/brightScreen';
+import { brightenScreen } from '../../../helpers/offers/brightScreen';
 import { isInForeground, watchForeground } from '../../../helpers/foreground';
 
 /** Bright only while in view: iOS would keep the brightness in other apps too. */
@@ -9,5 +9,5 @@ export function useBrightScreen(): void {
   const [inForeground, setInForeground] = useState(isInForeground);
   useEffect(() => watchForeground(setInForeground), []);
   const inView = focused && inForeground;
-  useEffect(() => (inView ? holdScreenBright() : undefined), [inView]);
+  useEffect(() => (inView ? brightenScreen() : undefined), [inView]);
 }

@@ -40,7 +40,7 @@ function forgetQueriesOf(accountId: string | undefined): void {
 }
 
 /** Who is signed in, on the device and in every part of the app that must know. */
-export class SessionKeeper {
+export class SessionStore {
   private state: SessionState = { profile: null, expired: false };
   private readonly changed = createSignal();
   private leaving: Promise<unknown> = Promise.resolve();

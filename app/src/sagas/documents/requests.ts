@@ -45,7 +45,7 @@ function* saveOnWifi(document: LibraryDocument): SagaGenerator<void> {
   );
 }
 
-function* followCopy(
+function* updateCopy(
   copy: DocumentCopy,
   listed: Map<string, LibraryDocument>,
 ): SagaGenerator<void> {
@@ -65,7 +65,9 @@ function* followCopy(
 }
 
 /** Brings the copies and the downloads under way into line with the server's list. */
-export function* follow(documents: LibraryDocument[]): SagaGenerator<void> {
+export function* applyServerList(
+  documents: LibraryDocument[],
+): SagaGenerator<void> {
   const listed = new Map(documents.map((document) => [document.id, document]));
   const downloads = yield* select((state: AppState) => state.downloads);
   for (const { job } of documentDownloads(downloads)) {
@@ -76,5 +78,5 @@ export function* follow(documents: LibraryDocument[]): SagaGenerator<void> {
       yield* put(downloadRequested(jobFor({ document, saved }, job)));
   }
   for (const copy of Object.values(yield* allCopies()))
-    yield* followCopy(copy, listed);
+    yield* updateCopy(copy, listed);
 }

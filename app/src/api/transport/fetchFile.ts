@@ -1,9 +1,9 @@
 import { ApiFailure, requestBytes, type Query } from './client';
 
-const EXPORT_DEADLINE_MS = 60_000;
+const DEADLINE_MS = 60_000;
 
 /** A file from the server, proved by its type: a captive portal answers 200 with its own page. */
-export async function fetchExport(
+export async function fetchFile(
   path: string,
   query: Query,
   mimeType: string,
@@ -11,7 +11,7 @@ export async function fetchExport(
   const { bytes, headers } = await requestBytes({
     path,
     query,
-    deadlineMs: EXPORT_DEADLINE_MS,
+    deadlineMs: DEADLINE_MS,
   });
   if (!headers['content-type']?.startsWith(mimeType))
     throw new ApiFailure('unreachable');

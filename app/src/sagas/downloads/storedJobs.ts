@@ -24,7 +24,7 @@ import {
   type Downloads,
   type StoredDownload,
 } from '../../reducers/downloads';
-import { until } from './until';
+import { waitForState } from './waitForState';
 
 const folderOf = (accountId: string | null): string =>
   `${ownerFolder(accountId)}/downloads`;
@@ -80,7 +80,9 @@ async function writeChanges(
 
 function* keepOnDevice(): SagaGenerator<void> {
   for (let written: Downloads = {}; ;) {
-    const state = yield* until((now) => now.downloads !== written && now);
+    const state = yield* waitForState(
+      (now) => now.downloads !== written && now,
+    );
     yield* call(writeChanges, written, state);
     written = state.downloads;
   }
@@ -88,13 +90,15 @@ function* keepOnDevice(): SagaGenerator<void> {
 
 function* showWaitsForWifi(): SagaGenerator<void> {
   for (;;) {
-    const { id, status } = yield* until(({ downloads, device }) => {
+    const { id, status } = yield* waitForState(({ downloads, device }) => {
       for (const { job, status: shown } of Object.values(downloads)) {
-        const held = job.wifiOnly && !device.wifi;
-        if (shown !== 'failed' && held !== (shown === 'waiting_for_wifi'))
+        const needsWifi = job.wifiOnly && !device.wifi;
+        if (shown !== 'failed' && needsWifi !== (shown === 'waiting_for_wifi'))
           return {
             id: job.id,
-            status: held ? ('waiting_for_wifi' as const) : ('waiting' as const),
+            status: needsWifi
+              ? ('waiting_for_wifi' as const)
+              : ('waiting' as const),
           };
       }
       return undefined;
@@ -103,7 +107,7 @@ function* showWaitsForWifi(): SagaGenerator<void> {
   }
 }
 
-/** Keeps every kind's jobs across restarts. Each feature runs its own with `serveDownloads`. */
+/** Keeps every kind's jobs across restarts. Each feature runs its own with `runDownloads`. */
 export function* downloadsSaga(): SagaGenerator<void> {
   yield* takeEvery(accountChanged, function* ({ payload }) {
     if (payload !== null) yield* restore(payload);

@@ -1,20 +1,12 @@
-import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import { bestEffort } from '../../helpers/bestEffort';
-import type { AppState } from '../../reducers';
+import type { AppThunk } from '../../reducers';
 import { uploadsRemoved, uploadsSaved } from '../../reducers/uploads';
 import { isFinished, nextStepOf } from '../../reducers/uploads/steps';
 import type { Upload } from '../../reducers/uploads/types';
 import { eraseUploads, rewriteUpload } from './pendingUploads';
 
-export type QueueTask<Result = void> = ThunkAction<
-  Promise<Result>,
-  AppState,
-  undefined,
-  UnknownAction
->;
-
 /** Parks an upload of which only refused photos are left. */
-function settled(upload: Upload): Upload {
+function withPhotoRefusal(upload: Upload): Upload {
   const message = upload.photos[0]?.refusal;
   return message !== undefined && nextStepOf(upload) === null
     ? { ...upload, problem: { type: 'refused', message } }
@@ -29,7 +21,7 @@ function settled(upload: Upload): Upload {
 export function revise(
   accountId: string,
   change: (upload: Upload) => Upload | null,
-): QueueTask {
+): AppThunk {
   return async (dispatch, getState) => {
     const { device, uploads } = getState();
     if (device.accountId !== accountId) return;
@@ -38,7 +30,7 @@ export function revise(
     for (const before of uploads.items) {
       const after = change(before);
       if (after === before) continue;
-      if (after && !isFinished(after)) saved.push(settled(after));
+      if (after && !isFinished(after)) saved.push(withPhotoRefusal(after));
       else removed.push(before);
     }
     const writes = [
@@ -56,7 +48,7 @@ export function reviseOne(
   accountId: string,
   id: string,
   change: (upload: Upload) => Upload | null,
-): QueueTask {
+): AppThunk {
   return revise(accountId, (upload) =>
     upload.id === id ? change(upload) : upload,
   );

@@ -5,32 +5,32 @@ import { failureMessage } from '../../ui';
 import type { Readiness } from './readiness';
 
 /**
- * One press tries each lack once, including one that can be mended only
+ * One press tries each lack once, including one that can be fixed only
  * after another has been, as the map after its boundary.
  */
-export function useMending(checks: Readiness[]): {
-  /** With those being mended shown as at work. */
+export function useFixAll(checks: Readiness[]): {
+  /** With those being fixed shown as at work. */
   checks: Readiness[];
-  mendAll: () => void;
+  fixAll: () => void;
   problem?: string;
 } {
   const tried = useRef<Set<string>>(null);
   const [running, setRunning] = useState<string[]>([]);
   const [problem, setProblem] = useState<string>();
 
-  const mendUntried = useStableHandler(() => {
-    for (const { title, mend } of checks) {
-      if (!mend || !tried.current || tried.current.has(title)) continue;
+  const fixUntried = useStableHandler(() => {
+    for (const { title, fix } of checks) {
+      if (!fix || !tried.current || tried.current.has(title)) continue;
       tried.current.add(title);
       setRunning((titles) => [...titles, title]);
-      void mend()
+      void fix()
         .catch((failure: unknown) => setProblem(failureMessage(failure)))
         .finally(() =>
           setRunning((titles) => titles.filter((each) => each !== title)),
         );
     }
   });
-  useEffect(mendUntried);
+  useEffect(fixUntried);
 
   return {
     checks: checks.map((check) =>
@@ -38,15 +38,15 @@ export function useMending(checks: Readiness[]): {
         ? {
             ...check,
             state: 'working',
-            detail: strings.fieldReady.mending,
-            mend: undefined,
+            detail: strings.fieldReady.fixing,
+            fix: undefined,
           }
         : check,
     ),
-    mendAll: () => {
+    fixAll: () => {
       tried.current = new Set(running);
       setProblem(undefined);
-      mendUntried();
+      fixUntried();
     },
     problem,
   };

@@ -1,0 +1,56 @@
+import {
+  groundSchema,
+  groundSummarySchema,
+  type Ground,
+  type GroundSummary,
+} from '@hunting/core/grounds';
+import type * as z from 'zod';
+import { groundList, groundRecord } from '../../api/resources/grounds';
+import { forgetGround } from '../../api/resources/grounds/choice';
+import { ownIncidents } from '../../api/resources/incidents';
+import { markerList } from '../../api/resources/markers';
+import {
+  saveRecord,
+  saveRows,
+  type CachedList,
+  type Identified,
+} from '../../api/storage/cache';
+import type { RecordKind } from '../../reducers/uploads/types';
+
+/** How the queue keeps the server's answers for one kind of record. */
+interface UploadKind<Row extends Identified, Answer = Row> {
+  /** Where answers are saved, and where photo paths and deletions are applied. */
+  list: CachedList<Row>;
+  /** Needed when a write answers with more than a row of the list. */
+  answer?: z.ZodType<Answer>;
+  /** The server is told which photos will follow, and so must be told of any given up. */
+  announcesPhotos?: boolean;
+  /** Replaces saving the answers as rows of the list. */
+  save?(answers: Answer[], accountId: string): Promise<void>;
+  /** Tidies up whatever else the device holds of a deleted record. Its row is still in the list. */
+  forget?(id: string, accountId: string): Promise<void>;
+}
+
+const groundUploads: UploadKind<GroundSummary, Ground> = {
+  list: groundList,
+  answer: groundSchema,
+  async save(grounds, accountId) {
+    for (const ground of grounds) {
+      await saveRecord(groundRecord(ground.id), ground, accountId);
+    }
+    const summaries = grounds.map((ground) =>
+      groundSummarySchema.parse(ground),
+    );
+    await saveRows(groundList, summaries, accountId);
+  },
+  forget: forgetGround,
+};
+
+export const uploadKinds: Record<
+  RecordKind,
+  UploadKind<Identified & { photo_paths?: string[] }, Identified>
+> = {
+  markers: { list: markerList },
+  grounds: groundUploads,
+  incidents: { list: ownIncidents, announcesPhotos: true },
+};
