@@ -1,6 +1,6 @@
 import type { Access } from '@hunting/core/api';
 import type { ComponentType } from 'react';
-import { soleEditor } from '../components/form/soleEditor';
+import { openInOnePlace } from '../components/form/openInOnePlace';
 import {
   TAB_NAMES,
   type ScreenName,
@@ -174,12 +174,12 @@ const screens: { [Name in Exclude<ScreenName, 'Welcome'>]: ScreenEntry<Name> } =
     ),
 
     IncidentReport: overTabs(
-      soleEditor(IncidentReportScreen),
+      openInOnePlace(IncidentReportScreen),
       incidents.report.title,
       'member',
     ),
     IncidentEdit: overTabs(
-      soleEditor(IncidentEditScreen),
+      openInOnePlace(IncidentEditScreen),
       incidents.report.editTitle,
       'member',
     ),
@@ -198,7 +198,7 @@ const screens: { [Name in Exclude<ScreenName, 'Welcome'>]: ScreenEntry<Name> } =
 
     Markers: inTab(MarkersScreen, markers.title, 'member'),
     MarkerEditor: overTabs(
-      soleEditor(MarkerEditorScreen),
+      openInOnePlace(MarkerEditorScreen),
       markers.editor.newTitle,
       'member',
     ),

@@ -36,6 +36,7 @@ export {
 } from './Sheet';
 export { SkeletonCards } from './Skeleton';
 export { Row, Stack } from './Stack';
+export { TapShield } from './TapShield';
 export { Text } from './Text';
 export { TopTabs } from './TopTabs';
 export { Touchable } from './Touchable';

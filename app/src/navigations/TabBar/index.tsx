@@ -2,7 +2,13 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, Text, Touchable, type IconName } from '../../components/ui';
+import {
+  Icon,
+  TapShield,
+  Text,
+  Touchable,
+  type IconName,
+} from '../../components/ui';
 import { useSession } from '../../context';
 import { TAB_NAMES, type TabName } from '../../helpers/ui/navigation';
 import { useKeyboardShown } from '../../hooks/ui/useKeyboardShown';
@@ -52,6 +58,8 @@ export function TabBar({
 
   return (
     <View style={[styles.bar, clearOfHomeBar]}>
+      {/* The bar comes back where a form's Save was. */}
+      <TapShield />
       <View role="tablist" style={styles.tabs}>
         {TAB_NAMES.map((tab, index) => {
           const selected = index === state.index;

@@ -16,10 +16,10 @@ const opened = createSignal<string>();
  * For a form that keeps a draft. Two copies of it would write over each other's draft and
  * submit under one id, so the one opened last takes over, in this tab or another.
  */
-export function soleEditor<
+export function openInOnePlace<
   Props extends { route: { name: string; params?: object } },
 >(Editor: ComponentType<Props>): ComponentType<Props> {
-  return function SoleEditor(props: Props): ReactElement {
+  return function OpenInOnePlace(props: Props): ReactElement {
     const { name, params = {} } = props.route;
     const { accountId } = useSession();
     const form = `editor/${accountId}/${name}/${'id' in params ? String(params.id) : 'new'}`;
