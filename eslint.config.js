@@ -1,10 +1,12 @@
 import js from '@eslint/js';
 import prettier from 'eslint-config-prettier';
+import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
+const EXTENSIONS = ['.ts', '.tsx'];
 const APP_SOURCE = ['app/{App.tsx,index.ts}', 'app/src/**/*.{ts,tsx}'];
 const SOURCE = [...APP_SOURCE, '{core,server}/src/**/*.ts'];
 
@@ -12,7 +14,8 @@ const SOURCE = [...APP_SOURCE, '{core,server}/src/**/*.ts'];
 const LAYERS = [
   ['navigations'],
   ['screens'],
-  ['components', 'hooks', 'context'],
+  ['components'],
+  ['hooks', 'context'],
   ['sagas', 'reducers', 'api'],
   ['helpers'],
   ['i18n', 'theme', 'constants'],
@@ -36,6 +39,14 @@ const APP_IMPORTS = [
     message: 'Import one icon set: the index bundles them all.',
   },
 ];
+const SERVER_IMPORTS = [
+  workspace('app/src', 'The app and the server share code through core.'),
+  CORE_BY_NAME,
+];
+const notFrom = (folders, message) => ({
+  regex: `^(\\.\\./)+(${folders})(/|$)`,
+  message,
+});
 
 const forbidImports = (files, patterns) => ({
   files,
@@ -44,19 +55,23 @@ const forbidImports = (files, patterns) => ({
   },
 });
 
-const layerRules = LAYERS.slice(1).map((folders, index) =>
+function floorsAbove(folder) {
+  const floor = LAYERS.findIndex((row) => row.includes(folder));
+  return {
+    ...notFrom(
+      ['App', ...LAYERS.slice(0, floor).flat()].join('|'),
+      `Imports run downwards: ${LAYERS.map((row) => row.join(', ')).join(' > ')}.`,
+    ),
+    // A hook knows nothing of the components that use it, not even their types.
+    allowTypeImports: folder !== 'hooks',
+  };
+}
+
+const API_ORDER = 'Resources use storage, and storage uses transport.';
+const layerRules = LAYERS.flat().map((folder) =>
   forbidImports(
-    folders.map((folder) => `app/src/${folder}/**`),
-    [
-      ...APP_IMPORTS,
-      {
-        regex: `^(\\.\\./)+(${LAYERS.slice(0, index + 1)
-          .flat()
-          .join('|')}|App)(/|$)`,
-        allowTypeImports: true,
-        message: `Imports run downwards: ${LAYERS.map((row) => row.join(', ')).join(' > ')}.`,
-      },
-    ],
+    [`app/src/${folder}/**`],
+    [...APP_IMPORTS, floorsAbove(folder)],
   ),
 );
 
@@ -84,7 +99,15 @@ export default defineConfig(
   },
   {
     files: SOURCE,
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': EXTENSIONS,
+      'import-x/resolver-next': [
+        createNodeResolver({ extensions: EXTENSIONS }),
+      ],
+    },
     rules: {
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'no-console': 'error',
       '@typescript-eslint/explicit-module-boundary-types': 'error',
     },
@@ -114,15 +137,40 @@ export default defineConfig(
     ['core/src/**'],
     [workspace('(app|server)', 'Core depends on neither side.'), NO_NODE],
   ),
+  forbidImports(['server/src/**'], SERVER_IMPORTS),
   forbidImports(
-    ['server/src/**'],
+    ['server/src/{database,errors}/**'],
     [
-      workspace('app/src', 'The app and the server share code through core.'),
-      CORE_BY_NAME,
+      ...SERVER_IMPORTS,
+      notFrom('http|features', 'The database lies below the routes.'),
     ],
   ),
   forbidImports(APP_SOURCE, APP_IMPORTS),
   layerRules,
+  forbidImports(
+    ['app/src/api/transport/**'],
+    [
+      ...APP_IMPORTS,
+      floorsAbove('api'),
+      notFrom('storage|resources', API_ORDER),
+    ],
+  ),
+  forbidImports(
+    ['app/src/api/storage/**'],
+    [...APP_IMPORTS, floorsAbove('api'), notFrom('resources', API_ORDER)],
+  ),
+  {
+    files: ['app/src/{screens,components,hooks}/*.*'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Program',
+          message: "Put this file in its feature's folder.",
+        },
+      ],
+    },
+  },
   {
     // Metro finds images through require, and Jest and Expo load their files as CommonJS.
     files: ['app/**', '**/*.cjs'],

@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID as uuid } from 'node:crypto';
 
-export { randomUUID } from 'node:crypto';
+export const randomUUID = (): string => uuid();
 
 export const CryptoDigestAlgorithm = { SHA256: 'SHA-256' };
 

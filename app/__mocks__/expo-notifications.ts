@@ -74,5 +74,5 @@ export function addNotificationResponseReceivedListener(
   listener: (tap: TrayTap) => void,
 ) {
   tray.tapListeners.add(listener);
-  return { remove: () => tray.tapListeners.delete(listener) };
+  return { remove: () => void tray.tapListeners.delete(listener) };
 }

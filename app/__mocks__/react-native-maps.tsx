@@ -1,5 +1,11 @@
 import { NavigationContext } from '@react-navigation/native';
-import { Children, Component, type ReactElement, type ReactNode } from 'react';
+import {
+  Children,
+  Component,
+  type ContextType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Platform, View } from 'react-native';
 import { appState } from './device/appState';
 
@@ -41,7 +47,9 @@ export default class MapView extends Component<MapProps, { isReady: boolean }> {
     if (Platform.OS !== 'android') return children;
     const lacks = (list: ReactElement[]) => (child: ReactElement) =>
       !list.some(({ key }) => key === child.key);
-    const isCovered = this.context?.isFocused() === false;
+    const isCovered =
+      (this.context as ContextType<typeof NavigationContext>)?.isFocused() ===
+      false;
     if (appState.currentState === 'background') {
       for (const { key } of children.filter(lacks(this.mounted)))
         this.addedWhilePaused.add(key);
@@ -75,7 +83,9 @@ export default class MapView extends Component<MapProps, { isReady: boolean }> {
     const { children, ...props } = this.props;
     return (
       <View testID="map" {...props}>
-        {this.state.isReady ? this.drawn(Children.toArray(children)) : null}
+        {this.state.isReady
+          ? this.drawn(Children.toArray(children) as ReactElement[])
+          : null}
       </View>
     );
   }
@@ -101,7 +111,7 @@ export function Polygon({ holes, ...props }) {
     <View
       testID="map-polygon"
       {...props}
-      holes={Platform.OS === 'ios' ? [] : holes}
+      {...{ holes: Platform.OS === 'ios' ? [] : holes }}
     />
   );
 }

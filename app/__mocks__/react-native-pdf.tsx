@@ -12,13 +12,13 @@ function pagesIn(uri: string): number {
   if (!disk.files.has(uri)) return 0;
   const content = disk.read(uri).toString('latin1');
   const whole = content.startsWith('%PDF-') && content.includes('%%EOF');
-  return whole ? content.match(/\/Type \/Page\b/g).length : 0;
+  return whole ? content.match(/\/Type \/Page\b/g)!.length : 0;
 }
 
 /** Shows "PDF page 2 of 4", and only for a whole PDF that is on the disk. */
 export default function Pdf({ ref, ...props }) {
   const { source, page = 1, onLoadComplete, onPageChanged, onError } = props;
-  const [shown, show] = useState(null);
+  const [shown, show] = useState<number>();
   const [pages] = useState(() => pagesIn(source.uri));
   const turnTo = (wanted: number): void => {
     show(wanted);

@@ -14,5 +14,5 @@ export const DateTimePickerAndroid = {
 export default function DateTimePicker({ testID, onValueChange }) {
   const onChange = (event) =>
     onValueChange(event, new Date(event.nativeEvent.timestamp));
-  return <View testID={testID} onChange={onChange} />;
+  return <View testID={testID} {...{ onChange }} />;
 }

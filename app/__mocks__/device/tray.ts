@@ -4,7 +4,9 @@ export interface TrayEntry {
   channelId?: string;
 }
 
-export type TrayTap = { notification: { request: TrayEntry } };
+export type TrayTap = {
+  notification: { request: Omit<TrayEntry, 'channelId'> };
+};
 
 /** The system's notification tray, and what the user has allowed. */
 export const tray = {
@@ -18,7 +20,7 @@ export const tray = {
   lastTap: null as TrayTap | null,
   tapListeners: new Set<(tap: TrayTap) => void>(),
 
-  tap(request: TrayEntry): void {
+  tap({ channelId: _, ...request }: TrayEntry): void {
     const tap = { notification: { request } };
     this.showing.delete(request.identifier);
     this.lastTap = tap;

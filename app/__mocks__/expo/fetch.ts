@@ -87,7 +87,7 @@ export function fetch(
         (incoming) => {
           const at = streams.stops.findIndex((stop) => stop.path.test(path));
           const [stop] = at < 0 ? [] : streams.stops.splice(at, 1);
-          answer(incoming.statusCode, incoming.headers);
+          answer(incoming.statusCode!, incoming.headers);
           if (stop?.then === 'cut_unread') {
             // Android then gives what it had as the whole body. iOS's stream stays open, deaf to the signal.
             init.signal.removeEventListener('abort', fail);
@@ -104,9 +104,9 @@ export function fetch(
           incoming.on('data', (chunk: Buffer) => {
             const allowed = chunk.subarray(
               0,
-              (stop?.afterBytes ?? Infinity) - sent.replyBytes,
+              (stop?.afterBytes ?? Infinity) - sent.replyBytes!,
             );
-            sent.replyBytes += allowed.length;
+            sent.replyBytes! += allowed.length;
             if (allowed.length > 0) body.add(new Uint8Array(allowed));
             if (stop?.then === 'cut' && sent.replyBytes === stop.afterBytes)
               setTimeout(fail);

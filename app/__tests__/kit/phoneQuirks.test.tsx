@@ -114,7 +114,7 @@ function Chooser({ onChoose }) {
   );
 }
 
-describe('a picker opens only once its sheet has gone', () => {
+describe('iOS shows nothing over a closing sheet', () => {
   test('a picker opens only when its sheet has gone', async () => {
     const openWhenPicking = [];
     await renderPart(

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { Text } from 'react-native';
 import { markerList } from '../../src/api/resources/markers';
-import { unsentLabel } from '../../src/components/queue/UnsentStatus';
+import { unsentLabel } from '../../src/helpers/queue/unsentLabel';
 import { useSession, type SessionValue } from '../../src/context';
 import { writeFile } from '../../src/helpers/storage/files';
 import { unsentPhotoPath } from '../../src/helpers/storage/storagePaths';

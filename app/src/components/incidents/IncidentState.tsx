@@ -1,21 +1,9 @@
-import {
-  incidentStatusNames,
-  type IncidentStatus,
-} from '@hunting/core/incidents';
+import { incidentStatusNames } from '@hunting/core/incidents';
 import type { ReactElement } from 'react';
 import { statusLooks } from '../../constants/incidentLooks';
-import type { UnsentState } from '../../hooks/queue/useUnsent';
+import type { Stateful } from '../../helpers/incidents/stateLabel';
 import { Badge } from '../ui';
-import { unsentLabel, UnsentStatus } from '../queue/UnsentStatus';
-
-interface Stateful {
-  status: IncidentStatus;
-  unsent?: UnsentState;
-}
-
-export function stateLabel({ status, unsent }: Stateful): string {
-  return unsent ? unsentLabel(unsent) : incidentStatusNames[status];
-}
+import { UnsentStatus } from '../queue/UnsentStatus';
 
 /** Where a report is: on this phone, on its way, or with staff. */
 export function IncidentState({ status, unsent }: Stateful): ReactElement {

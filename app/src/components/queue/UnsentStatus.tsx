@@ -1,29 +1,13 @@
 import type { ReactElement } from 'react';
+import { unsentLabel } from '../../helpers/queue/unsentLabel';
 import {
   useSendingProgress,
   type UnsentState,
 } from '../../hooks/queue/useUnsent';
-import { strings } from '../../i18n';
 import { Badge, ProgressBar, Stack, Text } from '../ui';
 
 interface Props {
   unsent: UnsentState;
-}
-
-export function unsentLabel(unsent: UnsentState): string {
-  const { queue } = strings;
-  if (unsent.state === 'not_sent') return queue.notSent;
-  if (unsent.state === 'sending') {
-    const { photo } = unsent;
-    return photo
-      ? queue.sendingPhoto(photo.number, photo.count)
-      : queue.sending;
-  }
-  return unsent.action === 'create' &&
-    unsent.recordArrived &&
-    unsent.photoIds.length > 0
-    ? queue.photosQueued(unsent.photoIds.length)
-    : queue.queued;
 }
 
 const looks = {

@@ -1,10 +1,9 @@
-import { groundSchema } from '@hunting/core/grounds';
+import { groundSchema, type Ground } from '@hunting/core/grounds';
 import { useMemo } from 'react';
-import type { MapArea } from '../../components/map/MapView';
 import { useLiveRecord } from '../data/useLive';
 
 /** An official ground for a staff map to draw. Nothing of it is kept on the device. */
-export function useGroundArea(id: string | null | undefined): MapArea[] {
+export function useGroundArea(id: string | null | undefined): Ground[] {
   const { record } = useLiveRecord({
     path: `/grounds/${id}`,
     schema: groundSchema,

@@ -1,7 +1,7 @@
 import { incidentCategoryNames } from '@hunting/core/incidents';
 import { useMemo } from 'react';
-import { stateLabel } from '../../components/incidents/IncidentState';
 import { incidentSymbol, type MapPin } from '../../constants/mapPins';
+import { stateLabel } from '../../helpers/incidents/stateLabel';
 import { strings } from '../../i18n';
 import { useOwnIncidents } from './useOwnIncidents';
 

@@ -9,7 +9,7 @@ import type { ListedGround } from '../../../hooks/grounds/useGrounds';
 import { strings } from '../../../i18n';
 import { colors } from '../../../theme';
 import { Card, IconButton, MenuRow } from '../../ui';
-import { unsentLabel } from '../../queue/UnsentStatus';
+import { unsentLabel } from '../../../helpers/queue/unsentLabel';
 import { styles } from './styles';
 
 interface Props {
