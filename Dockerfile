@@ -1,9 +1,9 @@
-FROM node:20-bookworm AS build
+FROM node:26-bookworm AS build
 WORKDIR /source
 COPY . .
 RUN npm pack --pack-destination /tmp
 
-FROM node:20-bookworm-slim
+FROM node:26-bookworm-slim
 COPY --from=build /tmp/hunting-federation-*.tgz /tmp/
 RUN npm install --global /tmp/hunting-federation-*.tgz \
   && npm cache clean --force \

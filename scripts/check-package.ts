@@ -112,7 +112,15 @@ try {
     writeFileSync(join(folder, 'package.json'), '{}');
     run(
       'npm',
-      ['install', '--loglevel=error', '--no-audit', '--no-fund', source],
+      // What would be a warning of an unsupported Node.js fails the check.
+      [
+        'install',
+        '--engine-strict',
+        '--loglevel=error',
+        '--no-audit',
+        '--no-fund',
+        source,
+      ],
       folder,
     );
     const command = join(folder, 'node_modules/.bin/hunting-federation');

@@ -15,12 +15,12 @@ concurrency:
 jobs:
   check:
     runs-on: ubuntu-latest
-    # Debian, because the script installs Debian's PostgreSQL and Chromium.
+    # Debian, because the script installs Debian's PostgreSQL and Chromium. Node.js 20 is the oldest supported.
     container: node:20-bookworm
     timeout-minutes: 90
     steps:
       - uses: actions/checkout@v4
-      # SeaweedFS, for the fault tests, comes from conda-forge.
+      # SeaweedFS, for the fault tests, and the newest LTS of Node.js come from conda-forge.
       - uses: mamba-org/setup-micromamba@v2
         with:
           init-shell: none
