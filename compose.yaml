@@ -8,6 +8,12 @@ services:
     env_file: .env
     environment:
       DATABASE_URL: postgres://federation:${DATABASE_PASSWORD:?set it in .env}@database/federation
+      # Named here, so that a missing one stops `up` instead of restarting the server for ever.
+      APP_SECRET: ${APP_SECRET:?set it in .env}
+      PUBLIC_URL: ${PUBLIC_URL:?set it in .env}
+      SMTP_URL: ${SMTP_URL:?set it in .env}
+      STAFF_EMAILS: ${STAFF_EMAILS:?set it in .env}
+      TRUST_PROXY: ${TRUST_PROXY:?set it in .env}
     ports:
       - 127.0.0.1:3000:3000
     volumes:

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
+import { STAFF_EMAIL } from './client';
 
 export interface RunningServer {
   url: string;
@@ -36,6 +37,13 @@ export async function runCommand(
   return stdout;
 }
 
+/** For a test that reads no mail and follows no link. */
+const REQUIRED_TO_SERVE = {
+  SMTP_URL: 'smtp://127.0.0.1:1',
+  PUBLIC_URL: 'http://localhost:1',
+  STAFF_EMAILS: STAFF_EMAIL,
+};
+
 /** Runs the built command on a free loopback port. It stops with this process at the latest. */
 export function startServerProcess(
   commandLine: string[],
@@ -47,6 +55,7 @@ export function startServerProcess(
       PATH: process.env.PATH,
       HOST: '127.0.0.1',
       PORT: '0',
+      ...(commandLine[0] === 'serve' && REQUIRED_TO_SERVE),
       ...settings,
     } as never,
     execArgv: [],

@@ -51,7 +51,9 @@ const settingsSchema = z.object({
     .default([]),
   TRUST_PROXY: z
     .string()
-    .transform((list) => list.split(/[,\s]+/).filter(Boolean))
+    .transform((list) =>
+      list === 'none' ? [] : list.split(/[,\s]+/).filter(Boolean),
+    )
     .pipe(
       z.array(
         z.union(
@@ -62,7 +64,7 @@ const settingsSchema = z.object({
             z.cidrv6(),
             z.enum(['loopback', 'linklocal', 'uniquelocal']),
           ],
-          'must list addresses, ranges such as 10.0.0.0/8, or loopback',
+          'must be none, or list addresses, ranges such as 10.0.0.0/8, or loopback',
         ),
       ),
     )
@@ -129,4 +131,25 @@ export function readSettings(mode: Mode, environment: Environment): Settings {
     HOST: settings.HOST ?? (real ? '0.0.0.0' : '127.0.0.1'),
     DATA_DIR: settings.DATA_DIR ?? (real ? 'data' : '.demo-data'),
   };
+}
+
+/** Without any of these a real server would start, and then fail its members in silence. */
+export function refuseUnlessReadyToServe({
+  SMTP_URL,
+  STAFF_EMAILS,
+  PUBLIC_URL,
+  TRUST_PROXY,
+}: Settings): void {
+  const missing = [
+    !SMTP_URL &&
+      'SMTP_URL: required, since members sign in with a code sent by e-mail.',
+    STAFF_EMAILS.length === 0 &&
+      'STAFF_EMAILS: required, since these accounts are staff and no others.',
+    !PUBLIC_URL &&
+      'PUBLIC_URL: required, since links in mail and passes lead to it. Give the address that members use, such as https://app.example.org.',
+    /^https:/i.test(PUBLIC_URL ?? '') &&
+      !TRUST_PROXY &&
+      'TRUST_PROXY: required when PUBLIC_URL is https, or everyone behind the proxy shares one sign-in limit. Give the address of the proxy, such as loopback, or none if clients reach the server from their own addresses.',
+  ].filter(Boolean);
+  if (missing.length > 0) throw new StartError(missing.join('\n'));
 }

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { assembleServer, listen, nightlyJobs } from '../assembleServer';
 import { startJobs } from '../jobs';
 import { openServices, type Services } from '../services';
-import { type Mode, readSettings } from '../settings';
+import { type Mode, readSettings, refuseUnlessReadyToServe } from '../settings';
 import { StartError } from '../StartError';
 
 const SHUTDOWN_GRACE_MS = 10_000;
@@ -28,11 +28,7 @@ export async function runServer(
   { empty = false } = {},
 ): Promise<void> {
   const settings = readSettings(mode, process.env);
-  if (mode === 'serve' && !settings.SMTP_URL) {
-    throw new StartError(
-      'SMTP_URL: required, since members sign in with a code sent by e-mail.',
-    );
-  }
+  if (mode === 'serve') refuseUnlessReadyToServe(settings);
   const services = await openServices(settings);
   try {
     if (mode !== 'serve' && !empty) {
@@ -48,11 +44,6 @@ export async function runServer(
     const stopJobs = startJobs(services, nightlyJobs);
     if (mode === 'serve') services.log.info({ address }, 'listening');
     else await announceDemo(services, address);
-    if (mode === 'serve' && !settings.PUBLIC_URL) {
-      services.log.warn(
-        'PUBLIC_URL is not set, so links in mail name the listening address',
-      );
-    }
     process.send?.({ address });
 
     await stopAsked;

@@ -96,10 +96,7 @@ test('a restore holds every row and file, and the old tokens still work', async 
   expect(Object.keys(original.files).length).toBeGreaterThan(0);
   expect(restored).toEqual(original);
 
-  const server = await startServerProcess(['serve'], {
-    ...target,
-    SMTP_URL: 'smtp://127.0.0.1:1',
-  });
+  const server = await startServerProcess(['serve'], target);
   const profile = await accountOf(server.url, session).get('/me');
   await server.stop();
   expect(profile.email).toBe(demoAccounts.member.email);
