@@ -8,6 +8,7 @@ import {
   square,
   zipFile,
 } from '../../../testing/mapFixtures';
+import { applyRegister, stageRegister } from '../../../testing/register';
 import { sql } from '../../src/database';
 import { DEMO_CENTRE, windingRing } from '../../src/demo/groundShapes';
 import { serverForFile } from '../support/testServer';
@@ -218,4 +219,20 @@ test('a file over 100 MB is refused', async () => {
     413,
     'A map file can be at most 100 MB.',
   ]);
+});
+
+test('staff with no membership get an official ground, and never a private one', async () => {
+  const { staff } = server;
+  const file = geoJsonFile([[{ code: 'OPEN-1', name: 'Open' }, boundary]]);
+  await applyRegister(staff, await stageRegister(staff, file));
+  const official = (await member.list('/grounds')).find(
+    ({ registry_code }) => registry_code === 'OPEN-1',
+  );
+  expect(await staff.get(`/grounds/${official.id}`)).toMatchObject({
+    name: 'Open',
+    area_ha: official.area_ha,
+    boundary: { type: 'Polygon' },
+  });
+  const own = await add();
+  expect((await staff.send('GET', `/grounds/${own.id}`)).status).toBe(404);
 });

@@ -54,7 +54,7 @@ export const groundRoutes = [
   route({
     method: 'GET',
     url: '/grounds/:id',
-    access: 'member',
+    access: 'member_or_staff',
     summary: 'A ground with its boundary at full precision',
     params: idParamsSchema,
     response: groundSchema,
