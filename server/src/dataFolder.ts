@@ -6,7 +6,10 @@ import { writeDurably } from './files/writeDurably';
 import type { Settings } from './settings';
 import { StartError } from './StartError';
 
-async function readOrCreate(path: string, content: string): Promise<string> {
+export async function readOrCreate(
+  path: string,
+  content: string,
+): Promise<string> {
   if (!existsSync(path)) await writeDurably(path, Buffer.from(content));
   return (await readFile(path, 'utf8')).trim();
 }

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import type { Logger } from 'pino';
 import { type Engine, migrate } from './database';
 import { readSecret } from './dataFolder';
+import { claimFileStore } from './files/claimFileStore';
 import { createLog } from './log';
 import { createMailer, type Mailer } from './mail';
 import { checkSecret, type KeyedHash, keyedHashWith } from './secret';
@@ -34,12 +35,16 @@ export async function openServices(
     : given;
   const stores = await openStores(settings, options.engine);
   const mail = createMailer(settings);
+  const log = options.log ?? createLog(settings.LOG_LEVEL);
+  let releaseFileStore: (() => Promise<void>) | undefined;
   const close = async (): Promise<void> => {
     mail.close();
+    await releaseFileStore?.();
     await stores.close();
     if (temporary) await rm(settings.DATA_DIR, { recursive: true });
   };
   try {
+    releaseFileStore = await claimFileStore(settings, log);
     if (!(await isInstalled(stores))) await refuseOthersFiles(stores);
     await migrate(stores.database);
     const keyedHash = keyedHashWith(await readSecret(settings));
@@ -48,7 +53,7 @@ export async function openServices(
       ...stores,
       settings,
       mail,
-      log: options.log ?? createLog(settings.LOG_LEVEL),
+      log,
       publicUrl: settings.PUBLIC_URL ?? `http://localhost:${settings.PORT}`,
       keyedHash,
       close,

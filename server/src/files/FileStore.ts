@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import { ApiError } from '../errors/ApiError';
 
 /** Bytes in memory, or a local file such as an upload. */
 export type FileContent = Uint8Array | { path: string };
@@ -19,10 +20,15 @@ export interface FileStore {
   list(): AsyncIterable<{ key: string; modifiedAt: Date }>;
 }
 
-/** Whether `read` failed because the file is not there, in a folder or in a bucket. */
-export function isMissingFile(error: unknown): boolean {
-  const { code, cause } = error as NodeJS.ErrnoException;
-  return (
-    code === 'ENOENT' || (cause as Error | undefined)?.name === 'NoSuchKey'
+/** From `read` and `size`. The store itself works, so trying again would not help. */
+export function missingFile(): ApiError {
+  return new ApiError(
+    404,
+    'file_missing',
+    'This file is missing from the server. Tell the federation.',
   );
+}
+
+export function isMissingFile(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'file_missing';
 }

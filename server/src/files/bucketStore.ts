@@ -1,11 +1,22 @@
-import { readFile } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
-import { paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
+import {
+  NoSuchKey,
+  NotFound,
+  paginateListObjectsV2,
+  S3,
+} from '@aws-sdk/client-s3';
 import { UnavailableError } from '../errors/ApiError';
-import type { FileStore } from './FileStore';
+import { type FileStore, missingFile } from './FileStore';
 
 // The SDK is pinned to a release that supports Node.js 20; its notice would break the JSON log.
 process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
+
+/** A download holds its socket for as long as its client takes, so with a cap it would starve the rest. */
+const AGENT = { maxSockets: Infinity };
+
+const quiet = (): void => {};
 
 function unavailable(cause: unknown): never {
   throw new UnavailableError('file_store', cause);
@@ -27,7 +38,14 @@ export function bucketStore(address: string): FileStore {
     },
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
-    requestHandler: { connectionTimeout: 5_000, socketTimeout: 30_000 },
+    requestHandler: {
+      connectionTimeout: 5_000,
+      socketTimeout: 30_000,
+      httpAgent: AGENT,
+      httpsAgent: AGENT,
+    },
+    // Without a logger, the SDK prints its warnings into the JSON log.
+    logger: { debug: quiet, info: quiet, warn: quiet, error: quiet },
   });
   const locate = (
     key: string,
@@ -37,18 +55,40 @@ export function bucketStore(address: string): FileStore {
   });
   return {
     async put(key, content) {
-      const Body = 'path' in content ? await readFile(content.path) : content;
-      await client.putObject({ ...locate(key), Body }).catch(unavailable);
+      if (!('path' in content)) {
+        await client
+          .putObject({ ...locate(key), Body: content })
+          .catch(unavailable);
+        return;
+      }
+      const { size: ContentLength } = await stat(content.path);
+      const Body = createReadStream(content.path);
+      await client
+        .putObject({ ...locate(key), Body, ContentLength })
+        .catch(unavailable)
+        .finally(() => Body.destroy());
     },
     async read(key, range) {
       const Range = range && `bytes=${range.start}-${range.end}`;
       const { Body } = await client
         .getObject({ ...locate(key), Range })
-        .catch(unavailable);
+        .catch((error: unknown) => {
+          if (error instanceof NoSuchKey) throw missingFile();
+          unavailable(error);
+        });
       return Body as Readable;
     },
     async size(key) {
-      const head = await client.headObject(locate(key)).catch(unavailable);
+      const head = await client
+        .headObject(locate(key))
+        .catch(async (error: unknown) => {
+          if (!(error instanceof NotFound)) unavailable(error);
+          // An answer to HEAD does not say whether the object or the whole bucket is missing.
+          await client
+            .listObjectsV2({ Bucket, Prefix, MaxKeys: 1 })
+            .catch(unavailable);
+          throw missingFile();
+        });
       return head.ContentLength ?? 0;
     },
     async remove(key) {

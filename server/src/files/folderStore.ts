@@ -1,8 +1,12 @@
 import { createReadStream } from 'node:fs';
 import { mkdir, open, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { FileStore } from './FileStore';
+import { type FileStore, missingFile } from './FileStore';
 import { writeDurably } from './writeDurably';
+
+function refuse(error: NodeJS.ErrnoException): never {
+  throw error.code === 'ENOENT' ? missingFile() : error;
+}
 
 export async function folderStore(folder: string): Promise<FileStore> {
   await mkdir(folder, { recursive: true, mode: 0o700 });
@@ -14,8 +18,8 @@ export async function folderStore(folder: string): Promise<FileStore> {
         'path' in content ? createReadStream(content.path) : content,
       ),
     read: async (key, range) =>
-      (await open(pathOf(key))).createReadStream(range),
-    size: async (key) => (await stat(pathOf(key))).size,
+      (await open(pathOf(key)).catch(refuse)).createReadStream(range),
+    size: async (key) => (await stat(pathOf(key)).catch(refuse)).size,
     remove: (key) => rm(pathOf(key), { force: true }),
     async *list() {
       for (const name of await readdir(folder, { recursive: true })) {

@@ -3,6 +3,7 @@ import contentDisposition from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import parseRange from 'range-parser';
 import type { ByteRange } from '../files';
+import { isMissingFile } from '../files/FileStore';
 import { ApiError } from '../errors/ApiError';
 import { isUnchanged } from './jsonReply';
 import type { RouteContext } from './route';
@@ -58,10 +59,15 @@ export async function storedFile(
   context: Exchange & Pick<RouteContext, 'services'>,
   { key, size, tag = key }: { key: string; size?: number; tag?: string },
 ): Promise<Readable | Buffer | ''> {
-  const { files } = context.services;
-  return rangedContent(context, {
-    size: size ?? (await files.size(key)),
-    tag,
-    read: (range) => files.read(key, range),
-  });
+  const { files, log } = context.services;
+  try {
+    return await rangedContent(context, {
+      size: size ?? (await files.size(key)),
+      tag,
+      read: (range) => files.read(key, range),
+    });
+  } catch (error) {
+    if (isMissingFile(error)) log.error({ key }, 'file_missing');
+    throw error;
+  }
 }

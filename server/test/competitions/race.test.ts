@@ -15,6 +15,7 @@ test.runIf(postgresUrl)(
     onTestFinished(first.stop);
     const second = await startTestServer({
       DATABASE_URL: first.environment.DATABASE_URL,
+      DATA_DIR: first.environment.DATA_DIR,
     });
     onTestFinished(second.stop);
     const { id } = await createCompetition(first.staff, { capacity: PLACES });

@@ -253,6 +253,7 @@ test.runIf(postgresUrl)(
   async () => {
     const second = await startTestServer({
       DATABASE_URL: server.environment.DATABASE_URL,
+      DATA_DIR: server.environment.DATA_DIR,
     });
     const [one, other] = [await stage(FIRST), await stage(FIRST)];
     const results = await Promise.all([

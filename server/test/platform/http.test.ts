@@ -138,7 +138,7 @@ test('a file that no record uses is removed once it is a day old', async () => {
   expect(await files.size(key)).toBe(15);
 
   await removeUnusedFiles(server.services, new Date(Date.now() + 60_000));
-  await expect(files.size(key)).rejects.toThrow('ENOENT');
+  await expect(files.size(key)).rejects.toMatchObject({ code: 'file_missing' });
 });
 
 test('an upload that a crash left in the temporary folder is removed', async () => {
