@@ -176,5 +176,5 @@ test('staff create a competition, follow its list and export it', async ({
   await expect(shown(page, '3 of 3 confirmed').last()).toBeVisible();
   expect(
     await downloaded(page, () => button(page, 'Share CSV').click()),
-  ).toContain(',Sénior,confirmed,');
+  ).toContain(';Sénior;confirmed;');
 });

@@ -332,7 +332,7 @@ test("staff see an offer's uses per month, and export the same figures", async (
   const csv = await downloaded(page, () => button(page, 'Share CSV').click());
   expect(csv.trimEnd().split('\r\n').slice(1)).toEqual(
     months.map(
-      ({ month, uses }) => `Demo Armoury,Lead-free cartridges,${month},${uses}`,
+      ({ month, uses }) => `Demo Armoury;Lead-free cartridges;${month};${uses}`,
     ),
   );
 });

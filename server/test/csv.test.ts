@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { csvFile } from '../src/csv';
+import { csvFile, csvFormatIn } from '../src/csv';
 
 const lineOf = (cell) =>
   csvFile({ Value: (row) => row }, [cell]).slice('\uFEFFValue\r\n'.length, -2);
@@ -20,4 +20,16 @@ test.each([
   ['a;b', '"a;b"'],
 ])('writes %j as %s', (cell, written) => {
   expect(lineOf(cell)).toBe(written);
+});
+
+test.each([
+  ['ES', 'A;B\r\n"-1,45";"5,6 mm"'],
+  ['DE', 'A;B\r\n"-1,45";"5,6 mm"'],
+  ['CH', 'A;B\r\n-1.45;"5,6 mm"'],
+  ['GB', 'A,B\r\n-1.45,"5,6 mm"'],
+  ['MX', 'A,B\r\n-1.45,"5,6 mm"'],
+])('writes what Excel reads in %s', (country, written) => {
+  expect(
+    csvFile({ A: () => -1.45, B: () => '5,6 mm' }, [{}], csvFormatIn(country)),
+  ).toBe(`\uFEFF${written}\r\n`);
 });

@@ -27,7 +27,7 @@ test('staff find a report by its reference, export the list, and review it from 
   await press('CSV');
   await waitFor(() => expect(handover.shared).toHaveLength(1));
   expect(handover.shared[0].content.toString().trim().split('\r\n')).toEqual([
-    expect.stringContaining('Reference'),
+    expect.stringContaining('Reference;Status;'),
     expect.stringContaining(incident.reference),
   ]);
 

@@ -6,11 +6,22 @@ export const demoAccountSchema = z.object({
   description: z.string(),
 });
 
+/** The query of every CSV route. */
+export const csvFormatSchema = z
+  .object({
+    separator: z.enum([',', ';'], 'The separator is a comma or a semicolon'),
+    decimal: z.enum(['.', ','], 'The decimal mark is a point or a comma'),
+  })
+  .partial();
+export type CsvFormat = z.infer<typeof csvFormatSchema>;
+
 export const federationSchema = z.object({
   name: z.string(),
   time_zone: z.string(),
   country: z.string().length(2),
   public_url: z.string(),
+  /** What Excel expects in that country. */
+  csv_format: csvFormatSchema.optional(),
   /** Only on a demo or stand-in server. */
   demo: z.object({ accounts: z.array(demoAccountSchema) }).optional(),
 });

@@ -50,6 +50,19 @@ test('the CSV holds the filtered list, in local time, with formulas inert', asyn
   expect(text).not.toMatch(/SECRET|test\.example/);
 });
 
+test('a CSV with semicolons has decimal commas, and no other separator is taken', async () => {
+  const text = (
+    await server.staff.bytes(
+      '/staff/incidents.csv?category=fire_risk&separator=%3B',
+    )
+  ).toString();
+  expect(text).toMatch(/^\uFEFFReference;Status;/);
+  expect(text).toContain(';"42,8";"-1,45";6;Coto Añorbe;');
+  await expect(
+    server.staff.get('/staff/incidents.csv?separator=x'),
+  ).rejects.toThrow('The separator is a comma or a semicolon');
+});
+
 test('the GeoJSON has longitude first, and is valid when empty', async () => {
   const collection = await server.staff.get(
     '/staff/incidents.geojson?status=in_review',

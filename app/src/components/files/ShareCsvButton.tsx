@@ -1,11 +1,7 @@
 import type { ReactElement } from 'react';
-import { fetchFile } from '../../api/transport/fetchFile';
-import { shareFile } from '../../helpers/files/shareFile';
-import { useAction } from '../../hooks/data/useAction';
+import { useExport } from '../../hooks/files/useExport';
 import { strings } from '../../i18n';
 import { Button } from '../ui';
-
-const CSV = 'text/csv';
 
 interface Props {
   path: string;
@@ -14,21 +10,14 @@ interface Props {
 
 /** Fetches a CSV file from the server and opens the share sheet with it. */
 export function ShareCsvButton({ path, fileName }: Props): ReactElement {
-  const text = strings.offers.staff;
-  const { run, running } = useAction(text.notShared, async () =>
-    shareFile({
-      name: fileName,
-      mimeType: CSV,
-      content: await fetchFile(path, {}, CSV),
-    }),
-  );
+  const { run, running } = useExport();
   return (
     <Button
       variant="secondary"
       icon="share-variant-outline"
-      label={text.shareCsv}
+      label={strings.offers.staff.shareCsv}
       loading={running}
-      onPress={run}
+      onPress={() => run({ format: 'csv', path, name: fileName })}
     />
   );
 }

@@ -37,6 +37,7 @@ export const common = {
   loadFailed: 'This could not be loaded',
   checkConnection: 'Check your connection and try again.',
   connectionRequired: 'Connection required',
+  notExported: 'Not exported',
   notFound: 'This is no longer available',
   notSaved: 'Not saved',
   outcomeUnknown: {

@@ -107,7 +107,6 @@ export const incidents = {
     csvHint: 'For a spreadsheet',
     geoJson: 'GeoJSON',
     geoJsonHint: 'For a map program',
-    exportFailed: 'Not exported',
   },
   review: {
     title: 'Review incident',

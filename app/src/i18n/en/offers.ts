@@ -105,7 +105,6 @@ export const offers = {
     notStarted: 'Figures start on its first day.',
     usesCaveat: 'Recorded scans, not checked sales. Totals only.',
     shareCsv: 'Share CSV',
-    notShared: 'Not shared',
     usesFile: (name: string): string => `Uses - ${name}.csv`,
     sponsorHint: 'A new name makes a new sponsor.',
     knownSponsors: 'Existing sponsors',

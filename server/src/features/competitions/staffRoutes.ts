@@ -12,6 +12,7 @@ import {
   type Entrant,
 } from '@hunting/core/competitions';
 import { formatInstant } from '@hunting/core/dates';
+import { type CsvFormat, csvFormatSchema } from '@hunting/core/federation';
 import { CSV_CONTENT_TYPE, csvFile } from '../../csv';
 import { setColumns, sql } from '../../database';
 import { attachAs, listPage, route } from '../../http';
@@ -20,7 +21,11 @@ import { competitionById, competitionColumns, entrantsOf } from './queries';
 
 const ON_SCROLL = { pageSize: 50, keptWhole: false };
 
-function registrationsCsv(entrants: Entrant[], timeZone: string): string {
+function registrationsCsv(
+  entrants: Entrant[],
+  timeZone: string,
+  format: CsvFormat,
+): string {
   return csvFile<Entrant>(
     {
       Name: (entrant) => entrant.full_name ?? 'Deleted account',
@@ -32,6 +37,7 @@ function registrationsCsv(entrants: Entrant[], timeZone: string): string {
         formatInstant(timeZone, entrant.created_at, 'YYYY-MM-DD HH:mm:ss'),
     },
     entrants,
+    format,
   );
 }
 
@@ -124,14 +130,19 @@ export const staffRoutes = [
     access: 'staff',
     summary: 'The live registrations, for a spreadsheet',
     params: idParamsSchema,
+    query: csvFormatSchema,
     response: CSV_CONTENT_TYPE,
-    async handler({ db, params: { id }, reply, services }) {
+    async handler({ db, params: { id }, query, reply, services }) {
       const { title } = await db.one<{ title: string }>(competitionById(id));
       const entrants = await db.rows<Entrant>(
         sql`${entrantsOf(id)} and r.status <> 'cancelled' order by rank, arrival`,
       );
       attachAs(reply, `Registrations - ${title}.csv`);
-      return registrationsCsv(entrants, services.settings.FEDERATION_TIME_ZONE);
+      return registrationsCsv(
+        entrants,
+        services.settings.FEDERATION_TIME_ZONE,
+        query,
+      );
     },
   }),
 ];

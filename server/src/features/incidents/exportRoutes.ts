@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { idParamsSchema } from '@hunting/core/api';
+import { csvFormatSchema } from '@hunting/core/federation';
 import {
   dossierQuerySchema,
   type IncidentCase,
@@ -16,6 +17,7 @@ function listExport(
   extension: string,
   contentType: string,
   write: typeof incidentsCsv,
+  querySchema = triageFilterSchema,
 ): Route {
   return route({
     method: 'GET',
@@ -23,7 +25,7 @@ function listExport(
     access: 'staff',
     summary:
       'Every incident that matches the filters, without reporters or internal notes',
-    query: triageFilterSchema,
+    query: querySchema,
     response: contentType,
     async handler({ db, query, admit, reply }) {
       await admit();
@@ -58,7 +60,12 @@ async function withoutReporter(
 }
 
 export const exportRoutes = [
-  listExport('csv', CSV_CONTENT_TYPE, incidentsCsv),
+  listExport(
+    'csv',
+    CSV_CONTENT_TYPE,
+    incidentsCsv,
+    triageFilterSchema.extend(csvFormatSchema.shape),
+  ),
   listExport('geojson', 'application/geo+json', incidentsGeoJson),
   route({
     method: 'GET',

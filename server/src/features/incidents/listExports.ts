@@ -1,3 +1,4 @@
+import type { CsvFormat } from '@hunting/core/federation';
 import {
   type IncidentCategory,
   incidentCategoryNames,
@@ -77,11 +78,12 @@ const csvColumns: CsvColumns<CsvRow> = {
 
 export async function* incidentsCsv(
   db: Queries,
-  filter: TriageFilter,
+  { separator, decimal, ...filter }: TriageFilter & CsvFormat,
 ): AsyncGenerator<string> {
-  yield csvFile(csvColumns, []);
+  const format = { separator, decimal };
+  yield csvFile(csvColumns, [], format);
   for await (const rows of batchesOf<CsvRow>(db, filter, csvFields))
-    yield csvRows(csvColumns, rows);
+    yield csvRows(csvColumns, rows, format);
 }
 
 const geoJsonFeature = sql`(

@@ -1,4 +1,5 @@
 import { idParamsSchema, pageOf } from '@hunting/core/api';
+import { type CsvFormat, csvFormatSchema } from '@hunting/core/federation';
 import { monthlyUsesSchema, type MonthlyUses } from '@hunting/core/offers';
 import { CSV_CONTENT_TYPE, csvFile } from '../../csv';
 import { sql, type Queries, type Sql } from '../../database';
@@ -28,7 +29,7 @@ function reportLines(db: Queries, whichOffers: Sql): Promise<ReportLine[]> {
     order by valid_from, title, offers.id, months.month`);
 }
 
-function reportCsv(lines: ReportLine[]): string {
+function reportCsv(lines: ReportLine[], format: CsvFormat): string {
   return csvFile<ReportLine>(
     {
       Sponsor: (line) => line.sponsor_name,
@@ -37,6 +38,7 @@ function reportCsv(lines: ReportLine[]): string {
       'Uses (recorded scans, not checked sales)': (line) => line.uses,
     },
     lines,
+    format,
   );
 }
 
@@ -63,13 +65,14 @@ export const figureRoutes = [
     access: 'staff',
     summary: "An offer's recorded uses per month, to send to its sponsor",
     params: idParamsSchema,
+    query: csvFormatSchema,
     response: CSV_CONTENT_TYPE,
-    async handler({ db, params: { id }, reply }) {
+    async handler({ db, params: { id }, query, reply }) {
       const { title } = await db.one<{ title: string }>(
         sql`select title from offers where id = ${id}`,
       );
       attachAs(reply, `Uses - ${title}.csv`);
-      return reportCsv(await reportLines(db, sql`offers.id = ${id}`));
+      return reportCsv(await reportLines(db, sql`offers.id = ${id}`), query);
     },
   }),
   route({
@@ -78,13 +81,14 @@ export const figureRoutes = [
     access: 'staff',
     summary: "The recorded uses per month of all a sponsor's offers",
     params: idParamsSchema,
+    query: csvFormatSchema,
     response: CSV_CONTENT_TYPE,
-    async handler({ db, params: { id }, reply }) {
+    async handler({ db, params: { id }, query, reply }) {
       const { name } = await db.one<{ name: string }>(
         sql`select name from sponsors where id = ${id}`,
       );
       attachAs(reply, `Uses - ${name}.csv`);
-      return reportCsv(await reportLines(db, sql`sponsor_id = ${id}`));
+      return reportCsv(await reportLines(db, sql`sponsor_id = ${id}`), query);
     },
   }),
 ];

@@ -28,7 +28,7 @@ export function DossierButton({
       path: `${TRIAGE_PATH}/${incident.id}/report.pdf`,
       query: { reporter },
       name: `incident-${incident.reference}.pdf`,
-      mimeType: 'application/pdf',
+      format: 'pdf',
     });
   }
 

@@ -19,15 +19,13 @@ const { triage } = strings.incidents;
 
 const formats = [
   {
-    extension: 'csv',
-    mimeType: 'text/csv',
+    format: 'csv',
     icon: 'table',
     label: triage.csv,
     hint: triage.csvHint,
   },
   {
-    extension: 'geojson',
-    mimeType: 'application/geo+json',
+    format: 'geojson',
     icon: 'map-marker-multiple-outline',
     label: triage.geoJson,
     hint: triage.geoJsonHint,
@@ -61,19 +59,19 @@ export function ExportSheet({ query }: { query: TriageFilter }): ReactElement {
       <Text variant="caption" style={styles.sheetHint}>
         {triage.exportHint}
       </Text>
-      {formats.map(({ extension, mimeType, icon, label, hint }) => (
+      {formats.map(({ format, icon, label, hint }) => (
         <MenuRow
-          key={extension}
+          key={format}
           icon={icon}
           label={label}
           description={hint}
           onPress={() =>
             sheet.closeThen(() =>
               start({
-                path: `${TRIAGE_PATH}.${extension}`,
+                path: `${TRIAGE_PATH}.${format}`,
                 query,
-                name: `incidents-${today}.${extension}`,
-                mimeType,
+                name: `incidents-${today}.${format}`,
+                format,
               }),
             )
           }
