@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import {
   createCompetition,
   inDays,
@@ -9,6 +10,7 @@ import { tray } from '../../__mocks__/device/tray';
 import {
   goOffline,
   goOnline,
+  loseNextReply,
   open,
   renderApp,
   reopenApp,
@@ -94,6 +96,22 @@ test('registering offline says "Connection required", and is never queued', asyn
     ).toBe(true),
   );
   expect(await member.list('/registrations')).toEqual([]);
+  expect(screen.queryByText('Connection required')).toBeNull();
+});
+
+test('a missing category is asked for outside the scrolling list, until one is chosen', async () => {
+  await openDetail();
+  await press('Register');
+  await press('Confirm');
+  await screen.findByText('Choose a category.');
+  for (const list of screen
+    .UNSAFE_getAllByType(ScrollView)
+    .filter(({ props }) => !props.refreshControl))
+    expect(within(list).queryByText('Choose a category.')).toBeNull();
+  await press('Junior', 'radio');
+  await waitFor(() =>
+    expect(screen.queryByText('Choose a category.')).toBeNull(),
+  );
 });
 
 test('a registration whose reply is lost ends as confirmed, not as an error', async () => {
@@ -127,5 +145,40 @@ test('a member cancels after a question', async () => {
   await press('Cancel registration');
   await answer('Cancel your registration?', 'Cancel registration');
   await screen.findByRole('button', { name: 'Register' });
+  expect(await member.list('/registrations')).toEqual([]);
+});
+
+test('once staff have closed it, cancelling promises no way back, and a lost reply is no failure', async () => {
+  const { competition, member } = await openDetail();
+  await registerFor(member, competition);
+  await (
+    await staff()
+  ).put(`/competitions/${competition.id}`, {
+    ...competition,
+    status: 'closed',
+  });
+  await reopenApp();
+  await press('Cancel registration');
+  await screen.findByText(/so you cannot register again/);
+  loseNextReply('DELETE');
+  await answer('Cancel your registration?', 'Cancel registration');
+  await screen.findByText('Registration cancelled');
+});
+
+test('past the closing time staff read Closed, and withdraw a member', async () => {
+  const [organiser, member] = [await staff(), await persona('member')];
+  const competition = await createCompetition(organiser);
+  await registerFor(member, competition);
+  await organiser.put(`/competitions/${competition.id}`, {
+    ...competition,
+    registration_closes_at: inDays(-1),
+  });
+  await renderApp({ as: organiser });
+  await open('RegistrationList', { id: competition.id });
+  await screen.findByText('Closed');
+  await press('Withdraw Test Member');
+  await answer('Withdraw Test Member?', 'Withdraw');
+  await screen.findByText('Cancelled');
+  await screen.findByText('0 of 1 confirmed');
   expect(await member.list('/registrations')).toEqual([]);
 });

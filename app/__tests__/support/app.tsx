@@ -97,3 +97,12 @@ export async function reopenApp(): Promise<void> {
   await act(async () => appState.change('background'));
   await act(async () => appState.change('active'));
 }
+
+/** The server acts on the next request of this method, and the phone hears nothing. */
+export function loseNextReply(method: string): void {
+  network.intercept = (request) => {
+    if (request.method !== method) return undefined;
+    network.intercept = null;
+    return 'lose_reply';
+  };
+}

@@ -72,6 +72,27 @@ describe('the waitlist', () => {
     ]);
   });
 
+  test('someone whose membership has ended is passed over, and moves up on renewing', async () => {
+    const { competition, members, registrations } = await queueOf(3);
+    const ended = `/staff/members/${members[1].profile.id}`;
+    const line = async () =>
+      (
+        await server.system.rows(
+          sql`select status from registrations where competition_id = ${competition.id} order by arrival`,
+        )
+      ).map(({ status }) => status);
+    await server.staff.post(`${ended}/end`);
+    await members[0].delete(`/registrations/${registrations[0].id}`);
+    await server.staff.put(`/competitions/${competition.id}`, {
+      ...competition,
+      capacity: 2,
+    });
+    expect(await line()).toEqual(['cancelled', 'waitlisted', 'confirmed']);
+
+    await server.staff.put(ended, { membership_expires: '2099-01-01' });
+    expect(await line()).toEqual(['cancelled', 'confirmed', 'confirmed']);
+  });
+
   test('raising the capacity promotes, and lowering it below the confirmed is refused', async () => {
     const { competition, members } = await queueOf(4);
     expect((await change(competition, { capacity: 3 })).data.places_left).toBe(
@@ -122,6 +143,22 @@ test('a create that is sent again makes one competition', async () => {
   expect(await send('Corrected')).toMatchObject({ id, title: 'Corrected' });
 });
 
+test('a registration that is sent again answers as it did, even after it was cancelled', async () => {
+  const { id } = await createCompetition(server.staff);
+  const member = await server.create('member');
+  const send = () =>
+    member.call(
+      'POST',
+      `/competitions/${id}/register`,
+      { category: 'Senior' },
+      { headers: { 'idempotency-key': 'tap-1' } },
+    );
+  const first = await send();
+  expect(await send()).toEqual(first);
+  await member.delete(`/registrations/${first.id}`);
+  expect(await send()).toEqual({ ...first, status: 'cancelled' });
+});
+
 describe('refusals', () => {
   test.each([
     [
@@ -137,6 +174,12 @@ describe('refusals', () => {
       'registration_not_open',
     ],
     ['when closed by staff', { status: 'closed' }, 409, 'registration_closed'],
+    [
+      'once it has been held',
+      { date: inDays(-2).slice(0, 10) },
+      409,
+      'registration_closed',
+    ],
     ['for a draft', { status: 'draft' }, 404, 'not_found'],
     ['in another category', { categories: ['Veteran'] }, 400, 'invalid_input'],
   ])('%s', async (_name, fields, status, code) => {
@@ -159,6 +202,14 @@ describe('refusals', () => {
     expect(await statusesOf(members)).toEqual(['confirmed']);
   });
 
+  test('a cancellation once the competition has been held', async () => {
+    const { competition, members, registrations } = await queueOf(1);
+    await change(competition, { date: inDays(-2).slice(0, 10) });
+    expect(
+      await members[0].send('DELETE', `/registrations/${registrations[0].id}`),
+    ).toMatchObject({ status: 409, data: { code: 'registration_closed' } });
+  });
+
   test('the database itself refuses a non-member', async () => {
     const { id } = await createCompetition(server.staff);
     const expired = server.dbAs(await server.create('expired'));
@@ -169,6 +220,24 @@ describe('refusals', () => {
 });
 
 describe('staff', () => {
+  test('alone withdraw a member after closing, who is told once, and the next moves up', async () => {
+    const { competition, members, registrations } = await queueOf(2);
+    const { id } = registrations[0];
+    await change(competition, { registration_closes_at: inDays(-1) });
+    await expect(
+      server
+        .dbAs(members[0])
+        .rows(sql`select app.cancel_registration(${id}, true)`),
+    ).rejects.toMatchObject({ code: 'HF404' });
+
+    await server.staff.delete(`/staff/registrations/${id}`);
+    await server.staff.delete(`/staff/registrations/${id}`);
+    expect(await statusesOf(members)).toEqual([undefined, 'confirmed']);
+    expect(await members[0].list('/notifications')).toMatchObject([
+      { title: 'Registration withdrawn', opens: 'competition' },
+    ]);
+  });
+
   test('only they see a draft', async () => {
     const member = await server.create('member');
     const { id } = await createCompetition(server.staff, { status: 'draft' });

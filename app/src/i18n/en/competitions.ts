@@ -35,6 +35,7 @@ export const competitions = {
   rules: 'Rules document',
   register: 'Register',
   category: 'Category',
+  chooseCategory: 'Choose a category.',
   confirm: 'Confirm',
   willWait:
     'This competition is full. You will join the waitlist, and move up as places come free.',
@@ -75,6 +76,13 @@ export const competitions = {
     noRegistrations: 'Nobody has registered yet',
     confirmedOf: (confirmed: number, capacity: number): string =>
       `${confirmed} of ${capacity} confirmed`,
+    withdraw: 'Withdraw',
+    withdrawName: (name: string): string => `Withdraw ${name}`,
+    withdrawQuestion: (name: string): string => `Withdraw ${name}?`,
+    withdrawMessage:
+      'The member is notified. If a place comes free, it goes to the waitlist.',
+    withdrawn: 'Registration withdrawn',
+    notWithdrawn: 'Not withdrawn',
     deletedAccount: 'Deleted account',
     listFile: (title: string): string => `Registrations - ${title}.csv`,
     titleField: 'Title',

@@ -62,9 +62,9 @@ export const memberRoutes = [
     body: registrationInputSchema,
     response: registrationSchema,
     status: 201,
-    handler: ({ db, params: { id }, body: { category } }) =>
+    handler: ({ db, params: { id }, body: { category }, writeKey }) =>
       db.json(
-        sql`select ${registrationColumns} from app.register(${id}, ${category})`,
+        sql`select ${registrationColumns} from app.register(${id}, ${category}, ${writeKey})`,
       ),
   }),
   route({

@@ -40,6 +40,7 @@ export default defineRules({
       path: ({ registration }) => `/registrations/${registration.id}`,
       body: () => ({}),
     },
+    'DELETE /staff/registrations/:id': STAFF,
     'POST /competitions': STAFF,
     'PUT /competitions/:id': STAFF,
     'DELETE /competitions/:id': STAFF,

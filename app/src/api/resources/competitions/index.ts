@@ -5,8 +5,14 @@ import {
   type CompetitionInput,
   type Registration,
 } from '@hunting/core/competitions';
+import { newId } from '../../../helpers/ids';
 import { defineList, removeRow, saveRows } from '../../storage/cache';
-import { request, requestDone } from '../../transport/client';
+import {
+  repeatIfUnanswered,
+  request,
+  requestDone,
+  type Call,
+} from '../../transport/client';
 import { savingCall, type SaveTarget } from '../editableList';
 import { refreshPaths } from '../../storage/queryClient';
 
@@ -36,35 +42,38 @@ function refreshLists(): void {
   );
 }
 
-export async function register(
-  competitionId: string,
-  category: string,
-): Promise<Registration> {
-  try {
-    const registration = await request({
-      method: 'POST',
-      path: `/competitions/${competitionId}/register`,
-      body: { category },
-      schema: registrationSchema,
-    });
-    await saveRows(registrationList, [registration]);
-    return registration;
-  } finally {
-    refreshLists();
-  }
+function changeRegistration(call: Call): Promise<Registration> {
+  return repeatIfUnanswered(() =>
+    request({ ...call, schema: registrationSchema }),
+  );
 }
 
-export async function cancelRegistration(id: string): Promise<void> {
-  try {
-    await request({
-      method: 'DELETE',
-      path: `/registrations/${id}`,
-      schema: registrationSchema,
-    });
-    await removeRow(registrationList, id);
-  } finally {
-    refreshLists();
-  }
+export function register(
+  competitionId: string,
+  category: string,
+): Promise<void> {
+  return changeRegistration({
+    method: 'POST',
+    path: `/competitions/${competitionId}/register`,
+    body: { category },
+    headers: { 'Idempotency-Key': newId() },
+  })
+    .then((registration) => saveRows(registrationList, [registration]))
+    .finally(refreshLists);
+}
+
+export function cancelRegistration(id: string): Promise<void> {
+  return changeRegistration({ method: 'DELETE', path: `/registrations/${id}` })
+    .then(() => removeRow(registrationList, id))
+    .finally(refreshLists);
+}
+
+/** For staff, at any time. */
+export function withdrawRegistration(id: string): Promise<Registration> {
+  return changeRegistration({
+    method: 'DELETE',
+    path: `/staff/registrations/${id}`,
+  }).finally(refreshLists);
 }
 
 export function saveCompetition(

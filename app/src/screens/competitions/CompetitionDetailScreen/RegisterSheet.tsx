@@ -1,18 +1,18 @@
-import {
-  registrationInputSchema,
-  type Competition,
-} from '@hunting/core/competitions';
+import type { Competition } from '@hunting/core/competitions';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { register } from '../../../api/resources/competitions';
-import { isUnreachable } from '../../../api/transport/failure';
-import { ChipsField, useSubmit, useZodForm } from '../../../components/form';
 import {
   Button,
+  Chips,
+  failureMessage,
   Notice,
   Sheet,
   Text,
   type SheetControl,
 } from '../../../components/ui';
+import { useConnectivity } from '../../../hooks/data/useConnectivity';
+import { useStableHandler } from '../../../hooks/ui/useStableHandler';
 import { strings } from '../../../i18n';
 
 export function RegisterSheet({
@@ -25,37 +25,41 @@ export function RegisterSheet({
   registered: boolean;
 }): ReactElement {
   const text = strings.competitions;
-  const { close } = sheet;
+  const { close, props } = sheet;
   const { id, title, categories, places_left } = competition;
-  const form = useZodForm(registrationInputSchema, {
-    category: categories.length === 1 ? categories[0] : '',
-  });
-  const [unanswered, setUnanswered] = useState(false);
-  const { submit, submitting, problem } = useSubmit(
-    form,
-    async ({ category }) => {
-      try {
-        await register(id, category);
-      } catch (failure) {
-        setUnanswered(isUnreachable(failure));
-        throw failure;
-      }
-      close();
+  const [chosen, setChosen] = useState<string>();
+  const category = categories.length === 1 ? categories[0] : chosen;
+  const { mutate, reset, isPending, error } = useMutation({
+    mutationFn: async () => {
+      if (category === undefined) throw new Error(text.chooseCategory);
+      await register(id, category);
     },
-  );
-  // Only the reply was lost: the refreshed list shows that the request got through.
-  const gotThrough = unanswered && registered;
+    onSuccess: close,
+  });
+
+  const { connected } = useConnectivity();
+  const forgetFailure = useStableHandler(() => void (error && reset()));
+  useEffect(forgetFailure, [forgetFailure, props.visible, category]);
   useEffect(() => {
-    if (gotThrough) close();
-  }, [gotThrough, close]);
+    if (connected) forgetFailure();
+  }, [forgetFailure, connected]);
+  // A refresh may show that an unanswered request got through.
+  useEffect(() => {
+    if (registered) close();
+  }, [registered, close]);
+
   return (
     <Sheet
-      {...sheet.props}
+      {...props}
       title={text.register}
       footer={
         <>
-          {problem !== undefined && <Notice tone="danger" message={problem} />}
-          <Button label={text.confirm} loading={submitting} onPress={submit} />
+          {error && <Notice tone="danger" message={failureMessage(error)} />}
+          <Button
+            label={text.confirm}
+            loading={isPending}
+            onPress={() => mutate()}
+          />
         </>
       }
     >
@@ -63,11 +67,13 @@ export function RegisterSheet({
       {places_left === 0 && !registered && (
         <Notice tone="warning" message={text.willWait} />
       )}
-      <ChipsField
-        control={form.control}
-        name="category"
+      <Text variant="label">{text.category}</Text>
+      <Chips
+        wrap
         label={text.category}
         options={categories.map((value) => ({ value, label: value }))}
+        value={category}
+        onChange={setChosen}
       />
     </Sheet>
   );

@@ -2,15 +2,13 @@ import { competitionSchema, entrantSchema } from '@hunting/core/competitions';
 import type { ReactElement } from 'react';
 import { STAFF_COMPETITIONS } from '../../../api/resources/competitions';
 import { CompetitionCard } from '../../../components/competitions/CompetitionCard';
-import {
-  RegistrationBadge,
-  StaffBadges,
-} from '../../../components/competitions/CompetitionCard/badges';
+import { StaffBadges } from '../../../components/competitions/CompetitionCard/badges';
 import { ShareCsvButton } from '../../../components/files/ShareCsvButton';
-import { Button, Card, List, Row, Stack, Text } from '../../../components/ui';
+import { Button, List, Stack } from '../../../components/ui';
 import type { ScreenProps } from '../../../helpers/ui/navigation';
 import { useLiveRecord, usePagedList } from '../../../hooks/data/useLive';
 import { strings } from '../../../i18n';
+import { EntrantCard } from './EntrantCard';
 
 export function RegistrationListScreen({
   navigation,
@@ -54,21 +52,7 @@ export function RegistrationListScreen({
       }
       items={entrants.items}
       onEndReached={entrants.loadMore}
-      renderItem={(entrant) => (
-        <Card>
-          <Row wrap justify="space-between">
-            <Text variant="strong">
-              {entrant.full_name ?? text.deletedAccount}
-            </Text>
-            <RegistrationBadge status={entrant.status} />
-          </Row>
-          <Text variant="caption">
-            {[entrant.licence_number, entrant.category]
-              .filter(Boolean)
-              .join(' · ')}
-          </Text>
-        </Card>
-      )}
+      renderItem={(entrant) => <EntrantCard entrant={entrant} />}
       empty={{ compact: true, title: text.noRegistrations }}
     />
   );
