@@ -31,7 +31,7 @@ test('members get news newest first, and are notified once however it is edited'
 
   await server.staff.put(`/news/${item.id}`, { title: 'Autumn counts' });
   expect(await member.list('/news')).toEqual([
-    { ...item, title: 'Autumn counts' },
+    { ...item, title: 'Autumn counts', edit_version: 2 },
     archived,
   ]);
   expect(await noticesOf(member, item)).toEqual(notices);
@@ -83,9 +83,11 @@ test('a read is the member’s own, and can be sent twice', async () => {
 
 test('a new image has a new path, and a removed one leaves no file', async () => {
   const { id } = await publish();
-  const setImage = async () =>
-    server.staff.upload(`/news/${id}/image`, {}, await jpegFile());
-  expect((await setImage()).image_path).not.toBe((await setImage()).image_path);
+  const setImage = async (width) =>
+    server.staff.upload(`/news/${id}/image`, {}, await jpegFile(width));
+  expect((await setImage(40)).image_path).not.toBe(
+    (await setImage(50)).image_path,
+  );
   expect(await server.staff.delete(`/news/${id}/image`)).toMatchObject({
     image_path: null,
   });

@@ -51,6 +51,7 @@ describe('events', () => {
       ...added,
       title: 'Moved',
       place: null,
+      edit_version: 2,
     });
 
     await staff.delete(`/events/${added.id}`);
@@ -111,6 +112,7 @@ describe('events', () => {
     expect(await guest.list('/events')).toContainEqual({
       ...event,
       competition_id: null,
+      edit_version: 2,
     });
   });
 

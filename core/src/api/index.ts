@@ -24,6 +24,21 @@ export function requiredText(label: string, max: number): z.ZodString {
   return optionalText(label, max).min(1, `${label} is required`);
 }
 
+/** Text that is null when it is cleared or left out. */
+export function orNull(
+  text: z.ZodString,
+): z.ZodPipe<
+  z.ZodOptional<z.ZodNullable<z.ZodString>>,
+  z.ZodTransform<string | null, string | null | undefined>
+> {
+  return text.nullish().transform((value) => value || null);
+}
+
+/** Counts the changes to a record from 1. A copy that was stored without one reads as 0. */
+export const editVersionSchema = z.int().default(0);
+/** The `edit_version` that a change was made to. Left out, the change applies to any. */
+export const seenVersionSchema = z.int32().optional();
+
 export const pageQuerySchema = z.object({
   cursor: z.string().max(2000).optional(),
 });

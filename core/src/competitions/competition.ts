@@ -1,5 +1,11 @@
 import * as z from 'zod';
-import { daySchema, idSchema, instantSchema, requiredText } from '../api';
+import {
+  daySchema,
+  editVersionSchema,
+  idSchema,
+  instantSchema,
+  requiredText,
+} from '../api';
 
 export const competitionStatuses = [
   'draft',
@@ -22,6 +28,7 @@ export const competitionSchema = z.object({
   registration_closes_at: instantSchema,
   rules_document_id: idSchema.nullable(),
   status: z.enum(competitionStatuses),
+  edit_version: editVersionSchema,
 });
 export type Competition = z.infer<typeof competitionSchema>;
 

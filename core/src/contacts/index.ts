@@ -1,5 +1,11 @@
 import * as z from 'zod';
-import { idSchema, optionalText, requiredText } from '../api';
+import {
+  editVersionSchema,
+  idSchema,
+  optionalText,
+  orNull,
+  requiredText,
+} from '../api';
 import { foldText } from '../text';
 
 export const contactGroups = [
@@ -21,7 +27,9 @@ export const contactSchema = z.object({
   /** What to show. The server formats it, so phones need no numbering plans. */
   phone_display: z.string(),
   notes: z.string().nullable(),
+  /** The position in its group, from 1. With none it is 0, and follows those that have one. */
   sort: z.number(),
+  edit_version: editVersionSchema,
 });
 export type Contact = z.infer<typeof contactSchema>;
 
@@ -32,7 +40,7 @@ export const contactInputSchema = z.object({
   group: groupSchema,
   /** As people write it; the server stores it in E.164. */
   phone_e164: requiredText('Phone number', 40),
-  notes: optionalText('Notes', 300).nullish(),
+  notes: orNull(optionalText('Notes', 300)),
   sort: z.int(SORT_RULE).min(0, SORT_RULE).max(9999, SORT_RULE).nullish(),
 });
 export type ContactInput = z.infer<typeof contactInputSchema>;
@@ -42,6 +50,7 @@ export function inDirectoryOrder(contacts: readonly Contact[]): Contact[] {
     .map((contact) => ({ contact, name: foldText(contact.name) }))
     .sort(
       (a, b) =>
+        Number(a.contact.sort === 0) - Number(b.contact.sort === 0) ||
         a.contact.sort - b.contact.sort ||
         Number(a.name > b.name) - Number(a.name < b.name),
     )

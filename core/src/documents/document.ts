@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {
   daySchema,
+  editVersionSchema,
   idSchema,
   optionalText,
   pageQuerySchema,
@@ -39,10 +40,12 @@ export const documentSchema = z.object({
   in_force_from: daySchema.nullable(),
   in_force_to: daySchema.nullable(),
   replaces_id: idSchema.nullable(),
+  /** A withdrawn document replaces nothing. */
   replaced_by_id: idSchema.nullable(),
   /** The day on which the replacement takes over, if it names one. */
   replaced_from: daySchema.nullable(),
   withdrawn: z.boolean(),
+  edit_version: editVersionSchema,
 });
 export type LibraryDocument = z.infer<typeof documentSchema>;
 
@@ -58,41 +61,29 @@ function orNothing(
     .optional();
 }
 
-const detailsSchema = z.object({
-  title: requiredText('Title', 200),
-  category: z.enum(documentCategories, 'Choose a category'),
-  published_on: daySchema,
-  in_force_from: orNothing(daySchema),
-  in_force_to: orNothing(daySchema),
-  replaces_id: orNothing(idSchema),
-});
+const CHANGE_NOTE_LIMIT = 300;
 
-function datesInOrder(dates: {
-  in_force_from?: string | null;
-  in_force_to?: string | null;
-}): boolean {
-  const { in_force_from: from, in_force_to: to } = dates;
-  return !from || !to || from <= to;
-}
-const datesProblem = {
-  path: ['in_force_to'],
-  error: 'The last day is before the first',
-};
-
-export const documentInputSchema = detailsSchema.refine(
-  datesInOrder,
-  datesProblem,
-);
+export const documentInputSchema = z
+  .object({
+    title: requiredText('Title', 200),
+    category: z.enum(documentCategories, 'Choose a category'),
+    published_on: daySchema,
+    in_force_from: orNothing(daySchema),
+    in_force_to: orNothing(daySchema),
+    replaces_id: orNothing(idSchema),
+    withdrawn: z.boolean().optional(),
+    /** Required with each PDF after the first. */
+    change_note: orNothing(optionalText('What changed', CHANGE_NOTE_LIMIT)),
+  })
+  .refine(
+    ({ in_force_from: from, in_force_to: to }) => !from || !to || from <= to,
+    { path: ['in_force_to'], error: 'The last day is before the first' },
+  );
 export type DocumentInput = z.infer<typeof documentInputSchema>;
-
-export const documentChangeSchema = detailsSchema
-  .extend({ withdrawn: z.boolean() })
-  .partial()
-  .refine(datesInOrder, datesProblem);
-export type DocumentChange = z.infer<typeof documentChangeSchema>;
+export type DocumentChange = Partial<DocumentInput>;
 
 export const documentVersionSchema = z.object({
-  change_note: requiredText('What changed', 300),
+  change_note: requiredText('What changed', CHANGE_NOTE_LIMIT),
 });
 
 const SEARCH_LENGTH_LIMIT = 200;

@@ -1,5 +1,12 @@
 import * as z from 'zod';
-import { idSchema, instantSchema, optionalText, requiredText } from '../api';
+import {
+  editVersionSchema,
+  idSchema,
+  instantSchema,
+  optionalText,
+  orNull,
+  requiredText,
+} from '../api';
 
 export const eventCategories = [
   'competition',
@@ -24,6 +31,7 @@ export const eventSchema = z.object({
   competition_id: idSchema.nullable(),
   /** Members cannot open the competition yet, so the link is not shown. */
   competition_is_draft: z.boolean(),
+  edit_version: editVersionSchema,
 });
 export type CalendarEvent = z.infer<typeof eventSchema>;
 
@@ -33,7 +41,7 @@ export const eventInputSchema = z
     category: categorySchema,
     starts_at: instantSchema,
     ends_at: instantSchema,
-    place: optionalText('Place', 200).nullish(),
+    place: orNull(optionalText('Place', 200)),
     description: optionalText('Description', EVENT_DESCRIPTION_LIMIT).default(
       '',
     ),

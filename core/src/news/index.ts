@@ -1,5 +1,10 @@
 import * as z from 'zod';
-import { idSchema, instantSchema, requiredText } from '../api';
+import {
+  editVersionSchema,
+  idSchema,
+  instantSchema,
+  requiredText,
+} from '../api';
 
 export const newsItemSchema = z.object({
   id: idSchema,
@@ -7,6 +12,7 @@ export const newsItemSchema = z.object({
   body: z.string(),
   image_path: z.string().nullable(),
   published_at: instantSchema,
+  edit_version: editVersionSchema,
 });
 export type NewsItem = z.infer<typeof newsItemSchema>;
 

@@ -1,9 +1,11 @@
 import * as z from 'zod';
 import {
   daySchema,
+  editVersionSchema,
   idSchema,
   instantSchema,
   optionalText,
+  orNull,
   pageQuerySchema,
   requiredText,
 } from '../api';
@@ -21,6 +23,7 @@ export const offerSchema = z.object({
   valid_to: daySchema,
   conditions: z.string(),
   max_uses_per_member: z.number().nullable(),
+  edit_version: editVersionSchema,
 });
 export type Offer = z.infer<typeof offerSchema>;
 
@@ -40,7 +43,6 @@ export const staffOffersQuerySchema = pageQuerySchema.extend({
 
 const USE_LIMIT = 'Enter a whole number from 1 to 1000, or leave it empty';
 
-/** An edit that leaves out the discount or the limit keeps them. */
 export const offerInputSchema = z
   .object({
     /** Finds the sponsor whatever the case and accents, or makes it. */
@@ -48,13 +50,12 @@ export const offerInputSchema = z
     title: requiredText('Title', 120),
     description: optionalText('Description', 2000).default(''),
     discount_text: optionalText('Discount', 40).optional(),
-    code: optionalText('Code', 40)
-      .regex(
+    code: orNull(
+      optionalText('Code', 40).regex(
         /^[ -~]*$/,
         'A barcode holds only digits, plain signs and letters without accents',
-      )
-      .nullish()
-      .transform((code) => code || null),
+      ),
+    ),
     valid_from: daySchema,
     valid_to: daySchema,
     conditions: optionalText('Conditions', 2000).default(''),

@@ -1,5 +1,11 @@
 import * as z from 'zod';
-import { idSchema, optionalText, requiredText } from '../api';
+import {
+  editVersionSchema,
+  idSchema,
+  optionalText,
+  orNull,
+  requiredText,
+} from '../api';
 import { foldText } from '../text';
 
 export const sponsorCategories = [
@@ -25,13 +31,17 @@ export const sponsorSchema = z.object({
   website: z.string().nullable(),
   /** A new logo has a new path, so a stored copy never goes stale. */
   logo_path: z.string().nullable(),
+  edit_version: editVersionSchema,
 });
 export type Sponsor = z.infer<typeof sponsorSchema>;
 
-export const sponsorNameSchema = requiredText('Sponsor', 120);
+export const staffSponsorSchema = sponsorSchema.extend({
+  /** The number as it is shown, under the name that an edit gives it. */
+  phone: z.string().nullable(),
+});
+export type StaffSponsor = z.infer<typeof staffSponsorSchema>;
 
-const orNull = (text: z.ZodString) =>
-  text.nullish().transform((value) => value || null);
+export const sponsorNameSchema = requiredText('Sponsor', 120);
 
 const WEB_ADDRESS = /^https?:\/\/[^\s/?#@:]+(:\d+)?([/?#]\S*)?$/i;
 const BARE_DOMAIN = /^[^\s/:@]+\.[^\s/:@]{2,}(\/|$)/;

@@ -173,8 +173,8 @@ describe('the routes', () => {
       const url =
         path?.(record) ?? pattern.replace(/:\w+/g, () => randomUUID());
       const refusals = path ? [401, 403, 404, 410] : [401, 403];
-      const isUpload =
-        'multipart/form-data' in (operations[name].requestBody?.content ?? {});
+      const content = operations[name].requestBody?.content;
+      const isUpload = content && !('application/json' in content);
       const wrong = [];
       const refusedFirst = [...EVERYONE].sort(
         (a, b) => +allow.includes(a) - +allow.includes(b),

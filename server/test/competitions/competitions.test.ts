@@ -21,10 +21,7 @@ const noticesOf = (members) =>
     members.map(async (member) => (await member.list('/notifications')).length),
   );
 const change = (competition, fields) =>
-  server.staff.send('PUT', `/competitions/${competition.id}`, {
-    ...competition,
-    ...fields,
-  });
+  server.staff.send('PUT', `/competitions/${competition.id}`, fields);
 const tryToRegister = (member, { id }, category = 'Senior') =>
   member.send('POST', `/competitions/${id}/register`, { category });
 

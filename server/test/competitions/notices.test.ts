@@ -18,10 +18,7 @@ const heardBy = async (member, { id }) =>
 const titlesFor = async (member, competition) =>
   (await heardBy(member, competition)).map(({ title }) => title);
 const change = (competition, fields) =>
-  server.staff.put(`/competitions/${competition.id}`, {
-    ...competition,
-    ...fields,
-  });
+  server.staff.put(`/competitions/${competition.id}`, fields);
 
 test('members hear once that registration is open, and never of a draft', async () => {
   const member = await server.create('member');

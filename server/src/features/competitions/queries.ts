@@ -2,7 +2,7 @@ import { sql, type Sql } from '../../database';
 
 export const competitionColumns = sql`id, title, modality, venue, date, capacity,
   capacity - confirmed_count as places_left, categories, registration_opens_at,
-  registration_closes_at, rules_document_id, status`;
+  registration_closes_at, rules_document_id, status, edit_version`;
 
 export const registrationColumns = sql`id, competition_id, profile_id, category, status, created_at`;
 

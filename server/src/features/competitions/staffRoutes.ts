@@ -1,10 +1,4 @@
-import {
-  DONE,
-  doneSchema,
-  idParamsSchema,
-  pageOf,
-  pageQuerySchema,
-} from '@hunting/core/api';
+import { idParamsSchema, pageOf, pageQuerySchema } from '@hunting/core/api';
 import {
   competitionInputSchema,
   competitionSchema,
@@ -14,9 +8,9 @@ import {
 import { formatInstant } from '@hunting/core/dates';
 import { type CsvFormat, csvFormatSchema } from '@hunting/core/federation';
 import { CSV_CONTENT_TYPE, csvFile } from '../../csv';
-import { setColumns, sql } from '../../database';
+import { sql } from '../../database';
 import { attachAs, listPage, route } from '../../http';
-import { createOnce, newRecordId } from '../createOnce';
+import { recordRoutes } from '../../staffRecords';
 import { competitionById, competitionColumns, entrantsOf } from './queries';
 
 const ON_SCROLL = { pageSize: 50, keptWhole: false };
@@ -42,70 +36,13 @@ function registrationsCsv(
 }
 
 export const staffRoutes = [
-  route({
-    method: 'GET',
-    url: '/staff/competitions',
-    access: 'staff',
-    summary: 'Every competition, drafts included, latest first',
-    query: pageQuerySchema,
-    response: pageOf(competitionSchema),
-    handler: ({ db, query: { cursor } }) =>
-      listPage(db, {
-        select: sql`select ${competitionColumns} from competitions`,
-        orderBy: ['date', 'id'],
-        descending: true,
-        cursor,
-        ...ON_SCROLL,
-      }),
-  }),
-  route({
-    method: 'GET',
-    url: '/staff/competitions/:id',
-    access: 'staff',
-    summary: 'One competition, in any status',
-    params: idParamsSchema,
-    response: competitionSchema,
-    handler: ({ db, params: { id } }) => db.json(competitionById(id)),
-  }),
-  route({
-    method: 'POST',
-    url: '/competitions',
-    access: 'staff',
-    summary: 'Create a competition',
-    body: competitionInputSchema,
-    response: competitionSchema,
-    status: 201,
-    handler: ({ db, body, ...sender }) =>
-      db.json(
-        sql`${createOnce(newRecordId(sender), 'competitions', body)} returning ${competitionColumns}`,
-      ),
-  }),
-  route({
-    method: 'PUT',
-    url: '/competitions/:id',
-    access: 'staff',
-    summary:
-      'Replace a competition. A higher capacity promotes from the waitlist',
-    params: idParamsSchema,
-    body: competitionInputSchema,
-    response: competitionSchema,
-    handler: ({ db, params: { id }, body }) =>
-      db.json(
-        sql`update competitions set ${setColumns(body)} where id = ${id}`,
-        competitionById(id),
-      ),
-  }),
-  route({
-    method: 'DELETE',
-    url: '/competitions/:id',
-    access: 'staff',
-    summary: 'Delete a competition that has no live registrations',
-    params: idParamsSchema,
-    response: doneSchema,
-    async handler({ db, params: { id } }) {
-      await db.one(sql`delete from competitions where id = ${id} returning id`);
-      return DONE;
-    },
+  ...recordRoutes({
+    table: 'competitions',
+    noun: 'a competition',
+    input: competitionInputSchema,
+    record: competitionSchema,
+    select: sql`select ${competitionColumns} from competitions`,
+    list: () => ({ orderBy: ['date', 'id'], descending: true, ...ON_SCROLL }),
   }),
   route({
     method: 'GET',

@@ -1,38 +1,22 @@
-import {
-  contactInputSchema,
-  contactSchema,
-  type ContactInput,
-} from '@hunting/core/contacts';
-import { invalidInput } from '../../http';
-import type { Services } from '../../services';
+import { contactInputSchema, contactSchema } from '@hunting/core/contacts';
+import { sql } from '../../database';
+import { recordRoutes } from '../../staffRecords';
 import type { Feature } from '../Feature';
-import { openListRoutes } from '../openListRoutes';
-import { readPhoneNumber } from './phoneNumber';
-
-export function contactRow(
-  contact: ContactInput,
-  { settings }: Services,
-): object {
-  const phone = readPhoneNumber(
-    contact.phone_e164,
-    settings.FEDERATION_COUNTRY,
-  );
-  if ('problem' in phone) throw invalidInput(phone.problem, 'phone_e164');
-  return {
-    ...contact,
-    ...phone,
-    notes: contact.notes || null,
-    sort: contact.sort ?? 0,
-  };
-}
+import { phoneColumns } from './phoneNumber';
 
 export const contactsFeature: Feature = {
-  routes: openListRoutes({
+  routes: recordRoutes({
     table: 'contacts',
     noun: 'a contact',
-    record: contactSchema,
     input: contactInputSchema,
-    orderBy: ['sort', 'id'],
-    toRow: contactRow,
+    record: contactSchema,
+    select: sql`select *, sort = 0 as has_no_position from contacts`,
+    list: () => ({ orderBy: ['has_no_position', 'sort', 'id'] }),
+    openToAll: true,
+    toColumns: {
+      phone_e164: (typed, { services }) =>
+        phoneColumns(typed, services, 'phone_e164'),
+      sort: (sort) => ({ sort: sort ?? 0 }),
+    },
   }),
 };

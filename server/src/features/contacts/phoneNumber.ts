@@ -3,6 +3,8 @@ import {
   isSupportedCountry,
   parsePhoneNumberFromString,
 } from 'libphonenumber-js';
+import { invalidInput } from '../../errors/ApiError';
+import type { Services } from '../../services';
 
 export interface PhoneNumber {
   phone_e164: string;
@@ -47,4 +49,15 @@ export function readPhoneNumber(
       ? number.formatNational()
       : number.formatInternational(),
   };
+}
+
+/** The columns of a number that was typed into `field`. */
+export function phoneColumns(
+  typed: string,
+  { settings }: Services,
+  field: string,
+): PhoneNumber {
+  const number = readPhoneNumber(typed, settings.FEDERATION_COUNTRY);
+  if ('problem' in number) throw invalidInput(number.problem, field);
+  return number;
 }

@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
 import { writeTextFile, type DocumentText } from '@hunting/core/documents';
+import type { FileContent } from '../../files';
+import type { PreparedFile } from '../../staffRecords';
 
 /** One version of a document: the columns that describe its two files, and the second file. */
 export interface Edition {
@@ -30,4 +32,11 @@ export function editionOf(pdf: Uint8Array, text: DocumentText): Edition {
     },
     textFile,
   };
+}
+
+export function filesOf(
+  pdf: FileContent,
+  { facts, textFile }: Edition,
+): PreparedFile {
+  return { columns: facts, contents: { pdf_key: pdf, text_key: textFile } };
 }

@@ -1,20 +1,17 @@
 import { eventInputSchema, eventSchema } from '@hunting/core/events';
 import { sql } from '../../database';
+import { recordRoutes } from '../../staffRecords';
 import type { Feature } from '../Feature';
-import { openListRoutes } from '../openListRoutes';
 
 export const eventsFeature: Feature = {
-  routes: openListRoutes({
+  routes: recordRoutes({
     table: 'events',
-    fields: sql`*, competition_id is not null and app.is_draft(competition_id) as competition_is_draft`,
     noun: 'an event',
-    record: eventSchema,
     input: eventInputSchema,
-    orderBy: ['starts_at', 'id'],
-    toRow: (event) => ({
-      ...event,
-      place: event.place || null,
-      competition_id: event.competition_id ?? null,
-    }),
+    record: eventSchema,
+    select: sql`select *, competition_id is not null and app.is_draft(competition_id) as competition_is_draft
+      from events`,
+    list: () => ({ orderBy: ['starts_at', 'id'] }),
+    openToAll: true,
   }),
 };

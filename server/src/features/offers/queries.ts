@@ -1,10 +1,10 @@
 import { sponsorKey } from '@hunting/core/offers';
 import { sql, type Sql } from '../../database';
 
-export const sponsorColumns = sql`id, name, category, address, phone_e164, phone_display, website,
+export const sponsorColumns = sql`id, name, category, address, phone_e164, phone_display, website, edit_version,
   '/sponsors/' || id || '/logo/' || logo_hash as logo_path`;
 
-const offerColumns = sql`offers.id, sponsor.name as sponsor_name, row_to_json(sponsor) as sponsor,
+const offerColumns = sql`offers.id, offers.edit_version, sponsor.name as sponsor_name, row_to_json(sponsor) as sponsor,
   title, description, discount_text, code, valid_from, valid_to, conditions, max_uses_per_member`;
 
 const offersWithSponsors = sql`offers
@@ -20,15 +20,6 @@ export const staffOffers = sql`
   select ${offerColumns}, ${offerStage} as stage, withdrawn_at,
     (select coalesce(sum(uses), 0) from offer_use_totals where offer_id = offers.id) as uses
   from ${offersWithSponsors}`;
-
-export function staffOfferById(id: string): Sql {
-  return sql`${staffOffers} where offers.id = ${id}`;
-}
-
-export function makeSponsorIfNew(name: string): Sql {
-  return sql`insert into sponsors (name, name_key) values (${name}, ${sponsorKey(name)})
-    on conflict (name_key) do nothing`;
-}
 
 export function sponsorIdOf(name: string): Sql {
   return sql`(select id from sponsors where name_key = ${sponsorKey(name)})`;

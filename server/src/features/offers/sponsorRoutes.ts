@@ -1,108 +1,63 @@
 import { readFile } from 'node:fs/promises';
-import {
-  DONE,
-  doneSchema,
-  idParamsSchema,
-  pageOf,
-  pageQuerySchema,
-} from '@hunting/core/api';
+import { idParamsSchema } from '@hunting/core/api';
 import { limits } from '@hunting/core/limits';
-import { sponsorInputSchema, sponsorSchema } from '@hunting/core/offers';
+import {
+  sponsorInputSchema,
+  sponsorKey,
+  staffSponsorSchema,
+} from '@hunting/core/offers';
 import * as z from 'zod';
-import { setColumns, sql, type Sql } from '../../database';
-import { listPage, route, storedFile } from '../../http';
-import { createOnce, newRecordId } from '../createOnce';
+import { sql } from '../../database';
+import { route, storedFile } from '../../http';
+import { preparePhoto } from '../../photos';
+import { type PreparedFile, recordRoutes } from '../../staffRecords';
+import { phoneColumns } from '../contacts/phoneNumber';
 import { sponsorColumns } from './queries';
-import { refuseTakenName, sponsorValues, storeLogo } from './sponsors';
 
-const changeSponsor = (id: string, values: object): Sql =>
-  sql`update sponsors set ${setColumns(values)} where id = ${id} returning ${sponsorColumns}`;
+const LOGO_LONG_EDGE = 256;
+
+export async function prepareLogo(picture: Buffer): Promise<PreparedFile> {
+  const { image, sha256 } = await preparePhoto(picture, {
+    longEdge: LOGO_LONG_EDGE,
+    keepTransparency: true,
+  });
+  return {
+    columns: { logo_hash: sha256.slice(0, 24) },
+    contents: { logo_key: image },
+  };
+}
 
 export const sponsorRoutes = [
-  route({
-    method: 'GET',
-    url: '/staff/sponsors',
-    access: 'staff',
-    summary: 'Every sponsor, by name',
-    query: pageQuerySchema,
-    response: pageOf(sponsorSchema),
-    handler: ({ db, query: { cursor } }) =>
-      listPage(db, {
-        select: sql`select ${sponsorColumns}, name_key from sponsors`,
-        orderBy: ['name_key'],
-        cursor,
-      }),
-  }),
-  route({
-    method: 'POST',
-    url: '/sponsors',
-    access: 'staff',
-    summary: 'Create a sponsor',
-    body: sponsorInputSchema,
-    response: sponsorSchema,
-    status: 201,
-    handler({ db, body, services, ...sender }) {
-      const id = newRecordId(sender);
-      return db.json(
-        refuseTakenName(body.name, id),
-        sql`${createOnce(id, 'sponsors', sponsorValues(services, body))} returning ${sponsorColumns}`,
-      );
+  ...recordRoutes({
+    table: 'sponsors',
+    noun: 'a sponsor',
+    input: sponsorInputSchema,
+    record: staffSponsorSchema,
+    select: sql`select ${sponsorColumns}, phone_display as phone, name_key from sponsors`,
+    list: () => ({ orderBy: ['name_key'] }),
+    toColumns: {
+      async name(name, { tx, id }) {
+        const name_key = sponsorKey(name);
+        await tx.rows(sql`
+          select app.fail(409, 'name_taken', 'There is already a sponsor named ' || name || '.', 'name')
+          from sponsors where name_key = ${name_key} and id <> ${id}`);
+        return { name, name_key };
+      },
+      phone: (typed, { services }) =>
+        typed
+          ? phoneColumns(typed, services, 'phone')
+          : { phone_e164: null, phone_display: null },
     },
-  }),
-  route({
-    method: 'PUT',
-    url: '/sponsors/:id',
-    access: 'staff',
-    summary: "Replace a sponsor's details",
-    params: idParamsSchema,
-    body: sponsorInputSchema,
-    response: sponsorSchema,
-    handler: ({ db, params: { id }, body, services }) =>
-      db.json(
-        refuseTakenName(body.name, id),
-        changeSponsor(id, sponsorValues(services, body)),
-      ),
-  }),
-  route({
-    method: 'DELETE',
-    url: '/sponsors/:id',
-    access: 'staff',
-    summary: 'Delete a sponsor that has no offers',
-    params: idParamsSchema,
-    response: doneSchema,
-    async handler({ db, params: { id } }) {
-      await db.one(
-        sql`select app.fail(409, 'sponsor_has_offers', 'This sponsor has offers, so it cannot be deleted.')
-          from offers where sponsor_id = ${id}`,
-        sql`delete from sponsors where id = ${id} returning id`,
-      );
-      return DONE;
+    file: {
+      upload: { label: 'A logo', maxBytes: limits.photoBytes },
+      prepare: async ({ file }) => prepareLogo(await readFile(file.path)),
+      hashColumn: 'logo_hash',
+      none: { logo_key: null, logo_hash: null },
+      route: { method: 'PUT', name: 'logo' },
     },
-  }),
-  route({
-    method: 'PUT',
-    url: '/sponsors/:id/logo',
-    access: 'staff',
-    summary: "Set a sponsor's logo",
-    params: idParamsSchema,
-    upload: { label: 'A logo', maxBytes: limits.photoBytes },
-    response: sponsorSchema,
-    async handler({ db, params: { id }, file, services }) {
-      await db.one(sql`select from sponsors where id = ${id}`);
-      return db.json(
-        changeSponsor(id, await storeLogo(services, await readFile(file.path))),
-      );
-    },
-  }),
-  route({
-    method: 'DELETE',
-    url: '/sponsors/:id/logo',
-    access: 'staff',
-    summary: "Remove a sponsor's logo",
-    params: idParamsSchema,
-    response: sponsorSchema,
-    handler: ({ db, params: { id } }) =>
-      db.json(changeSponsor(id, { logo_key: null, logo_hash: null })),
+    beforeDelete: (id) => sql`
+      select app.fail(409, 'sponsor_has_offers', 'This sponsor has offers, so it cannot be deleted.')
+      from offers where sponsor_id = ${id}`,
   }),
   route({
     method: 'GET',

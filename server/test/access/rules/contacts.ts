@@ -14,6 +14,11 @@ export default defineRules({
   },
   routes: {
     'GET /contacts': EVERYONE,
+    'GET /staff/contacts': STAFF,
+    'GET /staff/contacts/:id': {
+      allow: STAFF,
+      path: ({ id }) => `/staff/contacts/${id}`,
+    },
     'POST /contacts': { allow: STAFF, path: () => '/contacts', body },
     'PUT /contacts/:id': { allow: STAFF, path, body },
     'DELETE /contacts/:id': { allow: STAFF, path },

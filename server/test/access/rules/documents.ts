@@ -20,6 +20,11 @@ export default defineRules({
       allow: EVERYONE,
       path: (document) => document.text_path,
     },
+    'GET /staff/documents': STAFF,
+    'GET /staff/documents/:id': {
+      allow: STAFF,
+      path: ({ id }) => `/staff/documents/${id}`,
+    },
     'POST /documents': STAFF,
     'POST /documents/:id/versions': STAFF,
     'PUT /documents/:id': {

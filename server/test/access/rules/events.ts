@@ -15,6 +15,11 @@ export default defineRules({
   },
   routes: {
     'GET /events': EVERYONE,
+    'GET /staff/events': STAFF,
+    'GET /staff/events/:id': {
+      allow: STAFF,
+      path: ({ id }) => `/staff/events/${id}`,
+    },
     'POST /events': { allow: STAFF, path: () => '/events', body },
     'PUT /events/:id': { allow: STAFF, path, body },
     'DELETE /events/:id': { allow: STAFF, path },

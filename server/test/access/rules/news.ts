@@ -46,6 +46,10 @@ export default defineRules({
       path: (item) => item.image_path,
     },
     'GET /staff/news': { allow: STAFF, path: () => '/staff/news' },
+    'GET /staff/news/:id': {
+      allow: STAFF,
+      path: ({ id }) => `/staff/news/${id}`,
+    },
     'POST /news': { allow: STAFF, path: () => '/news', body: () => ITEM },
     'PUT /news/:id': staffOnItem(),
     'DELETE /news/:id': staffOnItem(),

@@ -61,6 +61,7 @@ export default defineRules({
     'POST /offers/:id/withdraw': STAFF,
     'DELETE /offers/:id': STAFF,
     'GET /staff/sponsors': STAFF,
+    'GET /staff/sponsors/:id': STAFF,
     'GET /staff/sponsors/:id/uses.csv': STAFF,
     'POST /sponsors': STAFF,
     'PUT /sponsors/:id': STAFF,

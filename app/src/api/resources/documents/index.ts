@@ -55,7 +55,7 @@ export function uploadPdf(
       fields: Object.fromEntries(
         Object.entries(fields).map(([field, value]) => [
           field,
-          value ?? undefined,
+          value?.toString(),
         ]),
       ),
       file: { uri, name, type: 'application/pdf' },

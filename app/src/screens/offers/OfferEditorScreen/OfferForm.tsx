@@ -45,12 +45,14 @@ function asMembersSeeIt(input: OfferInput, sponsors: Sponsor[]): Offer {
     phone_display: null,
     website: null,
     logo_path: null,
+    edit_version: 0,
   };
   return {
     ...input,
     discount_text: input.discount_text ?? '',
     max_uses_per_member: input.max_uses_per_member ?? null,
     id: '',
+    edit_version: 0,
     sponsor,
     sponsor_name: sponsor.name,
   };

@@ -1,0 +1,3 @@
+export type { RecordKind } from './RecordKind';
+export { type PreparedFile, storeFile } from './recordFile';
+export { recordRoutes } from './recordRoutes';

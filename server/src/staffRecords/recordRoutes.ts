@@ -1,0 +1,118 @@
+import {
+  type Access,
+  DONE,
+  doneSchema,
+  idParamsSchema,
+  pageOf,
+  pageQuerySchema,
+} from '@hunting/core/api';
+import type * as z from 'zod';
+import { raw, sql } from '../database';
+import { listPage, route, type Route } from '../http';
+import { changeRecord, changeSchema } from './changeRecord';
+import { createOnce } from './createOnce';
+import type { RecordKind } from './RecordKind';
+import { recordById } from './rows';
+
+type PageQuery = z.infer<typeof pageQuerySchema>;
+
+const oneRecord = { access: 'staff', params: idParamsSchema } as const;
+
+function listRoute(kind: RecordKind, url: string, access: Access): Route {
+  return route({
+    method: 'GET',
+    url,
+    access,
+    summary: `All the federation's ${kind.table}`,
+    query: (kind.listQuery ?? pageQuerySchema) as z.ZodType<PageQuery>,
+    response: pageOf(kind.record),
+    handler: ({ db, query }) =>
+      listPage(db, {
+        select: kind.select,
+        cursor: query.cursor,
+        ...kind.list(query),
+      }),
+  });
+}
+
+function fileRoutes(kind: RecordKind): Route[] {
+  if (!kind.file?.route) return [];
+  const { method, name, body } = kind.file.route;
+  const shared = {
+    ...oneRecord,
+    url: `/${kind.table}/:id/${name}`,
+    response: kind.record,
+  };
+  const replace = route({
+    ...shared,
+    method,
+    summary: `Give ${kind.noun} a new file`,
+    upload: kind.file.upload,
+    body,
+    handler: (context) => changeRecord(kind, context, context.body ?? {}),
+  });
+  const remove = route({
+    ...shared,
+    method: 'DELETE',
+    summary: `Remove the file of ${kind.noun}`,
+    handler: (context) => changeRecord(kind, context, { remove_file: true }),
+  });
+  return kind.file.none ? [replace, remove] : [replace];
+}
+
+/** List, read, create, change and delete, alike for every kind of record that staff publish. */
+export function recordRoutes<Input, Query>(
+  definition: RecordKind<Input, Query>,
+): Route[] {
+  const kind = definition as RecordKind;
+  const { table, noun, record } = kind;
+  const upload = kind.file && { ...kind.file.upload, optional: true };
+  return [
+    ...(kind.openToAll ? [listRoute(kind, `/${table}`, 'anyone')] : []),
+    listRoute(kind, `/staff/${table}`, 'staff'),
+    route({
+      ...oneRecord,
+      method: 'GET',
+      url: `/staff/${table}/:id`,
+      summary: `Read ${noun} as it is now, to edit it`,
+      response: record,
+      handler: ({ db, params }) => db.json(recordById(kind, params.id)),
+    }),
+    route({
+      method: 'POST',
+      url: `/${table}`,
+      access: 'staff',
+      summary: `Create ${noun}, once for each Idempotency-Key`,
+      body: kind.input,
+      upload,
+      response: record,
+      status: 201,
+      handler: (context) => createOnce(kind, context),
+    }),
+    route({
+      ...oneRecord,
+      method: 'PUT',
+      url: `/${table}/:id`,
+      summary: `Change ${noun}, in the fields that are sent`,
+      body: changeSchema(kind),
+      upload,
+      response: record,
+      handler: (context) => changeRecord(kind, context, context.body),
+    }),
+    route({
+      ...oneRecord,
+      method: 'DELETE',
+      url: `/${table}/:id`,
+      summary: `Delete ${noun}. Repeating it changes nothing`,
+      response: doneSchema,
+      async handler({ db, params: { id } }) {
+        await db.batch([
+          ...(kind.beforeDelete ? [kind.beforeDelete(id)] : []),
+          sql`delete from ${raw(table)} where id = ${id}`,
+        ]);
+        return DONE;
+      },
+    }),
+    ...fileRoutes(kind),
+  ];
+}
