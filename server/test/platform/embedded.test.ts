@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, describe, expect, test, vi } from 'vitest';
 import { accountOf, signIn } from '../../../testing/client';
+import { heapInUse } from '../../../testing/heap';
 import { startServerProcess } from '../../../testing/standIn';
 import { sql } from '../../src/database';
 import { tidyEmbeddedTables } from '../../src/database/tidyTables';
@@ -48,6 +49,20 @@ describe.skipIf(postgresUrl)('the embedded database', () => {
     fsync.mockRestore();
     await services.close();
     expect(Math.min(...syncsAfterEach)).toBeGreaterThan(0);
+  });
+
+  test('keeps no reply in memory', async () => {
+    const services = await open();
+    const before = heapInUse();
+    for (let n = 0; n < 50; n += 1) {
+      const { text } = await services.database.system.one(
+        sql`select repeat('abcdefghij', 100000) as text`,
+      );
+      expect(text).toBe('abcdefghij'.repeat(100_000));
+    }
+    const kept = heapInUse() - before;
+    await services.close();
+    expect(kept).toBeLessThan(10_000_000);
   });
 
   test('learns the size of a table that has grown', async () => {
