@@ -34,11 +34,19 @@ export class WaitingLine {
     return this.ranks.reduce((sum, { size }) => sum + size, 0);
   }
 
+  waitingAt(rank: number): number {
+    return this.ranks[rank]?.size ?? 0;
+  }
+
+  placesHeldBy(owner: string): number {
+    return this.placesOf.get(owner) ?? 0;
+  }
+
   async run<T>(work: () => Promise<T>, ticket: Ticket = {}): Promise<T> {
     const { owner, signal } = ticket;
     signal?.throwIfAborted();
     const { mostEach = Infinity } = this.rules;
-    if (owner && (this.placesOf.get(owner) ?? 0) >= mostEach) {
+    if (owner && this.placesHeldBy(owner) >= mostEach) {
       throw new BusyError();
     }
     this.countPlace(owner, 1);
@@ -57,7 +65,7 @@ export class WaitingLine {
 
   private countPlace(owner: string | undefined, change: number): void {
     if (!owner) return;
-    const places = (this.placesOf.get(owner) ?? 0) + change;
+    const places = this.placesHeldBy(owner) + change;
     if (places === 0) this.placesOf.delete(owner);
     else this.placesOf.set(owner, places);
   }

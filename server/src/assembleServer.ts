@@ -9,6 +9,9 @@ import type { Job } from './jobs';
 import type { Services } from './services';
 import { createFaultSwitch } from './standIn/faults';
 
+/** Connections past it are dropped, and try again only after seconds. The system may cap it. */
+const BACKLOG = 16_384;
+
 export const nightlyJobs: Record<string, Job> = Object.assign(
   {},
   ...features.map(({ nightly }) => nightly),
@@ -51,7 +54,7 @@ export async function listen(
   services: Services,
 ): Promise<string> {
   const { HOST: host, PORT: port, PUBLIC_URL } = services.settings;
-  const address = await server.listen({ host, port });
+  const address = await server.listen({ host, port, backlog: BACKLOG });
   services.publicUrl = PUBLIC_URL ?? address;
   return address;
 }

@@ -6,6 +6,11 @@ import { runBatch } from './Batch';
 import type { Engine } from './poolEngine';
 import { Queries, type Session } from './Queries';
 
+/** Decides when a session's next use of a connection may run, or refuses it. */
+export type InTurn = <T>(work: () => Promise<T>) => Promise<T>;
+
+const atOnce: InTurn = (work) => work();
+
 export class Database {
   /** The owner of the tables, past every policy: for sign-in, jobs and seeds. */
   readonly system: Session;
@@ -15,7 +20,16 @@ export class Database {
     private readonly engine: Engine,
     private readonly timeZone: string,
   ) {
-    this.system = this.session([]);
+    this.system = this.asOwner(atOnce);
+  }
+
+  /** How many queries can run at the same time. */
+  get connections(): number {
+    return this.engine.pool.options.max;
+  }
+
+  asOwner(inTurn: InTurn): Session {
+    return this.session([], inTurn);
   }
 
   /**
@@ -25,10 +39,12 @@ export class Database {
   asCaller(
     tokenHash: string | null,
     access: Access,
+    inTurn = atOnce,
     onAdmitted?: () => void,
   ): Session {
     return this.session(
       [sql`select app.enter(${tokenHash}, ${access})`],
+      inTurn,
       onAdmitted,
     );
   }
@@ -61,16 +77,22 @@ export class Database {
     this.configured.add(client);
   }
 
-  private session(opening: Sql[], onOpened?: () => void): Session {
+  private session(
+    opening: Sql[],
+    inTurn: InTurn,
+    onOpened?: () => void,
+  ): Session {
+    const connected: Database['withConnection'] = (work) =>
+      inTurn(() => this.withConnection(work));
     const queries = new Queries(async (statements) => {
-      const results = await this.withConnection((client) =>
+      const results = await connected((client) =>
         runBatch(client, [...opening, ...statements]),
       );
       onOpened?.();
       return results.slice(opening.length);
     });
     const transaction: Session['transaction'] = (work) =>
-      this.withConnection(async (client) => {
+      connected(async (client) => {
         try {
           await runBatch(client, [sql`begin`, ...opening]);
           onOpened?.();

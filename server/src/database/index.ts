@@ -1,5 +1,5 @@
 export { default as sql, empty, join, raw, Sql } from 'sql-template-tag';
-export { Database } from './Database';
+export { Database, type InTurn } from './Database';
 export { openEngine } from './engine';
 export type { Engine } from './poolEngine';
 export { insertValues, setColumns } from './columns';

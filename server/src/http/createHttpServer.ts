@@ -4,6 +4,8 @@ import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 import type { Services } from '../services';
 import { BusyError, notFound } from '../errors/ApiError';
 import { mountRoute } from './mountRoute';
+import { cutIfStalled, STALL_MS } from './overload/cutIfStalled';
+import { DatabaseLine } from './overload/DatabaseLine';
 import type { Route } from './route';
 import { toApiError } from './toApiError';
 import { serveWebBuild } from './webBuild';
@@ -50,6 +52,7 @@ export function createHttpServer(
     trustProxy: settings.TRUST_PROXY,
     // Long enough for a photo on one bar of signal.
     requestTimeout: 30 * 60_000,
+    connectionTimeout: STALL_MS,
     return503OnClosing: false,
     routerOptions: { maxParamLength: 500 },
     frameworkErrors: (error, _request, reply) =>
@@ -59,8 +62,9 @@ export function createHttpServer(
   server.setNotFoundHandler((_request, reply) => refuse(notFound(), reply));
 
   const headers = defaultHeaders(services);
-  server.addHook('onRequest', (_request, reply, done) => {
+  server.addHook('onRequest', (request, reply, done) => {
     reply.headers(headers);
+    cutIfStalled(request.raw, reply.raw);
     done();
   });
   // The route's pattern, never its address: that may hold a search, a pass or tile numbers.
@@ -80,8 +84,9 @@ export function createHttpServer(
   );
   void server.register(multipart);
   void server.register(formbody);
+  const line = new DatabaseLine(services.database, server.server);
   void server.register(async (api) => {
-    routes.forEach((route) => mountRoute(api, services, route));
+    routes.forEach((route) => mountRoute(api, services, line, route));
   });
   void server.register(serveWebBuild);
   return server;

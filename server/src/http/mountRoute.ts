@@ -1,9 +1,11 @@
 import { Readable } from 'node:stream';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type * as z from 'zod';
+import type { InTurn } from '../database';
 import type { Services } from '../services';
 import { clientGone, invalidInput } from '../errors/ApiError';
 import { jsonReply } from './jsonReply';
+import type { DatabaseLine } from './overload/DatabaseLine';
 import { withUpload } from './readUpload';
 import type { Route, RouteContext, Upload } from './route';
 import { toApiError } from './toApiError';
@@ -41,16 +43,31 @@ function signalOf({ raw }: FastifyReply): AbortSignal {
   return controller.signal;
 }
 
+function placeInLine(
+  line: DatabaseLine,
+  services: Services,
+  request: FastifyRequest,
+  signal: AbortSignal,
+): InTurn {
+  return line.placeFor({
+    tokenHash: () => tokenHashOf(request, services),
+    writes: !['GET', 'HEAD'].includes(request.method),
+    signal,
+  });
+}
+
 async function answer(
   route: Route,
   services: Services,
+  line: DatabaseLine,
   request: FastifyRequest,
   reply: FastifyReply,
 ): Promise<unknown> {
   const signal = signalOf(reply);
+  const inTurn = placeInLine(line, services, request, signal);
   let admitted = route.access === 'anyone';
   const tokenHash = admitted ? null : tokenHashOf(request, services);
-  const db = services.database.asCaller(tokenHash, route.access, () => {
+  const db = services.database.asCaller(tokenHash, route.access, inTurn, () => {
     admitted = true;
   });
   const admit = async (): Promise<void> => {
@@ -60,6 +77,7 @@ async function answer(
   const handle = (body: unknown, file?: Upload): unknown => {
     const context: RouteContext = {
       db,
+      system: services.database.asOwner(inTurn),
       params: parse(route.params, request.params),
       query: parse(route.query, request.query),
       body: parse(route.body, body ?? {}),
@@ -102,6 +120,7 @@ async function answer(
 export function mountRoute(
   server: FastifyInstance,
   services: Services,
+  line: DatabaseLine,
   route: Route,
 ): void {
   server.route({
@@ -111,13 +130,14 @@ export function mountRoute(
     config: { route },
     // Before a large body is read, so that a stranger cannot make the server parse one.
     onRequest: route.bodyLimit
-      ? async (request) => {
+      ? async (request, reply) => {
+          const inTurn = placeInLine(line, services, request, signalOf(reply));
           await services.database
-            .asCaller(tokenHashOf(request, services), route.access)
+            .asCaller(tokenHashOf(request, services), route.access, inTurn)
             .batch([]);
         }
       : [],
-    handler: (request, reply) => answer(route, services, request, reply),
+    handler: (request, reply) => answer(route, services, line, request, reply),
   });
 }
 

@@ -26,6 +26,8 @@ export interface RouteContext<
 > {
   /** Runs as the caller, under row-level security. On an `anyone` route, always as a guest. */
   db: Session;
+  /** Past every policy. Unlike `services.database.system`, it waits for the request's turn. */
+  system: Session;
   params: Params;
   query: Query;
   /** The JSON body. Of an upload, the JSON in its part `record`, or else its text fields. */

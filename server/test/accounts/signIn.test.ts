@@ -117,6 +117,26 @@ describe('limits', () => {
     }
   });
 
+  test('a refused request writes nothing', async () => {
+    const email = newEmail();
+    for (let n = 1; n <= 5; n += 1) await ask(server, email, '192.0.2.30');
+    await ask(server, newEmail(), '192.0.2.31');
+    await server.system.rows(sql`update rate_limits set uses = 300
+      where key = ${server.services.keyedHash('network-codes', '192.0.2.31')}`);
+    const rowVersions = () =>
+      server.system.rows(
+        sql`select key, xmin::text, xmax::text from rate_limits order by key`,
+      );
+    const before = await rowVersions();
+    const refused = [
+      await ask(server, email, '192.0.2.30'),
+      await ask(server, email, '192.0.2.32'),
+      await ask(server, newEmail(), '192.0.2.31'),
+    ];
+    expect(refused.map(({ status }) => status)).toEqual([429, 429, 429]);
+    expect(await rowVersions()).toEqual(before);
+  });
+
   test('a network is an IPv6 /64', async () => {
     await ask(server, newEmail(), '2001:db8:0:1::1');
     await server.system.rows(sql`update rate_limits set uses = 300

@@ -85,6 +85,7 @@ export async function startTestServer(
     url,
     environment,
     services,
+    http: http.server,
     /** Past every policy. */
     system: services.database.system,
     mail,

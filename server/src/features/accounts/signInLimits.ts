@@ -1,5 +1,5 @@
-import { sql } from '../../database';
-import { ApiError } from '../../http';
+import { type Queries, sql } from '../../database';
+import { ApiError, type RouteContext } from '../../http';
 import type { Services } from '../../services';
 
 interface Limit {
@@ -24,53 +24,77 @@ const TRIES_PER_NETWORK: Limit = {
   minutes: 15,
 };
 
-/** Counted in the database, so that the limit holds across servers. */
-async function spend(
-  services: Services,
-  limit: Limit,
-  subject: string,
-): Promise<void> {
-  const { uses, seconds } = await services.database.system.one<{
-    uses: number;
-    seconds: number;
-  }>(sql`
-    insert into rate_limits as counted (key, uses, resets_at)
-    values (${services.keyedHash(limit.name, subject)}, 1, now() + make_interval(mins => ${limit.minutes}))
-    on conflict (key) do update set
-      uses = case when counted.resets_at < now() then 1 else counted.uses + 1 end,
-      resets_at = case when counted.resets_at < now() then excluded.resets_at else counted.resets_at end
-    returning uses, ceil(extract(epoch from resets_at - now())) as seconds`);
-  if (uses <= limit.uses) return;
+type Asker = Pick<RouteContext, 'services' | 'system' | 'request'>;
+type Counter = Limit & { key: string };
+
+function tooManyAttempts(seconds: number): ApiError {
   const message = `Too many sign-in attempts. Try again in ${Math.ceil(seconds / 60)} min.`;
-  throw Object.assign(new ApiError(429, 'too_many_requests', message), {
+  return Object.assign(new ApiError(429, 'too_many_requests', message), {
     retryAfterSeconds: seconds,
   });
 }
 
+/** Only reads, so that whoever keeps asking past a limit costs no writes. */
+async function refuseIfUsedUp(db: Queries, counters: Counter[]): Promise<void> {
+  const { seconds } = await db.one<{ seconds: number | null }>(sql`
+    select ceil(extract(epoch from max(resets_at) - now())) as seconds
+    from rate_limits join unnest(${counters.map(({ key }) => key)}::text[],
+      ${counters.map(({ uses }) => uses)}::int[]) as limits (key, most) using (key)
+    where uses >= most and resets_at > now()`);
+  if (seconds) throw tooManyAttempts(seconds);
+}
+
+/** Counted in the database, so that the limits hold across servers. */
+async function spend(db: Queries, counters: Counter[]): Promise<void> {
+  await refuseIfUsedUp(db, counters);
+  for (const counter of counters) {
+    const { uses, seconds } = await db.one<{
+      uses: number;
+      seconds: number;
+    }>(sql`
+      insert into rate_limits as counted (key, uses, resets_at)
+      values (${counter.key}, 1, now() + make_interval(mins => ${counter.minutes}))
+      on conflict (key) do update set
+        uses = case when counted.resets_at < now() then 1 else counted.uses + 1 end,
+        resets_at = case when counted.resets_at < now() then excluded.resets_at else counted.resets_at end
+      returning uses, ceil(extract(epoch from resets_at - now())) as seconds`);
+    if (uses > counter.uses) throw tooManyAttempts(seconds);
+  }
+}
+
+function counterOf(
+  { keyedHash }: Services,
+  limit: Limit,
+  subject: string,
+): Counter {
+  return { ...limit, key: keyedHash(limit.name, subject) };
+}
+
 /** One IPv6 customer holds a whole /64. */
-async function networkOf({ database }: Services, ip: string): Promise<string> {
-  const address = ip.replace(/^::ffff:(?=.*\.)|%.*$/g, '');
+async function networkOf({ system, request }: Asker): Promise<string> {
+  const address = request.ip.replace(/^::ffff:(?=.*\.)|%.*$/g, '');
   if (!address.includes(':')) return address;
-  const { network } = await database.system.one<{ network: string }>(
+  const { network } = await system.one<{ network: string }>(
     sql`select network(set_masklen(${address}::inet, 64))`,
   );
   return network;
 }
 
 export async function limitCodeRequests(
-  services: Services,
+  asker: Asker,
   email: string,
-  ip: string,
 ): Promise<void> {
-  await spend(services, CODES_PER_NETWORK, await networkOf(services, ip));
-  for (const limit of PER_ADDRESS) await spend(services, limit, email);
+  const { services, system } = asker;
+  await spend(system, [
+    counterOf(services, CODES_PER_NETWORK, await networkOf(asker)),
+    ...PER_ADDRESS.map((limit) => counterOf(services, limit, email)),
+  ]);
 }
 
-export async function limitCodeTries(
-  services: Services,
-  ip: string,
-): Promise<void> {
-  await spend(services, TRIES_PER_NETWORK, await networkOf(services, ip));
+export async function limitCodeTries(asker: Asker): Promise<void> {
+  await spend(asker.system, [
+    counterOf(asker.services, TRIES_PER_NETWORK, await networkOf(asker)),
+  ]);
 }
 
 function addressKeys({ keyedHash }: Services, email: string): string[] {

@@ -22,9 +22,13 @@ export const signInRoutes = [
     summary: 'Send a sign-in code by e-mail',
     body: codeRequestSchema,
     response: codeSentSchema,
-    async handler({ body: { email }, services, request }) {
+    async handler(context) {
+      const {
+        body: { email },
+        services,
+      } = context;
       const real = services.settings.mode === 'serve';
-      if (real) await limitCodeRequests(services, email, request.ip);
+      if (real) await limitCodeRequests(context, email);
       const code = await issueCode(services, email).catch(
         async (error: unknown) => {
           await refundCodeRequest(services, email);
@@ -41,9 +45,12 @@ export const signInRoutes = [
     summary: 'Exchange a sign-in code for a token',
     body: codeAnswerSchema,
     response: sessionSchema,
-    async handler({ body: { email, code }, services, request }) {
-      if (services.settings.mode === 'serve')
-        await limitCodeTries(services, request.ip);
+    async handler(context) {
+      const {
+        body: { email, code },
+        services,
+      } = context;
+      if (services.settings.mode === 'serve') await limitCodeTries(context);
       await redeemCode(services, email, code);
       return openSession(services, email);
     },

@@ -10,6 +10,7 @@ import {
   type PassKey,
 } from '@hunting/core/offers';
 import { sql, type Queries, type Sql } from '../../database';
+import type { RouteContext } from '../../http';
 import type { Services } from '../../services';
 import type { Scan, Verdict } from './passPage';
 import { offerStage } from './queries';
@@ -102,25 +103,25 @@ async function judge(db: Queries, claim: PassClaim): Promise<Scan> {
   };
 }
 
+type Scanner = Pick<RouteContext, 'services' | 'system'>;
+
 /** A shop has no account: the pass's signature is what lets this read past the policies. */
 export async function checkPass(
-  services: Services,
+  { services, system }: Scanner,
   token: string,
 ): Promise<Scan> {
   const claim = provedClaim(services, token);
-  return claim
-    ? judge(services.database.system, claim)
-    : { verdict: 'not_genuine' };
+  return claim ? judge(system, claim) : { verdict: 'not_genuine' };
 }
 
 export async function recordUse(
-  services: Services,
+  { services, system }: Scanner,
   token: string,
   useId: string = randomUUID(),
 ): Promise<Scan> {
   const claim = provedClaim(services, token);
   if (!claim) return { verdict: 'not_genuine' };
-  return services.database.system.transaction(async (tx) => {
+  return system.transaction(async (tx) => {
     // One scan of a member at a time, on any number of servers.
     await tx.rows(
       sql`select from profiles where id = ${claim.profileId} for no key update`,

@@ -24,8 +24,7 @@ export const shopRoutes = [
     method: 'GET',
     summary: 'The page that tells a shop whether a pass is valid',
     async handler(context) {
-      const { services, params } = context;
-      return show(context, await checkPass(services, params.token));
+      return show(context, await checkPass(context, context.params.token));
     },
   }),
   route({
@@ -34,11 +33,8 @@ export const shopRoutes = [
     summary: 'Record a use of a valid pass, and answer with the page',
     body: z.object({ use_id: idSchema.optional() }),
     async handler(context) {
-      const { services, params, body } = context;
-      return show(
-        context,
-        await recordUse(services, params.token, body.use_id),
-      );
+      const { params, body } = context;
+      return show(context, await recordUse(context, params.token, body.use_id));
     },
   }),
 ];
