@@ -22,8 +22,11 @@ export type TextSource = Pick<
 type Place = { document: TextSource; page: number; exact: boolean };
 type Loaded = Awaited<ReturnType<typeof readTextFile>>;
 
-/** Lets typing, or other requests, through once a step has run long enough. */
-function pacer(): () => Promise<void> {
+/** Awaited often during long work, to let other work through. Rejecting ends the work. */
+type Breathe = () => Promise<void>;
+
+/** Lets typing through once a step has run long enough. */
+function typingPacer(): Breathe {
   let since = Date.now();
   return async () => {
     if (Date.now() - since < LONGEST_STEP_MS) return;
@@ -68,6 +71,7 @@ export class TextLibrary {
   /** `readFile` gives null for a file that has gone, which then has no hits. */
   constructor(
     private readonly readFile: (document: TextSource) => Promise<string | null>,
+    private readonly pacer: () => Breathe = typingPacer,
   ) {}
 
   async textOf(document: TextSource): Promise<DocumentText> {
@@ -94,10 +98,10 @@ export class TextLibrary {
     documents: readonly TextSource[],
     typed: string,
     cursor?: string,
+    breathe = this.pacer(),
   ): Promise<Page<DocumentHit>> {
     const query = parseQuery(typed);
     if (!query) return { items: [], next: null };
-    const breathe = pacer();
     const skipped = Math.max(0, Math.trunc(Number(cursor)) || 0);
     const end = skipped + HITS_PER_PAGE;
     const places = await this.find(documents, query, end + 1, breathe);
@@ -121,7 +125,7 @@ export class TextLibrary {
   async pagesWith(document: TextSource, typed: string): Promise<number[]> {
     const query = parseQuery(typed);
     if (!query) return [];
-    const places = await this.find([document], query, Infinity, pacer());
+    const places = await this.find([document], query, Infinity, this.pacer());
     return places.map(({ page }) => page).sort((a, b) => a - b);
   }
 
@@ -129,7 +133,7 @@ export class TextLibrary {
     documents: readonly TextSource[],
     query: Query,
     wanted: number,
-    breathe: () => Promise<void>,
+    breathe: Breathe,
   ): Promise<Place[]> {
     const places: Place[] = [];
     const stems = query.words.flatMap(runsIn);
@@ -140,7 +144,8 @@ export class TextLibrary {
       for (const document of candidates) {
         const index =
           this.indexes.get(document.text_sha256) ??
-          (await this.load(document, breathe)).index;
+          (await this.load(document)).index;
+        await breathe();
         if (!index.some((block) => mayHaveRuns(block.runs, stems))) continue;
         promising.push(document);
         for (const block of index) {
@@ -158,22 +163,20 @@ export class TextLibrary {
     return places;
   }
 
-  private load(document: TextSource, breathe = pacer()): Promise<Loaded> {
+  /** Searches share it, so it keeps a pace of its own and outlives the one that began it. */
+  private load(document: TextSource): Promise<Loaded> {
     const hash = document.text_sha256;
     const loading =
       this.loading.get(hash) ??
-      this.read(document, breathe).finally(() => this.loading.delete(hash));
+      this.read(document).finally(() => this.loading.delete(hash));
     this.loading.set(hash, loading);
     return loading;
   }
 
-  private async read(
-    document: TextSource,
-    breathe: () => Promise<void>,
-  ): Promise<Loaded> {
+  private async read(document: TextSource): Promise<Loaded> {
     const file = await this.readFile(document);
     if (file === null) return { text: { outline: [], pages: [] }, index: [] };
-    const loaded = await readTextFile(file, breathe);
+    const loaded = await readTextFile(file, this.pacer());
     this.indexes.set(document.text_sha256, loaded.index);
     let room = RECENT_TEXT_BYTES - document.text_size_bytes;
     for (const [hash, [, bytes]] of [...this.recent].reverse()) {

@@ -72,8 +72,8 @@ export const readerRoutes = [
     summary: 'Pages that have every word, those with the exact phrase first',
     query: documentSearchSchema,
     response: pageOf(documentHitSchema),
-    handler: ({ db, query, services }) =>
-      shelfOf(services).search(db, query.q, query.cursor),
+    handler: ({ db, query, services, signal }) =>
+      shelfOf(services).search(db, query, signal),
   }),
   route({
     method: 'GET',

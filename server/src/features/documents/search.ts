@@ -1,4 +1,3 @@
-import { text } from 'node:stream/consumers';
 import type { Page } from '@hunting/core/api';
 import {
   inLibraryOrder,
@@ -8,28 +7,26 @@ import {
 } from '@hunting/core/documents';
 import { type Queries, sql } from '../../database';
 import type { Services } from '../../services';
+import { shortSteps } from '../../shortSteps';
 import { allDocuments } from './queries';
+import { textFileReader } from './textFileReader';
 
 /** One server's view of the library. The database says when another server has changed it. */
 class Shelf {
   private listed?: { state: string; documents: LibraryDocument[] };
   private readonly library: TextLibrary;
 
-  constructor({ database, files }: Services) {
-    this.library = new TextLibrary(async ({ id, text_sha256 }) => {
-      const row = await database.system.maybe<{ text_key: string }>(
-        sql`select text_key from documents where id = ${id} and text_sha256 = ${text_sha256}`,
-      );
-      return row ? text(await files.read(row.text_key)) : null;
-    });
+  constructor(services: Services) {
+    this.library = new TextLibrary(textFileReader(services), shortSteps);
   }
 
   async search(
     db: Queries,
-    typed: string,
-    cursor?: string,
+    { q, cursor }: { q: string; cursor?: string },
+    signal: AbortSignal,
   ): Promise<Page<DocumentHit>> {
-    return this.library.search(await this.documents(db), typed, cursor);
+    const documents = await this.documents(db);
+    return this.library.search(documents, q, cursor, shortSteps(signal));
   }
 
   /** The last first, so that the text of those that rank highest is what stays in memory. */

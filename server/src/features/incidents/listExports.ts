@@ -1,3 +1,4 @@
+import { setImmediate as nextLoopTurn } from 'node:timers/promises';
 import type { CsvFormat } from '@hunting/core/federation';
 import {
   type IncidentCategory,
@@ -7,7 +8,7 @@ import {
   type TriageFilter,
 } from '@hunting/core/incidents';
 import { type CsvColumns, csvFile, csvRows } from '../../csv';
-import { empty, type Queries, type Sql, sql } from '../../database';
+import { empty, type Queries, raw, type Sql, sql } from '../../database';
 import { matching } from './queries';
 
 /** Neither the reporter nor the internal notes: an exported list travels. */
@@ -30,7 +31,8 @@ interface CsvRow {
   created_locally: string;
 }
 
-const BATCH_ROWS = 1_000;
+/** About two milliseconds of work, which is what a request that arrives meanwhile waits. */
+const BATCH_ROWS = 50;
 
 /**
  * In batches, so that memory stays flat and other requests go on. Instants come as text, since
@@ -46,12 +48,14 @@ async function* batchesOf<Row>(
       select i.id, created_at::text as place, ${columns}
       from (
         select * from incidents where ${matching(filter)} ${rest}
-        order by created_at desc, id desc limit ${BATCH_ROWS}
+        order by created_at desc, id desc limit ${raw(String(BATCH_ROWS))}
       ) i left join grounds g on g.id = i.ground_id
       order by created_at desc, i.id desc`);
     const last = rows.at(-1);
     if (!last) return;
     yield rows;
+    // Requests that came during this batch get to the database before the next.
+    await nextLoopTurn();
     rest = sql`and (created_at, id) < (${last.place}, ${last.id})`;
   }
 }
