@@ -6,6 +6,7 @@ import { RawJson, type Route, route } from './http';
 import { createHttpServer } from './http/createHttpServer';
 import { openApiDocument } from './http/openApi';
 import type { Job } from './jobs';
+import { checkClockAtStart } from './jobs/clock';
 import type { Services } from './services';
 import { createFaultSwitch } from './standIn/faults';
 
@@ -42,6 +43,7 @@ export async function assembleServer(
   routes.push(openApiRoute(routes), ...(faults ? [faults.route] : []));
   const server = createHttpServer(services, routes);
   faults?.attach(server);
+  await checkClockAtStart(services);
   for (const feature of features) {
     const stop = await feature.start?.(services);
     if (stop) server.addHook('onClose', async () => stop());

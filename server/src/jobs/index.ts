@@ -5,6 +5,7 @@ import { removeReleasedFiles, removeUnusedFiles } from '../files/cleanUp';
 import { removeAbandonedSpools } from '../files/spool';
 import { deliverOutbox } from '../mail/outbox';
 import type { Services } from '../services';
+import { readClock } from './clock';
 
 export type Job = (services: Services) => Promise<unknown>;
 
@@ -30,6 +31,8 @@ export async function runNightlyJobs(
   services: Services,
   jobs: Record<string, Job>,
 ): Promise<void> {
+  // They expire and delete by age, which a wrong clock would make them do to everything.
+  if (!(await readClock(services)).believed) return;
   for (const [name, job] of Object.entries(jobs)) {
     await runOnceToday(services, name, job).catch((err: unknown) =>
       services.log.error({ err, job: name }, 'job failed'),

@@ -62,7 +62,7 @@ function standingOf({ profileId, offerId }: PassClaim): Sql {
       history.*
     from offers join sponsors on sponsors.id = sponsor_id,
       (select count(*) as uses, max(used_at) as last_used_at,
-          coalesce(max(used_at) > now() - make_interval(mins => ${MINUTES_BETWEEN_USES}), false) as just_used
+          coalesce(bool_or(abs(extract(epoch from now() - used_at)) < ${MINUTES_BETWEEN_USES * 60}), false) as just_used
         from offer_uses where profile_id = ${profileId} and offer_id = ${offerId}) history
     where offers.id = ${offerId}`;
 }

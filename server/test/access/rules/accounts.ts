@@ -18,6 +18,7 @@ export default defineRules({
     migrations: {},
     installation: {},
     job_runs: {},
+    clock: {},
     mail_outbox: {},
     rate_limits: {},
     released_files: {},
