@@ -1,17 +1,19 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { createGzip } from 'node:zlib';
-import { join as joinSql, Queries, sql } from '../database';
+import { join as joinSql, Queries, raw, sql } from '../database';
 import { runBatch } from '../database/Batch';
 import { BACKUP_LOCK, keysInUse } from '../files/cleanUp';
 import { isMissingFile } from '../files/FileStore';
 import { writeDurably } from '../files/writeDurably';
-import { StartError } from '../StartError';
 import type { Stores } from '../stores';
 import { BACKUP_FORMAT, type Manifest, MANIFEST_NAME } from './manifest';
 import { dataTables, quoted, type Table, tableFileName } from './tables';
+
+const ROWS_PER_FETCH = 500;
+/** A longer row is fetched by itself, so that memory holds one such row at a time. */
+const SHORT_ROW_BYTES = 16 * 1024;
 
 async function copyTable(
   db: Queries,
@@ -19,23 +21,32 @@ async function copyTable(
   folder: string,
 ): Promise<number> {
   const values = joinSql(columns.map((column) => sql`${quoted(column)}::text`));
+  const everyLine = sql`select ctid, to_json(array[${values}])::text as line from ${quoted(name)}`;
   const cursor = quoted(`rows_of_${name}`);
+  // `offset 0` keeps the planner from building each line twice.
   await db.rows(sql`declare ${cursor} no scroll cursor for
-    select to_json(array[${values}])::text as line from ${quoted(name)}`);
+    select ctid::text, case when octet_length(line) <= ${SHORT_ROW_BYTES} then line end as line
+    from (${everyLine} offset 0) as lines`);
   let count = 0;
   async function* lines(): AsyncGenerator<string> {
     for (;;) {
-      const rows = await db.rows<{ line: string }>(
-        sql`fetch 500 from ${cursor}`,
+      const rows = await db.rows<{ ctid: string; line: string | null }>(
+        sql`fetch ${raw(String(ROWS_PER_FETCH))} from ${cursor}`,
       );
       if (rows.length === 0) return;
       count += rows.length;
-      yield rows.map(({ line }) => `${line}\n`).join('');
+      yield rows.map(({ line }) => (line ? `${line}\n` : '')).join('');
+      for (const { ctid } of rows.filter(({ line }) => !line)) {
+        const { line } = await db.one<{ line: string }>(
+          sql`${everyLine} where ctid = ${ctid}::tid`,
+        );
+        yield `${line}\n`;
+      }
     }
   }
   await writeDurably(
     join(folder, tableFileName(name)),
-    Readable.from(lines()).compose(createGzip()),
+    Readable.from(lines(), { objectMode: false }).compose(createGzip()),
   );
   return count;
 }
@@ -97,11 +108,6 @@ export async function makeBackup(
   secret: string,
   folder: string,
 ): Promise<Manifest> {
-  if (existsSync(folder) && readdirSync(folder).length > 0) {
-    throw new StartError(
-      `${folder} is not empty. Name a new folder for the backup.`,
-    );
-  }
   const manifest = await stores.database.withConnection(async (client) => {
     const db = new Queries((statements) => runBatch(client, statements));
     // Before the snapshot, so that no file that it names can be removed while it is copied.

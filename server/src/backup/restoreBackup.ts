@@ -1,11 +1,17 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
+import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
 import { MEGABYTE } from '@hunting/core/limits';
-import { join as joinSql, migrate, type Queries, raw, sql } from '../database';
+import {
+  join as joinSql,
+  migrate,
+  type Queries,
+  raw,
+  type Sql,
+  sql,
+} from '../database';
 import { StartError } from '../StartError';
 import { isInstalled, refuseOthersFiles, type Stores } from '../stores';
 import type { Manifest } from './manifest';
@@ -19,6 +25,20 @@ function damaged(what: string): StartError {
   );
 }
 
+/** Not `readline`, which from Node.js 24 also ends a line at U+2028 and U+2029 inside a text. */
+async function* linesOf(path: string): AsyncGenerator<string> {
+  const text = createReadStream(path)
+    .compose(createGunzip())
+    .setEncoding('utf8');
+  let unfinished = '';
+  for await (const chunk of text as AsyncIterable<string>) {
+    const lines = chunk.split('\n');
+    lines[0] = unfinished + lines[0];
+    unfinished = lines.pop() ?? '';
+    yield* lines;
+  }
+}
+
 async function* rowBatches(
   folder: string,
   table: string,
@@ -27,8 +47,7 @@ async function* rowBatches(
   let batch: string[] = [];
   let bytes = 0;
   try {
-    const input = createReadStream(join(folder, name)).compose(createGunzip());
-    for await (const line of createInterface({ input })) {
+    for await (const line of linesOf(join(folder, name))) {
       batch.push(line);
       bytes += line.length;
       if (bytes < BYTES_PER_INSERT) continue;
@@ -63,6 +82,19 @@ async function loadTable(
   if (count !== stored.rows) throw damaged(tableFileName(table.name));
 }
 
+/**
+ * Nothing records which references were issued after the backup, by its server or by an earlier
+ * restore. But they are issued far slower than one a second, so a count of seconds is ahead of them
+ * all. The second count serves where a wrong clock has put the backup ahead of the first.
+ */
+function skipUsedReferences({ made_at }: Manifest): Sql {
+  return sql`
+    select setval('incidents_number_seq', ceil(greatest(
+      extract(epoch from now() - '2027-01-01 00:00Z'),
+      last_value + abs(extract(epoch from now() - ${made_at}::timestamptz))))::bigint)
+    from incidents_number_seq`;
+}
+
 /** Triggers would repeat their effects, and tables may refer to each other, so both wait. */
 async function loadTables(
   db: Queries,
@@ -87,7 +119,14 @@ async function loadTables(
     ...Object.entries(manifest.sequences).map(
       ([name, value]) => sql`select setval(${name}, ${value})`,
     ),
+    skipUsedReferences(manifest),
   ]);
+}
+
+async function hashOf(path: string): Promise<string> {
+  const hash = createHash('sha256');
+  await pipeline(createReadStream(path), hash);
+  return hash.digest('hex');
 }
 
 export async function refuseUnlessEmpty(stores: Stores): Promise<void> {
@@ -107,16 +146,10 @@ export async function restoreBackup(
 ): Promise<void> {
   try {
     for (const [key, sha256] of Object.entries(manifest.files)) {
-      const bytes = await readFile(join(folder, 'files', key)).catch(
-        () => undefined,
-      );
-      if (
-        !bytes ||
-        createHash('sha256').update(bytes).digest('hex') !== sha256
-      ) {
-        throw damaged(`files/${key}`);
-      }
-      await files.put(key, bytes);
+      const path = join(folder, 'files', key);
+      const found = await hashOf(path).catch(() => undefined);
+      if (found !== sha256) throw damaged(`files/${key}`);
+      await files.put(key, { path });
     }
     await migrate(database, manifest.migrations);
     await database.system.transaction((tx) => loadTables(tx, folder, manifest));

@@ -1,9 +1,10 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { makeBackup } from '../backup/makeBackup';
 import { type Manifest, readManifest } from '../backup/manifest';
 import { refuseUnlessEmpty, restoreBackup } from '../backup/restoreBackup';
+import { withSource } from '../backup/withSource';
 import { readSecret, secretPath } from '../dataFolder';
 import { writeDurably } from '../files/writeDurably';
 import { checkSecret, keyedHashWith } from '../secret';
@@ -26,27 +27,21 @@ export async function backup(
   { demo = false } = {},
 ): Promise<void> {
   const settings = readSettings(demo ? 'demo' : 'serve', process.env);
-  if (
-    !settings.DATABASE_URL &&
-    !existsSync(join(settings.DATA_DIR, 'database'))
-  ) {
+  if (existsSync(folder) && readdirSync(folder).length > 0) {
     throw new StartError(
-      `DATA_DIR: there is no database in ${settings.DATA_DIR}. Give backup the settings that the server has.`,
+      `${folder} is not empty. Name a new folder for the backup.`,
     );
   }
-  const stores = await openStores(settings);
-  try {
+  const manifest = await withSource(settings, folder, async (stores) => {
     const secret = await readSecret(settings);
     await checkSecret(stores.database, keyedHashWith(secret));
-    const manifest = await makeBackup(stores, secret, folder);
-    printSummary('Backed up', manifest);
-    if (manifest.missing_files.length > 0) {
-      throw new StartError(
-        `The backup can be restored, but these files were missing from the store:\n${manifest.missing_files.join('\n')}`,
-      );
-    }
-  } finally {
-    await stores.close();
+    return makeBackup(stores, secret, folder);
+  });
+  printSummary('Backed up', manifest);
+  if (manifest.missing_files.length > 0) {
+    throw new StartError(
+      `The backup can be restored, but these files were missing from the store:\n${manifest.missing_files.join('\n')}`,
+    );
   }
 }
 

@@ -1,3 +1,4 @@
+import { isBackupRunning } from '../backup/backupLock';
 import { join, raw, sql, type Queries } from '../database';
 import type { Services } from '../services';
 
@@ -10,12 +11,14 @@ export const BACKUP_LOCK = raw('1, 3');
 export async function removeReleasedFiles({
   database: { system },
   files,
+  settings,
 }: Services): Promise<void> {
   const released = await system.rows<{ key: string }>(
     // A running backup holds this lock, since it may still need the files.
     sql`select key from released_files where (select pg_try_advisory_xact_lock_shared(${BACKUP_LOCK}))`,
   );
-  if (released.length === 0) return;
+  // Asked second: a backup that starts any later cannot name these files.
+  if (released.length === 0 || isBackupRunning(settings)) return;
   for (const { key } of released) await files.remove(key);
   await system.rows(
     sql`delete from released_files where key = any(${released.map(({ key }) => key)})`,

@@ -1,5 +1,6 @@
 import { Cron } from 'croner';
 import { sql } from '../database';
+import { checkpointEmbedded } from '../database/checkpoint';
 import { tidyEmbeddedTables } from '../database/tidyTables';
 import { removeReleasedFiles, removeUnusedFiles } from '../files/cleanUp';
 import { removeAbandonedSpools } from '../files/spool';
@@ -66,6 +67,7 @@ export function startJobs(
     repeat('*/2 * * * * *', 'deliverOutbox', deliverOutbox),
     repeat('*/10 * * * * *', 'removeReleasedFiles', removeReleasedFiles),
     repeat('*/30 * * * * *', 'tidyEmbeddedTables', tidyEmbeddedTables),
+    repeat('*/10 * * * * *', 'checkpointEmbedded', checkpointEmbedded),
   ];
   return async () => {
     crons.forEach((cron) => cron.stop());

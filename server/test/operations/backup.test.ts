@@ -78,7 +78,7 @@ beforeAll(async () => {
   await seedDemo(services);
   session = await openSession(services, demoAccounts.member.email);
   await services.database.system.rows(
-    sql`update profiles set rejection_reason = ${'Tab\t"quote" \\N\nnew line\u2028 ñ 🦌'} where role = 'staff'`,
+    sql`update profiles set rejection_reason = ${'Tab\t"quote" \\N\nnew line\r\u2028\u2029\u0085 ñ 🦌'} where role = 'staff'`,
   );
   original = await contentsOf(services);
   await services.close();
@@ -104,6 +104,35 @@ test('a restore holds every row and file, and the old tokens still work', async 
   await expect(runCommand(['restore', backupFolder], target)).rejects.toThrow(
     'never overwrites',
   );
+});
+
+test('no reference is issued twice, even when one backup is restored twice', async () => {
+  const numbersIssuedBy = async (settings) => {
+    const server = await startServerProcess(['serve'], settings);
+    const member = accountOf(server.url, session);
+    const numbers = [];
+    for (const description of ['A fallen tree.', 'An open gate.']) {
+      const { reference } = await member.post('/incidents', {
+        category: 'other',
+        description,
+        lat: 42.8,
+        lon: -1.45,
+      });
+      numbers.push(Number(reference.replace('INC-', '')));
+    }
+    await server.stop();
+    return numbers;
+  };
+  const DATA_DIR = mkdtempSync(join(scratch, 'lost-'));
+  cpSync(source.DATA_DIR, DATA_DIR, { recursive: true });
+  const issued = await numbersIssuedBy({ DATA_DIR });
+  for (let restore = 0; restore < 2; restore += 1) {
+    const target = await newTarget();
+    await runCommand(['restore', backupFolder], target);
+    const numbers = await numbersIssuedBy(target);
+    expect(numbers[0]).toBeGreaterThan(issued.at(-1));
+    issued.push(...numbers);
+  }
 });
 
 test('a damaged backup is refused, and a good one then restores to the same place', async () => {
