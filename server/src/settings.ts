@@ -1,8 +1,11 @@
 import { emailSchema } from '@hunting/core/accounts';
 import { isTimeZone } from '@hunting/core/dates';
-import { isSupportedCountry } from 'libphonenumber-js';
+import libphonenumber from 'google-libphonenumber';
 import * as z from 'zod';
 import { StartError } from './StartError';
+
+const countries: string[] =
+  libphonenumber.PhoneNumberUtil.getInstance().getSupportedRegions();
 
 export type Mode = 'serve' | 'demo' | 'stand-in';
 
@@ -77,7 +80,10 @@ const settingsSchema = z.object({
   FEDERATION_COUNTRY: z
     .string()
     .toUpperCase()
-    .refine(isSupportedCountry, 'must be a two-letter country code such as ES')
+    .refine(
+      (code) => countries.includes(code),
+      'must be a two-letter country code such as ES',
+    )
     .default('ES'),
   BASEMAP_FILE: z.string().optional(),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).optional(),

@@ -47,8 +47,22 @@ it.each([
 });
 
 it.each([
+  ['999', 'GB', '999'],
+  ['15', 'FR', '15'],
+  ['000', 'AU', '000'],
+  ['712 345', 'AD', '+376712345'],
+  ['062', 'GB', undefined],
+])('reads %s by the plan of %s', (typed, country, dialled) => {
+  expect(readPhoneNumber(typed, country).phone_e164).toBe(dialled);
+});
+
+it.each([
   ['ask at the office', /whole phone number/],
   ['999 00 00', /whole phone number/],
+  ['948 12 3', /whole phone number/],
+  ['12', /whole phone number/],
+  ['999', /whole phone number/],
+  ['999 00 0 abc', /whole phone number/],
   ['+34 112', /whole phone number/],
   ['999000001 / 999000002', /one whole/],
   ['999000001 or 999000002', /one whole/],

@@ -1,8 +1,4 @@
-import {
-  getCountryCallingCode,
-  isSupportedCountry,
-  parsePhoneNumberFromString,
-} from 'libphonenumber-js';
+import libphonenumber from 'google-libphonenumber';
 import { invalidInput } from '../../errors/ApiError';
 import type { Services } from '../../services';
 
@@ -11,8 +7,27 @@ export interface PhoneNumber {
   phone_display: string;
 }
 
+const { PhoneNumberFormat, PhoneNumberUtil, ShortNumberInfo } = libphonenumber;
+const plans = PhoneNumberUtil.getInstance();
+
 /** Such as 112, 062 or 116111: they work only at home, and have no E.164 form. */
 const SHORT_NUMBER = /^\d{2,6}$/;
+
+const NOT_WHOLE = {
+  problem:
+    'Enter one whole phone number. Start a foreign one with + and its country code',
+};
+
+function parse(
+  text: string,
+  country: string,
+): libphonenumber.PhoneNumber | null {
+  try {
+    return plans.parse(text, country);
+  } catch {
+    return null;
+  }
+}
 
 /** Reads a number as people write it, or says why it cannot be dialled. */
 export function readPhoneNumber(
@@ -23,31 +38,40 @@ export function readPhoneNumber(
   const text = typed
     .replace(/\p{Cf}/gu, '')
     .replace(/\s+/g, ' ')
+    .replace(/^[^\d+]+/, '')
     .trim();
-  const digits = text.replace(/[ .()-]/g, '');
-  if (SHORT_NUMBER.test(digits))
-    return { phone_e164: digits, phone_display: digits };
+  const number = parse(text, country);
+  if (!number) return NOT_WHOLE;
+  if (number.hasExtension())
+    return { problem: 'Put the extension in the notes' };
+  // The library would drop letters, or dial them as digits.
+  if (/\p{L}/u.test(text)) return NOT_WHOLE;
 
-  const defaultCountry = isSupportedCountry(country) ? country : undefined;
-  const number = parsePhoneNumberFromString(text.replace(/^[^\d+]+/, ''), {
-    defaultCountry,
-    extract: false,
-  });
-  if (!number?.isPossible()) {
-    return {
-      problem:
-        'Enter one whole phone number. Start a foreign one with + and its country code',
-    };
+  const digits = text.replace(/[ .()-]/g, '');
+  if (SHORT_NUMBER.test(digits)) {
+    if (
+      ShortNumberInfo.getInstance().isValidShortNumberForRegion(
+        number,
+        country as libphonenumber.RegionCode,
+      )
+    )
+      return { phone_e164: digits, phone_display: digits };
+    // In a small country a whole number is this short.
+    if (!plans.isValidNumber(number)) return NOT_WHOLE;
   }
-  if (number.ext) return { problem: 'Put the extension in the notes' };
+  if (
+    plans.isPossibleNumberWithReason(number) !==
+    PhoneNumberUtil.ValidationResult.IS_POSSIBLE
+  )
+    return NOT_WHOLE;
   const atHome =
-    defaultCountry &&
-    number.countryCallingCode === getCountryCallingCode(defaultCountry);
+    number.getCountryCode() === plans.getCountryCodeForRegion(country);
   return {
-    phone_e164: number.number,
-    phone_display: atHome
-      ? number.formatNational()
-      : number.formatInternational(),
+    phone_e164: plans.format(number, PhoneNumberFormat.E164),
+    phone_display: plans.format(
+      number,
+      atHome ? PhoneNumberFormat.NATIONAL : PhoneNumberFormat.INTERNATIONAL,
+    ),
   };
 }
 
