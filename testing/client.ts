@@ -98,6 +98,11 @@ export function multipart(
   return form;
 }
 
+/** A staff record's fields and its file, as one save. */
+export function withFile(record: object, file: TestFile): FormData {
+  return multipart({ record: JSON.stringify(record) }, file);
+}
+
 export type Account = Client & { token: string; profile: Profile };
 
 export function accountOf(

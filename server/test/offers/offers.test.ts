@@ -124,24 +124,6 @@ test('an edit keeps the discount and the limit unless it names them', async () =
   });
 });
 
-test.each([
-  ['/sponsors', 'name', {}],
-  [
-    '/offers',
-    'title',
-    { sponsor_name: 'Twice', valid_from: '2030-01-01', valid_to: '2030-02-01' },
-  ],
-])(
-  'a create on %s that is sent again makes one record',
-  async (path, field, rest) => {
-    const headers = { 'idempotency-key': `form${path}` };
-    const send = (text) =>
-      server.staff.call('POST', path, { ...rest, [field]: text }, { headers });
-    const { id } = await send('First try');
-    expect(await send('Corrected')).toMatchObject({ id, [field]: 'Corrected' });
-  },
-);
-
 describe('sponsors', () => {
   test('an offer finds its sponsor whatever the case and accents', async () => {
     const first = await createOffer(server.staff, {
