@@ -136,7 +136,7 @@ test('staff create a competition, follow its list and export it', async ({
     Modality: 'Trap',
     Venue: 'South range',
     Capacity: '2',
-    Categories: 'Sénior, Junior\n',
+    Categories: 'Sénior\nJunior\n',
   };
   for (const [name, text] of Object.entries(typed))
     await field(page, name).fill(text);

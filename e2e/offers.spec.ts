@@ -256,14 +256,14 @@ test('staff add a sponsor and an offer, preview it, withdraw it and duplicate it
   await field(page, 'Website').fill('javascript:alert(1)');
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    button(page, 'Choose logo').click(),
+    button(page, 'Choose a picture').click(),
   ]);
   await chooser.setFiles({
     name: 'logo.png',
     mimeType: 'image/png',
     buffer: await drawLogo({ emblem: 'peaks', ground: 'teal', ink: 'white' }),
   });
-  await expect(button(page, 'Remove logo')).toBeVisible();
+  await expect(button(page, 'Remove picture')).toBeVisible();
   await button(page, 'Save').click();
   await expect(
     page.getByText('Enter a web address that starts with'),

@@ -80,7 +80,6 @@ export const documentInputSchema = z
     { path: ['in_force_to'], error: 'The last day is before the first' },
   );
 export type DocumentInput = z.infer<typeof documentInputSchema>;
-export type DocumentChange = Partial<DocumentInput>;
 
 export const documentVersionSchema = z.object({
   change_note: requiredText('What changed', CHANGE_NOTE_LIMIT),

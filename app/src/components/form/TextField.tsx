@@ -112,3 +112,35 @@ export function NumberField<Input extends FieldValues, Output>({
     />
   );
 }
+
+const linesIn = (typed: string): string[] =>
+  typed
+    .split('\n')
+    .map((line) => line.trim())
+    .filter(Boolean);
+
+/** Holds a list, typed with one item on each line. A comma is part of its item. */
+export function LinesField<Input extends FieldValues, Output>({
+  control,
+  name,
+  ...input
+}: Props<Input, Output>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  const held = (field.value as string[]).join('\n');
+  const [typed, setTyped] = useState(held);
+  // The fault of one item comes in a list, at its index.
+  const errors = [fieldState.error].flat();
+  return (
+    <LabelledInput
+      {...input}
+      multiline
+      value={linesIn(typed).join('\n') === held ? typed : held}
+      onChangeText={(text) => {
+        setTyped(text);
+        field.onChange(linesIn(text));
+      }}
+      onBlur={field.onBlur}
+      error={errors.find(Boolean)?.message}
+    />
+  );
+}

@@ -27,7 +27,7 @@ export const contacts = {
     phoneHint: 'As you would dial it. Start a foreign number with +.',
     notes: 'Notes (optional)',
     sort: 'Position in its group (optional)',
-    sortHint: 'Lower numbers come first.',
+    sortHint: '1 comes first. Contacts with no position come last.',
     saved: 'Contact saved',
     deleteTitle: 'Delete this contact?',
     deleteMessage: 'It leaves everyone’s directory.',

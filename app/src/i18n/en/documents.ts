@@ -162,9 +162,9 @@ export const documents = {
     replacesNothing: 'No other document',
     withdrawn: 'Withdrawn',
     withdrawnHint: 'It stays readable, marked as no longer to be relied on.',
-    publish: 'Publish',
-    uploading: 'Uploading',
-    reading: 'Reading the pages',
+    createLabel: 'Publish',
+    saved: 'Document saved',
+    deleted: 'Document deleted',
     scanSaved: 'This PDF is a scan, so its text cannot be searched.',
     deleteTitle: 'Delete this document?',
     deleteMessage:

@@ -16,6 +16,7 @@ import { notifications } from './notifications';
 import { offers } from './offers';
 import { photos } from './photos';
 import { queue } from './queue';
+import { staffRecords } from './staffRecords';
 
 export const en = {
   accounts,
@@ -36,4 +37,5 @@ export const en = {
   offers,
   photos,
   queue,
+  staffRecords,
 };

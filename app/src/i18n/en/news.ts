@@ -2,6 +2,7 @@ export const news = {
   title: 'News',
   menuDescription: 'From the federation and the sector',
   unread: 'Unread',
+  openImage: 'See the whole image',
   empty: 'No news yet',
   emptyHint: 'What the federation publishes appears here.',
   staff: {
@@ -15,11 +16,6 @@ export const news = {
     publishedAt: 'Published',
     publishedAtHint: 'Members see it, and are notified, from this time.',
     image: 'Image (optional)',
-    chooseImage: 'Choose an image',
-    removeImage: 'Remove image',
-    imageDenied:
-      'Allow access to your photos in the settings, or go on without an image.',
-    imageNotChosen: 'That image could not be opened.',
     saved: 'News saved',
     deleted: 'News deleted',
     deleteTitle: 'Delete this news item?',

@@ -2,18 +2,12 @@ import {
   competitionSchema,
   registrationSchema,
   type Competition,
-  type CompetitionInput,
   type Registration,
 } from '@hunting/core/competitions';
 import { newId } from '../../../helpers/ids';
 import { defineList, removeRow, saveRows } from '../../storage/cache';
-import {
-  repeatIfUnanswered,
-  request,
-  requestDone,
-  type Call,
-} from '../../transport/client';
-import { savingCall, type SaveTarget } from '../editableList';
+import { repeatIfUnanswered, request, type Call } from '../../transport/client';
+import type { StaffKind } from '../staffRecords';
 import { refreshPaths } from '../../storage/queryClient';
 
 export const competitionList = defineList({
@@ -32,6 +26,19 @@ export const registrationList = defineList({
 });
 
 export const STAFF_COMPETITIONS = '/staff/competitions';
+
+export const staffCompetitionList = defineList({
+  name: 'staff-competitions',
+  path: STAFF_COMPETITIONS,
+  item: competitionSchema,
+  access: 'staff',
+});
+
+export const staffCompetitions: StaffKind<Competition> = {
+  path: competitionList.path,
+  record: competitionSchema,
+  list: staffCompetitionList,
+};
 
 /** Also after a refusal or a lost reply, which mean that the phone's lists are behind. */
 function refreshLists(): void {
@@ -74,21 +81,4 @@ export function withdrawRegistration(id: string): Promise<Registration> {
     method: 'DELETE',
     path: `/staff/registrations/${id}`,
   }).finally(refreshLists);
-}
-
-export function saveCompetition(
-  target: SaveTarget,
-  body: CompetitionInput,
-): Promise<Competition> {
-  return request({
-    ...savingCall(competitionList.path, target),
-    body,
-    schema: competitionSchema,
-  }).finally(refreshLists);
-}
-
-export function deleteCompetition(id: string): Promise<void> {
-  return requestDone({ method: 'DELETE', path: `/competitions/${id}` }).finally(
-    refreshLists,
-  );
 }

@@ -1,5 +1,6 @@
-import { contactSchema } from '@hunting/core/contacts';
+import { contactSchema, type Contact } from '@hunting/core/contacts';
 import { defineList } from '../../storage/cache';
+import type { StaffKind } from '../staffRecords';
 
 export const contactsList = defineList({
   name: 'contacts',
@@ -7,3 +8,9 @@ export const contactsList = defineList({
   item: contactSchema,
   access: 'anyone',
 });
+
+export const staffContacts: StaffKind<Contact> = {
+  path: contactsList.path,
+  record: contactSchema,
+  list: contactsList,
+};

@@ -1,5 +1,6 @@
-import { eventSchema } from '@hunting/core/events';
+import { eventSchema, type CalendarEvent } from '@hunting/core/events';
 import { defineList } from '../../storage/cache';
+import type { StaffKind } from '../staffRecords';
 
 export const eventsList = defineList({
   name: 'events',
@@ -7,3 +8,9 @@ export const eventsList = defineList({
   item: eventSchema,
   access: 'anyone',
 });
+
+export const staffEvents: StaffKind<CalendarEvent> = {
+  path: eventsList.path,
+  record: eventSchema,
+  list: eventsList,
+};

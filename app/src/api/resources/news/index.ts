@@ -1,24 +1,17 @@
 import {
   newsItemSchema,
   newsReadSchema,
-  type NewsInput,
   type NewsItem,
 } from '@hunting/core/news';
 import { shrinkPhoto } from '../../../helpers/photos/photoPicker';
-import { changeCached, defineList, saveRows } from '../../storage/cache';
-import {
-  isRefusal,
-  request,
-  requestDone,
-  upload,
-} from '../../transport/client';
-import { deleteFromList, savingCall, type SaveTarget } from '../editableList';
+import { changeCached, defineList } from '../../storage/cache';
+import { isRefusal, requestDone } from '../../transport/client';
+import type { StaffKind } from '../staffRecords';
 import {
   readPreference,
   savePreference,
   type Preference,
 } from '../../storage/preferences';
-import { refreshPaths } from '../../storage/queryClient';
 
 const PATH = '/news';
 
@@ -42,6 +35,17 @@ export const staffNewsList = defineList({
   item: newsItemSchema,
   access: 'staff',
 });
+
+export const staffNews: StaffKind<NewsItem> = {
+  path: PATH,
+  record: newsItemSchema,
+  list: staffNewsList,
+  prepareFile: async ({ uri }) => ({
+    uri: await shrinkPhoto(uri),
+    name: 'image.jpg',
+    type: 'image/jpeg',
+  }),
+};
 
 /** Items read on this phone, of which the server has not heard yet. */
 export const UNSENT_READS: Preference<string[]> = {
@@ -74,40 +78,4 @@ export async function sendNewsReads(accountId: string): Promise<void> {
       accountId,
     );
   }
-}
-
-async function keep(answer: Promise<NewsItem>): Promise<NewsItem> {
-  const item = await answer;
-  await saveRows(staffNewsList, [item]);
-  void refreshPaths(PATH);
-  return item;
-}
-
-export function saveNews(
-  target: SaveTarget,
-  body: NewsInput,
-): Promise<NewsItem> {
-  return keep(
-    request({ ...savingCall(PATH, target), body, schema: newsItemSchema }),
-  );
-}
-
-/** Null removes the image. */
-export async function saveNewsImage(
-  id: string,
-  uri: string | null,
-): Promise<NewsItem> {
-  const call = { path: `${PATH}/${id}/image`, schema: newsItemSchema };
-  if (uri === null) return keep(request({ ...call, method: 'DELETE' }));
-  const file = {
-    uri: await shrinkPhoto(uri),
-    name: 'image.jpg',
-    type: 'image/jpeg',
-  };
-  return keep(upload({ ...call, file }));
-}
-
-export async function deleteNews(id: string): Promise<void> {
-  await deleteFromList({ ...staffNewsList, path: PATH }, id);
-  void refreshPaths(PATH);
 }

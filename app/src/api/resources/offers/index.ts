@@ -4,15 +4,12 @@ import {
   passKeySchema,
   sponsorSchema,
   staffOfferSchema,
-  type OfferInput,
   type Sponsor,
-  type SponsorInput,
   type StaffOffer,
 } from '@hunting/core/offers';
 import { defineList, defineRecord } from '../../storage/cache';
-import { request, requestDone, upload } from '../../transport/client';
-import { savingCall, type SaveTarget } from '../editableList';
-import { refreshPaths } from '../../storage/queryClient';
+import { request } from '../../transport/client';
+import { staffWrite, type StaffKind } from '../staffRecords';
 
 export const offerList = defineList({
   name: 'offers',
@@ -44,70 +41,24 @@ export const sponsorList = defineList({
 
 export const STAFF_OFFERS = '/staff/offers';
 
-async function refreshedAfter<Result>(write: Promise<Result>): Promise<Result> {
-  const result = await write;
-  void refreshPaths(offerList.path, STAFF_OFFERS, sponsorList.path);
-  return result;
-}
+export const staffOffers: StaffKind<StaffOffer> = {
+  path: offerList.path,
+  record: staffOfferSchema,
+};
 
-export function saveOffer(
-  target: SaveTarget,
-  body: OfferInput,
-): Promise<StaffOffer> {
-  return refreshedAfter(
-    request({
-      ...savingCall('/offers', target),
-      body,
-      schema: staffOfferSchema,
-    }),
-  );
-}
+/** A logo is sent as picked: shrinking it to a JPEG would turn a clear background black. */
+export const staffSponsors: StaffKind<Sponsor> = {
+  path: '/sponsors',
+  record: sponsorSchema,
+  list: sponsorList,
+};
 
 export function withdrawOffer(id: string): Promise<StaffOffer> {
-  return refreshedAfter(
+  return staffWrite(() =>
     request({
       method: 'POST',
       path: `/offers/${id}/withdraw`,
       schema: staffOfferSchema,
     }),
-  );
-}
-
-export function deleteOffer(id: string): Promise<void> {
-  return refreshedAfter(
-    requestDone({ method: 'DELETE', path: `/offers/${id}` }),
-  );
-}
-
-export function saveSponsor(
-  target: SaveTarget,
-  body: SponsorInput,
-): Promise<Sponsor> {
-  return refreshedAfter(
-    request({
-      ...savingCall('/sponsors', target),
-      body,
-      schema: sponsorSchema,
-    }),
-  );
-}
-
-/** The server decides what kind of picture it is. Null removes the logo. */
-export function saveLogo(id: string, uri: string | null): Promise<Sponsor> {
-  const call = { path: `/sponsors/${id}/logo`, schema: sponsorSchema };
-  return refreshedAfter(
-    uri === null
-      ? request({ ...call, method: 'DELETE' })
-      : upload({
-          ...call,
-          method: 'PUT',
-          file: { uri, name: 'logo', type: 'application/octet-stream' },
-        }),
-  );
-}
-
-export function deleteSponsor(id: string): Promise<void> {
-  return refreshedAfter(
-    requestDone({ method: 'DELETE', path: `/sponsors/${id}` }),
   );
 }

@@ -1,32 +1,83 @@
-import { competitionSchema } from '@hunting/core/competitions';
-import { useLayoutEffect, type ReactElement } from 'react';
-import { STAFF_COMPETITIONS } from '../../../api/resources/competitions';
-import { Placeholder, Screen } from '../../../components/ui';
+import {
+  competitionInputSchema,
+  competitionStatuses,
+} from '@hunting/core/competitions';
+import type { ReactElement } from 'react';
+import { staffCompetitions } from '../../../api/resources/competitions';
+import { documentList } from '../../../api/resources/documents';
+import { RecordEditor } from '../../../components/staffRecords';
 import type { ScreenProps } from '../../../helpers/ui/navigation';
-import { useLiveRecord } from '../../../hooks/data/useLive';
+import { useCachedList } from '../../../hooks/data/useCached';
 import { strings } from '../../../i18n';
-import { CompetitionForm } from './CompetitionForm';
 
 export function CompetitionEditorScreen({
-  navigation,
   route,
 }: ScreenProps<'CompetitionEditor'>): ReactElement {
-  const id = route.params?.id;
-  const source = useLiveRecord({
-    path: `${STAFF_COMPETITIONS}/${id}`,
-    schema: competitionSchema,
-    enabled: id !== undefined,
-  });
-
-  useLayoutEffect(() => {
-    if (id) navigation.setOptions({ title: strings.competitions.staff.edit });
-  }, [navigation, id]);
-
-  return id && !source.record ? (
-    <Screen>
-      <Placeholder source={source} />
-    </Screen>
-  ) : (
-    <CompetitionForm saved={source.record} />
+  const labels = strings.competitions;
+  const text = labels.staff;
+  const documents = useCachedList(documentList).items;
+  return (
+    <RecordEditor
+      kind={staffCompetitions}
+      id={route.params?.id}
+      schema={competitionInputSchema}
+      text={{ ...text, editTitle: text.edit }}
+      listScreen="StaffCompetitions"
+      blank={{
+        title: '',
+        modality: '',
+        venue: '',
+        date: '',
+        capacity: undefined,
+        categories: [],
+        registration_opens_at: '',
+        registration_closes_at: '',
+        rules_document_id: null,
+        status: 'draft',
+      }}
+      fields={() => [
+        { name: 'title', label: text.titleField },
+        { name: 'modality', label: labels.modality },
+        { name: 'venue', label: labels.venue },
+        { name: 'date', label: labels.date, type: 'date' },
+        { name: 'capacity', label: labels.capacity, type: 'number' },
+        {
+          name: 'categories',
+          label: text.categories,
+          hint: text.categoriesHint,
+          type: 'lines',
+        },
+        {
+          name: 'registration_opens_at',
+          label: labels.opensAt,
+          type: 'dateTime',
+        },
+        {
+          name: 'registration_closes_at',
+          label: labels.closesAt,
+          type: 'dateTime',
+        },
+        {
+          name: 'rules_document_id',
+          label: labels.rules,
+          type: 'select',
+          noneLabel: text.noRules,
+          options: documents.map(({ id, title }) => ({
+            value: id,
+            label: title,
+          })),
+        },
+        {
+          name: 'status',
+          label: text.status,
+          hint: text.statusHint,
+          type: 'chips',
+          options: competitionStatuses.map((value) => ({
+            value,
+            label: text.statuses[value],
+          })),
+        },
+      ]}
+    />
   );
 }

@@ -1,57 +1,65 @@
-import { limits } from '@hunting/core/limits';
 import type { ReactElement } from 'react';
-import { FieldFrame } from '../../../components/form';
-import { Button, Fact, Stack } from '../../../components/ui';
-import { formatSize } from '../../../helpers/files/formatSize';
 import {
-  pickDocument,
-  type PickedDocument,
-} from '../../../helpers/files/pickDocument';
+  useController,
+  useFormContext,
+  useWatch,
+  type FieldValues,
+} from 'react-hook-form';
+import { isPicked, type RecordFile } from '../../../api/resources/staffRecords';
+import {
+  FieldFrame,
+  TextField,
+  type FieldProps,
+} from '../../../components/form';
+import { Button, Fact } from '../../../components/ui';
+import { formatSize } from '../../../helpers/files/formatSize';
+import { pickDocument } from '../../../helpers/files/pickDocument';
 import { strings } from '../../../i18n';
 
-interface Props {
-  label: string;
-  hint?: string;
-  file: PickedDocument | null;
-  error?: string;
-  onChange: (file: PickedDocument) => void;
-}
+const PDF = 'application/pdf';
 
-export function PdfField({
-  label,
-  hint,
-  file,
-  error,
-  onChange,
-}: Props): ReactElement {
+export function PdfField<Input extends FieldValues>({
+  control,
+  name,
+  ...frame
+}: FieldProps<Input, unknown>): ReactElement {
   const { staff } = strings.documents;
+  const form = useFormContext();
+  const { field, fieldState } = useController({ control, name });
+  const file: RecordFile = field.value;
+
   async function choose(): Promise<void> {
-    const picked = await pickDocument('application/pdf');
-    if (picked) onChange(picked);
+    const picked = await pickDocument(PDF);
+    if (!picked) return;
+    field.onChange({ ...picked, type: PDF });
+    void form.trigger(name);
+    const title = picked.name.replace(/\.pdf$/i, '').replace(/_+/g, ' ');
+    if (form.getValues('title') === '') form.setValue('title', title);
   }
+
   return (
-    <FieldFrame
-      label={label}
-      hint={
-        hint ?? staff.fileHint(formatSize(limits.pdfBytes), limits.pdfPages)
-      }
-      error={error}
-    >
-      <Stack gap="sm">
-        {file && (
-          <Fact
-            icon="file-pdf-box"
-            label={formatSize(file.size ?? 0)}
-            value={file.name}
-          />
-        )}
-        <Button
-          variant="secondary"
-          icon="paperclip"
-          label={file ? staff.chooseAnother : staff.chooseFile}
-          onPress={() => void choose()}
+    <FieldFrame {...frame} error={fieldState.error?.message}>
+      {isPicked(file) && (
+        <Fact
+          icon="file-pdf-box"
+          label={formatSize(file.size ?? 0)}
+          value={file.name}
         />
-      </Stack>
+      )}
+      <Button
+        variant="secondary"
+        icon="paperclip"
+        label={isPicked(file) ? staff.chooseAnother : staff.chooseFile}
+        onPress={() => void choose()}
+      />
     </FieldFrame>
   );
+}
+
+/** Shown once a new version has been chosen. */
+export function ChangeNoteField<Input extends FieldValues>(
+  props: FieldProps<Input, unknown>,
+): ReactElement | null {
+  const file: RecordFile = useWatch({ name: 'file' });
+  return isPicked(file) ? <TextField {...props} /> : null;
 }

@@ -1,94 +1,75 @@
+import { formatDay } from '@hunting/core/dates';
 import {
   EVENT_DESCRIPTION_LIMIT,
   eventCategories,
   eventInputSchema,
-  type CalendarEvent,
 } from '@hunting/core/events';
 import type { ReactElement } from 'react';
-import { eventsList } from '../../../api/resources/events';
-import {
-  DateTimeField,
-  Form,
-  ListEditor,
-  SelectField,
-  TextField,
-  useZodForm,
-  type Editing,
-} from '../../../components/form';
+import { staffCompetitionList } from '../../../api/resources/competitions';
+import { staffEvents } from '../../../api/resources/events';
+import { RecordEditor } from '../../../components/staffRecords';
 import type { ScreenProps } from '../../../helpers/ui/navigation';
+import { useCachedList } from '../../../hooks/data/useCached';
 import { strings } from '../../../i18n';
-import { useCompetitionChoices } from './useCompetitionChoices';
-
-const text = strings.events.staff;
-
-const categories = eventCategories.map((value) => ({
-  value,
-  label: strings.events.categories[value],
-}));
-
-function EventForm({
-  record,
-  ...actions
-}: Editing<CalendarEvent>): ReactElement {
-  const form = useZodForm(
-    eventInputSchema,
-    record ?? {
-      title: '',
-      category: 'meeting',
-      starts_at: '',
-      ends_at: '',
-      place: '',
-      description: '',
-      competition_id: null,
-    },
-  );
-  const { control } = form;
-  const competitions = useCompetitionChoices();
-  return (
-    <Form form={form} {...actions}>
-      <TextField control={control} name="title" label={text.name} />
-      <SelectField
-        control={control}
-        name="category"
-        label={strings.events.filter}
-        options={categories}
-      />
-      <DateTimeField control={control} name="starts_at" label={text.starts} />
-      <DateTimeField
-        control={control}
-        name="ends_at"
-        label={text.ends}
-        hint={text.allDayHint}
-      />
-      <TextField control={control} name="place" label={text.place} />
-      <SelectField
-        control={control}
-        name="competition_id"
-        label={text.competition}
-        hint={text.competitionHint}
-        options={competitions}
-        noneLabel={text.noCompetition}
-      />
-      <TextField
-        control={control}
-        name="description"
-        label={text.details}
-        multiline
-        limit={EVENT_DESCRIPTION_LIMIT}
-      />
-    </Form>
-  );
-}
 
 export function EventEditorScreen({
   route,
 }: ScreenProps<'EventEditor'>): ReactElement {
+  const { staff: text, categories, filter } = strings.events;
+  const competitions = useCachedList(staffCompetitionList).items;
   return (
-    <ListEditor
-      list={eventsList}
+    <RecordEditor
+      kind={staffEvents}
       id={route.params?.id}
+      schema={eventInputSchema}
       text={text}
-      form={EventForm}
+      listScreen="StaffEvents"
+      blank={{
+        title: '',
+        category: 'meeting',
+        starts_at: '',
+        ends_at: '',
+        place: '',
+        description: '',
+        competition_id: null,
+      }}
+      fields={() => [
+        { name: 'title', label: text.name },
+        {
+          name: 'category',
+          label: filter,
+          type: 'select',
+          options: eventCategories.map((value) => ({
+            value,
+            label: categories[value],
+          })),
+        },
+        { name: 'starts_at', label: text.starts, type: 'dateTime' },
+        {
+          name: 'ends_at',
+          label: text.ends,
+          hint: text.allDayHint,
+          type: 'dateTime',
+        },
+        { name: 'place', label: text.place },
+        {
+          name: 'competition_id',
+          label: text.competition,
+          hint: text.competitionHint,
+          type: 'select',
+          noneLabel: text.noCompetition,
+          options: competitions.map(({ id, title, date }) => ({
+            value: id,
+            label: `${title}, ${formatDay(date)}`,
+          })),
+        },
+        {
+          name: 'description',
+          label: text.details,
+          multiline: true,
+          limit: EVENT_DESCRIPTION_LIMIT,
+        },
+      ]}
     />
   );
 }

@@ -1,12 +1,21 @@
 import { formatInstant } from '@hunting/core/dates';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { IMAGE_SHAPE } from '../../../components/news/NewsCard';
+import { PhotoViewer } from '../../../components/photos/PhotoViewer';
 import { ServerImage } from '../../../components/photos/ServerImage';
-import { Card, Placeholder, Screen, Stack, Text } from '../../../components/ui';
+import {
+  Card,
+  Placeholder,
+  Screen,
+  Stack,
+  Text,
+  Touchable,
+} from '../../../components/ui';
 import { useFederation } from '../../../context';
 import type { ScreenProps } from '../../../helpers/ui/navigation';
 import { useAppDispatch } from '../../../hooks/data/useAppState';
 import { useNews } from '../../../hooks/news/useNews';
+import { strings } from '../../../i18n';
 import { newsOpened } from '../../../reducers/news';
 import { styles } from './styles';
 
@@ -19,6 +28,7 @@ export function NewsDetailScreen({
   const news = useNews();
   const item = news.items.find((candidate) => candidate.id === id);
   const unread = news.unread.has(id);
+  const [viewed, setViewed] = useState<number | null>(null);
   useEffect(() => {
     if (unread) dispatch(newsOpened(id));
   }, [dispatch, unread, id]);
@@ -28,7 +38,19 @@ export function NewsDetailScreen({
       {item ? (
         <Card flush>
           {item.image_path !== null && (
-            <ServerImage path={item.image_path} style={IMAGE_SHAPE} />
+            <>
+              <Touchable
+                aria-label={strings.news.openImage}
+                onPress={() => setViewed(0)}
+              >
+                <ServerImage path={item.image_path} style={IMAGE_SHAPE} />
+              </Touchable>
+              <PhotoViewer
+                paths={[item.image_path]}
+                index={viewed}
+                onChange={setViewed}
+              />
+            </>
           )}
           <Stack style={styles.article}>
             <Text role="heading" variant="heading">

@@ -1,103 +1,43 @@
-import {
-  NEWS_BODY_LIMIT,
-  newsInputSchema,
-  type NewsInput,
-  type NewsItem,
-} from '@hunting/core/news';
+import { NEWS_BODY_LIMIT, newsInputSchema } from '@hunting/core/news';
 import { useState, type ReactElement } from 'react';
+import { staffNews } from '../../../api/resources/news';
 import { serverNow } from '../../../api/transport/serverClock';
-import {
-  deleteNews,
-  saveNews,
-  saveNewsImage,
-  staffNewsList,
-} from '../../../api/resources/news';
-import {
-  DateTimeField,
-  Form,
-  ListEditor,
-  TextField,
-  useZodForm,
-  type Editing,
-} from '../../../components/form';
-import { toast } from '../../../components/ui';
-import { newId } from '../../../helpers/ids';
-import {
-  useAppNavigation,
-  type ScreenProps,
-} from '../../../helpers/ui/navigation';
+import { RecordEditor, withFile } from '../../../components/staffRecords';
+import type { ScreenProps } from '../../../helpers/ui/navigation';
 import { strings } from '../../../i18n';
-import { ImageField } from './ImageField';
 
-const text = strings.news.staff;
-
-function NewsForm({ record, removal }: Editing<NewsItem>): ReactElement {
-  const navigation = useAppNavigation();
-  const [openedAt] = useState(() => new Date(serverNow()).toISOString());
-  const form = useZodForm(
-    newsInputSchema,
-    record ?? { title: '', body: '', published_at: openedAt },
-  );
-  const { control } = form;
-  const [image, setImage] = useState<string | null>();
-  const [writeKey] = useState(newId);
-
-  function leave(message: string): void {
-    toast.success(message);
-    navigation.goBack();
-  }
-
-  async function save(values: NewsInput): Promise<void> {
-    const { id } = await saveNews(record ?? { writeKey }, values);
-    if (image !== undefined) await saveNewsImage(id, image);
-    leave(text.saved);
-  }
-
-  return (
-    <Form
-      form={form}
-      unsaved={form.formState.isDirty || image !== undefined}
-      onSubmit={save}
-      removal={
-        record &&
-        removal && {
-          ...removal,
-          run: () => deleteNews(record.id).then(() => leave(text.deleted)),
-        }
-      }
-    >
-      <TextField control={control} name="title" label={text.itemTitle} />
-      <TextField
-        control={control}
-        name="body"
-        label={text.body}
-        multiline
-        limit={NEWS_BODY_LIMIT}
-      />
-      <ImageField
-        storedPath={record?.image_path ?? null}
-        picked={image}
-        onChange={setImage}
-      />
-      <DateTimeField
-        control={control}
-        name="published_at"
-        label={text.publishedAt}
-        hint={text.publishedAtHint}
-      />
-    </Form>
-  );
-}
+const schema = newsInputSchema.extend(withFile);
 
 export function NewsEditorScreen({
   route,
 }: ScreenProps<'NewsEditor'>): ReactElement {
+  const text = strings.news.staff;
+  const [openedAt] = useState(() => new Date(serverNow()).toISOString());
   return (
-    <ListEditor
-      list={staffNewsList}
+    <RecordEditor
+      kind={staffNews}
       id={route.params?.id}
+      schema={schema}
       text={text}
-      form={NewsForm}
+      listScreen="StaffNews"
+      blank={{ title: '', body: '', file: null, published_at: openedAt }}
+      valuesOf={({ image_path }) => ({ file: image_path })}
+      fields={() => [
+        { name: 'title', label: text.itemTitle },
+        {
+          name: 'body',
+          label: text.body,
+          multiline: true,
+          limit: NEWS_BODY_LIMIT,
+        },
+        { name: 'file', label: text.image, type: 'file' },
+        {
+          name: 'published_at',
+          label: text.publishedAt,
+          hint: text.publishedAtHint,
+          type: 'dateTime',
+        },
+      ]}
     />
   );
 }

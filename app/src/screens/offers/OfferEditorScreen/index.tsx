@@ -1,53 +1,82 @@
-import { nextSeason, staffOfferSchema } from '@hunting/core/offers';
-import { useLayoutEffect, type ReactElement } from 'react';
-import { STAFF_OFFERS } from '../../../api/resources/offers';
-import { Placeholder, Screen } from '../../../components/ui';
+import { nextSeason, offerInputSchema } from '@hunting/core/offers';
+import type { ReactElement } from 'react';
+import { staffOffers } from '../../../api/resources/offers';
+import { RecordEditor } from '../../../components/staffRecords';
+import { Notice } from '../../../components/ui';
 import { useFederation } from '../../../context';
 import type { ScreenProps } from '../../../helpers/ui/navigation';
-import { useLiveRecord } from '../../../hooks/data/useLive';
 import { strings } from '../../../i18n';
-import { OfferForm } from './OfferForm';
+import { PreviewButton } from './PreviewButton';
+import { SponsorField } from './SponsorField';
 
 export function OfferEditorScreen({
   navigation,
   route,
 }: ScreenProps<'OfferEditor'>): ReactElement {
+  const labels = strings.offers;
+  const text = labels.staff;
   const { id, copyOf } = route.params ?? {};
-  const originalId = id ?? copyOf;
   const { today } = useFederation();
-  const source = useLiveRecord({
-    path: `${STAFF_OFFERS}/${originalId}`,
-    schema: staffOfferSchema,
-    enabled: originalId !== undefined,
-  });
-  const original = source.record;
-
-  useLayoutEffect(() => {
-    if (id) navigation.setOptions({ title: strings.offers.staff.editOffer });
-  }, [navigation, id]);
-
-  if (originalId === undefined) {
-    return (
-      <OfferForm
-        initial={{
-          sponsor_name: '',
-          title: '',
-          valid_from: today,
-          valid_to: '',
-        }}
-      />
-    );
-  }
-  if (!original) {
-    return (
-      <Screen>
-        <Placeholder source={source} />
-      </Screen>
-    );
-  }
-  return id ? (
-    <OfferForm saved={original} initial={original} />
-  ) : (
-    <OfferForm initial={{ ...original, ...nextSeason(original, today) }} />
+  return (
+    <RecordEditor
+      kind={staffOffers}
+      id={id ?? copyOf}
+      copyWith={id ? undefined : (original) => nextSeason(original, today)}
+      schema={offerInputSchema}
+      text={text.offerEditor}
+      listScreen="StaffOffers"
+      canDelete={({ uses }) => uses === 0}
+      onCreated={(offer) => navigation.replace('StaffOffer', { id: offer.id })}
+      blank={{
+        sponsor_name: '',
+        title: '',
+        discount_text: '',
+        description: '',
+        code: '',
+        valid_from: today,
+        valid_to: '',
+        conditions: '',
+        max_uses_per_member: null,
+      }}
+      fields={(offer) => [
+        Boolean(offer?.withdrawn_at) && (
+          <Notice
+            key="withdrawn"
+            tone="warning"
+            message={text.staysWithdrawn}
+          />
+        ),
+        {
+          name: 'sponsor_name',
+          label: labels.sponsor,
+          hint: text.sponsorHint,
+          Control: SponsorField,
+        },
+        { name: 'title', label: text.offerTitle },
+        {
+          name: 'discount_text',
+          label: text.discount,
+          hint: text.discountHint,
+        },
+        { name: 'description', label: text.description, multiline: true },
+        {
+          name: 'code',
+          label: labels.code,
+          hint: text.codeHint,
+          autoCapitalize: 'characters',
+          autoCorrect: false,
+        },
+        { name: 'valid_from', label: text.firstDay, type: 'date' },
+        { name: 'valid_to', label: text.lastDay, type: 'date' },
+        { name: 'conditions', label: labels.conditions, multiline: true },
+        {
+          name: 'max_uses_per_member',
+          label: text.maxUses,
+          hint: text.maxUsesHint,
+          type: 'number',
+        },
+        <PreviewButton key="preview" />,
+      ]}
+    />
   );
 }

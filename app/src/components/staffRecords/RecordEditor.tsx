@@ -1,0 +1,166 @@
+import { useQuery } from '@tanstack/react-query';
+import {
+  isValidElement,
+  useId,
+  useLayoutEffect,
+  type ReactElement,
+} from 'react';
+import { FormProvider, type FieldValues } from 'react-hook-form';
+import {
+  deleteStaffRecord,
+  readCurrent,
+  type StaffRecord,
+} from '../../api/resources/staffRecords';
+import { useAppNavigation, type ScreenName } from '../../helpers/ui/navigation';
+import { strings } from '../../i18n';
+import { Form } from '../form';
+import {
+  Placeholder,
+  ProgressBar,
+  Screen,
+  TapShield,
+  Text,
+  toast,
+} from '../ui';
+import { ConflictCard } from './ConflictCard';
+import { FieldControl, type EditorField } from './fields';
+import { useRecordForm, type RecordFormOptions } from './useRecordForm';
+
+type Part<Input extends FieldValues> = EditorField<Input> | ReactElement;
+
+interface Props<
+  Row extends StaffRecord,
+  Input extends FieldValues,
+> extends RecordFormOptions<Row, Input> {
+  /** Left out for a new record. */
+  id?: string;
+  /** Makes a new record out of the one that `id` names, with these values changed. */
+  copyWith?: (original: Row) => Partial<NoInfer<Input>>;
+  /** The fields in order. An element among them needs a key, and can use `useFormContext`. */
+  fields: (record?: Row) => (Part<NoInfer<Input>> | false | undefined)[];
+  text: Record<'saved' | 'deleted' | 'deleteTitle' | 'deleteMessage', string> &
+    Partial<Record<'editTitle' | 'createLabel', string>>;
+  listScreen: Extract<ScreenName, `Staff${string}s`>;
+  canDelete?: (record: Row) => boolean;
+  /** The second line of the toast. */
+  savedNote?: (record: Row) => string | undefined;
+  /** In place of going back. */
+  onCreated?: (record: Row) => void;
+}
+
+/** The editor of every kind of record that staff publish. */
+export function RecordEditor<
+  Row extends StaffRecord,
+  Input extends FieldValues,
+>(props: Props<Row, Input>): ReactElement {
+  const { kind, id, copyWith, blank } = props;
+  // Read once for each opening: no refresh may change a form under the typing.
+  const { data, error, isFetching, refetch } = useQuery({
+    queryKey: ['editor', useId(), id],
+    queryFn: () => (id === undefined ? null : readCurrent(kind, id)),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  if (id === undefined) return <LoadedEditor {...props} />;
+  if (data && copyWith) {
+    const copy = Object.keys(blank).map((name) => [
+      name,
+      { ...data, ...copyWith(data) }[name],
+    ]);
+    return <LoadedEditor {...props} blank={Object.fromEntries(copy)} />;
+  }
+  if (data) return <LoadedEditor key={id} {...props} loaded={data} />;
+  return (
+    <Screen>
+      <Placeholder
+        source={{ loading: isFetching, failure: error, refresh: refetch }}
+      />
+    </Screen>
+  );
+}
+
+function LoadedEditor<Row extends StaffRecord, Input extends FieldValues>({
+  loaded,
+  fields,
+  text,
+  listScreen,
+  canDelete = () => true,
+  savedNote,
+  onCreated,
+  ...options
+}: Props<Row, Input> & { loaded?: Row }): ReactElement {
+  const navigation = useAppNavigation();
+  const { form, record, conflict, progress, save } = useRecordForm(
+    options,
+    loaded,
+  );
+  const parts = fields(record).filter((part): part is Part<Input> => !!part);
+  const isField = (part: Part<Input>): part is EditorField<Input> =>
+    !isValidElement(part);
+
+  const title = loaded && text.editTitle;
+  useLayoutEffect(() => {
+    if (title) navigation.setOptions({ title });
+  }, [navigation, title]);
+
+  async function submit(parsed: FieldValues): Promise<void> {
+    const saved = await save(parsed);
+    if (!saved) return;
+    toast.success(text.saved, savedNote?.(saved));
+    if (!record && onCreated) onCreated(saved);
+    else navigation.goBack();
+  }
+
+  async function remove(id: string): Promise<void> {
+    await deleteStaffRecord(options.kind, id);
+    toast.success(text.deleted);
+    navigation.popTo(listScreen);
+  }
+
+  const stage = strings.staffRecords[progress === 1 ? 'checking' : 'uploading'];
+  return (
+    <FormProvider {...form}>
+      <Form
+        // A conflict starts the page again from its top, where it is explained.
+        key={conflict?.id}
+        form={form}
+        onSubmit={submit}
+        submitLabel={record ? undefined : text.createLabel}
+        footer={
+          <>
+            {conflict && <TapShield />}
+            {progress !== undefined && (
+              <>
+                <Text variant="caption">{stage}</Text>
+                <ProgressBar
+                  label={stage}
+                  progress={progress === 1 ? undefined : progress}
+                />
+              </>
+            )}
+          </>
+        }
+        removal={
+          record && canDelete(record)
+            ? {
+                title: text.deleteTitle,
+                message: text.deleteMessage,
+                run: () => remove(record.id),
+              }
+            : undefined
+        }
+      >
+        {conflict && (
+          <ConflictCard conflict={conflict} fields={parts.filter(isField)} />
+        )}
+        {parts.map((part) =>
+          isField(part) ? (
+            <FieldControl key={part.name} field={part} control={form.control} />
+          ) : (
+            part
+          ),
+        )}
+      </Form>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,3 @@
+export type { EditorField } from './fields';
+export { RecordEditor } from './RecordEditor';
+export { withFile } from './withFile';
