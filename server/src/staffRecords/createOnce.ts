@@ -1,19 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { insertValues, raw, setColumns, sql } from '../database';
-import {
-  ApiError,
-  invalidInput,
-  type RawJson,
-  type RouteContext,
-} from '../http';
-import { withRequestFile } from './recordFile';
-import type { Fields, RecordKind, Writing } from './RecordKind';
-import { columnsOf, hasFile, lockedRow, type Row, savedAs } from './rows';
-
-interface Attempt {
-  fingerprint: string;
-  edit_version: number;
-}
+import { insertValues, setColumns, sql } from '../database';
+import { ApiError, invalidInput } from '../errors/ApiError';
+import type { RawJson, RouteContext } from '../http';
+import type { Fields, RecordKind, Row, Saving } from './RecordKind';
+import { lockedRow, saveWhole, writeRow } from './saveWhole';
 
 const hashOf = (value: unknown): string =>
   createHash('sha256').update(JSON.stringify(value)).digest('hex');
@@ -29,14 +19,12 @@ function newRecordId({ writeKey, tokenHash }: RouteContext): string {
 
 async function writeOnce(
   kind: RecordKind,
-  writing: Writing,
-  fields: Fields,
-  file: Fields,
+  saving: Saving,
+  body: Fields,
 ): Promise<Row> {
-  const { tx, id } = writing;
-  const table = raw(kind.table);
-  const fingerprint = hashOf([fields, kind.file && file[kind.file.hashColumn]]);
-  const earlier = await tx.maybe<Attempt>(
+  const { tx, id, file } = saving;
+  const fingerprint = hashOf([body, kind.file && file?.[kind.file.hashColumn]]);
+  const earlier = await tx.maybe<{ fingerprint: string; edit_version: number }>(
     // A repeat may arrive while the first attempt is still running.
     sql`select pg_advisory_xact_lock(uuid_hash(${id}))`,
     sql`select * from create_attempts where kind = ${kind.table} and record_id = ${id}`,
@@ -56,16 +44,14 @@ async function writeOnce(
       'This was saved at the first try, and has been changed since. Open it from the list to edit it.',
     );
 
-  const columns = {
-    ...(await columnsOf(kind, fields, writing)),
-    ...(existing && hasFile(kind, existing, file) ? {} : file),
+  // What a repeat leaves out is cleared.
+  const given = Object.keys(kind.input.shape).map((name) => [name, body[name]]);
+  const fields = {
+    ...Object.fromEntries(given),
+    ...(!file && kind.file?.none),
   };
-  const row = await tx.one<Row>(
-    existing
-      ? sql`update ${table} set ${setColumns(columns)} where id = ${id} returning *`
-      : sql`insert into ${table} ${insertValues({ id, ...columns })} returning *`,
-  );
-  const attempt: Attempt = { fingerprint, edit_version: row.edit_version };
+  const row = await writeRow(kind, saving, fields, existing);
+  const attempt = { fingerprint, edit_version: row.edit_version };
   await tx.rows(sql`
     insert into create_attempts ${insertValues({ kind: kind.table, record_id: id, ...attempt })}
     on conflict (kind, record_id) do update set ${setColumns(attempt)}`);
@@ -76,28 +62,13 @@ async function writeOnce(
  * A create sent again after a lost reply writes over its own first attempt, since the form may
  * have been corrected in between. It leaves alone whatever has happened to the record since.
  */
-export async function createOnce(
+export function createOnce(
   kind: RecordKind,
   context: RouteContext<unknown, unknown, Fields>,
 ): Promise<RawJson> {
-  const { db, body, services } = context;
   if (kind.file && !kind.file.none && !context.file)
     throw invalidInput('No file was sent.', 'file');
-  const id = newRecordId(context);
-  const fields = Object.fromEntries(
-    Object.keys(kind.input.shape).map((name) => [name, body[name]]),
+  return saveWhole(kind, context, newRecordId(context), (saving) =>
+    writeOnce(kind, saving, context.body),
   );
-  const { record } = await withRequestFile(kind.file, context, (file) =>
-    db.transaction(async (tx) => {
-      const writing = { tx, id, services };
-      const row = await writeOnce(
-        kind,
-        writing,
-        fields,
-        file ?? kind.file?.none ?? {},
-      );
-      return savedAs(kind, writing, row);
-    }),
-  );
-  return record;
 }

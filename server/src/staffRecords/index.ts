@@ -1,3 +1,3 @@
-export type { RecordKind } from './RecordKind';
-export { type PreparedFile, storeFile } from './recordFile';
+export type { PreparedFile } from './RecordKind';
 export { recordRoutes } from './recordRoutes';
+export { storeFile } from './saveWhole';

@@ -6,15 +6,12 @@ import {
   pageOf,
   pageQuerySchema,
 } from '@hunting/core/api';
-import type * as z from 'zod';
 import { raw, sql } from '../database';
 import { listPage, route, type Route } from '../http';
 import { changeRecord, changeSchema } from './changeRecord';
 import { createOnce } from './createOnce';
 import type { RecordKind } from './RecordKind';
-import { recordById } from './rows';
-
-type PageQuery = z.infer<typeof pageQuerySchema>;
+import { recordById } from './saveWhole';
 
 const oneRecord = { access: 'staff', params: idParamsSchema } as const;
 
@@ -23,8 +20,8 @@ function listRoute(kind: RecordKind, url: string, access: Access): Route {
     method: 'GET',
     url,
     access,
-    summary: `All the federation's ${kind.table}`,
-    query: (kind.listQuery ?? pageQuerySchema) as z.ZodType<PageQuery>,
+    summary: `The ${kind.table} that ${access === 'member' ? 'members' : access} can see`,
+    query: (kind.listQuery ?? pageQuerySchema) as typeof pageQuerySchema,
     response: pageOf(kind.record),
     handler: ({ db, query }) =>
       listPage(db, {
@@ -65,10 +62,11 @@ export function recordRoutes<Input, Query>(
   definition: RecordKind<Input, Query>,
 ): Route[] {
   const kind = definition as RecordKind;
-  const { table, noun, record } = kind;
+  const { table, noun, record, readers } = kind;
+  const asRead = { ...kind, listQuery: undefined, ...readers };
   const upload = kind.file && { ...kind.file.upload, optional: true };
   return [
-    ...(kind.openToAll ? [listRoute(kind, `/${table}`, 'anyone')] : []),
+    ...(readers ? [listRoute(asRead, `/${table}`, readers.access)] : []),
     listRoute(kind, `/staff/${table}`, 'staff'),
     route({
       ...oneRecord,

@@ -6,27 +6,9 @@ import {
 } from '@hunting/core/competitions';
 import { sql } from '../../database';
 import { listPage, route } from '../../http';
-import {
-  competitionById,
-  competitionColumns,
-  registrationColumns,
-} from './queries';
+import { competitionById, registrationColumns } from './queries';
 
 export const memberRoutes = [
-  route({
-    method: 'GET',
-    url: '/competitions',
-    access: 'member',
-    summary: 'Every competition but the drafts, by date',
-    query: pageQuerySchema,
-    response: pageOf(competitionSchema),
-    handler: ({ db, query: { cursor } }) =>
-      listPage(db, {
-        select: sql`select ${competitionColumns} from competitions where status <> 'draft'`,
-        orderBy: ['date', 'id'],
-        cursor,
-      }),
-  }),
   route({
     method: 'GET',
     url: '/competitions/:id',

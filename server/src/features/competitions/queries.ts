@@ -1,13 +1,13 @@
 import { sql, type Sql } from '../../database';
 
-export const competitionColumns = sql`id, title, modality, venue, date, capacity,
+export const allCompetitions = sql`select id, title, modality, venue, date, capacity,
   capacity - confirmed_count as places_left, categories, registration_opens_at,
-  registration_closes_at, rules_document_id, status, edit_version`;
+  registration_closes_at, rules_document_id, status, edit_version from competitions`;
 
 export const registrationColumns = sql`id, competition_id, profile_id, category, status, created_at`;
 
 export function competitionById(id: string): Sql {
-  return sql`select ${competitionColumns} from competitions where id = ${id}`;
+  return sql`${allCompetitions} where id = ${id}`;
 }
 
 /** `rank` and `arrival` give the list's order: confirmed, waitlisted, cancelled. */

@@ -11,7 +11,7 @@ import { CSV_CONTENT_TYPE, csvFile } from '../../csv';
 import { sql } from '../../database';
 import { attachAs, listPage, route } from '../../http';
 import { recordRoutes } from '../../staffRecords';
-import { competitionById, competitionColumns, entrantsOf } from './queries';
+import { allCompetitions, competitionById, entrantsOf } from './queries';
 
 const ON_SCROLL = { pageSize: 50, keptWhole: false };
 
@@ -41,8 +41,15 @@ export const staffRoutes = [
     noun: 'a competition',
     input: competitionInputSchema,
     record: competitionSchema,
-    select: sql`select ${competitionColumns} from competitions`,
+    select: allCompetitions,
     list: () => ({ orderBy: ['date', 'id'], descending: true, ...ON_SCROLL }),
+    readers: {
+      access: 'member',
+      list: () => ({
+        select: sql`${allCompetitions} where status <> 'draft'`,
+        orderBy: ['date', 'id'],
+      }),
+    },
   }),
   route({
     method: 'GET',

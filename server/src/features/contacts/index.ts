@@ -12,7 +12,7 @@ export const contactsFeature: Feature = {
     record: contactSchema,
     select: sql`select *, sort = 0 as has_no_position from contacts`,
     list: () => ({ orderBy: ['has_no_position', 'sort', 'id'] }),
-    openToAll: true,
+    readers: { access: 'anyone' },
     toColumns: {
       phone_e164: (typed, { services }) =>
         phoneColumns(typed, services, 'phone_e164'),

@@ -1,4 +1,4 @@
-import libphonenumber from 'google-libphonenumber';
+import libphonenumber, { type RegionCode } from 'google-libphonenumber';
 import { invalidInput } from '../../errors/ApiError';
 import type { Services } from '../../services';
 
@@ -9,6 +9,7 @@ export interface PhoneNumber {
 
 const { PhoneNumberFormat, PhoneNumberUtil, ShortNumberInfo } = libphonenumber;
 const plans = PhoneNumberUtil.getInstance();
+const shortPlans = ShortNumberInfo.getInstance();
 
 /** Such as 112, 062 or 116111: they work only at home, and have no E.164 form. */
 const SHORT_NUMBER = /^\d{2,6}$/;
@@ -49,12 +50,7 @@ export function readPhoneNumber(
 
   const digits = text.replace(/[ .()-]/g, '');
   if (SHORT_NUMBER.test(digits)) {
-    if (
-      ShortNumberInfo.getInstance().isValidShortNumberForRegion(
-        number,
-        country as libphonenumber.RegionCode,
-      )
-    )
+    if (shortPlans.isValidShortNumberForRegion(number, country as RegionCode))
       return { phone_e164: digits, phone_display: digits };
     // In a small country a whole number is this short.
     if (!plans.isValidNumber(number)) return NOT_WHOLE;

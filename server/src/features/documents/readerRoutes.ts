@@ -1,7 +1,6 @@
-import { idParamsSchema, pageOf, pageQuerySchema } from '@hunting/core/api';
+import { idParamsSchema, pageOf } from '@hunting/core/api';
 import {
   documentHitSchema,
-  documentSchema,
   documentSearchSchema,
 } from '@hunting/core/documents';
 import * as z from 'zod';
@@ -9,12 +8,10 @@ import { type Sql, sql } from '../../database';
 import {
   ApiError,
   attachAs,
-  listPage,
   route,
   type RouteContext,
   storedFile,
 } from '../../http';
-import { allDocuments } from './queries';
 import { shelfOf } from './search';
 
 const FILE_NAME_LENGTH = 100;
@@ -49,22 +46,6 @@ async function findVersion(
 }
 
 export const readerRoutes = [
-  route({
-    method: 'GET',
-    url: '/documents',
-    access: 'anyone',
-    summary:
-      'Every document, newest first, with withdrawn and replaced ones marked',
-    query: pageQuerySchema,
-    response: pageOf(documentSchema),
-    handler: ({ db, query: { cursor } }) =>
-      listPage(db, {
-        select: allDocuments,
-        orderBy: ['published_on', 'id'],
-        descending: true,
-        cursor,
-      }),
-  }),
   route({
     method: 'GET',
     url: '/documents/search',

@@ -18,6 +18,7 @@ export const staffRoutes = recordRoutes({
   record: documentSchema,
   select: allDocuments,
   list: () => ({ orderBy: ['published_on', 'id'], descending: true }),
+  readers: { access: 'anyone' },
   file: {
     upload: { maxBytes: limits.pdfBytes, label: 'A PDF' },
     async prepare({ file: { path } }) {
@@ -29,11 +30,11 @@ export const staffRoutes = recordRoutes({
       return filesOf({ path }, edition);
     },
     hashColumn: 'sha256',
-    checkReplacement({ row, fields: { change_note }, isSameFile }) {
+    checkReplacement(row, { change_note }, { sha256 }) {
       if (!change_note)
         throw invalidInput('What changed is required', 'change_note');
       // With the same note, it is this upload again after a lost reply.
-      if (isSameFile && change_note !== row.change_note)
+      if (sha256 === row.sha256 && change_note !== row.change_note)
         throw new ApiError(
           409,
           'same_file',

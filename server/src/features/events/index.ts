@@ -12,6 +12,6 @@ export const eventsFeature: Feature = {
     select: sql`select *, competition_id is not null and app.is_draft(competition_id) as competition_is_draft
       from events`,
     list: () => ({ orderBy: ['starts_at', 'id'] }),
-    openToAll: true,
+    readers: { access: 'anyone' },
   }),
 };

@@ -5,28 +5,12 @@ import {
   pageOf,
   pageQuerySchema,
 } from '@hunting/core/api';
-import { newsItemSchema, newsReadSchema } from '@hunting/core/news';
+import { newsReadSchema } from '@hunting/core/news';
 import * as z from 'zod';
 import { sql } from '../../database';
 import { listPage, route, storedFile } from '../../http';
-import { NEWEST_FIRST, newsFields } from './queries';
 
 export const memberRoutes = [
-  route({
-    method: 'GET',
-    url: '/news',
-    access: 'member',
-    summary: 'Published news, newest first',
-    query: pageQuerySchema,
-    response: pageOf(newsItemSchema),
-    handler: ({ db, query: { cursor } }) =>
-      listPage(db, {
-        // Said again here for a member who is staff too, and may read what is scheduled.
-        select: sql`select ${newsFields} from news where published_at <= now()`,
-        ...NEWEST_FIRST,
-        cursor,
-      }),
-  }),
   route({
     method: 'GET',
     url: '/news/reads',

@@ -3,15 +3,26 @@ import { newsInputSchema, newsItemSchema } from '@hunting/core/news';
 import { sql } from '../../database';
 import { photoUpload, preparePhoto } from '../../photos';
 import { recordRoutes } from '../../staffRecords';
-import { NEWEST_FIRST, newsFields } from './queries';
+
+const allNews = sql`select id, title, body, published_at, edit_version,
+  '/news/' || id || '/image/' || left(md5(image_key), 16) as image_path from news`;
+const NEWEST_FIRST = { orderBy: ['published_at', 'id'], descending: true };
 
 export const staffRoutes = recordRoutes({
   table: 'news',
   noun: 'a news item',
   input: newsInputSchema,
   record: newsItemSchema,
-  select: sql`select ${newsFields} from news`,
+  select: allNews,
   list: () => NEWEST_FIRST,
+  readers: {
+    access: 'member',
+    // The policy says the same, but would show more to a member who is also staff.
+    list: () => ({
+      ...NEWEST_FIRST,
+      select: sql`${allNews} where published_at <= now()`,
+    }),
+  },
   file: {
     upload: photoUpload,
     async prepare({ file }) {

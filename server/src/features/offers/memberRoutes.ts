@@ -12,16 +12,6 @@ import { passKeyOf } from './scanPass';
 export const memberRoutes = [
   route({
     method: 'GET',
-    url: '/offers',
-    access: 'member',
-    summary: 'The offers that are valid today, each with its sponsor',
-    query: pageQuerySchema,
-    response: pageOf(offerSchema),
-    handler: ({ db, query: { cursor } }) =>
-      listPage(db, { select: liveOffers, orderBy: ['valid_to', 'id'], cursor }),
-  }),
-  route({
-    method: 'GET',
     url: '/offers/:id',
     access: 'member',
     summary: 'One offer that is valid today',

@@ -1,6 +1,7 @@
 import { idParamsSchema } from '@hunting/core/api';
 import {
   offerInputSchema,
+  offerSchema,
   sponsorKey,
   staffOfferSchema,
   staffOffersQuerySchema,
@@ -8,7 +9,7 @@ import {
 import { empty, sql } from '../../database';
 import { route } from '../../http';
 import { recordRoutes } from '../../staffRecords';
-import { offerStage, sponsorIdOf, staffOffers } from './queries';
+import { liveOffers, offerStage, sponsorIdOf, staffOffers } from './queries';
 
 export const staffRoutes = [
   ...recordRoutes({
@@ -25,6 +26,11 @@ export const staffRoutes = [
       pageSize: 100,
       keptWhole: false,
     }),
+    readers: {
+      access: 'member',
+      record: offerSchema,
+      list: () => ({ select: liveOffers, orderBy: ['valid_to', 'id'] }),
+    },
     toColumns: {
       async sponsor_name(name, { tx }) {
         await tx.rows(sql`insert into sponsors (name, name_key) values (${name}, ${sponsorKey(name)})
