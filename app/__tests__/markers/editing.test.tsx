@@ -146,3 +146,27 @@ test('a form that was discarded does not come back', async () => {
   await press('New marker');
   expect((await screen.findByLabelText('Name')).props.value).toBe('');
 });
+
+test('the draft of an edit that version 0.1.0 stored opens, and sends only what was changed in it', async () => {
+  const member = await startOn('Markers', postMarker);
+  const [{ id }] = await member.list('/markers');
+  const saved = {
+    type: 'feeder',
+    name: 'Oak',
+    notes: '',
+    check_interval_days: null,
+    photo_ids: [],
+    position: HERE,
+  };
+  await member.put(`/markers/${id}`, { notes: 'From another phone' });
+  await restartApp(() =>
+    disk.values.set(
+      `unsent/${member.profile.id}/drafts/marker/${id}`,
+      JSON.stringify({ id, saved, values: { ...saved, name: 'Old oak' } }),
+    ),
+  );
+  await open('MarkerEditor', { id });
+  await screen.findByText('This is the marker that you had not finished.');
+  await save();
+  await serverHolds(member, [{ name: 'Old oak', notes: 'From another phone' }]);
+});

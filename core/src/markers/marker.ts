@@ -8,7 +8,7 @@ import {
   optionalText,
   requiredText,
 } from '../api';
-import { photoIdsSchema } from '../photos';
+import { photoIdOf, photoIdsSchema, photoPathsOf } from '../photos';
 
 export const markerTypes = [
   'feeder',
@@ -105,13 +105,31 @@ export const markerChangesSchema = markerFieldsSchema
   });
 export type MarkerChanges = z.infer<typeof markerChangesSchema>;
 
-export const markerFormSchema = markerFieldsSchema
-  .pick({ type: true, name: true, notes: true, check_interval_days: true })
-  .extend({
-    position: z.object(
-      { lat: latitudeSchema, lon: longitudeSchema },
-      'Place the marker on the map',
-    ),
-    photo_ids: photoIdsSchema,
-  });
+const typedFieldsSchema = markerFieldsSchema.omit({
+  lat: true,
+  lon: true,
+  ground_id: true,
+});
+
+export const markerFormSchema = typedFieldsSchema.extend({
+  position: z.object(
+    { lat: latitudeSchema, lon: longitudeSchema },
+    'Place the marker on the map',
+  ),
+  photo_ids: photoIdsSchema,
+});
 export type MarkerForm = z.infer<typeof markerFormSchema>;
+
+export function markerFormOf(
+  marker: Marker & { unsent?: { photoIds: string[] } },
+): MarkerForm {
+  const names = typedFieldsSchema.keyof().options;
+  return {
+    ...(Object.fromEntries(names.map((name) => [name, marker[name]])) as Pick<
+      Marker,
+      (typeof names)[number]
+    >),
+    position: { lat: marker.lat, lon: marker.lon },
+    photo_ids: photoPathsOf('markers', marker).map(photoIdOf),
+  };
+}

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { markerFieldsSchema, newMarkerSchema } from '@hunting/core/markers';
 import { beforeEach, expect, test } from 'vitest';
 import { sql } from '../../src/database';
 import { serverForFile } from '../support/testServer';
@@ -208,4 +209,38 @@ test('the ETag covers every page', async () => {
   expect(await refresh()).toBe(304);
   await edit(last.id, { notes: 'Changed' });
   expect(await refresh()).toBe(200);
+});
+
+test('every field of the schema is stored by a create, a batch and an edit', async () => {
+  const corners = [
+    [-1.5, 42.7],
+    [-1.4, 42.7],
+    [-1.4, 42.9],
+    [-1.5, 42.7],
+  ];
+  const ground = await member.post('/grounds', {
+    name: 'Mine',
+    boundary: { type: 'Polygon', coordinates: [corners] },
+  });
+  const fields = {
+    type: 'blind',
+    name: 'High seat',
+    notes: 'Loose rung',
+    lat: 42.75,
+    lon: -1.41,
+    ground_id: ground.id,
+    check_interval_days: 30,
+  };
+  const whole = () => ({ ...fields, id: randomUUID(), import_key: 'spot' });
+  const keysOf = (object) => Object.keys(object).sort();
+  expect(keysOf(fields)).toEqual(keysOf(markerFieldsSchema.shape));
+  expect(keysOf(whole())).toEqual(keysOf(newMarkerSchema.shape));
+
+  const [single, batched] = [whole(), whole()];
+  expect(await member.post('/markers', single)).toMatchObject(single);
+  expect(
+    await member.post('/markers/batch', { items: [batched] }),
+  ).toMatchObject({ items: [batched] });
+  const { id } = await member.post('/markers', feeder());
+  expect(await member.put(`/markers/${id}`, fields)).toMatchObject(fields);
 });

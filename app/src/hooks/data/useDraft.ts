@@ -17,7 +17,7 @@ import {
   type ScreenParams,
 } from '../../helpers/ui/navigation';
 
-export interface Draft<Value> {
+export interface DraftStorage<Value> {
   /** What the device held when the screen opened: undefined until it is read. */
   restored: Value | null | undefined;
   /** The read failed, which is not the same as there being no draft. */
@@ -30,7 +30,7 @@ export interface Draft<Value> {
 }
 
 /** A form's work, kept on the device as it is typed. */
-export function useDraft<Value>(name: string): Draft<Value> {
+export function useDraft<Value>(name: string): DraftStorage<Value> {
   const accountId = useSession().accountId ?? '';
   const [unsaved, setUnsaved] = useState(false);
   const { data, isError, refetch } = useQuery({

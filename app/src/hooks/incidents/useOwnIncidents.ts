@@ -12,8 +12,10 @@ import {
 export type OwnIncident = WithUnsent<Incident>;
 
 /** The member's reports, newest first, with those that still wait on this phone. */
-export function useOwnIncidents(): CacheStatus & { items: OwnIncident[] } {
-  const { items: stored, ...status } = useCachedList(ownIncidents);
+export function useOwnIncidents(options?: {
+  refreshes: boolean;
+}): CacheStatus & { items: OwnIncident[] } {
+  const { items: stored, ...status } = useCachedList(ownIncidents, options);
   const merged = useWithUnsent('incidents', stored);
   const queueLoaded = useQueueLoaded();
   const items = useMemo(

@@ -21,14 +21,6 @@ export const incidents = {
     draftTitle: 'Your unfinished report',
     draftMessage:
       'It has not been submitted. Its text, photos and position are as you left them.',
-    draftKept: 'Kept as a draft',
-    draftKeptDetail: 'It has not been submitted.',
-    draftNotSaved:
-      'This draft cannot be saved on the phone. Free some space, or submit it now.',
-    photosPreparing: 'A photo is still being prepared. Try again in a moment.',
-    startAgain: 'Start again',
-    startAgainTitle: 'Discard this draft?',
-    startAgainMessage: 'Its text and photos will be erased.',
   },
   mine: {
     title: 'My incidents',

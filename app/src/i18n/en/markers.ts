@@ -53,13 +53,6 @@ export const markers = {
     deleteMessage: (name: string): string =>
       `"${name}" is removed from all your phones, with its photos and checks.`,
     restored: 'This is the marker that you had not finished.',
-    startAgain: 'Start again',
-    discardDraft: {
-      title: 'Start again?',
-      message: 'The unfinished text and its new photos are discarded.',
-      confirmLabel: 'Discard',
-    },
-    photosBusy: 'The photos are still being prepared. Save again in a moment.',
     full: (most: number): string =>
       `You can have at most ${most.toLocaleString('en')} markers. Delete some first.`,
   },

@@ -71,6 +71,20 @@ export const queue = {
   keep: 'Keep',
   discarded: 'Discarded',
 
+  drafts: {
+    kept: 'Kept as a draft',
+    keptDetail: 'It has not been submitted.',
+    notSaved:
+      'This draft cannot be saved on the phone. Free some space, or finish it now.',
+    photosBusy: 'A photo is still being prepared. Try again in a moment.',
+    startAgain: 'Start again',
+    discard: {
+      title: 'Discard this draft?',
+      message: 'The unfinished text and its new photos are erased.',
+      confirmLabel: 'Discard',
+    },
+  },
+
   openedElsewhere: {
     title: 'This form was opened somewhere else',
     message:

@@ -3,8 +3,9 @@ import {
   type MarkerChanges,
   markerLimits,
   type NewMarker,
+  newMarkerSchema,
 } from '@hunting/core/markers';
-import { setColumns, type Sql, sql } from '../../database';
+import { insertValues, raw, setColumns, type Sql, sql } from '../../database';
 
 /** A ground may have been deleted while the marker waited on a phone. The marker stays. */
 function groundOrNone(id: string | null | undefined): Sql | null | undefined {
@@ -18,22 +19,28 @@ export function insertMarker({ id, ...marker }: NewMarker): Sql {
   const checkedId = id
     ? sql`(select ${id}::uuid where app.refuse_if_buried(${id}))`
     : randomUUID();
+  const values = {
+    ...marker,
+    id: checkedId,
+    ground_id: groundOrNone(marker.ground_id),
+  };
   return sql`
-    insert into markers (id, ground_id, type, name, notes, lat, lon, check_interval_days, import_key)
-    values (${checkedId}, ${groundOrNone(marker.ground_id) ?? null}, ${marker.type}, ${marker.name},
-      ${marker.notes ?? ''}, ${marker.lat}, ${marker.lon}, ${marker.check_interval_days ?? null},
-      ${marker.import_key ?? null})
+    insert into markers ${insertValues(values)}
     on conflict (id) do update set name = markers.name
     returning *`;
 }
 
+const givenColumns = raw(
+  newMarkerSchema.omit({ ground_id: true }).keyof().options.join(),
+);
+
 /** Leaves out the markers that are there already or have been deleted. */
 export function insertMarkers(markers: NewMarker[]): Sql {
+  const rows = markers.map((marker) => ({ notes: '', ...marker }));
   return sql`
-    insert into markers (id, ground_id, type, name, notes, lat, lon, check_interval_days, import_key)
-    select id, (select id from grounds where id = given.ground_id), type, name, coalesce(notes, ''),
-      lat, lon, check_interval_days, import_key
-    from jsonb_populate_recordset(null::markers, ${JSON.stringify(markers)}) as given
+    insert into markers (ground_id, ${givenColumns})
+    select (select id from grounds where id = given.ground_id), ${givenColumns}
+    from jsonb_populate_recordset(null::markers, ${JSON.stringify(rows)}) as given
     where not app.is_buried(id)
     on conflict do nothing`;
 }

@@ -6,10 +6,12 @@ import {
   type MarkerForm,
   type NewMarker,
   type Waypoint,
+  waypointSchema,
 } from '@hunting/core/markers';
 import { newId } from '../../../helpers/ids';
 import { strings } from '../../../i18n';
 import type { Write } from '../../../reducers/uploads/types';
+import { placedEdit } from '../placedEdit';
 
 // What the queue is asked to send for each thing that a member does to a marker.
 
@@ -47,35 +49,20 @@ export function creation(
   };
 }
 
-/** Only what the member changed, so that another phone's edit of the rest survives. */
 export function edit(
   id: string,
   before: MarkerForm,
   after: MarkerForm,
   groundId: string | null,
 ): Write {
-  const changed = (
-    ['type', 'name', 'notes', 'check_interval_days'] as const
-  ).filter((field) => after[field] !== before[field]);
-  const moved =
-    after.position.lat !== before.position.lat ||
-    after.position.lon !== before.position.lon;
-  const payload: MarkerChanges = {
-    ...Object.fromEntries(changed.map((field) => [field, after[field]])),
-    ...(moved && { ...after.position, ground_id: groundId }),
-  };
+  const { payload, ...photos } = placedEdit(before, after);
   return {
     kind,
     action: 'edit',
     recordId: id,
     label: after.name,
-    payload,
-    photoIds: after.photo_ids.filter(
-      (photo) => !before.photo_ids.includes(photo),
-    ),
-    removedPhotoIds: before.photo_ids.filter(
-      (photo) => !after.photo_ids.includes(photo),
-    ),
+    payload: { ...payload, ...('lat' in payload && { ground_id: groundId }) },
+    ...photos,
   };
 }
 
@@ -124,14 +111,10 @@ export function imports(waypoints: Waypoint[], accountId: string): Write[] {
   for (let start = 0; start < waypoints.length; start += markerLimits.batch) {
     const items = waypoints
       .slice(start, start + markerLimits.batch)
-      .map(({ type, name, notes, lat, lon }) => ({
+      .map((waypoint) => ({
+        ...waypointSchema.parse(waypoint),
         id: newId(),
-        type,
-        name,
-        notes,
-        lat,
-        lon,
-        import_key: importKeyOf({ lat, lon }),
+        import_key: importKeyOf(waypoint),
       }));
     writes.push({
       kind,

@@ -1,8 +1,8 @@
 import { DESCRIPTION_LENGTH, mayBeEmergency } from '@hunting/core/incidents';
-import { useMemo, type ComponentProps, type ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useMemo, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import type { FieldsProps } from '../../../components/drafts/DraftForm';
 import { DateTimeField, TextField } from '../../../components/form';
-import { PhotoField } from '../../../components/photos/PhotoField';
 import { PositionPicker } from '../../../components/map/PositionPicker';
 import { incidentSymbol } from '../../../constants/mapPins';
 import { useChosenGround } from '../../../hooks/grounds/useChosenGround';
@@ -13,18 +13,11 @@ import type { Report } from './reportForm';
 
 const { report } = strings.incidents;
 
-interface Props {
-  id: string;
-  photoField: Pick<
-    ComponentProps<typeof PhotoField>,
-    'savedIds' | 'onBeforePick' | 'onBusyChange'
-  >;
-  control: Control<Report, unknown, Report>;
-}
-
-export function ReportFields({ id, control, photoField }: Props): ReactElement {
+export function ReportFields({
+  control,
+  photos,
+}: FieldsProps<Report>): ReactElement {
   const category = useController({ control, name: 'category' });
-  const photos = useController({ control, name: 'photo_ids' });
   const position = useController({ control, name: 'position' });
   const { ground } = useChosenGround();
   const areas = useMemo(() => (ground ? [ground] : []), [ground]);
@@ -45,13 +38,7 @@ export function ReportFields({ id, control, photoField }: Props): ReactElement {
         limit={DESCRIPTION_LENGTH.max}
         multiline
       />
-      <PhotoField
-        {...photoField}
-        kind="incidents"
-        recordId={id}
-        value={photos.field.value}
-        onChange={photos.field.onChange}
-      />
+      {photos}
       <PositionPicker
         autoLocate
         value={position.field.value ?? null}

@@ -1,11 +1,12 @@
+import type { Point } from '@hunting/core/geometry';
 import {
   newIncidentSchema,
   type Incident,
-  type IncidentChanges,
   incidentCategoryNames,
 } from '@hunting/core/incidents';
 import { photoIdOf, photoPathsOf } from '@hunting/core/photos';
 import * as z from 'zod';
+import { placedEdit } from '../../../api/resources/placedEdit';
 import type { OwnIncident } from '../../../hooks/incidents/useOwnIncidents';
 import type { Write } from '../../../hooks/queue/useUnsent';
 import { strings } from '../../../i18n';
@@ -32,19 +33,27 @@ export const reportFormSchema = z.object({
 });
 export type Report = z.infer<typeof reportFormSchema>;
 
-export interface ReportDraft {
-  id: string;
-  values: Partial<Report>;
-  /** For an edit: the report as it was when the edit began. */
-  before?: Report;
+export function blankReport({
+  lat,
+  lon,
+}: Partial<Point> = {}): Partial<Report> {
+  return {
+    description: '',
+    photo_ids: [],
+    position:
+      lat === undefined || lon === undefined
+        ? undefined
+        : { lat, lon, accuracy_m: null },
+    seen_at: new Date().toISOString(),
+  };
 }
 
-export function isBlank({
+export function isBegun({
   category,
   description,
   photo_ids,
 }: Partial<Report>): boolean {
-  return !category && !description && !photo_ids?.length;
+  return Boolean(category || description || photo_ids?.length);
 }
 
 export function reportOf(incident: OwnIncident): Report {
@@ -78,35 +87,19 @@ export function creation(id: string, { position, ...fields }: Report): Write {
   };
 }
 
-/** Only what changed, so that it cannot undo an edit made on another phone. */
 export function revision(id: string, before: Report, after: Report): Write {
-  const photoIds = after.photo_ids.filter(
-    (photo) => !before.photo_ids.includes(photo),
-  );
-  const removedPhotoIds = before.photo_ids.filter(
-    (photo) => !after.photo_ids.includes(photo),
-  );
-  const moved =
-    after.position.lat !== before.position.lat ||
-    after.position.lon !== before.position.lon;
-  const payload: IncidentChanges = {
-    ...(after.category !== before.category && { category: after.category }),
-    ...(after.description !== before.description && {
-      description: after.description,
-    }),
-    ...(after.seen_at !== before.seen_at && { seen_at: after.seen_at }),
-    ...(moved && after.position),
-    ...(photoIds.length + removedPhotoIds.length > 0 && {
-      photo_ids: after.photo_ids,
-    }),
-  };
+  const { payload, ...photos } = placedEdit(before, after);
+  const photosChanged =
+    photos.photoIds.length + photos.removedPhotoIds.length > 0;
   return {
     kind: 'incidents',
     action: 'edit',
     recordId: id,
     label: incidentCategoryNames[after.category],
-    payload,
-    photoIds,
-    removedPhotoIds,
+    payload: {
+      ...payload,
+      ...(photosChanged && { photo_ids: after.photo_ids }),
+    },
+    ...photos,
   };
 }

@@ -1,117 +1,96 @@
-import type { Point } from '@hunting/core/geometry';
-import { photoIdOf, photoPathsOf } from '@hunting/core/photos';
-import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { isInside } from '@hunting/core/geometry';
+import { limits } from '@hunting/core/limits';
 import {
-  ErrorState,
-  Placeholder,
-  Screen,
-  SkeletonCards,
-} from '../../../components/ui';
-import { newId } from '../../../helpers/ids';
+  markerFormOf,
+  markerFormSchema,
+  type MarkerForm,
+} from '@hunting/core/markers';
+import { useLayoutEffect, type ReactElement } from 'react';
+import {
+  creation,
+  deletion,
+  edit,
+} from '../../../api/resources/markers/writes';
+import { DraftForm, type Draft } from '../../../components/drafts/DraftForm';
+import { toast } from '../../../components/ui';
+import { useSession } from '../../../context';
 import type { ScreenProps } from '../../../helpers/ui/navigation';
-import { useDraft, useReopenAfterKill } from '../../../hooks/data/useDraft';
-import { useMarker, type OwnMarker } from '../../../hooks/markers/useMarkers';
-import { useQueueLoaded } from '../../../hooks/queue/useUnsent';
+import { useAppDispatch } from '../../../hooks/data/useAppState';
+import { useConnectivity } from '../../../hooks/data/useConnectivity';
+import { useChosenGround } from '../../../hooks/grounds/useChosenGround';
+import { useMarkers } from '../../../hooks/markers/useMarkers';
+import { useEnqueue } from '../../../hooks/queue/useUnsent';
 import { strings } from '../../../i18n';
-import { MarkerEditorForm } from './MarkerEditorForm';
-import type { MarkerDraft } from './markerDraft';
+import { markerFilterCleared } from '../../../reducers/markers';
+import { MarkerFields } from './MarkerFields';
 
-function blankDraft({ lat, lon }: Partial<Point>): MarkerDraft {
-  const position =
-    lat === undefined || lon === undefined ? undefined : { lat, lon };
-  return {
-    id: newId(),
-    saved: null,
-    values: {
-      name: '',
-      notes: '',
-      check_interval_days: null,
-      photo_ids: [],
-      position,
-    },
-  };
-}
-
-function photoIdsOf(marker: OwnMarker): string[] {
-  return photoPathsOf('markers', marker).map(photoIdOf);
-}
-
-function draftOf(marker: OwnMarker): MarkerDraft {
-  const { id, type, name, notes, check_interval_days, lat, lon } = marker;
-  const photo_ids = photoIdsOf(marker);
-  const saved = {
-    type,
-    name,
-    notes,
-    check_interval_days,
-    photo_ids,
-    position: { lat, lon },
-  };
-  return { id, saved, values: saved };
-}
-
-/** The app may have been killed between queueing a marker and erasing its draft. */
-function wasSaved(
-  { id, saved, values }: MarkerDraft,
-  markers: OwnMarker[],
-): boolean {
-  const marker = markers.find((each) => each.id === id);
-  if (!marker || !saved) return marker !== undefined;
-  return photoIdsOf(marker).some(
-    (photo) =>
-      values.photo_ids?.includes(photo) && !saved.photo_ids.includes(photo),
-  );
-}
+const { editor: text } = strings.markers;
 
 export function MarkerEditorScreen({
   navigation,
   route,
 }: ScreenProps<'MarkerEditor'>): ReactElement {
-  const { id, ...place } = route.params ?? {};
-  const { marker, source } = useMarker(id);
-  const draft = useDraft<MarkerDraft>(`marker/${id ?? 'new'}`);
-  useReopenAfterKill();
+  const { id: editedId, lat, lon } = route.params ?? {};
+  const accountId = useSession().accountId ?? '';
+  const dispatch = useAppDispatch();
+  const enqueue = useEnqueue();
+  const { connected } = useConnectivity();
+  const { ground } = useChosenGround();
+  const markers = useMarkers({ refreshes: false });
   useLayoutEffect(() => {
-    if (id) navigation.setOptions({ title: strings.markers.editor.editTitle });
-  }, [navigation, id]);
+    if (editedId) navigation.setOptions({ title: text.editTitle });
+  }, [navigation, editedId]);
 
-  // Fixed once, so that a refresh never changes the form under the member's fingers.
-  const [start, setStart] = useState<MarkerDraft>();
-  const fresh = (): MarkerDraft =>
-    marker ? draftOf(marker) : blankDraft(place);
-  const queueLoaded = useQueueLoaded();
-  const known = queueLoaded && !source.loading && draft.restored !== undefined;
-  if (!start && known && (marker || !id)) {
-    const { restored } = draft;
-    setStart(
-      restored && !wasSaved(restored, source.items) ? restored : fresh(),
-    );
+  function leave(title: string): void {
+    toast.success(title, connected ? undefined : text.sentLater);
+    navigation.goBack();
   }
 
-  if (start) {
-    const restored = start === draft.restored;
-    return (
-      <MarkerEditorForm
-        key={String(restored)}
-        start={start}
-        saveDraft={draft.save}
-        onStartAgain={restored ? () => setStart(fresh()) : undefined}
-      />
+  async function save(
+    values: MarkerForm,
+    { id, before }: Draft<MarkerForm>,
+  ): Promise<void> {
+    if (!before && markers.items.length >= limits.markersPerMember) {
+      throw new Error(text.full(limits.markersPerMember));
+    }
+    const groundId =
+      ground && isInside(values.position, ground.boundary) ? ground.id : null;
+    await enqueue(
+      before
+        ? edit(id, before, values, groundId)
+        : creation(id, values, groundId, accountId),
     );
+    // A filter must not hide what was just made.
+    if (values.type !== before?.type) dispatch(markerFilterCleared());
+    leave(text.saved);
   }
-  if (draft.unreadable) {
-    return (
-      <Screen>
-        <ErrorState
-          failure={new Error(strings.queue.unreadable)}
-          onRetry={draft.reread}
-        />
-      </Screen>
-    );
-  }
+
   return (
-    <Screen>
-      {known ? <Placeholder source={source} /> : <SkeletonCards />}
-    </Screen>
+    <DraftForm
+      kind="markers"
+      name={`marker/${editedId ?? 'new'}`}
+      id={editedId}
+      source={markers}
+      schema={markerFormSchema}
+      valuesOf={markerFormOf}
+      blank={() => ({
+        name: '',
+        notes: '',
+        check_interval_days: null,
+        photo_ids: [],
+        position:
+          lat === undefined || lon === undefined ? undefined : { lat, lon },
+      })}
+      Fields={MarkerFields}
+      resumedNotice={{ message: text.restored }}
+      onSubmit={save}
+      removal={({ name }, id) => ({
+        label: text.deleteLabel,
+        title: text.deleteTitle,
+        message: text.deleteMessage(name),
+        run: () =>
+          enqueue(deletion({ id, name })).then(() => leave(text.deleted)),
+      })}
+    />
   );
 }
