@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { newEmail, signIn, become } from '../../../testing/client';
 import {
   goOffline,
+  loseNextReply,
   open,
   renderApp,
   reopenApp,
@@ -87,6 +88,26 @@ test('a newcomer mends a wrong code, asks for verification and lands on the cale
   ).toBeOnTheScreen();
 });
 
+test('the code that was sent can be entered after the sheet is closed, or the app restarted', async () => {
+  await renderApp({ firstRun: true });
+  const email = newEmail();
+  await type('E-mail address', email);
+  await press('Send code');
+  const code = await shownCode();
+  await press('Close');
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Sign-in code')).toBeNull(),
+  );
+  await press('I have a code');
+  expect(await shownCode()).toBe(code);
+
+  await restartApp();
+  await type('E-mail address', email);
+  await press('I have a code');
+  await type('Sign-in code', code);
+  await screen.findByLabelText('Full name');
+});
+
 test('acceptance check 3: after staff approve, Map and Competitions unlock when the app is reopened', async () => {
   const account = await applicant('Test Approved');
   await renderApp({ as: account });
@@ -143,6 +164,21 @@ describe('the profile', () => {
         screen.getByRole('switch', { name: 'Competitions' }),
       ).toBeChecked(),
     );
+  });
+
+  test('shows a renewal that was rejected with no reason', async () => {
+    const member = await persona('member');
+    await member.post('/verification', {
+      ...member.profile,
+      national_id: '00000000T',
+    });
+    await (
+      await staff()
+    ).post(`/staff/verifications/${member.profile.id}/reject`);
+    await renderApp({ as: member });
+    await open('Profile');
+    await screen.findByText('Your request was rejected');
+    screen.getByText('The federation gave no reason.');
   });
 
   test('says how much is unsent before signing out', async () => {
@@ -252,5 +288,47 @@ describe('staff', () => {
     await press('Save');
     await screen.findByText('Membership renewed');
     expect((await member.get('/me')).membership_status).toBe('active');
+  });
+
+  test('are offered a year from the present expiry, and a lost reply is no failure', async () => {
+    const member = await persona('member');
+    await member.post('/verification', {
+      ...member.profile,
+      national_id: '00000000T',
+    });
+    await renderApp({ as: await staff() });
+    await open('Verifications');
+    await press(member.profile.email);
+    await screen.findByText(`31 December ${nextYear}`);
+    loseNextReply('POST');
+    await press('Approve');
+    await screen.findByText('Membership approved');
+    expect((await member.get('/me')).membership_expires).toBe(
+      `${nextYear + 1}-12-31`,
+    );
+  });
+
+  test('see corrected details before a rejection lands, and keep the reason', async () => {
+    const account = await applicant('Test Mistyped');
+    await renderApp({ as: await staff() });
+    await open('Verifications');
+    await press('Test Mistyped');
+    await press('Reject');
+    await type('Reason', 'Not in the register');
+    await account.post('/verification', {
+      full_name: 'Test Corrected',
+      licence_number: 'C-1',
+      national_id: '12345678Z',
+    });
+    await press('Reject request');
+    await screen.findByText(/has just changed their details/);
+    screen.getByText('C-1');
+    expect((await account.get('/me')).membership_status).toBe('pending');
+
+    await press('Reject request');
+    await screen.findByText('Request rejected');
+    expect((await account.get('/me')).rejection_reason).toBe(
+      'Not in the register',
+    );
   });
 });

@@ -228,3 +228,20 @@ test('staff review a register, tick a missing ground and apply it', async () => 
   );
   expect(names).not.toContain(gone.name);
 });
+
+test('a review left open during a colleague’s import is refused, and the file is read again', async () => {
+  const ground = officialGround();
+  await ground.publish(0.01);
+  await renderApp({ as: await staff() });
+  await open('RegisterImport');
+  handover.document = { name: 'register.geojson', content: ground.file(0.02) };
+  await press('Choose a file');
+  await screen.findByText(/62\.2 ha → 249 ha/);
+  await ground.publish(0.03);
+  await press('Apply to the register');
+  await press('Apply');
+  await screen.findByText(/Another import was applied/);
+  await press('Read the file again');
+  await screen.findByText(/5\d\d ha → 249 ha/);
+  screen.getByRole('button', { name: 'Apply to the register' });
+});

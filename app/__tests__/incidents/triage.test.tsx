@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { handover } from '../../__mocks__/device/handover';
 import { CAPTIVE_PORTAL, network } from '../../__mocks__/device/network';
 import { pinLabels, pressPin } from '../map/gestures';
-import { open, renderApp, reopenApp } from '../support/app';
+import { loseNextReply, open, renderApp, reopenApp } from '../support/app';
 import { press, type } from '../support/forms';
 import { persona, staff } from '../support/server';
 import { reportBy, see } from './steps';
@@ -71,6 +71,35 @@ test("a colleague's change is not overwritten, even after a refresh, and the typ
     status: 'dismissed',
     staff_note: 'We are looking into it',
   });
+});
+
+test('a note whose reply is lost is saved once, even if more is typed before the next try', async () => {
+  const { reviewer, incident } = await startWithReport();
+  await open('IncidentCase', { id: incident.id });
+  await type('Note to the reporter', 'First');
+  loseNextReply('PUT');
+  await press('Save review');
+  await see('Review saved');
+
+  await type('Note to the reporter', 'Second');
+  network.intercept = ({ method }) =>
+    method === 'PUT' ? 'lose_reply' : undefined;
+  await press('Save review');
+  await see('No answer from the server');
+  network.intercept = null;
+  await type('Internal note', 'Third');
+  await press('Save review');
+  await see(/Someone changed this report/);
+  await press('Save review');
+  await waitFor(async () =>
+    expect(
+      (await reviewer.get(`/staff/incidents/${incident.id}`)).history,
+    ).toMatchObject([
+      { staff_note: 'First' },
+      { staff_note: 'Second' },
+      { staff_note: null, internal_note: 'Third' },
+    ]),
+  );
 });
 
 test("the PDF names the reporter only when ticked, and a portal's page is never shared as one", async () => {

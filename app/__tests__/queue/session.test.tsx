@@ -3,7 +3,12 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { disk } from '../../__mocks__/device/disk';
 import { keychain } from '../../__mocks__/device/keychain';
 import { network } from '../../__mocks__/device/network';
-import { goOffline, reopenApp, restartApp } from '../support/app';
+import {
+  goOffline,
+  loseNextReply,
+  reopenApp,
+  restartApp,
+} from '../support/app';
 import { guest, persona, type Account } from '../support/server';
 import {
   app,
@@ -109,6 +114,56 @@ test('deleting the account erases all of it from the phone', async () => {
   await act(() => app.session.deleteAccount());
   expect(foldersOf(member)).toEqual([]);
   expect([...disk.values.values()].join()).not.toContain(member.profile.email);
+});
+
+test('a deletion whose reply is lost succeeds, and erases the phone', async () => {
+  const member = await startAsMember();
+  await save(newMarker('Sent'));
+  await sees('Sent: Sent');
+  loseNextReply('DELETE');
+  await act(() => app.session.deleteAccount());
+  expect(foldersOf(member)).toEqual([]);
+  expect(app.session).toMatchObject({ profile: null, expired: false });
+});
+
+test('a deletion with a dead token is not taken for done', async () => {
+  const member = await withSentAndUnsentWork();
+  await member.post('/auth/sign-out');
+  network.up = true;
+  await act(() =>
+    expect(app.session.deleteAccount()).rejects.toThrow('Sign in to continue.'),
+  );
+  expect(foldersOf(member)).toEqual(['accounts', 'unsent']);
+});
+
+test.each(['signed in', 'signed out'])(
+  'an account deleted elsewhere leaves a phone that was %s',
+  async (state) => {
+    const member = await withSentAndUnsentWork();
+    if (state === 'signed out') await act(() => app.session.signOut());
+    await member.delete('/account');
+    await restartApp(() => network.goOnline());
+    await waitFor(() => expect(foldersOf(member)).toEqual([]));
+    await waitFor(() =>
+      expect(app.session).toMatchObject({ profile: null, expired: false }),
+    );
+  },
+);
+
+test('a deletion that the phone could not confirm is unknown, and is finished on return', async () => {
+  const member = await startAsMember();
+  await save(newMarker('Sent'));
+  await sees('Sent: Sent');
+  network.intercept = () => 'lose_reply';
+  await act(() =>
+    expect(app.session.deleteAccount()).rejects.toMatchObject({
+      name: 'UnknownOutcome',
+    }),
+  );
+  expect(foldersOf(member)).toContain('accounts');
+  network.intercept = null;
+  await reopenApp();
+  await waitFor(() => expect(foldersOf(member)).toEqual([]));
 });
 
 test('a locked keychain is not a sign-out', async () => {

@@ -35,6 +35,7 @@ function connect(store: AppStore, session: SessionStore): (() => void)[] {
   const resume = (): void => {
     store.dispatch(resumed());
     void session.refreshProfile();
+    void session.eraseDeletedAccounts();
   };
   let starting = true;
   return [
@@ -81,6 +82,7 @@ export async function startRuntime(): Promise<Runtime | StorageProblem> {
     stops.push(stopSagas, ...connect(store, session));
     await session.open();
     void session.refreshProfile();
+    void session.eraseDeletedAccounts();
     return { store, session, stop };
   } catch {
     stop();

@@ -1,5 +1,6 @@
 import type { Profile, Session } from '@hunting/core/accounts';
 import {
+  accountWasDeleted,
   deleteOwnAccount,
   fetchProfile,
   revokeToken,
@@ -13,11 +14,12 @@ import { eraseFolder } from '../helpers/storage/eraseFolder';
 import { eraseToken, saveToken } from '../helpers/storage/keychain';
 import { createSignal } from '../helpers/signal';
 import {
+  keysUnder,
   readValue,
   removeValues,
   writeValue,
 } from '../helpers/storage/keyValues';
-import { accountFolder, unsentFolder } from '../helpers/storage/storagePaths';
+import { accountFolder, OWNED_FOLDERS } from '../helpers/storage/storagePaths';
 import { strings } from '../i18n';
 import { accountChanged, resumed } from '../reducers/device';
 import type { AppDispatch } from '../sagas/store';
@@ -31,6 +33,20 @@ export interface SessionState {
 const PROFILE_KEY = 'profile';
 /** Folders still to be erased, should the app be killed while it signs out. */
 const ERASING_KEY = 'erasing';
+
+const foldersOf = (accountId: string): string[] =>
+  OWNED_FOLDERS.map((folder) => `${folder}/${accountId}`);
+
+async function storedAccountIds(): Promise<Set<string>> {
+  const keys = await Promise.all(OWNED_FOLDERS.map(keysUnder));
+  return new Set(keys.flat().flatMap((key) => key.split('/').slice(1, 2)));
+}
+
+function eraseFolders(folders: string[]): Promise<void> {
+  return writeInTurn(null, async () => {
+    await Promise.all(folders.map(eraseFolder));
+  });
+}
 
 function forgetQueriesOf(accountId: string | undefined): void {
   if (accountId === undefined) return;
@@ -85,14 +101,32 @@ export class SessionStore {
   readonly deleteAccount = async (): Promise<void> => {
     const id = this.state.profile?.id;
     if (!id) return;
-    await deleteOwnAccount();
-    await this.leave([accountFolder(id), unsentFolder(id)]);
+    await deleteOwnAccount(id);
+    await this.leave(foldersOf(id));
   };
 
-  /** Hides the account's data without erasing it. */
+  /** Hides the account's data, and erases it only if the account proves to be gone. */
   readonly expire = (accountId: string): void => {
     if (accountId !== this.state.profile?.id) return;
-    void bestEffort(this.leave([], { expired: true }));
+    // So that `storedAccountIds` finds an account that has only files.
+    void bestEffort(writeValue(`${accountFolder(accountId)}/expired`, true));
+    void bestEffort(this.leave([], { expired: true })).then(
+      this.eraseDeletedAccounts,
+    );
+  };
+
+  /** Of the accounts that have left data on this phone, erases those that the server says were deleted. */
+  readonly eraseDeletedAccounts = async (): Promise<void> => {
+    try {
+      for (const id of await storedAccountIds()) {
+        if (id === this.state.profile?.id || !(await accountWasDeleted(id)))
+          continue;
+        await eraseFolders(foldersOf(id));
+        if (this.state.expired) this.publish({ profile: null, expired: false });
+      }
+    } catch {
+      // It is asked again at the next start, or return to the app or the network.
+    }
   };
 
   /** Takes a profile that the server has just answered with. */
@@ -143,9 +177,7 @@ export class SessionStore {
   private async erase(folders: string[]): Promise<void> {
     await bestEffort(writeValue(ERASING_KEY, folders));
     await Promise.all([removeValues([PROFILE_KEY]), bestEffort(eraseToken())]);
-    await writeInTurn(null, async () => {
-      await Promise.all(folders.map(eraseFolder));
-    });
+    await eraseFolders(folders);
     await removeValues([ERASING_KEY]);
   }
 

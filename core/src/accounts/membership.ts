@@ -1,4 +1,5 @@
 import type { Access } from '../api';
+import { addYears } from '../dates';
 import type { MembershipStatus, Profile } from './profile';
 
 type Membership = Pick<Profile, 'membership_status' | 'membership_expires'>;
@@ -12,6 +13,11 @@ export function membershipOn(
   return membership_status === 'active' && lapsed
     ? 'expired'
     : membership_status;
+}
+
+/** A year from today, or from the present expiry if that is later. */
+export function offeredExpiry(expires: string | null, today: string): string {
+  return addYears(expires !== null && expires > today ? expires : today, 1);
 }
 
 export function hasAccess(

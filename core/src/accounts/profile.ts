@@ -23,6 +23,7 @@ export const profileSchema = z.object({
   notify_incidents: z.boolean(),
   /** Set while a request waits for staff; an active member's is a renewal. */
   verification_requested_at: instantSchema.nullable(),
+  /** Set from a rejection until the next request; empty if staff gave no reason. */
   rejection_reason: z.string().nullable(),
   created_at: instantSchema,
 });

@@ -31,3 +31,5 @@ export const sessionSchema = z.object({
   profile: profileSchema,
 });
 export type Session = z.infer<typeof sessionSchema>;
+
+export const accountFateSchema = z.object({ deleted: z.boolean() });

@@ -1,11 +1,13 @@
 import * as z from 'zod';
 import {
   daySchema,
+  editVersionSchema,
   idSchema,
   instantSchema,
   optionalText,
   pageQuerySchema,
   requiredText,
+  seenVersionSchema,
 } from '../api';
 import { profileSchema } from './profile';
 
@@ -38,17 +40,21 @@ export const pendingVerificationSchema = z.object({
   requested_at: instantSchema,
   /** The applicant has been a member before, or still is. */
   renewal: z.boolean(),
+  /** The last day of the present or last membership. */
+  membership_expires: daySchema.nullable(),
   /** Another verified profile holds the same licence number. */
   licence_in_use: z.boolean(),
 });
 export type PendingVerification = z.infer<typeof pendingVerificationSchema>;
 
-export const approvalSchema = z.object({
-  membership_expires: daySchema,
-  /** Of the request that staff checked. A newer one is then not approved unseen. */
+const decisionSchema = z.object({
+  /** Of the request that staff checked. A newer one is then not decided unseen. */
   requested_at: instantSchema.optional(),
 });
-export const rejectionSchema = z.object({
+export const approvalSchema = decisionSchema.extend({
+  membership_expires: daySchema,
+});
+export const rejectionSchema = decisionSchema.extend({
   reason: optionalText('Reason', 500).optional(),
 });
 
@@ -57,18 +63,27 @@ export const nationalIdCheckSchema = z.object({
 });
 export const nationalIdVerdictSchema = z.object({ matches: z.boolean() });
 
+export const licenceCheckSchema = verificationRequestSchema.pick({
+  licence_number: true,
+});
+export const licenceVerdictSchema = pendingVerificationSchema.pick({
+  licence_in_use: true,
+});
+
 export const memberSearchSchema = pageQuerySchema.extend({
   q: optionalText('Search', 120).default(''),
 });
 
-export const memberSummarySchema = profileSchema.pick({
-  id: true,
-  email: true,
-  full_name: true,
-  licence_number: true,
-  membership_status: true,
-  membership_expires: true,
-});
+export const memberSummarySchema = profileSchema
+  .pick({
+    id: true,
+    email: true,
+    full_name: true,
+    licence_number: true,
+    membership_status: true,
+    membership_expires: true,
+  })
+  .extend({ edit_version: editVersionSchema, ...licenceVerdictSchema.shape });
 export type MemberSummary = z.infer<typeof memberSummarySchema>;
 
 /** Staff renew a membership, and may correct the verified name or licence. */
@@ -77,5 +92,6 @@ export const memberChangesSchema = z
     membership_expires: daySchema,
     full_name: verificationRequestSchema.shape.full_name,
     licence_number: verificationRequestSchema.shape.licence_number,
+    edit_version: seenVersionSchema,
   })
   .partial();

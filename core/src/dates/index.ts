@@ -22,6 +22,10 @@ export function addDays(day: string, days: number): string {
   return moment.utc(day, DAY_FORMAT).add(days, 'days').format(DAY_FORMAT);
 }
 
+export function addYears(day: string, years: number): string {
+  return moment.utc(day, DAY_FORMAT).add(years, 'years').format(DAY_FORMAT);
+}
+
 export function daysBetween(from: string, to: string): number {
   return moment.utc(to, DAY_FORMAT).diff(moment.utc(from, DAY_FORMAT), 'days');
 }

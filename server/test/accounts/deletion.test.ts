@@ -113,3 +113,14 @@ test('the token is dead, and the same address gets a fresh profile', async () =>
   expect(profile).toMatchObject({ membership_status: 'none', full_name: null });
   expect(profile.id).not.toBe(world.member.profile.id);
 });
+
+test('a phone can tell a deleted account from one that signed out, or that the server never knew', async () => {
+  const signedOut = await server.signIn();
+  await signedOut.post('/auth/sign-out');
+  const fates = [
+    world.member.profile.id,
+    signedOut.profile.id,
+    crypto.randomUUID(),
+  ].map(async (id) => (await server.guest.get(`/auth/accounts/${id}`)).deleted);
+  expect(await Promise.all(fates)).toEqual([true, false, false]);
+});

@@ -110,7 +110,10 @@ describe('verification', () => {
     );
     expect((await pendingRow(member)).renewal).toBe(true);
     await decide(member, 'reject');
-    expect(await member.get('/me')).toMatchObject(unchanged);
+    expect(await member.get('/me')).toMatchObject({
+      ...unchanged,
+      rejection_reason: '',
+    });
   });
 });
 
@@ -229,24 +232,118 @@ test('the accounts in STAFF_EMAILS are staff, and no others', async () => {
   expect(roles).toEqual(['staff', 'user']);
 });
 
-test('details changed after staff checked them are not approved unseen', async () => {
-  const applicant = await server.create('pending');
-  const approve = ({ requested_at }) =>
-    decide(applicant, 'approve', {
-      membership_expires: '2099-01-01',
-      requested_at,
+test.each([
+  ['approve', { membership_status: 'active' }],
+  ['reject', { membership_status: 'rejected' }],
+])(
+  'staff cannot %s details that changed after they checked them',
+  async (verb, outcome) => {
+    const applicant = await server.create('pending');
+    const send = ({ requested_at }) =>
+      decide(applicant, verb, {
+        membership_expires: '2099-01-01',
+        requested_at,
+      });
+    const checked = await pendingRow(applicant);
+    await applicant.post('/verification', {
+      ...request,
+      licence_number: 'NA-9999',
     });
-  const checked = await pendingRow(applicant);
-  await applicant.post('/verification', {
-    ...request,
-    licence_number: 'NA-9999',
+    expect(await send(checked)).toMatchObject({
+      status: 409,
+      data: { code: 'request_changed' },
+    });
+    const current = await server.staff.get(
+      `/staff/verifications/${applicant.profile.id}`,
+    );
+    expect((await send(current)).data).toMatchObject({
+      ...outcome,
+      licence_number: 'NA-9999',
+    });
+  },
+);
+
+test.each(['approve', 'reject'])(
+  'a repeated %s succeeds, and leaves a newer request waiting',
+  async (verb) => {
+    const applicant = await server.create('pending');
+    const send = () =>
+      server.staff.call(
+        'POST',
+        `/staff/verifications/${applicant.profile.id}/${verb}`,
+        { membership_expires: '2099-01-01' },
+        { headers: { 'idempotency-key': verb } },
+      );
+    const first = await send();
+    expect(await send()).toEqual(first);
+    await applicant.post('/verification', request);
+    await send();
+    expect(await pendingRow(applicant)).toBeDefined();
+  },
+);
+
+describe('Members', () => {
+  const pathOf = ({ profile }) => `/staff/members/${profile.id}`;
+
+  test("refuses a change over a colleague's, but not a repeat, nor one after the member's own", async () => {
+    const member = await server.create('member');
+    const path = pathOf(member);
+    const { edit_version } = await server.staff.get(path);
+    await member.put('/me', { notify_news: false });
+    await member.post('/verification', request);
+    const correction = { full_name: 'Test Corrected', edit_version };
+    const saved = await server.staff.put(path, correction);
+    expect(await server.staff.put(path, correction)).toEqual(saved);
+
+    await server.staff.post(`${path}/end`);
+    expect(
+      await server.staff.send('PUT', path, {
+        membership_expires: '2099-01-01',
+        edit_version: saved.edit_version,
+      }),
+    ).toMatchObject({ status: 409, data: { code: 'changed' } });
+    expect(await pendingRow(member)).toBeDefined();
   });
-  expect(await approve(checked)).toMatchObject({
-    status: 409,
-    data: { code: 'request_changed' },
+
+  test('a correction outlasts the approval of a waiting renewal, which only a later date answers', async () => {
+    const member = await server.create('member');
+    await member.post('/verification', { ...request, ...member.profile });
+    await server.staff.put(pathOf(member), {
+      full_name: 'Test Corrected',
+      membership_expires: today(),
+    });
+    expect((await pendingRow(member)).membership_expires).toBe(today());
+    const { data } = await decide(member, 'approve', {
+      membership_expires: '2098-01-01',
+    });
+    expect(data.full_name).toBe('Test Corrected');
+
+    await member.post('/verification', request);
+    await server.staff.put(pathOf(member), {
+      membership_expires: '2099-01-01',
+    });
+    expect(await pendingRow(member)).toBeUndefined();
   });
-  expect((await approve(await pendingRow(applicant))).data).toMatchObject({
-    membership_status: 'active',
-    licence_number: 'NA-9999',
+
+  test('finds a licence however it is spelt, and says when it is in use', async () => {
+    const [holder, other] = [
+      await server.create('member'),
+      await server.create('member'),
+    ];
+    await server.staff.put(pathOf(holder), { licence_number: 'NA-7782' });
+    for (const q of ['NA7782', 'na.77', 'NA 7782']) {
+      expect(await server.staff.list(`/staff/members?q=${q}`)).toMatchObject([
+        { id: holder.profile.id, licence_in_use: false },
+      ]);
+    }
+    const check = (account) =>
+      server.staff.get(
+        `${pathOf(account)}/licence-check?licence_number=na7782`,
+      );
+    expect(await check(holder)).toEqual({ licence_in_use: false });
+    expect(await check(other)).toEqual({ licence_in_use: true });
+    expect(
+      await server.staff.put(pathOf(other), { licence_number: 'na7782' }),
+    ).toMatchObject({ licence_in_use: true });
   });
 });

@@ -105,6 +105,18 @@ test('a later import shows what is new, changed and missing, and archives only w
   expect((await register()).D.id).toBe(before.D.id);
 });
 
+test('a review left open is not applied over a newer import', async () => {
+  await publish(FIRST);
+  const leftOpen = await stage([row('A', 'Alder', 1)]);
+  await publish([row('A', 'Aspen', 1)]);
+  await expect(applyRegister(server.staff, leftOpen)).rejects.toThrow(
+    'register_changed',
+  );
+  expect((await register()).A.name).toBe('Aspen');
+  await publish([row('A', 'Alder', 1)]);
+  expect((await register()).A.name).toBe('Alder');
+});
+
 test('the same shapes are unchanged, however their rows and rings are ordered and wound', async () => {
   const [west, east, hole] = [
     square(1, 42, 0.01),

@@ -221,3 +221,22 @@ test('possible duplicates are of the same category, within 300 m and 14 days', a
     [expected[1].id, 295],
   ]);
 });
+
+test('a review that is sent again is saved once, and nothing else passes for a repeat', async () => {
+  const { id } = await report(member);
+  const fields = {
+    status: 'in_review',
+    staff_note: 'On our way',
+    internal_note: 'Ask the warden',
+    version: 1,
+  };
+  const first = await review(id, fields);
+  expect(await review(id, fields)).toEqual(first);
+  expect(await member.list('/notifications')).toHaveLength(1);
+  for (const other of [
+    () => review(id, fields, colleague),
+    () => review(id, { ...fields, status: 'resolved' }),
+    () => review(id, { ...fields, internal_note: null }),
+  ])
+    await expect(other()).rejects.toThrow('incident_changed');
+});

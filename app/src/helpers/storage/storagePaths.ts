@@ -3,6 +3,9 @@
 /** Kept whoever is signed in. */
 export const PUBLIC_FOLDER = 'public';
 
+/** Each holds a folder for every account. */
+export const OWNED_FOLDERS = ['accounts', 'unsent'];
+
 /** Erased when the user signs out or deletes the account. */
 export function accountFolder(accountId: string): string {
   return `accounts/${accountId}`;

@@ -134,6 +134,7 @@ export const grounds = {
     confirm: 'Apply',
     summary: (added: number, changed: number, archived: number): string =>
       `${whole(added)} new, ${whole(changed)} changed, ${whole(archived)} archived.`,
+    readAgain: 'Read the file again',
     notApplied: 'Not confirmed',
     applied: 'The register is up to date',
   },

@@ -1,4 +1,6 @@
 import {
+  licenceCheckSchema,
+  licenceVerdictSchema,
   memberChangesSchema,
   memberSearchSchema,
   memberSummarySchema,
@@ -24,12 +26,34 @@ export const memberRoutes = [
           select ${memberColumns}, search_text from profiles
           where membership_expires is not null and (
             search_text like all(${foldedWords(q).map((word) => `%${word}%`)})
+            or strpos(app.licence_key(licence_number), app.licence_key(${q})) > 0
             or starts_with(email, ${q.toLowerCase()}))`,
         orderBy: ['search_text', 'id'],
         cursor,
         pageSize: 50,
         keptWhole: false,
       }),
+  }),
+  route({
+    method: 'GET',
+    url: '/staff/members/:id',
+    access: 'staff',
+    summary: 'One present or past member',
+    params: idParamsSchema,
+    response: memberSummarySchema,
+    handler: ({ db, params: { id } }) =>
+      db.json(sql`${memberById(id)} and membership_expires is not null`),
+  }),
+  route({
+    method: 'GET',
+    url: '/staff/members/:id/licence-check',
+    access: 'staff',
+    summary: 'Whether another present or past member holds a licence number',
+    params: idParamsSchema,
+    query: licenceCheckSchema,
+    response: licenceVerdictSchema,
+    handler: ({ db, params: { id }, query }) =>
+      db.json(sql`select app.licence_in_use(${query.licence_number}, ${id})`),
   }),
   route({
     method: 'PUT',
@@ -45,13 +69,14 @@ export const memberRoutes = [
         const stored = await tx.one<{
           full_name: string;
           licence_number: string;
+          edit_version: number;
         }>(sql`
-          select full_name, licence_number from profiles
+          select full_name, licence_number, edit_version from profiles
           where id = ${id} and membership_expires is not null`);
         const member = { ...stored, ...body };
         return tx.json(
           sql`select app.change_member(${id}, ${body.membership_expires ?? null},
-            ${member.full_name}, ${member.licence_number}, ${searchTextOf(member)})`,
+            ${member.full_name}, ${member.licence_number}, ${searchTextOf(member)}, ${member.edit_version})`,
           memberById(id),
         );
       }),

@@ -3,10 +3,13 @@ import { foldText } from '@hunting/core/text';
 import { type Sql, sql } from '../../database';
 import type { Services } from '../../services';
 
-export const memberColumns = sql`id, email, full_name, licence_number,
+const personColumns = sql`id, email, full_name, licence_number,
   app.membership(membership_status, membership_expires) as membership_status, membership_expires`;
 
-export const profileColumns = sql`${memberColumns}, role, notify_news, notify_competitions,
+export const memberColumns = sql`${personColumns}, edit_version,
+  app.licence_in_use(licence_number, id) as licence_in_use`;
+
+export const profileColumns = sql`${personColumns}, role, notify_news, notify_competitions,
   notify_incidents, verification_requested_at, rejection_reason, created_at`;
 
 export const ownProfile = sql`select ${profileColumns} from profiles where id = app.caller_id()`;

@@ -1,10 +1,11 @@
 import {
+  accountFateSchema,
   codeAnswerSchema,
   codeRequestSchema,
   codeSentSchema,
   sessionSchema,
 } from '@hunting/core/accounts';
-import { DONE, doneSchema } from '@hunting/core/api';
+import { DONE, doneSchema, idParamsSchema } from '@hunting/core/api';
 import { sql } from '../../database';
 import { route } from '../../http';
 import { issueCode, openSession, redeemCode } from './signIn';
@@ -68,5 +69,15 @@ export const signInRoutes = [
       );
       return DONE;
     },
+  }),
+  route({
+    method: 'GET',
+    url: '/auth/accounts/:id',
+    access: 'anyone',
+    summary: 'Whether an account was deleted, for a phone that holds its data',
+    params: idParamsSchema,
+    response: accountFateSchema,
+    handler: ({ db, params: { id } }) =>
+      db.json(sql`select app.account_was_deleted(${id}) as deleted`),
   }),
 ];

@@ -21,6 +21,12 @@ import {
 
 const applicantParams = z.object({ profileId: idSchema });
 
+const waitingRequests = sql`
+  select r.profile_id as id, p.email, r.full_name, r.licence_number, r.requested_at,
+    p.membership_expires, p.membership_expires is not null as renewal,
+    app.licence_in_use(r.licence_number, r.profile_id) as licence_in_use
+  from verification_requests r join profiles p on p.id = r.profile_id`;
+
 export const verificationRoutes = [
   route({
     method: 'POST',
@@ -29,10 +35,11 @@ export const verificationRoutes = [
     summary: 'Ask staff to verify or renew a membership',
     body: verificationRequestSchema,
     response: profileSchema,
-    handler: ({ db, body, services }) =>
+    handler: ({ db, body, services, writeKey }) =>
       db.json(
         sql`select app.request_verification(${body.full_name}, ${body.licence_number},
-          ${nationalIdHash(services, body.national_id)}, ${searchTextOf(body)})`,
+          ${nationalIdHash(services, body.national_id)}, ${searchTextOf(body)})
+          where app.first_use(${writeKey})`,
         ownProfile,
       ),
   }),
@@ -45,16 +52,22 @@ export const verificationRoutes = [
     response: pageOf(pendingVerificationSchema),
     handler: ({ db, query }) =>
       listPage(db, {
-        select: sql`
-          select r.profile_id as id, p.email, r.full_name, r.licence_number, r.requested_at,
-            p.membership_expires is not null as renewal,
-            app.licence_in_use(r.licence_number, r.profile_id) as licence_in_use
-          from verification_requests r join profiles p on p.id = r.profile_id`,
+        select: waitingRequests,
         orderBy: ['requested_at', 'id'],
         cursor: query.cursor,
         pageSize: 100,
         keptWhole: false,
       }),
+  }),
+  route({
+    method: 'GET',
+    url: '/staff/verifications/:profileId',
+    access: 'staff',
+    summary: 'One request that waits for a decision',
+    params: applicantParams,
+    response: pendingVerificationSchema,
+    handler: ({ db, params: { profileId } }) =>
+      db.json(sql`${waitingRequests} where r.profile_id = ${profileId}`),
   }),
   route({
     method: 'POST',
@@ -79,9 +92,10 @@ export const verificationRoutes = [
     params: applicantParams,
     body: approvalSchema,
     response: memberSummarySchema,
-    handler: ({ db, params: { profileId }, body }) =>
+    handler: ({ db, params: { profileId }, body, writeKey }) =>
       db.json(
-        sql`select app.approve_verification(${profileId}, ${body.membership_expires}, ${body.requested_at ?? null})`,
+        sql`select app.approve_verification(${profileId}, ${body.membership_expires}, ${body.requested_at ?? null})
+          where app.first_use(${writeKey})`,
         memberById(profileId),
       ),
   }),
@@ -93,9 +107,10 @@ export const verificationRoutes = [
     params: applicantParams,
     body: rejectionSchema,
     response: memberSummarySchema,
-    handler: ({ db, params: { profileId }, body }) =>
+    handler: ({ db, params: { profileId }, body, writeKey }) =>
       db.json(
-        sql`select app.reject_verification(${profileId}, ${body.reason || null})`,
+        sql`select app.reject_verification(${profileId}, ${body.reason ?? null}, ${body.requested_at ?? null})
+          where app.first_use(${writeKey})`,
         memberById(profileId),
       ),
   }),

@@ -86,6 +86,7 @@ export const registerRoutes = [
     response: registerImportSchema,
     handler: ({ db, params: { id }, body }) =>
       db.json(
+        sql`select app.refuse_outdated_import(${id}, ${body.archive_ids})`,
         sql`select app.apply_register(${id}, ${body.archive_ids})`,
         importById(id),
       ),

@@ -97,11 +97,13 @@ export const triageRoutes = [
     params: idParamsSchema,
     body: reviewSchema,
     response: incidentCaseSchema,
-    handler: ({ db, params: { id }, body }) =>
-      db.json(
-        sql`select app.review_incident(${id}, ${body.status ?? null}, ${body.staff_note || null},
-          ${body.internal_note || null}, ${body.version ?? null})`,
+    handler({ db, params: { id }, body }) {
+      const review = sql`${id}, ${body.status ?? null}, ${body.staff_note || null},
+        ${body.internal_note || null}, ${body.version ?? null}`;
+      return db.json(
+        sql`select app.review_incident(${review}) where not app.repeats_review(${review})`,
         incidentCase(id),
-      ),
+      );
+    },
   }),
 ];

@@ -1,4 +1,5 @@
 import {
+  accountFateSchema,
   codeSentSchema,
   profileSchema,
   sessionSchema,
@@ -7,8 +8,16 @@ import {
   type Session,
   type VerificationRequest,
 } from '@hunting/core/accounts';
+import { SIGNED_OUT_CODE } from '@hunting/core/api';
 import type * as z from 'zod';
-import { request, requestDone } from '../../transport/client';
+import { newId } from '../../../helpers/ids';
+import {
+  isRefusal,
+  repeatIfUnanswered,
+  request,
+  requestDone,
+  UnknownOutcome,
+} from '../../transport/client';
 
 export function requestCode(
   email: string,
@@ -46,20 +55,46 @@ export function fetchProfile(): Promise<Profile> {
 }
 
 export function changeProfile(body: ProfileChanges): Promise<Profile> {
-  return request({ method: 'PUT', path: '/me', body, schema: profileSchema });
+  return repeatIfUnanswered(() =>
+    request({ method: 'PUT', path: '/me', body, schema: profileSchema }),
+  );
 }
 
 export function requestVerification(
   body: VerificationRequest,
 ): Promise<Profile> {
-  return request({
-    method: 'POST',
-    path: '/verification',
-    body,
-    schema: profileSchema,
-  });
+  const headers = { 'Idempotency-Key': newId() };
+  return repeatIfUnanswered(() =>
+    request({
+      method: 'POST',
+      path: '/verification',
+      body,
+      headers,
+      schema: profileSchema,
+    }),
+  );
 }
 
-export function deleteOwnAccount(): Promise<void> {
-  return requestDone({ method: 'DELETE', path: '/account' });
+export async function accountWasDeleted(id: string): Promise<boolean> {
+  const { deleted } = await request({
+    path: `/auth/accounts/${id}`,
+    schema: accountFateSchema,
+    accountId: null,
+  });
+  return deleted;
+}
+
+export async function deleteOwnAccount(accountId: string): Promise<void> {
+  try {
+    await repeatIfUnanswered(() =>
+      requestDone({ method: 'DELETE', path: '/account', accountId }),
+    );
+  } catch (failure) {
+    // The token goes with the account, so a repeat is turned away.
+    const inDoubt =
+      failure instanceof UnknownOutcome || isRefusal(failure, SIGNED_OUT_CODE);
+    if (!inDoubt) throw failure;
+    const deleted = await accountWasDeleted(accountId).catch(() => null);
+    if (!deleted) throw deleted === null ? new UnknownOutcome() : failure;
+  }
 }

@@ -1,25 +1,43 @@
 import {
   memberSummarySchema,
   nationalIdVerdictSchema,
+  pendingVerificationSchema,
+  type PendingVerification,
   type approvalSchema,
   type memberChangesSchema,
   type nationalIdCheckSchema,
   type rejectionSchema,
 } from '@hunting/core/accounts';
 import type * as z from 'zod';
-import { request, type TypedCall } from '../../transport/client';
+import { newId } from '../../../helpers/ids';
+import { repeatIfUnanswered, request, type Call } from '../../transport/client';
 import { refreshPaths } from '../../storage/queryClient';
 
 export const VERIFICATIONS = '/staff/verifications';
 export const MEMBERS = '/staff/members';
 
-async function decide(call: Omit<TypedCall<unknown>, 'schema'>): Promise<void> {
+async function decide(call: Call): Promise<void> {
+  const headers = { 'Idempotency-Key': newId() };
   try {
-    await request({ method: 'POST', ...call, schema: memberSummarySchema });
+    await repeatIfUnanswered(() =>
+      request({
+        method: 'POST',
+        ...call,
+        headers,
+        schema: memberSummarySchema,
+      }),
+    );
   } finally {
     // After a refusal too: a colleague may have decided first.
     void refreshPaths(VERIFICATIONS, MEMBERS);
   }
+}
+
+export function readVerification(id: string): Promise<PendingVerification> {
+  return request({
+    path: `${VERIFICATIONS}/${id}`,
+    schema: pendingVerificationSchema,
+  });
 }
 
 export async function nationalIdMatches(

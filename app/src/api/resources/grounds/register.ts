@@ -2,7 +2,7 @@ import {
   type RegisterImport,
   registerImportSchema,
 } from '@hunting/core/grounds';
-import { request } from '../../transport/client';
+import { repeatIfUnanswered, request } from '../../transport/client';
 import { ApiFailure } from '../../transport/failure';
 import { type FileReading, sendGroundFile } from '.';
 import { refreshPaths } from '../../storage/queryClient';
@@ -46,13 +46,15 @@ export async function applyRegister(
   importId: string,
   archiveIds: string[],
 ): Promise<RegisterImport> {
-  const applied = await request({
-    method: 'POST',
-    path: `${IMPORTS}/${importId}/apply`,
-    body: { archive_ids: archiveIds },
-    schema: registerImportSchema,
-    deadlineMs: APPLY_DEADLINE_MS,
-  });
+  const applied = await repeatIfUnanswered(() =>
+    request({
+      method: 'POST',
+      path: `${IMPORTS}/${importId}/apply`,
+      body: { archive_ids: archiveIds },
+      schema: registerImportSchema,
+      deadlineMs: APPLY_DEADLINE_MS,
+    }),
+  );
   void refreshPaths('/grounds');
   return applied;
 }

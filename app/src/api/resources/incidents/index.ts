@@ -5,7 +5,7 @@ import {
   type Review,
 } from '@hunting/core/incidents';
 import { defineList } from '../../storage/cache';
-import { request } from '../../transport/client';
+import { repeatIfUnanswered, request } from '../../transport/client';
 import { keptPhotosOf } from '../../storage/images';
 
 export const TRIAGE_PATH = '/staff/incidents';
@@ -28,10 +28,12 @@ export function reviewIncident(
   id: string,
   review: Review,
 ): Promise<IncidentCase> {
-  return request({
-    method: 'PUT',
-    path: `${TRIAGE_PATH}/${id}`,
-    body: review,
-    schema: incidentCaseSchema,
-  });
+  return repeatIfUnanswered(() =>
+    request({
+      method: 'PUT',
+      path: `${TRIAGE_PATH}/${id}`,
+      body: review,
+      schema: incidentCaseSchema,
+    }),
+  );
 }

@@ -1,6 +1,6 @@
 import type { Profile } from '@hunting/core/accounts';
-import { formatDay } from '@hunting/core/dates';
 import type { ReactElement } from 'react';
+import { ExpiryFact } from '../../../components/accounts/ExpiryFact';
 import {
   Button,
   Card,
@@ -9,7 +9,6 @@ import {
   Stack,
   Text,
 } from '../../../components/ui';
-import { useFederation } from '../../../context';
 import { useAppNavigation } from '../../../helpers/ui/navigation';
 import { useMembershipStep } from '../../../hooks/accounts/useMembershipStep';
 import { strings } from '../../../i18n';
@@ -22,7 +21,6 @@ export function MembershipCard({
   profile: Profile;
 }): ReactElement {
   const navigation = useAppNavigation();
-  const { today } = useFederation();
   const step = useMembershipStep();
   const { licence_number, membership_expires, rejection_reason } = profile;
   const waiting = profile.verification_requested_at !== null;
@@ -38,20 +36,14 @@ export function MembershipCard({
             value={licence_number}
           />
         )}
-        {membership_expires !== null && (
-          <Fact
-            icon="calendar-check-outline"
-            label={
-              membership_expires < today ? text.expiredOn : text.validUntil
-            }
-            value={formatDay(membership_expires, 'D MMMM YYYY')}
-          />
-        )}
+        <ExpiryFact expires={membership_expires} />
         {rejection_reason !== null && !waiting && (
           <Notice
             tone="danger"
             title={gate.rejected.title}
-            message={gate.reason(rejection_reason)}
+            message={
+              rejection_reason ? gate.reason(rejection_reason) : gate.noReason
+            }
           />
         )}
         {renewing ? (

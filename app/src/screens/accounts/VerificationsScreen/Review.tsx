@@ -1,14 +1,17 @@
 import {
   approvalSchema,
+  offeredExpiry,
   rejectionSchema,
   type PendingVerification,
 } from '@hunting/core/accounts';
-import { addDays } from '@hunting/core/dates';
 import { useState, type ReactElement } from 'react';
 import {
   approveVerification,
+  readVerification,
   rejectVerification,
 } from '../../../api/resources/accounts/staff';
+import { isRefusal } from '../../../api/transport/client';
+import { ExpiryFact } from '../../../components/accounts/ExpiryFact';
 import {
   DateField,
   SubmitButton,
@@ -33,9 +36,12 @@ const text = strings.accounts.staff;
 interface Props {
   request: PendingVerification;
   onDecided: () => void;
+  /** The applicant has sent other details. */
+  onChanged: (request: PendingVerification) => void;
 }
 
-export function Review({ request, onDecided }: Props): ReactElement {
+export function Review({ request, onDecided, onChanged }: Props): ReactElement {
+  const { id, requested_at, membership_expires } = request;
   const { today } = useFederation();
   const [rejecting, setRejecting] = useState(false);
 
@@ -43,28 +49,47 @@ export function Review({ request, onDecided }: Props): ReactElement {
     decision: Promise<void>,
     message: string,
   ): Promise<void> {
-    await decision;
+    try {
+      await decision;
+    } catch (failure) {
+      if (isRefusal(failure, 'request_changed'))
+        onChanged(await readVerification(id));
+      throw failure;
+    }
     toast.success(message, request.full_name);
     onDecided();
   }
 
   const approval = useZodForm(approvalSchema, {
-    membership_expires: addDays(today, 365),
-    requested_at: request.requested_at,
+    membership_expires: offeredExpiry(membership_expires, today),
   });
   const approving = useSubmit(approval, (values) =>
-    announce(approveVerification(request.id, values), text.approved),
+    announce(
+      approveVerification(id, { ...values, requested_at }),
+      text.approved,
+    ),
   );
   const rejection = useZodForm(rejectionSchema, { reason: '' });
   const refusing = useSubmit(rejection, (values) =>
-    announce(rejectVerification(request.id, values), text.rejected),
+    announce(
+      rejectVerification(id, { ...values, requested_at }),
+      text.rejected,
+    ),
   );
 
   useUnsavedInSheet(rejection.formState.isDirty);
 
+  const licence = (
+    <Fact
+      icon="card-account-details-outline"
+      label={strings.accounts.verification.licence}
+      value={request.licence_number}
+    />
+  );
   if (rejecting) {
     return (
       <>
+        {licence}
         <TextField
           control={rejection.control}
           name="reason"
@@ -87,11 +112,7 @@ export function Review({ request, onDecided }: Props): ReactElement {
   }
   return (
     <>
-      <Fact
-        icon="card-account-details-outline"
-        label={strings.accounts.verification.licence}
-        value={request.licence_number}
-      />
+      {licence}
       {request.licence_in_use && (
         <Notice
           tone="warning"
@@ -99,8 +120,9 @@ export function Review({ request, onDecided }: Props): ReactElement {
           message={text.licenceInUseMessage}
         />
       )}
-      <NationalIdCheck applicantId={request.id} />
+      <NationalIdCheck key={requested_at} applicantId={id} />
       <Divider />
+      <ExpiryFact expires={membership_expires} />
       <DateField
         control={approval.control}
         name="membership_expires"

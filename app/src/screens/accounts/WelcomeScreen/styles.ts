@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, spacing } from '../../../theme';
+import { colors, radius, sizes, spacing } from '../../../theme';
 
 export const styles = StyleSheet.create({
   ground: { flex: 1, backgroundColor: colors.welcome },
@@ -34,6 +34,11 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   outlined: { backgroundColor: colors.pressedOnDark },
+  link: {
+    minHeight: sizes.target,
+    justifyContent: 'center',
+    borderRadius: radius.sheet,
+  },
   digits: { flexDirection: 'row', gap: 6 },
   digit: {
     flex: 1,

@@ -1,14 +1,15 @@
 import {
   type RegisterChange,
   registerChangeSchema,
-  type RegisterImport,
   type RegisterListing,
 } from '@hunting/core/grounds';
+import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import {
   applyRegister,
   registerChangesPath,
 } from '../../../api/resources/grounds/register';
+import { isRefusal } from '../../../api/transport/client';
 import { useLeaveGuard } from '../../../components/form';
 import {
   describeNotes,
@@ -21,6 +22,7 @@ import {
   confirm,
   EmptyState,
   failureMessage,
+  failureTitle,
   List,
   Notice,
   ProgressBar,
@@ -44,6 +46,7 @@ interface Props {
   importId: string;
   counts: Record<RegisterListing, number>;
   fileCard: ReactElement;
+  onReread: () => void;
 }
 
 function areaOf({ kind, area_ha, previous_area_ha }: RegisterChange): string {
@@ -62,16 +65,27 @@ function notesOf({ name, previous_name, notes }: RegisterChange): string[] {
   ];
 }
 
-export function Review({ importId, counts, fileCard }: Props): ReactElement {
+export function Review({
+  importId,
+  counts,
+  fileCard,
+  onReread,
+}: Props): ReactElement {
   const words = strings.grounds.register;
   const navigation = useAppNavigation();
   const [kind, setKind] = useState(
     LISTINGS.find((listing) => counts[listing] > 0) ?? 'new',
   );
   const { ticked, toggle } = useTicks<string>([]);
-  const [applying, setApplying] = useState(false);
-  const [problem, setProblem] = useState<string>();
-  const [applied, setApplied] = useState<RegisterImport['counts']>(null);
+  const {
+    mutate,
+    data,
+    error,
+    isPending: applying,
+  } = useMutation({
+    mutationFn: () => applyRegister(importId, [...ticked]),
+  });
+  const applied = data?.counts;
   const changes = usePagedList({
     path: registerChangesPath(importId),
     query: { kind },
@@ -86,22 +100,12 @@ export function Review({ importId, counts, fileCard }: Props): ReactElement {
     counts.changed + counts.unchanged === 0;
 
   async function apply(): Promise<void> {
-    if (
-      !(await confirm({
-        title: words.confirmTitle,
-        message: matchesNothing ? `${summary} ${words.noMatch}` : summary,
-        confirmLabel: words.confirm,
-      }))
-    )
-      return;
-    setApplying(true);
-    setProblem(undefined);
-    try {
-      setApplied((await applyRegister(importId, [...ticked])).counts);
-    } catch (failure) {
-      setProblem(failureMessage(failure));
-    }
-    setApplying(false);
+    const sure = await confirm({
+      title: words.confirmTitle,
+      message: matchesNothing ? `${summary} ${words.noMatch}` : summary,
+      confirmLabel: words.confirm,
+    });
+    if (sure) mutate();
   }
 
   if (applied) {
@@ -168,19 +172,27 @@ export function Review({ importId, counts, fileCard }: Props): ReactElement {
       )}
       footer={
         <>
-          {problem !== undefined && (
-            <Notice tone="danger" title={words.notApplied} message={problem} />
+          {error && (
+            <Notice
+              tone="danger"
+              title={failureTitle(error, words.notApplied)}
+              message={failureMessage(error)}
+            />
           )}
           <Text variant="label" centered>
             {applying ? words.applying : summary}
           </Text>
           {applying && <ProgressBar label={words.applying} />}
-          <Button
-            label={words.apply}
-            loading={applying}
-            disabled={counts.new + counts.changed + ticked.size === 0}
-            onPress={() => void apply()}
-          />
+          {isRefusal(error, 'register_changed') ? (
+            <Button label={words.readAgain} onPress={onReread} />
+          ) : (
+            <Button
+              label={words.apply}
+              loading={applying}
+              disabled={counts.new + counts.changed + ticked.size === 0}
+              onPress={() => void apply()}
+            />
+          )}
         </>
       }
     />

@@ -35,6 +35,7 @@ export function RegisterImportScreen(): ReactElement {
       importId={result.id}
       counts={{ ...counts, to_check: result.to_check }}
       fileCard={fileCard}
+      onReread={() => reading.reread({})}
     />
   ) : (
     <Screen>

@@ -64,27 +64,38 @@ export function ReviewCard({ incident, onChanged }: Props): ReactElement {
     if (!isDirty) reset(untouched({ status, version }));
   }, [isDirty, reset, status, version]);
 
-  const { submit, submitting, problem } = useSubmit(form, async (values) => {
-    if (!isDirty) throw new Error(review.nothingToSave);
-    try {
-      const saved = await reviewIncident(id, values);
-      reset(untouched(saved));
-      onChanged(saved);
-      toast.success(review.saved);
-      void refreshPaths(TRIAGE_PATH);
-    } catch (failure) {
-      if (isRefusal(failure, INCIDENT_CHANGED_CODE)) await catchUp();
-      throw failure;
-    }
-  });
+  const { submit, submitting, problem, problemTitle } = useSubmit(
+    form,
+    async (values) => {
+      if (!isDirty) throw new Error(review.nothingToSave);
+      try {
+        const saved = await reviewIncident(id, values);
+        reset(untouched(saved));
+        onChanged(saved);
+        toast.success(review.saved);
+        void refreshPaths(TRIAGE_PATH);
+      } catch (failure) {
+        if (isRefusal(failure, INCIDENT_CHANGED_CODE)) await catchUp();
+        throw failure;
+      }
+    },
+  );
 
   /** Shows what the other person did and keeps what was typed, for a second, informed save. */
   async function catchUp(): Promise<void> {
     const current = await readIncidentCase(id);
+    const since = current.history.slice(
+      (form.getValues('version') ?? 0) - current.version,
+    );
     onChanged(current);
     form.setValue('version', current.version);
     if (!dirtyFields.status)
       form.resetField('status', { defaultValue: current.status });
+    // The change may be this form's own save, whose reply was lost.
+    for (const note of ['staff_note', 'internal_note'] as const) {
+      const typed = form.getValues(note)?.trim();
+      if (since.some((entry) => entry[note] === typed)) form.resetField(note);
+    }
   }
 
   return (
@@ -112,11 +123,7 @@ export function ReviewCard({ incident, onChanged }: Props): ReactElement {
         multiline
       />
       {problem !== undefined && (
-        <Notice
-          tone="danger"
-          title={strings.common.notSaved}
-          message={problem}
-        />
+        <Notice tone="danger" title={problemTitle} message={problem} />
       )}
       <Button label={review.save} loading={submitting} onPress={submit} />
     </Card>
