@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 export interface ReceivedMail {
   to: string;
@@ -13,21 +13,38 @@ export interface MailServer {
   url: string;
   port: number;
   inbox: ReceivedMail[];
+  /** Replies such as "550 5.1.1 User unknown", for the senders and recipients to refuse. */
+  refusals: Map<string, string>;
+  /** Every recipient that a client has named, refused or not. */
+  asked: string[];
   stop(): Promise<void>;
 }
 
-export async function startMailServer(port = 0): Promise<MailServer> {
+export async function startMailServer(
+  port = 0,
+  options: SMTPServerOptions = {},
+): Promise<MailServer> {
   const inbox: ReceivedMail[] = [];
+  const refusals = new Map<string, string>();
+  const asked: string[] = [];
+  function refusalOf(address: string): Error | undefined {
+    const reply = address.startsWith('nobody@')
+      ? '550 No such mailbox'
+      : refusals.get(address);
+    if (!reply) return undefined;
+    return Object.assign(new Error(reply.slice(4)), {
+      responseCode: parseInt(reply),
+    });
+  }
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onRcptTo: ({ address }, _session, done) =>
-      done(
-        address.startsWith('nobody@')
-          ? new Error('No such mailbox')
-          : undefined,
-      ),
+    onMailFrom: ({ address }, _session, done) => done(refusalOf(address)),
+    onRcptTo({ address }, _session, done) {
+      asked.push(address);
+      done(refusalOf(address));
+    },
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
         for (const { address } of envelope.rcptTo)
@@ -35,6 +52,7 @@ export async function startMailServer(port = 0): Promise<MailServer> {
         done();
       }, done);
     },
+    ...options,
   });
   // A client that is killed in mid-message is no fault of the test.
   smtp.on('error', () => {});
@@ -45,6 +63,8 @@ export async function startMailServer(port = 0): Promise<MailServer> {
     url: `smtp://127.0.0.1:${bound}`,
     port: bound,
     inbox,
+    refusals,
+    asked,
     stop: () => new Promise((resolve) => smtp.close(resolve)),
   };
 }

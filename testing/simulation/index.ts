@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
-import { Client, createPersona } from '../client';
+import { type Account, Client, createPersona } from '../client';
 import { freePort } from '../freePort';
 import { startServerProcess, type RunningServer } from '../standIn';
 import { buildApp } from './build';
@@ -27,12 +27,14 @@ interface Options {
 
 /** Phones that run at once, each with two accounts of its own. */
 const LANES = 6;
+/** A phone then gets new accounts, well before they could reach the daily limit on reports. */
+const RUNS_PER_ACCOUNT = 25;
 const MOST_TRIES = 20;
 
 /** A server on a real data folder, and the phones that are simulated against it. */
 export class Simulation {
   private server!: Promise<RunningServer>;
-  private lanes: Awaited<ReturnType<typeof createPersona>>[][] = [];
+  private lanes: { accounts: Account[]; runs: number }[] = [];
 
   private constructor(
     private readonly folder: string,
@@ -42,12 +44,12 @@ export class Simulation {
   static async start(): Promise<Simulation> {
     const folder = await mkdtemp(path.join(tmpdir(), 'simulation-'));
     const simulation = new Simulation(folder, await freePort());
-    const { url } = await (simulation.server = simulation.launch());
+    simulation.server = simulation.launch();
     for (let lane = 0; lane < LANES; lane++) {
-      simulation.lanes.push([
-        await createPersona(url, 'member'),
-        await createPersona(url, 'member'),
-      ]);
+      simulation.lanes.push({
+        accounts: await simulation.newAccounts(),
+        runs: 0,
+      });
     }
     return simulation;
   }
@@ -82,21 +84,35 @@ export class Simulation {
       report.violations.some(({ verdict }) => verdict === sabotage?.finds);
     let started = 0;
     await Promise.all(
-      this.lanes.map(async (accounts) => {
+      this.lanes.map(async (lane) => {
         while (started < runs && !foundOut()) {
           const seed = firstSeed + started++;
           if (started % runsPerServerKill === 0) {
             world.count('server killed');
             this.killServer();
           }
+          if (++lane.runs % RUNS_PER_ACCOUNT === 0) {
+            // Another lane may kill the server meanwhile.
+            lane.accounts = await this.newAccounts().catch(() =>
+              this.newAccounts(),
+            );
+          }
           await this.server;
-          const found = await new Run(world, accounts, seed).play();
+          const found = await new Run(world, lane.accounts, seed).play();
           report.violations.push(...found.map((each) => ({ ...each, seed })));
           world.count('runs');
         }
       }),
     );
     return report;
+  }
+
+  private async newAccounts(): Promise<Account[]> {
+    const { url } = await this.server;
+    return [
+      await createPersona(url, 'member'),
+      await createPersona(url, 'member'),
+    ];
   }
 
   private launch(): Promise<RunningServer> {

@@ -51,6 +51,9 @@ export const DESCRIPTION_LENGTH = { min: 10, max: 1000 } as const;
 /** The error code of a change that came after staff had taken the report up. */
 export const INCIDENT_LOCKED_CODE = 'incident_locked';
 
+/** The error code of a report past the member's limit for the day. */
+export const TOO_MANY_REPORTS_CODE = 'too_many_reports';
+
 /** What may be under way right now, so that a call comes before a report. */
 export function mayBeEmergency(category: IncidentCategory): boolean {
   return category === 'fire_risk' || category === 'poaching_suspicion';

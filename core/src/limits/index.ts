@@ -10,4 +10,5 @@ export const limits = {
   mapFileUnpackedBytes: 500 * MEGABYTE,
   verticesPerGround: 100_000,
   markersPerMember: 10_000,
+  incidentsPerDay: 100,
 } as const;

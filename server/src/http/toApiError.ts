@@ -6,7 +6,14 @@ function fromDatabase(error: pg.DatabaseError): ApiError | undefined {
   if (code.startsWith('HF')) {
     const status = Number(code.slice(2));
     const field = error.column || undefined;
-    return new ApiError(status, error.hint ?? '', error.message, field);
+    const refusal = new ApiError(
+      status,
+      error.hint ?? '',
+      error.message,
+      field,
+    );
+    if (status === 429) refusal.retryAfterSeconds = Number(error.detail);
+    return refusal;
   }
   if (code === '42501') {
     return new ApiError(403, 'forbidden', 'You may not do that.');

@@ -1,22 +1,30 @@
-import nodemailer from 'nodemailer';
-import { invalidInput, UnavailableError } from '../errors/ApiError';
+import nodemailer, { type Transporter } from 'nodemailer';
 import type { Settings } from '../settings';
+import { MailFailure } from './MailFailure';
+import type { Message } from './messages';
 
 export interface Mailer {
-  /** Sends at once, or fails. Mail that can wait goes through `app.mail_staff`. */
-  send(message: { to: string; subject: string; text: string }): Promise<void>;
+  /** Sends at once, or throws a `MailFailure`. Mail that can wait goes through `app.mail_staff`. */
+  send(to: string, message: Message): Promise<void>;
   close(): void;
+}
+
+function openTransport(url: string): Transporter {
+  const { username, password } = new URL(url);
+  return nodemailer.createTransport({
+    url,
+    // Or a server that offers no STARTTLS would be sent the password in clear.
+    ...((username || password) && { requireTLS: true }),
+    connectionTimeout: 5_000,
+    greetingTimeout: 5_000,
+    socketTimeout: 10_000,
+  });
 }
 
 export function createMailer(settings: Settings): Mailer {
   // Only a demo or stand-in may run without a mail server.
   const transport = settings.SMTP_URL
-    ? nodemailer.createTransport({
-        url: settings.SMTP_URL,
-        connectionTimeout: 5_000,
-        greetingTimeout: 5_000,
-        socketTimeout: 10_000,
-      })
+    ? openTransport(settings.SMTP_URL)
     : undefined;
   const host = new URL(settings.PUBLIC_URL ?? 'http://localhost').hostname;
   const from = settings.MAIL_FROM ?? {
@@ -24,20 +32,11 @@ export function createMailer(settings: Settings): Mailer {
     address: `no-reply@${host}`,
   };
   return {
-    async send(message) {
+    async send(to, message) {
       await transport
-        ?.sendMail({ from, ...message })
+        ?.sendMail({ from, to, ...message })
         .catch((cause: unknown) => {
-          const { command, responseCode = 0 } = cause as {
-            command?: string;
-            responseCode?: number;
-          };
-          throw command === 'RCPT TO' && responseCode >= 500
-            ? invalidInput(
-                'The mail server refused this address. Check it for mistakes.',
-                'email',
-              )
-            : new UnavailableError('mail', cause);
+          throw new MailFailure(cause);
         });
     },
     close: () => transport?.close(),

@@ -111,7 +111,7 @@ test('staff were mailed about every report', async () => {
           ({ to, subject }) =>
             to === STAFF_EMAIL && !subject.includes('sign-in'),
         )
-        .map(({ subject }) => subject),
+        .flatMap(({ subject, text }) => `${subject} ${text}`.match(/INC-\d+/g)),
     );
   await vi.waitFor(
     () => expect(reports().size).toBeGreaterThanOrEqual(load.incidentCount()),

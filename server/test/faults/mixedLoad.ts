@@ -1,5 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { limits } from '@hunting/core/limits';
 import sharp from 'sharp';
 import { expect, vi } from 'vitest';
 import {
@@ -28,13 +29,18 @@ export async function signInByMail(
   );
 }
 
-const MOST_ROUNDS = 5000;
+const LOOPS = 3;
+/** Each loop takes turns over this many members, since each may file only so many reports. */
+const MEMBERS_PER_LOOP = 5;
+const ROUNDS_PER_REPORT = 4;
+const MOST_ROUNDS =
+  MEMBERS_PER_LOOP * ROUNDS_PER_REPORT * limits.incidentsPerDay;
 
 /** Members who keep saving markers, incidents and photos, and remember what was acknowledged. */
 export async function startMixedLoad(urls: () => string[], mail: MailServer) {
   const staff = await signInByMail(urls()[0], mail, STAFF_EMAIL);
   const members = [];
-  for (let n = 0; n < 3; n += 1) {
+  for (let n = 0; n < LOOPS * MEMBERS_PER_LOOP; n += 1) {
     const { token } = await become(
       'member',
       await signInByMail(urls()[0], mail),
@@ -71,7 +77,7 @@ export async function startMixedLoad(urls: () => string[], mail: MailServer) {
   async function saveRecord(member, round) {
     const [id, photoId] = [randomUUID(), randomUUID()];
     const [path, fields] =
-      round % 4
+      round % ROUNDS_PER_REPORT
         ? ['/markers', { type: 'feeder', name: `Feeder ${round}` }]
         : [
             '/incidents',
@@ -94,8 +100,10 @@ export async function startMixedLoad(urls: () => string[], mail: MailServer) {
     photosSaved += 1;
   }
 
-  const loops = members.map(async (member) => {
+  const loops = Array.from({ length: LOOPS }, async (_, loop) => {
     for (let round = 0; running && round < MOST_ROUNDS; round += 1) {
+      const member =
+        members[loop * MEMBERS_PER_LOOP + (round % MEMBERS_PER_LOOP)];
       // Failing is what the faults are for. What counts is whatever was acknowledged.
       await saveRecord(member, round).catch(() => {});
       await sleep(150);
@@ -118,7 +126,7 @@ export async function startMixedLoad(urls: () => string[], mail: MailServer) {
     async untilServing() {
       const before = photosSaved;
       await vi.waitFor(
-        () => expect(photosSaved).toBeGreaterThan(before + members.length),
+        () => expect(photosSaved).toBeGreaterThan(before + LOOPS),
         90_000,
       );
     },

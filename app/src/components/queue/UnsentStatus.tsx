@@ -1,9 +1,11 @@
+import { limits } from '@hunting/core/limits';
 import type { ReactElement } from 'react';
 import { unsentLabel } from '../../helpers/queue/unsentLabel';
 import {
   useSendingProgress,
   type UnsentState,
 } from '../../hooks/queue/useUnsent';
+import { strings } from '../../i18n';
 import { Badge, ProgressBar, Stack, Text } from '../ui';
 
 interface Props {
@@ -32,6 +34,9 @@ export function UnsentStatus({ unsent }: Props): ReactElement {
     <Stack gap="sm">
       <UnsentBadge unsent={unsent} />
       {unsent.state === 'sending' && <SendingBar unsent={unsent} />}
+      {unsent.state === 'queued' && unsent.overLimit && (
+        <Text>{strings.queue.overLimit(limits.incidentsPerDay)}</Text>
+      )}
       {unsent.state === 'not_sent' && <Text>{unsent.reason}</Text>}
     </Stack>
   );

@@ -22,6 +22,8 @@ export const queue = {
   sendingPhoto: (number: number, count: number): string =>
     `Sending photo ${number} of ${count}`,
   notSent: 'Not sent',
+  overLimit: (most: number): string =>
+    `Staff do not have this report yet: a member can send ${most} a day. It goes by itself once the day is over, when the app is open.`,
   goesAgain: 'It stays on this phone, and will be tried again by itself.',
 
   title: 'Unsent',

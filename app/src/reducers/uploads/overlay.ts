@@ -30,7 +30,10 @@ export function unsentStateOf(
     return { ...common, state: 'sending', photo };
   }
   const problem = uploads.find((upload) => upload.problem)?.problem;
-  if (!problem) return { ...common, state: 'queued' };
+  if (!problem) {
+    const overLimit = first.overLimitUntil !== undefined;
+    return { ...common, state: 'queued', overLimit };
+  }
   return {
     ...common,
     state: 'not_sent',

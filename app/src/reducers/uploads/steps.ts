@@ -20,7 +20,12 @@ export function isFinished(upload: Upload): boolean {
 }
 
 export function afterStep(upload: Upload, step: UploadStep): Upload {
-  const rest = { ...upload, attempts: 0, holdUntil: undefined };
+  const rest = {
+    ...upload,
+    attempts: 0,
+    holdUntil: undefined,
+    overLimitUntil: undefined,
+  };
   if (step.type === 'record') return { ...rest, recordSent: true };
   return {
     ...rest,

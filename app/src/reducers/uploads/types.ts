@@ -70,6 +70,8 @@ export interface Upload extends WriteBase {
   attempts: number;
   /** The server's Retry-After, which holds back the whole queue. */
   holdUntil?: number;
+  /** A report past the day's limit waits until then, and holds back nothing else. */
+  overLimitUntil?: number;
   problem?: UploadProblem;
   /** The file with its payload is gone, so it can only be discarded. */
   damaged?: boolean;
@@ -85,7 +87,7 @@ export type UnsentState = {
   /** Photos that the server does not have yet. */
   photoIds: string[];
 } & (
-  | { state: 'queued' }
+  | { state: 'queued'; overLimit?: boolean }
   | { state: 'sending'; photo: { number: number; count: number } | null }
   | { state: 'not_sent'; reason: string; code?: string; refused: boolean }
 );

@@ -1,4 +1,5 @@
 import { SIGNED_OUT_CODE } from '@hunting/core/api';
+import { TOO_MANY_REPORTS_CODE } from '@hunting/core/incidents';
 import { ApiFailure, isRefusal } from '../../api/transport/client';
 import { inTurnWithOtherTabs } from '../../helpers/storage/otherTabs';
 import { strings } from '../../i18n';
@@ -77,6 +78,11 @@ function afterTemporaryFailure(
   return { ...upload, attempts, holdUntil };
 }
 
+function afterDailyLimit(upload: Upload, { retryAfterMs }: ApiFailure): Upload {
+  const wait = Math.min(retryAfterMs || Infinity, LONGEST_WAIT_MS);
+  return { ...upload, attempts: 0, overLimitUntil: Date.now() + wait };
+}
+
 function recordFailure(
   tried: Attempt,
   error: unknown,
@@ -96,6 +102,8 @@ function recordFailure(
       pacing.backOff(upload, 1, true);
     } else if (isRefusal(error, 'deleted')) {
       await dispatch(dropDeletedRecord(tried));
+    } else if (failure.code === TOO_MANY_REPORTS_CODE) {
+      await change((now) => afterDailyLimit(now, failure));
     } else if (failure.kind === 'refused') {
       await change((now) => afterRefusal(now, step, failure));
     } else if (failure.kind === 'unreachable' && offline) {

@@ -35,7 +35,7 @@ export class Pacing {
 
   waitMs(upload: Upload): number {
     const at = Math.max(this.linkAt, this.uploadAt.get(upload.id) ?? 0);
-    return remaining(at);
+    return Math.max(remaining(at), remaining(upload.overLimitUntil ?? 0));
   }
 }
 

@@ -60,6 +60,7 @@ export function withFreshAttempts(upload: Upload): Upload {
     ...upload,
     attempts: 0,
     problem: undefined,
+    overLimitUntil: undefined,
     photos: upload.photos.map(({ id }) => ({ id })),
   };
 }

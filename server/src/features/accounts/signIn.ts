@@ -5,7 +5,13 @@ import {
   SIGN_IN_CODE_LENGTH,
 } from '@hunting/core/accounts';
 import { sql } from '../../database';
-import { ApiError } from '../../http';
+import {
+  ApiError,
+  invalidInput,
+  UnavailableError,
+} from '../../errors/ApiError';
+import type { MailFailure } from '../../mail/MailFailure';
+import { signInCodeMessage } from '../../mail/messages';
 import type { Services } from '../../services';
 import { profileColumns } from './queries';
 
@@ -22,11 +28,19 @@ export async function issueCode(
     SIGN_IN_CODE_LENGTH,
     '0',
   );
-  await mail.send({
-    to: email,
-    subject: `Your sign-in code for ${settings.FEDERATION_NAME}`,
-    text: `Your sign-in code is ${code}\n\nIt works once, for ${CODE_MINUTES} minutes. If you did not ask for it, ignore this message.\n`,
-  });
+  await mail
+    .send(
+      email,
+      signInCodeMessage(settings.FEDERATION_NAME, code, CODE_MINUTES),
+    )
+    .catch((failure: MailFailure) => {
+      throw failure.reason === 'bad_mailbox'
+        ? invalidInput(
+            'The mail server refused this address. Check it for mistakes.',
+            'email',
+          )
+        : new UnavailableError('mail', failure);
+    });
   await database.system.rows(sql`
     insert into sign_in_codes (email_hash, code_hash, expires_at)
     values (${keyedHash('email', email)}, ${keyedHash('code', `${email}:${code}`)},

@@ -11,6 +11,7 @@ import {
   incidentSchema,
   newIncidentSchema,
 } from '@hunting/core/incidents';
+import { limits } from '@hunting/core/limits';
 import { type Sql, sql } from '../../database';
 import { listPage, route } from '../../http';
 import { ownIncidents } from './queries';
@@ -37,17 +38,15 @@ export const reportRoutes = [
     method: 'POST',
     url: '/incidents',
     access: 'member',
-    summary: 'Report an incident; repeating its id changes nothing',
+    summary: `Report an incident, at most ${limits.incidentsPerDay} a day; repeating its id changes nothing`,
     body: newIncidentSchema,
     response: incidentSchema,
     status: 201,
-    handler({ db, body: { id = randomUUID(), ...report }, services }) {
-      const link = `${services.publicUrl}/app/more/incident-case?id=${id}`;
-      return db.json(
-        sql`select app.report_incident(${id}, ${JSON.stringify(report)}::text::jsonb, ${link})`,
+    handler: ({ db, body: { id = randomUUID(), ...report } }) =>
+      db.json(
+        sql`select app.report_incident(${id}, ${JSON.stringify(report)}::text::jsonb)`,
         ownIncident(id),
-      );
-    },
+      ),
   }),
   route({
     method: 'PUT',

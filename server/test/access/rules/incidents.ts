@@ -25,6 +25,7 @@ export default defineRules({
     incident_photos: { read: OWNER_AND_STAFF, insert: OWNER, delete: OWNER },
     incident_reviews: { read: STAFF },
     incident_tallies: { read: STAFF },
+    reports_today: {},
   },
   routes: {
     'GET /incidents': MEMBERS,
