@@ -3,6 +3,8 @@ import { BusyError } from './errors/ApiError';
 export interface LineRules {
   /** How many may have their turn at the same time. */
   atOnce: number;
+  /** How many of those turns one `owner` may have. */
+  atOnceEach?: number;
   mostWaiting: number;
   longestWaitMs: number;
   /** How many places, waiting or in their turn, one `owner` may hold. */
@@ -18,6 +20,7 @@ export interface Ticket {
 }
 
 interface Waiter {
+  owner?: string;
   begin(): void;
   refuse(reason: unknown): void;
 }
@@ -26,7 +29,8 @@ interface Waiter {
 export class WaitingLine {
   private readonly ranks: Set<Waiter>[] = [];
   private readonly placesOf = new Map<string, number>();
-  private running = 0;
+  /** The owner of each turn that has begun. */
+  private readonly turns: Ticket['owner'][] = [];
 
   constructor(private readonly rules: LineRules) {}
 
@@ -51,12 +55,12 @@ export class WaitingLine {
     }
     this.countPlace(owner, 1);
     try {
-      if (this.running < this.rules.atOnce) this.running += 1;
+      if (this.hasTurnFor(owner)) this.turns.push(owner);
       else await this.waitForTurn(ticket);
       try {
         return await work();
       } finally {
-        this.passTurnOn();
+        this.passTurnOn(owner);
       }
     } finally {
       this.countPlace(owner, -1);
@@ -70,7 +74,7 @@ export class WaitingLine {
     else this.placesOf.set(owner, places);
   }
 
-  private waitForTurn({ rank = 0, signal }: Ticket): Promise<void> {
+  private waitForTurn({ rank = 0, owner, signal }: Ticket): Promise<void> {
     if (this.waiting >= this.rules.mostWaiting) this.makeRoomFor(rank);
     const peers = (this.ranks[rank] ??= new Set());
     return new Promise((resolve, reject) => {
@@ -80,6 +84,7 @@ export class WaitingLine {
         signal?.removeEventListener('abort', onAbort);
       };
       const waiter: Waiter = {
+        owner,
         begin: () => (leave(), resolve()),
         refuse: (reason) => (leave(), reject(reason)),
       };
@@ -102,9 +107,21 @@ export class WaitingLine {
     waiter.refuse(new BusyError());
   }
 
-  private passTurnOn(): void {
-    const [next] = this.ranks.find((peers) => peers?.size) ?? [undefined];
-    if (next) next.begin();
-    else this.running -= 1;
+  private hasTurnFor(owner: string | undefined): boolean {
+    const { atOnce, atOnceEach } = this.rules;
+    if (this.turns.length >= atOnce) return false;
+    if (!owner || !atOnceEach) return true;
+    return this.turns.filter((other) => other === owner).length < atOnceEach;
+  }
+
+  private passTurnOn(from: string | undefined): void {
+    this.turns.splice(this.turns.indexOf(from), 1);
+    for (const peers of this.ranks) {
+      for (const waiter of peers ?? []) {
+        if (!this.hasTurnFor(waiter.owner)) continue;
+        this.turns.push(waiter.owner);
+        return waiter.begin();
+      }
+    }
   }
 }

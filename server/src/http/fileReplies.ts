@@ -1,9 +1,12 @@
-import type { Readable } from 'node:stream';
+import { open, rm } from 'node:fs/promises';
+import { pipeline, type Readable } from 'node:stream';
+import { createGzip } from 'node:zlib';
 import contentDisposition from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import parseRange from 'range-parser';
 import type { ByteRange } from '../files';
 import { isMissingFile } from '../files/FileStore';
+import { newSpoolPath } from '../files/spool';
 import { ApiError } from '../errors/ApiError';
 import { isUnchanged } from './jsonReply';
 import type { RouteContext } from './route';
@@ -70,4 +73,22 @@ export async function storedFile(
     if (isMissingFile(error)) log.error({ key }, 'file_missing');
     throw error;
   }
+}
+
+/** Streams the JSON that `write` leaves at a path: for an answer too large to hold in memory. */
+export async function spooledJson(
+  { request, reply }: Exchange,
+  write: (path: string) => Promise<void>,
+): Promise<Readable> {
+  const path = newSpoolPath();
+  // An open file outlives its name.
+  const file = await write(path)
+    .then(() => open(path))
+    .finally(() => rm(path, { force: true }));
+  const json = file.createReadStream();
+  reply.type('application/json; charset=utf-8');
+  if (!request.headers['accept-encoding']?.includes('gzip')) return json;
+  reply.header('content-encoding', 'gzip').header('vary', 'accept-encoding');
+  // A failure reaches Fastify through the stream that it is given.
+  return pipeline(json, createGzip({ level: 3 }), () => {});
 }

@@ -1,5 +1,10 @@
 export { ApiError, invalidInput, notFound } from '../errors/ApiError';
-export { attachAs, rangedContent, storedFile } from './fileReplies';
+export {
+  attachAs,
+  rangedContent,
+  spooledJson,
+  storedFile,
+} from './fileReplies';
 export { listPage } from './listPage';
 export { RawJson } from '../database/RawJson';
 export { type Route, route, type RouteContext, type Upload } from './route';

@@ -4,10 +4,13 @@ import type * as z from 'zod';
 import type { InTurn } from '../database';
 import type { Services } from '../services';
 import { clientGone, invalidInput } from '../errors/ApiError';
+import type { Ticket } from '../WaitingLine';
 import { jsonReply } from './jsonReply';
 import type { DatabaseLine } from './overload/DatabaseLine';
+import { leaveJsonUnread, withLargeJson } from './readLargeJson';
 import { withUpload } from './readUpload';
 import type { Route, RouteContext, Upload } from './route';
+import { ticketOf } from './ticketOf';
 import { toApiError } from './toApiError';
 
 function parse(schema: z.ZodType | undefined, value: unknown): unknown {
@@ -74,6 +77,9 @@ async function answer(
     if (!admitted) await db.batch([]);
   };
   const writeKey = request.headers['idempotency-key'];
+  // Before a large body is read, so that a stranger cannot make the server take one.
+  const ticket: Ticket =
+    route.upload || route.bodyLimit ? await ticketOf(db, signal) : { signal };
   const handle = (body: unknown, file?: Upload): unknown => {
     const context: RouteContext = {
       db,
@@ -86,6 +92,7 @@ async function answer(
       tokenHash,
       admit,
       signal,
+      ticket,
       services,
       request,
       reply,
@@ -95,10 +102,11 @@ async function answer(
 
   let result: unknown;
   try {
-    if (route.upload) await admit();
-    result = await (route.upload
-      ? withUpload(request, route.upload, handle)
-      : handle(request.body));
+    if (route.upload) {
+      result = await withUpload(request, route.upload, ticket, handle);
+    } else if (route.bodyLimit) {
+      result = await withLargeJson(request, route.bodyLimit, ticket, handle);
+    } else result = await handle(request.body);
     // A handler that made no query has not been checked yet.
     await admit();
   } catch (error) {
@@ -112,7 +120,9 @@ async function answer(
 
   if (route.status) reply.code(route.status);
   if (typeof route.response !== 'string')
-    return jsonReply(request, reply, result);
+    return result instanceof Readable
+      ? result
+      : jsonReply(request, reply, result);
   if (!reply.hasHeader('content-type')) reply.type(route.response);
   return result;
 }
@@ -123,21 +133,15 @@ export function mountRoute(
   line: DatabaseLine,
   route: Route,
 ): void {
-  server.route({
-    method: route.method,
-    url: route.url,
-    bodyLimit: route.bodyLimit,
-    config: { route },
-    // Before a large body is read, so that a stranger cannot make the server parse one.
-    onRequest: route.bodyLimit
-      ? async (request, reply) => {
-          const inTurn = placeInLine(line, services, request, signalOf(reply));
-          await services.database
-            .asCaller(tokenHashOf(request, services), route.access, inTurn)
-            .batch([]);
-        }
-      : [],
-    handler: (request, reply) => answer(route, services, line, request, reply),
+  void server.register(async (scope) => {
+    if (route.bodyLimit) leaveJsonUnread(scope);
+    scope.route({
+      method: route.method,
+      url: route.url,
+      config: { route },
+      handler: (request, reply) =>
+        answer(route, services, line, request, reply),
+    });
   });
 }
 

@@ -1,11 +1,11 @@
 import { createWriteStream } from 'node:fs';
-import { rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { MEGABYTE } from '@hunting/core/limits';
 import type { FastifyRequest } from 'fastify';
-import { newSpoolPath } from '../files/spool';
 import { ApiError, invalidInput } from '../errors/ApiError';
+import type { Ticket } from '../WaitingLine';
 import type { Upload, UploadRule } from './route';
+import { withSpool } from './withSpool';
 
 const ROOM_FOR_FIELDS = 128 * 1024;
 
@@ -18,6 +18,7 @@ async function readParts(
   request: FastifyRequest,
   rule: UploadRule,
   path: string,
+  ticket: Ticket,
 ): Promise<{ fields: Record<string, unknown>; file?: Upload }> {
   const fields: Record<string, unknown> = {};
   let file: Upload | undefined;
@@ -35,7 +36,12 @@ async function readParts(
     const spool = createWriteStream(path, { mode: 0o600 });
     await pipeline(part.file, spool);
     if (part.file.truncated) throw tooLarge(rule);
-    file = { path, name: part.filename ?? '', size: spool.bytesWritten };
+    file = {
+      path,
+      name: part.filename ?? '',
+      size: spool.bytesWritten,
+      ticket,
+    };
   }
   return { fields, file };
 }
@@ -53,21 +59,17 @@ function bodyOf(fields: Record<string, unknown>): unknown {
 export async function withUpload(
   request: FastifyRequest,
   rule: UploadRule,
+  ticket: Ticket,
   use: (fields: unknown, file?: Upload) => unknown,
 ): Promise<unknown> {
   if (!request.isMultipart()) {
     if (rule.optional) return use(request.body);
     throw invalidInput('Send the file as the multipart part "file".', 'file');
   }
-  if (
-    Number(request.headers['content-length']) >
-    rule.maxBytes + ROOM_FOR_FIELDS
-  ) {
-    throw tooLarge(rule);
-  }
-  const path = newSpoolPath();
-  try {
-    const { fields, file } = await readParts(request, rule, path).catch(
+  const bytes = Number(request.headers['content-length'] ?? rule.maxBytes);
+  if (bytes > rule.maxBytes + ROOM_FOR_FIELDS) throw tooLarge(rule);
+  return withSpool(bytes, ticket, async (path) => {
+    const { fields, file } = await readParts(request, rule, path, ticket).catch(
       (error: NodeJS.ErrnoException) => {
         if (error instanceof ApiError || error.syscall) throw error;
         throw error.code === 'FST_REQ_FILE_TOO_LARGE'
@@ -78,8 +80,6 @@ export async function withUpload(
     if (!file && !rule.optional)
       throw invalidInput('No file was sent.', 'file');
     if (file?.size === 0) throw invalidInput('The file is empty.', 'file');
-    return await use(bodyOf(fields), file);
-  } finally {
-    await rm(path, { force: true });
-  }
+    return use(bodyOf(fields), file);
+  });
 }

@@ -3,12 +3,15 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import type * as z from 'zod';
 import type { Session } from '../database';
 import type { Services } from '../services';
+import type { Ticket } from '../WaitingLine';
 
 /** An uploaded file, spooled to disk. It is removed when the handler returns. */
 export interface Upload {
   path: string;
   name: string;
   size: number;
+  /** Its sender's, for the line in which it waits to be read. */
+  ticket: Ticket;
 }
 
 export interface UploadRule {
@@ -41,6 +44,8 @@ export interface RouteContext<
   admit(): Promise<void>;
   /** Fires when the client hangs up before its answer is complete. Throw its `reason`. */
   signal: AbortSignal;
+  /** For `runInWorker`. It names the caller on a route with `upload` or `bodyLimit`. */
+  ticket: Ticket;
   services: Services;
   request: FastifyRequest;
   reply: FastifyReply;
@@ -56,7 +61,7 @@ export interface Route<Params = unknown, Query = unknown, Body = unknown> {
   body?: z.ZodType<Body>;
   /** Makes the body multipart. */
   upload?: UploadRule;
-  /** For a JSON body that may pass 1 MB. */
+  /** For a JSON body that may pass 1 MB. A large one waits on disk for its turn. */
   bodyLimit?: number;
   /** The JSON's schema, or the content type of any other answer. */
   response: z.ZodType | string;

@@ -1,3 +1,3 @@
 export { photoRoutes, photoUpload } from './photoRoutes';
-export { preparePhoto } from './preparePhoto';
+export { type PhotoSource, preparePhoto } from './preparePhoto';
 export { storePhoto } from './storePhoto';

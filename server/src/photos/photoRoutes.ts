@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { DONE, doneSchema, idParamsSchema, idSchema } from '@hunting/core/api';
 import { limits } from '@hunting/core/limits';
 import {
@@ -97,7 +96,7 @@ export function photoRoutes(kind: PhotoRecordKind): Route[] {
         const known = await db.maybe<PhotoRow>(...mayAttach, find);
         if (known) return answerOf(known);
 
-        const stored = await storePhoto(files, await readFile(file.path));
+        const stored = await storePhoto(files, file);
         const unstore = (): Promise<unknown> =>
           Promise.allSettled(
             [stored.file_key, stored.thumbnail_key].map((key) =>

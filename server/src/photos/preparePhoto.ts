@@ -1,40 +1,43 @@
-import { createHash } from 'node:crypto';
-import { limits, MEGABYTE } from '@hunting/core/limits';
-import { PHOTO_JPEG_QUALITY, PHOTO_LONG_EDGE } from '@hunting/core/photos';
-import { fileTypeFromBuffer } from 'file-type';
-import pLimit from 'p-limit';
-import sharp, { type Sharp } from 'sharp';
-import { ApiError } from '../http';
+import { limits } from '@hunting/core/limits';
+import { fileTypeFromBuffer, fileTypeFromFile } from 'file-type';
+import sharp, { type Metadata } from 'sharp';
+import { ApiError } from '../errors/ApiError';
+import type { FileContent } from '../files';
+import { type Ticket, WaitingLine } from '../WaitingLine';
+import { runInWorker } from '../workerPool';
+import {
+  DECODING_SECONDS,
+  type PhotoOptions,
+  type Picture,
+  type PreparedPhoto,
+  redraw,
+  refuseAsDamaged,
+} from './redraw';
 
-const THUMBNAIL_LONG_EDGE = 400;
-const DECODING_SECONDS = 20;
 const DECODABLE = new Set(['jpg', 'png', 'apng', 'webp', 'gif', 'tif', 'avif']);
+/** The app's own photos have at most half as many. */
+const PIXELS_WITHOUT_WORKER = 8_000_000;
+const EDGE_WITHOUT_WORKER = 16_000;
+const WORKER_LIMITS = { seconds: 2 * DECODING_SECONDS, megabytes: 1200 };
 
 // libvips decodes off the main thread, in the pool that file reads need too.
-const decoding = pLimit(2);
-sharp.cache(false);
+const decoding = new WaitingLine({
+  atOnce: 2,
+  atOnceEach: 1,
+  mostWaiting: 200,
+  longestWaitMs: 20_000,
+});
 
-export interface PreparedPhoto {
-  image: Buffer;
-  thumbnail: Buffer;
-  contentType: 'image/jpeg' | 'image/png';
-  width: number;
-  height: number;
-  /** Of `image`. */
-  sha256: string;
-}
+/** An upload, or the server's own picture. */
+export type PhotoSource = FileContent & { ticket?: Ticket };
 
-export interface PhotoOptions {
-  longEdge?: number;
-  /** For logos: PNG, where a photo becomes a JPEG on white. */
-  keepTransparency?: boolean;
-}
-
-async function formatOf(bytes: Buffer): Promise<string> {
-  const extension = (await fileTypeFromBuffer(bytes))?.ext;
-  if (extension && DECODABLE.has(extension)) return extension.toUpperCase();
-  const cause = extension
-    ? `This file is ${extension.toUpperCase()}, which cannot be read as a photo`
+async function formatOf(picture: Picture): Promise<string> {
+  const type = await (typeof picture === 'string'
+    ? fileTypeFromFile(picture)
+    : fileTypeFromBuffer(picture));
+  if (type && DECODABLE.has(type.ext)) return type.ext.toUpperCase();
+  const cause = type
+    ? `This file is ${type.ext.toUpperCase()}, which cannot be read as a photo`
     : 'This file is not a photo';
   throw new ApiError(
     415,
@@ -43,10 +46,7 @@ async function formatOf(bytes: Buffer): Promise<string> {
   );
 }
 
-async function checkPixels(bytes: Buffer): Promise<void> {
-  const { width, height } = await sharp(bytes, {
-    limitInputPixels: false,
-  }).metadata();
+function checkPixels({ width, height }: Metadata): void {
   if (width * height > limits.photoPixels) {
     throw new ApiError(
       413,
@@ -56,56 +56,47 @@ async function checkPixels(bytes: Buffer): Promise<void> {
   }
 }
 
-async function redraw(
-  bytes: Buffer,
-  { longEdge = PHOTO_LONG_EDGE, keepTransparency = false }: PhotoOptions,
-): Promise<PreparedPhoto> {
-  // sharp writes no metadata unless asked. Some cameras' files draw harmless warnings.
-  const fitted = (source: Buffer, edge: number): Sharp => {
-    const upright = sharp(source, { autoOrient: true, failOn: 'error' })
-      .timeout({ seconds: DECODING_SECONDS })
-      .resize(edge, edge, { fit: 'inside', withoutEnlargement: true });
-    return keepTransparency
-      ? upright.png()
-      : upright
-          .flatten({ background: 'white' })
-          .jpeg({ quality: PHOTO_JPEG_QUALITY * 100 });
-  };
-  const { data: image, info } = await fitted(bytes, longEdge).toBuffer({
-    resolveWithObject: true,
-  });
-  return {
-    image,
-    thumbnail: await fitted(image, THUMBNAIL_LONG_EDGE).toBuffer(),
-    contentType: keepTransparency ? 'image/png' : 'image/jpeg',
-    width: info.width,
-    height: info.height,
-    sha256: createHash('sha256').update(image).digest('hex'),
-  };
+/** A camera's JPEG is shrunk as it is read. Other kinds may be unpacked whole, to hundreds of megabytes. */
+function needsWorker({
+  format,
+  isProgressive,
+  width,
+  height,
+}: Metadata): boolean {
+  if (format === 'jpeg' && !isProgressive) return false;
+  return (
+    width * height > PIXELS_WITHOUT_WORKER ||
+    Math.max(width, height) > EDGE_WITHOUT_WORKER
+  );
 }
 
-/** Proves that an upload is a picture by decoding it, and redraws it upright with no metadata. */
+/**
+ * Proves that an upload is a picture by decoding it, and redraws it upright with no metadata.
+ * The file stays on disk until its turn.
+ */
 export async function preparePhoto(
-  bytes: Buffer,
+  source: PhotoSource,
   options: PhotoOptions = {},
 ): Promise<PreparedPhoto> {
-  if (bytes.length > limits.photoBytes) {
-    throw new ApiError(
-      413,
-      'photo_too_large',
-      `A photo can be at most ${limits.photoBytes / MEGABYTE} MB.`,
-    );
-  }
-  const format = await formatOf(bytes);
-  try {
-    await checkPixels(bytes);
-    return await decoding(() => redraw(bytes, options));
-  } catch (error) {
-    if (error instanceof ApiError) throw error;
-    throw new ApiError(
-      422,
-      'damaged_photo',
-      `This ${format} file is damaged or incomplete, and cannot be read.`,
-    );
-  }
+  const { ticket } = source;
+  const picture = 'path' in source ? source.path : source;
+  const format = await formatOf(picture);
+  const damaged = refuseAsDamaged(format);
+  const drawn = await decoding.run(async () => {
+    const header = await sharp(picture, { limitInputPixels: false })
+      .metadata()
+      .catch(damaged);
+    checkPixels(header);
+    return needsWorker(header) ? null : redraw(picture, options).catch(damaged);
+  }, ticket);
+  // libvips cannot be stopped halfway, but what it drew need not be stored.
+  ticket?.signal?.throwIfAborted();
+  return (
+    drawn ??
+    runInWorker<PreparedPhoto>(
+      'redrawPhoto',
+      { picture, format, options },
+      { ...WORKER_LIMITS, ticket },
+    )
+  );
 }

@@ -1,5 +1,5 @@
 import { newFileKey, type FileStore } from '../files';
-import { preparePhoto } from './preparePhoto';
+import { type PhotoSource, preparePhoto } from './preparePhoto';
 
 /** The columns of a photo's row, apart from its ids. */
 export interface StoredPhoto {
@@ -14,9 +14,10 @@ export interface StoredPhoto {
 /** Stores the files of a record's photo. Insert the row afterwards. */
 export async function storePhoto(
   files: FileStore,
-  bytes: Buffer,
+  source: PhotoSource,
 ): Promise<StoredPhoto> {
-  const { image, thumbnail, width, height, sha256 } = await preparePhoto(bytes);
+  const { image, thumbnail, width, height, sha256 } =
+    await preparePhoto(source);
   const [file_key, thumbnail_key] = [newFileKey(), newFileKey()];
   await Promise.all([
     files.put(file_key, image),

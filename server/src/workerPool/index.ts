@@ -1,20 +1,29 @@
 import { fork } from 'node:child_process';
 import { setPriority } from 'node:os';
 import { fileURLToPath } from 'node:url';
-import pLimit from 'p-limit';
 import { ApiError } from '../errors/ApiError';
 import { codeFolder, runsFromSource } from '../paths';
+import { type Ticket, WaitingLine } from '../WaitingLine';
 import type { TaskMessage, TaskOrder } from './messages';
 
-export interface TaskLimits<Progress> {
+export interface TaskTerms<Progress> {
   seconds: number;
   /** Resident memory of the whole worker process. */
   megabytes: number;
+  /** Whose task it is. Its signal drops the task, waiting or running. */
+  ticket: Ticket | undefined;
   onProgress?(progress: Progress): void;
 }
 
 const LOW_PRIORITY = 10;
-const twoAtOnce = pLimit(2);
+
+const workers = new WaitingLine({
+  atOnce: 2,
+  atOnceEach: 1,
+  mostWaiting: 32,
+  mostEach: 4,
+  longestWaitMs: 30_000,
+});
 
 function tooHeavy(limit: string): ApiError {
   return new ApiError(
@@ -24,6 +33,56 @@ function tooHeavy(limit: string): ApiError {
   );
 }
 
+function runNow<Output, Progress>(
+  name: string,
+  input: unknown,
+  { seconds, megabytes, ticket, onProgress }: TaskTerms<Progress>,
+): Promise<Output> {
+  const signal = ticket?.signal;
+  signal?.throwIfAborted();
+  const entry = `workers/${name}.${runsFromSource ? 'ts' : 'js'}`;
+  return new Promise<Output>((resolve, reject) => {
+    const worker = fork(fileURLToPath(new URL(entry, codeFolder)), {
+      execArgv: [
+        `--max-old-space-size=${megabytes}`,
+        ...(runsFromSource ? ['--import', 'tsx'] : []),
+      ],
+      serialization: 'advanced',
+      // Parsers print pieces of the file that they are reading.
+      stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+      signal,
+      killSignal: 'SIGKILL',
+    });
+    const deadline = setTimeout(() => {
+      reject(tooHeavy(`${seconds} seconds`));
+      worker.kill('SIGKILL');
+    }, seconds * 1000);
+    worker.on('error', (error) => reject(signal?.reason ?? error));
+    worker.on('spawn', () => setPriority(worker.pid!, LOW_PRIORITY));
+    worker.on('close', (exitCode) => {
+      clearTimeout(deadline);
+      reject(
+        exitCode === null
+          ? tooHeavy(`${megabytes} MB of memory`)
+          : new Error(`The ${name} worker exited with ${exitCode}`),
+      );
+    });
+    worker.on('message', (message: TaskMessage) => {
+      if (message.kind === 'progress') {
+        return onProgress?.(message.progress as Progress);
+      }
+      if (message.kind === 'done') resolve(message.output as Output);
+      else if (message.kind === 'failed') reject(message.error);
+      else {
+        const { code, message: text, field } = message.body;
+        reject(new ApiError(message.status, code, text, field));
+      }
+      worker.kill('SIGKILL');
+    });
+    worker.send({ input, megabytes } satisfies TaskOrder);
+  });
+}
+
 /**
  * Runs `server/src/workers/<name>.ts` in a process of its own, at low priority. Unlike a thread,
  * a process can be capped on all its memory, buffers included. Pass large inputs by path.
@@ -31,48 +90,7 @@ function tooHeavy(limit: string): ApiError {
 export function runInWorker<Output, Progress = never>(
   name: string,
   input: unknown,
-  { seconds, megabytes, onProgress }: TaskLimits<Progress>,
+  terms: TaskTerms<Progress>,
 ): Promise<Output> {
-  const entry = `workers/${name}.${runsFromSource ? 'ts' : 'js'}`;
-  return twoAtOnce(
-    () =>
-      new Promise<Output>((resolve, reject) => {
-        const worker = fork(fileURLToPath(new URL(entry, codeFolder)), {
-          execArgv: [
-            `--max-old-space-size=${megabytes}`,
-            ...(runsFromSource ? ['--import', 'tsx'] : []),
-          ],
-          serialization: 'advanced',
-          // Parsers print pieces of the file that they are reading.
-          stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
-        });
-        const deadline = setTimeout(() => {
-          reject(tooHeavy(`${seconds} seconds`));
-          worker.kill('SIGKILL');
-        }, seconds * 1000);
-        worker.on('error', reject);
-        worker.on('spawn', () => setPriority(worker.pid!, LOW_PRIORITY));
-        worker.on('close', (exitCode) => {
-          clearTimeout(deadline);
-          reject(
-            exitCode === null
-              ? tooHeavy(`${megabytes} MB of memory`)
-              : new Error(`The ${name} worker exited with ${exitCode}`),
-          );
-        });
-        worker.on('message', (message: TaskMessage) => {
-          if (message.kind === 'progress') {
-            return onProgress?.(message.progress as Progress);
-          }
-          if (message.kind === 'done') resolve(message.output as Output);
-          else if (message.kind === 'failed') reject(message.error);
-          else {
-            const { code, message: text, field } = message.body;
-            reject(new ApiError(message.status, code, text, field));
-          }
-          worker.kill('SIGKILL');
-        });
-        worker.send({ input, megabytes } satisfies TaskOrder);
-      }),
-  );
+  return workers.run(() => runNow(name, input, terms), terms.ticket);
 }

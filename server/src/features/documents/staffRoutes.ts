@@ -21,11 +21,11 @@ export const staffRoutes = recordRoutes({
   readers: { access: 'anyone' },
   file: {
     upload: { maxBytes: limits.pdfBytes, label: 'A PDF' },
-    async prepare({ file: { path } }) {
+    async prepare({ file: { path, ticket } }) {
       const edition = await runInWorker<Edition>(
         'readPdf',
         { path },
-        { seconds: 120, megabytes: 1024 },
+        { seconds: 120, megabytes: 1024, ticket },
       );
       return filesOf({ path }, edition);
     },

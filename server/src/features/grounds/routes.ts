@@ -15,9 +15,9 @@ import {
 } from '@hunting/core/grounds';
 import { MEGABYTE } from '@hunting/core/limits';
 import { insertValues, raw, setColumns, type Sql, sql } from '../../database';
-import { listPage, RawJson, route } from '../../http';
+import { listPage, route, spooledJson } from '../../http';
 import { runInWorker } from '../../workerPool';
-import { type GroundFileOrder, MAP_FILE, WORKER_LIMITS } from './import/orders';
+import { MAP_FILE, type PreviewOrder, WORKER_LIMITS } from './import/orders';
 import { soundColumns } from './soundColumns';
 
 /** Room for a ground at the vertex limit, with heights and every digit. */
@@ -72,15 +72,14 @@ export const groundRoutes = [
     status: 201,
     async handler({
       db,
-      admit,
+      ticket,
       body: { id = crypto.randomUUID(), name, registry_code, boundary },
     }) {
-      await admit();
       const columns = {
         id,
         name,
         registry_code: registry_code || null,
-        ...(await soundColumns(boundary)),
+        ...(await soundColumns(boundary, ticket)),
       };
       return db.json(
         refuseUnlessWritable(id),
@@ -100,14 +99,13 @@ export const groundRoutes = [
     response: groundSchema,
     async handler({
       db,
-      admit,
+      ticket,
       writeKey,
       params: { id },
       body: { boundary, ...texts },
     }) {
-      if (boundary) await admit();
       const changes = setColumns(
-        { ...texts, ...(boundary && (await soundColumns(boundary))) },
+        { ...texts, ...(boundary && (await soundColumns(boundary, ticket))) },
         raw('name = name'),
       );
       return db.json(
@@ -141,11 +139,17 @@ export const groundRoutes = [
     upload: MAP_FILE,
     body: importChoicesSchema,
     response: groundPreviewSchema,
-    async handler({ file: { path }, body: choices }) {
-      const order: GroundFileOrder = { path, choices };
-      return new RawJson(
-        await runInWorker<string>('groundPreview', order, WORKER_LIMITS),
-      );
-    },
+    handler: (context) =>
+      spooledJson(context, (answerPath) => {
+        const {
+          file: { path, ticket },
+          body: choices,
+        } = context;
+        const order: PreviewOrder = { path, choices, answerPath };
+        return runInWorker('groundPreview', order, {
+          ...WORKER_LIMITS,
+          ticket,
+        });
+      }),
   }),
 ];

@@ -5,6 +5,7 @@ import {
   type Position,
   vertexCount,
 } from '@hunting/core/geometry';
+import type { Ticket } from '../../WaitingLine';
 import { runInWorker } from '../../workerPool';
 import { closeRings, isSound } from './import/soundness';
 import { measured, type MeasuredBoundary } from './measured';
@@ -14,7 +15,10 @@ const VERTICES_WITHOUT_WORKER = 2_000;
 const REPAIR_LIMITS = { seconds: 45, megabytes: 600 };
 
 /** A boundary that a member sent, without heights, repaired if it needs it, and measured. */
-export async function soundColumns(given: Boundary): Promise<MeasuredBoundary> {
+export async function soundColumns(
+  given: Boundary,
+  ticket: Ticket,
+): Promise<MeasuredBoundary> {
   const polygons = closeRings(
     polygonsOf(given).map((rings) =>
       rings.map((ring) => ring.map(([lon, lat]): Position => [lon, lat])),
@@ -28,5 +32,5 @@ export async function soundColumns(given: Boundary): Promise<MeasuredBoundary> {
     polygons.length > 0 && vertexCount(boundary) <= VERTICES_WITHOUT_WORKER;
   return quick && isSound(boundary)
     ? measured(boundary)
-    : runInWorker('groundRepair', polygons, REPAIR_LIMITS);
+    : runInWorker('groundRepair', polygons, { ...REPAIR_LIMITS, ticket });
 }

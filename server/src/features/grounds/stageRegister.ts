@@ -8,6 +8,7 @@ import { raw, type Session, sql } from '../../database';
 import type { Upload } from '../../http';
 import { toApiError } from '../../http/toApiError';
 import type { Services } from '../../services';
+import type { Ticket } from '../../WaitingLine';
 import { runInWorker } from '../../workerPool';
 import {
   type RegisterOrder,
@@ -26,7 +27,7 @@ const stagedColumns = raw(
 /** Starts reading a register into `staged_grounds`, and gives the import's id without waiting. */
 export async function startRegisterImport(
   db: Session,
-  { log }: Services,
+  { log, database: { system } }: Services,
   file: Upload,
   choices: ImportChoices,
 ): Promise<string> {
@@ -42,14 +43,16 @@ export async function startRegisterImport(
   };
   await rename(file.path, order.path);
 
-  void stage(db, id, order)
+  // With no owner, so that an import that staff have left does not hold up their next file.
+  const ticket = { ...file.ticket, owner: undefined };
+  void stage(system, id, order, ticket)
     .catch(async (error: unknown) => {
       const failure = toApiError(error);
-      await db.batch([
+      await system.batch([
         sql`update register_imports set status = 'failed', failure = ${failure.body} where id = ${id}`,
         sql`delete from staged_grounds where import_id = ${id}`,
       ]);
-      if (failure.status >= 500) throw error;
+      if (failure.status >= 500 && failure.code !== 'busy') throw error;
     })
     .finally(() => rm(folder, { recursive: true }))
     .catch((error: unknown) =>
@@ -62,6 +65,7 @@ async function stage(
   db: Session,
   id: string,
   order: RegisterOrder,
+  ticket: Ticket,
 ): Promise<void> {
   // Reading the file and storing its grounds each count for half.
   let read: RegisterProgress = { done: 0, total: 0 };
@@ -80,6 +84,7 @@ async function stage(
       order,
       {
         ...WORKER_LIMITS,
+        ticket,
         onProgress: (progress) => (read = progress),
       },
     );

@@ -98,6 +98,10 @@ export const markerRoutes = [
     upload: { maxBytes: limits.mapFileBytes, label: 'A map file' },
     response: markerPreviewSchema,
     handler: ({ file }) =>
-      runInWorker('readWaypoints', file.path, { seconds: 60, megabytes: 1000 }),
+      runInWorker('readWaypoints', file.path, {
+        seconds: 60,
+        megabytes: 1000,
+        ticket: file.ticket,
+      }),
   }),
 ];

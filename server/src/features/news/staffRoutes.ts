@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { newsInputSchema, newsItemSchema } from '@hunting/core/news';
 import { sql } from '../../database';
 import { photoUpload, preparePhoto } from '../../photos';
@@ -26,7 +25,7 @@ export const staffRoutes = recordRoutes({
   file: {
     upload: photoUpload,
     async prepare({ file }) {
-      const { image, sha256 } = await preparePhoto(await readFile(file.path));
+      const { image, sha256 } = await preparePhoto(file);
       return {
         columns: { image_hash: sha256 },
         contents: { image_key: image },

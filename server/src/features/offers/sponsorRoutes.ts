@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { idParamsSchema } from '@hunting/core/api';
 import { limits } from '@hunting/core/limits';
 import {
@@ -9,14 +8,14 @@ import {
 import * as z from 'zod';
 import { sql } from '../../database';
 import { route, storedFile } from '../../http';
-import { preparePhoto } from '../../photos';
+import { type PhotoSource, preparePhoto } from '../../photos';
 import { type PreparedFile, recordRoutes } from '../../staffRecords';
 import { phoneColumns } from '../contacts/phoneNumber';
 import { sponsorColumns } from './queries';
 
 const LOGO_LONG_EDGE = 256;
 
-export async function prepareLogo(picture: Buffer): Promise<PreparedFile> {
+export async function prepareLogo(picture: PhotoSource): Promise<PreparedFile> {
   const { image, sha256 } = await preparePhoto(picture, {
     longEdge: LOGO_LONG_EDGE,
     keepTransparency: true,
@@ -50,7 +49,7 @@ export const sponsorRoutes = [
     },
     file: {
       upload: { label: 'A logo', maxBytes: limits.photoBytes },
-      prepare: async ({ file }) => prepareLogo(await readFile(file.path)),
+      prepare: ({ file }) => prepareLogo(file),
       hashColumn: 'logo_hash',
       none: { logo_key: null, logo_hash: null },
       route: { method: 'PUT', name: 'logo' },

@@ -4,9 +4,13 @@ import { limits } from '@hunting/core/limits';
 export const MAP_FILE = { maxBytes: limits.mapFileBytes, label: 'A map file' };
 export const WORKER_LIMITS = { seconds: 170, megabytes: 900 };
 
-export interface GroundFileOrder {
+interface GroundFileOrder {
   path: string;
   choices: ImportChoices;
+}
+
+export interface PreviewOrder extends GroundFileOrder {
+  answerPath: string;
 }
 
 export interface RegisterOrder extends GroundFileOrder {

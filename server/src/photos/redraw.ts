@@ -1,0 +1,67 @@
+import { createHash } from 'node:crypto';
+import { PHOTO_JPEG_QUALITY, PHOTO_LONG_EDGE } from '@hunting/core/photos';
+import sharp, { type Sharp } from 'sharp';
+import { ApiError } from '../errors/ApiError';
+
+const THUMBNAIL_LONG_EDGE = 400;
+export const DECODING_SECONDS = 20;
+
+sharp.cache(false);
+
+export interface PreparedPhoto {
+  image: Buffer;
+  thumbnail: Buffer;
+  contentType: 'image/jpeg' | 'image/png';
+  width: number;
+  height: number;
+  /** Of `image`. */
+  sha256: string;
+}
+
+export interface PhotoOptions {
+  longEdge?: number;
+  /** For logos: PNG, where a photo becomes a JPEG on white. */
+  keepTransparency?: boolean;
+}
+
+/** A picture's bytes, or the path of its file. */
+export type Picture = Uint8Array | string;
+
+/** The `catch` for whatever sharp does with a picture of this format. */
+export function refuseAsDamaged(format: string): () => never {
+  return () => {
+    throw new ApiError(
+      422,
+      'damaged_photo',
+      `This ${format} file is damaged or incomplete, and cannot be read.`,
+    );
+  };
+}
+
+export async function redraw(
+  picture: Picture,
+  { longEdge = PHOTO_LONG_EDGE, keepTransparency = false }: PhotoOptions,
+): Promise<PreparedPhoto> {
+  // sharp writes no metadata unless asked. Some cameras' files draw harmless warnings.
+  const fitted = (source: Picture, edge: number): Sharp => {
+    const upright = sharp(source, { autoOrient: true, failOn: 'error' })
+      .timeout({ seconds: DECODING_SECONDS })
+      .resize(edge, edge, { fit: 'inside', withoutEnlargement: true });
+    return keepTransparency
+      ? upright.png()
+      : upright
+          .flatten({ background: 'white' })
+          .jpeg({ quality: PHOTO_JPEG_QUALITY * 100 });
+  };
+  const { data: image, info } = await fitted(picture, longEdge).toBuffer({
+    resolveWithObject: true,
+  });
+  return {
+    image,
+    thumbnail: await fitted(image, THUMBNAIL_LONG_EDGE).toBuffer(),
+    contentType: keepTransparency ? 'image/png' : 'image/jpeg',
+    width: info.width,
+    height: info.height,
+    sha256: createHash('sha256').update(image).digest('hex'),
+  };
+}
