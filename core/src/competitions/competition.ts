@@ -62,4 +62,3 @@ export const competitionInputSchema = z
       error: 'Registration must close after it opens',
     },
   );
-export type CompetitionInput = z.infer<typeof competitionInputSchema>;

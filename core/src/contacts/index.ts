@@ -43,7 +43,6 @@ export const contactInputSchema = z.object({
   notes: orNull(optionalText('Notes', 300)),
   sort: z.int(SORT_RULE).min(0, SORT_RULE).max(9999, SORT_RULE).nullish(),
 });
-export type ContactInput = z.infer<typeof contactInputSchema>;
 
 export function inDirectoryOrder(contacts: readonly Contact[]): Contact[] {
   return contacts

@@ -26,7 +26,6 @@ export const newsInputSchema = z.object({
   /** Now, when left out. Members see nothing of an item before this time. */
   published_at: instantSchema.optional(),
 });
-export type NewsInput = z.infer<typeof newsInputSchema>;
 
 export function newestFirst(items: readonly NewsItem[]): NewsItem[] {
   return items

@@ -39,7 +39,6 @@ export const staffSponsorSchema = sponsorSchema.extend({
   /** The number as it is shown, under the name that an edit gives it. */
   phone: z.string().nullable(),
 });
-export type StaffSponsor = z.infer<typeof staffSponsorSchema>;
 
 export const sponsorNameSchema = requiredText('Sponsor', 120);
 
@@ -65,7 +64,6 @@ export const sponsorInputSchema = z.object({
       ),
   ),
 });
-export type SponsorInput = z.infer<typeof sponsorInputSchema>;
 
 /** Names that differ only in case, accents or punctuation are one sponsor. */
 export function sponsorKey(name: string): string {
