@@ -4,7 +4,9 @@ export const idSchema = z.guid('Not a valid id');
 export const idParamsSchema = z.object({ id: idSchema });
 
 /** A calendar day in the federation's time zone. */
-export const daySchema = z.iso.date('Enter a date as YYYY-MM-DD');
+export const daySchema = z.iso
+  .date('Enter a date as YYYY-MM-DD')
+  .refine((day) => !day.startsWith('0000'), 'There is no year 0');
 export const instantSchema = z.iso.datetime({
   offset: true,
   error: 'Enter a date and time with its offset, such as 2027-10-12T08:00:00Z',

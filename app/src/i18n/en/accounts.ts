@@ -112,7 +112,7 @@ export const accounts = {
     deleteAccount: 'Delete account',
     deleteTitle: 'Delete your account?',
     deleteMessage:
-      'This removes your profile, markers, own grounds, photos and future registrations, from the server and from this phone, with anything not yet sent. Your incident reports stay with the federation, with no link to you. It cannot be undone.',
+      'This removes your profile, markers, own grounds, photos and future registrations, from the server and from this phone, with anything not yet sent. Your incident reports stay with the federation, with no link to your account. Your name, licence number, e-mail address and national ID are taken out of their text; a first name alone, a misspelling or other details that you typed stay. It cannot be undone.',
     deleteConfirm: 'Delete for good',
     deleted: 'Account deleted',
   },

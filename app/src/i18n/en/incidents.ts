@@ -94,7 +94,7 @@ export const incidents = {
     noMatchMessage: 'Widen the filters to see more.',
     export: 'Export',
     exportHint:
-      'Every report that matches the filters, without reporters or internal notes.',
+      'Every report that matches the filters, without internal notes. Each reporter’s name, licence number, e-mail address and national ID are taken out of the text. A first name alone, a misspelling or other details stay: read it before you pass it on.',
     csv: 'CSV',
     csvHint: 'For a spreadsheet',
     geoJson: 'GeoJSON',
@@ -127,7 +127,7 @@ export const incidents = {
       'For the authorities: facts, coordinates, timeline, and photos with their SHA-256. Internal notes stay out.',
     includeReporter: 'Include the reporter’s identity',
     includeReporterHint:
-      'Name, licence number and e-mail address. If not, they are also taken out of the text, but a first name alone stays: read it first.',
+      'Name, licence number and e-mail address. If not, these and their national ID are also taken out of the text. A first name alone, a misspelling, other details and the photos stay: read it first.',
     createPdf: 'Create PDF',
   },
   photos: (count: number): string => counted(count, 'photo'),

@@ -1,10 +1,9 @@
 import { profileChangesSchema, profileSchema } from '@hunting/core/accounts';
 import { DONE, doneSchema } from '@hunting/core/api';
 import { setColumns, sql } from '../../database';
-import { removeReleasedFiles } from '../../files/cleanUp';
 import { route } from '../../http';
+import { deleteAccount } from './deleteAccount';
 import { ownProfile, profileColumns } from './queries';
-import { forgetAddress } from './signInLimits';
 
 export const profileRoutes = [
   route({
@@ -33,15 +32,11 @@ export const profileRoutes = [
     access: 'signed_in',
     summary: 'Delete the account; incidents stay, with no link to the person',
     response: doneSchema,
-    async handler({ db, services }) {
-      const { email } = await db.one<{ email: string }>(
-        sql`delete from profiles where id = app.caller_id() returning email`,
+    async handler({ db, system, services }) {
+      const { id } = await db.one<{ id: string }>(
+        sql`select app.caller_id() as id`,
       );
-      // The account is gone whatever follows: the jobs finish what fails here.
-      await Promise.allSettled([
-        forgetAddress(services, email),
-        removeReleasedFiles(services),
-      ]);
+      await deleteAccount(system, services, id);
       return DONE;
     },
   }),

@@ -18,7 +18,10 @@ export function memberById(id: string): Sql {
   return sql`select ${memberColumns} from profiles where id = ${id}`;
 }
 
-export function nationalIdHash(services: Services, typed: string): string {
+export function nationalIdHash(
+  services: Pick<Services, 'keyedHash'>,
+  typed: string,
+): string {
   return services.keyedHash('national-id', normaliseNationalId(typed));
 }
 

@@ -10,8 +10,10 @@ import {
 import { CSV_CONTENT_TYPE } from '../../csv';
 import { type Queries, sql } from '../../database';
 import { attachAs, type Route, route } from '../../http';
+import type { Services } from '../../services';
 import { incidentsCsv, incidentsGeoJson } from './listExports';
 import { incidentCase } from './queries';
+import { type Identity, withoutIdentity } from './withoutIdentity';
 
 function listExport(
   extension: string,
@@ -24,37 +26,34 @@ function listExport(
     url: `/staff/incidents.${extension}`,
     access: 'staff',
     summary:
-      'Every incident that matches the filters, without reporters or internal notes',
+      'Every incident that matches the filters, without internal notes, and with each reporter taken out of their texts',
     query: querySchema,
     response: contentType,
-    async handler({ db, query, admit, reply }) {
+    async handler({ db, services, query, admit, reply }) {
       await admit();
       attachAs(reply, `incidents.${extension}`);
-      return Readable.from(write(db, query), { objectMode: false });
+      return Readable.from(write(db, services, query), { objectMode: false });
     },
   });
 }
 
 /** The description and the notes may name the reporter too. */
-async function withoutReporter(
+async function caseWithoutReporter(
   db: Queries,
-  incident: IncidentCase,
+  services: Services,
+  id: string,
 ): Promise<IncidentCase> {
-  const { reporter, history } = incident;
-  if (!reporter) return incident;
-  const texts = [
-    incident.description,
-    ...history.map((step) => step.staff_note),
-  ];
-  const [description, ...notes] = await db.rows<{ words: string | null }>(sql`
-    select app.without_identity(words, ${Object.values(reporter)}::text[]) as words
-    from unnest(${texts}::text[]) with ordinality as given (words, place) order by place`);
+  const { identity, ...incident } = await db.one<
+    IncidentCase & { identity: Identity | null }
+  >(sql`
+    select *, (select identity from app.identities_of(array[incident.profile_id]))
+    from (${incidentCase(id)}) incident`);
   return {
     ...incident,
-    description: description?.words ?? '',
-    history: history.map((step, index) => ({
+    description: withoutIdentity(incident.description, identity, services),
+    history: incident.history.map((step) => ({
       ...step,
-      staff_note: notes[index]?.words ?? null,
+      staff_note: withoutIdentity(step.staff_note, identity, services),
     })),
   };
 }
@@ -75,14 +74,11 @@ export const exportRoutes = [
     params: idParamsSchema,
     query: dossierQuerySchema,
     response: 'application/pdf',
-    async handler({
-      db,
-      params: { id },
-      query,
-      reply,
-      services: { files, settings },
-    }) {
-      const incident = await db.one<IncidentCase>(incidentCase(id));
+    async handler({ db, params: { id }, query, reply, services }) {
+      const { files, settings } = services;
+      const incident = query.reporter
+        ? await db.one<IncidentCase>(incidentCase(id))
+        : await caseWithoutReporter(db, services, id);
       const stored = await db.rows<{ key: string; sha256: string }>(sql`
         select file_key::text as key, sha256 from incident_photos where record_id = ${id} order by created_at, id`);
       const photos = await Promise.all(
@@ -95,9 +91,7 @@ export const exportRoutes = [
       const { printDossier } = await import('./dossier');
       attachAs(reply, `incident-${incident.reference}.pdf`);
       return printDossier({
-        incident: query.reporter
-          ? incident
-          : await withoutReporter(db, incident),
+        incident,
         photos,
         withReporter: query.reporter,
         federationName: settings.FEDERATION_NAME,

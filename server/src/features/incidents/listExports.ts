@@ -9,13 +9,16 @@ import {
 } from '@hunting/core/incidents';
 import { type CsvColumns, csvFile, csvRows } from '../../csv';
 import { empty, type Queries, raw, type Sql, sql } from '../../database';
+import type { Services } from '../../services';
 import { matching } from './queries';
+import { type Identity, withoutIdentity } from './withoutIdentity';
 
 /** Neither the reporter nor the internal notes: an exported list travels. */
 const exported = sql`reference, status, category, description, accuracy_m, g.name as ground_name,
-  g.registry_code, cardinality(photo_paths) as photos, staff_note`;
+  g.registry_code, cardinality(photo_paths) as photos, staff_note, i.id, lat, lon`;
 
-interface CsvRow {
+interface ExportedRow {
+  id: string;
   reference: string;
   status: IncidentStatus;
   category: IncidentCategory;
@@ -27,50 +30,67 @@ interface CsvRow {
   registry_code: string | null;
   photos: number;
   staff_note: string | null;
-  seen_locally: string;
-  created_locally: string;
+  seen_at: string;
+  created_at: string;
 }
 
-/** About two milliseconds of work, which is what a request that arrives meanwhile waits. */
+/** What a request that arrives meanwhile waits, and the rows that usually take that long. */
+const STEP_MS = 2;
 const BATCH_ROWS = 50;
 
 /**
  * In batches, so that memory stays flat and other requests go on. Instants come as text, since
  * parsing them would cost more than all the rest.
  */
-async function* batchesOf<Row>(
+async function* batchesOf(
   db: Queries,
+  services: Services,
   filter: TriageFilter,
-  columns: Sql,
-): AsyncGenerator<Row[]> {
+  asText: (instant: Sql) => Sql,
+): AsyncGenerator<ExportedRow[]> {
   for (let rest = empty; ;) {
-    const rows: (Row & { id: string; place: string })[] = await db.rows(sql`
-      select i.id, created_at::text as place, ${columns}
-      from (
+    const found: (ExportedRow & {
+      place: string;
+      identity: Identity | null;
+    })[] = await db.rows(sql`
+      with i as (
         select * from incidents where ${matching(filter)} ${rest}
         order by created_at desc, id desc limit ${raw(String(BATCH_ROWS))}
-      ) i left join grounds g on g.id = i.ground_id
-      order by created_at desc, i.id desc`);
-    const last = rows.at(-1);
-    if (!last) return;
+      )
+      select ${exported}, ${asText(sql`seen_at`)} as seen_at, ${asText(sql`created_at`)} as created_at,
+        created_at::text as place, identity
+      from i left join grounds g on g.id = i.ground_id
+        left join app.identities_of(array(select profile_id from i)) p on p.profile_id = i.profile_id
+      order by i.created_at desc, i.id desc`);
+    const rows: ExportedRow[] = [];
+    let since = performance.now();
+    for (const { place, identity, ...row } of found) {
+      row.description = withoutIdentity(row.description, identity, services);
+      row.staff_note = withoutIdentity(row.staff_note, identity, services);
+      rows.push(row);
+      rest = sql`and (created_at, id) < (${place}, ${row.id})`;
+      // A text full of numbers takes hundreds of times as long as most.
+      if (performance.now() - since < STEP_MS) continue;
+      await nextLoopTurn();
+      since = performance.now();
+    }
+    if (rows.length === 0) return;
     yield rows;
     // Requests that came during this batch get to the database before the next.
     await nextLoopTurn();
-    rest = sql`and (created_at, id) < (${last.place}, ${last.id})`;
   }
 }
 
-const csvFields = sql`${exported}, lat, lon,
-  to_char(seen_at at time zone app.time_zone(), 'YYYY-MM-DD HH24:MI') as seen_locally,
-  to_char(created_at at time zone app.time_zone(), 'YYYY-MM-DD HH24:MI') as created_locally`;
+const inLocalTime = (instant: Sql): Sql =>
+  sql`to_char(${instant} at time zone app.time_zone(), 'YYYY-MM-DD HH24:MI')`;
 
-const csvColumns: CsvColumns<CsvRow> = {
+const csvColumns: CsvColumns<ExportedRow> = {
   Reference: (row) => row.reference,
   Status: (row) => incidentStatusNames[row.status],
   Category: (row) => incidentCategoryNames[row.category],
   Description: (row) => row.description,
-  Seen: (row) => row.seen_locally,
-  Received: (row) => row.created_locally,
+  Seen: (row) => row.seen_at,
+  Received: (row) => row.created_at,
   Latitude: (row) => row.lat,
   Longitude: (row) => row.lon,
   'Accuracy (m)': (row) => row.accuracy_m && Math.round(row.accuracy_m),
@@ -82,31 +102,31 @@ const csvColumns: CsvColumns<CsvRow> = {
 
 export async function* incidentsCsv(
   db: Queries,
+  services: Services,
   { separator, decimal, ...filter }: TriageFilter & CsvFormat,
 ): AsyncGenerator<string> {
   const format = { separator, decimal };
   yield csvFile(csvColumns, [], format);
-  for await (const rows of batchesOf<CsvRow>(db, filter, csvFields))
+  for await (const rows of batchesOf(db, services, filter, inLocalTime))
     yield csvRows(csvColumns, rows, format);
 }
 
-const geoJsonFeature = sql`(
-  select '{"type":"Feature","geometry":{"type":"Point","coordinates":[' || lon || ',' || lat
-    || ']},"properties":' || row_to_json(properties) || '}'
-  from (select i.id, ${exported}, seen_at, created_at) properties) as feature`;
+const asInJson = (instant: Sql): Sql => sql`to_json(${instant})`;
+
+function geoJsonFeature({ lat, lon, ...properties }: ExportedRow): string {
+  const geometry = { type: 'Point', coordinates: [lon, lat] };
+  return JSON.stringify({ type: 'Feature', geometry, properties });
+}
 
 export async function* incidentsGeoJson(
   db: Queries,
+  services: Services,
   filter: TriageFilter,
 ): AsyncGenerator<string> {
   yield '{"type":"FeatureCollection","features":[';
   let separator = '\n';
-  for await (const rows of batchesOf<{ feature: string }>(
-    db,
-    filter,
-    geoJsonFeature,
-  )) {
-    yield separator + rows.map(({ feature }) => feature).join(',\n');
+  for await (const rows of batchesOf(db, services, filter, asInJson)) {
+    yield separator + rows.map(geoJsonFeature).join(',\n');
     separator = ',\n';
   }
   yield '\n]}\n';

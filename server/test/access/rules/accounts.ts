@@ -32,7 +32,6 @@ export default defineRules({
       where: ({ member }) => `id = '${member.profile.id}'`,
       read: [...OWNER, ...STAFF],
       update: OWNER,
-      delete: OWNER,
     },
     verification_requests: {
       where: ({ pending }) => `profile_id = '${pending.profile.id}'`,
