@@ -3,6 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { camera } from '../../__mocks__/device/camera';
 import { disk } from '../../__mocks__/device/disk';
 import { network } from '../../__mocks__/device/network';
+import { SMALL_JPEG } from '../../__mocks__/expo-image-manipulator';
+import { writeFile } from '../../src/helpers/storage/files';
+import { accountFolder } from '../../src/helpers/storage/storagePaths';
 import {
   goOffline,
   goOnline,
@@ -127,4 +130,43 @@ test('an item’s image opens whole in the photo viewer', async () => {
   expect(
     await screen.findByRole('img', { name: 'Photo 1 of 1' }),
   ).toBeVisible();
+});
+
+test('an image leaves the phone once no list names it, and the others still show offline', async () => {
+  const [member, editor] = [await persona('member'), await staff()];
+  const { id } = await editor.post('/news', {
+    title: 'Short-lived',
+    body: 'Text',
+  });
+  await editor.upload(`/news/${id}/image`, {}, { bytes: SMALL_JPEG });
+  const stays = (await member.list('/news')).find(
+    (item) => item.image_path && item.id !== id,
+  );
+  const folder = accountFolder(member.profile.id);
+  const has = (part) =>
+    disk
+      .documents()
+      .some(
+        (path) =>
+          path.startsWith(folder) && path.includes(part.replace(/-/g, '_')),
+      );
+  await renderApp({ as: member });
+  for (const shown of [stays.id, id]) {
+    await open('NewsDetail', { id: shown });
+    await waitFor(() => expect(has(shown)).toBe(true));
+  }
+
+  await editor.delete(`/news/${id}`);
+  await restartApp(async () => {
+    await writeFile(`${folder}/images/_news_leftover`, SMALL_JPEG);
+    await writeFile(`${folder}/logos/leftover.png`, SMALL_JPEG);
+  });
+  await open('News');
+  await waitFor(() =>
+    expect([has(id), has('leftover')]).toEqual([false, false]),
+  );
+
+  await restartApp(() => network.goOffline());
+  await open('NewsDetail', { id: stays.id });
+  await screen.findByTestId('server-image', { includeHiddenElements: true });
 });

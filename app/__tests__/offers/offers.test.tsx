@@ -77,7 +77,7 @@ test('after a restart with no signal, logos show and a wrong clock still makes a
   await open('Offers');
   await search('demo optics');
   await waitFor(() => expect(cardCount()).toBe(1));
-  await screen.findByTestId('sponsor-logo', { includeHiddenElements: true });
+  await screen.findByTestId('server-image', { includeHiddenElements: true });
 
   await open('ShowInStore', { id: offer.id });
   await screen.findByLabelText('QR pass for the shop');

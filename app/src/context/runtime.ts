@@ -7,6 +7,7 @@ import {
   actAs,
   tokenRejected,
 } from '../api/transport/credentials';
+import { textDamaged } from '../api/resources/documents/copies';
 import { federationRecord } from '../api/resources/federation';
 import { queryClient, SERVER } from '../api/storage/queryClient';
 import { bestEffort } from '../helpers/bestEffort';
@@ -15,6 +16,7 @@ import { watchForeground } from '../helpers/foreground';
 import { watchOtherTabs } from '../helpers/storage/otherTabs';
 import { claimStorage } from '../helpers/storage/storageFormat';
 import { connectivityChanged, resumed } from '../reducers/device';
+import { damageSuspected } from '../reducers/documents';
 import { startStore, type AppStore } from '../sagas/store';
 import { SessionStore } from './sessionStore';
 
@@ -40,6 +42,7 @@ function connect(store: AppStore, session: SessionStore): (() => void)[] {
   let starting = true;
   return [
     tokenRejected.listen(session.expire),
+    textDamaged.listen((id) => store.dispatch(damageSuspected(id))),
     watchOtherTabs(session.followOtherTab),
     // The fresh profile then puts the locked or pending message on screen.
     accessDenied.listen(() => void session.refreshProfile()),

@@ -2,14 +2,11 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
-import { SavedDocumentsKeeper } from '../components/documents/SavedDocumentsKeeper';
-import { GroundKeeper } from '../components/grounds/GroundKeeper';
 import { PushListener } from '../components/notifications/PushListener';
-import { OffersKeeper } from '../components/offers/OffersKeeper';
+import { Prefetcher } from '../components/prefetch/Prefetcher';
 import { navigationRef, TAB_NAMES } from '../helpers/ui/navigation';
 import { ReopenInterruptedForm } from '../hooks/data/useDraft';
 import { WelcomeScreen } from '../screens/accounts/WelcomeScreen';
-import { KeepEmergencyNumber } from '../screens/incidents/IncidentReportScreen';
 import { navigationTheme } from '../theme/libraryThemes';
 import { linking } from './linking';
 import { TabBar } from './TabBar';
@@ -52,12 +49,9 @@ export function Navigation({ firstRun }: { firstRun: boolean }): ReactElement {
       </Root.Navigator>
       {ready && (
         <>
-          <GroundKeeper />
+          <Prefetcher />
           <ReopenInterruptedForm />
-          <KeepEmergencyNumber />
           <PushListener />
-          <OffersKeeper />
-          <SavedDocumentsKeeper />
         </>
       )}
     </NavigationContainer>

@@ -3,18 +3,21 @@ import { bestEffort } from '../../helpers/bestEffort';
 import {
   copyIn,
   fileUri,
+  listFiles,
   removeFile,
   writeFile,
 } from '../../helpers/storage/files';
 import { newId } from '../../helpers/ids';
+import { inTurn } from '../../helpers/inTurn';
 import { shrinkPhoto } from '../../helpers/photos/photoPicker';
 import {
   accountFolder,
   keptPhotoPath,
   unsentPhotoPath,
 } from '../../helpers/storage/storagePaths';
-import { ApiFailure, requestBytes } from '../transport/client';
-import { currentAccountId } from '../transport/credentials';
+import { isRefusal } from '../transport/failure';
+import { fetchFile } from '../transport/fetchFile';
+import { writeInTurn } from './cache/localCache';
 
 // An image is known by its path on the server, and a changed image has a new path.
 
@@ -25,8 +28,10 @@ export function isRecordPhoto(path: string): boolean {
 }
 
 function keptPath(accountId: string, path: string): string {
-  return isRecordPhoto(path)
-    ? keptPhotoPath(accountId, photoIdOf(path))
+  const name = photoIdOf(path);
+  if (isRecordPhoto(path)) return keptPhotoPath(accountId, name);
+  return path.startsWith('/sponsors/')
+    ? `${accountFolder(accountId)}/logos/${name}.png`
     : `${accountFolder(accountId)}/images/${path.replace(/\W/g, '_')}`;
 }
 
@@ -53,22 +58,42 @@ export async function localImageUri(
 }
 
 /** Saves an image for offline use, unless it is there already. */
-export async function keepImage(
-  accountId: string,
-  path: string,
-): Promise<void> {
-  if (await localImageUri(accountId, path)) return;
-  const { bytes, headers } = await requestBytes({ path, accountId });
-  // A captive portal answers 200 too.
-  const isImage = headers['content-type']?.startsWith('image/');
-  if (!isImage || accountId !== currentAccountId()) {
-    throw new ApiFailure('unreachable');
-  }
-  await writeFile(keptPath(accountId, path), bytes);
+export function keepImage(accountId: string, path: string): Promise<void> {
+  const file = keptPath(accountId, path);
+  return inTurn(file, async () => {
+    if (await localImageUri(accountId, path)) return;
+    const bytes = await fetchFile({ path, accountId }, 'image/');
+    await writeInTurn(accountId, () => writeFile(file, bytes));
+  });
 }
 
-export function forgetImage(accountId: string, path: string): Promise<void> {
-  return bestEffort(removeFile(keptPath(accountId, path)));
+/** One at a time. An image that the server has lost does not cost the rest. */
+export async function keepImages(
+  accountId: string,
+  paths: string[],
+  onProgress?: (fraction: number) => void,
+): Promise<void> {
+  for (const [done, path] of paths.entries()) {
+    onProgress?.(done / paths.length);
+    await keepImage(accountId, path).catch((failure: unknown) => {
+      if (!isRefusal(failure)) throw failure;
+    });
+  }
+}
+
+/** Of the logos and news images. A record's photos go with its row: see `keptPhotosOf`. */
+export async function eraseImagesExcept(
+  accountId: string,
+  paths: string[],
+): Promise<void> {
+  const named = new Set(paths.map((path) => keptPath(accountId, path)));
+  for (const kind of ['logos', 'images']) {
+    const folder = `${accountFolder(accountId)}/${kind}`;
+    for (const { name } of await listFiles(folder)) {
+      if (!named.has(`${folder}/${name}`))
+        await removeFile(`${folder}/${name}`);
+    }
+  }
 }
 
 /** Shrinks a picked photo into the document folder, which the system never empties. Gives its id. */

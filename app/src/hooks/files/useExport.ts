@@ -5,6 +5,8 @@ import { shareFile } from '../../helpers/files/shareFile';
 import { strings } from '../../i18n';
 import { useAction, type Action } from '../data/useAction';
 
+const DEADLINE_MS = 60_000;
+
 const mimeTypes = {
   csv: 'text/csv',
   geojson: 'application/geo+json',
@@ -25,8 +27,14 @@ export function useExport(): Action<[ExportRequest]> {
     strings.common.notExported,
     async ({ format, path, query, name }: ExportRequest) => {
       const mimeType = mimeTypes[format];
-      const asked = { ...query, ...(format === 'csv' && csvFormat) };
-      const content = await fetchFile(path, asked, mimeType);
+      const content = await fetchFile(
+        {
+          path,
+          query: { ...query, ...(format === 'csv' && csvFormat) },
+          deadlineMs: DEADLINE_MS,
+        },
+        mimeType,
+      );
       await shareFile({ name, mimeType, content });
     },
   );

@@ -10,6 +10,7 @@ import { fieldReady } from './fieldReady';
 import { grounds } from './grounds';
 import { incidents } from './incidents';
 import { map } from './map';
+import { mapFiles } from './mapFiles';
 import { markers } from './markers';
 import { news } from './news';
 import { notifications } from './notifications';
@@ -31,6 +32,7 @@ export const en = {
   grounds,
   incidents,
   map,
+  mapFiles,
   markers,
   news,
   notifications,

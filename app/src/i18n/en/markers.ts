@@ -107,12 +107,6 @@ export const markers = {
     introTitle: 'Bring your waypoints',
     intro:
       'Choose a GPX, KML, KMZ or GeoJSON file. You see what it holds before anything is saved. Reading it needs a connection.',
-    choose: 'Choose a file',
-    chooseAnother: 'Choose another file',
-    reading: 'Reading the file',
-    unreadable: 'The file was not read',
-    tooLarge: (megabytes: number): string =>
-      `A map file can be at most ${megabytes} MB.`,
     mapLabel: 'The waypoints on the map',
     fresh: (count: number): string => `${count} new`,
     known: (count: number): string => `${count} already yours`,

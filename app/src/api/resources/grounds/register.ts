@@ -4,7 +4,7 @@ import {
 } from '@hunting/core/grounds';
 import { repeatIfUnanswered, request } from '../../transport/client';
 import { ApiFailure } from '../../transport/failure';
-import { type FileReading, sendGroundFile } from '.';
+import { type FileReading, sendMapFile } from '../mapFiles';
 import { refreshPaths } from '../../storage/queryClient';
 
 const IMPORTS = '/staff/register-imports';
@@ -21,7 +21,7 @@ export async function readRegister(
   reading: FileReading,
 ): Promise<RegisterImport> {
   const { signal, onProgress } = reading;
-  let state = await sendGroundFile(IMPORTS, registerImportSchema, reading);
+  let state = await sendMapFile(IMPORTS, registerImportSchema, reading);
   for (let missed = 0; state.status === 'reading' && !signal.aborted;) {
     onProgress({ step: 'reading', done: state.done, total: state.total });
     await new Promise<void>((resolve) => setTimeout(resolve, POLL_MS));

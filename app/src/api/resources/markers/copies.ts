@@ -3,8 +3,8 @@ import { strings } from '../../../i18n';
 import { changeCached, readCached, refreshCached } from '../../storage/cache';
 import { writeInTurn } from '../../storage/cache/localCache';
 import { loadTable, tableKey } from '../../storage/cache/tables';
-import { ApiFailure, isRefusal } from '../../transport/client';
-import { keepImage, localImageUri } from '../../storage/images';
+import { ApiFailure } from '../../transport/client';
+import { keepImages, localImageUri } from '../../storage/images';
 import { markerList } from '.';
 
 export interface StoredMarkers {
@@ -50,13 +50,7 @@ export async function storeMarkers(
     const { saved, missingPhotos } = await checkStoredMarkers(accountId);
     // An unchanged refresh writes nothing, even when the file has gone.
     if (!saved) await changeCached(markerList, (rows) => rows, accountId);
-    for (const [done, path] of missingPhotos.entries()) {
-      onProgress(done / missingPhotos.length);
-      await keepImage(accountId, path).catch((failure: unknown) => {
-        // One photo that the server has lost must not cost the rest.
-        if (!isRefusal(failure)) throw failure;
-      });
-    }
+    await keepImages(accountId, missingPhotos, onProgress);
   } catch (cause) {
     if (cause instanceof ApiFailure) throw cause;
     throw new Error(strings.fieldReady.markers.phoneFull, { cause });

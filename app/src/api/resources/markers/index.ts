@@ -3,13 +3,9 @@ import {
   markerSchema,
   type MarkerPreview,
 } from '@hunting/core/markers';
-import type { PickedDocument } from '../../../helpers/files/pickDocument';
-import { defineList } from '../../storage/cache';
-import { upload } from '../../transport/client';
+import { defineList, refreshCached } from '../../storage/cache';
 import { keptPhotosOf } from '../../storage/images';
-
-/** The server answers only once it has read the whole file. */
-const READING_DEADLINE_MS = 120_000;
+import { sendMapFile, type FileReading } from '../mapFiles';
 
 export const markerList = defineList({
   name: 'markers',
@@ -20,15 +16,15 @@ export const markerList = defineList({
   filesOf: keptPhotosOf,
 });
 
-export function previewWaypoints(
-  { uri, name, mimeType: type }: PickedDocument,
-  onProgress: (fraction: number) => void,
+export async function previewWaypoints(
+  reading: FileReading,
 ): Promise<MarkerPreview> {
-  return upload({
-    path: '/markers/preview',
-    file: { uri, name, type },
-    schema: markerPreviewSchema,
-    deadlineMs: READING_DEADLINE_MS,
-    onProgress,
-  });
+  const preview = await sendMapFile(
+    '/markers/preview',
+    markerPreviewSchema,
+    reading,
+  );
+  // Another phone may have imported this file already.
+  await refreshCached(markerList);
+  return preview;
 }

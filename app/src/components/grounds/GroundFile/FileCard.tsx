@@ -2,6 +2,7 @@ import type { FileReport } from '@hunting/core/grounds';
 import { useState, type ReactElement } from 'react';
 import { strings } from '../../../i18n';
 import { colors } from '../../../theme';
+import type { MapFile } from '../../mapFiles';
 import {
   Card,
   Divider,
@@ -15,10 +16,9 @@ import {
 import { ColumnPickers } from './ColumnPickers';
 import { SkippedRow } from './SkippedRow';
 import { styles } from './styles';
-import type { GroundFile } from './useGroundFile';
 
 interface Props {
-  reading: GroundFile<unknown>;
+  reading: MapFile<unknown>;
   report: FileReport;
   needsCode?: boolean;
 }
@@ -45,7 +45,7 @@ export function FileCard({
         </Text>
         <IconButton
           icon="folder-open-outline"
-          label={words.chooseAnother}
+          label={strings.mapFiles.chooseAnother}
           onPress={reading.pick}
         />
       </Row>

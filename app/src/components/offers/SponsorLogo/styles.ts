@@ -10,5 +10,4 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   standIn: { backgroundColor: colors.tint },
-  logo: { width: '100%', height: '100%' },
 });

@@ -17,6 +17,8 @@ interface Props extends ImageOptions {
   style?: StyleProp<ViewStyle>;
   /** Shown when the image cannot be had. */
   fallback?: ReactNode;
+  /** Shown while it loads, and in place of `fallback`. */
+  placeholder?: ReactNode;
 }
 
 /** An image behind the bearer token. Once shown, it shows offline too. */
@@ -26,6 +28,7 @@ export function ServerImage({
   fit = 'cover',
   style,
   fallback = <Icon name="image-off-outline" color={colors.muted} />,
+  placeholder,
   ...options
 }: Props): ReactElement {
   const { source, failed, onError } = useImageSource(path, options);
@@ -56,7 +59,7 @@ export function ServerImage({
           style={styles.image}
         />
       )}
-      {failed && fallback}
+      {!shown && (placeholder ?? (failed && fallback))}
     </View>
   );
 }

@@ -47,7 +47,8 @@ export function useImageSource(
     queryKey: serverKey(accountId, path, 'image', keep, thumbnail),
     queryFn: () => findSource(accountId ?? '', path, { keep, thumbnail }),
     enabled: accountId !== null,
-    gcTime: 0,
+    // The queue moves a record's photos, so where one was found is not remembered.
+    gcTime: isRecordPhoto(path) ? 0 : undefined,
   });
   const [brokenAt, setBrokenAt] = useState<number>();
 

@@ -8,22 +8,15 @@ import {
   describeNotes,
   FileCard,
   GroundCard,
-  type GroundFile,
-  useTicks,
 } from '../../../components/grounds/GroundFile';
 import { GroundsMap } from '../../../components/grounds/GroundsMap';
 import type { MapArea } from '../../../components/map/MapView';
 import {
-  Button,
-  failureMessage,
-  List,
-  Notice,
-  Row,
-  Stack,
-  Text,
-  toast,
-} from '../../../components/ui';
-import { useAppNavigation } from '../../../helpers/ui/navigation';
+  ImportButton,
+  type MapFile,
+  useTicks,
+} from '../../../components/mapFiles';
+import { Button, List, Row, Stack, Text } from '../../../components/ui';
 import { useGroundActions } from '../../../hooks/grounds/useGrounds';
 import { strings } from '../../../i18n';
 
@@ -32,7 +25,7 @@ const MOST_SHAPES_ON_MAP = 150;
 
 interface Props {
   preview: GroundPreview;
-  reading: GroundFile<GroundPreview>;
+  reading: MapFile<GroundPreview>;
   /** The grounds that the member has already. */
   known: GroundSummary[];
 }
@@ -43,10 +36,7 @@ function likeness({ name, area_ha }: PreviewedGround | GroundSummary): string {
 
 export function Preview({ preview, reading, known }: Props): ReactElement {
   const words = strings.grounds.import;
-  const navigation = useAppNavigation();
   const { add } = useGroundActions();
-  const [saving, setSaving] = useState(false);
-  const [problem, setProblem] = useState<string>();
 
   const [rows] = useState(() => {
     const own = new Set(
@@ -74,18 +64,11 @@ export function Preview({ preview, reading, known }: Props): ReactElement {
     [rows, ticked],
   );
 
-  async function save(): Promise<void> {
-    setSaving(true);
-    try {
-      await add(
-        rows.filter(({ id }) => ticked.has(id)).map(({ ground }) => ground),
-      );
-      toast.success(words.saved(ticked.size));
-      navigation.goBack();
-    } catch (failure) {
-      setProblem(failureMessage(failure));
-      setSaving(false);
-    }
+  async function save(): Promise<string> {
+    await add(
+      rows.filter(({ id }) => ticked.has(id)).map(({ ground }) => ground),
+    );
+    return words.saved(ticked.size);
   }
 
   return (
@@ -143,21 +126,11 @@ export function Preview({ preview, reading, known }: Props): ReactElement {
       )}
       footer={
         rows.length > 0 && (
-          <>
-            {problem !== undefined && (
-              <Notice
-                tone="danger"
-                title={strings.common.notSaved}
-                message={problem}
-              />
-            )}
-            <Button
-              label={words.save(ticked.size)}
-              disabled={ticked.size === 0}
-              loading={saving}
-              onPress={() => void save()}
-            />
-          </>
+          <ImportButton
+            label={words.save(ticked.size)}
+            disabled={ticked.size === 0}
+            onImport={save}
+          />
         )
       }
     />

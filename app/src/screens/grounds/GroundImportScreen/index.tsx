@@ -1,15 +1,12 @@
 import type { ReactElement } from 'react';
 import { previewGrounds } from '../../../api/resources/grounds';
-import {
-  FileStep,
-  useGroundFile,
-} from '../../../components/grounds/GroundFile';
+import { FileStep, useMapFile } from '../../../components/mapFiles';
 import { useGrounds } from '../../../hooks/grounds/useGrounds';
 import { strings } from '../../../i18n';
 import { Preview } from './Preview';
 
 export function GroundImportScreen(): ReactElement {
-  const reading = useGroundFile(previewGrounds);
+  const reading = useMapFile(previewGrounds);
   const known = useGrounds().items;
   return reading.result ? (
     <Preview preview={reading.result} reading={reading} known={known} />
@@ -17,7 +14,7 @@ export function GroundImportScreen(): ReactElement {
     <FileStep
       reading={reading}
       title={strings.grounds.import.prompt}
-      hint={strings.grounds.editor.privateNote}
+      message={`${strings.grounds.file.formats} ${strings.grounds.editor.privateNote}`}
     />
   );
 }

@@ -14,8 +14,8 @@ import { useLeaveGuard } from '../../../components/form';
 import {
   describeNotes,
   GroundCard,
-  useTicks,
 } from '../../../components/grounds/GroundFile';
+import { useTicks } from '../../../components/mapFiles';
 import {
   Button,
   Chips,

@@ -1,24 +1,21 @@
 import type { ReactElement } from 'react';
 import { readRegister } from '../../../api/resources/grounds/register';
-import {
-  FileCard,
-  FileStep,
-  useGroundFile,
-} from '../../../components/grounds/GroundFile';
+import { FileCard } from '../../../components/grounds/GroundFile';
+import { FileStep, useMapFile } from '../../../components/mapFiles';
 import { Notice, Screen } from '../../../components/ui';
 import { strings } from '../../../i18n';
 import { Review } from './Review';
 
 export function RegisterImportScreen(): ReactElement {
   const words = strings.grounds.register;
-  const reading = useGroundFile(readRegister);
+  const reading = useMapFile(readRegister);
   const { result } = reading;
   if (!result?.report)
     return (
       <FileStep
         reading={reading}
         title={words.prompt}
-        hint={words.promptHint}
+        message={`${strings.grounds.file.formats} ${words.promptHint}`}
       />
     );
 

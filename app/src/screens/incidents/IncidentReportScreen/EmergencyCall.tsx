@@ -33,9 +33,3 @@ export function EmergencyCall(): ReactElement {
     />
   );
 }
-
-/** Mounted at the root, so that the number is on the phone before the signal is gone. */
-export function KeepEmergencyNumber(): null {
-  useContacts();
-  return null;
-}

@@ -16,8 +16,6 @@ import {
   revision,
 } from './reportForm';
 
-export { KeepEmergencyNumber } from './EmergencyCall';
-
 const { report } = strings.incidents;
 
 const reportForm = {

@@ -8,19 +8,21 @@ import {
 import { useMemo, useState, type ReactElement } from 'react';
 import { Select } from '../../../components/form';
 import {
+  ImportButton,
+  type MapFile,
+  useTicks,
+} from '../../../components/mapFiles';
+import {
   Badge,
   Button,
-  failureMessage,
   List,
   Notice,
   Row,
   Stack,
   Text,
-  toast,
 } from '../../../components/ui';
 import { useSession } from '../../../context';
 import { markerTypeChoices } from '../../../helpers/markers/markerText';
-import { useAppNavigation } from '../../../helpers/ui/navigation';
 import { useAppDispatch } from '../../../hooks/data/useAppState';
 import { useMarkers } from '../../../hooks/markers/useMarkers';
 import { useEnqueue } from '../../../hooks/queue/useUnsent';
@@ -35,29 +37,19 @@ type Line = { id: string } & (
 );
 
 interface Props {
-  name: string;
   preview: MarkerPreview;
-  onChooseAnother: () => void;
+  reading: MapFile<MarkerPreview>;
 }
 
-export function WaypointReview({
-  name,
-  preview,
-  onChooseAnother,
-}: Props): ReactElement {
+export function WaypointReview({ preview, reading }: Props): ReactElement {
   const { importing: text } = strings.markers;
-  const navigation = useAppNavigation();
   const accountId = useSession().accountId ?? '';
   const dispatch = useAppDispatch();
   const enqueue = useEnqueue();
   const markers = useMarkers({ refreshes: false }).items;
   const [fresh] = useState(() => newWaypoints(preview.items, markers));
-  const [unticked, setUnticked] = useState<ReadonlySet<PreviewedWaypoint>>(
-    new Set(),
-  );
+  const { ticked, toggle } = useTicks(fresh);
   const [fallbackType, setFallbackType] = useState<MarkerType>('other');
-  const [saving, setSaving] = useState(false);
-  const [problem, setProblem] = useState<string>();
 
   const sections = useMemo(() => {
     const isFresh = new Set(fresh);
@@ -82,39 +74,26 @@ export function WaypointReview({
 
   const typeOf = ({ type }: PreviewedWaypoint): MarkerType =>
     type === 'other' ? fallbackType : type;
-  const count = fresh.length - unticked.size;
+  const count = ticked.size;
   const known = preview.items.length - fresh.length;
   const shortened = fresh.filter(({ cut }) => cut.length > 0).length;
 
-  function toggle(waypoint: PreviewedWaypoint): void {
-    const next = new Set(unticked);
-    if (!next.delete(waypoint)) next.add(waypoint);
-    setUnticked(next);
-  }
-
-  async function save(): Promise<void> {
+  async function save(): Promise<string> {
     const room = Math.max(0, limits.markersPerMember - markers.length);
     if (count > room)
-      return setProblem(text.noRoom(room, limits.markersPerMember));
+      throw new Error(text.noRoom(room, limits.markersPerMember));
     const chosen = fresh
-      .filter((each) => !unticked.has(each))
+      .filter((each) => ticked.has(each))
       .map((each) => ({ ...each, type: typeOf(each) }));
-    setSaving(true);
-    try {
-      await enqueue(...imports(chosen, accountId));
-      dispatch(markerFilterCleared());
-      toast.success(text.done(count));
-      navigation.goBack();
-    } catch (failure) {
-      setProblem(failureMessage(failure));
-      setSaving(false);
-    }
+    await enqueue(...imports(chosen, accountId));
+    dispatch(markerFilterCleared());
+    return text.done(count);
   }
 
   const summary = (
     <Stack>
       <Text role="heading" variant="title">
-        {name}
+        {reading.file?.name}
       </Text>
       <Row wrap>
         <Badge
@@ -148,14 +127,14 @@ export function WaypointReview({
     <List<Line>
       sections={sections}
       header={summary}
-      extraData={[unticked, fallbackType]}
-      empty={{ title: text.chooseAnother, compact: true }}
+      extraData={[ticked, fallbackType]}
+      empty={{ title: strings.mapFiles.chooseAnother, compact: true }}
       renderItem={(line) =>
         'waypoint' in line ? (
           <WaypointRow
             waypoint={line.waypoint}
             type={typeOf(line.waypoint)}
-            ticked={!unticked.has(line.waypoint)}
+            ticked={ticked.has(line.waypoint)}
             onToggle={() => toggle(line.waypoint)}
           />
         ) : (
@@ -168,28 +147,15 @@ export function WaypointReview({
         )
       }
       footer={
-        <>
-          {problem !== undefined && (
-            <Notice
-              tone="danger"
-              title={strings.common.notSaved}
-              message={problem}
-            />
-          )}
-          {count > 0 ? (
-            <Button
-              label={text.submit(count)}
-              loading={saving}
-              onPress={() => void save()}
-            />
-          ) : (
-            <Button
-              variant="secondary"
-              label={text.chooseAnother}
-              onPress={onChooseAnother}
-            />
-          )}
-        </>
+        count > 0 ? (
+          <ImportButton label={text.submit(count)} onImport={save} />
+        ) : (
+          <Button
+            variant="secondary"
+            label={strings.mapFiles.chooseAnother}
+            onPress={reading.pick}
+          />
+        )
       }
     />
   );

@@ -4,12 +4,12 @@ import { useEffect, useRef, useState } from 'react';
 import type {
   FileReading,
   ReadingProgress,
-} from '../../../api/resources/grounds';
+} from '../../api/resources/mapFiles';
 import {
   pickDocument,
   type PickedDocument,
-} from '../../../helpers/files/pickDocument';
-import { strings } from '../../../i18n';
+} from '../../helpers/files/pickDocument';
+import { strings } from '../../i18n';
 
 interface State<Result> {
   file?: PickedDocument;
@@ -19,7 +19,7 @@ interface State<Result> {
   result?: Result;
 }
 
-export interface GroundFile<Result> extends State<Result> {
+export interface MapFile<Result> extends State<Result> {
   pick: () => void;
   /** Reads the same file again with other columns or another coordinate system. */
   reread: (changes: ImportChoices) => void;
@@ -27,9 +27,9 @@ export interface GroundFile<Result> extends State<Result> {
 }
 
 /** A map file on its way from the picker, through the server, to a result. */
-export function useGroundFile<Result>(
+export function useMapFile<Result>(
   send: (reading: FileReading) => Promise<Result>,
-): GroundFile<Result> {
+): MapFile<Result> {
   const [state, setState] = useState<State<Result>>({ choices: {} });
   const running = useRef<AbortController>(undefined);
   useEffect(() => () => running.current?.abort(), []);
@@ -63,7 +63,7 @@ export function useGroundFile<Result>(
     if (!file) return;
     if ((file.size ?? 0) > limits.mapFileBytes) {
       throw new Error(
-        strings.grounds.file.tooLarge(limits.mapFileBytes / MEGABYTE),
+        strings.mapFiles.tooLarge(limits.mapFileBytes / MEGABYTE),
       );
     }
     await read(file, {});

@@ -1,9 +1,9 @@
 import { asksForEpsg, importChoicesSchema } from '@hunting/core/grounds';
 import type { ReactElement } from 'react';
-import { ApiFailure } from '../../../api/transport/failure';
-import type { ReadingProgress } from '../../../api/resources/grounds';
-import { strings } from '../../../i18n';
-import { TextField, useSubmit, useZodForm } from '../../form';
+import { ApiFailure } from '../../api/transport/failure';
+import type { ReadingProgress } from '../../api/resources/mapFiles';
+import { strings } from '../../i18n';
+import { TextField, useSubmit, useZodForm } from '../form';
 import {
   Button,
   Card,
@@ -13,17 +13,18 @@ import {
   ProgressBar,
   Screen,
   Text,
-} from '../../ui';
-import type { GroundFile } from './useGroundFile';
+} from '../ui';
+import type { MapFile } from './useMapFile';
 
 interface Props {
-  reading: GroundFile<unknown>;
+  reading: MapFile<unknown>;
   title: string;
-  hint?: string;
+  /** Which files it takes. */
+  message: string;
 }
 
 function Progress({ progress }: { progress: ReadingProgress }): ReactElement {
-  const words = strings.grounds.file;
+  const words = strings.mapFiles;
   let label = words.reading;
   let fraction: number | undefined;
   if (progress.step === 'sending') {
@@ -42,7 +43,7 @@ function Progress({ progress }: { progress: ReadingProgress }): ReactElement {
 }
 
 function EpsgForm({ reading }: Pick<Props, 'reading'>): ReactElement {
-  const words = strings.grounds.file;
+  const words = strings.mapFiles;
   const form = useZodForm(importChoicesSchema, {
     epsg: reading.choices.epsg ?? '',
   });
@@ -72,8 +73,8 @@ function EpsgForm({ reading }: Pick<Props, 'reading'>): ReactElement {
 }
 
 /** The whole screen until a file has been read: the prompt, the progress, or what went wrong. */
-export function FileStep({ reading, title, hint }: Props): ReactElement {
-  const words = strings.grounds.file;
+export function FileStep({ reading, title, message }: Props): ReactElement {
+  const words = strings.mapFiles;
   const { file, progress, failure } = reading;
   const refusal = failure instanceof ApiFailure ? failure : undefined;
 
@@ -114,7 +115,7 @@ export function FileStep({ reading, title, hint }: Props): ReactElement {
       <EmptyState
         illustration="map"
         title={title}
-        message={hint ? `${words.formats} ${hint}` : words.formats}
+        message={message}
         action={{
           label: words.choose,
           icon: 'folder-open-outline',

@@ -1,0 +1,4 @@
+export { FileStep } from './FileStep';
+export { ImportButton } from './ImportButton';
+export { useMapFile, type MapFile } from './useMapFile';
+export { useTicks } from './useTicks';
