@@ -135,12 +135,40 @@ test('staff reject with a reason that the applicant reads, and end a membership'
   await checkScreen(page, 'members');
   await card.click();
   await checkScreen(page, 'member');
+  await field(page, 'Licence number').fill('demo10482');
+  await expect(page.getByText('Another verified member')).toBeVisible();
+  await staff.put(`/staff/members/${member.profile.id}`, {
+    membership_expires: `${nextYear + 1}-06-30`,
+  });
+  await button(page, 'Save').click();
+  await expect(page.getByText('Changed since you opened it')).toBeInViewport();
+  await checkScreen(page, 'member-conflict');
   await button(page, 'End membership').click();
   await page
     .getByRole('dialog', { name: 'End this membership?' })
     .getByRole('button', { name: 'End membership' })
     .click();
   await expect(card).toContainText('Expired');
+});
+
+test('a renewal shows the present expiry, and offers a year from it', async ({
+  page,
+  persona,
+  staff,
+}) => {
+  await clearOlderRequests(staff);
+  const member = await persona('member');
+  await member.post('/verification', {
+    ...member.profile,
+    national_id: '00000000T',
+  });
+  await openApp(page, { as: staff, path: '/app/more/verifications' });
+  await page.getByRole('button', { name: member.profile.email }).click();
+  await expect(page.getByText(`31 December ${nextYear}`)).toBeVisible();
+  await expect(page.getByLabel('Membership valid until')).toHaveValue(
+    `${nextYear + 1}-12-31`,
+  );
+  await checkScreen(page, 'renewal-review');
 });
 
 test('acceptance check 12: after deletion the same e-mail gets a fresh profile with no markers', async ({

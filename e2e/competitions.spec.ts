@@ -121,6 +121,30 @@ test('acceptance check 8: after the closing time the button is disabled and says
   await expect(button(page, 'Register')).toHaveCount(0);
 });
 
+test('with 25 categories the missing choice is in view, and gone when the sheet is opened again', async ({
+  page,
+  persona,
+  staff,
+}) => {
+  const categories = Array.from(
+    { length: 25 },
+    (_, index) => `Clay shooting, class ${index + 1}`,
+  );
+  const competition = await createCompetition(staff, { categories });
+  await openApp(page, {
+    as: await persona('member'),
+    path: detailOf(competition),
+  });
+  await button(page, 'Register').click();
+  await button(page, 'Confirm').click();
+  await expect(page.getByText('Choose a category.')).toBeInViewport();
+  await checkScreen(page, 'competition-register-many');
+  await button(page, 'Close').click();
+  await button(page, 'Register').click();
+  await expect(button(page, 'Confirm')).toBeVisible();
+  await expect(page.getByText('Choose a category.')).toHaveCount(0);
+});
+
 test('staff create a competition, follow its list and export it', async ({
   page,
   persona,

@@ -331,4 +331,50 @@ describe('staff', () => {
       'Not in the register',
     );
   });
+
+  async function listedMember() {
+    const [member, colleague] = [await persona('member'), await staff()];
+    await renderApp({ as: colleague });
+    await open('Members');
+    await type(
+      'Name, licence or e-mail',
+      member.profile.licence_number.replace('-', ''),
+    );
+    await waitFor(() =>
+      expect(screen.getAllByText(/^Licence /)).toHaveLength(1),
+    );
+    const change = (fields) =>
+      colleague.put(`/staff/members/${member.profile.id}`, fields);
+    return { member, change };
+  }
+
+  test('edit a member as they now are, and see a colleague’s change without undoing it', async () => {
+    const { member, change } = await listedMember();
+    await change({ licence_number: 'FRESH-1' });
+    await press(member.profile.email);
+    await screen.findByDisplayValue('FRESH-1');
+    await type('Full name', 'Test Typed');
+    await change({ licence_number: 'FRESH-2' });
+    await press('Save');
+    await screen.findByText('FRESH-2');
+    screen.getByDisplayValue('Test Typed');
+
+    await press('Save');
+    await screen.findByText('Saved');
+    expect(await member.get('/me')).toMatchObject({
+      full_name: 'Test Typed',
+      licence_number: 'FRESH-2',
+    });
+  });
+
+  test('are warned of a licence in use as they type, and an earlier date is no renewal', async () => {
+    const holder = await persona('member');
+    const { member } = await listedMember();
+    await press(member.profile.email);
+    await type('Licence number', holder.profile.licence_number);
+    await screen.findByText(/Another verified member holds this licence/);
+    await pickDate('Membership valid until', new Date(nextYear, 0, 15));
+    await press('Save');
+    await screen.findByText('Membership shortened');
+  });
 });

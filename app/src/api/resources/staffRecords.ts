@@ -31,6 +31,8 @@ export type RecordFile = string | PickedFile | null;
 export interface StaffKind<Row extends StaffRecord> {
   /** Such as `/events`, where it is written. Staff read it under `/staff/events`. */
   path: string;
+  /** Where staff read it, if not there. */
+  readPath?: string;
   record: z.ZodType<Row>;
   /** The device's copy of the staff's list, if it keeps one. */
   list?: CachedList<Row>;
@@ -57,11 +59,11 @@ export function staffWrite<Result>(
 
 /** Never a stored copy. Null once it has been deleted. */
 export async function readCurrent<Row extends StaffRecord>(
-  { path, record }: StaffKind<Row>,
+  { path, readPath = `/staff${path}`, record }: StaffKind<Row>,
   id: string,
 ): Promise<Row | null> {
   try {
-    return await request({ path: `/staff${path}/${id}`, schema: record });
+    return await request({ path: `${readPath}/${id}`, schema: record });
   } catch (failure) {
     if (isRefusal(failure) && failure.status === 404) return null;
     throw failure;

@@ -1,14 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
-import {
-  isValidElement,
-  useId,
-  useLayoutEffect,
-  type ReactElement,
-} from 'react';
+import { isValidElement, useLayoutEffect, type ReactElement } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 import {
   deleteStaffRecord,
-  readCurrent,
   type StaffRecord,
 } from '../../api/resources/staffRecords';
 import { useAppNavigation, type ScreenName } from '../../helpers/ui/navigation';
@@ -24,6 +17,7 @@ import {
 } from '../ui';
 import { ConflictCard } from './ConflictCard';
 import { FieldControl, type EditorField } from './fields';
+import { useCurrentRecord } from './useCurrentRecord';
 import { useRecordForm, type RecordFormOptions } from './useRecordForm';
 
 type Part<Input extends FieldValues> = EditorField<Input> | ReactElement;
@@ -54,13 +48,7 @@ export function RecordEditor<
   Input extends FieldValues,
 >(props: Props<Row, Input>): ReactElement {
   const { kind, id, copyWith, blank } = props;
-  // Read once for each opening: no refresh may change a form under the typing.
-  const { data, error, isFetching, refetch } = useQuery({
-    queryKey: ['editor', useId(), id],
-    queryFn: () => (id === undefined ? null : readCurrent(kind, id)),
-    staleTime: Infinity,
-    gcTime: 0,
-  });
+  const { data, source } = useCurrentRecord(kind, id);
   if (id === undefined) return <LoadedEditor {...props} />;
   if (data && copyWith) {
     const copy = Object.keys(blank).map((name) => [
@@ -72,9 +60,7 @@ export function RecordEditor<
   if (data) return <LoadedEditor key={id} {...props} loaded={data} />;
   return (
     <Screen>
-      <Placeholder
-        source={{ loading: isFetching, failure: error, refresh: refetch }}
-      />
+      <Placeholder source={source} />
     </Screen>
   );
 }

@@ -4,33 +4,35 @@ import {
   pendingVerificationSchema,
   type PendingVerification,
   type approvalSchema,
-  type memberChangesSchema,
+  type MemberSummary,
   type nationalIdCheckSchema,
   type rejectionSchema,
 } from '@hunting/core/accounts';
 import type * as z from 'zod';
 import { newId } from '../../../helpers/ids';
-import { repeatIfUnanswered, request, type Call } from '../../transport/client';
-import { refreshPaths } from '../../storage/queryClient';
+import { request } from '../../transport/client';
+import { staffWrite, type StaffKind } from '../staffRecords';
 
 export const VERIFICATIONS = '/staff/verifications';
 export const MEMBERS = '/staff/members';
 
-async function decide(call: Call): Promise<void> {
+export const staffMembers: StaffKind<MemberSummary> = {
+  path: MEMBERS,
+  readPath: MEMBERS,
+  record: memberSummarySchema,
+};
+
+async function decide(path: string, body?: object): Promise<void> {
   const headers = { 'Idempotency-Key': newId() };
-  try {
-    await repeatIfUnanswered(() =>
-      request({
-        method: 'POST',
-        ...call,
-        headers,
-        schema: memberSummarySchema,
-      }),
-    );
-  } finally {
-    // After a refusal too: a colleague may have decided first.
-    void refreshPaths(VERIFICATIONS, MEMBERS);
-  }
+  await staffWrite(() =>
+    request({
+      method: 'POST',
+      path,
+      body,
+      headers,
+      schema: memberSummarySchema,
+    }),
+  );
 }
 
 export function readVerification(id: string): Promise<PendingVerification> {
@@ -57,23 +59,16 @@ export function approveVerification(
   id: string,
   body: z.infer<typeof approvalSchema>,
 ): Promise<void> {
-  return decide({ path: `${VERIFICATIONS}/${id}/approve`, body });
+  return decide(`${VERIFICATIONS}/${id}/approve`, body);
 }
 
 export function rejectVerification(
   id: string,
   body: z.infer<typeof rejectionSchema>,
 ): Promise<void> {
-  return decide({ path: `${VERIFICATIONS}/${id}/reject`, body });
-}
-
-export function changeMember(
-  id: string,
-  body: z.infer<typeof memberChangesSchema>,
-): Promise<void> {
-  return decide({ method: 'PUT', path: `${MEMBERS}/${id}`, body });
+  return decide(`${VERIFICATIONS}/${id}/reject`, body);
 }
 
 export function endMembership(id: string): Promise<void> {
-  return decide({ path: `${MEMBERS}/${id}/end` });
+  return decide(`${MEMBERS}/${id}/end`);
 }

@@ -4,56 +4,95 @@ import {
   type MemberSummary,
 } from '@hunting/core/accounts';
 import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import type * as z from 'zod';
 import {
-  changeMember,
   endMembership,
+  staffMembers,
 } from '../../../api/resources/accounts/staff';
 import {
   codeKeyboard,
-  DateField,
   SubmitButton,
-  TextField,
   useSubmit,
-  useZodForm,
 } from '../../../components/form';
+import {
+  ConflictCard,
+  FieldControl,
+  useCurrentRecord,
+  useRecordForm,
+  type EditorField,
+} from '../../../components/staffRecords';
 import {
   Button,
   confirm,
+  Placeholder,
+  TapShield,
   toast,
   useUnsavedInSheet,
 } from '../../../components/ui';
 import { useFederation } from '../../../context';
 import { useAction } from '../../../hooks/data/useAction';
 import { strings } from '../../../i18n';
+import { LicenceWarning } from './LicenceWarning';
 
 const { staff: text, verification } = strings.accounts;
 
+const fields: EditorField<z.input<typeof memberChangesSchema>>[] = [
+  {
+    name: 'full_name',
+    label: verification.fullName,
+    autoCapitalize: 'words',
+    autoComplete: 'off',
+  },
+  { name: 'licence_number', label: verification.licence, ...codeKeyboard },
+  {
+    name: 'membership_expires',
+    label: text.expires,
+    hint: text.renewHint,
+    type: 'date',
+  },
+];
+
+function outcomeOf(before: MemberSummary, saved: MemberSummary): string {
+  const [was, is] = [before.membership_expires, saved.membership_expires];
+  if (was === null || is === null || was === is) return strings.common.saved;
+  return is > was ? text.renewed : text.shortened;
+}
+
 interface Props {
-  member: MemberSummary;
+  id: string;
   onDone: () => void;
 }
 
-export function MemberForm({ member, onDone }: Props): ReactElement {
-  const { today } = useFederation();
-  const form = useZodForm(memberChangesSchema, {
-    full_name: member.full_name ?? '',
-    licence_number: member.licence_number ?? '',
-    membership_expires: member.membership_expires ?? undefined,
-  });
-  const { control } = form;
-  useUnsavedInSheet(form.formState.isDirty);
+export function MemberForm({ id, onDone }: Props): ReactElement {
+  const { data, source } = useCurrentRecord(staffMembers, id);
+  return data ? (
+    <LoadedForm loaded={data} onDone={onDone} />
+  ) : (
+    <Placeholder source={source} />
+  );
+}
 
-  const saving = useSubmit(form, async ({ membership_expires, ...details }) => {
-    // Correcting a lapsed member's name is no renewal.
-    const renewed = membership_expires !== member.membership_expires;
-    await changeMember(
-      member.id,
-      renewed ? { ...details, membership_expires } : details,
-    );
-    toast.success(
-      renewed ? text.renewed : strings.common.saved,
-      details.full_name,
-    );
+function LoadedForm({
+  loaded,
+  onDone,
+}: Pick<Props, 'onDone'> & { loaded: MemberSummary }): ReactElement {
+  const { today } = useFederation();
+  const { form, record, conflict, save } = useRecordForm(
+    {
+      kind: staffMembers,
+      schema: memberChangesSchema,
+      blank: { full_name: '', licence_number: '', membership_expires: '' },
+    },
+    loaded,
+  );
+  const member = record ?? loaded;
+  useUnsavedInSheet(form.formState.isDirty && record !== undefined);
+
+  const saving = useSubmit(form, async (values) => {
+    const saved = await save(values);
+    if (!saved) return;
+    toast.success(outcomeOf(member, saved), saved.full_name ?? undefined);
     onDone();
   });
 
@@ -70,27 +109,15 @@ export function MemberForm({ member, onDone }: Props): ReactElement {
     onDone();
   });
 
+  // The member has deleted their account.
+  if (!record) return <Placeholder />;
   return (
-    <>
-      <TextField
-        control={control}
-        name="full_name"
-        label={verification.fullName}
-        autoCapitalize="words"
-        autoComplete="off"
-      />
-      <TextField
-        control={control}
-        name="licence_number"
-        label={verification.licence}
-        {...codeKeyboard}
-      />
-      <DateField
-        control={control}
-        name="membership_expires"
-        label={text.expires}
-        hint={text.renewHint}
-      />
+    <FormProvider {...form}>
+      {fields.map((field) => (
+        <FieldControl key={field.name} field={field} control={form.control} />
+      ))}
+      <LicenceWarning memberId={member.id} />
+      {conflict && <ConflictCard conflict={conflict} fields={fields} />}
       <SubmitButton submission={saving} label={strings.common.save} />
       {membershipOn(member, today) === 'active' && (
         <Button
@@ -100,6 +127,7 @@ export function MemberForm({ member, onDone }: Props): ReactElement {
           onPress={ending.run}
         />
       )}
-    </>
+      {conflict && <TapShield key={conflict.id} />}
+    </FormProvider>
   );
 }

@@ -6,11 +6,13 @@ import {
 import { formatDay } from '@hunting/core/dates';
 import type { ReactElement } from 'react';
 import { MEMBERS } from '../../../api/resources/accounts/staff';
+import { LicenceInUseBadge } from '../../../components/accounts/LicenceInUse';
 import { MembershipBadge } from '../../../components/accounts/MembershipBadge';
 import {
   Card,
   List,
   MetaLine,
+  Row,
   SearchBar,
   Sheet,
   useSearch,
@@ -49,7 +51,10 @@ export function MembersScreen(): ReactElement {
             title={member.full_name ?? member.email}
             onPress={() => sheet.show(member)}
           >
-            <MembershipBadge status={membershipOn(member, today)} />
+            <Row wrap>
+              <MembershipBadge status={membershipOn(member, today)} />
+              {member.licence_in_use && <LicenceInUseBadge />}
+            </Row>
             {member.licence_number !== null && (
               <MetaLine
                 icon="card-account-details-outline"
@@ -70,7 +75,7 @@ export function MembersScreen(): ReactElement {
         {sheet.record && (
           <MemberForm
             key={sheet.record.id}
-            member={sheet.record}
+            id={sheet.record.id}
             onDone={sheet.close}
           />
         )}

@@ -12,6 +12,7 @@ import {
 } from '../../../api/resources/accounts/staff';
 import { isRefusal } from '../../../api/transport/client';
 import { ExpiryFact } from '../../../components/accounts/ExpiryFact';
+import { LicenceInUseNotice } from '../../../components/accounts/LicenceInUse';
 import {
   DateField,
   SubmitButton,
@@ -23,7 +24,6 @@ import {
   Button,
   Divider,
   Fact,
-  Notice,
   toast,
   useUnsavedInSheet,
 } from '../../../components/ui';
@@ -113,13 +113,7 @@ export function Review({ request, onDecided, onChanged }: Props): ReactElement {
   return (
     <>
       {licence}
-      {request.licence_in_use && (
-        <Notice
-          tone="warning"
-          title={text.licenceInUse}
-          message={text.licenceInUseMessage}
-        />
-      )}
+      {request.licence_in_use && <LicenceInUseNotice />}
       <NationalIdCheck key={requested_at} applicantId={id} />
       <Divider />
       <ExpiryFact expires={membership_expires} />

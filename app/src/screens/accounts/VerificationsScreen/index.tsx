@@ -5,6 +5,7 @@ import {
 import { formatInstant } from '@hunting/core/dates';
 import type { ReactElement } from 'react';
 import { VERIFICATIONS } from '../../../api/resources/accounts/staff';
+import { LicenceInUseBadge } from '../../../components/accounts/LicenceInUse';
 import {
   Badge,
   Card,
@@ -57,13 +58,7 @@ export function VerificationsScreen(): ReactElement {
                 {request.renewal && (
                   <Badge tone="info" icon="autorenew" label={text.renewal} />
                 )}
-                {request.licence_in_use && (
-                  <Badge
-                    tone="warning"
-                    icon="alert-outline"
-                    label={text.licenceInUse}
-                  />
-                )}
+                {request.licence_in_use && <LicenceInUseBadge />}
               </Row>
             )}
           </Card>
