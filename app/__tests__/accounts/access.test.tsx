@@ -96,7 +96,7 @@ test('the code that was sent can be entered after the sheet is closed, or the ap
   const code = await shownCode();
   await press('Close');
   await waitFor(() =>
-    expect(screen.queryByLabelText('Sign-in code')).toBeNull(),
+    expect(screen.queryByLabelText('Sign-in code')).not.toBeOnTheScreen(),
   );
   await press('I have a code');
   expect(await shownCode()).toBe(code);
@@ -341,7 +341,7 @@ describe('staff', () => {
       member.profile.licence_number.replace('-', ''),
     );
     await waitFor(() =>
-      expect(screen.getAllByText(/^Licence /)).toHaveLength(1),
+      expect(screen.getAllByText(/^Licence /).length).toBe(1),
     );
     const change = (fields) =>
       colleague.put(`/staff/members/${member.profile.id}`, fields);

@@ -110,7 +110,7 @@ test('a missing category is asked for outside the scrolling list, until one is c
     expect(within(list).queryByText('Choose a category.')).toBeNull();
   await press('Junior', 'radio');
   await waitFor(() =>
-    expect(screen.queryByText('Choose a category.')).toBeNull(),
+    expect(screen.queryByText('Choose a category.')).not.toBeOnTheScreen(),
   );
 });
 
