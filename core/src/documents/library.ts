@@ -103,10 +103,12 @@ export class TextLibrary {
     const query = parseQuery(typed);
     if (!query) return { items: [], next: null };
     const skipped = Math.max(0, Math.trunc(Number(cursor)) || 0);
-    const end = skipped + HITS_PER_PAGE;
-    const places = await this.find(documents, query, end + 1, breathe);
+    const places = await this.find(documents, query, breathe, {
+      skipped,
+      wanted: HITS_PER_PAGE + 1,
+    });
     const items: DocumentHit[] = [];
-    for (const { document, page, exact } of places.slice(skipped, end)) {
+    for (const { document, page, exact } of places.slice(0, HITS_PER_PAGE)) {
       const { pages } = await this.textOf(document);
       await breathe();
       const { text, marks } = snippetOf(pages[page - 1] ?? '', query);
@@ -118,24 +120,26 @@ export class TextLibrary {
         exact,
       });
     }
-    return { items, next: places.length > end ? String(end) : null };
+    const hasMore = places.length > HITS_PER_PAGE;
+    return { items, next: hasMore ? String(skipped + HITS_PER_PAGE) : null };
   }
 
   /** Every page of one document that a search finds, in reading order. */
   async pagesWith(document: TextSource, typed: string): Promise<number[]> {
     const query = parseQuery(typed);
     if (!query) return [];
-    const places = await this.find([document], query, Infinity, this.pacer());
+    const places = await this.find([document], query, this.pacer());
     return places.map(({ page }) => page).sort((a, b) => a - b);
   }
 
   private async find(
     documents: readonly TextSource[],
     query: Query,
-    wanted: number,
     breathe: Breathe,
+    { skipped = 0, wanted = Infinity } = {},
   ): Promise<Place[]> {
     const places: Place[] = [];
+    let found = 0;
     const stems = query.words.flatMap(runsIn);
     // The first pass narrows them for the second.
     let candidates = documents;
@@ -151,7 +155,7 @@ export class TextLibrary {
         for (const block of index) {
           if (!inBlock(block)) continue;
           block.folded.forEach((folded, offset) => {
-            if (onPage(folded))
+            if (onPage(folded) && (found += 1) > skipped)
               places.push({ document, page: block.firstPage + offset, exact });
           });
           if (places.length >= wanted) return places;

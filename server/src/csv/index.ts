@@ -1,7 +1,11 @@
+import { Readable } from 'node:stream';
+import { setImmediate as nextLoopTurn } from 'node:timers/promises';
 import type { CsvFormat } from '@hunting/core/federation';
 import { stringify } from 'csv-stringify/sync';
 
 export const CSV_CONTENT_TYPE = 'text/csv; charset=utf-8';
+
+const ROWS_PER_STEP = 25;
 
 /** Numbers stay numbers, so a negative longitude is not taken for a formula. */
 export type CsvCell = string | number | null;
@@ -27,6 +31,22 @@ export function csvFile<Row>(
   format: CsvFormat = {},
 ): string {
   return `\uFEFF${csvLines([Object.keys(columns)], format)}${csvRows(columns, rows, format)}`;
+}
+
+/** The same for a long list: a few rows at a time, so that other requests go on. */
+export function csvStream<Row>(
+  columns: CsvColumns<Row>,
+  rows: readonly Row[],
+  format: CsvFormat,
+): Readable {
+  async function* pieces(): AsyncGenerator<string> {
+    yield csvFile(columns, [], format);
+    for (let from = 0; from < rows.length; from += ROWS_PER_STEP) {
+      await nextLoopTurn();
+      yield csvRows(columns, rows.slice(from, from + ROWS_PER_STEP), format);
+    }
+  }
+  return Readable.from(pieces(), { objectMode: false });
 }
 
 /** More rows for a file that `csvFile` began. */

@@ -129,6 +129,28 @@ test('the PDF names the reporter when asked, in Latin, Greek and Cyrillic script
     expect(text).toContain(part);
 });
 
+test('others are answered while a PDF is printed', async () => {
+  let printing = true;
+  const printed = server.staff
+    .bytes(`/staff/incidents/${incident.id}/report.pdf`)
+    .finally(() => (printing = false));
+  let answered = 0;
+  for (; printing; answered += 1) await server.system.rows(sql`select`);
+  await printed;
+  expect(answered).toBeGreaterThan(60);
+});
+
+test('a PDF says which photo is missing, and has the others', async () => {
+  const [lost] = await server.system.rows(sql`
+    select file_key::text as key, sha256 from incident_photos
+    where record_id = ${incident.id} order by created_at, id`);
+  await server.services.files.remove(lost.key);
+  const { bytes, text } = await dossier();
+  expect(text).toMatch(/photo is missing[^]*Photo 1 of 2[^]*Photo 2 of 2/);
+  expect(text).toContain(lost.sha256);
+  expect(String(bytes).match(/DCTDecode/g)).toHaveLength(1);
+});
+
 test('a PDF that withholds the reporter does so in the description and the notes too', async () => {
   const signer = await server.create('member');
   const { full_name, licence_number, email } = signer.profile;

@@ -1,6 +1,8 @@
+import { buffer } from 'node:stream/consumers';
 import { setImmediate as nextLoopTurn } from 'node:timers/promises';
 import { afterEach, expect, test, vi } from 'vitest';
 import { publishPdf, uniqueWord } from '../../../testing/pdfFixtures';
+import { csvFile, csvStream } from '../../src/csv';
 import { sql } from '../../src/database';
 import { shelfOf } from '../../src/features/documents/search';
 import { shortSteps } from '../../src/shortSteps';
@@ -110,3 +112,14 @@ test.each(['csv', 'geojson'])(
     expect(answered).toBeGreaterThan(30);
   },
 );
+
+test('a long list becomes the same CSV in many turns of the event loop', async () => {
+  const columns = { Number: (n) => n, Half: (n) => n / 2 };
+  const rows = Array.from({ length: 1001 }, (_, n) => n);
+  const format = { separator: ';' } as const;
+  let [turns, written] = [0, undefined];
+  void buffer(csvStream(columns, rows, format)).then((all) => (written = all));
+  for (; !written; turns += 1) await nextLoopTurn();
+  expect(String(written)).toBe(csvFile(columns, rows, format));
+  expect(turns).toBeGreaterThan(20);
+});

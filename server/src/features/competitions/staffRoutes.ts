@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import { idParamsSchema, pageOf, pageQuerySchema } from '@hunting/core/api';
 import {
   competitionInputSchema,
@@ -7,7 +8,7 @@ import {
 } from '@hunting/core/competitions';
 import { formatInstant } from '@hunting/core/dates';
 import { type CsvFormat, csvFormatSchema } from '@hunting/core/federation';
-import { CSV_CONTENT_TYPE, csvFile } from '../../csv';
+import { CSV_CONTENT_TYPE, csvStream } from '../../csv';
 import { sql } from '../../database';
 import { attachAs, listPage, route } from '../../http';
 import { recordRoutes } from '../../staffRecords';
@@ -19,8 +20,8 @@ function registrationsCsv(
   entrants: Entrant[],
   timeZone: string,
   format: CsvFormat,
-): string {
-  return csvFile<Entrant>(
+): Readable {
+  return csvStream<Entrant>(
     {
       Name: (entrant) => entrant.full_name ?? 'Deleted account',
       'Licence number': (entrant) => entrant.licence_number,

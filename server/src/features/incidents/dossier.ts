@@ -11,7 +11,8 @@ import PDFDocument from 'pdfkit';
 
 export interface Dossier {
   incident: IncidentCase;
-  photos: { jpeg: Uint8Array; sha256: string }[];
+  /** `jpeg` is null when the file store has lost it. */
+  photos: { jpeg: Uint8Array | null; sha256: string }[];
   withReporter: boolean;
   federationName: string;
   timeZone: string;
@@ -156,10 +157,12 @@ function printPhotos(pdf: PDFKit.PDFDocument, { photos }: Dossier): void {
   photos.forEach(({ jpeg, sha256 }, index) => {
     keepTogether(pdf, block);
     const top = pdf.y;
-    pdf.image(Buffer.from(jpeg), MARGIN, top, {
-      fit: [pdf.page.width - 2 * MARGIN, PHOTO_HEIGHT],
-      valign: 'bottom',
-    });
+    if (jpeg) {
+      pdf.image(Buffer.from(jpeg), MARGIN, top, {
+        fit: [pdf.page.width - 2 * MARGIN, PHOTO_HEIGHT],
+        valign: 'bottom',
+      });
+    } else pdf.text("This photo is missing from the server's files.", MARGIN);
     pdf
       .font('bold')
       .fontSize(9)

@@ -9,8 +9,12 @@ import {
 } from '@hunting/core/incidents';
 import { CSV_CONTENT_TYPE } from '../../csv';
 import { type Queries, sql } from '../../database';
+import { isMissingFile } from '../../files/FileStore';
 import { attachAs, type Route, route } from '../../http';
+import { ticketOf } from '../../http/ticketOf';
 import type { Services } from '../../services';
+import { runInWorker } from '../../workerPool';
+import type { Dossier } from './dossier';
 import { incidentsCsv, incidentsGeoJson } from './listExports';
 import { incidentCase } from './queries';
 import { type Identity, withoutIdentity } from './withoutIdentity';
@@ -74,7 +78,7 @@ export const exportRoutes = [
     params: idParamsSchema,
     query: dossierQuerySchema,
     response: 'application/pdf',
-    async handler({ db, params: { id }, query, reply, services }) {
+    async handler({ db, params: { id }, query, reply, services, signal }) {
       const { files, settings } = services;
       const incident = query.reporter
         ? await db.one<IncidentCase>(incidentCase(id))
@@ -83,19 +87,25 @@ export const exportRoutes = [
         select file_key::text as key, sha256 from incident_photos where record_id = ${id} order by created_at, id`);
       const photos = await Promise.all(
         stored.map(async ({ key, sha256 }) => ({
-          jpeg: await buffer(await files.read(key)),
+          jpeg: await files.read(key).then(buffer, (error: unknown) => {
+            if (isMissingFile(error)) return null;
+            throw error;
+          }),
           sha256,
         })),
       );
-      // Loaded on first use, which keeps the PDF library out of the server's start.
-      const { printDossier } = await import('./dossier');
-      attachAs(reply, `incident-${incident.reference}.pdf`);
-      return printDossier({
+      const dossier: Dossier = {
         incident,
         photos,
         withReporter: query.reporter,
         federationName: settings.FEDERATION_NAME,
         timeZone: settings.FEDERATION_TIME_ZONE,
+      };
+      attachAs(reply, `incident-${incident.reference}.pdf`);
+      return runInWorker<Buffer>('printDossier', dossier, {
+        seconds: 60,
+        megabytes: 500,
+        ticket: await ticketOf(db, signal),
       });
     },
   }),

@@ -1,7 +1,7 @@
 import type { Server } from 'node:http';
 import { setImmediate as nextLoopTurn } from 'node:timers/promises';
 
-const LONGEST_PAUSE_MS = 20;
+const LONGEST_PAUSE_MS = 200;
 
 /**
  * Node.js accepts one connection in each turn of its event loop. With a query in every turn, a

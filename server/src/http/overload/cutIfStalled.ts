@@ -1,7 +1,7 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
 
 /** Generous, because buffers on the way hide a slow download's progress for a minute or more. */
-export const STALL_MS = 2 * 60_000;
+export const STALL_MS = 3 * 60_000;
 
 /**
  * Node.js closes a connection on which nothing has moved for its timeout. This spares one whose
