@@ -42,6 +42,7 @@ const SHORTEST_WHOLE = 3;
 const FOUR_DIGITS = /^(\D*\d){4}/;
 const SEVEN_LETTERS_IN_A_ROW = /\D{7}/;
 const MOST_ID_WORDS = 10;
+const IN_NO_ID = /[,:;()]/;
 
 const squeezed = (text: string): string => foldText(text).replaceAll(' ', '');
 
@@ -101,13 +102,14 @@ function findNationalId(
   return ({ typed, letters, words }, first, index) => {
     const ends: number[] = [];
     for (const last of words.slice(index, index + MOST_ID_WORDS)) {
-      const plain = letters.slice(first.from, last.to).toUpperCase();
+      const plain = letters.slice(first.from, last.to);
       if (SEVEN_LETTERS_IN_A_ROW.test(plain)) break;
       if (!FOUR_DIGITS.test(plain)) continue;
       // The stored hash keeps an ID's own slashes and accents.
       const asTyped = normaliseNationalId(typed.slice(first.start, last.end));
-      if (isOwn(plain) || (asTyped !== plain && isOwn(asTyped)))
-        ends.push(last.to);
+      const differs =
+        asTyped !== plain.toUpperCase() && !IN_NO_ID.test(asTyped);
+      if (isOwn(plain) || (differs && isOwn(asTyped))) ends.push(last.to);
     }
     return ends;
   };
@@ -121,8 +123,11 @@ function replaceMatches(typed: string, finders: Finder[]): string {
   let result = '';
   let copied = 0;
   words.forEach((word, index) => {
-    const ends = finders.flatMap((find) => find(text, word, index));
-    const end = Math.max(...ends.map((to) => typedEnds.get(to) ?? 0));
+    let end = 0;
+    for (const find of finders) {
+      for (const to of find(text, word, index))
+        end = Math.max(end, typedEnds.get(to) ?? 0);
+    }
     if (end <= copied) return;
     if (word.start >= copied)
       result += typed.slice(copied, word.start) + REMOVED;
