@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { accountOf } from '../../../testing/client';
+import { insertLargeGrounds } from '../../../testing/largeGrounds';
 import { jpegFile } from '../../../testing/photoFixtures';
 import { runCommand } from '../../../testing/standIn';
 import { lockForBackup } from '../../src/backup/backupLock';
@@ -77,6 +78,17 @@ test('a backup amid writes and removals holds one moment, with its files', async
   const [path] = markers.flatMap(({ photo_paths }) => photo_paths);
   const [current] = (await member.list('/markers'))[0].photo_paths;
   expect(await returning.bytes(path)).toEqual(await member.bytes(current));
+});
+
+test('rows that together outgrow the heap are backed up and restored', async () => {
+  const boundaries = sql`select id, md5(boundary::text) from grounds order by id`;
+  await insertLargeGrounds(server.system, 40);
+  const restored = await backUpAndRestore({
+    NODE_OPTIONS: '--max-old-space-size=96',
+  });
+  expect(await restored.system.rows(boundaries)).toEqual(
+    await server.system.rows(boundaries),
+  );
 });
 
 test.skipIf(postgresUrl)(
