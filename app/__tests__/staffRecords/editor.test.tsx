@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createOffer } from '../../../testing/offerFixtures';
 import { makePdf, uniqueWord } from '../../../testing/pdfFixtures';
+import { network } from '../../__mocks__/device/network';
 import { handover } from '../../__mocks__/device/handover';
 import { goOffline, goOnline, open, renderApp } from '../support/app';
 import { answer, press, type } from '../support/forms';
@@ -54,6 +55,17 @@ test('a save with no answer stays in doubt offline, and can be typed back', asyn
   await press('Save');
   await screen.findByText('News saved');
   expect(await stored()).toMatchObject({ title: 'Hours' });
+});
+
+test('a save that a busy server turned away is known not to be saved', async () => {
+  await edit('news');
+  await type('Title', 'Later');
+  const body = { code: 'busy', message: 'The server is busy.' };
+  network.intercept = ({ method }) =>
+    method === 'PUT' ? { status: 503, body } : undefined;
+  await press('Save');
+  await screen.findByText('Not saved');
+  expect(screen.getByText(body.message)).toBeVisible();
 });
 
 test('with no connection the editor offers Retry, never the stored copy', async () => {

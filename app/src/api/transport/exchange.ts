@@ -120,7 +120,8 @@ function failureOf(reply: Reply, body: unknown): ApiFailure {
       status,
       retryAfterMs: retryAfterMs(reply),
       // A gateway gives up on a slow server, and the server can fail after its commit.
-      mayHaveActed: status >= 500,
+      // Only `busy` promises that nothing was done.
+      mayHaveActed: status >= 500 && ours?.code !== 'busy',
     });
   }
   if (ours) return new ApiFailure('refused', { ...ours, status });
