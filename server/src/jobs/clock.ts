@@ -15,7 +15,8 @@ const repairs = [
   sql`update tokens set last_used_at = now() where last_used_at > ${laterThanPossible}`,
   sql`update register_imports set touched_at = now() where touched_at > ${laterThanPossible}`,
   // Each of these three hides notifications. Those for all members may be scheduled on purpose.
-  sql`update profiles set created_at = now() where created_at > ${laterThanPossible}`,
+  sql`update profiles set created_at = date_trunc('second', now())
+    where created_at > ${laterThanPossible}`,
   sql`update topic_resumptions set resumed_at = now() where resumed_at > ${laterThanPossible}`,
   sql`update notifications set created_at = now()
     where audience <> 'members' and created_at > ${laterThanPossible}`,
