@@ -31,7 +31,7 @@ export function photoRoutes(kind: PhotoRecordKind): Route[] {
   const photo = (recordId: string, id: string): Sql =>
     sql`from ${photos} where record_id = ${recordId} and id = ${id}`;
   const requireOwn = (recordId: string): Sql[] => [
-    sql`select app.refuse_if_buried(${recordId})`,
+    sql`select app.refuse_if_deleted(${recordId})`,
     sql`select app.fail(404, 'not_found', 'That was not found.') where not exists (
       select from ${raw(kind)} where id = ${recordId} and profile_id = app.caller_id())`,
   ];
@@ -90,7 +90,7 @@ export function photoRoutes(kind: PhotoRecordKind): Route[] {
         const mayAttach = [
           ...requireOwn(params.id),
           sql`select app.fail(410, 'photo_removed', 'This photo has been removed.')
-            where app.is_buried(${id})`,
+            where app.is_deleted(${id})`,
         ];
         const find = sql`select * ${photo(params.id, id)}`;
         const known = await db.maybe<PhotoRow>(...mayAttach, find);
@@ -132,7 +132,7 @@ export function photoRoutes(kind: PhotoRecordKind): Route[] {
       async handler({ db, params: { id, photoId } }) {
         await db.batch([
           ...requireOwn(id),
-          sql`select app.bury(${photoId})`,
+          sql`select app.mark_deleted(${photoId})`,
           sql`delete ${photo(id, photoId)}`,
         ]);
         return DONE;

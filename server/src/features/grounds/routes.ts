@@ -32,7 +32,7 @@ function groundById(id: string): Sql {
 }
 
 function refuseUnlessWritable(id: string): Sql {
-  return sql`select app.refuse_if_buried(${id}), app.refuse_foreign_ground(${id})`;
+  return sql`select app.refuse_if_deleted(${id}), app.refuse_foreign_ground(${id})`;
 }
 
 export const groundRoutes = [
@@ -125,7 +125,7 @@ export const groundRoutes = [
     response: doneSchema,
     async handler({ db, params: { id } }) {
       await db.batch([
-        sql`select app.refuse_foreign_ground(${id}), app.bury(${id})`,
+        sql`select app.refuse_foreign_ground(${id}), app.mark_deleted(${id})`,
         sql`delete from grounds where id = ${id}`,
       ]);
       return DONE;

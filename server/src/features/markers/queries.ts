@@ -17,7 +17,7 @@ function groundOrNone(id: string | null | undefined): Sql | null | undefined {
 /** One statement. A repeat gives the marker as it is now. */
 export function insertMarker({ id, ...marker }: NewMarker): Sql {
   const checkedId = id
-    ? sql`(select ${id}::uuid where app.refuse_if_buried(${id}))`
+    ? sql`(select ${id}::uuid where app.refuse_if_deleted(${id}))`
     : randomUUID();
   const values = {
     ...marker,
@@ -41,7 +41,7 @@ export function insertMarkers(markers: NewMarker[]): Sql {
     insert into markers (ground_id, ${givenColumns})
     select (select id from grounds where id = given.ground_id), ${givenColumns}
     from jsonb_populate_recordset(null::markers, ${JSON.stringify(rows)}) as given
-    where not app.is_buried(id)
+    where not app.is_deleted(id)
     on conflict do nothing`;
 }
 
@@ -67,7 +67,7 @@ export function changeMarker(
     updated_at: sql`now()`,
   });
   return [
-    sql`select app.refuse_if_buried(${id})`,
+    sql`select app.refuse_if_deleted(${id})`,
     // Fails inside the transaction, so that the key is not spent.
     sql`select app.fail(404, 'not_found', 'That was not found.')
       where not exists (select from markers where id = ${id})`,
@@ -76,11 +76,11 @@ export function changeMarker(
   ];
 }
 
-/** An id that has not arrived yet is buried too, so that a late create cannot bring it back. */
+/** An id that has not arrived yet is marked too, so that a late create cannot bring it back. */
 export function deleteMarker(id: string): Sql[] {
   return [
     sql`select app.fail(404, 'not_found', 'That was not found.') where app.is_anothers_marker(${id})`,
-    sql`select app.bury(${id})`,
+    sql`select app.mark_deleted(${id})`,
     sql`delete from markers where id = ${id}`,
   ];
 }

@@ -7,7 +7,9 @@ export default defineRules({
     await guest.post('/auth/code', { email: member.profile.email });
     await server
       .dbAs(member)
-      .rows(sql`select app.first_use('key'), app.bury(${randomUUID()})`);
+      .rows(
+        sql`select app.first_use('key'), app.mark_deleted(${randomUUID()})`,
+      );
     await server.system.batch([
       sql`insert into deleted_accounts values ('hash')`,
       sql`insert into job_runs values ('job', null, now())`,
