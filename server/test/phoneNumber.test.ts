@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { invalidInput } from '../src/errors/ApiError';
 import { readPhoneNumber } from '../src/features/contacts/phoneNumber';
 
 it.each([
@@ -68,5 +69,7 @@ it.each([
   ['999000001 or 999000002', /one whole/],
   ['999000001 ext. 12', /extension/],
 ])('refuses %j and says why', (typed, reason) => {
-  expect(readPhoneNumber(typed, 'ES').problem).toMatch(reason);
+  expect(invalidInput(readPhoneNumber(typed, 'ES').problem).message).toMatch(
+    reason,
+  );
 });

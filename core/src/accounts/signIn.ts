@@ -1,14 +1,15 @@
 import * as z from 'zod';
+import { english } from '../words';
 import { profileSchema } from './profile';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
 export const emailSchema = z
-  .string('Enter your e-mail address')
+  .string(english('rule.noEmail'))
   .trim()
   .toLowerCase()
-  .max(254, 'That address is too long')
-  .check(z.email('Enter an e-mail address such as name@example.org'));
+  .max(254, english('rule.longEmail'))
+  .check(z.email(english('rule.email')));
 
 export const codeRequestSchema = z.object({ email: emailSchema });
 
@@ -21,9 +22,9 @@ export const codeSentSchema = z.object({
 export const codeAnswerSchema = z.object({
   email: emailSchema,
   code: z
-    .string('Enter the six digits of the code')
+    .string(english('rule.signInCode'))
     .overwrite((code) => code.replace(/[\s-]/g, ''))
-    .regex(/^\d{6}$/, 'Enter the six digits of the code'),
+    .regex(/^\d{6}$/, english('rule.signInCode')),
 });
 
 export const sessionSchema = z.object({

@@ -9,6 +9,7 @@ import {
   requiredText,
   seenVersionSchema,
 } from '../api';
+import { english } from '../words';
 import { profileSchema } from './profile';
 
 /** Case, spaces, hyphens and dots differ between a card and a register. */
@@ -19,14 +20,14 @@ export function normaliseNationalId(typed: string): string {
     .toUpperCase();
 }
 
-const nationalIdSchema = requiredText('National ID', 40).refine(
+const nationalIdSchema = requiredText('nationalId', 40).refine(
   (typed) => normaliseNationalId(typed).length >= 4,
-  'National ID needs at least 4 letters or digits',
+  english('rule.nationalId'),
 );
 
 export const verificationRequestSchema = z.object({
-  full_name: requiredText('Full name', 120),
-  licence_number: requiredText('Licence number', 40),
+  full_name: requiredText('fullName', 120),
+  licence_number: requiredText('licenceNumber', 40),
   national_id: nationalIdSchema,
 });
 export type VerificationRequest = z.infer<typeof verificationRequestSchema>;
@@ -55,7 +56,7 @@ export const approvalSchema = decisionSchema.extend({
   membership_expires: daySchema,
 });
 export const rejectionSchema = decisionSchema.extend({
-  reason: optionalText('Reason', 500).optional(),
+  reason: optionalText('reason', 500).optional(),
 });
 
 export const nationalIdCheckSchema = z.object({
@@ -71,7 +72,7 @@ export const licenceVerdictSchema = pendingVerificationSchema.pick({
 });
 
 export const memberSearchSchema = pageQuerySchema.extend({
-  q: optionalText('Search', 120).default(''),
+  q: optionalText('search', 120).default(''),
 });
 
 export const memberSummarySchema = profileSchema

@@ -1,29 +1,32 @@
 import * as z from 'zod';
+import { english, type NameIn } from '../words';
 
-export const idSchema = z.guid('Not a valid id');
+export const idSchema = z.guid(english('rule.id'));
 export const idParamsSchema = z.object({ id: idSchema });
 
 /** A calendar day in the federation's time zone. */
 export const daySchema = z.iso
-  .date('Enter a date as YYYY-MM-DD')
-  .refine((day) => !day.startsWith('0000'), 'There is no year 0');
+  .date(english('rule.day'))
+  .refine((day) => !day.startsWith('0000'), english('rule.yearZero'));
 export const instantSchema = z.iso.datetime({
   offset: true,
-  error: 'Enter a date and time with its offset, such as 2027-10-12T08:00:00Z',
+  error: english('rule.instant'),
 });
 
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 
-export function optionalText(label: string, max: number): z.ZodString {
+export function optionalText(name: NameIn<'label'>, most: number): z.ZodString {
+  const label = english(`label.${name}`);
   return z
-    .string(`${label} must be text`)
+    .string(english('rule.text', { label }))
     .trim()
-    .max(max, `${label} can have at most ${max} characters`);
+    .max(most, english('rule.length', { label, most }));
 }
 
-export function requiredText(label: string, max: number): z.ZodString {
-  return optionalText(label, max).min(1, `${label} is required`);
+export function requiredText(name: NameIn<'label'>, most: number): z.ZodString {
+  const label = english(`label.${name}`);
+  return optionalText(name, most).min(1, english('rule.required', { label }));
 }
 
 /** Text that is null when it is cleared or left out. */
@@ -59,6 +62,9 @@ export function pageOf<Item extends z.ZodType>(
 export const errorSchema = z.object({
   code: z.string(),
   message: z.string(),
+  /** Which words of the catalogue the message is, and the values in them. */
+  key: z.string().optional(),
+  params: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
   /** The input field at fault, so that a form can show the message beside it. */
   field: z.string().optional(),
 });

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { type Box, latAt, lonAt, worldX, worldY } from '../geometry';
+import { english } from '../words';
 
 /** Rows count from the north, as map views count them. */
 export type Tile = readonly [zoom: number, x: number, y: number];
@@ -76,10 +77,9 @@ export function tileListSchema(most: number): z.ZodType<Tile[], string> {
         count > 0 &&
         x < 2 ** zoom &&
         y + count <= 2 ** zoom;
-      if (!isOnEarth)
-        return refuse('Give tiles as zoom.x.y.count, joined by _');
+      if (!isOnEarth) return refuse(english('rule.tiles'));
       if (tiles.length + count > most)
-        return refuse(`Ask for at most ${most} tiles at once`);
+        return refuse(english('rule.manyTiles', { most }));
       for (let row = y; row < y + count; row += 1) tiles.push([zoom, x, row]);
     }
     return tiles;

@@ -6,6 +6,7 @@ import {
   instantSchema,
   requiredText,
 } from '../api';
+import { english } from '../words';
 
 export const competitionStatuses = [
   'draft',
@@ -32,21 +33,21 @@ export const competitionSchema = z.object({
 });
 export type Competition = z.infer<typeof competitionSchema>;
 
-const CAPACITY = 'Enter a whole number from 1 to 100,000';
+const CAPACITY = english('rule.capacity');
 
-export const categorySchema = requiredText('Category', 60);
+export const categorySchema = requiredText('category', 60);
 
 export const competitionInputSchema = z
   .object({
-    title: requiredText('Title', 120),
-    modality: requiredText('Modality', 120),
-    venue: requiredText('Venue', 200),
+    title: requiredText('title', 120),
+    modality: requiredText('modality', 120),
+    venue: requiredText('venue', 200),
     date: daySchema,
     capacity: z.int(CAPACITY).min(1, CAPACITY).max(100_000, CAPACITY),
     categories: z
       .array(categorySchema)
-      .min(1, 'Enter at least one category')
-      .max(30, 'A competition can have at most 30 categories')
+      .min(1, english('rule.noCategory'))
+      .max(30, english('rule.manyCategories'))
       .overwrite((categories) => [...new Set(categories)]),
     registration_opens_at: instantSchema,
     registration_closes_at: instantSchema,
@@ -59,6 +60,6 @@ export const competitionInputSchema = z
       Date.parse(input.registration_closes_at),
     {
       path: ['registration_closes_at'],
-      error: 'Registration must close after it opens',
+      error: english('rule.registrationOrder'),
     },
   );

@@ -7,6 +7,7 @@ import {
   requiredText,
 } from '../api';
 import { foldText } from '../text';
+import { english } from '../words';
 
 export const contactGroups = [
   'federation_offices',
@@ -16,7 +17,7 @@ export const contactGroups = [
 ] as const;
 export type ContactGroup = (typeof contactGroups)[number];
 
-const groupSchema = z.enum(contactGroups, 'Choose a group');
+const groupSchema = z.enum(contactGroups, english('rule.group'));
 
 export const contactSchema = z.object({
   id: idSchema,
@@ -33,14 +34,14 @@ export const contactSchema = z.object({
 });
 export type Contact = z.infer<typeof contactSchema>;
 
-const SORT_RULE = 'Enter a whole number from 0 to 9999';
+const SORT_RULE = english('rule.position');
 
 export const contactInputSchema = z.object({
-  name: requiredText('Name', 120),
+  name: requiredText('name', 120),
   group: groupSchema,
   /** As people write it; the server stores it in E.164. */
-  phone_e164: requiredText('Phone number', 40),
-  notes: orNull(optionalText('Notes', 300)),
+  phone_e164: requiredText('phoneNumber', 40),
+  notes: orNull(optionalText('notes', 300)),
   sort: z.int(SORT_RULE).min(0, SORT_RULE).max(9999, SORT_RULE).nullish(),
 });
 

@@ -7,6 +7,7 @@ import {
   pageQuerySchema,
   requiredText,
 } from '../api';
+import { english } from '../words';
 
 export const documentCategories = [
   'national_law',
@@ -65,30 +66,30 @@ const CHANGE_NOTE_LIMIT = 300;
 
 export const documentInputSchema = z
   .object({
-    title: requiredText('Title', 200),
-    category: z.enum(documentCategories, 'Choose a category'),
+    title: requiredText('title', 200),
+    category: z.enum(documentCategories, english('rule.category')),
     published_on: daySchema,
     in_force_from: orNothing(daySchema),
     in_force_to: orNothing(daySchema),
     replaces_id: orNothing(idSchema),
     withdrawn: z.boolean().optional(),
     /** Required with each PDF after the first. */
-    change_note: orNothing(optionalText('What changed', CHANGE_NOTE_LIMIT)),
+    change_note: orNothing(optionalText('changeNote', CHANGE_NOTE_LIMIT)),
   })
   .refine(
     ({ in_force_from: from, in_force_to: to }) => !from || !to || from <= to,
-    { path: ['in_force_to'], error: 'The last day is before the first' },
+    { path: ['in_force_to'], error: english('rule.documentDays') },
   );
 export type DocumentInput = z.infer<typeof documentInputSchema>;
 
 export const documentVersionSchema = z.object({
-  change_note: requiredText('What changed', CHANGE_NOTE_LIMIT),
+  change_note: requiredText('changeNote', CHANGE_NOTE_LIMIT),
 });
 
 const SEARCH_LENGTH_LIMIT = 200;
 
 export const documentSearchSchema = pageQuerySchema.extend({
-  q: optionalText('The search', SEARCH_LENGTH_LIMIT),
+  q: optionalText('theSearch', SEARCH_LENGTH_LIMIT),
 });
 
 export const documentHitSchema = z.object({

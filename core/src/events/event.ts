@@ -7,6 +7,7 @@ import {
   orNull,
   requiredText,
 } from '../api';
+import { english } from '../words';
 
 export const eventCategories = [
   'competition',
@@ -18,7 +19,7 @@ export type EventCategory = (typeof eventCategories)[number];
 
 export const EVENT_DESCRIPTION_LIMIT = 4000;
 
-const categorySchema = z.enum(eventCategories, 'Choose a category');
+const categorySchema = z.enum(eventCategories, english('rule.category'));
 
 export const eventSchema = z.object({
   id: idSchema,
@@ -37,12 +38,12 @@ export type CalendarEvent = z.infer<typeof eventSchema>;
 
 export const eventInputSchema = z
   .object({
-    title: requiredText('Title', 160),
+    title: requiredText('title', 160),
     category: categorySchema,
     starts_at: instantSchema,
     ends_at: instantSchema,
-    place: orNull(optionalText('Place', 200)),
-    description: optionalText('Description', EVENT_DESCRIPTION_LIMIT).default(
+    place: orNull(optionalText('place', 200)),
+    description: optionalText('description', EVENT_DESCRIPTION_LIMIT).default(
       '',
     ),
     competition_id: idSchema.nullish(),
@@ -51,6 +52,6 @@ export const eventInputSchema = z
     ({ starts_at, ends_at }) => !(Date.parse(ends_at) < Date.parse(starts_at)),
     {
       path: ['ends_at'],
-      error: 'The end cannot be before the start',
+      error: english('rule.endBeforeStart'),
     },
   );

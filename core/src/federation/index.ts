@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { daySchema } from '../api';
+import { english } from '../words';
 
 export const demoAccountSchema = z.object({
   email: z.string(),
@@ -9,8 +10,8 @@ export const demoAccountSchema = z.object({
 /** The query of every CSV route. */
 export const csvFormatSchema = z
   .object({
-    separator: z.enum([',', ';'], 'The separator is a comma or a semicolon'),
-    decimal: z.enum(['.', ','], 'The decimal mark is a point or a comma'),
+    separator: z.enum([',', ';'], english('rule.separator')),
+    decimal: z.enum(['.', ','], english('rule.decimalMark')),
   })
   .partial();
 export type CsvFormat = z.infer<typeof csvFormatSchema>;

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { limits } from '../limits';
+import { english } from '../words';
 
 /** A place in WGS84 degrees, named as markers and incidents name it. */
 export interface Point {
@@ -71,35 +72,30 @@ export function crossesAntimeridian(ring: readonly Position[]): boolean {
       Math.abs(position[0] - (ring[index - 1] ?? position)[0]) > 180,
   );
 }
-export const ACROSS_ANTIMERIDIAN =
-  'The boundary crosses the 180th meridian. Split it there.';
+export const ACROSS_ANTIMERIDIAN = english('rule.antimeridian');
 
 // One check for the whole ring: a schema for each of 100,000 positions would stall a phone.
 const ringSchema = (
   z.array(z.unknown()) as z.ZodArray<z.ZodType<Position, Position>>
 )
-  .min(4, 'A boundary needs at least three corners')
+  .min(4, english('rule.fewCorners'))
   .refine((ring) => ring.every(isPosition), {
-    error: 'Each corner must be [longitude, latitude] in degrees',
+    error: english('rule.corner'),
     abort: true,
   })
-  .refine(isClosed, 'Each ring must end where it starts')
+  .refine(isClosed, english('rule.openRing'))
   .refine((ring) => !crossesAntimeridian(ring), ACROSS_ANTIMERIDIAN);
-const polygonRingsSchema = z
-  .array(ringSchema)
-  .min(1, 'A boundary needs an outline');
+const polygonRingsSchema = z.array(ringSchema).min(1, english('rule.outline'));
 
 export const boundarySchema: z.ZodType<Boundary, Boundary> = z
   .discriminatedUnion('type', [
     z.object({ type: z.literal('Polygon'), coordinates: polygonRingsSchema }),
     z.object({
       type: z.literal('MultiPolygon'),
-      coordinates: z
-        .array(polygonRingsSchema)
-        .min(1, 'A boundary needs an outline'),
+      coordinates: z.array(polygonRingsSchema).min(1, english('rule.outline')),
     }),
   ])
   .refine(
     (boundary) => vertexCount(boundary) <= limits.verticesPerGround,
-    `A ground can have at most ${limits.verticesPerGround} vertices`,
+    english('rule.manyVertices', { most: limits.verticesPerGround }),
   );

@@ -25,12 +25,12 @@ export const groundSchema = groundSummarySchema.extend({
 export type Ground = z.infer<typeof groundSchema>;
 
 export const groundNameSchema = z.object({
-  name: requiredText('Name', GROUND_NAME_LENGTH),
+  name: requiredText('name', GROUND_NAME_LENGTH),
 });
 
 export const newGroundSchema = groundNameSchema.extend({
   id: idSchema.optional(),
-  registry_code: optionalText('Registry code', REGISTRY_CODE_LENGTH).nullish(),
+  registry_code: optionalText('registryCode', REGISTRY_CODE_LENGTH).nullish(),
   boundary: boundarySchema,
 });
 

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { boundarySchema } from '../geometry';
+import { english } from '../words';
 
 /** A walked track whose ends lie further apart than this is the user's to confirm. */
 export const TRACK_GAP_METRES = 100;
@@ -14,10 +15,7 @@ export const importChoicesSchema = z.object({
   epsg: z
     .string()
     .trim()
-    .regex(
-      /^((EPSG[\s:]*)?[1-9]\d{3,5})?$/i,
-      'Enter an EPSG code, such as 25830',
-    )
+    .regex(/^((EPSG[\s:]*)?[1-9]\d{3,5})?$/i, english('rule.epsg'))
     .optional(),
 });
 export type ImportChoices = z.infer<typeof importChoicesSchema>;

@@ -7,6 +7,7 @@ import {
   optionalText,
 } from '../api';
 import { limits } from '../limits';
+import { english } from '../words';
 
 export const incidentCategories = [
   'poaching_suspicion',
@@ -17,7 +18,7 @@ export const incidentCategories = [
 ] as const;
 export const incidentCategorySchema = z.enum(
   incidentCategories,
-  'Choose what you are reporting',
+  english('rule.incidentCategory'),
 );
 export type IncidentCategory = z.infer<typeof incidentCategorySchema>;
 
@@ -29,22 +30,6 @@ export const incidentStatuses = [
 ] as const;
 export const incidentStatusSchema = z.enum(incidentStatuses);
 export type IncidentStatus = z.infer<typeof incidentStatusSchema>;
-
-/** Shared by the screens, the e-mail and the exports. */
-export const incidentCategoryNames: Record<IncidentCategory, string> = {
-  poaching_suspicion: 'Poaching suspicion',
-  damaged_infrastructure: 'Damaged infrastructure',
-  injured_or_dead_animal: 'Injured or dead animal',
-  fire_risk: 'Fire risk',
-  other: 'Other',
-};
-
-export const incidentStatusNames: Record<IncidentStatus, string> = {
-  submitted: 'Submitted',
-  in_review: 'In review',
-  resolved: 'Resolved',
-  dismissed: 'Dismissed',
-};
 
 export const DESCRIPTION_LENGTH = { min: 10, max: 1000 } as const;
 
@@ -66,7 +51,7 @@ export function reporterMayChange(status: IncidentStatus): boolean {
 export const newIncidentSchema = z.object({
   id: idSchema.optional(),
   category: incidentCategorySchema,
-  description: optionalText('Description', DESCRIPTION_LENGTH.max).min(
+  description: optionalText('description', DESCRIPTION_LENGTH.max).min(
     DESCRIPTION_LENGTH.min,
     `Describe it in at least ${DESCRIPTION_LENGTH.min} characters`,
   ),
@@ -75,14 +60,14 @@ export const newIncidentSchema = z.object({
   /** The radius of the fix in metres; null when placed by hand. */
   accuracy_m: z.number().min(0).max(20_000_000).nullish(),
   seen_at: instantSchema
-    .refine((at) => Date.parse(at) >= 0, 'Check the year')
+    .refine((at) => Date.parse(at) >= 0, english('rule.year'))
     .optional(),
   /** The photos that will follow, in order. */
   photo_ids: z
     .array(idSchema)
     .max(
       limits.photosPerRecord,
-      `A report can have at most ${limits.photosPerRecord} photos`,
+      english('rule.reportPhotos', { most: limits.photosPerRecord }),
     )
     .optional(),
 });

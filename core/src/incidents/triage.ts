@@ -27,7 +27,7 @@ export const triageFilterSchema = z
     from: daySchema,
     to: daySchema,
     /** What a reporter quotes by phone, however it is spaced. */
-    reference: optionalText('Reference', 20),
+    reference: optionalText('reference', 20),
   })
   .partial();
 export type TriageFilter = z.infer<typeof triageFilterSchema>;
@@ -103,8 +103,8 @@ export const NOTE_MAX_LENGTH = 1000;
 export const reviewSchema = z
   .object({
     status: incidentStatusSchema,
-    staff_note: optionalText('The note', NOTE_MAX_LENGTH).nullable(),
-    internal_note: optionalText('The note', NOTE_MAX_LENGTH).nullable(),
+    staff_note: optionalText('theNote', NOTE_MAX_LENGTH).nullable(),
+    internal_note: optionalText('theNote', NOTE_MAX_LENGTH).nullable(),
     /** The version that was read. If the report has moved on, nothing is saved. */
     version: z.number().int().min(0).max(2_000_000_000),
   })

@@ -45,7 +45,7 @@ function toGpx(markers: readonly Waypoint[]): string {
 }
 
 /** Viewers show a description as HTML: it is escaped twice, and the plain notes go in the data. */
-function toKml(markers: readonly Waypoint[]): string {
+function toKml(markers: readonly Waypoint[], title: string): string {
   const data = (name: string, value: string): string =>
     `<Data name="${name}"><value>${xmlText(value)}</value></Data>`;
   const placemarks = markers.map(
@@ -57,7 +57,7 @@ function toKml(markers: readonly Waypoint[]): string {
   );
   return [
     XML_HEAD,
-    '<kml xmlns="http://www.opengis.net/kml/2.2"><Document><name>Markers</name>',
+    `<kml xmlns="http://www.opengis.net/kml/2.2"><Document><name>${xmlText(title)}</name>`,
     ...placemarks,
     '</Document></kml>\n',
   ].join('\n');

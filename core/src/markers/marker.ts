@@ -9,6 +9,7 @@ import {
   requiredText,
 } from '../api';
 import { photoIdOf, photoIdsSchema, photoPathsOf } from '../photos';
+import { english } from '../words';
 
 export const markerTypes = [
   'feeder',
@@ -18,7 +19,7 @@ export const markerTypes = [
   'track',
   'other',
 ] as const;
-export const markerTypeSchema = z.enum(markerTypes, 'Choose a type');
+export const markerTypeSchema = z.enum(markerTypes, english('rule.markerType'));
 export type MarkerType = z.infer<typeof markerTypeSchema>;
 
 export const markerLimits = {
@@ -33,7 +34,7 @@ export const markerLimits = {
 export const markerCheckSchema = z.object({
   id: idSchema,
   checked_on: daySchema,
-  note: optionalText('Note', markerLimits.checkNote).default(''),
+  note: optionalText('note', markerLimits.checkNote).default(''),
 });
 
 export const markerSchema = z.object({
@@ -58,13 +59,15 @@ export const markerSchema = z.object({
 });
 export type Marker = z.infer<typeof markerSchema>;
 
-const INTERVAL_RULE = `Enter a whole number of days from 1 to ${markerLimits.checkIntervalDays}`;
+const INTERVAL_RULE = english('rule.checkInterval', {
+  most: markerLimits.checkIntervalDays,
+});
 
 /** What a member can set, in the editor and through the API alike. */
 export const markerFieldsSchema = z.object({
   type: markerTypeSchema,
-  name: requiredText('Name', markerLimits.name),
-  notes: optionalText('Notes', markerLimits.notes),
+  name: requiredText('name', markerLimits.name),
+  notes: optionalText('notes', markerLimits.notes),
   lat: latitudeSchema,
   lon: longitudeSchema,
   ground_id: idSchema.nullable(),
@@ -79,7 +82,7 @@ export const newMarkerSchema = markerFieldsSchema
   .partial({ notes: true, ground_id: true, check_interval_days: true })
   .extend({
     id: idSchema.optional(),
-    import_key: optionalText('Import key', 64).optional(),
+    import_key: optionalText('importKey', 64).optional(),
   });
 export type NewMarker = z.infer<typeof newMarkerSchema>;
 
@@ -88,7 +91,7 @@ export const markerBatchSchema = z.object({
     .array(newMarkerSchema.required({ id: true }))
     .max(
       markerLimits.batch,
-      `Send at most ${markerLimits.batch} markers at once`,
+      english('rule.manyMarkers', { most: markerLimits.batch }),
     ),
 });
 
@@ -100,7 +103,7 @@ export const markerChangesSchema = markerFieldsSchema
   })
   .partial()
   .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), {
-    error: 'Send lat and lon together',
+    error: english('rule.latAndLon'),
     path: ['lat'],
   });
 export type MarkerChanges = z.infer<typeof markerChangesSchema>;
@@ -114,7 +117,7 @@ const typedFieldsSchema = markerFieldsSchema.omit({
 export const markerFormSchema = typedFieldsSchema.extend({
   position: z.object(
     { lat: latitudeSchema, lon: longitudeSchema },
-    'Place the marker on the map',
+    english('rule.markerPlace'),
   ),
   photo_ids: photoIdsSchema,
 });

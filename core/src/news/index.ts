@@ -21,8 +21,8 @@ export const newsReadSchema = z.object({ news_id: idSchema });
 export const NEWS_BODY_LIMIT = 20_000;
 
 export const newsInputSchema = z.object({
-  title: requiredText('Title', 200),
-  body: requiredText('Text', NEWS_BODY_LIMIT),
+  title: requiredText('title', 200),
+  body: requiredText('text', NEWS_BODY_LIMIT),
   /** Now, when left out. Members see nothing of an item before this time. */
   published_at: instantSchema.optional(),
 });

@@ -9,6 +9,7 @@ import {
   pageQuerySchema,
   requiredText,
 } from '../api';
+import { english } from '../words';
 import { sponsorNameSchema, sponsorSchema } from './sponsor';
 
 export const offerSchema = z.object({
@@ -41,24 +42,21 @@ export const staffOffersQuerySchema = pageQuerySchema.extend({
   stage: z.enum(offerStages).optional(),
 });
 
-const USE_LIMIT = 'Enter a whole number from 1 to 1000, or leave it empty';
+const USE_LIMIT = english('rule.useLimit');
 
 export const offerInputSchema = z
   .object({
     /** Finds the sponsor whatever the case and accents, or makes it. */
     sponsor_name: sponsorNameSchema,
-    title: requiredText('Title', 120),
-    description: optionalText('Description', 2000).default(''),
-    discount_text: optionalText('Discount', 40).optional(),
+    title: requiredText('title', 120),
+    description: optionalText('description', 2000).default(''),
+    discount_text: optionalText('discount', 40).optional(),
     code: orNull(
-      optionalText('Code', 40).regex(
-        /^[ -~]*$/,
-        'A barcode holds only digits, plain signs and letters without accents',
-      ),
+      optionalText('code', 40).regex(/^[ -~]*$/, english('rule.barcode')),
     ),
     valid_from: daySchema,
     valid_to: daySchema,
-    conditions: optionalText('Conditions', 2000).default(''),
+    conditions: optionalText('conditions', 2000).default(''),
     max_uses_per_member: z
       .int(USE_LIMIT)
       .min(1, USE_LIMIT)
@@ -67,6 +65,6 @@ export const offerInputSchema = z
   })
   .refine((offer) => offer.valid_from <= offer.valid_to, {
     path: ['valid_to'],
-    error: 'The last day cannot be before the first',
+    error: english('rule.offerDays'),
   });
 export type OfferInput = z.infer<typeof offerInputSchema>;

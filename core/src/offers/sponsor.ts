@@ -7,6 +7,7 @@ import {
   requiredText,
 } from '../api';
 import { foldText } from '../text';
+import { english } from '../words';
 
 export const sponsorCategories = [
   'gun_shop',
@@ -40,19 +41,21 @@ export const staffSponsorSchema = sponsorSchema.extend({
   phone: z.string().nullable(),
 });
 
-export const sponsorNameSchema = requiredText('Sponsor', 120);
+export const sponsorNameSchema = requiredText('sponsor', 120);
 
 const WEB_ADDRESS = /^https?:\/\/[^\s/?#@:]+(:\d+)?([/?#]\S*)?$/i;
 const BARE_DOMAIN = /^[^\s/:@]+\.[^\s/:@]{2,}(\/|$)/;
 
 export const sponsorInputSchema = z.object({
   name: sponsorNameSchema,
-  category: z.enum(sponsorCategories, 'Choose a category').default('other'),
-  address: orNull(optionalText('Address', 300)),
+  category: z
+    .enum(sponsorCategories, english('rule.category'))
+    .default('other'),
+  address: orNull(optionalText('address', 300)),
   /** As people write it. The server stores it in E.164. */
-  phone: orNull(optionalText('Phone', 40)),
+  phone: orNull(optionalText('phone', 40)),
   website: orNull(
-    optionalText('Website', 500)
+    optionalText('website', 500)
       .overwrite((typed) =>
         BARE_DOMAIN.test(typed)
           ? `https://${typed}`
@@ -60,7 +63,7 @@ export const sponsorInputSchema = z.object({
       )
       .refine(
         (address) => address === '' || WEB_ADDRESS.test(address),
-        'Enter a web address that starts with http:// or https://',
+        english('rule.website'),
       ),
   ),
 });

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { idSchema } from '../api';
 import { limits } from '../limits';
+import { english } from '../words';
 
 export const PHOTO_LONG_EDGE = 1600;
 export const PHOTO_JPEG_QUALITY = 0.8;
@@ -19,7 +20,9 @@ export const photoSchema = z.object({
 });
 export type Photo = z.infer<typeof photoSchema>;
 
-const TOO_MANY_PHOTOS = `At most ${limits.photosPerRecord} photos can be attached`;
+const TOO_MANY_PHOTOS = english('rule.manyPhotos', {
+  most: limits.photosPerRecord,
+});
 
 export const photoIdsSchema = z
   .array(idSchema)

@@ -1,5 +1,5 @@
 import sql, { type Sql } from 'sql-template-tag';
-import { notFound } from '../errors/ApiError';
+import { refusal } from '../errors/ApiError';
 import { RawJson } from './RawJson';
 import type { Row } from './Batch';
 
@@ -22,7 +22,7 @@ export class Queries {
   /** Answers 404 when the last statement gives no row. */
   async one<T = Row>(...statements: Sql[]): Promise<T> {
     const [row] = await this.rows<T>(...statements);
-    if (row === undefined) throw notFound();
+    if (row === undefined) throw refusal('not_found');
     return row;
   }
 

@@ -1,5 +1,25 @@
 import type { ErrorBody } from '@hunting/core/api';
+import {
+  english,
+  type NameIn,
+  type Params,
+  type ParamsFor,
+  type Phrase,
+  phraseOf,
+  plainRule,
+} from '@hunting/core/words';
+import type * as z from 'zod';
+import { STATUSES } from './statuses';
 
+type Code = keyof typeof STATUSES;
+export type RefusalName = Extract<NameIn<'error'>, Code | `${Code}.${string}`>;
+export type InputFault = {
+  [Name in RefusalName]: Name extends `invalid_input.${infer Fault}`
+    ? Fault
+    : never;
+}[Exclude<RefusalName, 'invalid_input.boundary' | 'invalid_input.category'>];
+
+/** Make one with `refusal`. The constructor is for errors that come already worded, as those of SQL do. */
 export class ApiError extends Error {
   retryAfterSeconds?: number;
 
@@ -7,36 +27,68 @@ export class ApiError extends Error {
     readonly status: number,
     readonly code: string,
     message: string,
-    readonly field?: string,
+    public field?: string,
+    readonly phrase: Partial<Phrase> | undefined = phraseOf(message),
   ) {
     super(message);
   }
 
+  /** Names the input field at fault. */
+  at(field: string | undefined): this {
+    this.field = field;
+    return this;
+  }
+
   get body(): ErrorBody {
-    return { code: this.code, message: this.message, field: this.field };
+    const { code, message, field, phrase } = this;
+    return { code, message, field, key: phrase?.key, params: phrase?.params };
   }
 }
 
-export function notFound(): ApiError {
-  return new ApiError(404, 'not_found', 'That was not found.');
+export function refusal<Name extends RefusalName>(
+  name: Name,
+  ...params: ParamsFor<`error.${Name}`>
+): ApiError {
+  const code = name.split('.')[0] as Code;
+  const key = `error.${name}` as const;
+  const phrase = { key, params: params[0] as Params | undefined };
+  return new ApiError(
+    STATUSES[code],
+    code,
+    english(key, ...params),
+    undefined,
+    phrase,
+  );
 }
 
-export function invalidInput(message: string, field?: string): ApiError {
-  return new ApiError(400, 'invalid_input', message, field);
+export function invalidInput(fault: InputFault, field?: string): ApiError {
+  return refusal(`invalid_input.${fault}`).at(field);
 }
 
-const OUTAGES = {
-  database: 'The database is not available right now.',
-  file_store: 'The file store is not available right now.',
-  mail: 'The e-mail could not be sent right now.',
-  storage: 'The server has run out of storage.',
-};
+export function brokenRule(
+  issue: z.core.$ZodIssue,
+  field = issue.path.join('.') || undefined,
+): ApiError {
+  const ours = phraseOf(issue.message);
+  // Zod's own wording does not say which field it means.
+  const message = ours || !field ? issue.message : `${field}: ${issue.message}`;
+  return new ApiError(
+    400,
+    'invalid_input',
+    message,
+    field,
+    ours ?? phraseOf(plainRule(issue)),
+  );
+}
 
 export class UnavailableError extends ApiError {
   override retryAfterSeconds = 5;
 
-  constructor(part: keyof typeof OUTAGES, cause: unknown) {
-    super(503, `${part}_unavailable`, `${OUTAGES[part]} Try again shortly.`);
+  constructor(
+    part: 'database' | 'file_store' | 'mail' | 'storage',
+    cause: unknown,
+  ) {
+    super(503, `${part}_unavailable`, english(`error.${part}_unavailable`));
     this.cause = cause;
   }
 }
@@ -45,12 +97,7 @@ export class UnavailableError extends ApiError {
 export class BusyError extends ApiError {
   override retryAfterSeconds = 5;
 
-  constructor(message = 'The server is busy. Try again shortly.') {
-    super(503, 'busy', message);
+  constructor() {
+    super(503, 'busy', english('error.busy'));
   }
-}
-
-/** Ends the work for a client that has hung up. Only the log sees its status. */
-export function clientGone(): ApiError {
-  return new ApiError(499, 'client_gone', 'The connection was closed.');
 }

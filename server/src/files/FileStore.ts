@@ -1,5 +1,5 @@
 import type { Readable } from 'node:stream';
-import { ApiError } from '../errors/ApiError';
+import { ApiError, refusal } from '../errors/ApiError';
 
 /** Bytes in memory, or a local file such as an upload. */
 export type FileContent = Uint8Array | { path: string };
@@ -22,11 +22,7 @@ export interface FileStore {
 
 /** From `read` and `size`. The store itself works, so trying again would not help. */
 export function missingFile(): ApiError {
-  return new ApiError(
-    404,
-    'file_missing',
-    'This file is missing from the server. Tell the federation.',
-  );
+  return refusal('file_missing');
 }
 
 export function isMissingFile(error: unknown): boolean {

@@ -2,7 +2,7 @@ import formbody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 import type { Services } from '../services';
-import { BusyError, notFound } from '../errors/ApiError';
+import { BusyError } from '../errors/ApiError';
 import { mountRoute } from './mountRoute';
 import { cutIfStalled, STALL_MS } from './overload/cutIfStalled';
 import { DatabaseLine } from './overload/DatabaseLine';
@@ -59,7 +59,9 @@ export function createHttpServer(
       refuse(error, reply as FastifyReply),
   });
   server.setErrorHandler((error, _request, reply) => refuse(error, reply));
-  server.setNotFoundHandler((_request, reply) => refuse(notFound(), reply));
+  server.setNotFoundHandler((_request, reply) =>
+    refuse(refusal('not_found'), reply),
+  );
 
   const headers = defaultHeaders(services);
   server.addHook('onRequest', (request, reply, done) => {

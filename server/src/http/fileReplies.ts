@@ -7,7 +7,7 @@ import parseRange from 'range-parser';
 import type { ByteRange } from '../files';
 import { isMissingFile } from '../files/FileStore';
 import { newSpoolPath } from '../files/spool';
-import { ApiError } from '../errors/ApiError';
+import { refusal } from '../errors/ApiError';
 import { isUnchanged } from './jsonReply';
 import type { RouteContext } from './route';
 
@@ -41,7 +41,7 @@ export async function rangedContent(
   const ranges = wanted && held === etag ? parseRange(size, wanted) : undefined;
   if (ranges === -1) {
     reply.header('content-range', `bytes */${size}`);
-    throw new ApiError(416, 'bad_range', 'That range lies outside the file.');
+    throw refusal('bad_range');
   }
   const range =
     typeof ranges === 'object' && ranges.length === 1 ? ranges[0] : undefined;

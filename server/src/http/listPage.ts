@@ -35,7 +35,7 @@ function readCursor(text: string, keys: number): Cursor {
       .refine(({ after }) => after.length === keys)
       .parse(json);
   } catch {
-    throw invalidInput('That cursor did not come from this list.', 'cursor');
+    throw invalidInput('cursor', 'cursor');
   }
 }
 

@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type * as z from 'zod';
 import type { InTurn } from '../database';
 import type { Services } from '../services';
-import { clientGone, invalidInput } from '../errors/ApiError';
+import { brokenRule, refusal } from '../errors/ApiError';
 import type { Ticket } from '../WaitingLine';
 import { jsonReply } from './jsonReply';
 import type { DatabaseLine } from './overload/DatabaseLine';
@@ -17,13 +17,7 @@ function parse(schema: z.ZodType | undefined, value: unknown): unknown {
   const result = schema?.safeParse(value);
   const issue = result?.error?.issues[0];
   if (!issue) return result?.data;
-  const field = issue.path.join('.') || undefined;
-  // Zod's own wording does not say which field it means.
-  const generic = field && /^(Invalid|Too) /.test(issue.message);
-  throw invalidInput(
-    generic ? `${field}: ${issue.message}` : issue.message,
-    field,
-  );
+  throw brokenRule(issue);
 }
 
 function tokenHashOf(
@@ -38,10 +32,10 @@ function tokenHashOf(
 
 /** Fastify's own `request.signal` also fires once a body has been read. */
 function signalOf({ raw }: FastifyReply): AbortSignal {
-  if (raw.destroyed) return AbortSignal.abort(clientGone());
+  if (raw.destroyed) return AbortSignal.abort(refusal('client_gone'));
   const controller = new AbortController();
   raw.once('close', () => {
-    if (!raw.writableFinished) controller.abort(clientGone());
+    if (!raw.writableFinished) controller.abort(refusal('client_gone'));
   });
   return controller.signal;
 }

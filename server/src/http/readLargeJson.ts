@@ -3,7 +3,7 @@ import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { MEGABYTE } from '@hunting/core/limits';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { ApiError, clientGone } from '../errors/ApiError';
+import { ApiError, refusal } from '../errors/ApiError';
 import { type Ticket, WaitingLine } from '../WaitingLine';
 import { withSpool } from './withSpool';
 
@@ -27,8 +27,7 @@ export function leaveJsonUnread(scope: FastifyInstance): void {
 }
 
 function tooLarge(maxBytes: number): ApiError {
-  const message = `This request can be at most ${maxBytes / MEGABYTE} MB.`;
-  return new ApiError(413, 'too_large', message);
+  return refusal('too_large.request', { megabytes: maxBytes / MEGABYTE });
 }
 
 async function* chunksOf(
@@ -44,7 +43,7 @@ async function* chunksOf(
       yield chunk as Buffer;
     }
   } catch {
-    throw clientGone();
+    throw refusal('client_gone');
   } finally {
     body.resume();
   }

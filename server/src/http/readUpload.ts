@@ -1,8 +1,9 @@
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { MEGABYTE } from '@hunting/core/limits';
+import { english } from '@hunting/core/words';
 import type { FastifyRequest } from 'fastify';
-import { ApiError, invalidInput } from '../errors/ApiError';
+import { ApiError, invalidInput, refusal } from '../errors/ApiError';
 import type { Ticket } from '../WaitingLine';
 import type { Upload, UploadRule } from './route';
 import { withSpool } from './withSpool';
@@ -10,8 +11,10 @@ import { withSpool } from './withSpool';
 const ROOM_FOR_FIELDS = 128 * 1024;
 
 function tooLarge({ label, maxBytes }: UploadRule): ApiError {
-  const message = `${label} can be at most ${maxBytes / MEGABYTE} MB.`;
-  return new ApiError(413, 'too_large', message, 'file');
+  return refusal('too_large.file', {
+    label: english(`label.${label}`),
+    megabytes: maxBytes / MEGABYTE,
+  }).at('file');
 }
 
 async function readParts(
@@ -52,7 +55,7 @@ function bodyOf(fields: Record<string, unknown>): unknown {
   try {
     return JSON.parse(fields.record);
   } catch {
-    throw invalidInput('The part "record" is not valid JSON.', 'record');
+    throw invalidInput('recordPart', 'record');
   }
 }
 
@@ -64,7 +67,7 @@ export async function withUpload(
 ): Promise<unknown> {
   if (!request.isMultipart()) {
     if (rule.optional) return use(request.body);
-    throw invalidInput('Send the file as the multipart part "file".', 'file');
+    throw invalidInput('filePart', 'file');
   }
   const bytes = Number(request.headers['content-length'] ?? rule.maxBytes);
   if (bytes > rule.maxBytes + ROOM_FOR_FIELDS) throw tooLarge(rule);
@@ -74,12 +77,11 @@ export async function withUpload(
         if (error instanceof ApiError || error.syscall) throw error;
         throw error.code === 'FST_REQ_FILE_TOO_LARGE'
           ? tooLarge(rule)
-          : invalidInput('The upload is incomplete or malformed.', 'file');
+          : invalidInput('upload', 'file');
       },
     );
-    if (!file && !rule.optional)
-      throw invalidInput('No file was sent.', 'file');
-    if (file?.size === 0) throw invalidInput('The file is empty.', 'file');
+    if (!file && !rule.optional) throw invalidInput('noFile', 'file');
+    if (file?.size === 0) throw invalidInput('emptyFile', 'file');
     return use(bodyOf(fields), file);
   });
 }

@@ -1,4 +1,5 @@
 import type { Access } from '@hunting/core/api';
+import { type NameIn } from '@hunting/core/words';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type * as z from 'zod';
 import type { Session } from '../database';
@@ -17,7 +18,7 @@ export interface Upload {
 export interface UploadRule {
   maxBytes: number;
   /** Begins the refusal: "A photo" can be at most 15 MB. */
-  label: string;
+  label: NameIn<'label'>;
   /** The body may also be plain JSON, and the handler then gets no `file`. */
   optional?: boolean;
 }

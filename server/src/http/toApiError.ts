@@ -1,35 +1,37 @@
+import { type Key } from '@hunting/core/words';
 import pg from 'pg';
-import { ApiError, invalidInput, UnavailableError } from '../errors/ApiError';
+import {
+  ApiError,
+  invalidInput,
+  UnavailableError,
+  refusal,
+} from '../errors/ApiError';
 
 function fromDatabase(error: pg.DatabaseError): ApiError | undefined {
   const code = error.code ?? '';
   if (code.startsWith('HF')) {
     const status = Number(code.slice(2));
     const field = error.column || undefined;
-    const refusal = new ApiError(
+    const refused = new ApiError(
       status,
       error.hint ?? '',
       error.message,
       field,
     );
-    if (status === 429) refusal.retryAfterSeconds = Number(error.detail);
-    return refusal;
+    if (status === 429) refused.retryAfterSeconds = Number(error.detail);
+    return refused;
   }
   if (code === '42501') {
-    return new ApiError(403, 'forbidden', 'You may not do that.');
+    return refusal('forbidden');
   }
   if (code === '23505') {
-    return new ApiError(409, 'conflict', 'That record already exists.');
+    return refusal('conflict');
   }
   if (code === '23503') {
-    const message =
-      'That refers to a record that is missing, or is still in use.';
-    return new ApiError(409, 'broken_reference', message);
+    return refusal('broken_reference');
   }
   if (/^(22|23|54)/.test(code)) {
-    return invalidInput(
-      'A value is out of range or holds a character that cannot be stored.',
-    );
+    return invalidInput('unstorable');
   }
   if (code === '53100') return new UnavailableError('storage', error);
   if (/^(08|40|53|55P03|57|58)/.test(code)) {
@@ -47,7 +49,9 @@ function fromPlatform(error: unknown): ApiError | undefined {
   }
   if (statusCode && statusCode >= 400 && statusCode < 500) {
     const kind = statusCode === 413 ? 'too_large' : 'invalid_request';
-    return new ApiError(statusCode, kind, message);
+    return new ApiError(statusCode, kind, message, undefined, {
+      key: `error.${kind}` satisfies Key,
+    });
   }
 }
 
@@ -57,15 +61,5 @@ export function toApiError(error: unknown): ApiError {
     error instanceof pg.DatabaseError
       ? fromDatabase(error)
       : fromPlatform(error);
-  return (
-    known ??
-    Object.assign(
-      new ApiError(
-        500,
-        'server_error',
-        'The server failed. Try again shortly.',
-      ),
-      { cause: error },
-    )
-  );
+  return known ?? Object.assign(refusal('server_error'), { cause: error });
 }

@@ -1,4 +1,5 @@
-import { type Incident, incidentCategoryNames } from '@hunting/core/incidents';
+import { type Incident } from '@hunting/core/incidents';
+import { serverWords } from '../words';
 import { mailWords } from './words';
 
 export interface Message {
@@ -31,7 +32,7 @@ function oneIncident(incident: NewIncident, publicUrl: string): Message {
   return {
     subject: words.subject(incident.reference),
     text: paragraphs(
-      words.category(incidentCategoryNames[incident.category]),
+      words.category(serverWords.shared.incidentCategory[incident.category]),
       `${words.read}\n${caseLink(publicUrl, incident)}`,
     ),
   };
@@ -40,7 +41,7 @@ function oneIncident(incident: NewIncident, publicUrl: string): Message {
 function severalIncidents(all: NewIncident[], publicUrl: string): Message {
   const words = mailWords.newIncidents;
   const entry = (incident: NewIncident): string =>
-    `${words.entry(incident.reference, incidentCategoryNames[incident.category])}\n${caseLink(publicUrl, incident)}`;
+    `${words.entry(incident.reference, serverWords.shared.incidentCategory[incident.category])}\n${caseLink(publicUrl, incident)}`;
   const section = (heading: string, incidents: NewIncident[]): string[] =>
     incidents.length > 0 ? [heading, ...incidents.map(entry)] : [];
   const fires = all.filter(({ category }) => category === 'fire_risk');

@@ -1,7 +1,7 @@
 import { crc32 } from 'node:zlib';
 import { limits, MEGABYTE } from '@hunting/core/limits';
 import yauzl from 'yauzl';
-import { MapFileError, unreadable } from './MapFileError';
+import { ApiError, refusal } from '../errors/ApiError';
 
 const MAC_METADATA = /(^|\/)(__macosx\/|\._)/;
 
@@ -23,10 +23,9 @@ export async function readArchive(
     }
     // yauzl stops an entry that outgrows its stated size, so the sum can be trusted.
     if (unpackedBytes > limits.mapFileUnpackedBytes) {
-      throw new MapFileError(
-        'map_file_too_large',
-        `The zip unpacks to more than ${limits.mapFileUnpackedBytes / MEGABYTE} MB, the limit for a map file.`,
-      );
+      throw refusal('map_file_too_large.zip', {
+        megabytes: limits.mapFileUnpackedBytes / MEGABYTE,
+      });
     }
     const files = new Map<string, Buffer>();
     for (const [path, entry] of entries) {
@@ -34,14 +33,14 @@ export async function readArchive(
     }
     return files;
   } catch (error) {
-    if (error instanceof MapFileError) throw error;
-    throw unreadable('The zip is damaged or incomplete. Download it again.');
+    if (error instanceof ApiError) throw error;
+    throw refusal('unreadable_map_file.zip');
   }
 }
 
 async function unpack(zip: yauzl.ZipFile, entry: yauzl.Entry): Promise<Buffer> {
   if (entry.isEncrypted()) {
-    throw unreadable('The zip has a password. Save a copy without one.');
+    throw refusal('unreadable_map_file.password');
   }
   const content = Buffer.allocUnsafe(entry.uncompressedSize);
   let filled = 0;

@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
+import { english } from '@hunting/core/words';
 import proj4, { type Converter } from 'proj4';
-import { MapFileError, unreadable } from './MapFileError';
+import { ApiError, refusal } from '../errors/ApiError';
 import type { ToWgs84 } from './types';
 
 interface ListedSystem {
@@ -53,25 +54,19 @@ function inDegrees(lon: number, lat: number): boolean {
   return Math.abs(lon) <= 180 && Math.abs(lat) <= 90;
 }
 
-function unusable(message: string): MapFileError {
-  return new MapFileError('coordinate_system_unusable', message);
-}
-
 /** For a file that declares no system. */
 export const fromDegrees: ToWgs84 = (x, y) => {
   if (inDegrees(x, y)) return [x, y];
-  throw new MapFileError(
-    'coordinate_system_missing',
-    `The file names no coordinate system, and its coordinates (${Math.round(x)}, ${Math.round(y)}) are not degrees. Enter the EPSG code that it was made in.`,
-  );
+  throw refusal('coordinate_system_missing', {
+    x: Math.round(x),
+    y: Math.round(y),
+  });
 };
 
 /** For KML and GPX, which are WGS84 by definition. */
 export const fromStrictDegrees: ToWgs84 = (x, y) => {
   if (inDegrees(x, y)) return [x, y];
-  throw unreadable(
-    `The file has a point (${x}, ${y}) that is not a longitude and latitude.`,
-  );
+  throw refusal('unreadable_map_file.point', { x, y });
 };
 
 export function fromEpsg(code: number): ToWgs84 {
@@ -82,9 +77,7 @@ export function fromEpsg(code: number): ToWgs84 {
   };
   const system = lookup(code === WEB_MERCATOR_ALIAS ? 3857 : code);
   if (!system?.wkt || !/^(PROJCS|GEOGCS)/.test(system.wkt)) {
-    throw unusable(
-      `${label} is not a known coordinate system. Check the code.`,
-    );
+    throw refusal('coordinate_system_unusable.code', { system: label });
   }
   const toWgs84 = converter(withDatumShift(system.wkt, label), label);
   const latitudes = (system.extent ?? []).flatMap((area) => [
@@ -106,20 +99,16 @@ export function fromEpsg(code: number): ToWgs84 {
 export function fromWkt(wkt: string): ToWgs84 {
   const code = /(?:AUTHORITY|ID)\["EPSG",\s*"?(\d+)"?\]\s*\]$/.exec(wkt)?.[1];
   if (code && !wkt.includes('TOWGS84')) return fromEpsg(Number(code));
-  const label = "the file's .prj";
+  const label = english('label.prj');
   return converter(withDatumShift(wkt, label), label);
 }
 
-function misfit(label: string): MapFileError {
-  return unusable(
-    `The coordinates do not fit the system of ${label}. Enter the EPSG code that the file was made in.`,
-  );
+function misfit(label: string): ApiError {
+  return refusal('coordinate_system_unusable.misfit', { system: label });
 }
 
-function unsupported(label: string): MapFileError {
-  return unusable(
-    `The coordinate system of ${label} is not supported. Export the file as WGS84, or enter its EPSG code if it has another.`,
-  );
+function unsupported(label: string): ApiError {
+  return refusal('coordinate_system_unusable.unsupported', { system: label });
 }
 
 function converter(definition: string, label: string): ToWgs84 {
@@ -163,9 +152,7 @@ function withDatumShift(wkt: string, label: string): string {
     // ETRS89, NAD83 and the other satellite datums agree with WGS84 to a metre or two.
     if (radius === WGS84_RADIUS) return wkt;
   }
-  throw unusable(
-    `The shift from the datum of ${label} to WGS84 is not known. Enter the EPSG code, or export the file as WGS84.`,
-  );
+  throw refusal('coordinate_system_unusable.datum', { system: label });
 }
 
 function datumCode(wkt: string): number | undefined {

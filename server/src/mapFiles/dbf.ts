@@ -1,6 +1,6 @@
 import { isUtf8 } from 'node:buffer';
 import iconv from 'iconv-lite';
-import { unreadable } from './MapFileError';
+import { refusal } from '../errors/ApiError';
 
 /** The language byte's values for each code page. 87 is Windows' own, in the West 1252. */
 const LANGUAGE_BYTES: Record<string, number[]> = {
@@ -37,7 +37,7 @@ export function readTable(
   dbf: Buffer,
   cpg: string | undefined,
 ): (Record<string, string> | null)[] {
-  const damaged = unreadable("The shapefile's table (.dbf) is incomplete.");
+  const damaged = refusal('unreadable_map_file.dbf');
   if (dbf.length < DESCRIPTOR_BYTES) throw damaged;
   const count = dbf.readUInt32LE(4);
   const headerBytes = dbf.readUInt16LE(8);
@@ -50,9 +50,7 @@ export function readTable(
   const text = (start: number, length: number): string => {
     const bytes = dbf.subarray(start, start + length);
     if (!encoding && !isUtf8(bytes)) {
-      throw unreadable(
-        'The shapefile does not say how its accents are encoded. Add a .cpg file that names the encoding, such as 1252, or export it as UTF-8.',
-      );
+      throw refusal('unreadable_map_file.noCpg');
     }
     return iconv
       .decode(bytes, encoding ?? 'utf8')
@@ -103,7 +101,5 @@ function declaredEncoding(
     .replace(/^8859/, 'iso8859')
     .replace(/^65001$/, 'utf8');
   if (iconv.encodingExists(name)) return name;
-  throw unreadable(
-    `The shapefile's .cpg names an unknown encoding, "${cpg.slice(0, 40)}".`,
-  );
+  throw refusal('unreadable_map_file.cpg', { encoding: cpg.slice(0, 40) });
 }

@@ -1,5 +1,5 @@
 import type { Geometry, Position } from 'geojson';
-import { unreadable } from './MapFileError';
+import { refusal } from '../errors/ApiError';
 import type { MapFeature, ToWgs84 } from './types';
 
 const NESTING = {
@@ -25,7 +25,7 @@ export function toMapFeature(
   toWgs84: ToWgs84,
 ): MapFeature {
   const malformed = () =>
-    unreadable(`Feature ${index + 1} has coordinates that cannot be read.`);
+    refusal('unreadable_map_file.coordinates', { number: index + 1 });
 
   function convert(value: unknown, depth: number): Nested {
     if (!Array.isArray(value)) throw malformed();

@@ -1,7 +1,7 @@
 import type { Geometry } from 'geojson';
+import { refusal } from '../errors/ApiError';
 import { fromDegrees, fromEpsg } from './coordinateSystems';
 import { type RawFeature, toMapFeature } from './feature';
-import { MapFileError, unreadable } from './MapFileError';
 import { decodeText } from './text';
 import type { MapFeature, MapFileOptions, ToWgs84 } from './types';
 
@@ -27,9 +27,9 @@ function parse(text: string): GeoJsonObject {
   try {
     return JSON.parse(text) as GeoJsonObject;
   } catch (error) {
-    throw unreadable(
-      `The file is damaged or incomplete JSON (${(error as Error).message}).`,
-    );
+    throw refusal('unreadable_map_file.json', {
+      detail: (error as Error).message,
+    });
   }
 }
 
@@ -42,9 +42,7 @@ function featuresOf(node: GeoJsonObject | null): RawFeature[] {
   if (/(Point|LineString|Polygon|GeometryCollection)$/.test(`${node?.type}`)) {
     return [{ geometry: node as Geometry }];
   }
-  throw unreadable(
-    'The file is JSON but not GeoJSON. Export it again as GeoJSON.',
-  );
+  throw refusal('unreadable_map_file.otherJson');
 }
 
 /** The `crs` member of GeoJSON's 2008 edition, which public registers still write. */
@@ -53,8 +51,5 @@ function declaredSystem({ crs }: GeoJsonObject): ToWgs84 {
   if (name === '' || /CRS:?8[34]$/i.test(name)) return fromDegrees;
   const code = /^(?:.*(?:EPSG|ESRI).*\D|EPSG\D*)?(\d+)$/i.exec(name)?.[1];
   if (code) return fromEpsg(Number(code));
-  throw new MapFileError(
-    'coordinate_system_unusable',
-    `The file's coordinate system, "${name.slice(0, 80)}", is not known. Enter its EPSG code.`,
-  );
+  throw refusal('coordinate_system_unusable.name', { name: name.slice(0, 80) });
 }

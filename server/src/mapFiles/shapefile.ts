@@ -1,7 +1,7 @@
 import type { Geometry, Position } from 'geojson';
+import { refusal } from '../errors/ApiError';
 import { fromDegrees, fromEpsg, fromWkt } from './coordinateSystems';
 import { readTable } from './dbf';
-import { unreadable } from './MapFileError';
 import { nestRings } from './nestRings';
 import type { MapFeature, MapFileOptions, ToWgs84 } from './types';
 
@@ -19,7 +19,7 @@ interface ShapefileParts {
 }
 
 function damaged(): Error {
-  return unreadable('The shapefile (.shp) is damaged or incomplete.');
+  return refusal('unreadable_map_file.shp');
 }
 
 export function readShapefile(
@@ -31,9 +31,10 @@ export function readShapefile(
   const records = splitRecords(shp);
   const table = dbf && readTable(dbf, cpg?.toString().trim());
   if (table && table.length !== records.length) {
-    throw unreadable(
-      `The shapefile has ${records.length} shapes but ${table.length} rows in its table, so names cannot be matched to shapes.`,
-    );
+    throw refusal('unreadable_map_file.rows', {
+      shapes: records.length,
+      rows: table.length,
+    });
   }
   return records.flatMap((record, index) => {
     const properties = table ? table[index] : {};

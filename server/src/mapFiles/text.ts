@@ -1,11 +1,11 @@
-import { unreadable } from './MapFileError';
+import { refusal } from '../errors/ApiError';
 
 export function decodeText(bytes: Uint8Array, encoding = 'utf-8'): string {
   try {
     return new TextDecoder(encoding, { fatal: true }).decode(bytes);
   } catch {
-    throw unreadable(
-      `The file's text is not valid ${encoding.toUpperCase()}. Save it again as UTF-8.`,
-    );
+    throw refusal('unreadable_map_file.text', {
+      encoding: encoding.toUpperCase(),
+    });
   }
 }

@@ -1,9 +1,9 @@
 import { gpx, kml } from '@tmcw/togeojson';
 import { type Document, DOMParser, type Element } from '@xmldom/xmldom';
 import type { Feature, Geometry } from 'geojson';
+import { refusal } from '../errors/ApiError';
 import { fromStrictDegrees } from './coordinateSystems';
 import { type RawFeature, toMapFeature } from './feature';
-import { unreadable } from './MapFileError';
 import { decodeText } from './text';
 import type { MapFeature } from './types';
 
@@ -15,7 +15,7 @@ export function readXml(bytes: Buffer, opening: string): MapFeature[] {
   if (root?.localName === 'gpx') features = gpxFeatures(document, root);
   else if (/^(kml|Document|Folder|Placemark)$/.test(root?.localName ?? '')) {
     features = kmlFeatures(document);
-  } else throw unreadable('The file is XML, but neither KML nor GPX.');
+  } else throw refusal('unreadable_map_file.otherXml');
   return features.map((feature, index) =>
     toMapFeature(feature, index, fromStrictDegrees),
   );
@@ -33,9 +33,9 @@ function parse(text: string): Document {
       },
     }).parseFromString(text, 'text/xml');
   } catch (error) {
-    throw unreadable(
-      `The file is damaged or incomplete XML (${(error as Error).message.slice(0, 120)}).`,
-    );
+    throw refusal('unreadable_map_file.xml', {
+      detail: (error as Error).message.slice(0, 120),
+    });
   }
 }
 

@@ -8,12 +8,16 @@ import {
   photoSchema,
 } from '@hunting/core/photos';
 import * as z from 'zod';
-import { insertValues, raw, type Sql, sql } from '../database';
+import { insertValues, raw, type Sql, sql, fail } from '../database';
+import { refusal } from '../errors/ApiError';
 import { route, type Route, storedFile } from '../http';
 import { toApiError } from '../http/toApiError';
 import { type StoredPhoto, storePhoto } from './storePhoto';
 
-export const photoUpload = { maxBytes: limits.photoBytes, label: 'A photo' };
+export const photoUpload = {
+  maxBytes: limits.photoBytes,
+  label: 'photo',
+} as const;
 
 const photoParamsSchema = idParamsSchema.extend({ photoId: idSchema });
 
@@ -32,7 +36,7 @@ export function photoRoutes(kind: PhotoRecordKind): Route[] {
     sql`from ${photos} where record_id = ${recordId} and id = ${id}`;
   const requireOwn = (recordId: string): Sql[] => [
     sql`select app.refuse_if_deleted(${recordId})`,
-    sql`select app.fail(404, 'not_found', 'That was not found.') where not exists (
+    sql`select ${fail(refusal('not_found'))} where not exists (
       select from ${raw(kind)} where id = ${recordId} and profile_id = app.caller_id())`,
   ];
 
@@ -89,7 +93,7 @@ export function photoRoutes(kind: PhotoRecordKind): Route[] {
       }) {
         const mayAttach = [
           ...requireOwn(params.id),
-          sql`select app.fail(410, 'photo_removed', 'This photo has been removed.')
+          sql`select ${fail(refusal('photo_removed'))}
             where app.is_deleted(${id})`,
         ];
         const find = sql`select * ${photo(params.id, id)}`;

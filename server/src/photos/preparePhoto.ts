@@ -1,7 +1,7 @@
 import { limits } from '@hunting/core/limits';
 import { fileTypeFromBuffer, fileTypeFromFile } from 'file-type';
 import sharp, { type Metadata } from 'sharp';
-import { ApiError } from '../errors/ApiError';
+import { refusal } from '../errors/ApiError';
 import type { FileContent } from '../files';
 import { type Ticket, WaitingLine } from '../WaitingLine';
 import { runInWorker } from '../workerPool';
@@ -36,23 +36,18 @@ async function formatOf(picture: Picture): Promise<string> {
     ? fileTypeFromFile(picture)
     : fileTypeFromBuffer(picture));
   if (type && DECODABLE.has(type.ext)) return type.ext.toUpperCase();
-  const cause = type
-    ? `This file is ${type.ext.toUpperCase()}, which cannot be read as a photo`
-    : 'This file is not a photo';
-  throw new ApiError(
-    415,
-    'unsupported_photo',
-    `${cause}. Send a JPEG, PNG or WebP.`,
-  );
+  throw type
+    ? refusal('unsupported_photo.format', { format: type.ext.toUpperCase() })
+    : refusal('unsupported_photo');
 }
 
 function checkPixels({ width, height }: Metadata): void {
   if (width * height > limits.photoPixels) {
-    throw new ApiError(
-      413,
-      'photo_too_large',
-      `A photo can have at most ${limits.photoPixels / 1e6} megapixels; this one is ${width} by ${height}.`,
-    );
+    throw refusal('photo_too_large', {
+      most: limits.photoPixels / 1e6,
+      width,
+      height,
+    });
   }
 }
 

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { PHOTO_JPEG_QUALITY, PHOTO_LONG_EDGE } from '@hunting/core/photos';
 import sharp, { type Sharp } from 'sharp';
-import { ApiError } from '../errors/ApiError';
+import { refusal } from '../errors/ApiError';
 
 const THUMBNAIL_LONG_EDGE = 400;
 export const DECODING_SECONDS = 20;
@@ -30,11 +30,7 @@ export type Picture = Uint8Array | string;
 /** The `catch` for whatever sharp does with a picture of this format. */
 export function refuseAsDamaged(format: string): () => never {
   return () => {
-    throw new ApiError(
-      422,
-      'damaged_photo',
-      `This ${format} file is damaged or incomplete, and cannot be read.`,
-    );
+    throw refusal('damaged_photo', { format });
   };
 }
 

@@ -2,7 +2,8 @@ import { isDeepStrictEqual } from 'node:util';
 import { seenVersionSchema } from '@hunting/core/api';
 import * as z from 'zod';
 import { sql } from '../database';
-import { invalidInput, type RawJson, type RouteContext } from '../http';
+import { brokenRule } from '../errors/ApiError';
+import { type RawJson, type RouteContext } from '../http';
 import type { Fields, RecordKind, Row } from './RecordKind';
 import { lockedRow, recordById, saveWhole, writeRow } from './saveWhole';
 
@@ -44,7 +45,7 @@ export async function changeRecord(
     // The fields may clash only with what the sender has not seen.
     if (issue && edit_version !== row.edit_version)
       await tx.rows(sql`select app.refuse_changed()`);
-    if (issue) throw invalidInput(issue.message, issue.path.join('.'));
+    if (issue) throw brokenRule(issue);
     if (file) kind.file?.checkReplacement?.(row, fields, file);
 
     const changed = Object.entries(fields).filter(

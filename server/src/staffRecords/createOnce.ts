@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { insertValues, setColumns, sql } from '../database';
-import { ApiError, invalidInput } from '../errors/ApiError';
+import { invalidInput, refusal } from '../errors/ApiError';
 import type { RawJson, RouteContext } from '../http';
 import type { Fields, RecordKind, Row, Saving } from './RecordKind';
 import { lockedRow, saveWhole, writeRow } from './saveWhole';
@@ -30,19 +30,10 @@ async function writeOnce(
     sql`select * from create_attempts where kind = ${kind.table} and record_id = ${id}`,
   );
   const existing = await tx.maybe<Row>(lockedRow(kind, id));
-  if (earlier && !existing)
-    throw new ApiError(
-      410,
-      'deleted',
-      'This was saved at the first try, and has been deleted since.',
-    );
+  if (earlier && !existing) throw refusal('deleted.firstTry');
   if (existing && earlier?.fingerprint === fingerprint) return existing;
   if (existing && existing.edit_version !== (earlier?.edit_version ?? 1))
-    throw new ApiError(
-      409,
-      'changed',
-      'This was saved at the first try, and has been changed since. Open it from the list to edit it.',
-    );
+    throw refusal('changed.firstTry');
 
   // What a repeat leaves out is cleared.
   const given = Object.keys(kind.input.shape).map((name) => [name, body[name]]);
@@ -67,7 +58,7 @@ export function createOnce(
   context: RouteContext<unknown, unknown, Fields>,
 ): Promise<RawJson> {
   if (kind.file && !kind.file.none && !context.file)
-    throw invalidInput('No file was sent.', 'file');
+    throw invalidInput('noFile', 'file');
   return saveWhole(kind, context, newRecordId(context), (saving) =>
     writeOnce(kind, saving, context.body),
   );

@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { setPriority } from 'node:os';
 import { fileURLToPath } from 'node:url';
-import { ApiError } from '../errors/ApiError';
+import { ApiError, refusal } from '../errors/ApiError';
 import { codeFolder, runsFromSource } from '../paths';
 import { type Ticket, WaitingLine } from '../WaitingLine';
 import type { TaskMessage, TaskOrder } from './messages';
@@ -25,14 +25,6 @@ const workers = new WaitingLine({
   longestWaitMs: 30_000,
 });
 
-function tooHeavy(limit: string): ApiError {
-  return new ApiError(
-    413,
-    'too_heavy',
-    `Reading this file needs more than ${limit}, which is the limit. Try a smaller file.`,
-  );
-}
-
 function runNow<Output, Progress>(
   name: string,
   input: unknown,
@@ -54,7 +46,7 @@ function runNow<Output, Progress>(
       killSignal: 'SIGKILL',
     });
     const deadline = setTimeout(() => {
-      reject(tooHeavy(`${seconds} seconds`));
+      reject(refusal('too_heavy.time', { seconds }));
       worker.kill('SIGKILL');
     }, seconds * 1000);
     worker.on('error', (error) => reject(signal?.reason ?? error));
@@ -63,7 +55,7 @@ function runNow<Output, Progress>(
       clearTimeout(deadline);
       reject(
         exitCode === null
-          ? tooHeavy(`${megabytes} MB of memory`)
+          ? refusal('too_heavy.memory', { megabytes })
           : new Error(`The ${name} worker exited with ${exitCode}`),
       );
     });
@@ -74,8 +66,8 @@ function runNow<Output, Progress>(
       if (message.kind === 'done') resolve(message.output as Output);
       else if (message.kind === 'failed') reject(message.error);
       else {
-        const { code, message: text, field } = message.body;
-        reject(new ApiError(message.status, code, text, field));
+        const { code, message: text, field, ...phrase } = message.body;
+        reject(new ApiError(message.status, code, text, field, phrase));
       }
       worker.kill('SIGKILL');
     });

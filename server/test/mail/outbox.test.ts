@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { type Incident, incidentCategoryNames } from '@hunting/core/incidents';
+import type { Incident } from '@hunting/core/incidents';
+import { en } from '@hunting/core/words';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { STAFF_EMAIL } from '../../../testing/client';
 import { startMailServer } from '../../../testing/mailServer';
@@ -210,7 +211,7 @@ test('mail that version 0.1.0 left waiting still goes', async () => {
     sql`select app.report_incident(id,
         jsonb_build_object('category', category, 'description', 'Seen', 'lat', 42, 'lon', -1),
         'http://localhost:3000/app/more/incident-case?id=' || id)
-      from (select gen_random_uuid() as id, unnest(${Object.keys(incidentCategoryNames)}::text[]) as category) given`,
+      from (select gen_random_uuid() as id, unnest(${Object.keys(en.incidentCategory)}::text[]) as category) given`,
   ]);
   await migrate(database);
 
@@ -223,6 +224,6 @@ test('mail that version 0.1.0 left waiting still goes', async () => {
     category,
   } of await database.system.rows<Incident>(sql`select * from incidents`))
     expect(text).toContain(
-      `${reference}: ${incidentCategoryNames[category]}\n${linkTo(id)}`,
+      `${reference}: ${en.incidentCategory[category]}\n${linkTo(id)}`,
     );
 });

@@ -63,7 +63,7 @@ describe.each(Object.entries(markerExportFormats))(
         fc.asyncProperty(
           fc.array(marker, { minLength: 1, maxLength: 4 }),
           async (markers) => {
-            expect(await read(write(markers))).toEqual({
+            expect(await read(write(markers, 'Markers'))).toEqual({
               items: markers.map((each) => ({ ...each, cut: [] })),
               skipped: [],
             });

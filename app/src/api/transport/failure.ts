@@ -1,3 +1,4 @@
+import { type Phrase, wordsFor } from '@hunting/core/words';
 import { strings } from '../../i18n';
 
 /**
@@ -7,7 +8,7 @@ import { strings } from '../../i18n';
  */
 export type FailureKind = 'unreachable' | 'busy' | 'refused';
 
-interface FailureDetails {
+interface FailureDetails extends Partial<Phrase> {
   status?: number;
   code?: string;
   message?: string;
@@ -28,7 +29,11 @@ export class ApiFailure extends Error {
   readonly mayHaveActed: boolean;
 
   constructor(kind: FailureKind, details: FailureDetails = {}) {
-    super(details.message ?? strings.queue.failures[kind]);
+    super(
+      wordsFor(strings.shared, details) ??
+        details.message ??
+        strings.queue.failures[kind],
+    );
     this.kind = kind;
     this.status = details.status;
     this.code = details.code;

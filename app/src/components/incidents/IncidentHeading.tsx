@@ -1,8 +1,9 @@
 import { formatInstant } from '@hunting/core/dates';
-import { incidentCategoryNames, type Incident } from '@hunting/core/incidents';
+import { type Incident } from '@hunting/core/incidents';
 import type { ReactElement } from 'react';
 import { incidentSymbol } from '../../constants/mapPins';
 import { useFederation } from '../../context';
+import { strings } from '../../i18n';
 import { PinSymbol } from '../map/PinSymbol';
 import { Row, Stack, Text } from '../ui';
 
@@ -20,7 +21,7 @@ export function IncidentHeading({
     <Row gap="md">
       <PinSymbol symbol={incidentSymbol(category)} size={48} />
       <Stack grow gap="xs">
-        <Text variant="title">{incidentCategoryNames[category]}</Text>
+        <Text variant="title">{strings.shared.incidentCategory[category]}</Text>
         <Text variant="caption">
           {[reference, formatInstant(timeZone, at)].filter(Boolean).join(' · ')}
         </Text>

@@ -1,5 +1,5 @@
 import { boxAround, formatCoordinates } from '@hunting/core/geometry';
-import { incidentCategoryNames, type Incident } from '@hunting/core/incidents';
+import { type Incident } from '@hunting/core/incidents';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { incidentSymbol, type MapPin } from '../../constants/mapPins';
 import { strings } from '../../i18n';
@@ -44,7 +44,7 @@ export function PlaceCard({
         lat,
         lon,
         symbol: incidentSymbol(category),
-        label: incidentCategoryNames[category],
+        label: strings.shared.incidentCategory[category],
       },
     ],
     [id, lat, lon, category],

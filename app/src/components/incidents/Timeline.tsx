@@ -1,9 +1,5 @@
 import { formatInstant } from '@hunting/core/dates';
-import {
-  incidentStatusNames,
-  type Incident,
-  type TimelineEntry,
-} from '@hunting/core/incidents';
+import { type Incident, type TimelineEntry } from '@hunting/core/incidents';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { statusLooks } from '../../constants/incidentLooks';
@@ -32,7 +28,7 @@ function stepOf(entry: Entry): Step {
   return entry.status
     ? {
         ...entry,
-        title: incidentStatusNames[entry.status],
+        title: strings.shared.incidentStatus[entry.status],
         ...statusLooks[entry.status],
       }
     : {

@@ -1,7 +1,5 @@
-import {
-  incidentStatusNames,
-  type IncidentStatus,
-} from '@hunting/core/incidents';
+import { type IncidentStatus } from '@hunting/core/incidents';
+import { strings } from '../../i18n';
 import type { UnsentState } from '../../reducers/uploads/types';
 import { unsentLabel } from '../queue/unsentLabel';
 
@@ -11,5 +9,5 @@ export interface Stateful {
 }
 
 export function stateLabel({ status, unsent }: Stateful): string {
-  return unsent ? unsentLabel(unsent) : incidentStatusNames[status];
+  return unsent ? unsentLabel(unsent) : strings.shared.incidentStatus[status];
 }

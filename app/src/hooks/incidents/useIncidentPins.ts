@@ -1,4 +1,3 @@
-import { incidentCategoryNames } from '@hunting/core/incidents';
 import { useMemo } from 'react';
 import { incidentSymbol, type MapPin } from '../../constants/mapPins';
 import { stateLabel } from '../../helpers/incidents/stateLabel';
@@ -15,7 +14,7 @@ export function useIncidentPins(): MapPin[] {
         lat: incident.lat,
         lon: incident.lon,
         label: strings.incidents.pin(
-          incidentCategoryNames[incident.category],
+          strings.shared.incidentCategory[incident.category],
           stateLabel(incident),
         ),
         symbol: incidentSymbol(incident.category),

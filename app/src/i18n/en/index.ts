@@ -1,3 +1,4 @@
+import { type Catalogue, en as shared } from '@hunting/core/words';
 import { accounts } from './accounts';
 import { basemap } from './basemap';
 import { common } from './common';
@@ -39,5 +40,6 @@ export const en = {
   offers,
   photos,
   queue,
+  shared: shared as Catalogue,
   staffRecords,
 };

@@ -1,4 +1,5 @@
 import { photoIdOf } from '@hunting/core/photos';
+import { translated } from '../../i18n';
 import type { Sending } from '.';
 import { recordIdsOf } from './steps';
 import type { Fields, UnsentState, Upload, WithUnsent } from './types';
@@ -37,7 +38,7 @@ export function unsentStateOf(
   return {
     ...common,
     state: 'not_sent',
-    reason: problem.message,
+    reason: translated(problem.message),
     code: problem.code,
     refused: problem.type === 'refused',
   };

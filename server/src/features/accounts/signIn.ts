@@ -5,11 +5,7 @@ import {
   SIGN_IN_CODE_LENGTH,
 } from '@hunting/core/accounts';
 import { sql } from '../../database';
-import {
-  ApiError,
-  invalidInput,
-  UnavailableError,
-} from '../../errors/ApiError';
+import { invalidInput, UnavailableError, refusal } from '../../errors/ApiError';
 import type { MailFailure } from '../../mail/MailFailure';
 import { signInCodeMessage } from '../../mail/messages';
 import type { Services } from '../../services';
@@ -35,10 +31,7 @@ export async function issueCode(
     )
     .catch((failure: MailFailure) => {
       throw failure.reason === 'bad_mailbox'
-        ? invalidInput(
-            'The mail server refused this address. Check it for mistakes.',
-            'email',
-          )
+        ? invalidInput('mailbox', 'email')
         : new UnavailableError('mail', failure);
     });
   await database.system.rows(sql`
@@ -63,20 +56,10 @@ export async function redeemCode(
     where email_hash = ${keyedHash('email', email)} and tries < ${CODE_TRIES} and expires_at > now()
     returning code_hash = ${codeHash} as matches`);
   if (!attempt) {
-    throw new ApiError(
-      400,
-      'code_expired',
-      'That code no longer works. Ask for a new one.',
-      'code',
-    );
+    throw refusal('code_expired').at('code');
   }
   if (!attempt.matches) {
-    throw new ApiError(
-      400,
-      'wrong_code',
-      'That code is not right. Check it and try again.',
-      'code',
-    );
+    throw refusal('wrong_code').at('code');
   }
 }
 

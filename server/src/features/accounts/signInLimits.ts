@@ -1,4 +1,5 @@
 import { type Queries, sql } from '../../database';
+import { refusal } from '../../errors/ApiError';
 import { ApiError, type RouteContext } from '../../http';
 import type { Services } from '../../services';
 
@@ -28,8 +29,8 @@ type Asker = Pick<RouteContext, 'services' | 'system' | 'request'>;
 type Counter = Limit & { key: string };
 
 function tooManyAttempts(seconds: number): ApiError {
-  const message = `Too many sign-in attempts. Try again in ${Math.ceil(seconds / 60)} min.`;
-  return Object.assign(new ApiError(429, 'too_many_requests', message), {
+  const minutes = Math.ceil(seconds / 60);
+  return Object.assign(refusal('too_many_requests', { minutes }), {
     retryAfterSeconds: seconds,
   });
 }

@@ -7,13 +7,8 @@ import {
   tileSizesSchema,
 } from '@hunting/core/basemap';
 import * as z from 'zod';
-import {
-  ApiError,
-  notFound,
-  rangedContent,
-  route,
-  type RouteContext,
-} from '../../http';
+import { refusal } from '../../errors/ApiError';
+import { rangedContent, route, type RouteContext } from '../../http';
 import { imageTypeOf } from './imageType';
 import {
   buildPack,
@@ -33,18 +28,9 @@ async function admittedSource(
 ): Promise<TileSource> {
   await admit();
   const source = tileSources.get(services);
-  if (!source)
-    throw new ApiError(
-      404,
-      'no_basemap',
-      'The federation has not installed a map.',
-    );
+  if (!source) throw refusal('no_basemap');
   if (wanted !== undefined && wanted !== source.basemap.version) {
-    throw new ApiError(
-      410,
-      'basemap_changed',
-      'The federation has changed its map. Try again.',
-    );
+    throw refusal('basemap_changed');
   }
   return source;
 }
@@ -77,7 +63,7 @@ export const basemapRoutes = [
       const { params, query, reply } = context;
       const source = await admittedSource(context, query.version);
       const image = await source.read([params.z, params.x, params.y]);
-      if (!image?.length) throw notFound();
+      if (!image?.length) throw refusal('not_found');
       if (query.version)
         reply.header('cache-control', 'private, max-age=604800, immutable');
       reply.type(imageTypeOf(image) ?? 'application/octet-stream');

@@ -1,5 +1,5 @@
 import libphonenumber, { type RegionCode } from 'google-libphonenumber';
-import { invalidInput } from '../../errors/ApiError';
+import { invalidInput, type InputFault } from '../../errors/ApiError';
 import type { Services } from '../../services';
 
 export interface PhoneNumber {
@@ -14,10 +14,7 @@ const shortPlans = ShortNumberInfo.getInstance();
 /** Such as 112, 062 or 116111: they work only at home, and have no E.164 form. */
 const SHORT_NUMBER = /^\d{2,6}$/;
 
-const NOT_WHOLE = {
-  problem:
-    'Enter one whole phone number. Start a foreign one with + and its country code',
-};
+const NOT_WHOLE = { problem: 'phone' } as const;
 
 function parse(
   text: string,
@@ -34,7 +31,7 @@ function parse(
 export function readPhoneNumber(
   typed: string,
   country: string,
-): PhoneNumber | { problem: string } {
+): PhoneNumber | { problem: InputFault } {
   // Numbers pasted from a phone's contacts carry invisible direction marks.
   const text = typed
     .replace(/\p{Cf}/gu, '')
@@ -43,8 +40,7 @@ export function readPhoneNumber(
     .trim();
   const number = parse(text, country);
   if (!number) return NOT_WHOLE;
-  if (number.hasExtension())
-    return { problem: 'Put the extension in the notes' };
+  if (number.hasExtension()) return { problem: 'extension' };
   // The library would drop letters, or dial them as digits.
   if (/\p{L}/u.test(text)) return NOT_WHOLE;
 

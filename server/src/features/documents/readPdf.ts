@@ -1,7 +1,7 @@
 import type { DocumentText, OutlineEntry } from '@hunting/core/documents';
 import { limits } from '@hunting/core/limits';
 import { getDocumentProxy } from 'unpdf';
-import { ApiError } from '../../errors/ApiError';
+import { ApiError, refusal } from '../../errors/ApiError';
 import { Reflow, type TextRun } from './paragraphs';
 
 type Pdf = Awaited<ReturnType<typeof getDocumentProxy>>;
@@ -12,14 +12,7 @@ const MARKER_REACH = 4096;
 const OUTLINE_ENTRIES = 5000;
 const OUTLINE_TITLE_LENGTH = 200;
 
-const refusal = (code: string, message: string, status = 422): ApiError =>
-  new ApiError(status, code, message, 'file');
-
-const damaged = (): ApiError =>
-  refusal(
-    'pdf_damaged',
-    'This PDF is damaged or incomplete. Download or export it again.',
-  );
+const damaged = (): ApiError => refusal('pdf_damaged').at('file');
 
 async function runsOf(pdf: Pdf, pageNumber: number): Promise<TextRun[]> {
   const page = await pdf.getPage(pageNumber);
@@ -79,11 +72,7 @@ function checkMarkers(bytes: Uint8Array): void {
   const has = (part: Uint8Array, marker: string): boolean =>
     Buffer.from(part).includes(marker);
   if (!has(bytes.subarray(0, MARKER_REACH), '%PDF-'))
-    throw refusal(
-      'not_a_pdf',
-      'This file is not a PDF. Export it as a PDF and upload that.',
-      415,
-    );
+    throw refusal('not_a_pdf').at('file');
   // pdf.js makes what it can of half a file, which a phone's viewer may not open.
   if (!has(bytes.subarray(-MARKER_REACH), '%%EOF')) throw damaged();
 }
@@ -94,11 +83,10 @@ export async function readPdf(bytes: Uint8Array): Promise<DocumentText> {
   try {
     const pdf = await getDocumentProxy(bytes, { verbosity: 0 });
     if (pdf.numPages > limits.pdfPages)
-      throw refusal(
-        'too_many_pages',
-        `A PDF can have at most ${limits.pdfPages.toLocaleString('en')} pages, and this one has ${pdf.numPages.toLocaleString('en')}. Split it into parts.`,
-        413,
-      );
+      throw refusal('too_many_pages', {
+        most: limits.pdfPages,
+        pages: pdf.numPages,
+      }).at('file');
     if (pdf.numPages === 0) throw damaged();
     const reflow = new Reflow();
     for (let page = 1; page <= pdf.numPages; page++)
@@ -109,10 +97,7 @@ export async function readPdf(bytes: Uint8Array): Promise<DocumentText> {
   } catch (error) {
     if (error instanceof ApiError) throw error;
     if ((error as Error).name === 'PasswordException')
-      throw refusal(
-        'pdf_needs_password',
-        'This PDF needs a password. Save a copy without one and upload that.',
-      );
+      throw refusal('pdf_needs_password').at('file');
     throw damaged();
   }
 }

@@ -5,13 +5,8 @@ import {
 } from '@hunting/core/documents';
 import * as z from 'zod';
 import { type Sql, sql } from '../../database';
-import {
-  ApiError,
-  attachAs,
-  route,
-  type RouteContext,
-  storedFile,
-} from '../../http';
+import { refusal } from '../../errors/ApiError';
+import { attachAs, route, type RouteContext, storedFile } from '../../http';
 import { shelfOf } from './search';
 
 const FILE_NAME_LENGTH = 100;
@@ -37,11 +32,7 @@ async function findVersion(
     sql`select title, version, ${file} from documents where id = ${params.id}`,
   );
   if ((query.version ?? stored.version) !== stored.version)
-    throw new ApiError(
-      410,
-      'old_version',
-      'This document has another version now.',
-    );
+    throw refusal('old_version');
   return stored;
 }
 

@@ -5,7 +5,8 @@ import {
 } from '@hunting/core/documents';
 import { limits } from '@hunting/core/limits';
 import { sql } from '../../database';
-import { ApiError, invalidInput } from '../../http';
+import { refusal } from '../../errors/ApiError';
+import { invalidInput } from '../../http';
 import { recordRoutes } from '../../staffRecords';
 import { runInWorker } from '../../workerPool';
 import { type Edition, filesOf } from './edition';
@@ -20,7 +21,7 @@ export const staffRoutes = recordRoutes({
   list: () => ({ orderBy: ['published_on', 'id'], descending: true }),
   readers: { access: 'anyone' },
   file: {
-    upload: { maxBytes: limits.pdfBytes, label: 'A PDF' },
+    upload: { maxBytes: limits.pdfBytes, label: 'pdf' },
     async prepare({ file: { path, ticket } }) {
       const edition = await runInWorker<Edition>(
         'readPdf',
@@ -31,16 +32,10 @@ export const staffRoutes = recordRoutes({
     },
     hashColumn: 'sha256',
     checkReplacement(row, { change_note }, { sha256 }) {
-      if (!change_note)
-        throw invalidInput('What changed is required', 'change_note');
+      if (!change_note) throw invalidInput('changeNote', 'change_note');
       // With the same note, it is this upload again after a lost reply.
       if (sha256 === row.sha256 && change_note !== row.change_note)
-        throw new ApiError(
-          409,
-          'same_file',
-          `This file is already published, as version ${row.version}. Choose the changed one.`,
-          'file',
-        );
+        throw refusal('same_file', { version: row.version }).at('file');
     },
     route: { method: 'POST', name: 'versions', body: documentVersionSchema },
   },

@@ -7,15 +7,12 @@ import {
   registerImportSchema,
 } from '@hunting/core/grounds';
 import { type Sql, sql } from '../../database';
+import { refusal } from '../../errors/ApiError';
 import { listPage, route } from '../../http';
 import { MAP_FILE } from './import/orders';
 import { startRegisterImport } from './stageRegister';
 
-const INTERRUPTED = {
-  code: 'import_interrupted',
-  message:
-    'The server stopped while it read the file. Nothing was changed. Choose the file again.',
-};
+const INTERRUPTED = refusal('import_interrupted').body;
 
 function importById(id: string): Sql {
   return sql`

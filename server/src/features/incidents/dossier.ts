@@ -1,13 +1,10 @@
 import { formatInstant } from '@hunting/core/dates';
 import { formatCoordinates } from '@hunting/core/geometry';
-import {
-  type IncidentCase,
-  incidentCategoryNames,
-  incidentStatusNames,
-} from '@hunting/core/incidents';
+import { type IncidentCase } from '@hunting/core/incidents';
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
+import { serverWords } from '../../words';
 
 export interface Dossier {
   incident: IncidentCase;
@@ -70,8 +67,8 @@ export async function printDossier(dossier: Dossier): Promise<Buffer> {
 function facts({ incident, photos, timeZone }: Dossier): Fact[] {
   const { accuracy_m, photos_pending } = incident;
   return [
-    ['Category', incidentCategoryNames[incident.category]],
-    ['Status', incidentStatusNames[incident.status]],
+    ['Category', serverWords.shared.incidentCategory[incident.category]],
+    ['Status', serverWords.shared.incidentStatus[incident.status]],
     ['Seen', formatInstant(timeZone, incident.seen_at)],
     ['Received', formatInstant(timeZone, incident.created_at)],
     ['Hunting ground', incident.ground_name ?? 'Outside any official ground'],
@@ -107,7 +104,7 @@ function timeline({ incident, timeZone }: Dossier): Fact[] {
     .filter(({ status, staff_note }) => status ?? staff_note)
     .map(({ at, status, staff_note }): Fact => {
       const lines = [
-        status && incidentStatusNames[status],
+        status && serverWords.shared.incidentStatus[status],
         staff_note && `Note to the reporter: ${staff_note}`,
       ];
       return [formatInstant(timeZone, at), lines.filter(Boolean).join('\n')];

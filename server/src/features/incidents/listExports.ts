@@ -2,14 +2,13 @@ import { setImmediate as nextLoopTurn } from 'node:timers/promises';
 import type { CsvFormat } from '@hunting/core/federation';
 import {
   type IncidentCategory,
-  incidentCategoryNames,
   type IncidentStatus,
-  incidentStatusNames,
   type TriageFilter,
 } from '@hunting/core/incidents';
 import { type CsvColumns, csvFile, csvRows } from '../../csv';
 import { empty, type Queries, raw, type Sql, sql } from '../../database';
 import type { Services } from '../../services';
+import { serverWords } from '../../words';
 import { matching } from './queries';
 import { type Identity, withoutIdentity } from './withoutIdentity';
 
@@ -86,8 +85,8 @@ const inLocalTime = (instant: Sql): Sql =>
 
 const csvColumns: CsvColumns<ExportedRow> = {
   Reference: (row) => row.reference,
-  Status: (row) => incidentStatusNames[row.status],
-  Category: (row) => incidentCategoryNames[row.category],
+  Status: (row) => serverWords.shared.incidentStatus[row.status],
+  Category: (row) => serverWords.shared.incidentCategory[row.category],
   Description: (row) => row.description,
   Seen: (row) => row.seen_at,
   Received: (row) => row.created_at,

@@ -5,7 +5,15 @@ import {
   type NewMarker,
   newMarkerSchema,
 } from '@hunting/core/markers';
-import { insertValues, raw, setColumns, type Sql, sql } from '../../database';
+import {
+  insertValues,
+  raw,
+  setColumns,
+  type Sql,
+  sql,
+  fail,
+} from '../../database';
+import { refusal } from '../../errors/ApiError';
 
 /** A ground may have been deleted while the marker waited on a phone. The marker stays. */
 function groundOrNone(id: string | null | undefined): Sql | null | undefined {
@@ -69,7 +77,7 @@ export function changeMarker(
   return [
     sql`select app.refuse_if_deleted(${id})`,
     // Fails inside the transaction, so that the key is not spent.
-    sql`select app.fail(404, 'not_found', 'That was not found.')
+    sql`select ${fail(refusal('not_found'))}
       where not exists (select from markers where id = ${id})`,
     sql`update markers set ${changes} where id = ${id} and (select app.first_use(${writeKey}))`,
     sql`select * from markers where id = ${id}`,
@@ -79,7 +87,7 @@ export function changeMarker(
 /** An id that has not arrived yet is marked too, so that a late create cannot bring it back. */
 export function deleteMarker(id: string): Sql[] {
   return [
-    sql`select app.fail(404, 'not_found', 'That was not found.') where app.is_anothers_marker(${id})`,
+    sql`select ${fail(refusal('not_found'))} where app.is_anothers_marker(${id})`,
     sql`select app.mark_deleted(${id})`,
     sql`delete from markers where id = ${id}`,
   ];

@@ -7,14 +7,12 @@ import {
   type PreviewedWaypoint,
 } from '@hunting/core/markers';
 import { foldText } from '@hunting/core/text';
+import { english } from '@hunting/core/words';
 import type { Geometry, Position } from 'geojson';
 import { convert as htmlToText } from 'html-to-text';
-import {
-  type MapFeature,
-  MapFileError,
-  nameColumnOf,
-  readMapFile,
-} from '../../mapFiles';
+import { refusal } from '../../errors/ApiError';
+import { type MapFeature, nameColumnOf, readMapFile } from '../../mapFiles';
+import { serverWords } from '../../words';
 
 type Columns = Record<string, string | undefined>;
 
@@ -83,8 +81,8 @@ function pointsOf(geometry: Geometry | null): Position[] {
 }
 
 function whyNoPoint(feature: MapFeature, geometry: Geometry | null): string {
-  if (feature.hasPolygons) return 'An area, not a point';
-  return geometry ? 'A line, not a point' : 'It has no position';
+  if (feature.hasPolygons) return english('skipped.area');
+  return geometry ? english('skipped.line') : english('skipped.noPosition');
 }
 
 function lowerCased(properties: MapFeature['properties']): Columns {
@@ -120,14 +118,18 @@ export async function readWaypoints(file: Uint8Array): Promise<MarkerPreview> {
     const points = pointsOf(geometry);
     if (points.length === 0) {
       preview.skipped.push({
-        name: cutTo(title || `Item ${index + 1}`, markerLimits.name),
+        name: cutTo(
+          title || serverWords.unnamed.item(index + 1),
+          markerLimits.name,
+        ),
         reason: whyNoPoint(feature, geometry),
       });
     }
 
     const notes = notesOf(columns).trim();
     for (const [lon = 0, lat = 0] of points) {
-      const name = title || `Waypoint ${preview.items.length + 1}`;
+      const name =
+        title || serverWords.unnamed.waypoint(preview.items.length + 1);
       const cut: PreviewedWaypoint['cut'] = [];
       if (name.length > markerLimits.name) cut.push('name');
       if (notes.length > markerLimits.notes) cut.push('notes');
@@ -141,10 +143,9 @@ export async function readWaypoints(file: Uint8Array): Promise<MarkerPreview> {
       });
     }
     if (preview.items.length > limits.markersPerMember) {
-      throw new MapFileError(
-        'map_file_too_large',
-        `The file holds more than ${limits.markersPerMember.toLocaleString('en')} waypoints, which is the most markers that a member can have.`,
-      );
+      throw refusal('map_file_too_large.waypoints', {
+        most: limits.markersPerMember,
+      });
     }
   });
   return preview;

@@ -95,7 +95,7 @@ export const markerRoutes = [
     access: 'member_or_staff',
     summary:
       'Read the waypoints of a GPX, KML or GeoJSON file; nothing is stored',
-    upload: { maxBytes: limits.mapFileBytes, label: 'A map file' },
+    upload: { maxBytes: limits.mapFileBytes, label: 'mapFile' },
     response: markerPreviewSchema,
     handler: ({ file }) =>
       runInWorker('readWaypoints', file.path, {

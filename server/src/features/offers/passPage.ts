@@ -1,19 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { formatInstant } from '@hunting/core/dates';
-import { MINUTES_BETWEEN_USES } from '@hunting/core/offers';
 import escapeHtml from 'escape-html';
+import { serverWords } from '../../words';
 
-export type Verdict =
-  | 'valid'
-  | 'recorded'
-  | 'just_used'
-  | 'used_up'
-  | 'offer_ended'
-  | 'offer_not_started'
-  | 'membership_lapsed'
-  | 'too_old'
-  | 'too_early'
-  | 'not_genuine';
+export type Verdict = keyof typeof words.verdicts;
 
 /** All that a shop may learn from a pass. */
 export interface Scan {
@@ -23,63 +13,8 @@ export interface Scan {
   last_used_at?: string | null;
 }
 
-const WORDS: Record<
-  Verdict,
-  { valid: boolean; reason: string; advice: string }
-> = {
-  valid: {
-    valid: true,
-    reason: 'Current member',
-    advice: 'Tap Record use, then give the discount.',
-  },
-  recorded: {
-    valid: true,
-    reason: 'Use recorded',
-    advice: 'Give the discount. You can close this page.',
-  },
-  just_used: {
-    valid: true,
-    reason: 'Use already recorded',
-    advice: `Another use is not counted within ${MINUTES_BETWEEN_USES} minutes.`,
-  },
-  used_up: {
-    valid: false,
-    reason: 'Already used',
-    advice: 'This member has had every use that the offer allows.',
-  },
-  offer_ended: {
-    valid: false,
-    reason: 'Offer ended',
-    advice: 'This offer no longer applies.',
-  },
-  offer_not_started: {
-    valid: false,
-    reason: 'Offer not started',
-    advice: 'This offer does not apply yet.',
-  },
-  membership_lapsed: {
-    valid: false,
-    reason: 'Membership lapsed',
-    advice: 'This person is not a current member of the federation.',
-  },
-  too_old: {
-    valid: false,
-    reason: 'Pass too old',
-    advice:
-      'It may be a screenshot. Ask to see the app, and scan again. If that fails too, the app needs a moment online to correct its clock.',
-  },
-  too_early: {
-    valid: false,
-    reason: "The phone's clock is wrong",
-    advice:
-      'Ask the member to open the app online for a moment, and scan again.',
-  },
-  not_genuine: {
-    valid: false,
-    reason: 'Not a genuine pass',
-    advice: "Scan the square code in the member's app again.",
-  },
-};
+const words = serverWords.passPage;
+const HONOURED: Verdict[] = ['valid', 'recorded', 'just_used'];
 
 const STYLE = `
 *{box-sizing:border-box;margin:0}
@@ -114,29 +49,30 @@ const fact = (label: string, main: string, ...rest: string[]): string =>
 
 /** The id tells a second tap or a reload of this page from another scan. */
 const recordButton = (): string =>
-  `<form method="post"><input type="hidden" name="use_id" value="${randomUUID()}"><button>Record use</button></form>`;
+  `<form method="post"><input type="hidden" name="use_id" value="${randomUUID()}"><button>${words.recordUse}</button></form>`;
 
 export function passPage(
   { verdict, offer, holder, last_used_at }: Scan,
   federation: { name: string; timeZone: string },
 ): string {
-  const { valid, reason, advice } = WORDS[verdict];
-  const headline = valid ? 'Valid' : 'Not valid';
+  const { reason, advice } = words.verdicts[verdict];
+  const valid = HONOURED.includes(verdict);
+  const headline = valid ? words.valid : words.notValid;
   const mark = valid ? 'm7.5 12.5 3 3 6-7' : 'm8.5 8.5 7 7m0-7-7 7';
   const facts = [
     offer &&
-      fact('Offer', offer.title, offer.discount_text, offer.sponsor_name),
+      fact(words.offer, offer.title, offer.discount_text, offer.sponsor_name),
     holder &&
       fact(
-        'Member',
+        words.member,
         holder.first_name,
-        holder.licence_ending && `Licence ending in ${holder.licence_ending}`,
+        holder.licence_ending && words.licenceEnding(holder.licence_ending),
       ),
     last_used_at &&
-      fact('Recorded', formatInstant(federation.timeZone, last_used_at)),
+      fact(words.recorded, formatInstant(federation.timeZone, last_used_at)),
   ].filter(Boolean);
   return `<!doctype html>
-<html lang="en">
+<html lang="${serverWords.language}">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">

@@ -6,7 +6,8 @@ import {
   staffSponsorSchema,
 } from '@hunting/core/offers';
 import * as z from 'zod';
-import { sql } from '../../database';
+import { sql, fail } from '../../database';
+import { refusal } from '../../errors/ApiError';
 import { route, storedFile } from '../../http';
 import { type PhotoSource, preparePhoto } from '../../photos';
 import { type PreparedFile, recordRoutes } from '../../staffRecords';
@@ -37,9 +38,10 @@ export const sponsorRoutes = [
     toColumns: {
       async name(name, { tx, id }) {
         const name_key = sponsorKey(name);
-        await tx.rows(sql`
-          select app.fail(409, 'name_taken', 'There is already a sponsor named ' || name || '.', 'name')
-          from sponsors where name_key = ${name_key} and id <> ${id}`);
+        const [taken] = await tx.rows<{ name: string }>(
+          sql`select name from sponsors where name_key = ${name_key} and id <> ${id}`,
+        );
+        if (taken) throw refusal('name_taken', taken).at('name');
         return { name, name_key };
       },
       phone: (typed, { services }) =>
@@ -48,14 +50,14 @@ export const sponsorRoutes = [
           : { phone_e164: null, phone_display: null },
     },
     file: {
-      upload: { label: 'A logo', maxBytes: limits.photoBytes },
+      upload: { label: 'logo', maxBytes: limits.photoBytes },
       prepare: ({ file }) => prepareLogo(file),
       hashColumn: 'logo_hash',
       none: { logo_key: null, logo_hash: null },
       route: { method: 'PUT', name: 'logo' },
     },
     beforeDelete: (id) => sql`
-      select app.fail(409, 'sponsor_has_offers', 'This sponsor has offers, so it cannot be deleted.')
+      select ${fail(refusal('sponsor_has_offers'))}
       from offers where sponsor_id = ${id}`,
   }),
   route({

@@ -6,7 +6,8 @@ import {
   staffOfferSchema,
   staffOffersQuerySchema,
 } from '@hunting/core/offers';
-import { empty, sql } from '../../database';
+import { empty, sql, fail } from '../../database';
+import { refusal } from '../../errors/ApiError';
 import { route } from '../../http';
 import { recordRoutes } from '../../staffRecords';
 import { liveOffers, offerStage, sponsorIdOf, staffOffers } from './queries';
@@ -39,7 +40,7 @@ export const staffRoutes = [
       },
     },
     beforeDelete: (id) => sql`
-      select app.fail(409, 'offer_used', 'This offer has recorded uses. Withdraw it instead, so that its figures stay.')
+      select ${fail(refusal('offer_used'))}
       from offer_use_totals where offer_id = ${id}`,
   }),
   route({

@@ -9,7 +9,7 @@ import {
   allowNotifications,
   raiseNotification,
 } from '../../../helpers/notifications/deviceNotifications';
-import { strings } from '../../../i18n';
+import { strings, translated } from '../../../i18n';
 import { requestWholeList } from '../../transport/client';
 import { serverNow } from '../../transport/serverClock';
 import {
@@ -76,7 +76,8 @@ export class LocalPushService implements PushService {
   }
 
   /** Every message comes through here, so a test can inject one. */
-  async deliver(message: PushMessage): Promise<void> {
+  async deliver(sent: PushMessage): Promise<void> {
+    const message = inOurWords(sent);
     const { id, topic, title, body, opens, record_id } = message;
     if (!this.registered || !this.topics[topic] || this.delivered.has(id))
       return;
@@ -114,4 +115,12 @@ export class LocalPushService implements PushService {
     this.etag = changed.etag;
     return null;
   }
+}
+
+/** News is in the words that staff wrote. */
+function inOurWords(message: PushMessage): PushMessage {
+  const { topic, title, body } = message;
+  return topic === 'news'
+    ? message
+    : { ...message, title: translated(title), body: translated(body) };
 }

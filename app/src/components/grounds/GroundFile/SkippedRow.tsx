@@ -1,6 +1,6 @@
 import type { SkippedFeature } from '@hunting/core/grounds';
 import { useMemo, type ReactElement } from 'react';
-import { strings } from '../../../i18n';
+import { strings, translated } from '../../../i18n';
 import { Divider, List, MenuRow, Sheet, Text, useSheet } from '../../ui';
 
 /** Says how much of the file is left out, and opens the list of it. */
@@ -32,7 +32,7 @@ export function SkippedRow({
           renderItem={({ name, reason }) => (
             <>
               <Text variant="strong">{name}</Text>
-              <Text variant="caption">{reason}</Text>
+              <Text variant="caption">{translated(reason)}</Text>
             </>
           )}
         />

@@ -1,5 +1,4 @@
 import {
-  ACROSS_ANTIMERIDIAN,
   areaHectares,
   type Boundary,
   crossesAntimeridian,
@@ -41,7 +40,8 @@ export interface Drawing {
 }
 
 function faultOf(boundary: Boundary): string | null {
-  if (ringsOf(boundary).some(crossesAntimeridian)) return ACROSS_ANTIMERIDIAN;
+  if (ringsOf(boundary).some(crossesAntimeridian))
+    return strings.shared.rule.antimeridian;
   return crossesItself(boundary) ? strings.grounds.draw.crossing : null;
 }
 

@@ -1,10 +1,6 @@
 import { formatInstant } from '@hunting/core/dates';
 import { formatDistance } from '@hunting/core/geometry';
-import {
-  DUPLICATE_WITHIN,
-  incidentStatusNames,
-  type IncidentCase,
-} from '@hunting/core/incidents';
+import { DUPLICATE_WITHIN, type IncidentCase } from '@hunting/core/incidents';
 import type { ReactElement } from 'react';
 import { Card, MenuRow, Text } from '../../../components/ui';
 import { useFederation } from '../../../context';
@@ -33,7 +29,7 @@ export function Duplicates({
           description={review.duplicate(
             formatDistance(distance_m),
             formatInstant(timeZone, seen_at, 'D MMM'),
-            incidentStatusNames[status],
+            strings.shared.incidentStatus[status],
           )}
           onPress={() => navigation.push('IncidentCase', { id })}
         />

@@ -1,7 +1,6 @@
 import {
   INCIDENT_CHANGED_CODE,
   incidentStatuses,
-  incidentStatusNames,
   NOTE_MAX_LENGTH,
   reviewSchema,
   type IncidentCase,
@@ -30,7 +29,7 @@ const { review, triage } = strings.incidents;
 
 const statuses = incidentStatuses.map((value) => ({
   value,
-  label: incidentStatusNames[value],
+  label: strings.shared.incidentStatus[value],
   icon: statusLooks[value].icon,
 }));
 

@@ -1,4 +1,4 @@
-import { incidentCategoryNames, type Incident } from '@hunting/core/incidents';
+import { type Incident } from '@hunting/core/incidents';
 import type { ReactElement } from 'react';
 import { Button, confirm, failureMessage, toast } from '../../../components/ui';
 import { useAppNavigation } from '../../../helpers/ui/navigation';
@@ -28,7 +28,7 @@ export function OwnerActions({
         kind: 'incidents',
         action: 'delete',
         recordId: id,
-        label: incidentCategoryNames[category],
+        label: strings.shared.incidentCategory[category],
       });
       toast.success(detail.deleted);
       navigation.goBack();

@@ -1,7 +1,4 @@
-import {
-  incidentCategoryNames,
-  reporterMayChange,
-} from '@hunting/core/incidents';
+import { reporterMayChange } from '@hunting/core/incidents';
 import { photoPathsOf } from '@hunting/core/photos';
 import { useMemo, type ReactElement } from 'react';
 import {
@@ -69,7 +66,7 @@ export function IncidentDetailScreen({
         <IncidentState status={status} unsent={tooLate ? undefined : unsent} />
         <UnsentAction
           id={id}
-          name={incidentCategoryNames[category]}
+          name={strings.shared.incidentCategory[category]}
           unsent={unsent}
         />
         <Text selectable>{incident.description}</Text>

@@ -1,6 +1,5 @@
 import {
   incidentCategories,
-  incidentCategoryNames,
   type IncidentCategory,
 } from '@hunting/core/incidents';
 import type { ReactElement } from 'react';
@@ -36,7 +35,7 @@ export function CategoryTiles({ value, onChange, error }: Props): ReactElement {
             <Touchable
               key={category}
               role="radio"
-              aria-label={incidentCategoryNames[category]}
+              aria-label={strings.shared.incidentCategory[category]}
               aria-checked={chosen}
               onDark={chosen}
               onPress={() => onChange(category)}
@@ -57,7 +56,7 @@ export function CategoryTiles({ value, onChange, error }: Props): ReactElement {
                   centered
                   style={[styles.tileLabel, { color: ink }]}
                 >
-                  {incidentCategoryNames[category]}
+                  {strings.shared.incidentCategory[category]}
                 </Text>
               </Stack>
               {chosen && (

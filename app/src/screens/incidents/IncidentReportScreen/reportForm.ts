@@ -1,9 +1,5 @@
 import type { Point } from '@hunting/core/geometry';
-import {
-  newIncidentSchema,
-  type Incident,
-  incidentCategoryNames,
-} from '@hunting/core/incidents';
+import { newIncidentSchema, type Incident } from '@hunting/core/incidents';
 import { photoIdOf, photoPathsOf } from '@hunting/core/photos';
 import * as z from 'zod';
 import { placedEdit } from '../../../api/resources/placedEdit';
@@ -80,7 +76,7 @@ export function creation(id: string, { position, ...fields }: Report): Write {
     kind: 'incidents',
     action: 'create',
     recordId: id,
-    label: incidentCategoryNames[fields.category],
+    label: strings.shared.incidentCategory[fields.category],
     payload: { ...fields, ...position },
     photoIds: fields.photo_ids,
     shows: untilItArrives,
@@ -95,7 +91,7 @@ export function revision(id: string, before: Report, after: Report): Write {
     kind: 'incidents',
     action: 'edit',
     recordId: id,
-    label: incidentCategoryNames[after.category],
+    label: strings.shared.incidentCategory[after.category],
     payload: {
       ...payload,
       ...(photosChanged && { photo_ids: after.photo_ids }),

@@ -1,8 +1,4 @@
-import {
-  incidentCategories,
-  incidentCategoryNames,
-  type TriageFilter,
-} from '@hunting/core/incidents';
+import { incidentCategories, type TriageFilter } from '@hunting/core/incidents';
 import type { ReactElement } from 'react';
 import { FieldFrame, Select } from '../../../components/form';
 import { DateInput } from '../../../components/form/DateInput';
@@ -37,7 +33,7 @@ interface Props {
 
 const categories = incidentCategories.map((value) => ({
   value,
-  label: incidentCategoryNames[value],
+  label: strings.shared.incidentCategory[value],
   icon: categoryIcons[value],
 }));
 

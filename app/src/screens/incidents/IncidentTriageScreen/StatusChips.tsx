@@ -1,6 +1,5 @@
 import {
   incidentStatuses,
-  incidentStatusNames,
   triageCountsSchema,
   type IncidentStatus,
   type TriageFilter,
@@ -46,7 +45,10 @@ export function StatusChips({
         { value: 'all', label: triage.withCount(strings.common.all, total) },
         ...incidentStatuses.map((value) => ({
           value,
-          label: triage.withCount(incidentStatusNames[value], counts?.[value]),
+          label: triage.withCount(
+            strings.shared.incidentStatus[value],
+            counts?.[value],
+          ),
         })),
       ]}
       value={status ?? 'all'}

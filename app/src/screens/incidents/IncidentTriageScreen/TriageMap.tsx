@@ -1,10 +1,5 @@
 import { boxOfPositions, growBox } from '@hunting/core/geometry';
-import {
-  incidentCategoryNames,
-  incidentStatusNames,
-  triageMapSchema,
-  type TriageFilter,
-} from '@hunting/core/incidents';
+import { triageMapSchema, type TriageFilter } from '@hunting/core/incidents';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { TRIAGE_PATH } from '../../../api/resources/incidents';
@@ -53,9 +48,9 @@ export function TriageMap({ query }: Props): ReactElement {
           lon,
           symbol: incidentSymbol(category),
           label: [
-            incidentCategoryNames[category],
+            strings.shared.incidentCategory[category],
             reference,
-            incidentStatusNames[status],
+            strings.shared.incidentStatus[status],
           ].join(', '),
         }),
       ),

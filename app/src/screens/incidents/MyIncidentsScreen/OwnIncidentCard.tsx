@@ -1,10 +1,10 @@
-import { incidentCategoryNames } from '@hunting/core/incidents';
 import type { ReactElement } from 'react';
 import { IncidentHeading, IncidentState } from '../../../components/incidents';
 import { UnsentAction } from '../../../components/incidents/UnsentAction';
 import { Card, MetaLine, Stack, Text, Touchable } from '../../../components/ui';
 import { useAppNavigation } from '../../../helpers/ui/navigation';
 import type { OwnIncident } from '../../../hooks/incidents/useOwnIncidents';
+import { strings } from '../../../i18n';
 import { styles } from './styles';
 
 export function OwnIncidentCard({
@@ -32,7 +32,7 @@ export function OwnIncidentCard({
       </Touchable>
       <UnsentAction
         id={id}
-        name={incidentCategoryNames[category]}
+        name={strings.shared.incidentCategory[category]}
         unsent={unsent}
         style={styles.action}
       />

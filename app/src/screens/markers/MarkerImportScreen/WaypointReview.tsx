@@ -26,7 +26,7 @@ import { markerTypeChoices } from '../../../helpers/markers/markerText';
 import { useAppDispatch } from '../../../hooks/data/useAppState';
 import { useMarkers } from '../../../hooks/markers/useMarkers';
 import { useEnqueue } from '../../../hooks/queue/useUnsent';
-import { strings } from '../../../i18n';
+import { strings, translated } from '../../../i18n';
 import { markerFilterCleared } from '../../../reducers/markers';
 import { imports } from '../../../api/resources/markers/writes';
 import { WaypointMap } from './WaypointMap';
@@ -141,7 +141,7 @@ export function WaypointReview({ preview, reading }: Props): ReactElement {
           <Stack gap="xs">
             <Text>{line.name}</Text>
             {line.reason !== undefined && (
-              <Text variant="caption">{line.reason}</Text>
+              <Text variant="caption">{translated(line.reason)}</Text>
             )}
           </Stack>
         )

@@ -34,7 +34,7 @@ export function FilesSheet({ sheet, markers }: Props): ReactElement {
     shareFile({
       name: exporting.fileName(today, format),
       mimeType,
-      content: write(markers),
+      content: write(markers, strings.markers.title),
     }).catch(() => toast.error(exporting.failed, exporting.failedDetail));
   }
 

@@ -4,7 +4,8 @@ import {
   NO_COLUMN,
 } from '@hunting/core/grounds';
 import { foldText } from '@hunting/core/text';
-import { type MapFeature, MapFileError, nameColumnOf } from '../../../mapFiles';
+import { refusal } from '../../../errors/ApiError';
+import { type MapFeature, nameColumnOf } from '../../../mapFiles';
 
 export type Columns = Omit<FileReport, 'skipped'>;
 
@@ -64,10 +65,9 @@ function named(chosen: string, fields: string[]): string {
     ? chosen
     : fields.find((candidate) => foldText(candidate) === foldText(chosen));
   if (field !== undefined) return field;
-  throw new MapFileError(
-    'unknown_column',
-    `The file has no column "${chosen}". It has: ${fields.join(', ') || 'none'}.`,
-  );
+  throw fields.length > 0
+    ? refusal('unknown_column', { column: chosen, columns: fields.join(', ') })
+    : refusal('unknown_column.none', { column: chosen });
 }
 
 /** One line, without the control characters and broken pairs that the database refuses. */

@@ -1,7 +1,10 @@
 import type { ImportChoices } from '@hunting/core/grounds';
 import { limits } from '@hunting/core/limits';
 
-export const MAP_FILE = { maxBytes: limits.mapFileBytes, label: 'A map file' };
+export const MAP_FILE = {
+  maxBytes: limits.mapFileBytes,
+  label: 'mapFile',
+} as const;
 export const WORKER_LIMITS = { seconds: 170, megabytes: 900 };
 
 interface GroundFileOrder {

@@ -13,18 +13,13 @@ import {
   TRACK_GAP_METRES,
 } from '@hunting/core/grounds';
 import { limits } from '@hunting/core/limits';
-import { type MapFeature, MapFileError, readMapFile } from '../../../mapFiles';
+import { english } from '@hunting/core/words';
+import { refusal } from '../../../errors/ApiError';
+import { type MapFeature, readMapFile } from '../../../mapFiles';
+import { serverWords } from '../../../words';
 import { cellOf, chooseColumns } from './columns';
 import { encloseTrack, outlinesOf, roundInPlace } from './outlines';
 import { makeSound, type SoundBoundary, unite } from './repair';
-
-const REASONS = {
-  point: 'A point, not an area.',
-  line: 'A line. Tracks count only in a file with no areas.',
-  empty: 'It has no coordinates.',
-  longCode: `Its code is longer than ${REGISTRY_CODE_LENGTH} characters.`,
-  noCode: 'It has no registry code.',
-};
 
 export interface GroundsInFile {
   /** `skipped` grows as `grounds` is read. */
@@ -61,7 +56,7 @@ export async function readGrounds(
     features.map((feature, index) => {
       const name = cellOf(feature, columns.name_field);
       const code = cellOf(feature, columns.code_field);
-      const label = cut(name || code || `Feature ${index + 1}`);
+      const label = cut(name || code || serverWords.unnamed.feature(index + 1));
       return { feature, name, code, label };
     }),
   );
@@ -103,8 +98,9 @@ function groupByCode(rows: Row[]): Row[][] {
 }
 
 function codeFault({ code }: Row, needCodes: boolean): string | undefined {
-  if (code.length > REGISTRY_CODE_LENGTH) return REASONS.longCode;
-  return needCodes && code === '' ? REASONS.noCode : undefined;
+  if (code.length > REGISTRY_CODE_LENGTH)
+    return english('skipped.longCode', { most: REGISTRY_CODE_LENGTH });
+  return needCodes && code === '' ? english('skipped.noCode') : undefined;
 }
 
 /** The row's shape, or the reason that it has none. */
@@ -116,11 +112,13 @@ function shapeOf(
   const found = outlinesOf(feature.geometry());
   const isTrack = found.polygons.length === 0;
   if (isTrack && found.lines.length === 0) {
-    return found.points > 0 ? REASONS.point : REASONS.empty;
+    return found.points > 0
+      ? english('skipped.point')
+      : english('skipped.empty');
   }
   if (found.lines.length > 0 && !tracksCount) {
-    if (isTrack) return REASONS.line;
-    listAsSkipped(REASONS.line);
+    if (isTrack) return english('skipped.track');
+    listAsSkipped(english('skipped.track'));
   }
   const { polygons, gapMetres } = isTrack
     ? encloseTrack(found.lines)
@@ -134,10 +132,11 @@ function shapeOf(
 function checkVertices(polygons: PolygonRings[], label: string): void {
   const count = vertexCount({ type: 'MultiPolygon', coordinates: polygons });
   if (count <= limits.verticesPerGround) return;
-  throw new MapFileError(
-    'too_many_vertices',
-    `"${label}" has ${count.toLocaleString('en')} vertices. A ground can have at most ${limits.verticesPerGround.toLocaleString('en')}.`,
-  );
+  throw refusal('too_many_vertices', {
+    name: label,
+    count,
+    most: limits.verticesPerGround,
+  });
 }
 
 function groundOf(rows: (Row & Shape)[], number: number): PreviewedGround {
@@ -151,7 +150,8 @@ function groundOf(rows: (Row & Shape)[], number: number): PreviewedGround {
   // Mending adds a vertex at each crossing.
   checkVertices(polygonsOf(boundary), first.label);
   const name =
-    rows.find((row) => row.name)?.name ?? (first.code || `Ground ${number}`);
+    rows.find((row) => row.name)?.name ??
+    (first.code || serverWords.unnamed.ground(number));
   const gap = rows.reduce((most, row) => Math.max(most, row.gapMetres), 0);
   return {
     name: cut(name),

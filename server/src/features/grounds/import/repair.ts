@@ -6,6 +6,7 @@ import {
   type PolygonRings,
 } from '@hunting/core/geometry';
 import { countCrossings } from '@hunting/core/grounds';
+import { english } from '@hunting/core/words';
 import type { Geometry } from 'geojson';
 import initGeos from 'geos-wasm';
 import { geojsonToGeosGeom, geosGeomToGeojson } from 'geos-wasm/helpers';
@@ -28,7 +29,7 @@ export interface SoundBoundary {
  */
 export function makeSound(polygons: PolygonRings[]): SoundBoundary | string {
   const closed = closeRings(polygons);
-  if (closed.length === 0) return 'Too few points to enclose an area.';
+  if (closed.length === 0) return english('skipped.fewPoints');
   if (closed.flat().some(crossesAntimeridian)) return ACROSS_ANTIMERIDIAN;
   const boundary = boundaryOf(closed);
   if (isSound(boundary)) {
@@ -38,10 +39,12 @@ export function makeSound(polygons: PolygonRings[]): SoundBoundary | string {
     };
   }
   if (countCrossings(boundary, MOST_CROSSINGS) >= MOST_CROSSINGS) {
-    return 'It crosses itself too often to repair.';
+    return english('skipped.tangled');
   }
   const mended = unite(closed.flatMap(validParts));
-  return mended ? { boundary: mended, repaired: true } : 'It encloses no area.';
+  return mended
+    ? { boundary: mended, repaired: true }
+    : english('skipped.noArea');
 }
 
 function validParts(rings: PolygonRings): PolygonRings[] {

@@ -1,0 +1,71 @@
+export const mapFileErrors = {
+  coordinate_system_missing:
+    'The file names no coordinate system, and its coordinates ({x}, {y}) are not degrees. Enter the EPSG code that it was made in.',
+  'coordinate_system_unusable.code':
+    '{system} is not a known coordinate system. Check the code.',
+  'coordinate_system_unusable.datum':
+    'The shift from the datum of {@system} to WGS84 is not known. Enter the EPSG code, or export the file as WGS84.',
+  'coordinate_system_unusable.misfit':
+    'The coordinates do not fit the system of {@system}. Enter the EPSG code that the file was made in.',
+  'coordinate_system_unusable.name':
+    'The file\'s coordinate system, "{name}", is not known. Enter its EPSG code.',
+  'coordinate_system_unusable.unsupported':
+    'The coordinate system of {@system} is not supported. Export the file as WGS84, or enter its EPSG code if it has another.',
+  'coordinate_system_unusable.waypoints':
+    "The file's coordinate system is missing or unknown. Export it again in WGS84 degrees, or as GPX or KML.",
+  'map_file_too_large.waypoints':
+    'The file holds more than {#most} waypoints, which is the most markers that a member can have.',
+  'map_file_too_large.zip':
+    'The zip unpacks to more than {megabytes} MB, the limit for a map file.',
+  too_many_vertices:
+    '"{name}" has {#count} vertices. A ground can have at most {#most}.',
+  unknown_column: 'The file has no column "{column}". It has: {columns}.',
+  'unknown_column.none': 'The file has no column "{column}". It has: none.',
+  'unreadable_map_file.coordinates':
+    'Feature {number} has coordinates that cannot be read.',
+  'unreadable_map_file.cpg':
+    'The shapefile\'s .cpg names an unknown encoding, "{encoding}".',
+  'unreadable_map_file.dbf': "The shapefile's table (.dbf) is incomplete.",
+  'unreadable_map_file.empty': 'The file is empty.',
+  'unreadable_map_file.format':
+    'This is not a map file. Choose GeoJSON, KML, KMZ, GPX or a zipped shapefile. Text files must be saved as UTF-8.',
+  'unreadable_map_file.json':
+    'The file is damaged or incomplete JSON ({detail}).',
+  'unreadable_map_file.noCpg':
+    'The shapefile does not say how its accents are encoded. Add a .cpg file that names the encoding, such as 1252, or export it as UTF-8.',
+  'unreadable_map_file.onePart':
+    'This is one part of a shapefile. Put the .shp, .dbf and .prj files in one zip, and choose that.',
+  'unreadable_map_file.otherJson':
+    'The file is JSON but not GeoJSON. Export it again as GeoJSON.',
+  'unreadable_map_file.otherXml': 'The file is XML, but neither KML nor GPX.',
+  'unreadable_map_file.otherZip':
+    'The zip holds no .shp, .kml, .gpx or .geojson file.',
+  'unreadable_map_file.password':
+    'The zip has a password. Save a copy without one.',
+  'unreadable_map_file.point':
+    'The file has a point ({x}, {y}) that is not a longitude and latitude.',
+  'unreadable_map_file.rows':
+    'The shapefile has {shapes} shapes but {rows} rows in its table, so names cannot be matched to shapes.',
+  'unreadable_map_file.shp': 'The shapefile (.shp) is damaged or incomplete.',
+  'unreadable_map_file.text':
+    "The file's text is not valid {encoding}. Save it again as UTF-8.",
+  'unreadable_map_file.xml':
+    'The file is damaged or incomplete XML ({detail}).',
+  'unreadable_map_file.zip':
+    'The zip is damaged or incomplete. Download it again.',
+} as const;
+
+/** Why a part of a map file is left out. */
+export const skipped = {
+  area: 'An area, not a point',
+  line: 'A line, not a point',
+  noPosition: 'It has no position',
+  point: 'A point, not an area.',
+  track: 'A line. Tracks count only in a file with no areas.',
+  empty: 'It has no coordinates.',
+  longCode: 'Its code is longer than {most} characters.',
+  noCode: 'It has no registry code.',
+  fewPoints: 'Too few points to enclose an area.',
+  tangled: 'It crosses itself too often to repair.',
+  noArea: 'It encloses no area.',
+} as const;

@@ -1,0 +1,18 @@
+import { type Catalogue, en as shared } from '@hunting/core/words';
+import { passPage } from './en/passPage';
+
+const en = {
+  language: 'en',
+  shared: shared as Catalogue,
+  passPage,
+  /** Names for what has none in an imported file. */
+  unnamed: {
+    feature: (number: number): string => `Feature ${number}`,
+    ground: (number: number): string => `Ground ${number}`,
+    item: (number: number): string => `Item ${number}`,
+    waypoint: (number: number): string => `Waypoint ${number}`,
+  },
+};
+
+/** What only the server says, which no phone's bundle holds. */
+export const serverWords: typeof en = en;
