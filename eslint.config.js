@@ -67,6 +67,21 @@ function floorsAbove(folder) {
   };
 }
 
+const SENTENCE = '/^[A-Z][a-z]*[,:]? [a-z]{2}/';
+/** The operator reads these, and so do the readers of /openapi.json. */
+const NOT_FOR_USERS = [
+  'NewExpression[callee.name=/^(Start|Type|Range)?Error$/]',
+  'CallExpression[callee.property.name=/^(info|warn|error)$/]:not([callee.object.name="toast"])',
+  'CallExpression[callee.name="reading"]',
+  'Property[key.name=/^(summary|description)$/]',
+].map((parent) => `${parent} *`);
+const NO_LITERAL_WORDS = [
+  `:matches(Literal[value=${SENTENCE}], TemplateElement[value.raw=${SENTENCE}]):not(${NOT_FOR_USERS.join()})`,
+  "TemplateElement[value.raw=/app\\.(fail|notify_\\w+)\\([^)]*'/]",
+  'JSXText[value=/[a-z]{2}/i]',
+  'JSXAttribute[name.name=/^(title|message|hint|placeholder)$|label$/i] > Literal[value=/./]',
+].map((selector) => ({ selector, message: 'Take words from the catalogue.' }));
+
 const API_ORDER = 'Resources use storage, and storage uses transport.';
 const layerRules = LAYERS.flat().map((folder) =>
   forbidImports(
@@ -121,11 +136,22 @@ export default defineConfig(
     },
   },
   {
+    files: ['{core,server}/src/**/*.ts'],
+    ignores: [
+      '*/src/words/**',
+      'server/src/{backup,commands,database,demo,jobs}/**',
+      'server/src/{cli,settings,mail/MailFailure}.ts',
+      'server/src/features/basemap/mbtiles.ts',
+    ],
+    rules: { 'no-restricted-syntax': ['error', ...NO_LITERAL_WORDS] },
+  },
+  {
     files: APP_SOURCE,
-    ignores: ['app/src/theme/**'],
+    ignores: ['app/src/{i18n,theme}/**'],
     rules: {
       'no-restricted-syntax': [
         'error',
+        ...NO_LITERAL_WORDS,
         {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\(|hsla?\\()/i]',
           message: 'Take colours from the theme.',

@@ -1,6 +1,5 @@
 import { type Incident } from '@hunting/core/incidents';
 import { serverWords } from '../words';
-import { mailWords } from './words';
 
 export interface Message {
   subject: string;
@@ -14,7 +13,7 @@ export function signInCodeMessage(
   code: string,
   minutes: number,
 ): Message {
-  const words = mailWords.signInCode;
+  const words = serverWords.mail.signInCode;
   return {
     subject: words.subject(federation),
     text: paragraphs(words.code(code), words.terms(minutes)),
@@ -28,7 +27,7 @@ const caseLink = (publicUrl: string, { id }: NewIncident): string =>
   `${publicUrl}/app/more/incident-case?id=${id}`;
 
 function oneIncident(incident: NewIncident, publicUrl: string): Message {
-  const words = mailWords.newIncident;
+  const words = serverWords.mail.newIncident;
   return {
     subject: words.subject(incident.reference),
     text: paragraphs(
@@ -39,7 +38,7 @@ function oneIncident(incident: NewIncident, publicUrl: string): Message {
 }
 
 function severalIncidents(all: NewIncident[], publicUrl: string): Message {
-  const words = mailWords.newIncidents;
+  const words = serverWords.mail.newIncidents;
   const entry = (incident: NewIncident): string =>
     `${words.entry(incident.reference, serverWords.shared.incidentCategory[incident.category])}\n${caseLink(publicUrl, incident)}`;
   const section = (heading: string, incidents: NewIncident[]): string[] =>

@@ -1,9 +1,16 @@
 import { type Catalogue, en as shared } from '@hunting/core/words';
+import { cells, dossier, fileNames, headings } from './en/exports';
+import { mail } from './en/mail';
 import { passPage } from './en/passPage';
 
 const en = {
   language: 'en',
   shared: shared as Catalogue,
+  cells,
+  dossier,
+  fileNames,
+  headings,
+  mail,
   passPage,
   /** Names for what has none in an imported file. */
   unnamed: {

@@ -12,7 +12,10 @@ import { CSV_CONTENT_TYPE, csvStream } from '../../csv';
 import { sql } from '../../database';
 import { attachAs, listPage, route } from '../../http';
 import { recordRoutes } from '../../staffRecords';
+import { serverWords } from '../../words';
 import { allCompetitions, competitionById, entrantsOf } from './queries';
+
+const { cells, fileNames, headings } = serverWords;
 
 const ON_SCROLL = { pageSize: 50, keptWhole: false };
 
@@ -23,12 +26,12 @@ function registrationsCsv(
 ): Readable {
   return csvStream<Entrant>(
     {
-      Name: (entrant) => entrant.full_name ?? 'Deleted account',
-      'Licence number': (entrant) => entrant.licence_number,
-      'E-mail': (entrant) => entrant.email,
-      Category: (entrant) => entrant.category,
-      Status: (entrant) => entrant.status,
-      Registered: (entrant) =>
+      [headings.name]: (entrant) => entrant.full_name ?? cells.deletedAccount,
+      [headings.licenceNumber]: (entrant) => entrant.licence_number,
+      [headings.email]: (entrant) => entrant.email,
+      [headings.category]: (entrant) => entrant.category,
+      [headings.status]: (entrant) => cells.registration[entrant.status],
+      [headings.registered]: (entrant) =>
         formatInstant(timeZone, entrant.created_at, 'YYYY-MM-DD HH:mm:ss'),
     },
     entrants,
@@ -82,7 +85,7 @@ export const staffRoutes = [
       const entrants = await db.rows<Entrant>(
         sql`${entrantsOf(id)} and r.status <> 'cancelled' order by rank, arrival`,
       );
-      attachAs(reply, `Registrations - ${title}.csv`);
+      attachAs(reply, `${fileNames.registrations} - ${title}.csv`);
       return registrationsCsv(
         entrants,
         services.settings.FEDERATION_TIME_ZONE,

@@ -6,6 +6,8 @@ import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import { serverWords } from '../../words';
 
+const { dossier: words, headings, language, shared } = serverWords;
+
 export interface Dossier {
   incident: IncidentCase;
   /** `jpeg` is null when the file store has lost it. */
@@ -36,12 +38,12 @@ const printable = (text: string): string =>
 /** One incident as a PDF for the authorities. Internal notes are never in it. */
 export async function printDossier(dossier: Dossier): Promise<Buffer> {
   const { incident, federationName, timeZone } = dossier;
-  const title = `Incident report ${incident.reference}`;
+  const title = words.title(incident.reference);
   const pdf = new PDFDocument({
     size: 'A4',
     margin: MARGIN,
     bufferPages: true,
-    lang: 'en',
+    lang: language,
     font: fontFile('DejaVuSans'),
     info: { Title: title, Author: federationName },
   });
@@ -50,15 +52,15 @@ export async function printDossier(dossier: Dossier): Promise<Buffer> {
 
   pdf.font('plain').fontSize(11).fillColor(MUTED).text(federationName);
   pdf.font('bold').fontSize(22).fillColor(INDIGO).text(title);
-  printFacts(pdf, 'Facts', facts(dossier));
-  printHeading(pdf, 'Description');
+  printFacts(pdf, words.facts, facts(dossier));
+  printHeading(pdf, headings.description);
   pdf.text(printable(incident.description), { lineGap: 2 });
-  printFacts(pdf, 'Reporter', reporter(dossier));
-  printFacts(pdf, 'Timeline', timeline(dossier));
+  printFacts(pdf, words.reporter, reporter(dossier));
+  printFacts(pdf, words.timeline, timeline(dossier));
   printPhotos(pdf, dossier);
   printFooters(
     pdf,
-    `${incident.reference} · Printed ${formatInstant(timeZone, Date.now())} · Times are ${timeZone}`,
+    `${incident.reference} · ${words.printed(formatInstant(timeZone, Date.now()), timeZone)}`,
   );
   pdf.end();
   return buffer(pdf);
@@ -67,35 +69,35 @@ export async function printDossier(dossier: Dossier): Promise<Buffer> {
 function facts({ incident, photos, timeZone }: Dossier): Fact[] {
   const { accuracy_m, photos_pending } = incident;
   return [
-    ['Category', serverWords.shared.incidentCategory[incident.category]],
-    ['Status', serverWords.shared.incidentStatus[incident.status]],
-    ['Seen', formatInstant(timeZone, incident.seen_at)],
-    ['Received', formatInstant(timeZone, incident.created_at)],
-    ['Hunting ground', incident.ground_name ?? 'Outside any official ground'],
-    ['Latitude, longitude', `${formatCoordinates(incident)} (WGS 84)`],
+    [headings.category, shared.incidentCategory[incident.category]],
+    [headings.status, shared.incidentStatus[incident.status]],
+    [headings.seen, formatInstant(timeZone, incident.seen_at)],
+    [headings.received, formatInstant(timeZone, incident.created_at)],
+    [words.ground, incident.ground_name ?? words.noGround],
+    [words.position, `${formatCoordinates(incident)} (WGS 84)`],
     ['UTM', formatCoordinates(incident, 'utm')],
     [
-      'Accuracy',
+      words.accuracy,
       accuracy_m === null
-        ? 'Not measured: the reporter gave the position'
-        : `± ${Math.round(accuracy_m)} m, as stated by the phone`,
+        ? words.notMeasured
+        : words.measured(Math.round(accuracy_m)),
     ],
     [
-      'Photos',
+      headings.photos,
       photos_pending > 0
-        ? `${photos.length}, and ${photos_pending} not yet received`
+        ? words.photosPending(photos.length, photos_pending)
         : String(photos.length),
     ],
   ];
 }
 
 function reporter({ incident, withReporter }: Dossier): Fact[] {
-  if (!withReporter) return [['Identity', 'Withheld']];
-  if (!incident.reporter) return [['Identity', 'The account has been deleted']];
+  if (!withReporter) return [[words.identity, words.withheld]];
+  if (!incident.reporter) return [[words.identity, words.accountDeleted]];
   return [
-    ['Name', incident.reporter.full_name ?? ''],
-    ['Licence number', incident.reporter.licence_number ?? ''],
-    ['E-mail', incident.reporter.email],
+    [headings.name, incident.reporter.full_name ?? ''],
+    [headings.licenceNumber, incident.reporter.licence_number ?? ''],
+    [headings.email, incident.reporter.email],
   ];
 }
 
@@ -104,12 +106,15 @@ function timeline({ incident, timeZone }: Dossier): Fact[] {
     .filter(({ status, staff_note }) => status ?? staff_note)
     .map(({ at, status, staff_note }): Fact => {
       const lines = [
-        status && serverWords.shared.incidentStatus[status],
-        staff_note && `Note to the reporter: ${staff_note}`,
+        status && shared.incidentStatus[status],
+        staff_note && `${headings.staffNote}: ${staff_note}`,
       ];
       return [formatInstant(timeZone, at), lines.filter(Boolean).join('\n')];
     });
-  return [[formatInstant(timeZone, incident.created_at), 'Received'], ...steps];
+  return [
+    [formatInstant(timeZone, incident.created_at), headings.received],
+    ...steps,
+  ];
 }
 
 function keepTogether(pdf: PDFKit.PDFDocument, height: number): void {
@@ -150,7 +155,7 @@ function printFacts(
 function printPhotos(pdf: PDFKit.PDFDocument, { photos }: Dossier): void {
   if (photos.length === 0) return;
   const block = PHOTO_HEIGHT + 40;
-  printHeading(pdf, 'Photos', block);
+  printHeading(pdf, headings.photos, block);
   photos.forEach(({ jpeg, sha256 }, index) => {
     keepTogether(pdf, block);
     const top = pdf.y;
@@ -164,7 +169,7 @@ function printPhotos(pdf: PDFKit.PDFDocument, { photos }: Dossier): void {
       .font('bold')
       .fontSize(9)
       .text(
-        `Photo ${index + 1} of ${photos.length}`,
+        words.photo(index + 1, photos.length),
         MARGIN,
         top + PHOTO_HEIGHT + 5,
       );
@@ -181,6 +186,6 @@ function printFooters(pdf: PDFKit.PDFDocument, text: string): void {
     pdf.page.margins.bottom = 0;
     const top = pdf.page.height - MARGIN + 16;
     pdf.font('plain').fontSize(8).fillColor(MUTED).text(text, MARGIN, top);
-    pdf.text(`Page ${page + 1} of ${count}`, MARGIN, top, { align: 'right' });
+    pdf.text(words.page(page + 1, count), MARGIN, top, { align: 'right' });
   }
 }

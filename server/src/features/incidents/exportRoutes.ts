@@ -13,6 +13,7 @@ import { isMissingFile } from '../../files/FileStore';
 import { attachAs, type Route, route } from '../../http';
 import { ticketOf } from '../../http/ticketOf';
 import type { Services } from '../../services';
+import { serverWords } from '../../words';
 import { runInWorker } from '../../workerPool';
 import type { Dossier } from './dossier';
 import { incidentsCsv, incidentsGeoJson } from './listExports';
@@ -35,7 +36,7 @@ function listExport(
     response: contentType,
     async handler({ db, services, query, admit, reply }) {
       await admit();
-      attachAs(reply, `incidents.${extension}`);
+      attachAs(reply, `${serverWords.fileNames.incidents}.${extension}`);
       return Readable.from(write(db, services, query), { objectMode: false });
     },
   });
@@ -101,7 +102,10 @@ export const exportRoutes = [
         federationName: settings.FEDERATION_NAME,
         timeZone: settings.FEDERATION_TIME_ZONE,
       };
-      attachAs(reply, `incident-${incident.reference}.pdf`);
+      attachAs(
+        reply,
+        `${serverWords.fileNames.incident}-${incident.reference}.pdf`,
+      );
       return runInWorker<Buffer>('printDossier', dossier, {
         seconds: 60,
         megabytes: 500,

@@ -12,6 +12,8 @@ import { serverWords } from '../../words';
 import { matching } from './queries';
 import { type Identity, withoutIdentity } from './withoutIdentity';
 
+const { headings, shared } = serverWords;
+
 /** Neither the reporter nor the internal notes: an exported list travels. */
 const exported = sql`reference, status, category, description, accuracy_m, g.name as ground_name,
   g.registry_code, cardinality(photo_paths) as photos, staff_note, i.id, lat, lon`;
@@ -84,19 +86,19 @@ const inLocalTime = (instant: Sql): Sql =>
   sql`to_char(${instant} at time zone app.time_zone(), 'YYYY-MM-DD HH24:MI')`;
 
 const csvColumns: CsvColumns<ExportedRow> = {
-  Reference: (row) => row.reference,
-  Status: (row) => serverWords.shared.incidentStatus[row.status],
-  Category: (row) => serverWords.shared.incidentCategory[row.category],
-  Description: (row) => row.description,
-  Seen: (row) => row.seen_at,
-  Received: (row) => row.created_at,
-  Latitude: (row) => row.lat,
-  Longitude: (row) => row.lon,
-  'Accuracy (m)': (row) => row.accuracy_m && Math.round(row.accuracy_m),
-  Ground: (row) => row.ground_name,
-  'Registry code': (row) => row.registry_code,
-  Photos: (row) => row.photos,
-  'Note to the reporter': (row) => row.staff_note,
+  [headings.reference]: (row) => row.reference,
+  [headings.status]: (row) => shared.incidentStatus[row.status],
+  [headings.category]: (row) => shared.incidentCategory[row.category],
+  [headings.description]: (row) => row.description,
+  [headings.seen]: (row) => row.seen_at,
+  [headings.received]: (row) => row.created_at,
+  [headings.latitude]: (row) => row.lat,
+  [headings.longitude]: (row) => row.lon,
+  [headings.accuracy]: (row) => row.accuracy_m && Math.round(row.accuracy_m),
+  [headings.ground]: (row) => row.ground_name,
+  [headings.registryCode]: (row) => row.registry_code,
+  [headings.photos]: (row) => row.photos,
+  [headings.staffNote]: (row) => row.staff_note,
 };
 
 export async function* incidentsCsv(

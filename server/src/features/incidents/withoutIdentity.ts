@@ -1,6 +1,7 @@
 import { normaliseNationalId } from '@hunting/core/accounts';
 import { foldedWords, foldText } from '@hunting/core/text';
 import type { Services } from '../../services';
+import { serverWords } from '../../words';
 import { nationalIdHash } from '../accounts/queries';
 
 // The one rule that takes a reporter out of free text, for every export and for account deletion.
@@ -30,7 +31,7 @@ interface Text {
 /** Gives each place in the letters at which a match that starts with this word could end. */
 type Finder = (text: Text, first: Word, index: number) => number[];
 
-const REMOVED = '[removed]';
+const REMOVED = serverWords.cells.removed;
 const WORD = /[\p{L}\p{M}\u00ad\u200b-\u200d\u2060]+|\p{N}+/gu;
 const PARTICLES =
   'de del la las los el y i e da das do dos di della du des le van von der den ten ter zu'.split(

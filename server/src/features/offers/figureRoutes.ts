@@ -4,6 +4,9 @@ import { monthlyUsesSchema, type MonthlyUses } from '@hunting/core/offers';
 import { CSV_CONTENT_TYPE, csvFile } from '../../csv';
 import { sql, type Queries, type Sql } from '../../database';
 import { attachAs, route } from '../../http';
+import { serverWords } from '../../words';
+
+const { fileNames, headings } = serverWords;
 
 interface ReportLine extends MonthlyUses {
   sponsor_name: string;
@@ -32,10 +35,10 @@ function reportLines(db: Queries, whichOffers: Sql): Promise<ReportLine[]> {
 function reportCsv(lines: ReportLine[], format: CsvFormat): string {
   return csvFile<ReportLine>(
     {
-      Sponsor: (line) => line.sponsor_name,
-      Offer: (line) => line.title,
-      Month: (line) => line.month,
-      'Uses (recorded scans, not checked sales)': (line) => line.uses,
+      [headings.sponsor]: (line) => line.sponsor_name,
+      [headings.offer]: (line) => line.title,
+      [headings.month]: (line) => line.month,
+      [headings.uses]: (line) => line.uses,
     },
     lines,
     format,
@@ -71,7 +74,7 @@ export const figureRoutes = [
       const { title } = await db.one<{ title: string }>(
         sql`select title from offers where id = ${id}`,
       );
-      attachAs(reply, `Uses - ${title}.csv`);
+      attachAs(reply, `${fileNames.uses} - ${title}.csv`);
       return reportCsv(await reportLines(db, sql`offers.id = ${id}`), query);
     },
   }),
@@ -87,7 +90,7 @@ export const figureRoutes = [
       const { name } = await db.one<{ name: string }>(
         sql`select name from sponsors where id = ${id}`,
       );
-      attachAs(reply, `Uses - ${name}.csv`);
+      attachAs(reply, `${fileNames.uses} - ${name}.csv`);
       return reportCsv(await reportLines(db, sql`sponsor_id = ${id}`), query);
     },
   }),

@@ -1,5 +1,4 @@
-/** Every word of every mail, but the names of the incident categories. */
-export const mailWords = {
+export const mail = {
   signInCode: {
     subject: (federation: string): string =>
       `Your sign-in code for ${federation}`,
