@@ -32,20 +32,12 @@ export function wordsFor(
   return whole ? text : undefined;
 }
 
-export function say<K extends Key>(
-  words: Catalogue,
-  key: K,
-  ...[params]: ParamsFor<K>
-): string {
-  return wordsFor(words, { key, params: params as Params }) ?? key;
-}
-
 /** For what travels as text, such as a schema's message. Whoever shows it calls `translate`. */
 export function english<K extends Key>(
   key: K,
-  ...params: ParamsFor<K>
+  ...[params]: ParamsFor<K>
 ): string {
-  return say(en, key, ...params);
+  return wordsFor(en, { key, params: params as Params }) ?? key;
 }
 
 function readerOf(key: string, template: string) {

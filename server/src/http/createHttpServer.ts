@@ -2,7 +2,7 @@ import formbody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 import type { Services } from '../services';
-import { BusyError } from '../errors/ApiError';
+import { BusyError, refusal } from '../errors/ApiError';
 import { mountRoute } from './mountRoute';
 import { cutIfStalled, STALL_MS } from './overload/cutIfStalled';
 import { DatabaseLine } from './overload/DatabaseLine';
@@ -31,21 +31,21 @@ export function createHttpServer(
   const { log, settings } = services;
 
   function refuse(error: unknown, reply: FastifyReply): void {
-    const refusal = toApiError(error);
-    if (refusal.status >= 500 && !(refusal instanceof BusyError)) {
+    const failure = toApiError(error);
+    if (failure.status >= 500 && !(failure instanceof BusyError)) {
       const route = reply.request.routeOptions.url;
-      log.error({ err: refusal.cause ?? refusal, route }, refusal.code);
+      log.error({ err: failure.cause ?? failure, route }, failure.code);
     }
-    if (refusal.retryAfterSeconds) {
-      reply.header('retry-after', refusal.retryAfterSeconds);
+    if (failure.retryAfterSeconds) {
+      reply.header('retry-after', failure.retryAfterSeconds);
     }
     reply
       .removeHeader('etag')
       .removeHeader('content-disposition')
       .header('cache-control', 'no-store')
-      .code(refusal.status)
+      .code(failure.status)
       .type('application/json')
-      .send(refusal.body);
+      .send(failure.body);
   }
 
   const server = Fastify({

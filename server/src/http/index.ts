@@ -1,4 +1,4 @@
-export { ApiError, invalidInput, notFound } from '../errors/ApiError';
+export { ApiError, invalidInput } from '../errors/ApiError';
 export {
   attachAs,
   rangedContent,

@@ -50,7 +50,7 @@ test('an error from SQL has its key', async () => {
 });
 
 test("an error from a schema has its key and parameters, and zod's own wording gains a key", async () => {
-  const news = await server.staff.send('POST', '/staff/news', {
+  const news = await server.staff.send('POST', '/news', {
     id: crypto.randomUUID(),
     title: '',
     body: 'Text',

@@ -35,7 +35,7 @@ export const staffRoutes = recordRoutes({
       if (!change_note) throw invalidInput('changeNote', 'change_note');
       // With the same note, it is this upload again after a lost reply.
       if (sha256 === row.sha256 && change_note !== row.change_note)
-        throw refusal('same_file', { version: row.version }).at('file');
+        throw refusal('same_file', { version: Number(row.version) }).at('file');
     },
     route: { method: 'POST', name: 'versions', body: documentVersionSchema },
   },
