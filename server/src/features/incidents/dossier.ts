@@ -164,7 +164,7 @@ function printPhotos(pdf: PDFKit.PDFDocument, { photos }: Dossier): void {
         fit: [pdf.page.width - 2 * MARGIN, PHOTO_HEIGHT],
         valign: 'bottom',
       });
-    } else pdf.text("This photo is missing from the server's files.", MARGIN);
+    } else pdf.text(words.photoMissing, MARGIN);
     pdf
       .font('bold')
       .fontSize(9)

@@ -11,6 +11,7 @@ export const dossier = {
   measured: (metres: number): string => `± ${metres} m, as stated by the phone`,
   photosPending: (received: number, pending: number): string =>
     `${received}, and ${pending} not yet received`,
+  photoMissing: "This photo is missing from the server's files.",
   identity: 'Identity',
   withheld: 'Withheld',
   accountDeleted: 'The account has been deleted',
