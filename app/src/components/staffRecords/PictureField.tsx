@@ -5,11 +5,17 @@ import { isPicked, type RecordFile } from '../../api/resources/staffRecords';
 import { pickPhotos } from '../../helpers/photos/photoPicker';
 import { useAction } from '../../hooks/data/useAction';
 import { strings } from '../../i18n';
+import { colors, spacing } from '../../theme';
 import { FieldFrame, type FieldProps } from '../form';
 import { ServerImage } from '../photos/ServerImage';
 import { Button, Row } from '../ui';
 
-const PREVIEW = { width: 240, height: 135 };
+const PREVIEW = {
+  width: 240,
+  height: 135,
+  marginBottom: spacing.xs,
+  backgroundColor: colors.surface,
+};
 
 export function PictureField<Input extends FieldValues, Output>({
   control,

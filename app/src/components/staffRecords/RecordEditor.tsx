@@ -20,8 +20,6 @@ import { FieldControl, type EditorField } from './fields';
 import { useCurrentRecord } from './useCurrentRecord';
 import { useRecordForm, type RecordFormOptions } from './useRecordForm';
 
-type Part<Input extends FieldValues> = EditorField<Input> | ReactElement;
-
 interface Props<
   Row extends StaffRecord,
   Input extends FieldValues,
@@ -31,7 +29,9 @@ interface Props<
   /** Makes a new record out of the one that `id` names, with these values changed. */
   copyWith?: (original: Row) => Partial<NoInfer<Input>>;
   /** The fields in order. An element among them needs a key, and can use `useFormContext`. */
-  fields: (record?: Row) => (Part<NoInfer<Input>> | false | undefined)[];
+  fields: (
+    record?: Row,
+  ) => (EditorField<NoInfer<Input>> | ReactElement | false | undefined)[];
   text: Record<'saved' | 'deleted' | 'deleteTitle' | 'deleteMessage', string> &
     Partial<Record<'editTitle' | 'createLabel', string>>;
   listScreen: Extract<ScreenName, `Staff${string}s`>;
@@ -47,16 +47,11 @@ export function RecordEditor<
   Row extends StaffRecord,
   Input extends FieldValues,
 >(props: Props<Row, Input>): ReactElement {
-  const { kind, id, copyWith, blank } = props;
+  const { kind, id, copyWith } = props;
   const { data, source } = useCurrentRecord(kind, id);
   if (id === undefined) return <LoadedEditor {...props} />;
-  if (data && copyWith) {
-    const copy = Object.keys(blank).map((name) => [
-      name,
-      { ...data, ...copyWith(data) }[name],
-    ]);
-    return <LoadedEditor {...props} blank={Object.fromEntries(copy)} />;
-  }
+  if (data && copyWith)
+    return <LoadedEditor {...props} initial={{ ...data, ...copyWith(data) }} />;
   if (data) return <LoadedEditor key={id} {...props} loaded={data} />;
   return (
     <Screen>
@@ -76,13 +71,14 @@ function LoadedEditor<Row extends StaffRecord, Input extends FieldValues>({
   ...options
 }: Props<Row, Input> & { loaded?: Row }): ReactElement {
   const navigation = useAppNavigation();
+  const isField = (part: unknown): part is EditorField<Input> =>
+    Boolean(part) && !isValidElement(part);
   const { form, record, conflict, progress, save } = useRecordForm(
     options,
+    fields(loaded).filter(isField),
     loaded,
   );
-  const parts = fields(record).filter((part): part is Part<Input> => !!part);
-  const isField = (part: Part<Input>): part is EditorField<Input> =>
-    !isValidElement(part);
+  const parts = fields(record);
 
   const title = loaded && text.editTitle;
   useLayoutEffect(() => {

@@ -2,6 +2,7 @@ import { formatDay, formatInstant } from '@hunting/core/dates';
 import type { ComponentType, ReactElement } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
+import * as z from 'zod';
 import { isPicked, type RecordFile } from '../../api/resources/staffRecords';
 import { strings } from '../../i18n';
 import {
@@ -31,6 +32,21 @@ export type EditorField<Input extends FieldValues> = {
   | { type: 'date'; optional?: boolean }
   | { type: 'select' | 'chips'; options: readonly Choice[]; noneLabel?: string }
 );
+
+/** Extends an input schema with the record's picture or PDF. */
+export const withFile = { file: z.custom<RecordFile>() };
+
+export function choicesOf(labels: Record<string, string>): Choice[] {
+  return Object.entries(labels).map(([value, label]) => ({ value, label }));
+}
+
+export function emptyValue<Input extends FieldValues>(
+  field: EditorField<Input>,
+): unknown {
+  if (field.type === 'lines') return [];
+  if (field.type === 'switch') return false;
+  return field.type === undefined ? '' : null;
+}
 
 const controls = {
   text: TextField,

@@ -1,6 +1,5 @@
 export { ConflictCard } from './ConflictCard';
-export { FieldControl, type EditorField } from './fields';
+export { choicesOf, FieldControl, withFile, type EditorField } from './fields';
 export { RecordEditor } from './RecordEditor';
 export { useCurrentRecord } from './useCurrentRecord';
 export { useRecordForm } from './useRecordForm';
-export { withFile } from './withFile';

@@ -12,11 +12,13 @@ import {
 import { isRefusal, UnknownOutcome } from '../../api/transport/client';
 import { newId } from '../../helpers/ids';
 import { useZodForm, type ZodForm } from '../form';
+import { emptyValue, type EditorField } from './fields';
 
 export interface RecordFormOptions<Row extends StaffRecord, Input> {
   kind: StaffKind<Row>;
   schema: z.ZodType<FieldValues, Input>;
-  blank: DefaultValues<NoInfer<Input>>;
+  /** What a new record starts with. Its other fields are empty. */
+  initial?: Partial<NoInfer<Input>>;
   /** The form's values that the record does not hold under the same name. */
   valuesOf?: (record: Row) => Partial<NoInfer<Input>>;
 }
@@ -51,11 +53,23 @@ export function useRecordForm<
   Row extends StaffRecord,
   Input extends FieldValues,
 >(
-  { kind, schema, blank, valuesOf }: RecordFormOptions<Row, Input>,
+  { kind, schema, initial, valuesOf }: RecordFormOptions<Row, Input>,
+  fields: EditorField<Input>[],
   loaded: Row | undefined,
 ): RecordForm<Row, Input> {
-  const valuesIn = (row: Row | undefined): FieldValues =>
-    only({ ...blank, ...row, ...(row && valuesOf?.(row)) }, Object.keys(blank));
+  function valuesIn(row?: Row): FieldValues {
+    const given: FieldValues = {
+      ...(row ?? initial),
+      ...(row && valuesOf?.(row)),
+    };
+    return Object.fromEntries(
+      fields.map((field) => [
+        field.name,
+        given[field.name] ?? emptyValue(field),
+      ]),
+    );
+  }
+
   const form = useZodForm(schema, valuesIn(loaded) as DefaultValues<Input>);
   const [record, setRecord] = useState(loaded);
   const [writeKey, setWriteKey] = useState(newId);
@@ -76,7 +90,7 @@ export function useRecordForm<
       : { ...typed };
     // A stored file went with its record.
     if (!now && typeof values.file === 'string') values.file = null;
-    form.reset((now ?? blank) as Input);
+    form.reset((now ?? valuesIn()) as Input);
     form.reset(values as Input, { keepDefaultValues: true });
     unanswered.current = [];
     setConflict({ id: newId(), before: valuesIn(record), now });
@@ -86,7 +100,7 @@ export function useRecordForm<
 
   async function save(parsed: FieldValues): Promise<Row | undefined> {
     const [typed, stored] = [form.getValues(), valuesIn(record)];
-    const changed = Object.keys(blank).filter(
+    const changed = Object.keys(stored).filter(
       (name) =>
         !sameValue(typed[name], stored[name]) ||
         unanswered.current.includes(name),

@@ -79,11 +79,8 @@ function LoadedForm({
 }: Pick<Props, 'onDone'> & { loaded: MemberSummary }): ReactElement {
   const { today } = useFederation();
   const { form, record, conflict, save } = useRecordForm(
-    {
-      kind: staffMembers,
-      schema: memberChangesSchema,
-      blank: { full_name: '', licence_number: '', membership_expires: '' },
-    },
+    { kind: staffMembers, schema: memberChangesSchema },
+    fields,
     loaded,
   );
   const member = record ?? loaded;

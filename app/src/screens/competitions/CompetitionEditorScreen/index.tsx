@@ -1,11 +1,8 @@
-import {
-  competitionInputSchema,
-  competitionStatuses,
-} from '@hunting/core/competitions';
+import { competitionInputSchema } from '@hunting/core/competitions';
 import type { ReactElement } from 'react';
 import { staffCompetitions } from '../../../api/resources/competitions';
 import { documentList } from '../../../api/resources/documents';
-import { RecordEditor } from '../../../components/staffRecords';
+import { choicesOf, RecordEditor } from '../../../components/staffRecords';
 import type { ScreenProps } from '../../../helpers/ui/navigation';
 import { useCachedList } from '../../../hooks/data/useCached';
 import { strings } from '../../../i18n';
@@ -23,18 +20,7 @@ export function CompetitionEditorScreen({
       schema={competitionInputSchema}
       text={{ ...text, editTitle: text.edit }}
       listScreen="StaffCompetitions"
-      blank={{
-        title: '',
-        modality: '',
-        venue: '',
-        date: '',
-        capacity: undefined,
-        categories: [],
-        registration_opens_at: '',
-        registration_closes_at: '',
-        rules_document_id: null,
-        status: 'draft',
-      }}
+      initial={{ status: 'draft' }}
       fields={() => [
         { name: 'title', label: text.titleField },
         { name: 'modality', label: labels.modality },
@@ -72,10 +58,7 @@ export function CompetitionEditorScreen({
           label: text.status,
           hint: text.statusHint,
           type: 'chips',
-          options: competitionStatuses.map((value) => ({
-            value,
-            label: text.statuses[value],
-          })),
+          options: choicesOf(text.statuses),
         },
       ]}
     />

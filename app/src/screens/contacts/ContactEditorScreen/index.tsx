@@ -1,7 +1,7 @@
-import { contactGroups, contactInputSchema } from '@hunting/core/contacts';
+import { contactInputSchema } from '@hunting/core/contacts';
 import type { ReactElement } from 'react';
 import { staffContacts } from '../../../api/resources/contacts';
-import { RecordEditor } from '../../../components/staffRecords';
+import { choicesOf, RecordEditor } from '../../../components/staffRecords';
 import type { ScreenProps } from '../../../helpers/ui/navigation';
 import { strings } from '../../../i18n';
 
@@ -16,13 +16,7 @@ export function ContactEditorScreen({
       schema={contactInputSchema}
       text={text}
       listScreen="StaffContacts"
-      blank={{
-        name: '',
-        group: 'federation_offices',
-        phone_e164: '',
-        notes: '',
-        sort: null,
-      }}
+      initial={{ group: 'federation_offices' }}
       // A blank position is stored as 0.
       valuesOf={({ sort }) => ({ sort: sort || null })}
       fields={() => [
@@ -31,10 +25,7 @@ export function ContactEditorScreen({
           name: 'group',
           label: text.group,
           type: 'select',
-          options: contactGroups.map((value) => ({
-            value,
-            label: groups[value],
-          })),
+          options: choicesOf(groups),
         },
         {
           name: 'phone_e164',

@@ -11,7 +11,7 @@ import {
   TextField,
   type FieldProps,
 } from '../../../components/form';
-import { Button, Fact } from '../../../components/ui';
+import { Button, Fact, Stack } from '../../../components/ui';
 import { formatSize } from '../../../helpers/files/formatSize';
 import { pickDocument } from '../../../helpers/files/pickDocument';
 import { strings } from '../../../i18n';
@@ -39,19 +39,21 @@ export function PdfField<Input extends FieldValues>({
 
   return (
     <FieldFrame {...frame} error={fieldState.error?.message}>
-      {isPicked(file) && (
-        <Fact
-          icon="file-pdf-box"
-          label={formatSize(file.size ?? 0)}
-          value={file.name}
+      <Stack gap="sm">
+        {isPicked(file) && (
+          <Fact
+            icon="file-pdf-box"
+            label={formatSize(file.size ?? 0)}
+            value={file.name}
+          />
+        )}
+        <Button
+          variant="secondary"
+          icon="paperclip"
+          label={isPicked(file) ? staff.chooseAnother : staff.chooseFile}
+          onPress={() => void choose()}
         />
-      )}
-      <Button
-        variant="secondary"
-        icon="paperclip"
-        label={isPicked(file) ? staff.chooseAnother : staff.chooseFile}
-        onPress={() => void choose()}
-      />
+      </Stack>
     </FieldFrame>
   );
 }

@@ -1,5 +1,4 @@
 import {
-  documentCategories,
   documentInputSchema,
   documentVersionSchema,
 } from '@hunting/core/documents';
@@ -7,7 +6,11 @@ import { limits } from '@hunting/core/limits';
 import type { ReactElement } from 'react';
 import { documentList, staffDocuments } from '../../../api/resources/documents';
 import { isPicked } from '../../../api/resources/staffRecords';
-import { RecordEditor, withFile } from '../../../components/staffRecords';
+import {
+  choicesOf,
+  RecordEditor,
+  withFile,
+} from '../../../components/staffRecords';
 import { useFederation } from '../../../context';
 import { formatSize } from '../../../helpers/files/formatSize';
 import type { ScreenProps } from '../../../helpers/ui/navigation';
@@ -53,17 +56,7 @@ export function DocumentEditorScreen({
       text={text}
       listScreen="StaffDocuments"
       savedNote={({ searchable }) => (searchable ? undefined : text.scanSaved)}
-      blank={{
-        file: null,
-        change_note: '',
-        title: '',
-        category: undefined,
-        published_on: today,
-        in_force_from: null,
-        in_force_to: null,
-        replaces_id: null,
-        withdrawn: false,
-      }}
+      initial={{ published_on: today }}
       valuesOf={({ file_path }) => ({ file: file_path, change_note: '' })}
       fields={(document) => [
         {
@@ -86,10 +79,7 @@ export function DocumentEditorScreen({
           name: 'category',
           label: text.category,
           type: 'select',
-          options: documentCategories.map((value) => ({
-            value,
-            label: categories[value],
-          })),
+          options: choicesOf(categories),
         },
         { name: 'published_on', label: text.publishedOn, type: 'date' },
         {

@@ -1,13 +1,12 @@
 import { formatDay } from '@hunting/core/dates';
 import {
   EVENT_DESCRIPTION_LIMIT,
-  eventCategories,
   eventInputSchema,
 } from '@hunting/core/events';
 import type { ReactElement } from 'react';
 import { staffCompetitionList } from '../../../api/resources/competitions';
 import { staffEvents } from '../../../api/resources/events';
-import { RecordEditor } from '../../../components/staffRecords';
+import { choicesOf, RecordEditor } from '../../../components/staffRecords';
 import type { ScreenProps } from '../../../helpers/ui/navigation';
 import { useCachedList } from '../../../hooks/data/useCached';
 import { strings } from '../../../i18n';
@@ -24,25 +23,14 @@ export function EventEditorScreen({
       schema={eventInputSchema}
       text={text}
       listScreen="StaffEvents"
-      blank={{
-        title: '',
-        category: 'meeting',
-        starts_at: '',
-        ends_at: '',
-        place: '',
-        description: '',
-        competition_id: null,
-      }}
+      initial={{ category: 'meeting' }}
       fields={() => [
         { name: 'title', label: text.name },
         {
           name: 'category',
           label: filter,
           type: 'select',
-          options: eventCategories.map((value) => ({
-            value,
-            label: categories[value],
-          })),
+          options: choicesOf(categories),
         },
         { name: 'starts_at', label: text.starts, type: 'dateTime' },
         {

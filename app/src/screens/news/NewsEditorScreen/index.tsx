@@ -20,7 +20,7 @@ export function NewsEditorScreen({
       schema={schema}
       text={text}
       listScreen="StaffNews"
-      blank={{ title: '', body: '', file: null, published_at: openedAt }}
+      initial={{ published_at: openedAt }}
       valuesOf={({ image_path }) => ({ file: image_path })}
       fields={() => [
         { name: 'title', label: text.itemTitle },

@@ -27,17 +27,7 @@ export function OfferEditorScreen({
       listScreen="StaffOffers"
       canDelete={({ uses }) => uses === 0}
       onCreated={(offer) => navigation.replace('StaffOffer', { id: offer.id })}
-      blank={{
-        sponsor_name: '',
-        title: '',
-        discount_text: '',
-        description: '',
-        code: '',
-        valid_from: today,
-        valid_to: '',
-        conditions: '',
-        max_uses_per_member: null,
-      }}
+      initial={{ valid_from: today }}
       fields={(offer) => [
         Boolean(offer?.withdrawn_at) && (
           <Notice

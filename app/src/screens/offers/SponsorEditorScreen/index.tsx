@@ -22,14 +22,7 @@ export function SponsorEditorScreen({
       schema={schema}
       text={text.sponsorEditor}
       listScreen="StaffSponsors"
-      blank={{
-        name: '',
-        category: 'other',
-        file: null,
-        address: '',
-        phone: '',
-        website: '',
-      }}
+      initial={{ category: 'other' }}
       valuesOf={({ logo_path, phone_display }) => ({
         file: logo_path,
         phone: phone_display,
