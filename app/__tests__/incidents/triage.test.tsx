@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { handover } from '../../__mocks__/device/handover';
 import { CAPTIVE_PORTAL, network } from '../../__mocks__/device/network';
+import { officialGround } from '../grounds/steps';
 import { pinLabels, pressPin } from '../map/gestures';
 import { loseNextReply, open, renderApp, reopenApp } from '../support/app';
 import { press, type } from '../support/forms';
@@ -121,4 +122,17 @@ test("the PDF names the reporter only when ticked, and a portal's page is never 
   await see('Not exported');
   expect(asked()).toEqual(['reporter=true', 'reporter=false']);
   expect(handover.shared).toHaveLength(1);
+});
+
+test("staff with no membership see the report's ground on its map", async () => {
+  const ground = officialGround();
+  await ground.publish();
+  const { reviewer, incident } = await startWithReport({
+    lat: 60.005,
+    lon: 20.005,
+  });
+  expect(reviewer.profile.membership_status).toBe('none');
+  await open('IncidentCase', { id: incident.id });
+  const { coordinates } = (await screen.findByTestId('map-polygon')).props;
+  expect(coordinates).toContainEqual({ latitude: 60, longitude: 20 });
 });

@@ -118,6 +118,28 @@ test('five retries with backoff, then five more at each foreground and reconnect
   await sees('Feeder: Sent');
 });
 
+test('a photo that a busy server turns away stays queued, and arrives with no help', async () => {
+  const member = await startAsMember();
+  const busy = {
+    status: 503,
+    headers: { 'retry-after': '5' },
+    body: { code: 'busy', message: 'The server is busy. Try again shortly.' },
+  };
+  let tries = 0;
+  network.intercept = ({ path }) =>
+    path.endsWith('/photos') && ++tries <= 10 ? busy : undefined;
+  await withFakeTime(async (pass) => {
+    await save(newMarker('Feeder', await takePhotos(member, 1)));
+    while (!screen.queryByText(/Feeder: (Sent|Not sent)/)) {
+      await pass(network.inFlight.size > 0 ? 0 : 5000);
+    }
+  });
+  screen.getByText('Feeder: Sent');
+  expect(tries).toBe(11);
+  const [marker] = await member.list('/markers');
+  expect(marker.photo_paths).toHaveLength(1);
+});
+
 test('each acknowledged step resets the count of attempts', async () => {
   const member = await startAsMember();
   let tries = 0;

@@ -77,6 +77,9 @@ export const DONE: z.infer<typeof doneSchema> = { done: true };
 /** The only error code that signs a user out. */
 export const SIGNED_OUT_CODE = 'unauthenticated';
 
+/** The server turned the request away before doing anything, and will take it later. */
+export const BUSY_CODE = 'busy';
+
 export const accessLevels = [
   'anyone',
   'signed_in',

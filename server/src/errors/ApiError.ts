@@ -1,4 +1,4 @@
-import type { ErrorBody } from '@hunting/core/api';
+import { BUSY_CODE, type ErrorBody } from '@hunting/core/api';
 import {
   english,
   type NameIn,
@@ -98,6 +98,6 @@ export class BusyError extends ApiError {
   override retryAfterSeconds = 5;
 
   constructor() {
-    super(503, 'busy', english('error.busy'));
+    super(503, BUSY_CODE, english('error.busy'));
   }
 }

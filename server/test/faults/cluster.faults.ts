@@ -4,11 +4,12 @@ import { startBucket } from '../../../testing/bucket';
 import { Client, newEmail, STAFF_EMAIL } from '../../../testing/client';
 import { startMailServer } from '../../../testing/mailServer';
 import { createDatabase, startCluster } from '../../../testing/postgres';
+import { signInByMail } from '../../../testing/signInByMail';
 import { startServerProcess } from '../../../testing/standIn';
 import { removeUnusedFiles } from '../../src/files/cleanUp';
 import { openServices } from '../../src/services';
 import { readSettings } from '../../src/settings';
-import { signInByMail, startMixedLoad } from './mixedLoad';
+import { startMixedLoad } from './mixedLoad';
 
 // Two servers on one PostgreSQL and one bucket. The tests share one load, and run in order.
 let cluster, bucket, mail, settings, servers, load;

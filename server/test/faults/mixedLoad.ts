@@ -6,28 +6,11 @@ import { expect, vi } from 'vitest';
 import {
   become,
   Client,
-  accountOf,
   multipart,
-  newEmail,
   STAFF_EMAIL,
 } from '../../../testing/client';
 import type { MailServer } from '../../../testing/mailServer';
-
-export async function signInByMail(
-  url: string,
-  mail: MailServer,
-  email = newEmail(),
-) {
-  const guest = new Client(url);
-  await guest.post('/auth/code', { email });
-  const { text } = mail.inbox.findLast(
-    ({ to, subject }) => to === email && subject.includes('sign-in'),
-  );
-  return accountOf(
-    url,
-    await guest.post('/auth/verify', { email, code: /\d{6}/.exec(text)[0] }),
-  );
-}
+import { signInByMail } from '../../../testing/signInByMail';
 
 const LOOPS = 3;
 /** Each loop takes turns over this many members, since each may file only so many reports. */

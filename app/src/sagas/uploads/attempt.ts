@@ -1,4 +1,4 @@
-import { SIGNED_OUT_CODE } from '@hunting/core/api';
+import { BUSY_CODE, SIGNED_OUT_CODE } from '@hunting/core/api';
 import { TOO_MANY_REPORTS_CODE } from '@hunting/core/incidents';
 import { ApiFailure, isRefusal } from '../../api/transport/client';
 import { inTurnWithOtherTabs } from '../../helpers/storage/otherTabs';
@@ -60,10 +60,12 @@ function afterRefusal(
 
 function afterTemporaryFailure(
   upload: Upload,
-  { kind, message, retryAfterMs }: ApiFailure,
+  { kind, code, message, retryAfterMs }: ApiFailure,
   pacing: Pacing,
 ): Upload {
-  const attempts = upload.attempts + 1;
+  // A busy server is working, so the write waits its turn for as long as that takes.
+  const mostAttempts = code === BUSY_CODE ? MOST_RETRIES : Infinity;
+  const attempts = Math.min(upload.attempts + 1, mostAttempts);
   const holdUntil =
     retryAfterMs && Date.now() + Math.min(retryAfterMs, LONGEST_WAIT_MS);
   if (attempts > MOST_RETRIES) {

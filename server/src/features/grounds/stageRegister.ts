@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import type { FileReport, ImportChoices } from '@hunting/core/grounds';
 import { MEGABYTE } from '@hunting/core/limits';
 import { raw, type Session, sql } from '../../database';
+import { BusyError } from '../../errors/ApiError';
 import type { Upload } from '../../http';
 import { toApiError } from '../../http/toApiError';
 import type { Services } from '../../services';
@@ -52,7 +53,7 @@ export async function startRegisterImport(
         sql`update register_imports set status = 'failed', failure = ${failure.body} where id = ${id}`,
         sql`delete from staged_grounds where import_id = ${id}`,
       ]);
-      if (failure.status >= 500 && failure.code !== 'busy') throw error;
+      if (failure.status >= 500 && !(error instanceof BusyError)) throw error;
     })
     .finally(() => rm(folder, { recursive: true }))
     .catch((error: unknown) =>
