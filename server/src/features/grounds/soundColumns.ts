@@ -14,6 +14,11 @@ import { measured, type MeasuredBoundary } from './measured';
 const VERTICES_WITHOUT_WORKER = 2_000;
 const REPAIR_LIMITS = { seconds: 45, megabytes: 600 };
 
+/** Copies only where it must: a large ground has 100,000 of these. */
+function withoutHeight(position: Position): Position {
+  return position.length === 2 ? position : [position[0], position[1]];
+}
+
 /** A boundary that a member sent, without heights, repaired if it needs it, and measured. */
 export async function soundColumns(
   given: Boundary,
@@ -21,7 +26,7 @@ export async function soundColumns(
 ): Promise<MeasuredBoundary> {
   const polygons = closeRings(
     polygonsOf(given).map((rings) =>
-      rings.map((ring) => ring.map(([lon, lat]): Position => [lon, lat])),
+      rings.map((ring) => ring.map(withoutHeight)),
     ),
   );
   const boundary =
