@@ -126,15 +126,15 @@ export function LinesField<Input extends FieldValues, Output>({
   ...input
 }: Props<Input, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name });
-  const held = (field.value as string[]).join('\n');
-  const [typed, setTyped] = useState(held);
+  const stored = (field.value as string[]).join('\n');
+  const [typed, setTyped] = useState(stored);
   // The fault of one item comes in a list, at its index.
   const errors = [fieldState.error].flat();
   return (
     <LabelledInput
       {...input}
       multiline
-      value={linesIn(typed).join('\n') === held ? typed : held}
+      value={linesIn(typed).join('\n') === stored ? typed : stored}
       onChangeText={(text) => {
         setTyped(text);
         field.onChange(linesIn(text));

@@ -42,7 +42,7 @@ export function useSeasonOrdersReadiness(): SeasonOrdersReadiness {
 
   const orders = ordersAmong(documents);
 
-  async function isAtHand(order: LibraryDocument): Promise<boolean> {
+  async function isOnPhone(order: LibraryDocument): Promise<boolean> {
     const copy = copies[order.id];
     if (!copy || !isSavedAndCurrent(copy, order)) return false;
     if (await isCopyIntact(copy).catch(() => false)) return true;
@@ -53,7 +53,7 @@ export function useSeasonOrdersReadiness(): SeasonOrdersReadiness {
   async function lacking(
     wanted: LibraryDocument[],
   ): Promise<LibraryDocument[]> {
-    const verdicts = await Promise.all(wanted.map(isAtHand));
+    const verdicts = await Promise.all(wanted.map(isOnPhone));
     return wanted.filter((_, index) => !verdicts[index]);
   }
 

@@ -35,7 +35,7 @@ export function useFavouriteOffers(): Favourites {
   };
 }
 
-interface HeldOffer {
+interface CachedOffer {
   source: CacheStatus;
   /** Gone from the minute it ends, with or without a connection. */
   offer: Offer | undefined;
@@ -43,7 +43,7 @@ interface HeldOffer {
   usesLeft: number | null;
 }
 
-export function useOffer(id: string): HeldOffer {
+export function useOffer(id: string): CachedOffer {
   const offers = useCachedList(offerList);
   const allUses = useCachedList(offerUseList);
   const { today } = useFederation();

@@ -42,8 +42,8 @@ export async function rememberChoice(
   await savePreference(groundChoice, { chosenId: id, recentIds }, accountId);
   if (!dropped) return;
   const source = groundRecord(dropped);
-  const held = await readCached(source, accountId).catch(() => undefined);
-  if (held?.owner_profile_id === null)
+  const stored = await readCached(source, accountId).catch(() => undefined);
+  if (stored?.owner_profile_id === null)
     await saveRecord(source, undefined, accountId);
 }
 

@@ -24,7 +24,7 @@ interface Props {
 export function AboutSheet({
   sheet,
   document,
-  open: { held, uri },
+  open: { onPhone, uri },
 }: Props): ReactElement {
   const { viewer, categories } = strings.documents;
 
@@ -47,10 +47,13 @@ export function AboutSheet({
       }
     >
       <DocumentHeading document={document} />
-      {held.change_note !== null && (
+      {onPhone.change_note !== null && (
         <Fact
-          label={viewer.version(held.version, formatDay(held.uploaded_on))}
-          value={held.change_note}
+          label={viewer.version(
+            onPhone.version,
+            formatDay(onPhone.uploaded_on),
+          )}
+          value={onPhone.change_note}
         />
       )}
       <DocumentSaving document={document} />

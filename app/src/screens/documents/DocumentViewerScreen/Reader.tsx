@@ -57,11 +57,11 @@ export function Reader({
   open,
   start,
 }: Props): ReactElement {
-  const { held, uri } = open;
+  const { onPhone, uri } = open;
   const navigation = useAppNavigation();
-  const [place, setPlace] = usePlace(held.id);
+  const [place, setPlace] = usePlace(onPhone.id);
   const [style, setStyle] = usePreference(READING_STYLE);
-  const text = useDocumentText(held);
+  const text = useDocumentText(onPhone);
   const [contents, goToPage, about] = [useSheet(), useSheet(), useSheet()];
   const [undrawable, setUndrawable] = useState(false);
 
@@ -69,7 +69,7 @@ export function Reader({
   const [page, setPage] = useState(() =>
     Math.min(
       Math.max(Math.trunc(start.page || place.page), 1),
-      held.page_count,
+      onPhone.page_count,
     ),
   );
   const pageNow = useRef(page);
@@ -99,7 +99,7 @@ export function Reader({
     [finding, settled],
   );
   useEffect(() => pdf.current?.mark?.(query), [query, style.asText]);
-  const hits = usePagesWith(held, settled);
+  const hits = usePagesWith(onPhone, settled);
   useEffect(() => {
     const nearest = hits?.find((hit) => hit >= pageNow.current) ?? hits?.[0];
     if (nearest !== undefined && nearest !== pageNow.current) goTo(nearest);
@@ -110,7 +110,7 @@ export function Reader({
     navigation.setOptions({
       headerRight: () => (
         <>
-          {held.searchable && (
+          {onPhone.searchable && (
             <IconButton
               variant="header"
               icon={finding ? 'magnify-close' : 'magnify'}
@@ -128,7 +128,7 @@ export function Reader({
       ),
     });
     return () => navigation.setOptions({ headerRight: undefined });
-  }, [navigation, held.searchable, finding, openAbout]);
+  }, [navigation, onPhone.searchable, finding, openAbout]);
 
   function zoom(direction: 1 | -1): void {
     if (!style.asText) return pdf.current?.zoomBy(PAGE_ZOOM_STEP ** direction);
@@ -143,7 +143,7 @@ export function Reader({
   }
 
   const bookmarks = place.bookmarks.filter(
-    (marked) => marked <= held.page_count,
+    (marked) => marked <= onPhone.page_count,
   );
   const bookmarked = bookmarks.includes(page);
   const toggleBookmark = (): void =>
@@ -190,7 +190,7 @@ export function Reader({
           <PdfView
             ref={pdf}
             uri={uri}
-            label={held.title}
+            label={onPhone.title}
             firstPage={firstPage}
             onPageChange={onPageChange}
             onError={onError}
@@ -213,7 +213,7 @@ export function Reader({
       </View>
       <PageBar
         page={page}
-        pages={held.page_count}
+        pages={onPhone.page_count}
         bookmarked={bookmarked}
         asText={style.asText}
         goTo={goTo}
@@ -229,7 +229,7 @@ export function Reader({
         page={page}
         goTo={goTo}
       />
-      <GoToPageSheet sheet={goToPage} pages={held.page_count} goTo={goTo} />
+      <GoToPageSheet sheet={goToPage} pages={onPhone.page_count} goTo={goTo} />
       <AboutSheet sheet={about} document={document} open={open} />
     </KeyboardAware>
   );

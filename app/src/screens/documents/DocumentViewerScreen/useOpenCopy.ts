@@ -19,7 +19,7 @@ import {
 
 export interface OpenCopy {
   /** The version in the file. */
-  held: LibraryDocument;
+  onPhone: LibraryDocument;
   uri: string;
 }
 
@@ -43,7 +43,7 @@ export function useOpenCopy(
         ? await fileUri(pdfFileOf(copy.document).saveAs)
         : null;
       if (uri === null) dispatch(damageSuspected(id));
-      return uri === null ? null : { held: copy.document, uri };
+      return uri === null ? null : { onPhone: copy.document, uri };
     },
     enabled: usable,
     staleTime: Infinity,

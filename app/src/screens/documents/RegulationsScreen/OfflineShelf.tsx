@@ -76,9 +76,11 @@ export function OfflineShelf({
   const dispatch = useAppDispatch();
   const sheet = useSheet();
   const { today } = useFederation();
-  const held = Object.values(copies);
-  const saved = held.filter((copy) => copy.saved && !copy.damaged).length;
-  const spaceUsed = saving.spaceUsed(sizeOf(held.map((copy) => copy.document)));
+  const stored = Object.values(copies);
+  const saved = stored.filter((copy) => copy.saved && !copy.damaged).length;
+  const spaceUsed = saving.spaceUsed(
+    sizeOf(stored.map((copy) => copy.document)),
+  );
   const applying = documents.filter((document) => !isOutdated(document, today));
 
   function choice(
@@ -140,7 +142,7 @@ export function OfflineShelf({
         )}
         <Stack gap="sm" style={styles.inset}>
           <Text variant="caption">{saving.leftOut}</Text>
-          {held.length > 0 && (
+          {stored.length > 0 && (
             <>
               <Text variant="label">{spaceUsed}</Text>
               <Button

@@ -30,7 +30,10 @@ interface Props {
   known: GroundSummary[];
 }
 
-function likeness({ name, area_ha }: PreviewedGround | GroundSummary): string {
+function duplicateKey({
+  name,
+  area_ha,
+}: PreviewedGround | GroundSummary): string {
   return `${area_ha.toFixed(2)} ${name}`;
 }
 
@@ -40,17 +43,21 @@ export function Preview({ preview, reading, known }: Props): ReactElement {
 
   const [rows] = useState(() => {
     const own = new Set(
-      known.filter((ground) => ground.owner_profile_id !== null).map(likeness),
+      known
+        .filter((ground) => ground.owner_profile_id !== null)
+        .map(duplicateKey),
     );
     return preview.items.map((ground, index) => ({
       id: String(index),
       ground,
-      twin: own.has(likeness(ground)),
+      isDuplicate: own.has(duplicateKey(ground)),
     }));
   });
   const { ticked, toggle, set } = useTicks(
     rows
-      .filter(({ ground, twin }) => !twin && ground.gap_m === null)
+      .filter(
+        ({ ground, isDuplicate }) => !isDuplicate && ground.gap_m === null,
+      )
       .map(({ id }) => id),
   );
 
@@ -106,7 +113,7 @@ export function Preview({ preview, reading, known }: Props): ReactElement {
           )}
         </Stack>
       }
-      renderItem={({ id, ground, twin }) => (
+      renderItem={({ id, ground, isDuplicate }) => (
         <GroundCard
           name={ground.name}
           code={ground.registry_code}
@@ -115,7 +122,7 @@ export function Preview({ preview, reading, known }: Props): ReactElement {
           notes={[
             ...describeNotes(ground),
             ...(ground.gap_m === null ? [] : [words.confirmGap]),
-            ...(twin ? [words.alreadySaved] : []),
+            ...(isDuplicate ? [words.alreadySaved] : []),
           ]}
           tick={{
             label: ground.name,
