@@ -7,9 +7,16 @@ import {
 } from '@hunting/core/accounts';
 import { idParamsSchema, pageOf } from '@hunting/core/api';
 import { foldedWords } from '@hunting/core/text';
-import { sql } from '../../database';
+import { type Sql, sql } from '../../database';
 import { listPage, route } from '../../http';
 import { memberById, memberColumns, searchTextOf } from './queries';
+
+/** A licence number may be typed without its separators, which are stored as spaces. */
+function textToSearch(typed: string): Sql {
+  return /\d/.test(typed)
+    ? sql`replace(search_text, ' ', '')`
+    : sql`search_text`;
+}
 
 export const memberRoutes = [
   route({
@@ -25,8 +32,7 @@ export const memberRoutes = [
         select: sql`
           select ${memberColumns}, search_text from profiles
           where membership_expires is not null and (
-            search_text like all(${foldedWords(q).map((word) => `%${word}%`)})
-            or strpos(app.licence_key(licence_number), app.licence_key(${q})) > 0
+            ${textToSearch(q)} like all(${foldedWords(q).map((word) => `%${word}%`)})
             or starts_with(email, ${q.toLowerCase()}))`,
         orderBy: ['search_text', 'id'],
         cursor,
