@@ -133,6 +133,7 @@ export const accounts = {
     idMatches: 'It matches the ID that the applicant gave.',
     idDiffers: 'It does not match the ID that the applicant gave.',
     expires: 'Membership valid until',
+    presentExpiry: 'Present expiry',
     approve: 'Approve',
     approved: 'Membership approved',
     reject: 'Reject',

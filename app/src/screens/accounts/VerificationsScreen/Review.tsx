@@ -116,7 +116,7 @@ export function Review({ request, onDecided, onChanged }: Props): ReactElement {
       {request.licence_in_use && <LicenceInUseNotice />}
       <NationalIdCheck key={requested_at} applicantId={id} />
       <Divider />
-      <ExpiryFact expires={membership_expires} />
+      <ExpiryFact expires={membership_expires} label={text.presentExpiry} />
       <DateField
         control={approval.control}
         name="membership_expires"
