@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
+import PDFDocument from 'pdfkit';
 import { extractText } from 'unpdf';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, test, vi } from 'vitest';
 import { sql } from '../../src/database';
 import { serverForFile } from '../support/testServer';
 import { addOfficialGround, report, sendPhoto } from './support';
@@ -129,15 +130,11 @@ test('the PDF names the reporter when asked, in Latin, Greek and Cyrillic script
     expect(text).toContain(part);
 });
 
-test('others are answered while a PDF is printed', async () => {
-  let printing = true;
-  const printed = server.staff
-    .bytes(`/staff/incidents/${incident.id}/report.pdf`)
-    .finally(() => (printing = false));
-  let answered = 0;
-  for (; printing; answered += 1) await server.system.rows(sql`select`);
-  await printed;
-  expect(answered).toBeGreaterThan(60);
+test("a PDF is printed outside the server's own process", async () => {
+  const printedHere = vi.spyOn(PDFDocument.prototype, 'end');
+  expect((await dossier()).text).toContain(incident.reference);
+  expect(printedHere).not.toHaveBeenCalled();
+  printedHere.mockRestore();
 });
 
 test('a PDF says which photo is missing, and has the others', async () => {
