@@ -5,6 +5,7 @@ export {
   spooledJson,
   storedFile,
 } from './fileReplies';
-export { listPage } from './listPage';
+export { listPage, ON_SCROLL } from './listPage';
+export { listRoute } from './listRoute';
 export { RawJson } from '../database/RawJson';
 export { type Route, route, type RouteContext, type Upload } from './route';

@@ -10,7 +10,7 @@ export interface Listing {
   /** Columns of `select`, never null and together unique, such as `['starts_at', 'id']`. */
   orderBy: string[];
   descending?: boolean;
-  cursor: string | undefined;
+  cursor?: string;
   pageSize?: number;
   /**
    * False for a list that is paged on scroll and never kept whole: its first page then skips
@@ -18,6 +18,8 @@ export interface Listing {
    */
   keptWhole?: boolean;
 }
+
+export const ON_SCROLL = { pageSize: 50, keptWhole: false };
 
 const cursorSchema = z.object({
   after: z.array(z.union([z.string(), z.number(), z.boolean()])),

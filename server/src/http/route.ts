@@ -1,4 +1,4 @@
-import type { Access } from '@hunting/core/api';
+import { type Access, idParamsSchema } from '@hunting/core/api';
 import { type NameIn } from '@hunting/core/words';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type * as z from 'zod';
@@ -57,6 +57,7 @@ export interface Route<Params = unknown, Query = unknown, Body = unknown> {
   url: string;
   access: Access;
   summary: string;
+  /** For an address with any parameter other than `:id`. */
   params?: z.ZodType<Params>;
   query?: z.ZodType<Query>;
   body?: z.ZodType<Body>;
@@ -71,9 +72,10 @@ export interface Route<Params = unknown, Query = unknown, Body = unknown> {
   handler(context: RouteContext<Params, Query, Body>): unknown;
 }
 
-/** Only infers the handler's types from the schemas. */
-export function route<Params, Query, Body>(
+/** Infers the handler's types from the schemas. An `:id` in the address must be a UUID. */
+export function route<Params = { id: string }, Query = unknown, Body = unknown>(
   definition: Route<Params, Query, Body>,
 ): Route {
-  return definition;
+  const params = definition.url.includes('/:id') ? idParamsSchema : undefined;
+  return { params, ...definition };
 }

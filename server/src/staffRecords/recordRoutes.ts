@@ -2,33 +2,23 @@ import {
   type Access,
   DONE,
   doneSchema,
-  idParamsSchema,
-  pageOf,
   pageQuerySchema,
 } from '@hunting/core/api';
 import { raw, sql } from '../database';
-import { listPage, route, type Route } from '../http';
+import { listRoute, route, type Route } from '../http';
 import { changeRecord, changeSchema } from './changeRecord';
 import { createOnce } from './createOnce';
 import type { RecordKind } from './RecordKind';
 import { recordById } from './saveWhole';
 
-const oneRecord = { access: 'staff', params: idParamsSchema } as const;
-
-function listRoute(kind: RecordKind, url: string, access: Access): Route {
-  return route({
-    method: 'GET',
+function recordList(kind: RecordKind, url: string, access: Access): Route {
+  return listRoute({
     url,
     access,
     summary: `The ${kind.table} that ${access === 'member' ? 'members' : access} can see`,
     query: (kind.listQuery ?? pageQuerySchema) as typeof pageQuerySchema,
-    response: pageOf(kind.record),
-    handler: ({ db, query }) =>
-      listPage(db, {
-        select: kind.select,
-        cursor: query.cursor,
-        ...kind.list(query),
-      }),
+    item: kind.record,
+    list: ({ query }) => ({ select: kind.select, ...kind.list(query) }),
   });
 }
 
@@ -36,10 +26,10 @@ function fileRoutes(kind: RecordKind): Route[] {
   if (!kind.file?.route) return [];
   const { method, name, body } = kind.file.route;
   const shared = {
-    ...oneRecord,
     url: `/${kind.table}/:id/${name}`,
+    access: 'staff',
     response: kind.record,
-  };
+  } as const;
   const replace = route({
     ...shared,
     method,
@@ -66,12 +56,12 @@ export function recordRoutes<Input, Query>(
   const asRead = { ...kind, listQuery: undefined, ...readers };
   const upload = kind.file && { ...kind.file.upload, optional: true };
   return [
-    ...(readers ? [listRoute(asRead, `/${table}`, readers.access)] : []),
-    listRoute(kind, `/staff/${table}`, 'staff'),
+    ...(readers ? [recordList(asRead, `/${table}`, readers.access)] : []),
+    recordList(kind, `/staff/${table}`, 'staff'),
     route({
-      ...oneRecord,
       method: 'GET',
       url: `/staff/${table}/:id`,
+      access: 'staff',
       summary: `Read ${noun} as it is now, to edit it`,
       response: record,
       handler: ({ db, params }) => db.json(recordById(kind, params.id)),
@@ -88,9 +78,9 @@ export function recordRoutes<Input, Query>(
       handler: (context) => createOnce(kind, context),
     }),
     route({
-      ...oneRecord,
       method: 'PUT',
       url: `/${table}/:id`,
+      access: 'staff',
       summary: `Change ${noun}, in the fields that are sent`,
       body: changeSchema(kind),
       upload,
@@ -98,9 +88,9 @@ export function recordRoutes<Input, Query>(
       handler: (context) => changeRecord(kind, context, context.body),
     }),
     route({
-      ...oneRecord,
       method: 'DELETE',
       url: `/${table}/:id`,
+      access: 'staff',
       summary: `Delete ${noun}. Repeating it changes nothing`,
       response: doneSchema,
       async handler({ db, params: { id } }) {

@@ -5,10 +5,9 @@ import {
   memberSearchSchema,
   memberSummarySchema,
 } from '@hunting/core/accounts';
-import { idParamsSchema, pageOf } from '@hunting/core/api';
 import { foldedWords } from '@hunting/core/text';
 import { type Sql, sql } from '../../database';
-import { listPage, route } from '../../http';
+import { listRoute, ON_SCROLL, route } from '../../http';
 import { memberById, memberColumns, searchTextOf } from './queries';
 
 /** A licence number may be typed without its separators, which are stored as spaces. */
@@ -19,33 +18,28 @@ function textToSearch(typed: string): Sql {
 }
 
 export const memberRoutes = [
-  route({
-    method: 'GET',
+  listRoute({
     url: '/staff/members',
     access: 'staff',
     summary:
       'Find present and past members by name, licence number or e-mail address',
     query: memberSearchSchema,
-    response: pageOf(memberSummarySchema),
-    handler: ({ db, query: { q, cursor } }) =>
-      listPage(db, {
-        select: sql`
+    item: memberSummarySchema,
+    list: ({ query: { q } }) => ({
+      select: sql`
           select ${memberColumns}, search_text from profiles
           where membership_expires is not null and (
             ${textToSearch(q)} like all(${foldedWords(q).map((word) => `%${word}%`)})
             or starts_with(email, ${q.toLowerCase()}))`,
-        orderBy: ['search_text', 'id'],
-        cursor,
-        pageSize: 50,
-        keptWhole: false,
-      }),
+      orderBy: ['search_text', 'id'],
+      ...ON_SCROLL,
+    }),
   }),
   route({
     method: 'GET',
     url: '/staff/members/:id',
     access: 'staff',
     summary: 'One present or past member',
-    params: idParamsSchema,
     response: memberSummarySchema,
     handler: ({ db, params: { id } }) =>
       db.json(sql`${memberById(id)} and membership_expires is not null`),
@@ -55,7 +49,6 @@ export const memberRoutes = [
     url: '/staff/members/:id/licence-check',
     access: 'staff',
     summary: 'Whether another present or past member holds a licence number',
-    params: idParamsSchema,
     query: licenceCheckSchema,
     response: licenceVerdictSchema,
     handler: ({ db, params: { id }, query }) =>
@@ -67,7 +60,6 @@ export const memberRoutes = [
     access: 'staff',
     summary:
       'Renew a membership, or correct the verified name or licence number',
-    params: idParamsSchema,
     body: memberChangesSchema,
     response: memberSummarySchema,
     handler: ({ db, params: { id }, body }) =>
@@ -92,7 +84,6 @@ export const memberRoutes = [
     url: '/staff/members/:id/end',
     access: 'staff',
     summary: 'End a membership now',
-    params: idParamsSchema,
     response: memberSummarySchema,
     handler: ({ db, params: { id } }) =>
       db.json(sql`select app.end_membership(${id})`, memberById(id)),

@@ -5,7 +5,7 @@ import {
   codeSentSchema,
   sessionSchema,
 } from '@hunting/core/accounts';
-import { DONE, doneSchema, idParamsSchema } from '@hunting/core/api';
+import { DONE, doneSchema } from '@hunting/core/api';
 import { sql } from '../../database';
 import { route } from '../../http';
 import { issueCode, openSession, redeemCode } from './signIn';
@@ -75,7 +75,6 @@ export const signInRoutes = [
     url: '/auth/accounts/:id',
     access: 'anyone',
     summary: 'Whether an account was deleted, for a phone that holds its data',
-    params: idParamsSchema,
     response: accountFateSchema,
     handler: ({ db, params: { id } }) =>
       db.json(sql`select app.account_was_deleted(${id}) as deleted`),

@@ -8,10 +8,10 @@ import {
   rejectionSchema,
   verificationRequestSchema,
 } from '@hunting/core/accounts';
-import { idSchema, pageOf, pageQuerySchema } from '@hunting/core/api';
+import { idSchema } from '@hunting/core/api';
 import * as z from 'zod';
 import { sql } from '../../database';
-import { listPage, route } from '../../http';
+import { listRoute, route } from '../../http';
 import {
   memberById,
   nationalIdHash,
@@ -43,21 +43,17 @@ export const verificationRoutes = [
         ownProfile,
       ),
   }),
-  route({
-    method: 'GET',
+  listRoute({
     url: '/staff/verifications',
     access: 'staff',
     summary: 'Requests that wait for a decision, oldest first',
-    query: pageQuerySchema,
-    response: pageOf(pendingVerificationSchema),
-    handler: ({ db, query }) =>
-      listPage(db, {
-        select: waitingRequests,
-        orderBy: ['requested_at', 'id'],
-        cursor: query.cursor,
-        pageSize: 100,
-        keptWhole: false,
-      }),
+    item: pendingVerificationSchema,
+    list: () => ({
+      select: waitingRequests,
+      orderBy: ['requested_at', 'id'],
+      pageSize: 100,
+      keptWhole: false,
+    }),
   }),
   route({
     method: 'GET',

@@ -1,11 +1,10 @@
-import { idParamsSchema, pageOf, pageQuerySchema } from '@hunting/core/api';
 import {
   competitionSchema,
   registrationInputSchema,
   registrationSchema,
 } from '@hunting/core/competitions';
 import { sql } from '../../database';
-import { listPage, route } from '../../http';
+import { listRoute, route } from '../../http';
 import { competitionById, registrationColumns } from './queries';
 
 export const memberRoutes = [
@@ -14,33 +13,27 @@ export const memberRoutes = [
     url: '/competitions/:id',
     access: 'member',
     summary: 'One competition',
-    params: idParamsSchema,
     response: competitionSchema,
     handler: ({ db, params: { id } }) =>
       db.json(sql`${competitionById(id)} and status <> 'draft'`),
   }),
-  route({
-    method: 'GET',
+  listRoute({
     url: '/registrations',
     access: 'member',
     summary: "The caller's confirmed and waitlisted registrations",
-    query: pageQuerySchema,
-    response: pageOf(registrationSchema),
-    handler: ({ db, query: { cursor } }) =>
-      listPage(db, {
-        select: sql`select ${registrationColumns} from registrations
+    item: registrationSchema,
+    list: () => ({
+      select: sql`select ${registrationColumns} from registrations
           where profile_id = (select app.caller_id()) and status <> 'cancelled'`,
-        orderBy: ['created_at', 'id'],
-        descending: true,
-        cursor,
-      }),
+      orderBy: ['created_at', 'id'],
+      descending: true,
+    }),
   }),
   route({
     method: 'POST',
     url: '/competitions/:id/register',
     access: 'member',
     summary: 'Take a place, or join the waitlist when there is none',
-    params: idParamsSchema,
     body: registrationInputSchema,
     response: registrationSchema,
     status: 201,
@@ -55,7 +48,6 @@ export const memberRoutes = [
     access: 'member',
     summary:
       'Cancel a registration, giving its place to whoever has waited longest',
-    params: idParamsSchema,
     response: registrationSchema,
     handler: ({ db, params: { id } }) =>
       db.json(

@@ -1,5 +1,4 @@
 import type { Readable } from 'node:stream';
-import { idParamsSchema, pageOf, pageQuerySchema } from '@hunting/core/api';
 import {
   competitionInputSchema,
   competitionSchema,
@@ -10,14 +9,12 @@ import { formatInstant } from '@hunting/core/dates';
 import { type CsvFormat, csvFormatSchema } from '@hunting/core/federation';
 import { CSV_CONTENT_TYPE, csvStream } from '../../csv';
 import { sql } from '../../database';
-import { attachAs, listPage, route } from '../../http';
+import { attachAs, listRoute, ON_SCROLL, route } from '../../http';
 import { recordRoutes } from '../../staffRecords';
 import { serverWords } from '../../words';
 import { allCompetitions, competitionById, entrantsOf } from './queries';
 
 const { cells, fileNames, headings } = serverWords;
-
-const ON_SCROLL = { pageSize: 50, keptWhole: false };
 
 function registrationsCsv(
   entrants: Entrant[],
@@ -55,29 +52,23 @@ export const staffRoutes = [
       }),
     },
   }),
-  route({
-    method: 'GET',
+  listRoute({
     url: '/staff/competitions/:id/registrations',
     access: 'staff',
     summary:
       'The registration list: confirmed, waitlisted and cancelled, each in order of arrival',
-    params: idParamsSchema,
-    query: pageQuerySchema,
-    response: pageOf(entrantSchema),
-    handler: ({ db, params: { id }, query: { cursor } }) =>
-      listPage(db, {
-        select: entrantsOf(id),
-        orderBy: ['rank', 'arrival'],
-        cursor,
-        ...ON_SCROLL,
-      }),
+    item: entrantSchema,
+    list: ({ params: { id } }) => ({
+      select: entrantsOf(id),
+      orderBy: ['rank', 'arrival'],
+      ...ON_SCROLL,
+    }),
   }),
   route({
     method: 'GET',
     url: '/staff/competitions/:id/registrations.csv',
     access: 'staff',
     summary: 'The live registrations, for a spreadsheet',
-    params: idParamsSchema,
     query: csvFormatSchema,
     response: CSV_CONTENT_TYPE,
     async handler({ db, params: { id }, query, reply, services }) {

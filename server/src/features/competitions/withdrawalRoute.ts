@@ -1,4 +1,3 @@
-import { idParamsSchema } from '@hunting/core/api';
 import { registrationSchema } from '@hunting/core/competitions';
 import { sql } from '../../database';
 import { route } from '../../http';
@@ -9,7 +8,6 @@ export const withdrawalRoute = route({
   url: '/staff/registrations/:id',
   access: 'staff',
   summary: "Cancel a member's registration at any time, and tell them",
-  params: idParamsSchema,
   response: registrationSchema,
   handler: ({ db, params: { id } }) =>
     db.json(

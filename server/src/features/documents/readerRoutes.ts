@@ -1,4 +1,4 @@
-import { idParamsSchema, pageOf } from '@hunting/core/api';
+import { pageOf } from '@hunting/core/api';
 import {
   documentHitSchema,
   documentSearchSchema,
@@ -52,7 +52,6 @@ export const readerRoutes = [
     url: '/documents/:id/file',
     access: 'anyone',
     summary: 'The PDF, whole or by range',
-    params: idParamsSchema,
     query: versionQuery,
     response: 'application/pdf',
     async handler(context) {
@@ -72,7 +71,6 @@ export const readerRoutes = [
     url: '/documents/:id/text',
     access: 'anyone',
     summary: "The document's outline, text and search index, for use offline",
-    params: idParamsSchema,
     query: versionQuery,
     response: 'application/x-ndjson',
     handler: async (context) =>

@@ -1,4 +1,3 @@
-import { idParamsSchema, pageOf } from '@hunting/core/api';
 import {
   applyRegisterSchema,
   importChoicesSchema,
@@ -8,7 +7,7 @@ import {
 } from '@hunting/core/grounds';
 import { type Sql, sql } from '../../database';
 import { refusal } from '../../errors/ApiError';
-import { listPage, route } from '../../http';
+import { listRoute, ON_SCROLL, route } from '../../http';
 import { MAP_FILE } from './import/orders';
 import { startRegisterImport } from './stageRegister';
 
@@ -46,31 +45,25 @@ export const registerRoutes = [
     access: 'staff',
     summary:
       "An import's progress, and once it is read, how it differs from the register",
-    params: idParamsSchema,
     response: registerImportSchema,
     handler: ({ db, params: { id } }) => db.json(importById(id)),
   }),
-  route({
-    method: 'GET',
+  listRoute({
     url: '/staff/register-imports/:id/changes',
     access: 'staff',
     summary: 'The grounds of one kind of change',
-    params: idParamsSchema,
     query: registerChangesQuerySchema,
-    response: pageOf(registerChangeSchema),
-    handler: ({ db, params: { id }, query: { kind, cursor } }) =>
-      listPage(db, {
-        select: sql`
+    item: registerChangeSchema,
+    list: ({ params: { id }, query: { kind } }) => ({
+      select: sql`
           select id, kind, name, registry_code, area_ha, previous_name, previous_area_ha,
             (select sketch from staged_grounds where id = staged_id),
             (select notes from staged_grounds where id = staged_id)
           from app.register_changes(${id})
           where ${kind === 'to_check' ? sql`to_check` : sql`kind = ${kind}`}`,
-        orderBy: ['name', 'id'],
-        cursor,
-        pageSize: 50,
-        keptWhole: false,
-      }),
+      orderBy: ['name', 'id'],
+      ...ON_SCROLL,
+    }),
   }),
   route({
     method: 'POST',
@@ -78,7 +71,6 @@ export const registerRoutes = [
     access: 'staff',
     summary:
       'Apply an import, wholly or not at all. Repeating it changes nothing',
-    params: idParamsSchema,
     body: applyRegisterSchema,
     response: registerImportSchema,
     handler: ({ db, params: { id }, body }) =>

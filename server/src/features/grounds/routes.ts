@@ -1,10 +1,4 @@
-import {
-  DONE,
-  doneSchema,
-  idParamsSchema,
-  pageOf,
-  pageQuerySchema,
-} from '@hunting/core/api';
+import { DONE, doneSchema } from '@hunting/core/api';
 import {
   groundChangesSchema,
   groundPreviewSchema,
@@ -15,7 +9,7 @@ import {
 } from '@hunting/core/grounds';
 import { MEGABYTE } from '@hunting/core/limits';
 import { insertValues, raw, setColumns, type Sql, sql } from '../../database';
-import { listPage, route, spooledJson } from '../../http';
+import { listRoute, route, spooledJson } from '../../http';
 import { runInWorker } from '../../workerPool';
 import { MAP_FILE, type PreviewOrder, WORKER_LIMITS } from './import/orders';
 import { soundColumns } from './soundColumns';
@@ -36,27 +30,22 @@ function refuseUnlessWritable(id: string): Sql {
 }
 
 export const groundRoutes = [
-  route({
-    method: 'GET',
+  listRoute({
     url: '/grounds',
     access: 'member',
     summary: "The official grounds and the caller's own, without boundaries",
-    query: pageQuerySchema,
-    response: pageOf(groundSummarySchema),
-    handler: ({ db, query: { cursor } }) =>
-      listPage(db, {
-        select: sql`select ${summary} from grounds where archived_at is null`,
-        orderBy: ['id'],
-        cursor,
-        pageSize: 2000,
-      }),
+    item: groundSummarySchema,
+    list: () => ({
+      select: sql`select ${summary} from grounds where archived_at is null`,
+      orderBy: ['id'],
+      pageSize: 2000,
+    }),
   }),
   route({
     method: 'GET',
     url: '/grounds/:id',
     access: 'member_or_staff',
     summary: 'A ground with its boundary at full precision',
-    params: idParamsSchema,
     response: groundSchema,
     handler: ({ db, params: { id } }) => db.json(groundById(id)),
   }),
@@ -93,7 +82,6 @@ export const groundRoutes = [
     url: '/grounds/:id',
     access: 'member',
     summary: 'Change the given fields of a private ground',
-    params: idParamsSchema,
     body: groundChangesSchema,
     bodyLimit: GROUND_BODY_BYTES,
     response: groundSchema,
@@ -121,7 +109,6 @@ export const groundRoutes = [
     url: '/grounds/:id',
     access: 'member',
     summary: 'Delete a private ground. Its markers stay',
-    params: idParamsSchema,
     response: doneSchema,
     async handler({ db, params: { id } }) {
       await db.batch([

@@ -1,6 +1,5 @@
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import { idParamsSchema } from '@hunting/core/api';
 import { csvFormatSchema } from '@hunting/core/federation';
 import {
   dossierQuerySchema,
@@ -76,7 +75,6 @@ export const exportRoutes = [
     url: '/staff/incidents/:id/report.pdf',
     access: 'staff',
     summary: 'One incident as a PDF for the authorities',
-    params: idParamsSchema,
     query: dossierQuerySchema,
     response: 'application/pdf',
     async handler({ db, params: { id }, query, reply, services, signal }) {

@@ -1,11 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  DONE,
-  doneSchema,
-  idParamsSchema,
-  pageOf,
-  pageQuerySchema,
-} from '@hunting/core/api';
+import { DONE, doneSchema, idParamsSchema } from '@hunting/core/api';
 import {
   incidentChangesSchema,
   incidentSchema,
@@ -13,26 +7,22 @@ import {
 } from '@hunting/core/incidents';
 import { limits } from '@hunting/core/limits';
 import { type Sql, sql } from '../../database';
-import { listPage, route } from '../../http';
+import { listRoute, route } from '../../http';
 import { ownIncidents } from './queries';
 
 const ownIncident = (id: string): Sql => sql`${ownIncidents} and i.id = ${id}`;
 
 export const reportRoutes = [
-  route({
-    method: 'GET',
+  listRoute({
     url: '/incidents',
     access: 'member',
     summary: 'Your incident reports, newest first',
-    query: pageQuerySchema,
-    response: pageOf(incidentSchema),
-    handler: ({ db, query: { cursor } }) =>
-      listPage(db, {
-        select: ownIncidents,
-        orderBy: ['created_at', 'id'],
-        descending: true,
-        cursor,
-      }),
+    item: incidentSchema,
+    list: () => ({
+      select: ownIncidents,
+      orderBy: ['created_at', 'id'],
+      descending: true,
+    }),
   }),
   route({
     method: 'POST',

@@ -1,4 +1,4 @@
-import { idParamsSchema, pageOf } from '@hunting/core/api';
+import { idParamsSchema } from '@hunting/core/api';
 import {
   incidentCaseSchema,
   incidentStatuses,
@@ -12,26 +12,22 @@ import {
   triageQuerySchema,
 } from '@hunting/core/incidents';
 import { sql } from '../../database';
-import { listPage, route } from '../../http';
+import { listRoute, ON_SCROLL, route } from '../../http';
 import { countsByStatus, incidentCase, matching, triageItems } from './queries';
 
 export const triageRoutes = [
-  route({
-    method: 'GET',
+  listRoute({
     url: '/staff/incidents',
     access: 'staff',
     summary: 'Incidents that match the filters, newest first',
     query: triageQuerySchema,
-    response: pageOf(triageItemSchema),
-    handler: ({ db, query }) =>
-      listPage(db, {
-        select: triageItems(query),
-        orderBy: ['created_at', 'id'],
-        descending: true,
-        cursor: query.cursor,
-        pageSize: 50,
-        keptWhole: false,
-      }),
+    item: triageItemSchema,
+    list: ({ query }) => ({
+      select: triageItems(query),
+      orderBy: ['created_at', 'id'],
+      descending: true,
+      ...ON_SCROLL,
+    }),
   }),
   route({
     method: 'GET',
@@ -84,7 +80,6 @@ export const triageRoutes = [
     url: '/staff/incidents/:id',
     access: 'staff',
     summary: 'One incident with its reporter, history and possible duplicates',
-    params: idParamsSchema,
     response: incidentCaseSchema,
     handler: ({ db, params: { id } }) => db.json(incidentCase(id)),
   }),

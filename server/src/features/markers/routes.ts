@@ -1,10 +1,4 @@
-import {
-  DONE,
-  doneSchema,
-  idParamsSchema,
-  pageOf,
-  pageQuerySchema,
-} from '@hunting/core/api';
+import { DONE, doneSchema, idParamsSchema } from '@hunting/core/api';
 import { limits, MEGABYTE } from '@hunting/core/limits';
 import {
   markerBatchSchema,
@@ -15,7 +9,7 @@ import {
 } from '@hunting/core/markers';
 import * as z from 'zod';
 import { sql } from '../../database';
-import { listPage, route } from '../../http';
+import { listRoute, route } from '../../http';
 import { runInWorker } from '../../workerPool';
 import {
   changeMarker,
@@ -25,20 +19,16 @@ import {
 } from './queries';
 
 export const markerRoutes = [
-  route({
-    method: 'GET',
+  listRoute({
     url: '/markers',
     access: 'member',
     summary: "The caller's markers, oldest first",
-    query: pageQuerySchema,
-    response: pageOf(markerSchema),
-    handler: ({ db, query: { cursor } }) =>
-      listPage(db, {
-        select: sql`select * from markers`,
-        orderBy: ['created_at', 'id'],
-        cursor,
-        pageSize: 1000,
-      }),
+    item: markerSchema,
+    list: () => ({
+      select: sql`select * from markers`,
+      orderBy: ['created_at', 'id'],
+      pageSize: 1000,
+    }),
   }),
   route({
     method: 'POST',

@@ -1,36 +1,25 @@
-import {
-  DONE,
-  doneSchema,
-  idParamsSchema,
-  pageOf,
-  pageQuerySchema,
-} from '@hunting/core/api';
+import { DONE, doneSchema, idParamsSchema } from '@hunting/core/api';
 import { newsReadSchema } from '@hunting/core/news';
 import * as z from 'zod';
 import { sql } from '../../database';
-import { listPage, route, storedFile } from '../../http';
+import { listRoute, route, storedFile } from '../../http';
 
 export const memberRoutes = [
-  route({
-    method: 'GET',
+  listRoute({
     url: '/news/reads',
     access: 'member',
     summary: 'The items that the caller has read',
-    query: pageQuerySchema,
-    response: pageOf(newsReadSchema),
-    handler: ({ db, query: { cursor } }) =>
-      listPage(db, {
-        select: sql`select news_id from news_reads`,
-        orderBy: ['news_id'],
-        cursor,
-      }),
+    item: newsReadSchema,
+    list: () => ({
+      select: sql`select news_id from news_reads`,
+      orderBy: ['news_id'],
+    }),
   }),
   route({
     method: 'POST',
     url: '/news/:id/read',
     access: 'member',
     summary: 'Mark an item as read. Repeating it changes nothing',
-    params: idParamsSchema,
     response: doneSchema,
     async handler({ db, params: { id } }) {
       await db.one(

@@ -1,7 +1,6 @@
-import { pageOf, pageQuerySchema } from '@hunting/core/api';
 import { notificationSchema } from '@hunting/core/notifications';
 import { sql } from '../../database';
-import { listPage, route } from '../../http';
+import { listRoute } from '../../http';
 import type { Feature } from '../Feature';
 
 const oldestKept = sql`now() - interval '30 days'`;
@@ -26,21 +25,17 @@ const wanted = sql`
 
 export const notificationsFeature: Feature = {
   routes: [
-    route({
-      method: 'GET',
+    listRoute({
       url: '/notifications',
       access: 'signed_in',
       summary:
         'The last 30 days of notifications, newest first, on the topics that the profile has switched on',
-      query: pageQuerySchema,
-      response: pageOf(notificationSchema),
-      handler: ({ db, query: { cursor } }) =>
-        listPage(db, {
-          select: wanted,
-          orderBy: ['created_at', 'id'],
-          descending: true,
-          cursor,
-        }),
+      item: notificationSchema,
+      list: () => ({
+        select: wanted,
+        orderBy: ['created_at', 'id'],
+        descending: true,
+      }),
     }),
   ],
   nightly: {

@@ -1,4 +1,4 @@
-import { idParamsSchema, pageOf } from '@hunting/core/api';
+import { pageOf } from '@hunting/core/api';
 import { type CsvFormat, csvFormatSchema } from '@hunting/core/federation';
 import { monthlyUsesSchema, type MonthlyUses } from '@hunting/core/offers';
 import { CSV_CONTENT_TYPE, csvFile } from '../../csv';
@@ -51,7 +51,6 @@ export const figureRoutes = [
     url: '/staff/offers/:id/uses',
     access: 'staff',
     summary: "An offer's recorded uses per month",
-    params: idParamsSchema,
     response: pageOf(monthlyUsesSchema),
     async handler({ db, params: { id } }) {
       await db.one(sql`select from offers where id = ${id}`);
@@ -67,7 +66,6 @@ export const figureRoutes = [
     url: '/staff/offers/:id/uses.csv',
     access: 'staff',
     summary: "An offer's recorded uses per month, to send to its sponsor",
-    params: idParamsSchema,
     query: csvFormatSchema,
     response: CSV_CONTENT_TYPE,
     async handler({ db, params: { id }, query, reply }) {
@@ -83,7 +81,6 @@ export const figureRoutes = [
     url: '/staff/sponsors/:id/uses.csv',
     access: 'staff',
     summary: "The recorded uses per month of all a sponsor's offers",
-    params: idParamsSchema,
     query: csvFormatSchema,
     response: CSV_CONTENT_TYPE,
     async handler({ db, params: { id }, query, reply }) {

@@ -1,11 +1,10 @@
-import { idParamsSchema, pageOf, pageQuerySchema } from '@hunting/core/api';
 import {
   offerSchema,
   offerUseSchema,
   passKeySchema,
 } from '@hunting/core/offers';
 import { sql } from '../../database';
-import { listPage, route } from '../../http';
+import { listRoute, route } from '../../http';
 import { liveOffers } from './queries';
 import { passKeyOf } from './scanPass';
 
@@ -15,25 +14,20 @@ export const memberRoutes = [
     url: '/offers/:id',
     access: 'member',
     summary: 'One offer that is valid today',
-    params: idParamsSchema,
     response: offerSchema,
     handler: ({ db, params: { id } }) =>
       db.json(sql`${liveOffers} and offers.id = ${id}`),
   }),
-  route({
-    method: 'GET',
+  listRoute({
     url: '/offer-uses',
     access: 'member',
     summary: 'The uses that shops have recorded for the caller, latest first',
-    query: pageQuerySchema,
-    response: pageOf(offerUseSchema),
-    handler: ({ db, query: { cursor } }) =>
-      listPage(db, {
-        select: sql`select id, offer_id, offer_title, sponsor_name, used_at from offer_uses`,
-        orderBy: ['used_at', 'id'],
-        descending: true,
-        cursor,
-      }),
+    item: offerUseSchema,
+    list: () => ({
+      select: sql`select id, offer_id, offer_title, sponsor_name, used_at from offer_uses`,
+      orderBy: ['used_at', 'id'],
+      descending: true,
+    }),
   }),
   route({
     method: 'GET',

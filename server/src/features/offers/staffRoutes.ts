@@ -1,4 +1,3 @@
-import { idParamsSchema } from '@hunting/core/api';
 import {
   offerInputSchema,
   offerSchema,
@@ -48,7 +47,6 @@ export const staffRoutes = [
     url: '/offers/:id/withdraw',
     access: 'staff',
     summary: 'End an offer now, keeping its figures',
-    params: idParamsSchema,
     response: staffOfferSchema,
     handler: ({ db, params: { id } }) =>
       db.json(
