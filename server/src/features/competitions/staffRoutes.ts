@@ -2,8 +2,9 @@ import type { Readable } from 'node:stream';
 import {
   competitionInputSchema,
   competitionSchema,
-  entrantSchema,
   type Entrant,
+  entrantSchema,
+  registrationSchema,
 } from '@hunting/core/competitions';
 import { formatInstant } from '@hunting/core/dates';
 import { type CsvFormat, csvFormatSchema } from '@hunting/core/federation';
@@ -12,7 +13,12 @@ import { sql } from '../../database';
 import { attachAs, listRoute, ON_SCROLL, route } from '../../http';
 import { recordRoutes } from '../../staffRecords';
 import { serverWords } from '../../words';
-import { allCompetitions, competitionById, entrantsOf } from './queries';
+import {
+  allCompetitions,
+  competitionById,
+  entrantsOf,
+  registrationColumns,
+} from './queries';
 
 const { cells, fileNames, headings } = serverWords;
 
@@ -83,5 +89,16 @@ export const staffRoutes = [
         query,
       );
     },
+  }),
+  route({
+    method: 'DELETE',
+    url: '/staff/registrations/:id',
+    access: 'staff',
+    summary: "Cancel a member's registration at any time, and tell them",
+    response: registrationSchema,
+    handler: ({ db, params: { id } }) =>
+      db.json(
+        sql`select ${registrationColumns} from app.cancel_registration(${id}, by_staff => true)`,
+      ),
   }),
 ];
