@@ -1,4 +1,3 @@
-import type { Readable } from 'node:stream';
 import {
   competitionInputSchema,
   competitionSchema,
@@ -7,8 +6,8 @@ import {
   registrationSchema,
 } from '@hunting/core/competitions';
 import { formatInstant } from '@hunting/core/dates';
-import { type CsvFormat, csvFormatSchema } from '@hunting/core/federation';
-import { CSV_CONTENT_TYPE, csvStream } from '../../csv';
+import { csvFormatSchema } from '@hunting/core/federation';
+import { CSV_CONTENT_TYPE, type CsvColumns, csvStream } from '../../csv';
 import { sql } from '../../database';
 import { attachAs, listRoute, ON_SCROLL, route } from '../../http';
 import { recordRoutes } from '../../staffRecords';
@@ -22,24 +21,16 @@ import {
 
 const { cells, fileNames, headings } = serverWords;
 
-function registrationsCsv(
-  entrants: Entrant[],
-  timeZone: string,
-  format: CsvFormat,
-): Readable {
-  return csvStream<Entrant>(
-    {
-      [headings.name]: (entrant) => entrant.full_name ?? cells.deletedAccount,
-      [headings.licenceNumber]: (entrant) => entrant.licence_number,
-      [headings.email]: (entrant) => entrant.email,
-      [headings.category]: (entrant) => entrant.category,
-      [headings.status]: (entrant) => cells.registration[entrant.status],
-      [headings.registered]: (entrant) =>
-        formatInstant(timeZone, entrant.created_at, 'YYYY-MM-DD HH:mm:ss'),
-    },
-    entrants,
-    format,
-  );
+function entrantColumns(timeZone: string): CsvColumns<Entrant> {
+  return {
+    [headings.name]: (entrant) => entrant.full_name ?? cells.deletedAccount,
+    [headings.licenceNumber]: (entrant) => entrant.licence_number,
+    [headings.email]: (entrant) => entrant.email,
+    [headings.category]: (entrant) => entrant.category,
+    [headings.status]: (entrant) => cells.registration[entrant.status],
+    [headings.registered]: (entrant) =>
+      formatInstant(timeZone, entrant.created_at, 'YYYY-MM-DD HH:mm:ss'),
+  };
 }
 
 export const staffRoutes = [
@@ -83,11 +74,8 @@ export const staffRoutes = [
         sql`${entrantsOf(id)} and r.status <> 'cancelled' order by rank, arrival`,
       );
       attachAs(reply, `${fileNames.registrations} - ${title}.csv`);
-      return registrationsCsv(
-        entrants,
-        services.settings.FEDERATION_TIME_ZONE,
-        query,
-      );
+      const columns = entrantColumns(services.settings.FEDERATION_TIME_ZONE);
+      return csvStream(columns, entrants, query);
     },
   }),
   route({

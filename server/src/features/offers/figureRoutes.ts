@@ -1,9 +1,9 @@
 import { pageOf } from '@hunting/core/api';
-import { type CsvFormat, csvFormatSchema } from '@hunting/core/federation';
+import { csvFormatSchema } from '@hunting/core/federation';
 import { monthlyUsesSchema, type MonthlyUses } from '@hunting/core/offers';
-import { CSV_CONTENT_TYPE, csvFile } from '../../csv';
-import { sql, type Queries, type Sql } from '../../database';
-import { attachAs, route } from '../../http';
+import { CSV_CONTENT_TYPE, type CsvColumns, csvFile } from '../../csv';
+import { type Queries, raw, sql, type Sql } from '../../database';
+import { attachAs, route, type Route } from '../../http';
 import { serverWords } from '../../words';
 
 const { fileNames, headings } = serverWords;
@@ -32,17 +32,35 @@ function reportLines(db: Queries, whichOffers: Sql): Promise<ReportLine[]> {
     order by valid_from, title, offers.id, months.month`);
 }
 
-function reportCsv(lines: ReportLine[], format: CsvFormat): string {
-  return csvFile<ReportLine>(
-    {
-      [headings.sponsor]: (line) => line.sponsor_name,
-      [headings.offer]: (line) => line.title,
-      [headings.month]: (line) => line.month,
-      [headings.uses]: (line) => line.uses,
+const reportColumns: CsvColumns<ReportLine> = {
+  [headings.sponsor]: (line) => line.sponsor_name,
+  [headings.offer]: (line) => line.title,
+  [headings.month]: (line) => line.month,
+  [headings.uses]: (line) => line.uses,
+};
+
+/** The report of an offer or of a sponsor, in a file that is named after it. */
+function reportRoute(
+  table: 'offers' | 'sponsors',
+  nameColumn: string,
+  summary: string,
+): Route {
+  return route({
+    method: 'GET',
+    url: `/staff/${table}/:id/uses.csv`,
+    access: 'staff',
+    summary,
+    query: csvFormatSchema,
+    response: CSV_CONTENT_TYPE,
+    async handler({ db, params: { id }, query, reply }) {
+      const { name } = await db.one<{ name: string }>(
+        sql`select ${raw(nameColumn)} as name from ${raw(table)} where id = ${id}`,
+      );
+      attachAs(reply, `${fileNames.uses} - ${name}.csv`);
+      const lines = await reportLines(db, sql`${raw(table)}.id = ${id}`);
+      return csvFile(reportColumns, lines, query);
     },
-    lines,
-    format,
-  );
+  });
 }
 
 export const figureRoutes = [
@@ -61,34 +79,14 @@ export const figureRoutes = [
       };
     },
   }),
-  route({
-    method: 'GET',
-    url: '/staff/offers/:id/uses.csv',
-    access: 'staff',
-    summary: "An offer's recorded uses per month, to send to its sponsor",
-    query: csvFormatSchema,
-    response: CSV_CONTENT_TYPE,
-    async handler({ db, params: { id }, query, reply }) {
-      const { title } = await db.one<{ title: string }>(
-        sql`select title from offers where id = ${id}`,
-      );
-      attachAs(reply, `${fileNames.uses} - ${title}.csv`);
-      return reportCsv(await reportLines(db, sql`offers.id = ${id}`), query);
-    },
-  }),
-  route({
-    method: 'GET',
-    url: '/staff/sponsors/:id/uses.csv',
-    access: 'staff',
-    summary: "The recorded uses per month of all a sponsor's offers",
-    query: csvFormatSchema,
-    response: CSV_CONTENT_TYPE,
-    async handler({ db, params: { id }, query, reply }) {
-      const { name } = await db.one<{ name: string }>(
-        sql`select name from sponsors where id = ${id}`,
-      );
-      attachAs(reply, `${fileNames.uses} - ${name}.csv`);
-      return reportCsv(await reportLines(db, sql`sponsor_id = ${id}`), query);
-    },
-  }),
+  reportRoute(
+    'offers',
+    'title',
+    "An offer's recorded uses per month, to send to its sponsor",
+  ),
+  reportRoute(
+    'sponsors',
+    'name',
+    "The recorded uses per month of all a sponsor's offers",
+  ),
 ];
