@@ -21,13 +21,13 @@ export type InputFault = {
 
 /** Make one with `refusal`. The constructor is for errors that come already worded, as those of SQL do. */
 export class ApiError extends Error {
+  field?: string;
   retryAfterSeconds?: number;
 
   constructor(
     readonly status: number,
     readonly code: string,
     message: string,
-    public field?: string,
     readonly phrase: Partial<Phrase> | undefined = phraseOf(message),
   ) {
     super(message);
@@ -52,13 +52,7 @@ export function refusal<Name extends RefusalName>(
   const code = name.split('.')[0] as Code;
   const key = `error.${name}` as const;
   const phrase = { key, params: params[0] as Params | undefined };
-  return new ApiError(
-    STATUSES[code],
-    code,
-    english(key, ...params),
-    undefined,
-    phrase,
-  );
+  return new ApiError(STATUSES[code], code, english(key, ...params), phrase);
 }
 
 export function invalidInput(fault: InputFault, field?: string): ApiError {
@@ -72,13 +66,8 @@ export function brokenRule(
   const ours = phraseOf(issue.message);
   // Zod's own wording does not say which field it means.
   const message = ours || !field ? issue.message : `${field}: ${issue.message}`;
-  return new ApiError(
-    400,
-    'invalid_input',
-    message,
-    field,
-    ours ?? phraseOf(plainRule(issue)),
-  );
+  const phrase = ours ?? phraseOf(plainRule(issue));
+  return new ApiError(400, 'invalid_input', message, phrase).at(field);
 }
 
 export class UnavailableError extends ApiError {

@@ -1,5 +1,5 @@
 import type { Readable } from 'node:stream';
-import { ApiError, refusal } from '../errors/ApiError';
+import { ApiError } from '../errors/ApiError';
 
 /** Bytes in memory, or a local file such as an upload. */
 export type FileContent = Uint8Array | { path: string };
@@ -20,11 +20,7 @@ export interface FileStore {
   list(): AsyncIterable<{ key: string; modifiedAt: Date }>;
 }
 
-/** From `read` and `size`. The store itself works, so trying again would not help. */
-export function missingFile(): ApiError {
-  return refusal('file_missing');
-}
-
+/** `read` and `size` refuse with `file_missing`. The store itself works, so trying again would not help. */
 export function isMissingFile(error: unknown): boolean {
   return error instanceof ApiError && error.code === 'file_missing';
 }

@@ -7,8 +7,8 @@ import {
   paginateListObjectsV2,
   S3,
 } from '@aws-sdk/client-s3';
-import { UnavailableError } from '../errors/ApiError';
-import { type FileStore, missingFile } from './FileStore';
+import { refusal, UnavailableError } from '../errors/ApiError';
+import type { FileStore } from './FileStore';
 
 // The SDK is pinned to a release that supports Node.js 20; its notice would break the JSON log.
 process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
@@ -73,7 +73,7 @@ export function bucketStore(address: string): FileStore {
       const { Body } = await client
         .getObject({ ...locate(key), Range })
         .catch((error: unknown) => {
-          if (error instanceof NoSuchKey) throw missingFile();
+          if (error instanceof NoSuchKey) throw refusal('file_missing');
           unavailable(error);
         });
       return Body as Readable;
@@ -87,7 +87,7 @@ export function bucketStore(address: string): FileStore {
           await client
             .listObjectsV2({ Bucket, Prefix, MaxKeys: 1 })
             .catch(unavailable);
-          throw missingFile();
+          throw refusal('file_missing');
         });
       return head.ContentLength ?? 0;
     },

@@ -1,11 +1,12 @@
 import { createReadStream } from 'node:fs';
 import { mkdir, open, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { type FileStore, missingFile } from './FileStore';
+import { refusal } from '../errors/ApiError';
+import type { FileStore } from './FileStore';
 import { writeDurably } from './writeDurably';
 
 function refuse(error: NodeJS.ErrnoException): never {
-  throw error.code === 'ENOENT' ? missingFile() : error;
+  throw error.code === 'ENOENT' ? refusal('file_missing') : error;
 }
 
 export async function folderStore(folder: string): Promise<FileStore> {

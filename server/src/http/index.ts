@@ -1,4 +1,3 @@
-export { ApiError, invalidInput } from '../errors/ApiError';
 export {
   attachAs,
   rangedContent,

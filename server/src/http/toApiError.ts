@@ -11,28 +11,14 @@ function fromDatabase(error: pg.DatabaseError): ApiError | undefined {
   const code = error.code ?? '';
   if (code.startsWith('HF')) {
     const status = Number(code.slice(2));
-    const field = error.column || undefined;
-    const refused = new ApiError(
-      status,
-      error.hint ?? '',
-      error.message,
-      field,
-    );
+    const refused = new ApiError(status, error.hint ?? '', error.message);
     if (status === 429) refused.retryAfterSeconds = Number(error.detail);
-    return refused;
+    return refused.at(error.column || undefined);
   }
-  if (code === '42501') {
-    return refusal('forbidden');
-  }
-  if (code === '23505') {
-    return refusal('conflict');
-  }
-  if (code === '23503') {
-    return refusal('broken_reference');
-  }
-  if (/^(22|23|54)/.test(code)) {
-    return invalidInput('unstorable');
-  }
+  if (code === '42501') return refusal('forbidden');
+  if (code === '23505') return refusal('conflict');
+  if (code === '23503') return refusal('broken_reference');
+  if (/^(22|23|54)/.test(code)) return invalidInput('unstorable');
   if (code === '53100') return new UnavailableError('storage', error);
   if (/^(08|40|53|55P03|57|58)/.test(code)) {
     return new UnavailableError('database', error);
@@ -49,7 +35,7 @@ function fromPlatform(error: unknown): ApiError | undefined {
   }
   if (statusCode && statusCode >= 400 && statusCode < 500) {
     const kind = statusCode === 413 ? 'too_large' : 'invalid_request';
-    return new ApiError(statusCode, kind, message, undefined, {
+    return new ApiError(statusCode, kind, message, {
       key: `error.${kind}` satisfies Key,
     });
   }

@@ -67,7 +67,7 @@ function runNow<Output, Progress>(
       else if (message.kind === 'failed') reject(message.error);
       else {
         const { code, message: text, field, ...phrase } = message.body;
-        reject(new ApiError(message.status, code, text, field, phrase));
+        reject(new ApiError(message.status, code, text, phrase).at(field));
       }
       worker.kill('SIGKILL');
     });

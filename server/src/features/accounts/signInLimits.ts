@@ -1,6 +1,6 @@
 import { type Queries, sql } from '../../database';
-import { refusal } from '../../errors/ApiError';
-import { ApiError, type RouteContext } from '../../http';
+import { ApiError, refusal } from '../../errors/ApiError';
+import { type RouteContext } from '../../http';
 import type { Services } from '../../services';
 
 interface Limit {

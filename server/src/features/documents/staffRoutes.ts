@@ -5,8 +5,7 @@ import {
 } from '@hunting/core/documents';
 import { limits } from '@hunting/core/limits';
 import { sql } from '../../database';
-import { refusal } from '../../errors/ApiError';
-import { invalidInput } from '../../http';
+import { invalidInput, refusal } from '../../errors/ApiError';
 import { recordRoutes } from '../../staffRecords';
 import { runInWorker } from '../../workerPool';
 import { type Edition, filesOf } from './edition';
