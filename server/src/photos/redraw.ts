@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { PHOTO_JPEG_QUALITY, PHOTO_LONG_EDGE } from '@hunting/core/photos';
 import sharp, { type Sharp } from 'sharp';
 import { refusal } from '../errors/ApiError';
@@ -58,6 +58,6 @@ export async function redraw(
     contentType: keepTransparency ? 'image/png' : 'image/jpeg',
     width: info.width,
     height: info.height,
-    sha256: createHash('sha256').update(image).digest('hex'),
+    sha256: hash('sha256', image),
   };
 }

@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { insertValues, setColumns, sql } from '../database';
 import { invalidInput, refusal } from '../errors/ApiError';
 import type { RawJson, RouteContext } from '../http';
@@ -6,7 +6,7 @@ import type { Fields, RecordKind, Row, Saving } from './RecordKind';
 import { lockedRow, saveWhole, writeRow } from './saveWhole';
 
 const hashOf = (value: unknown): string =>
-  createHash('sha256').update(JSON.stringify(value)).digest('hex');
+  hash('sha256', JSON.stringify(value));
 
 /** A version 8 UUID, the same whenever this session sends this Idempotency-Key. */
 function newRecordId({ writeKey, tokenHash }: RouteContext): string {

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import {
   encodeTiles,
@@ -50,10 +50,6 @@ async function* batchesOf(
   if (batch.length > 0) yield batch;
 }
 
-export function digestOf(pack: Uint8Array): string {
-  return createHash('sha256').update(pack).digest('hex');
-}
-
 /** Nothing is stored: a pack's address names its tiles, so any server builds the same bytes. */
 export async function planPacks(
   source: TileSource,
@@ -65,7 +61,7 @@ export async function planPacks(
     packs.push({
       path: `/basemap/pack?version=${source.basemap.version}&tiles=${encodeTiles(batch.map(({ tile }) => tile))}`,
       bytes: pack.length,
-      sha256: digestOf(pack),
+      sha256: hash('sha256', pack),
     });
   }
   return packs;

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import {
   basemapStatusSchema,
   MAX_TILE_ZOOM,
@@ -10,13 +11,7 @@ import * as z from 'zod';
 import { refusal } from '../../errors/ApiError';
 import { rangedContent, route, type RouteContext } from '../../http';
 import { imageTypeOf } from './imageType';
-import {
-  buildPack,
-  digestOf,
-  measureTiles,
-  planPacks,
-  TILES_PER_PACK,
-} from './packs';
+import { buildPack, measureTiles, planPacks, TILES_PER_PACK } from './packs';
 import { type TileSource, tileSources } from './tileSource';
 
 const version = z.string().max(64);
@@ -115,7 +110,7 @@ export const basemapRoutes = [
       );
       return rangedContent(context, {
         size: pack.length,
-        tag: digestOf(pack),
+        tag: hash('sha256', pack),
         read: async (range) =>
           Buffer.from(pack.buffer).subarray(
             range?.start,

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { writeTextFile, type DocumentText } from '@hunting/core/documents';
 import type { FileContent } from '../../files';
 import type { PreparedFile } from '../../staffRecords';
@@ -16,19 +16,16 @@ export interface Edition {
   textFile: Uint8Array;
 }
 
-const sha256Of = (bytes: Uint8Array): string =>
-  createHash('sha256').update(bytes).digest('hex');
-
 export function editionOf(pdf: Uint8Array, text: DocumentText): Edition {
   const textFile = Buffer.from(writeTextFile(text));
   return {
     facts: {
       size_bytes: pdf.length,
-      sha256: sha256Of(pdf),
+      sha256: hash('sha256', pdf),
       page_count: text.pages.length,
       searchable: text.pages.some((page) => /\p{L}{2}/u.test(page)),
       text_size_bytes: textFile.length,
-      text_sha256: sha256Of(textFile),
+      text_sha256: hash('sha256', textFile),
     },
     textFile,
   };
