@@ -1,4 +1,5 @@
 import Sqlite from 'libsql';
+import { StartError } from './StartError';
 
 // Node.js has no file locks. SQLite's is the operating system's own, so it holds while the process
 // is busy and is freed the moment the process dies.
@@ -18,16 +19,17 @@ function openUnlessLocked(
   }
 }
 
-/** Gives the function that unlocks, or nothing when another holds the lock. */
-export function tryLock(
+/** Gives the function that unlocks. When another holds the lock, the operator is told `ifTaken`. */
+export function takeLock(
   path: string,
+  ifTaken: string,
   { waitMs = 0 } = {},
-): (() => void) | undefined {
+): () => void {
   const holder = openUnlessLocked(
     path,
     `pragma busy_timeout = ${waitMs}; pragma journal_mode = off; begin exclusive`,
   );
-  if (!holder) return undefined;
+  if (!holder) throw new StartError(ifTaken);
   return () => {
     holder.exec('rollback');
     holder.close();

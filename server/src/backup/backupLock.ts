@@ -1,8 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { isLocked, tryLock } from '../fileLock';
+import { isLocked, takeLock } from '../fileLock';
 import type { Settings } from '../settings';
-import { StartError } from '../StartError';
 
 // A backup of the embedded database is another process with no connection to it, so its lock is a file.
 function lockPath({ DATA_DIR }: Settings): string {
@@ -11,10 +10,10 @@ function lockPath({ DATA_DIR }: Settings): string {
 
 export function lockForBackup(settings: Settings): () => void {
   // The wait outlasts the server's look at the lock.
-  const unlock = tryLock(lockPath(settings), { waitMs: 2000 });
-  if (unlock) return unlock;
-  throw new StartError(
+  return takeLock(
+    lockPath(settings),
     `Another backup of ${settings.DATA_DIR} is running. Wait for it to finish.`,
+    { waitMs: 2000 },
   );
 }
 
