@@ -5,7 +5,7 @@ import { createGzip } from 'node:zlib';
 import { join as joinSql, Queries, raw, sql } from '../database';
 import { runBatch } from '../database/Batch';
 import { BACKUP_LOCK, keysInUse } from '../files/cleanUp';
-import { isMissingFile } from '../files/FileStore';
+import { nullIfMissing } from '../files/FileStore';
 import { writeDurably } from '../files/writeDurably';
 import type { Stores } from '../stores';
 import { BACKUP_FORMAT, type Manifest, MANIFEST_NAME } from './manifest';
@@ -92,12 +92,9 @@ async function copySnapshot(
     manifest.tables[table.name] = { columns: table.columns, rows };
   }
   for (const key of await keysInUse(db)) {
-    try {
-      manifest.files[key] = await copyFile(stores, key, folder);
-    } catch (error) {
-      if (!isMissingFile(error)) throw error;
-      manifest.missing_files.push(key);
-    }
+    const sha256 = await copyFile(stores, key, folder).catch(nullIfMissing);
+    if (sha256) manifest.files[key] = sha256;
+    else manifest.missing_files.push(key);
   }
   return manifest;
 }

@@ -12,6 +12,7 @@ import {
   type Sql,
   sql,
 } from '../database';
+import { linesIn } from '../files/linesIn';
 import { StartError } from '../StartError';
 import { isInstalled, refuseOthersFiles, type Stores } from '../stores';
 import type { Manifest } from './manifest';
@@ -25,20 +26,6 @@ function damaged(what: string): StartError {
   );
 }
 
-/** Not `readline`, which from Node.js 24 also ends a line at U+2028 and U+2029 inside a text. */
-async function* linesOf(path: string): AsyncGenerator<string> {
-  const text = createReadStream(path)
-    .compose(createGunzip())
-    .setEncoding('utf8');
-  let unfinished = '';
-  for await (const chunk of text as AsyncIterable<string>) {
-    const lines = chunk.split('\n');
-    lines[0] = unfinished + lines[0];
-    unfinished = lines.pop() ?? '';
-    yield* lines;
-  }
-}
-
 async function* rowBatches(
   folder: string,
   table: string,
@@ -47,9 +34,10 @@ async function* rowBatches(
   let batch: string[] = [];
   let bytes = 0;
   try {
-    for await (const line of linesOf(join(folder, name))) {
-      batch.push(line);
-      bytes += line.length;
+    const text = createReadStream(join(folder, name)).compose(createGunzip());
+    for await (const lines of linesIn(text)) {
+      batch.push(...lines);
+      for (const line of lines) bytes += line.length;
       if (bytes < BYTES_PER_INSERT) continue;
       yield batch;
       [batch, bytes] = [[], 0];

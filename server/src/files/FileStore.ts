@@ -24,3 +24,9 @@ export interface FileStore {
 export function isMissingFile(error: unknown): boolean {
   return error instanceof ApiError && error.code === 'file_missing';
 }
+
+/** A `catch` for those who can do without the file. */
+export function nullIfMissing(error: unknown): null {
+  if (isMissingFile(error)) return null;
+  throw error;
+}

@@ -2,7 +2,7 @@ import { subtle } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import type { TextSource } from '@hunting/core/documents';
 import { sql } from '../../database';
-import { isMissingFile } from '../../files/FileStore';
+import { nullIfMissing } from '../../files/FileStore';
 import type { Services } from '../../services';
 
 const LOOK_AGAIN_MS = 60_000;
@@ -19,14 +19,9 @@ export function textFileReader({
     key: string,
     sha256: string,
   ): Promise<string | null> {
-    try {
-      const bytes = await buffer(await files.read(key));
-      const digest = Buffer.from(await subtle.digest('SHA-256', bytes));
-      return digest.toString('hex') === sha256 ? bytes.toString() : null;
-    } catch (error) {
-      if (isMissingFile(error)) return null;
-      throw error;
-    }
+    const bytes = await buffer(await files.read(key));
+    const digest = Buffer.from(await subtle.digest('SHA-256', bytes));
+    return digest.toString('hex') === sha256 ? bytes.toString() : null;
   }
 
   return async ({ id, text_sha256 }) => {
@@ -36,7 +31,9 @@ export function textFileReader({
       sql`select text_key from documents where id = ${id} and text_sha256 = ${text_sha256}`,
     );
     if (!row) return null;
-    const text = await readWhole(row.text_key, text_sha256);
+    const text = await readWhole(row.text_key, text_sha256).catch(
+      nullIfMissing,
+    );
     if (text === null) {
       unreadableUntil.set(version, performance.now() + LOOK_AGAIN_MS);
       log.error(

@@ -6,6 +6,7 @@ import type { FileReport, ImportChoices } from '@hunting/core/grounds';
 import { MEGABYTE } from '@hunting/core/limits';
 import { raw, type Session, sql } from '../../database';
 import { BusyError } from '../../errors/ApiError';
+import { linesIn } from '../../files/linesIn';
 import type { Upload } from '../../http';
 import { toApiError } from '../../http/toApiError';
 import type { Services } from '../../services';
@@ -90,7 +91,11 @@ async function stage(
       },
     );
     const { size } = await stat(order.rowsPath);
-    for await (const rows of batchesOf(order.rowsPath)) {
+    const text = createReadStream(order.rowsPath, {
+      highWaterMark: BATCH_BYTES,
+    });
+    for await (const lines of linesIn(text)) {
+      const rows = `[${lines.join()}]`;
       await db.rows(sql`
         insert into staged_grounds (import_id, ${stagedColumns})
         select ${id}, ${stagedColumns} from json_populate_recordset(null::staged_grounds, ${rows})`);
@@ -102,19 +107,6 @@ async function stage(
       where id = ${id}`);
   } finally {
     clearInterval(heartbeat);
-  }
-}
-
-/** A file of JSON lines, as JSON arrays. */
-async function* batchesOf(path: string): AsyncGenerator<string> {
-  let unfinished = '';
-  for await (const chunk of createReadStream(path, {
-    encoding: 'utf8',
-    highWaterMark: BATCH_BYTES,
-  })) {
-    const lines = (unfinished + (chunk as string)).split('\n');
-    unfinished = lines.pop() ?? '';
-    if (lines.length > 0) yield `[${lines.join()}]`;
   }
 }
 

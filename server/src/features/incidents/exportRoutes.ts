@@ -8,7 +8,7 @@ import {
 } from '@hunting/core/incidents';
 import { CSV_CONTENT_TYPE } from '../../csv';
 import { type Queries, sql } from '../../database';
-import { isMissingFile } from '../../files/FileStore';
+import { nullIfMissing } from '../../files/FileStore';
 import { attachAs, type Route, route } from '../../http';
 import { ticketOf } from '../../http/ticketOf';
 import type { Services } from '../../services';
@@ -86,10 +86,7 @@ export const exportRoutes = [
         select file_key::text as key, sha256 from incident_photos where record_id = ${id} order by created_at, id`);
       const photos = await Promise.all(
         stored.map(async ({ key, sha256 }) => ({
-          jpeg: await files.read(key).then(buffer, (error: unknown) => {
-            if (isMissingFile(error)) return null;
-            throw error;
-          }),
+          jpeg: await files.read(key).then(buffer, nullIfMissing),
           sha256,
         })),
       );
