@@ -8,6 +8,7 @@ import { runInWorker } from '../workerPool';
 import {
   DECODING_SECONDS,
   type PhotoOptions,
+  type PhotoOrder,
   type Picture,
   type PreparedPhoto,
   redraw,
@@ -86,12 +87,8 @@ export async function preparePhoto(
   }, ticket);
   // libvips cannot be stopped halfway, but what it drew need not be stored.
   ticket?.signal?.throwIfAborted();
+  const order: PhotoOrder = { picture, format, options };
   return (
-    drawn ??
-    runInWorker<PreparedPhoto>(
-      'redrawPhoto',
-      { picture, format, options },
-      { ...WORKER_LIMITS, ticket },
-    )
+    drawn ?? runInWorker('redrawPhoto', order, { ...WORKER_LIMITS, ticket })
   );
 }

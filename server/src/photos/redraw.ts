@@ -27,6 +27,13 @@ export interface PhotoOptions {
 /** A picture's bytes, or the path of its file. */
 export type Picture = Uint8Array | string;
 
+/** What the `redrawPhoto` worker is given. */
+export interface PhotoOrder {
+  picture: Picture;
+  format: string;
+  options: PhotoOptions;
+}
+
 /** The `catch` for whatever sharp does with a picture of this format. */
 export function refuseAsDamaged(format: string): () => never {
   return () => {

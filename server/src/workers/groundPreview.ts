@@ -1,13 +1,13 @@
 import { readFile, writeFile } from 'node:fs/promises';
-import type { PreviewOrder } from '../features/grounds/import/orders';
+import type { GroundFileOrder } from '../features/grounds/import/orders';
 import { readGrounds } from '../features/grounds/import/readGrounds';
 import { serveTask } from '../workerPool/serveTask';
 
-serveTask(async ({ path, choices, answerPath }: PreviewOrder) => {
+serveTask(async ({ path, choices, outputPath }: GroundFileOrder) => {
   const { report, grounds } = await readGrounds(await readFile(path), choices);
   // As text at once: a ground takes several times the memory as arrays.
   const items = [];
   for (const ground of grounds) if (ground) items.push(JSON.stringify(ground));
   const answer = `{"items":[${items.join()}],${JSON.stringify(report).slice(1)}`;
-  await writeFile(answerPath, answer, { mode: 0o600 });
+  await writeFile(outputPath, answer, { mode: 0o600 });
 });

@@ -2,7 +2,7 @@ import { open, readFile } from 'node:fs/promises';
 import { simplifyForDrawing } from '@hunting/core/geometry';
 import type { FileReport, PreviewedGround } from '@hunting/core/grounds';
 import type {
-  RegisterOrder,
+  GroundFileOrder,
   RegisterProgress,
 } from '../features/grounds/import/orders';
 import { readGrounds } from '../features/grounds/import/readGrounds';
@@ -35,7 +35,7 @@ function stagedRow({
 /** Writes a line of JSON for each row of `staged_grounds`. */
 serveTask(
   async (
-    { path, choices, rowsPath }: RegisterOrder,
+    { path, choices, outputPath }: GroundFileOrder,
     tell: (progress: RegisterProgress) => void,
   ): Promise<FileReport> => {
     const { report, total, grounds } = await readGrounds(
@@ -43,7 +43,7 @@ serveTask(
       choices,
       { needCodes: true },
     );
-    const rows = await open(rowsPath, 'w');
+    const rows = await open(outputPath, 'w');
     let done = 0;
     // Without a code column there is nothing to match: staff choose one first.
     for (const ground of report.code_field === null ? [] : grounds) {

@@ -11,7 +11,7 @@ import { MEGABYTE } from '@hunting/core/limits';
 import { insertValues, raw, setColumns, type Sql, sql } from '../../database';
 import { listRoute, route, spooledJson } from '../../http';
 import { runInWorker } from '../../workerPool';
-import { MAP_FILE, type PreviewOrder, WORKER_LIMITS } from './import/orders';
+import { MAP_FILE, type GroundFileOrder, WORKER_LIMITS } from './import/orders';
 import { soundColumns } from './soundColumns';
 
 /** Room for a ground at the vertex limit, with heights and every digit. */
@@ -126,13 +126,9 @@ export const groundRoutes = [
     upload: MAP_FILE,
     body: importChoicesSchema,
     response: groundPreviewSchema,
-    handler: (context) =>
-      spooledJson(context, (answerPath) => {
-        const {
-          file: { path, ticket },
-          body: choices,
-        } = context;
-        const order: PreviewOrder = { path, choices, answerPath };
+    handler: ({ file: { path, ticket }, body: choices, ...exchange }) =>
+      spooledJson(exchange, (outputPath) => {
+        const order: GroundFileOrder = { path, choices, outputPath };
         return runInWorker('groundPreview', order, {
           ...WORKER_LIMITS,
           ticket,

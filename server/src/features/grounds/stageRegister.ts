@@ -13,7 +13,7 @@ import type { Services } from '../../services';
 import type { Ticket } from '../../WaitingLine';
 import { runInWorker } from '../../workerPool';
 import {
-  type RegisterOrder,
+  type GroundFileOrder,
   type RegisterProgress,
   WORKER_LIMITS,
 } from './import/orders';
@@ -40,7 +40,7 @@ export async function startRegisterImport(
   const folder = await mkdtemp(join(tmpdir(), 'register-'));
   const order = {
     path: join(folder, 'file'),
-    rowsPath: join(folder, 'rows'),
+    outputPath: join(folder, 'rows'),
     choices,
   };
   await rename(file.path, order.path);
@@ -66,7 +66,7 @@ export async function startRegisterImport(
 async function stage(
   db: Session,
   id: string,
-  order: RegisterOrder,
+  order: GroundFileOrder,
   ticket: Ticket,
 ): Promise<void> {
   // Reading the file and storing its grounds each count for half.
@@ -90,8 +90,8 @@ async function stage(
         onProgress: (progress) => (read = progress),
       },
     );
-    const { size } = await stat(order.rowsPath);
-    const text = createReadStream(order.rowsPath, {
+    const { size } = await stat(order.outputPath);
+    const text = createReadStream(order.outputPath, {
       highWaterMark: BATCH_BYTES,
     });
     for await (const lines of linesIn(text)) {

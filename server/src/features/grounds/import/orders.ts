@@ -7,17 +7,11 @@ export const MAP_FILE = {
 } as const;
 export const WORKER_LIMITS = { seconds: 170, megabytes: 900 };
 
-interface GroundFileOrder {
+export interface GroundFileOrder {
   path: string;
   choices: ImportChoices;
-}
-
-export interface PreviewOrder extends GroundFileOrder {
-  answerPath: string;
-}
-
-export interface RegisterOrder extends GroundFileOrder {
-  rowsPath: string;
+  /** Where the worker writes the grounds. */
+  outputPath: string;
 }
 
 export interface RegisterProgress {
