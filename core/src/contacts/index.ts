@@ -6,7 +6,7 @@ import {
   orNull,
   requiredText,
 } from '../api';
-import { foldText } from '../text';
+import { compareText, foldText } from '../text';
 import { english } from '../words';
 
 export const contactGroups = [
@@ -52,7 +52,7 @@ export function inDirectoryOrder(contacts: readonly Contact[]): Contact[] {
       (a, b) =>
         Number(a.contact.sort === 0) - Number(b.contact.sort === 0) ||
         a.contact.sort - b.contact.sort ||
-        Number(a.name > b.name) - Number(a.name < b.name),
+        compareText(a.name, b.name),
     )
     .map(({ contact }) => contact);
 }

@@ -1,4 +1,5 @@
 import { daysBetween } from '../dates';
+import { compareText } from '../text';
 import type { LibraryDocument } from './document';
 
 const NEW_FOR_DAYS = 14;
@@ -34,13 +35,11 @@ export function inLibraryOrder(
   documents: readonly LibraryDocument[],
   today: string,
 ): LibraryDocument[] {
-  const descending = (a: string, b: string): number =>
-    Number(a < b) - Number(a > b);
   return [...documents].sort(
     (a, b) =>
       Number(isOutdated(a, today)) - Number(isOutdated(b, today)) ||
-      descending(a.published_on, b.published_on) ||
-      descending(a.id, b.id),
+      compareText(b.published_on, a.published_on) ||
+      compareText(b.id, a.id),
   );
 }
 

@@ -59,10 +59,8 @@ function isPosition(value: unknown): boolean {
   );
 }
 
-function isClosed(ring: Ring): boolean {
-  const first = ring[0];
-  const last = ring[ring.length - 1];
-  return first?.[0] === last?.[0] && first?.[1] === last?.[1];
+export function samePlace(a?: Position, b?: Position): boolean {
+  return a?.[0] === b?.[0] && a?.[1] === b?.[1];
 }
 
 /** Such an edge would be read the long way round the world, with inside and outside swapped. */
@@ -83,7 +81,10 @@ const ringSchema = (
     error: english('rule.corner'),
     abort: true,
   })
-  .refine(isClosed, english('rule.openRing'))
+  .refine(
+    (ring) => samePlace(ring[0], ring[ring.length - 1]),
+    english('rule.openRing'),
+  )
   .refine((ring) => !crossesAntimeridian(ring), ACROSS_ANTIMERIDIAN);
 const polygonRingsSchema = z.array(ringSchema).min(1, english('rule.outline'));
 

@@ -1,4 +1,4 @@
-import type { Position, Ring } from '../geometry';
+import { type Position, type Ring, samePlace } from '../geometry';
 
 /** Twice the ring's area in square degrees: positive when it runs anticlockwise. */
 export function turnOf(ring: Ring): number {
@@ -12,10 +12,6 @@ export function turnOf(ring: Ring): number {
       (to[0] - originX) * (from[1] - originY);
   }
   return sum;
-}
-
-function samePlace(a: Position, b: Position | undefined): boolean {
-  return a[0] === b?.[0] && a[1] === b[1];
 }
 
 /** The corners as a closed ring without repeats, or null when fewer than three differ. */

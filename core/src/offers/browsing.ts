@@ -1,4 +1,4 @@
-import { searchableList } from '../text';
+import { compareText, searchableList } from '../text';
 import type { Offer } from './offer';
 import { sponsorCategories, type SponsorCategory } from './sponsor';
 import { isValidOn } from './validity';
@@ -19,11 +19,9 @@ export interface OfferCatalogue {
   find: (filter: OfferFilter) => Offer[];
 }
 
-const compare = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
-
 const ORDERS: Record<OfferOrder, (a: Offer, b: Offer) => number> = {
-  newest: (a, b) => compare(b.valid_from, a.valid_from),
-  ending_soon: (a, b) => compare(a.valid_to, b.valid_to),
+  newest: (a, b) => compareText(b.valid_from, a.valid_from),
+  ending_soon: (a, b) => compareText(a.valid_to, b.valid_to),
 };
 
 /** Today's offers, sorted and folded once, so that each keystroke is one pass over them. */

@@ -1,5 +1,4 @@
-import moment from 'moment';
-import { daysBetween } from '../dates';
+import { addYears, daysBetween } from '../dates';
 
 const NEW_FOR_DAYS = 7;
 const ENDING_WITHIN_DAYS = 7;
@@ -27,12 +26,10 @@ export function endsInDays(offer: Validity, today: string): number | null {
 
 /** The same dates in the first later year in which they are not yet over. */
 export function nextSeason(offer: Validity, today: string): Validity {
-  const shift = (day: string, years: number): string =>
-    moment.utc(day).add(years, 'years').format('YYYY-MM-DD');
   let years = 1;
-  while (shift(offer.valid_to, years) < today) years += 1;
+  while (addYears(offer.valid_to, years) < today) years += 1;
   return {
-    valid_from: shift(offer.valid_from, years),
-    valid_to: shift(offer.valid_to, years),
+    valid_from: addYears(offer.valid_from, years),
+    valid_to: addYears(offer.valid_to, years),
   };
 }

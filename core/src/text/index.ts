@@ -61,3 +61,16 @@ export function searchableList<Item>(
     );
   };
 }
+
+/** By character code, which suits days, ids and folded text. */
+export function compareText(a: string, b: string): number {
+  return Number(a > b) - Number(a < b);
+}
+
+/** Never ends on half of an emoji, which PostgreSQL would refuse. */
+export function cutTo(text: string, most: number): string {
+  return text
+    .slice(0, most)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trimEnd();
+}

@@ -6,7 +6,7 @@ import {
   markerTypes,
   type PreviewedWaypoint,
 } from '@hunting/core/markers';
-import { foldText } from '@hunting/core/text';
+import { cutTo, foldText } from '@hunting/core/text';
 import { english } from '@hunting/core/words';
 import type { Geometry, Position } from 'geojson';
 import { convert as htmlToText } from 'html-to-text';
@@ -61,14 +61,6 @@ function notesOf({ notes, note, desc, cmt, description }: Columns): string {
   }
   const text = ONX_DESCRIPTION.exec(desc ?? '')?.[1] ?? desc;
   return [...new Set([text?.trim(), cmt?.trim()])].filter(Boolean).join('\n');
-}
-
-/** Never ends on half of an emoji, which PostgreSQL would refuse. */
-function cutTo(text: string, max: number): string {
-  return text
-    .slice(0, max)
-    .replace(/[\ud800-\udbff]$/, '')
-    .trimEnd();
 }
 
 function pointsOf(geometry: Geometry | null): Position[] {

@@ -13,6 +13,7 @@ import {
   TRACK_GAP_METRES,
 } from '@hunting/core/grounds';
 import { limits } from '@hunting/core/limits';
+import { cutTo } from '@hunting/core/text';
 import { english } from '@hunting/core/words';
 import { refusal } from '../../../errors/ApiError';
 import { type MapFeature, readMapFile } from '../../../mapFiles';
@@ -56,8 +57,13 @@ export async function readGrounds(
     features.map((feature, index) => {
       const name = cellOf(feature, columns.name_field);
       const code = cellOf(feature, columns.code_field);
-      const label = cut(name || code || serverWords.unnamed.feature(index + 1));
-      return { feature, name, code, label };
+      const fullLabel = name || code || serverWords.unnamed.feature(index + 1);
+      return {
+        feature,
+        name,
+        code,
+        label: cutTo(fullLabel, GROUND_NAME_LENGTH),
+      };
     }),
   );
 
@@ -77,13 +83,6 @@ export async function readGrounds(
     }
   }
   return { report, total: groups.length, grounds: grounds() };
-}
-
-function cut(name: string): string {
-  return name
-    .slice(0, GROUND_NAME_LENGTH)
-    .replace(/\p{Cs}$/u, '')
-    .trim();
 }
 
 function groupByCode(rows: Row[]): Row[][] {
@@ -154,7 +153,7 @@ function groundOf(rows: (Row & Shape)[], number: number): PreviewedGround {
     (first.code || serverWords.unnamed.ground(number));
   const gap = rows.reduce((most, row) => Math.max(most, row.gapMetres), 0);
   return {
-    name: cut(name),
+    name: cutTo(name, GROUND_NAME_LENGTH),
     registry_code: first.code || null,
     area_ha: areaHectares(boundary),
     boundary,
