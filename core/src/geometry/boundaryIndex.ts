@@ -1,14 +1,9 @@
 import Flatbush from 'flatbush';
-import { boxOf, boxOfPositions, centreOf } from './box';
+import { boxOf, centreOf } from './box';
+import { type EdgeRun, edgeRunsOf } from './edgeRuns';
 import { crossesOddly } from './inside';
 import { distanceMetres, RADIANS } from './measure';
-import {
-  type Boundary,
-  type Point,
-  type Position,
-  type Ring,
-  polygonsOf,
-} from './shapes';
+import { type Boundary, type Point, type Position, type Ring } from './shapes';
 
 export interface Whereabouts {
   inside: boolean;
@@ -24,15 +19,6 @@ export interface BoundaryIndex {
 
 const EDGES_PER_RUN = 16;
 
-/** Neighbouring edges of one ring, indexed by the box that they share. */
-interface Run {
-  ring: Ring;
-  from: number;
-  to: number;
-  /** The outline of the part that this ring belongs to. */
-  outline: Ring;
-}
-
 /** Offsets from the point in degrees of latitude, on a plane that is true around it. */
 interface Nearest {
   east: number;
@@ -40,23 +26,9 @@ interface Nearest {
   squared: number;
 }
 
-function runsOf(boundary: Boundary): Run[] {
-  const runs: Run[] = [];
-  for (const rings of polygonsOf(boundary)) {
-    for (const ring of rings) {
-      const edges = ring.length - 1;
-      for (let from = 0; from < edges; from += EDGES_PER_RUN) {
-        const to = Math.min(from + EDGES_PER_RUN, edges);
-        runs.push({ ring, from, to, outline: rings[0] as Ring });
-      }
-    }
-  }
-  return runs;
-}
-
 function approach(
   nearest: Nearest,
-  run: Run,
+  run: EdgeRun,
   { lat, lon }: Point,
   lonScale: number,
 ): void {
@@ -87,11 +59,10 @@ function approach(
 }
 
 function buildIndex(boundary: Boundary): BoundaryIndex {
-  const runs = runsOf(boundary);
+  const runs = edgeRunsOf(boundary, EDGES_PER_RUN);
   const indexScale = Math.cos(centreOf(boxOf(boundary)).lat * RADIANS);
   const tree = new Flatbush(runs.length, 8);
-  for (const { ring, from, to } of runs) {
-    const box = boxOfPositions(ring.slice(from, to + 1));
+  for (const { box } of runs) {
     tree.add(box[0] * indexScale, box[1], box[2] * indexScale, box[3]);
   }
   tree.finish();
@@ -104,7 +75,7 @@ function buildIndex(boundary: Boundary): BoundaryIndex {
       Infinity,
       point.lat,
     )) {
-      const { ring, from, to, outline } = runs[id] as Run;
+      const { ring, from, to, outline } = runs[id] as EdgeRun;
       if (crossesOddly(ring, from, to, point) && !enclosing.delete(ring)) {
         enclosing.set(ring, outline);
       }
@@ -123,7 +94,7 @@ function buildIndex(boundary: Boundary): BoundaryIndex {
     const x = point.lon * indexScale;
     const nearest: Nearest = { east: 0, north: 0, squared: Infinity };
     const visit = (id: number): void =>
-      approach(nearest, runs[id] as Run, point, lonScale);
+      approach(nearest, runs[id] as EdgeRun, point, lonScale);
     tree.neighbors(x, point.lat, 1).forEach(visit);
     const reach =
       Math.sqrt(nearest.squared) * Math.max(1, indexScale / lonScale);

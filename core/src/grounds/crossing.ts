@@ -1,21 +1,12 @@
 import Flatbush from 'flatbush';
 import {
   type Boundary,
-  type Box,
-  boxOfPositions,
+  type EdgeRun,
+  edgeRunsOf,
   type Position,
-  type Ring,
-  ringsOf,
 } from '../geometry';
 
 const EDGES_PER_RUN = 12;
-
-interface Run {
-  ring: Ring;
-  from: number;
-  to: number;
-  box: Box;
-}
 
 function side(a: Position, b: Position, c: Position): number {
   return Math.sign(
@@ -34,7 +25,7 @@ function overlap(a: Position, b: Position, c: Position, d: Position): boolean {
   );
 }
 
-function meetings(first: Run, second: Run): number {
+function meetings(first: EdgeRun, second: EdgeRun): number {
   let count = 0;
   const sameRing = first.ring === second.ring;
   const lastEdge = first.ring.length - 2;
@@ -80,21 +71,14 @@ function meetings(first: Run, second: Run): number {
  * Rings must not repeat a corner in a row.
  */
 export function countCrossings(boundary: Boundary, enough: number): number {
-  const runs: Run[] = [];
-  for (const ring of ringsOf(boundary)) {
-    for (let from = 0; from < ring.length - 1; from += EDGES_PER_RUN) {
-      const to = Math.min(from + EDGES_PER_RUN, ring.length - 1);
-      const box = boxOfPositions(ring.slice(from, to + 1));
-      runs.push({ ring, from, to, box });
-    }
-  }
+  const runs = edgeRunsOf(boundary, EDGES_PER_RUN);
   const tree = new Flatbush(runs.length, 8);
   for (const { box } of runs) tree.add(...box);
   tree.finish();
   let count = 0;
   for (const [id, run] of runs.entries()) {
     for (const other of tree.search(...run.box)) {
-      if (other >= id) count += meetings(run, runs[other] as Run);
+      if (other >= id) count += meetings(run, runs[other] as EdgeRun);
     }
     if (count >= enough) break;
   }
