@@ -14,13 +14,9 @@ import type { RouteContext } from './route';
 type Exchange = Pick<RouteContext, 'request' | 'reply'>;
 
 /** Names the download. Whatever the name holds, it stays one harmless file name. */
-export function attachAs(
-  reply: FastifyReply,
-  fileName: string,
-  type: 'attachment' | 'inline' = 'attachment',
-): void {
+export function attachAs(reply: FastifyReply, fileName: string): void {
   const safe = fileName.replace(/[\p{C}\\/:*?"<>|%]+/gu, ' ').trim();
-  reply.header('content-disposition', contentDisposition(safe, { type }));
+  reply.header('content-disposition', contentDisposition(safe));
 }
 
 export interface RangedContent {

@@ -39,12 +39,7 @@ async function readParts(
     const spool = createWriteStream(path, { mode: 0o600 });
     await pipeline(part.file, spool);
     if (part.file.truncated) throw tooLarge(rule);
-    file = {
-      path,
-      name: part.filename ?? '',
-      size: spool.bytesWritten,
-      ticket,
-    };
+    file = { path, size: spool.bytesWritten, ticket };
   }
   return { fields, file };
 }

@@ -9,7 +9,6 @@ import type { Ticket } from '../WaitingLine';
 /** An uploaded file, spooled to disk. It is removed when the handler returns. */
 export interface Upload {
   path: string;
-  name: string;
   size: number;
   /** Its sender's, for the line in which it waits to be read. */
   ticket: Ticket;

@@ -11,7 +11,6 @@ sharp.cache(false);
 export interface PreparedPhoto {
   image: Buffer;
   thumbnail: Buffer;
-  contentType: 'image/jpeg' | 'image/png';
   width: number;
   height: number;
   /** Of `image`. */
@@ -62,7 +61,6 @@ export async function redraw(
   return {
     image,
     thumbnail: await fitted(image, THUMBNAIL_LONG_EDGE).toBuffer(),
-    contentType: keepTransparency ? 'image/png' : 'image/jpeg',
     width: info.width,
     height: info.height,
     sha256: hash('sha256', image),

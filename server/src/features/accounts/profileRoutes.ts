@@ -3,7 +3,7 @@ import { DONE, doneSchema } from '@hunting/core/api';
 import { setColumns, sql } from '../../database';
 import { route } from '../../http';
 import { deleteAccount } from './deleteAccount';
-import { ownProfile, profileColumns } from './queries';
+import { callerId, ownProfile, profileColumns } from './queries';
 
 export const profileRoutes = [
   route({
@@ -33,10 +33,7 @@ export const profileRoutes = [
     summary: 'Delete the account; incidents stay, with no link to the person',
     response: doneSchema,
     async handler({ db, system, services }) {
-      const { id } = await db.one<{ id: string }>(
-        sql`select app.caller_id() as id`,
-      );
-      await deleteAccount(system, services, id);
+      await deleteAccount(system, services, await callerId(db));
       return DONE;
     },
   }),

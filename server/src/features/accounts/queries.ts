@@ -1,6 +1,6 @@
 import { normaliseNationalId } from '@hunting/core/accounts';
 import { foldText } from '@hunting/core/text';
-import { type Sql, sql } from '../../database';
+import { type Queries, type Sql, sql } from '../../database';
 import type { Services } from '../../services';
 
 const personColumns = sql`id, email, full_name, licence_number,
@@ -13,6 +13,10 @@ export const profileColumns = sql`${personColumns}, role, notify_news, notify_co
   notify_incidents, verification_requested_at, rejection_reason, created_at`;
 
 export const ownProfile = sql`select ${profileColumns} from profiles where id = app.caller_id()`;
+
+export async function callerId(db: Queries): Promise<string> {
+  return (await db.one<{ id: string }>(sql`select app.caller_id() as id`)).id;
+}
 
 export function memberById(id: string): Sql {
   return sql`select ${memberColumns} from profiles where id = ${id}`;

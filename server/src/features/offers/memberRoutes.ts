@@ -5,6 +5,7 @@ import {
 } from '@hunting/core/offers';
 import { sql } from '../../database';
 import { listRoute, route } from '../../http';
+import { callerId } from '../accounts/queries';
 import { liveOffers } from './queries';
 import { passKeyOf } from './scanPass';
 
@@ -35,12 +36,7 @@ export const memberRoutes = [
     access: 'member',
     summary: "The key with which the caller's phone signs passes",
     response: passKeySchema,
-    async handler({ db, services, reply }) {
-      const { id } = await db.one<{ id: string }>(
-        sql`select app.caller_id() as id`,
-      );
-      reply.header('cache-control', 'no-store');
-      return passKeyOf(services, id);
-    },
+    handler: async ({ db, services }) =>
+      passKeyOf(services, await callerId(db)),
   }),
 ];

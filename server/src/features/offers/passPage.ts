@@ -32,11 +32,9 @@ form{position:sticky;bottom:12px}
 button{width:100%;min-height:60px;border:0;border-radius:10px;background:#0034a5;color:#fff;font:inherit;font-weight:700}
 button:active{background:#1d1283}`;
 
-/** The page runs no script, loads nothing, and is never kept or passed on. */
+/** The page runs no script, loads nothing, and is kept out of search engines. */
 export const PASS_PAGE_HEADERS = {
   'content-type': 'text/html; charset=utf-8',
-  'cache-control': 'no-store',
-  'referrer-policy': 'no-referrer',
   'x-robots-tag': 'noindex',
   'content-security-policy': `default-src 'none'; style-src 'sha256-${hash('sha256', STYLE, 'base64')}'; form-action 'self'; frame-ancestors 'none'`,
 };
