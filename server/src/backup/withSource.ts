@@ -9,20 +9,15 @@ import { openStores, type Stores } from '../stores';
 import { lockForBackup } from './backupLock';
 import { copyEmbedded } from './copyEmbedded';
 
-async function using<T>(
-  stores: Stores,
-  work: (stores: Stores) => Promise<T>,
-): Promise<T> {
-  return work(stores).finally(stores.close);
-}
-
 /** The stores to back up. The embedded database allows one process, so a copy in `folder` stands in for it. */
 export async function withSource<T>(
   settings: Settings,
   folder: string,
   work: (stores: Stores) => Promise<T>,
 ): Promise<T> {
-  if (settings.DATABASE_URL) return using(await openStores(settings), work);
+  const run = (stores: Stores): Promise<T> =>
+    work(stores).finally(stores.close);
+  if (settings.DATABASE_URL) return run(await openStores(settings));
 
   const original = join(settings.DATA_DIR, 'database');
   if (!existsSync(original)) {
@@ -36,7 +31,7 @@ export async function withSource<T>(
   try {
     await copyEmbedded(original, join(DATA_DIR, 'database'));
     const copy = await openEngine({ ...settings, DATA_DIR });
-    return await using(await openStores(settings, copy), work);
+    return await run(await openStores(settings, copy));
   } finally {
     unlock();
     await rm(DATA_DIR, { recursive: true, force: true });

@@ -47,12 +47,7 @@ export function bucketStore(address: string): FileStore {
     // Without a logger, the SDK prints its warnings into the JSON log.
     logger: { debug: quiet, info: quiet, warn: quiet, error: quiet },
   });
-  const locate = (
-    key: string,
-  ): { Bucket: string | undefined; Key: string } => ({
-    Bucket,
-    Key: Prefix + key,
-  });
+  const locate = (key: string) => ({ Bucket, Key: Prefix + key });
   return {
     async put(key, content) {
       if (!('path' in content)) {

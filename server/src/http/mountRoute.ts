@@ -1,7 +1,6 @@
 import { Readable } from 'node:stream';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type * as z from 'zod';
-import type { InTurn } from '../database';
 import type { Services } from '../services';
 import { brokenRule, refusal } from '../errors/ApiError';
 import type { Ticket } from '../WaitingLine';
@@ -9,7 +8,7 @@ import { jsonReply } from './jsonReply';
 import type { DatabaseLine } from './overload/DatabaseLine';
 import { leaveJsonUnread, withLargeJson } from './readLargeJson';
 import { withUpload } from './readUpload';
-import type { Route, RouteContext, Upload } from './route';
+import type { Route, Upload } from './route';
 import { ticketOf } from './ticketOf';
 import { toApiError } from './toApiError';
 
@@ -40,19 +39,6 @@ function signalOf({ raw }: FastifyReply): AbortSignal {
   return controller.signal;
 }
 
-function placeInLine(
-  line: DatabaseLine,
-  services: Services,
-  request: FastifyRequest,
-  signal: AbortSignal,
-): InTurn {
-  return line.placeFor({
-    tokenHash: () => tokenHashOf(request, services),
-    writes: !['GET', 'HEAD'].includes(request.method),
-    signal,
-  });
-}
-
 async function answer(
   route: Route,
   services: Services,
@@ -61,7 +47,11 @@ async function answer(
   reply: FastifyReply,
 ): Promise<unknown> {
   const signal = signalOf(reply);
-  const inTurn = placeInLine(line, services, request, signal);
+  const inTurn = line.placeFor({
+    tokenHash: () => tokenHashOf(request, services),
+    writes: !['GET', 'HEAD'].includes(request.method),
+    signal,
+  });
   let admitted = route.access === 'anyone';
   const tokenHash = admitted ? null : tokenHashOf(request, services);
   const db = services.database.asCaller(tokenHash, route.access, inTurn, () => {
@@ -74,8 +64,8 @@ async function answer(
   // Before a large body is read, so that a stranger cannot make the server take one.
   const ticket: Ticket =
     route.upload || route.bodyLimit ? await ticketOf(db, signal) : { signal };
-  const handle = (body: unknown, file?: Upload): unknown => {
-    const context: RouteContext = {
+  const handle = (body: unknown, file?: Upload): unknown =>
+    route.handler({
       db,
       system: services.database.asOwner(inTurn),
       params: parse(route.params, request.params),
@@ -90,9 +80,7 @@ async function answer(
       services,
       request,
       reply,
-    };
-    return route.handler(context);
-  };
+    });
 
   let result: unknown;
   try {

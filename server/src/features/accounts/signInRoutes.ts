@@ -24,10 +24,8 @@ export const signInRoutes = [
     body: codeRequestSchema,
     response: codeSentSchema,
     async handler(context) {
-      const {
-        body: { email },
-        services,
-      } = context;
+      const { services } = context;
+      const { email } = context.body;
       const real = services.settings.mode === 'serve';
       if (real) await limitCodeRequests(context, email);
       const code = await issueCode(services, email).catch(
@@ -47,10 +45,8 @@ export const signInRoutes = [
     body: codeAnswerSchema,
     response: sessionSchema,
     async handler(context) {
-      const {
-        body: { email, code },
-        services,
-      } = context;
+      const { services } = context;
+      const { email, code } = context.body;
       if (services.settings.mode === 'serve') await limitCodeTries(context);
       await redeemCode(services, email, code);
       return openSession(services, email);
