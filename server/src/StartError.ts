@@ -1,2 +1,2 @@
-/** Something that the operator must mend. It is printed without a stack. */
+/** Something that the operator must fix. It is printed without a stack. */
 export class StartError extends Error {}

@@ -62,7 +62,7 @@ export const groundPreviewSchema = fileReportSchema.extend({
 });
 export type GroundPreview = z.infer<typeof groundPreviewSchema>;
 
-/** The refusals that naming an EPSG code can mend. */
+/** The refusals that naming an EPSG code can fix. */
 export function asksForEpsg(errorCode: string | undefined): boolean {
   return errorCode?.startsWith('coordinate_system_') ?? false;
 }

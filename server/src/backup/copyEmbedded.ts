@@ -36,7 +36,7 @@ async function copyFolder(from: string, to: string): Promise<void> {
 /**
  * Copies the embedded database while a server may be writing to it, as PostgreSQL's own base backup
  * does: the tables first, then the log. Opening the copy replays the log from the last checkpoint,
- * which mends every page that changed meanwhile. A new checkpoint may discard that log, and shows
+ * which repairs every page that changed meanwhile. A new checkpoint may discard that log, and shows
  * as a changed control file.
  */
 export async function copyEmbedded(from: string, to: string): Promise<void> {

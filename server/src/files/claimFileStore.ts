@@ -73,7 +73,7 @@ export async function claimFileStore(
   let holder: pg.Client;
   let released = false;
 
-  function hold(client: pg.Client): void {
+  function keepClaim(client: pg.Client): void {
     holder = client;
     if (released) void client.end();
     else client.once('end', () => void reclaim(DATABASE_URL!));
@@ -82,7 +82,7 @@ export async function claimFileStore(
   async function reclaim(databaseUrl: string): Promise<void> {
     while (!released) {
       try {
-        return hold(await claim(databaseUrl, store));
+        return keepClaim(await claim(databaseUrl, store));
       } catch (error) {
         if (error instanceof StartError) log.error(error.message);
         await sleep(RECLAIM_MS, undefined, { ref: false });
@@ -90,7 +90,7 @@ export async function claimFileStore(
     }
   }
 
-  hold(await claim(DATABASE_URL, store));
+  keepClaim(await claim(DATABASE_URL, store));
   return () => {
     released = true;
     return holder.end();

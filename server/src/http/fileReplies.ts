@@ -33,8 +33,9 @@ export async function rangedContent(
 ): Promise<Readable | Buffer | ''> {
   const etag = `"${tag}"`;
   if (isUnchanged(request, reply, etag)) return '';
-  const { range: wanted, 'if-range': held = etag } = request.headers;
-  const ranges = wanted && held === etag ? parseRange(size, wanted) : undefined;
+  const { range: wanted, 'if-range': clientTag = etag } = request.headers;
+  const ranges =
+    wanted && clientTag === etag ? parseRange(size, wanted) : undefined;
   if (ranges === -1) {
     reply.header('content-range', `bytes */${size}`);
     throw refusal('bad_range');

@@ -8,7 +8,7 @@ serveTask((polygons: PolygonRings[]): MeasuredBoundary => {
   const sound = makeSound(polygons);
   if (typeof sound === 'string')
     throw refusal('invalid_input.boundary', { reason: sound }).at('boundary');
-  // Mending adds a vertex at each crossing, which may pass the limit.
+  // Repairing adds a vertex at each crossing, which may pass the limit.
   const fault = boundarySchema.safeParse(sound.boundary).error?.issues[0];
   if (fault) throw brokenRule(fault, 'boundary');
   return measured(sound.boundary);

@@ -61,19 +61,19 @@ function wordsOf(typed: string): Text {
 
 // Each of these gives false for a text whose letters cannot hold a match, which spares most texts the search.
 
-function findWhole(held: string, value: string): Finder | false {
+function findWhole(allLetters: string, value: string): Finder | false {
   const wanted = squeezed(value);
   return (
     wanted.length >= SHORTEST_WHOLE &&
-    held.includes(wanted) &&
+    allLetters.includes(wanted) &&
     (({ letters }, { from }) =>
       letters.startsWith(wanted, from) ? [from + wanted.length] : [])
   );
 }
 
 /** Two or more of the name's words in a row, in any order. Particles and initials may stand between. */
-function findPartOfName(held: string, name: string): Finder | false {
-  const own = foldedWords(name).filter((part) => held.includes(part));
+function findPartOfName(allLetters: string, name: string): Finder | false {
+  const own = foldedWords(name).filter((part) => allLetters.includes(part));
   const counted = own.filter(
     (part) => part.length > 1 && !PARTICLES.includes(part),
   );
@@ -96,10 +96,10 @@ function findPartOfName(held: string, name: string): Finder | false {
 }
 
 function findNationalId(
-  held: string,
+  allLetters: string,
   isOwn: (guess: string) => boolean,
 ): Finder | false {
-  if (!FOUR_DIGITS.test(held)) return false;
+  if (!FOUR_DIGITS.test(allLetters)) return false;
   return ({ typed, letters, words }, first, index) => {
     const ends: number[] = [];
     for (const last of words.slice(index, index + MOST_ID_WORDS)) {
@@ -145,11 +145,13 @@ export function withoutIdentity<Typed extends string | null>(
 ): Typed | string {
   if (!typed || !identity) return typed;
   const { names, email_and_licences, national_id_hashes } = identity;
-  const held = squeezed(typed);
+  const allLetters = squeezed(typed);
   const finders = [
-    ...[...names, ...email_and_licences].map((value) => findWhole(held, value)),
-    ...names.map((name) => findPartOfName(held, name)),
-    findNationalId(held, (guess) =>
+    ...[...names, ...email_and_licences].map((value) =>
+      findWhole(allLetters, value),
+    ),
+    ...names.map((name) => findPartOfName(allLetters, name)),
+    findNationalId(allLetters, (guess) =>
       national_id_hashes.includes(nationalIdHash(services, guess)),
     ),
   ].filter((finder) => finder !== false);

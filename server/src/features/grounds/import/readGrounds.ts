@@ -146,7 +146,7 @@ function groundOf(rows: (Row & Shape)[], number: number): PreviewedGround {
     checkVertices(parts, first.label);
     boundary = unite(parts) ?? boundary;
   }
-  // Mending adds a vertex at each crossing.
+  // Repairing adds a vertex at each crossing.
   checkVertices(polygonsOf(boundary), first.label);
   const name =
     rows.find((row) => row.name)?.name ??

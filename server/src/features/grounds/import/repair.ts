@@ -13,7 +13,7 @@ import { geojsonToGeosGeom, geosGeomToGeojson } from 'geos-wasm/helpers';
 import { outlinesOf, STEPS_PER_DEGREE } from './outlines';
 import { closeRings, isSound } from './soundness';
 
-/** Mending takes memory for each crossing, and a shape with this many is a scribble. */
+/** Repairing takes memory for each crossing, and a shape with this many is a scribble. */
 const MOST_CROSSINGS = 20_000;
 
 const geos = await initGeos();
@@ -24,7 +24,7 @@ export interface SoundBoundary {
 }
 
 /**
- * Closes rings and mends crossings, stray holes and overlapping parts. A sound shape keeps its
+ * Closes rings and repairs crossings, stray holes and overlapping parts. A sound shape keeps its
  * vertices and their order. Otherwise gives the reason that nothing could be made of it.
  */
 export function makeSound(polygons: PolygonRings[]): SoundBoundary | string {
@@ -41,9 +41,9 @@ export function makeSound(polygons: PolygonRings[]): SoundBoundary | string {
   if (countCrossings(boundary, MOST_CROSSINGS) >= MOST_CROSSINGS) {
     return english('skipped.tangled');
   }
-  const mended = unite(closed.flatMap(validParts));
-  return mended
-    ? { boundary: mended, repaired: true }
+  const united = unite(closed.flatMap(validParts));
+  return united
+    ? { boundary: united, repaired: true }
     : english('skipped.noArea');
 }
 
