@@ -3,7 +3,7 @@ import { boxOf, centreOf } from './box';
 import { type EdgeRun, edgeRunsOf } from './edgeRuns';
 import { crossesOddly } from './inside';
 import { distanceMetres, RADIANS } from './measure';
-import { type Boundary, type Point, type Position, type Ring } from './shapes';
+import type { Boundary, Point, Position, Ring } from './shapes';
 
 export interface Whereabouts {
   inside: boolean;

@@ -64,7 +64,7 @@ export function searchableList<Item>(
 
 /** By character code, which suits days, ids and folded text. */
 export function compareText(a: string, b: string): number {
-  return Number(a > b) - Number(a < b);
+  return a < b ? -1 : Number(a > b);
 }
 
 /** Never ends on half of an emoji, which PostgreSQL would refuse. */

@@ -1,7 +1,7 @@
 import { insertValues, raw, setColumns, type Sql, sql } from '../database';
 import { ApiError } from '../errors/ApiError';
 import { type FileStore, newFileKey } from '../files';
-import { type RawJson, type RouteContext } from '../http';
+import type { RawJson, RouteContext } from '../http';
 import { toApiError } from '../http/toApiError';
 import type {
   Fields,

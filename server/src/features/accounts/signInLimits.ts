@@ -1,6 +1,6 @@
 import { type Queries, sql } from '../../database';
 import { ApiError, refusal } from '../../errors/ApiError';
-import { type RouteContext } from '../../http';
+import type { RouteContext } from '../../http';
 import type { Services } from '../../services';
 
 interface Limit {

@@ -42,8 +42,7 @@ const reportColumns: CsvColumns<ReportLine> = {
 /** The report of an offer or of a sponsor, in a file that is named after it. */
 function reportRoute(
   table: 'offers' | 'sponsors',
-  nameColumn: string,
-  summary: string,
+  { nameColumn, summary }: { nameColumn: string; summary: string },
 ): Route {
   return route({
     method: 'GET',
@@ -79,14 +78,12 @@ export const figureRoutes = [
       };
     },
   }),
-  reportRoute(
-    'offers',
-    'title',
-    "An offer's recorded uses per month, to send to its sponsor",
-  ),
-  reportRoute(
-    'sponsors',
-    'name',
-    "The recorded uses per month of all a sponsor's offers",
-  ),
+  reportRoute('offers', {
+    nameColumn: 'title',
+    summary: "An offer's recorded uses per month, to send to its sponsor",
+  }),
+  reportRoute('sponsors', {
+    nameColumn: 'name',
+    summary: "The recorded uses per month of all a sponsor's offers",
+  }),
 ];
