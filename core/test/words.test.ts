@@ -51,6 +51,16 @@ test('text that only resembles the catalogue stays as it is', () => {
 });
 
 test.each([
+  ['one phrase', ' is now on 1 at '.repeat(20_000)],
+  [
+    'phrases inside each other',
+    `${'Report 1: '.repeat(100)}a dog${' is required'.repeat(100)}`,
+  ],
+])('a long text that keeps resembling %s is read to its end', (_, text) => {
+  expect(phraseOf(text)).toBeUndefined();
+});
+
+test.each([
   {},
   { key: 'error.newer' },
   { key: 'error.constructor' },

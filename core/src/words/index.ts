@@ -40,18 +40,26 @@ export function english<K extends Key>(
   return wordsFor(en, { key, params: params as Params }) ?? key;
 }
 
+/** A value ends where the words before the next slot first appear, so that no text is slow to read. */
 function readerOf(key: string, template: string) {
   const slots = [...template.matchAll(SLOT)];
   const source = template
     .replace(/[.*+?^$()|[\]\\]/g, '\\$&')
-    .replace(SLOT, (_slot, kind) => (kind === '#' ? '([\\d,]+)' : '([^]+?)'));
+    .replace(SLOT, (slot, kind, _name, at: number, whole: string) => {
+      if (kind === '#') return '([\\d,]+)';
+      const [following, nextSlot] = whole.slice(at + slot.length).split('{');
+      return nextSlot ? `([^](?:(?!${following})[^])*)` : '([^]+)';
+    });
   return { key, slots, pattern: new RegExp(`^${source}$`) };
 }
+
+/** How deep the catalogue puts its phrases inside each other. */
+const DEEPEST = 2;
 
 let readers: ReturnType<typeof readerOf>[] | undefined;
 
 /** Finds the key and parameters of English text: zod, SQL and stored rows carry nothing else. */
-export function phraseOf(text: string): Phrase | undefined {
+export function phraseOf(text: string, depth = 0): Phrase | undefined {
   readers ??= Object.entries(en)
     .flatMap(([group, names]) =>
       Object.entries(names).map(([name, template]) =>
@@ -67,7 +75,7 @@ export function phraseOf(text: string): Phrase | undefined {
     const fits = slots.every(([, kind, name = ''], index) => {
       const value = values[index] ?? '';
       params[name] = kind === '#' ? Number(value.replace(/,/g, '')) : value;
-      return kind !== '@' || phraseOf(value);
+      return kind !== '@' || (depth < DEEPEST && phraseOf(value, depth + 1));
     });
     if (fits) return { key, params };
   }

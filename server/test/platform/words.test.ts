@@ -49,6 +49,14 @@ test('an error from SQL has its key', async () => {
   });
 });
 
+test("a guest's text that zod quotes is refused, however much it resembles the catalogue", async () => {
+  const body = { [' is now on 1 at '.repeat(50_000)]: true };
+  expect((await server.guest.send('PUT', '/me', body)).status).toBe(401);
+  expect((await server.staff.send('PUT', '/me', body)).data.key).toBe(
+    'rule.invalid',
+  );
+});
+
 test("an error from a schema has its key and parameters, and zod's own wording gains a key", async () => {
   const news = await server.staff.send('POST', '/news', {
     id: crypto.randomUUID(),
