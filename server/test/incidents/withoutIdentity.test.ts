@@ -76,6 +76,12 @@ describe('the rule', () => {
     expect(cleaned(typed, person)).toBe(typed);
   });
 
+  test('reads a name that is repeated without end only once', () => {
+    expect(cleaned(`A ${'Iñigo Olañeta '.repeat(30_000)}saw`)).toBe(
+      'A [removed] saw',
+    );
+  });
+
   test('takes out each of several, also where a label touches it', () => {
     expect(
       cleaned('DNI12345678Z, NA77001; Iñigo Etxeberria de la Ribera, NA 77001'),

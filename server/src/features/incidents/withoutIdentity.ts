@@ -79,12 +79,16 @@ function findPartOfName(allLetters: string, name: string): Finder | false {
   );
   if (counted.length < 2) return false;
   const allowed = new Set([...own, ...PARTICLES]);
+  // What follows a place that an earlier word has reached is part of that word's match.
+  const reached = new Set<number>();
   return ({ letters }, { from }) => {
     const ends: number[] = [];
     const firsts = counted.filter((part) => letters.startsWith(part, from));
     // The loop also visits the places that it adds.
     const places = new Set(firsts.map((part) => from + part.length));
     for (const at of places) {
+      if (reached.has(at)) continue;
+      reached.add(at);
       for (const part of allowed) {
         if (!letters.startsWith(part, at)) continue;
         places.add(at + part.length);
