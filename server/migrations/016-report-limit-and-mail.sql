@@ -37,6 +37,8 @@ create function app.count_report() returns void language plpgsql as $$
 declare
   filed int;
 begin
+  -- The profile first, as deleting an account does, so that the two cannot deadlock.
+  perform from profiles where id = app.caller_id() for key share;
   insert into reports_today as counted values (app.caller_id(), app.today(), 1)
   on conflict (profile_id) do update set day = excluded.day,
     count = case when counted.day = excluded.day then counted.count + 1 else 1 end

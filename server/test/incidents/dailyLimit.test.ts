@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { limits } from '@hunting/core/limits';
 import { beforeAll, expect, test } from 'vitest';
 import { sql } from '../../src/database';
-import { serverForFile } from '../support/testServer';
+import { postgresUrl, serverForFile } from '../support/testServer';
 import { FIELDS, refusal, report } from './support';
 
 // Fourteen hours ahead of UTC, all year.
@@ -65,3 +65,30 @@ test('a report that was refused is taken the next day', async () => {
   await server.system.rows(sql`update reports_today set day = day - 1`);
   expect(await send(id)).toMatchObject({ status: 201, data: { id } });
 });
+
+test.runIf(postgresUrl)(
+  'a report waits for the deletion of its account, and holds nothing that the deletion needs',
+  async () => {
+    const leaver = await server.create('member');
+    const { id } = leaver.profile;
+    await report(leaver);
+    let late;
+    await server.system.transaction(async (tx) => {
+      await tx.rows(sql`select from profiles where id = ${id} for update`);
+      late = leaver.send('POST', '/incidents', FIELDS);
+      await expect
+        .poll(
+          () =>
+            server.system.rows(sql`select from pg_stat_activity
+              where datname = current_database() and wait_event_type = 'Lock'`),
+          { timeout: 10_000 },
+        )
+        .toHaveLength(1);
+      await tx.rows(
+        sql`select from reports_today where profile_id = ${id} for update nowait`,
+      );
+      await tx.rows(sql`delete from profiles where id = ${id}`);
+    });
+    expect(refusal(await late)).toEqual([401, 'unauthenticated']);
+  },
+);
