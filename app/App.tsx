@@ -6,6 +6,8 @@ import {
 } from 'react-native-safe-area-context';
 import { KitProvider } from './src/components/ui';
 import { DataProvider } from './src/context';
+import { runInBackground } from './src/context/backgroundRun';
+import { defineBackgroundTask } from './src/helpers/background/backgroundTask';
 import { keepFilesOutOfBackups } from './src/helpers/storage/backups';
 import {
   reportCrash,
@@ -17,6 +19,7 @@ import { CrashBoundary } from './src/screens/crashes/ProblemScreen/CrashBoundary
 
 startCrashReports();
 keepFilesOutOfBackups().catch(reportCrash);
+defineBackgroundTask(runInBackground);
 
 export default function App(): ReactElement {
   return (

@@ -7,7 +7,6 @@ const BRAND_COLOUR = '#2819B3';
 const UNUSED_PERMISSIONS = [
   'ACCESS_BACKGROUND_LOCATION',
   'DOWNLOAD_WITHOUT_NOTIFICATION',
-  'RECEIVE_BOOT_COMPLETED',
   'RECORD_AUDIO',
   'SYSTEM_ALERT_WINDOW',
   'USE_BIOMETRIC',
@@ -101,6 +100,7 @@ export default function appConfig(): ExpoConfig {
     plugins: [
       './config/withDiallerQuery',
       './config/withoutRemotePush',
+      'expo-background-task',
       [
         'expo-location',
         {

@@ -27,6 +27,12 @@ export type Fakes = [
   >,
   Conforms<
     Departures<
+      typeof import('./expo-background-task'),
+      typeof import('expo-background-task')
+    >
+  >,
+  Conforms<
+    Departures<
       typeof import('./expo-brightness'),
       typeof import('expo-brightness')
     >
@@ -87,6 +93,12 @@ export type Fakes = [
   >,
   Conforms<
     Departures<typeof import('./expo-sharing'), typeof import('expo-sharing')>
+  >,
+  Conforms<
+    Departures<
+      typeof import('./expo-task-manager'),
+      typeof import('expo-task-manager')
+    >
   >,
   Conforms<
     Departures<

@@ -1,11 +1,15 @@
 import { Platform } from 'react-native';
+import { appState } from './device/appState';
 import { tray, type TrayEntry, type TrayTap } from './device/tray';
 
 type Handler = {
-  handleNotification: () => Promise<{ shouldShowList: boolean }>;
+  handleNotification: (
+    notification: TrayTap['notification'],
+  ) => Promise<{ shouldShowList: boolean }>;
 };
 
 export const AndroidImportance = { DEFAULT: 5, HIGH: 6 };
+export const SchedulableTriggerInputTypes = { TIME_INTERVAL: 'timeInterval' };
 
 const android = Platform.OS === 'android';
 let handler: Handler | null = null;
@@ -37,25 +41,44 @@ export async function requestPermissionsAsync() {
   return getPermissionsAsync();
 }
 
+/** The handler is asked only in the foreground, where nothing shows without one. */
+async function present(entry: TrayEntry) {
+  const shows =
+    appState.currentState === 'background' ||
+    (await handler?.handleNotification({ request: entry }))?.shouldShowList;
+  if (tray.permission !== 'granted' || !shows) return;
+  tray.raised.push(entry);
+  tray.showing.set(entry.identifier, entry);
+}
+
 /** Resolves whether or not anything shows, as the library does. */
 export async function scheduleNotificationAsync({
   identifier,
   content,
   trigger,
 }: Pick<TrayEntry, 'identifier' | 'content'> & {
-  trigger: { channelId?: string } | null;
+  trigger: { channelId?: string; seconds?: number } | null;
 }) {
-  const behaviour = await handler?.handleNotification();
-  if (tray.permission === 'granted' && behaviour?.shouldShowList) {
-    const entry = {
-      identifier,
-      content,
-      channelId: android ? trigger?.channelId : undefined,
-    };
-    tray.raised.push(entry);
-    tray.showing.set(identifier, entry);
+  const entry = {
+    identifier,
+    content,
+    channelId: android ? trigger?.channelId : undefined,
+  };
+  if (trigger?.seconds === undefined) await present(entry);
+  else {
+    const { seconds } = trigger;
+    tray.scheduled.set(identifier, { seconds, fire: () => present(entry) });
   }
   return identifier;
+}
+
+/** Leaves one that is already in the tray. */
+export async function cancelScheduledNotificationAsync(identifier: string) {
+  tray.scheduled.delete(identifier);
+}
+
+export async function dismissNotificationAsync(identifier: string) {
+  tray.showing.delete(identifier);
 }
 
 export async function dismissAllNotificationsAsync() {

@@ -16,6 +16,8 @@ const ANDROID_PERMISSIONS = [
   'INTERNET',
   'POST_NOTIFICATIONS',
   'READ_EXTERNAL_STORAGE',
+  // Keeps the background task and the reminder across a restart of the phone.
+  'RECEIVE_BOOT_COMPLETED',
   'VIBRATE',
   'WAKE_LOCK',
   'WRITE_EXTERNAL_STORAGE',
@@ -105,6 +107,18 @@ function checkAndroid(): void {
   );
 }
 
+function plistList(name: string): string[] {
+  return filesUnder(path.join(PROJECT, 'ios'))
+    .filter((file) => file.endsWith('Info.plist'))
+    .flatMap((file) => elements(file, 'array'))
+    .filter(
+      (list) => list.previousSibling?.previousSibling?.textContent === name,
+    )
+    .flatMap((list) => [...list.getElementsByTagName('string')])
+    .map((entry) => entry.textContent ?? '')
+    .sort();
+}
+
 function checkIos(): void {
   const keys = filesUnder(path.join(PROJECT, 'ios'))
     .filter((file) => /(Info\.plist|\.entitlements)$/.test(file))
@@ -114,9 +128,12 @@ function checkIos(): void {
     keys.filter((key) => key.endsWith('UsageDescription')).sort(),
     IOS_PERMISSIONS,
   );
-  for (const unwanted of ['UIBackgroundModes', 'aps-environment']) {
-    assert.ok(!keys.includes(unwanted), `The iOS project has ${unwanted}`);
-  }
+  assert.ok(!keys.includes('aps-environment'), 'iOS must have no remote push');
+  // Above all, neither `location` nor `remote-notification`.
+  assert.deepEqual(plistList('UIBackgroundModes'), ['fetch', 'processing']);
+  assert.deepEqual(plistList('BGTaskSchedulerPermittedIdentifiers'), [
+    'com.expo.modules.backgroundtask.processing',
+  ]);
 }
 
 export function checkManifests(): void {

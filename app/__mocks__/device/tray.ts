@@ -13,6 +13,8 @@ export const tray = {
   /** Everything ever shown, in order. */
   raised: [] as TrayEntry[],
   showing: new Map<string, TrayEntry>(),
+  /** Those still to come, with the seconds left. They outlive the app. */
+  scheduled: new Map<string, { seconds: number; fire: () => Promise<void> }>(),
   permission: 'not_asked' as 'not_asked' | 'granted' | 'denied',
   /** What the user answers to the system's prompt. */
   allows: true,
@@ -27,7 +29,17 @@ export const tray = {
     this.tapListeners.forEach((listener) => listener(tap));
   },
 
+  async passMinutes(minutes: number): Promise<void> {
+    for (const [identifier, waiting] of [...this.scheduled]) {
+      waiting.seconds -= minutes * 60;
+      if (waiting.seconds > 0) continue;
+      this.scheduled.delete(identifier);
+      await waiting.fire();
+    }
+  },
+
   reset(): void {
+    this.scheduled.clear();
     this.raised = [];
     this.showing.clear();
     this.permission = 'not_asked';

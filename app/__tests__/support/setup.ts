@@ -5,6 +5,7 @@ import { disk } from '../../__mocks__/device/disk';
 import { handover } from '../../__mocks__/device/handover';
 import { keychain } from '../../__mocks__/device/keychain';
 import { network } from '../../__mocks__/device/network';
+import { scheduler } from '../../__mocks__/device/scheduler';
 import { tray } from '../../__mocks__/device/tray';
 import { FakeXMLHttpRequest } from '../../__mocks__/device/XMLHttpRequest';
 import { serverUrl } from './server';
@@ -64,6 +65,7 @@ beforeEach(() => {
     handover,
     keychain,
     network,
+    scheduler,
     tray,
   ]) {
     part.reset();

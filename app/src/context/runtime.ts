@@ -12,13 +12,14 @@ import { federationRecord } from '../api/resources/federation';
 import { queryClient, SERVER } from '../api/storage/queryClient';
 import { bestEffort } from '../helpers/bestEffort';
 import { watchConnectivity } from '../helpers/network/connectivity';
-import { watchForeground } from '../helpers/foreground';
+import { isInForeground, watchForeground } from '../helpers/foreground';
 import { watchOtherTabs } from '../helpers/storage/otherTabs';
 import { claimStorage } from '../helpers/storage/storageFormat';
-import { connectivityChanged, resumed } from '../reducers/device';
+import { connectivityChanged, resumed, wokenChanged } from '../reducers/device';
 import { damageSuspected } from '../reducers/documents';
 import { startStore, type AppStore } from '../sagas/store';
 import { SessionStore } from './sessionStore';
+import { keepUnsentReminder } from './unsentReminder';
 
 /** Everything that runs behind the screens. */
 export interface Runtime {
@@ -39,6 +40,7 @@ function connect(store: AppStore, session: SessionStore): (() => void)[] {
     void session.refreshProfile();
     void session.eraseDeletedAccounts();
   };
+  store.dispatch(wokenChanged(!isInForeground()));
   let starting = true;
   return [
     tokenRejected.listen(session.expire),
@@ -52,7 +54,9 @@ function connect(store: AppStore, session: SessionStore): (() => void)[] {
     }),
     watchForeground((inForeground) => {
       focusManager.setFocused(inForeground);
-      if (inForeground) resume();
+      if (!inForeground) return;
+      store.dispatch(wokenChanged(false));
+      resume();
     }),
     watchConnectivity((connectivity) => {
       store.dispatch(connectivityChanged(connectivity));
@@ -67,7 +71,7 @@ function connect(store: AppStore, session: SessionStore): (() => void)[] {
 }
 
 /** Reads what the device holds, and waits for no request. */
-export async function startRuntime(): Promise<Runtime | StorageProblem> {
+async function boot(): Promise<Runtime | StorageProblem> {
   const stops: (() => void)[] = [() => actAs(null), () => queryClient.clear()];
   const stop = (): void =>
     stops
@@ -84,6 +88,7 @@ export async function startRuntime(): Promise<Runtime | StorageProblem> {
     const session = new SessionStore(store.dispatch);
     stops.push(stopSagas, ...connect(store, session));
     await session.open();
+    stops.push(keepUnsentReminder(store, session));
     void session.refreshProfile();
     void session.eraseDeletedAccounts();
     return { store, session, stop };
@@ -91,4 +96,30 @@ export async function startRuntime(): Promise<Runtime | StorageProblem> {
     stop();
     return 'unreadable';
   }
+}
+
+let shared: { started: ReturnType<typeof boot>; users: number } | null = null;
+
+/**
+ * The screens and the background task run in one JavaScript, and share one runtime, so
+ * that there is never a second sender. It stops when the last of them has stopped it.
+ */
+export async function startRuntime(): Promise<Runtime | StorageProblem> {
+  const own = (shared ??= { started: boot(), users: 0 });
+  own.users += 1;
+  const runtime = await own.started;
+  if (typeof runtime === 'string') {
+    if (shared === own) shared = null;
+    return runtime;
+  }
+  let stopped = false;
+  const stop = (): void => {
+    if (stopped) return;
+    stopped = true;
+    own.users -= 1;
+    if (own.users > 0) return;
+    shared = null;
+    runtime.stop();
+  };
+  return { ...runtime, stop };
 }

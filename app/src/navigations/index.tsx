@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
+import { BackgroundSchedule } from '../components/background/BackgroundSchedule';
 import { PushListener } from '../components/notifications/PushListener';
 import { Prefetcher } from '../components/prefetch/Prefetcher';
 import { navigationRef, TAB_NAMES } from '../helpers/ui/navigation';
@@ -52,6 +53,7 @@ export function Navigation({ firstRun }: { firstRun: boolean }): ReactElement {
           <Prefetcher />
           <ReopenInterruptedForm />
           <PushListener />
+          <BackgroundSchedule />
         </>
       )}
     </NavigationContainer>

@@ -13,10 +13,13 @@ export const resumed = createAction('resumed');
 
 export interface DeviceState extends Connectivity {
   accountId: string | null;
+  /** The system has run the app in the background, and the user has not opened it since. */
+  woken: boolean;
 }
 
 const initialState: DeviceState = {
   accountId: null,
+  woken: false,
   connected: true,
   wifi: false,
 };
@@ -29,6 +32,9 @@ export const deviceSlice = createSlice({
       ...state,
       ...payload,
     }),
+    wokenChanged: (state, { payload }: PayloadAction<boolean>) => {
+      state.woken = payload;
+    },
   },
   extraReducers: (builder) => {
     builder.addCase(accountChanged, (state, { payload }) => {
@@ -37,4 +43,4 @@ export const deviceSlice = createSlice({
   },
 });
 
-export const { connectivityChanged } = deviceSlice.actions;
+export const { connectivityChanged, wokenChanged } = deviceSlice.actions;

@@ -102,6 +102,8 @@ export function selectDownload(
 }
 
 function mayRun({ job, status }: Download, device: DeviceState): boolean {
+  // A background run's time and data are for unsent work.
+  if (device.woken && status !== 'running') return false;
   return status !== 'failed' && (device.wifi || !job.wifiOnly);
 }
 

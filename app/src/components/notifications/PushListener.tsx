@@ -3,12 +3,14 @@ import {
   type NotificationTarget,
 } from '@hunting/core/notifications';
 import { useEffect, useMemo } from 'react';
+import * as z from 'zod';
 import {
   LocalPushService,
   type PushService,
 } from '../../api/resources/notifications';
 import { refreshPaths } from '../../api/storage/queryClient';
 import { useSession } from '../../context';
+import { OPENS_UNSENT } from '../../context/unsentReminder';
 import { bestEffort } from '../../helpers/bestEffort';
 import {
   dismissNotifications,
@@ -27,7 +29,10 @@ const targets = {
   staff_incident: { screen: 'IncidentCase', paths: ['/staff/incidents'] },
 } as const satisfies Record<NotificationTarget['opens'], unknown>;
 
+const reminderSchema = z.object({ opens: z.literal(OPENS_UNSENT) });
+
 function openTapped(data: unknown): void {
+  if (reminderSchema.safeParse(data).success) return openScreen('Unsent');
   const { data: target } = notificationTargetSchema.safeParse(data);
   if (target)
     openScreen(targets[target.opens].screen, { id: target.record_id });
@@ -58,14 +63,15 @@ export function PushListener(): null {
       if (!shown)
         toast.info(message.title, message.body, () => openTapped(message));
     });
-    const stopTaps = onNotificationTap(openTapped);
     void push.register();
     return () => {
       stopMessages();
-      stopTaps();
       push.unregister();
     };
   }, [push]);
+
+  // A member whose membership or session has ended may still tap the reminder.
+  useEffect(() => onNotificationTap(openTapped), []);
 
   // What one account was told must not stay in the tray for the next.
   useEffect(() => {

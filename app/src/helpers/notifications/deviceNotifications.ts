@@ -8,6 +8,8 @@ export interface DeviceNotification {
   data: Record<string, unknown>;
 }
 
+const REMINDER_ID = 'reminder';
+
 /** `channels` maps each Android channel's id to its name in Settings. */
 export async function allowNotifications(
   channels: Record<string, string>,
@@ -15,12 +17,16 @@ export async function allowNotifications(
   // Without a handler nothing shows in the foreground, and on Android no
   // banner drops down unless sound is allowed.
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
+    handleNotification: async ({ request }) => {
+      // Nobody needs reminding to open an app that is open.
+      const show = request.identifier !== REMINDER_ID;
+      return {
+        shouldShowBanner: show,
+        shouldShowList: show,
+        shouldPlaySound: show,
+        shouldSetBadge: false,
+      };
+    },
   });
   // Android 13 shows no prompt until the app has a channel.
   for (const [id, name] of Object.entries(channels)) {
@@ -36,20 +42,46 @@ export async function allowNotifications(
   if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
 }
 
+/** Never asks. */
+export async function mayNotify(): Promise<boolean> {
+  return (await Notifications.getPermissionsAsync()).granted;
+}
+
 /** False when the system will not show it. */
 export async function raiseNotification({
   id,
   channel,
   ...content
 }: DeviceNotification): Promise<boolean> {
-  const { granted } = await Notifications.getPermissionsAsync();
-  if (!granted) return false;
+  if (!(await mayNotify())) return false;
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     content,
     trigger: { channelId: channel },
   });
   return true;
+}
+
+/** There is one reminder: this replaces any that is still to come. It shows only outside the app. */
+export async function scheduleReminder(
+  seconds: number,
+  { channel, ...content }: Omit<DeviceNotification, 'id'>,
+): Promise<void> {
+  await Notifications.scheduleNotificationAsync({
+    identifier: REMINDER_ID,
+    content,
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+      seconds,
+      channelId: channel,
+    },
+  });
+}
+
+/** Whether it is still to come, or already in the tray. */
+export async function withdrawReminder(): Promise<void> {
+  await Notifications.cancelScheduledNotificationAsync(REMINDER_ID);
+  await Notifications.dismissNotificationAsync(REMINDER_ID);
 }
 
 /** Also reports the tap that started the app. Returns the way to stop. */

@@ -8,6 +8,10 @@ export async function allowNotifications(): Promise<void> {
   if ('Notification' in window) void Notification.requestPermission();
 }
 
+export async function mayNotify(): Promise<boolean> {
+  return 'Notification' in window && Notification.permission === 'granted';
+}
+
 /** False while the page is in view, where the app itself is the better place. */
 export async function raiseNotification({
   id,
@@ -15,9 +19,7 @@ export async function raiseNotification({
   body,
   data,
 }: DeviceNotification): Promise<boolean> {
-  const allowed =
-    'Notification' in window && Notification.permission === 'granted';
-  if (!allowed || !document.hidden) return false;
+  if (!(await mayNotify()) || !document.hidden) return false;
   const notification = new Notification(title, { body, tag: id });
   showing.add(notification);
   notification.onclose = () => showing.delete(notification);
@@ -28,6 +30,11 @@ export async function raiseNotification({
   };
   return true;
 }
+
+/** A page cannot leave a notification for later. */
+export async function scheduleReminder(): Promise<void> {}
+
+export async function withdrawReminder(): Promise<void> {}
 
 export function onNotificationTap(
   handler: (data: unknown) => void,

@@ -32,6 +32,7 @@ import { revise, withFreshAttempts } from './revise';
 import { reloadUpload, uploadsChangedElsewhere } from './otherTabs';
 import { Pacing, retryAfterMs } from './pacing';
 import { loadUploads } from './pendingUploads';
+import { senderResting } from './rest';
 import { sweepStrayFiles } from './strayFiles';
 
 const REREAD_MS = 5_000;
@@ -122,6 +123,7 @@ function* sendQueue(accountId: string): SagaGenerator<void> {
         continue;
       }
       yield* put(sendingChanged(null));
+      senderResting.emit(Math.min(...waits));
       yield* race([
         take(changes),
         ...(waits.length > 0 ? [delay(Math.min(...waits))] : []),

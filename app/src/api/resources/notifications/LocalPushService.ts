@@ -5,8 +5,11 @@ import {
 } from '@hunting/core/notifications';
 import { QueryObserver } from '@tanstack/react-query';
 import { bestEffort } from '../../../helpers/bestEffort';
+import { isInForeground } from '../../../helpers/foreground';
+import { inTurn } from '../../../helpers/inTurn';
 import {
   allowNotifications,
+  mayNotify,
   raiseNotification,
 } from '../../../helpers/notifications/deviceNotifications';
 import { strings, translated } from '../../../i18n';
@@ -32,7 +35,7 @@ const handledIds: Preference<string[] | null> = {
   perAccount: true,
 };
 
-/** Polls while the app is open, and raises each message once on the device. */
+/** Polls the server, and raises each message once on the device. */
 export class LocalPushService implements PushService {
   private topics: Record<NotificationTopic, boolean> = {
     news: true,
@@ -58,6 +61,12 @@ export class LocalPushService implements PushService {
       refetchInterval: POLL_MS,
       refetchIntervalInBackground: true,
     }).subscribe(() => undefined);
+  }
+
+  /** For a background run, which can ask for no permission. */
+  async pollOnce(): Promise<void> {
+    this.registered = true;
+    await this.poll();
   }
 
   unregister(): void {
@@ -93,13 +102,21 @@ export class LocalPushService implements PushService {
     this.handlers.forEach((handler) => handler(message, shown));
   }
 
+  /** The open app and a background run take turns, so each finds what the other has handled. */
   private async poll(): Promise<null> {
+    await inTurn(`${PATH}/${this.accountId}`, () => this.deliverNew());
+    return null;
+  }
+
+  private async deliverNew(): Promise<void> {
+    // What the system will not show is kept for the app to show.
+    if (!isInForeground() && !(await mayNotify())) return;
     const { accountId } = this;
     const changed = await requestWholeList(
       { path: PATH, item: notificationSchema, accountId },
       this.etag,
     );
-    if (!changed) return null;
+    if (!changed) return;
 
     const before = await readPreference(handledIds, accountId);
     const handled = new Set(before);
@@ -109,11 +126,10 @@ export class LocalPushService implements PushService {
         await this.deliver(message);
       }
     }
-    if (!this.registered) return null;
+    if (!this.registered) return;
     const listed = changed.value.map(({ id }) => id);
     await bestEffort(savePreference(handledIds, listed, accountId));
     this.etag = changed.etag;
-    return null;
   }
 }
 
