@@ -23,18 +23,18 @@ export const queue = {
     `Sending photo ${number} of ${count}`,
   notSent: 'Not sent',
   overLimit: (most: number): string =>
-    `Staff do not have this report yet: a member can send ${most} a day. It goes by itself once the day is over, when the app is open.`,
+    `Staff do not have this report yet: a member can send ${most} a day. It goes by itself once the day is over.`,
   goesAgain: 'It stays on this phone, and will be tried again by itself.',
 
   title: 'Unsent',
   menuDescription: 'What is saved on this phone and waits to be sent',
   emptyTitle: 'Everything has been sent',
   emptyMessage:
-    'What you save with no signal waits here, and is sent when the app is open and connected.',
+    'What you save with no signal waits here, until it can be sent.',
   offline:
-    'No connection. All of this is safe on this phone, and will be sent when there is signal and the app is open.',
+    'No connection. All of this is safe on this phone, and will be sent when there is signal. Opening the app then is the surest way.',
   keepOpen:
-    'All of this is safe on this phone. Keep the app open until it has been sent.',
+    'All of this is safe on this phone. It is sent soonest if you keep the app open.',
   needsYou: 'Needs your attention',
   waiting: 'On its way',
   stillOffline: 'No connection yet',
