@@ -76,6 +76,11 @@ describe('the rule', () => {
     expect(cleaned(typed, person)).toBe(typed);
   });
 
+  test('takes out what touches the sign for "number"', () => {
+    expect(cleaned('Licencia nºNA77001')).toBe('Licencia nº[removed]');
+    expect(cleaned('Mª Ruiz', { full_name: 'Mª Ruiz Sanz' })).toBe('[removed]');
+  });
+
   test('reads a name that is repeated without end only once', () => {
     expect(cleaned(`A ${'Iñigo Olañeta '.repeat(30_000)}saw`)).toBe(
       'A [removed] saw',

@@ -32,7 +32,8 @@ interface Text {
 type Finder = (text: Text, first: Word, index: number) => number[];
 
 const REMOVED = serverWords.cells.removed;
-const WORD = /[\p{L}\p{M}\u00ad\u200b-\u200d\u2060]+|\p{N}+/gu;
+/** A word ends at the sign in "nº", which is a letter and is often typed with no space after it. */
+const WORD = /(?:(?![ºª])[\p{L}\p{M}\u00ad\u200b-\u200d\u2060])+|[ºª]|\p{N}+/gu;
 const PARTICLES =
   'de del la las los el y i e da das do dos di della du des le van von der den ten ter zu'.split(
     ' ',
