@@ -2,6 +2,7 @@ import type { Incident } from '@hunting/core/incidents';
 import { extractText } from 'unpdf';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { sql } from '../../src/database';
+import { deleteAccount } from '../../src/features/accounts/deleteAccount';
 import { nationalIdHash } from '../../src/features/accounts/queries';
 import { withoutIdentity } from '../../src/features/incidents/withoutIdentity';
 import { keyedHashWith } from '../../src/secret';
@@ -202,5 +203,42 @@ describe('every way out', () => {
     ).toMatchObject({
       description: byAnother.description,
     });
+  });
+
+  /** Deletes a reporter, with `meanwhile` run just before the deletion takes its connection. */
+  async function deleteReporter(description, meanwhile = async (_) => {}) {
+    const leaver = await server.create('member');
+    const { id } = await report(leaver, { description });
+    let [holding, guessesWhileHolding] = [false, 0];
+    const system = Object.assign(Object.create(server.system), {
+      async transaction(work) {
+        await meanwhile(leaver);
+        holding = true;
+        return server.system.transaction(work).finally(() => (holding = false));
+      },
+    });
+    const keyedHash = (purpose, value) => {
+      if (holding) guessesWhileHolding += 1;
+      return server.services.keyedHash(purpose, value);
+    };
+    const services = { ...server.services, keyedHash };
+    await deleteAccount(system, services, leaver.profile.id);
+    const left = await server.staff.get(`/staff/incidents/${id}`);
+    return { description: left.description, guessesWhileHolding };
+  }
+
+  test('a deletion looks for the national ID before it holds the database', async () => {
+    expect(await deleteReporter('Test Member, 1 2 3 4 5')).toEqual({
+      description: '[removed], 1 2 3 4 5',
+      guessesWhileHolding: 0,
+    });
+  });
+
+  test('a deletion also takes out details that were sent after it began', async () => {
+    const { description } = await deleteReporter(
+      'Seen by Iñigo Etxeberria',
+      (leaver) => leaver.post('/verification', IÑIGO),
+    );
+    expect(description).toBe('Seen by [removed]');
   });
 });

@@ -1,5 +1,7 @@
-import { type Queries, sql } from '../../database';
+import { isDeepStrictEqual } from 'node:util';
+import { type Queries, type Sql, sql } from '../../database';
 import type { Services } from '../../services';
+import { shortSteps } from '../../shortSteps';
 import { type Identity, withoutIdentity } from './withoutIdentity';
 
 interface IncidentTexts {
@@ -15,6 +17,37 @@ interface ReviewTexts {
   internal_note: string | null;
 }
 
+interface CleanedAhead {
+  identity?: Identity;
+  descriptions: Map<string, string>;
+}
+
+const identityOf = (profileId: string): Sql =>
+  sql`select identity from app.identities where profile_id = ${profileId}`;
+
+/** Texts full of numbers are slow to clean, so this is done in short steps, with no connection held. */
+export async function cleanAhead(
+  db: Queries,
+  services: Services,
+  profileId: string,
+): Promise<CleanedAhead> {
+  const { identity } =
+    (await db.maybe<{ identity: Identity }>(identityOf(profileId))) ?? {};
+  const incidents = await db.rows<{ description: string }>(
+    sql`select description from incidents where profile_id = ${profileId}`,
+  );
+  const breathe = shortSteps();
+  const descriptions = new Map<string, string>();
+  for (const { description } of incidents) {
+    await breathe();
+    descriptions.set(
+      description,
+      withoutIdentity(description, identity ?? null, services),
+    );
+  }
+  return { identity, descriptions };
+}
+
 /**
  * Takes a person out of the texts of their reports, in the transaction that deletes their profile.
  * The profile's trigger then unlinks the reports and rebuilds their timelines from the reviews.
@@ -23,10 +56,12 @@ export async function forgetReporter(
   tx: Queries,
   services: Services,
   profileId: string,
+  ahead: CleanedAhead,
 ): Promise<void> {
   const { identity } = await tx.one<{ identity: Identity }>(
-    sql`select identity from app.identities where profile_id = ${profileId}`,
+    identityOf(profileId),
   );
+  if (!isDeepStrictEqual(identity, ahead.identity)) ahead.descriptions.clear();
   const clean = (text: string | null): string | null =>
     withoutIdentity(text, identity, services);
   // The lock keeps out a note that would be written between here and the commit.
@@ -39,7 +74,9 @@ export async function forgetReporter(
 
   const cleanIncidents = incidents.map((incident) => ({
     ...incident,
-    description: clean(incident.description),
+    description:
+      ahead.descriptions.get(incident.description) ??
+      clean(incident.description),
     staff_note: clean(incident.staff_note),
   }));
   const cleanReviews = reviews.map((review) => ({
