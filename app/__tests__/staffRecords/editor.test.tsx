@@ -57,6 +57,33 @@ test('a save with no answer stays in doubt offline, and can be typed back', asyn
   expect(await stored()).toMatchObject({ title: 'Hours' });
 });
 
+test('leaving a save that has no answer does not call it unsaved', async () => {
+  await edit('news');
+  await type('Title', 'Perhaps saved');
+  loseReplies(2);
+  await press('Save');
+  await screen.findByText('No answer from the server');
+  await press('Back');
+  await screen.findByText(/has not said whether this was saved/);
+  expect(screen.queryByText(/has not been saved/)).not.toBeOnTheScreen();
+});
+
+test('Back asks while a save is on its way, and a late answer closes no other screen', async () => {
+  await edit('news');
+  await type('Title', 'Slow');
+  let release;
+  const held = new Promise<undefined>((resolve) => (release = resolve));
+  network.intercept = ({ method }) => (method === 'PUT' ? held : undefined);
+  await press('Save');
+  await press('Back');
+  await answer('Leave without an answer?', 'Leave');
+  await press('Write news');
+  await screen.findByLabelText('Title');
+  release();
+  await screen.findByText('News saved');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+});
+
 test('a save that a busy server turned away is known not to be saved', async () => {
   await edit('news');
   await type('Title', 'Later');

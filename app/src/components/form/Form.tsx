@@ -15,10 +15,12 @@ export interface Removal {
   run: () => unknown;
 }
 
-interface Props<Input extends FieldValues, Output> {
+interface Props<Input extends FieldValues, Output, Saved> {
   form: ZodForm<Input, Output>;
   /** Saves, and may leave the screen. What it throws is shown, and the input stays. */
-  onSubmit: (values: Output) => unknown;
+  onSubmit: (values: Output) => Saved | Promise<Saved>;
+  /** Leaves the screen for an `onSubmit` that waits for the server, so that Back asks meanwhile. */
+  onSaved?: (saved: Saved) => void;
   submitLabel?: string;
   submitIcon?: IconName;
   /** Whether leaving asks first. By default, once a field has changed. */
@@ -33,9 +35,10 @@ interface Props<Input extends FieldValues, Output> {
 }
 
 /** A whole form screen. Its button stays in reach above the keyboard. */
-export function Form<Input extends FieldValues, Output>({
+export function Form<Input extends FieldValues, Output, Saved>({
   form,
   onSubmit,
+  onSaved,
   submitLabel = strings.common.save,
   submitIcon,
   unsaved,
@@ -44,14 +47,22 @@ export function Form<Input extends FieldValues, Output>({
   footer,
   wide,
   children,
-}: Props<Input, Output>): ReactElement {
-  const unguarded = useLeaveGuard(unsaved ?? form.formState.isDirty, onDiscard);
-  const { submit, submitting, problem, problemTitle, invalid } = useSubmit(
-    form,
-    (values) => unguarded(() => onSubmit(values)),
+}: Props<Input, Output, Saved>): ReactElement {
+  const { submit, submitting, problem, problemTitle, invalid, inDoubt } =
+    useSubmit(form, save);
+  const unguarded = useLeaveGuard(
+    unsaved ?? form.formState.isDirty,
+    onDiscard,
+    inDoubt,
   );
   const removing = useAction(strings.common.notDeleted, unguarded);
   const removeLabel = removal?.label ?? strings.common.delete;
+
+  async function save(values: Output): Promise<void> {
+    if (!onSaved) return unguarded(() => onSubmit(values));
+    const saved = await onSubmit(values);
+    await unguarded(() => onSaved(saved));
+  }
 
   async function remove({ title, message, run }: Removal): Promise<void> {
     const sure = await confirm({

@@ -5,17 +5,18 @@ import { confirmDiscard } from '../ui';
 /** Runs work that may leave the screen on purpose, such as saving. */
 export type Unguarded = (work: () => unknown) => Promise<void>;
 
-/** Asks before the screen closes on unsaved work. */
+/** Asks before the screen closes on unsaved work, or on a save whose outcome is `inDoubt`. */
 export function useLeaveGuard(
   unsaved: boolean,
   onDiscard?: () => void,
+  inDoubt?: boolean,
 ): Unguarded {
   const navigation = useNavigation();
   const mayLeave = useRef(false);
 
   usePreventRemove(unsaved, async ({ data }) => {
     if (!mayLeave.current) {
-      if (!(await confirmDiscard())) return;
+      if (!(await confirmDiscard(inDoubt))) return;
       onDiscard?.();
     }
     navigation.dispatch(data.action);

@@ -13,6 +13,8 @@ export interface Submission {
   /** "Not saved", unless that is not known. */
   problemTitle: string;
   invalid: boolean;
+  /** A save is on its way, or got no answer. */
+  inDoubt: boolean;
 }
 
 function fieldOf(failure: unknown): string | undefined {
@@ -67,5 +69,6 @@ export function useSubmit<Input extends FieldValues, Output>(
     problem: failed === undefined ? undefined : failureMessage(failed),
     problemTitle: failureTitle(failed, strings.common.notSaved),
     invalid,
+    inDoubt: isSubmitting || failed instanceof UnknownOutcome,
   };
 }

@@ -85,10 +85,11 @@ function LoadedEditor<Row extends StaffRecord, Input extends FieldValues>({
     if (title) navigation.setOptions({ title });
   }, [navigation, title]);
 
-  async function submit(parsed: FieldValues): Promise<void> {
-    const saved = await save(parsed);
+  function leave(saved: Row | undefined): void {
     if (!saved) return;
     toast.success(text.saved, savedNote?.(saved));
+    // The answer may come when another screen is in use.
+    if (!navigation.isFocused()) return;
     if (!record && onCreated) onCreated(saved);
     else navigation.goBack();
   }
@@ -96,7 +97,7 @@ function LoadedEditor<Row extends StaffRecord, Input extends FieldValues>({
   async function remove(id: string): Promise<void> {
     await deleteStaffRecord(options.kind, id);
     toast.success(text.deleted);
-    navigation.popTo(listScreen);
+    if (navigation.isFocused()) navigation.popTo(listScreen);
   }
 
   const stage = strings.staffRecords[progress === 1 ? 'checking' : 'uploading'];
@@ -106,7 +107,8 @@ function LoadedEditor<Row extends StaffRecord, Input extends FieldValues>({
         // A conflict starts the page again from its top, where it is explained.
         key={conflict?.id}
         form={form}
-        onSubmit={submit}
+        onSubmit={save}
+        onSaved={leave}
         submitLabel={record ? undefined : text.createLabel}
         footer={
           <>

@@ -50,6 +50,12 @@ export const common = {
   discardTitle: 'Discard your changes?',
   discardMessage: 'What you entered here has not been saved.',
   discard: 'Discard',
+  leaveInDoubt: {
+    title: 'Leave without an answer?',
+    message:
+      'The server has not said whether this was saved. If you leave, check before you enter it again.',
+    confirmLabel: 'Leave',
+  },
   keepEditing: 'Keep editing',
   lockedLabel: (label: string): string => `${label}, members only`,
   tabs: {

@@ -51,11 +51,12 @@ export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => update({ asked: { ...question, resolve } }));
 }
 
-export function confirmDiscard(): Promise<boolean> {
+export function confirmDiscard(inDoubt = false): Promise<boolean> {
   return confirm({
     title: strings.common.discardTitle,
     message: strings.common.discardMessage,
     confirmLabel: strings.common.discard,
+    ...(inDoubt && strings.common.leaveInDoubt),
     cancelLabel: strings.common.keepEditing,
     destructive: true,
   });

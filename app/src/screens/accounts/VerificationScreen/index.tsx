@@ -32,11 +32,15 @@ export function VerificationScreen({
   async function send(request: VerificationRequest): Promise<void> {
     setProfile(await requestVerification(request));
     toast.success(text.sent, text.sentDetail);
-    navigation.goBack();
   }
 
   return (
-    <Form form={form} onSubmit={send} submitLabel={text.submit}>
+    <Form
+      form={form}
+      onSubmit={send}
+      onSaved={() => navigation.isFocused() && navigation.goBack()}
+      submitLabel={text.submit}
+    >
       <Notice icon="shield-check-outline" tone="brand" message={text.intro} />
       {verifiedBefore ? (
         <>
