@@ -241,7 +241,7 @@ test('staff upload a PDF, after a locked one is refused, and withdraw it', async
   await button(page, /^Category/).click();
   await page.getByRole('radio', { name: 'National law' }).click();
   await button(page, 'Publish').click();
-  await expect(page.getByText(/needs a password/)).toBeVisible();
+  await expect(page.getByText(/needs a password/).last()).toBeInViewport();
   await checkScreen(page, 'document-editor');
 
   await choose('open.pdf', await makePdf(['Text', 'Annex']));

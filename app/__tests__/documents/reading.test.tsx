@@ -207,7 +207,7 @@ test('staff publish a version: a refusal stands beside the file, and what they t
   await screen.findByText('What changed is required');
   fireEvent.changeText(screen.getByLabelText('What changed'), 'New dates');
   await press('Save');
-  await screen.findByText(/This file is not a PDF/);
+  await screen.findAllByText(/This file is not a PDF/);
 
   handover.document = {
     name: 'second.pdf',

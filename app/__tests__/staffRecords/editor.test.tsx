@@ -118,7 +118,9 @@ test('a refused PDF saves nothing, and a good one whose reply is lost makes one 
   await screen.findByText('What changed is required');
   await type('What changed', 'The limit');
   await press('Save');
-  await screen.findByText(/not a PDF/);
+  await screen.findByText('Not saved');
+  // Beside the file, and beside Save.
+  expect(screen.getAllByText(/not a PDF/)).toHaveLength(2);
   expect(await stored()).toEqual(before);
 
   await choosePdf(Buffer.from(await makePdf(['Two a day'])));

@@ -13,5 +13,5 @@ export {
   TextField,
 } from './TextField';
 export { useLeaveGuard } from './useLeaveGuard';
-export { useSubmit } from './useSubmit';
+export { REFUSED, useSubmit } from './useSubmit';
 export { useZodForm, type FieldProps, type ZodForm } from './useZodForm';

@@ -17,6 +17,9 @@ export interface Submission {
   inDoubt: boolean;
 }
 
+/** The `type` of a field's error that came from the save, and not from the form's own rules. */
+export const REFUSED = 'refused';
+
 function fieldOf(failure: unknown): string | undefined {
   const named = failure instanceof Error && 'field' in failure;
   return named && typeof failure.field === 'string' ? failure.field : undefined;
@@ -44,7 +47,7 @@ export function useSubmit<Input extends FieldValues, Output>(
       if (field !== undefined && field in form.getValues()) {
         form.setError(
           field as FieldPath<Input>,
-          { message },
+          { type: REFUSED, message },
           { shouldFocus: true },
         );
       } else {

@@ -1,13 +1,19 @@
 import { isValidElement, useLayoutEffect, type ReactElement } from 'react';
-import { FormProvider, type FieldValues } from 'react-hook-form';
+import {
+  FormProvider,
+  get,
+  type FieldError,
+  type FieldValues,
+} from 'react-hook-form';
 import {
   deleteStaffRecord,
   type StaffRecord,
 } from '../../api/resources/staffRecords';
 import { useAppNavigation, type ScreenName } from '../../helpers/ui/navigation';
 import { strings } from '../../i18n';
-import { Form } from '../form';
+import { Form, REFUSED } from '../form';
 import {
+  Notice,
   Placeholder,
   ProgressBar,
   Screen,
@@ -100,6 +106,10 @@ function LoadedEditor<Row extends StaffRecord, Input extends FieldValues>({
     if (navigation.isFocused()) navigation.popTo(listScreen);
   }
 
+  // The file's field takes no focus, so it may be out of sight when the file is refused.
+  const fileError: FieldError | undefined = get(form.formState.errors, 'file');
+  const fileRefusal =
+    fileError?.type === REFUSED ? fileError.message : undefined;
   const stage = strings.staffRecords[progress === 1 ? 'checking' : 'uploading'];
   return (
     <FormProvider {...form}>
@@ -112,6 +122,13 @@ function LoadedEditor<Row extends StaffRecord, Input extends FieldValues>({
         submitLabel={record ? undefined : text.createLabel}
         footer={
           <>
+            {fileRefusal && (
+              <Notice
+                tone="danger"
+                title={strings.common.notSaved}
+                message={fileRefusal}
+              />
+            )}
             {conflict && <TapShield />}
             {progress !== undefined && (
               <>
