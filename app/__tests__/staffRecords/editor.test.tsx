@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createOffer } from '../../../testing/offerFixtures';
 import { makePdf, uniqueWord } from '../../../testing/pdfFixtures';
+import { camera } from '../../__mocks__/device/camera';
 import { network } from '../../__mocks__/device/network';
 import { handover } from '../../__mocks__/device/handover';
 import { goOffline, goOnline, open, renderApp } from '../support/app';
@@ -132,6 +133,18 @@ test('a refused PDF saves nothing, and a good one whose reply is lost makes one 
     change_note: 'The limit',
     version: 2,
   });
+});
+
+test('a news picture that the device cannot read is blamed, and nothing is saved', async () => {
+  const { stored } = await edit('news');
+  const before = await stored();
+  await type('Title', 'With a picture');
+  camera.next = [{ width: 64, height: 48, damaged: true }];
+  await press('Choose a picture');
+  await screen.findByText('Remove picture');
+  await press('Save');
+  await screen.findAllByText(/cannot read that picture/);
+  expect(await stored()).toEqual(before);
 });
 
 test('a sponsor whose logo is refused is not added', async () => {

@@ -5,6 +5,8 @@ export const staffRecords = {
     choose: 'Choose a picture',
     remove: 'Remove picture',
     notChosen: 'No picture was chosen',
+    unreadable:
+      'This device cannot read that picture. Choose a JPEG or PNG instead.',
     denied: 'Allow access to your photos in the settings.',
   },
   conflict: {

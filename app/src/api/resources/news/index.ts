@@ -4,6 +4,7 @@ import {
   type NewsItem,
 } from '@hunting/core/news';
 import { shrinkPhoto } from '../../../helpers/photos/photoPicker';
+import { strings } from '../../../i18n';
 import { changeCached, defineList } from '../../storage/cache';
 import { isRefusal, requestDone } from '../../transport/client';
 import type { StaffKind } from '../staffRecords';
@@ -36,12 +37,17 @@ export const staffNewsList = defineList({
   access: 'staff',
 });
 
+function refusePicture(): never {
+  const { unreadable } = strings.staffRecords.picture;
+  throw Object.assign(new Error(unreadable), { field: 'file' });
+}
+
 export const staffNews: StaffKind<NewsItem> = {
   path: PATH,
   record: newsItemSchema,
   list: staffNewsList,
   prepareFile: async ({ uri }) => ({
-    uri: await shrinkPhoto(uri),
+    uri: await shrinkPhoto(uri).catch(refusePicture),
     name: 'image.jpg',
     type: 'image/jpeg',
   }),
