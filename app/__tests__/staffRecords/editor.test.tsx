@@ -180,6 +180,9 @@ test('a category keeps its comma, and a blank position is shown blank', async ()
   });
   await open('ContactEditor', { id });
   expect(await screen.findByLabelText(/^Position/)).toHaveDisplayValue('');
+  expect(screen.getByLabelText('Phone number')).toHaveDisplayValue(
+    '999 00 00 56',
+  );
 });
 
 test('an offer is withdrawn though the reply is lost', async () => {

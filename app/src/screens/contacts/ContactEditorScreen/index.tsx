@@ -18,7 +18,10 @@ export function ContactEditorScreen({
       listScreen="StaffContacts"
       initial={{ group: 'federation_offices' }}
       // A blank position is stored as 0.
-      valuesOf={({ sort }) => ({ sort: sort || null })}
+      valuesOf={({ sort, phone_display }) => ({
+        sort: sort || null,
+        phone_e164: phone_display,
+      })}
       fields={() => [
         { name: 'name', label: text.name },
         {
