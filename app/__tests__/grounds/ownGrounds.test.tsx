@@ -241,6 +241,7 @@ test('a review left open during a colleague’s import is refused, and the file 
   await press('Apply to the register');
   await press('Apply');
   await screen.findByText(/Another import was applied/);
+  expect(screen.getByText('Not applied')).toBeVisible();
   await press('Read the file again');
   await screen.findByText(/5\d\d ha → 249 ha/);
   screen.getByRole('button', { name: 'Apply to the register' });

@@ -121,7 +121,7 @@ export const grounds = {
     summary: (added: number, changed: number, archived: number): string =>
       `${whole(added)} new, ${whole(changed)} changed, ${whole(archived)} archived.`,
     readAgain: 'Read the file again',
-    notApplied: 'Not confirmed',
+    notApplied: 'Not applied',
     applied: 'The register is up to date',
   },
 };
