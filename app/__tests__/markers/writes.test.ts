@@ -18,7 +18,10 @@ test('every field of the schema goes from the form into a create and an edit', (
     Object.keys(markerFieldsSchema.shape).sort(),
   );
   const form = formOf(fields);
-  expect(creation('id', form, 'ground', 'member').payload).toEqual(fields);
+  expect(creation('id', form, 'ground', 'member').payload).toEqual({
+    ...fields,
+    created_at: expect.any(String),
+  });
   expect(edit('id', formOf({}), form, 'ground').payload).toEqual(fields);
 });
 

@@ -83,6 +83,8 @@ export const newMarkerSchema = markerFieldsSchema
   .extend({
     id: idSchema.optional(),
     import_key: optionalText('importKey', 64).optional(),
+    /** When it was made, which may be long before it is sent. */
+    created_at: instantSchema.optional(),
   });
 export type NewMarker = z.infer<typeof newMarkerSchema>;
 

@@ -42,6 +42,31 @@ test('a marker comes back as it was sent, and repeating its create changes nothi
 });
 
 test.each([
+  ['alone', (marker) => member.post('/markers', marker)],
+  [
+    'in a batch',
+    async (marker) =>
+      (await member.post('/markers/batch', { items: [marker] })).items[0],
+  ],
+])(
+  'a marker sent %s keeps the time that it was made, between 1970 and now',
+  async (_, send) => {
+    const madeAt = async (created_at) =>
+      Date.parse((await send(feeder({ created_at }))).created_at);
+    expect(await madeAt('2025-03-04T06:07:08.009+01:00')).toBe(
+      Date.parse('2025-03-04T05:07:08.009Z'),
+    );
+    expect(await madeAt('0001-01-01T00:00:00+05:00')).toBe(0);
+    const earlier = await madeAt(undefined);
+    const fromTheFuture = await madeAt('2999-01-01T00:00:00Z');
+    expect(earlier).toBeGreaterThan(Date.parse(member.profile.created_at));
+    expect(fromTheFuture).toBeGreaterThanOrEqual(earlier);
+    expect(fromTheFuture).toBeLessThanOrEqual(await madeAt(undefined));
+  },
+);
+
+test.each([
+  ['created_at', { created_at: 'yesterday' }],
   ['name', { name: '  ' }],
   ['name', { name: 'x'.repeat(61) }],
   ['notes', { notes: 'x'.repeat(501) }],
@@ -231,7 +256,12 @@ test('every field of the schema is stored by a create, a batch and an edit', asy
     ground_id: ground.id,
     check_interval_days: 30,
   };
-  const whole = () => ({ ...fields, id: randomUUID(), import_key: 'spot' });
+  const whole = () => ({
+    ...fields,
+    id: randomUUID(),
+    import_key: 'spot',
+    created_at: '2025-03-04T05:07:08.009+00:00',
+  });
   const keysOf = (object) => Object.keys(object).sort();
   expect(keysOf(fields)).toEqual(keysOf(markerFieldsSchema.shape));
   expect(keysOf(whole())).toEqual(keysOf(newMarkerSchema.shape));

@@ -31,7 +31,12 @@ export async function loadServerClock(): Promise<void> {
 /** Right even when the phone's date is wrong, and never before the last contact. */
 export function serverNow(): number {
   if (!clock) return Date.now();
-  return Math.max(Date.now() + clock.offsetMs, clock.contactAt);
+  return Math.max(onServerClock(Date.now()), clock.contactAt);
+}
+
+/** What the server's clock showed when the phone's showed this. */
+export function onServerClock(phoneTime: number): number {
+  return phoneTime + (clock?.offsetMs ?? 0);
 }
 
 export function noteSilence(): void {

@@ -1,10 +1,4 @@
-import {
-  bearingDegrees,
-  compassPoint,
-  distanceMetres,
-  formatDistance,
-  type Point,
-} from '@hunting/core/geometry';
+import type { Point } from '@hunting/core/geometry';
 import {
   markerTypes,
   type Marker,
@@ -12,6 +6,7 @@ import {
 } from '@hunting/core/markers';
 import type { IconName } from '../../constants/icons';
 import { strings } from '../../i18n';
+import { wayTo } from '../map/wayTo';
 
 const typeIcons: Record<MarkerType, IconName> = {
   feeder: 'barley',
@@ -32,8 +27,5 @@ export const markerTypeChoices = markerTypes.map((value) => ({
 export function typeAndDistance(marker: Marker, from: Point | null): string {
   const type = strings.markers.types[marker.type];
   if (!from) return type;
-  const distance = formatDistance(distanceMetres(from, marker));
-  const direction =
-    strings.map.directions[compassPoint(bearingDegrees(from, marker))];
-  return `${type} · ${strings.markers.away(distance, direction)}`;
+  return `${type} · ${wayTo(marker, from) ?? strings.markers.here}`;
 }

@@ -24,14 +24,11 @@ export const common = {
   chooseDate: 'Choose a date',
   chooseDateAndTime: 'Choose a date and a time',
   notDeleted: 'Not deleted',
-  /** Patterns for moment's `calendar`. */
-  lastUpdatedFormats: {
-    sameDay: '[today at] HH:mm',
-    lastDay: '[yesterday at] HH:mm',
-    lastWeek: 'ddd [at] HH:mm',
-    nextDay: 'D MMM YYYY',
-    nextWeek: 'D MMM YYYY',
-    sameElse: 'D MMM YYYY',
+  /** The pattern for moment's `format`. */
+  lastUpdatedFormat: (daysAgo: number): string => {
+    if (daysAgo === 0) return '[today at] HH:mm';
+    if (daysAgo === 1) return '[yesterday at] HH:mm';
+    return daysAgo > 1 && daysAgo < 7 ? 'ddd [at] HH:mm' : 'D MMM YYYY';
   },
   counter: (used: number, max: number): string => `${used} / ${max}`,
   loadFailed: 'This could not be loaded',

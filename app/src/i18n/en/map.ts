@@ -6,6 +6,8 @@ export const map = {
   lastPosition: 'Your last known position',
   scale: (distance: string): string => `Scale: ${distance}`,
   accuracy: (distance: string): string => `±${distance}`,
+  away: (distance: string, direction: string): string =>
+    `${distance} ${direction}`,
   directions: {
     N: 'north',
     NE: 'north-east',
@@ -55,6 +57,13 @@ export const map = {
     pinLabel: 'Chosen position',
     useMine: 'Use my position',
     useCentre: 'Use the middle of the map',
+    leftEmpty: 'You left it with no position, so place the pin on the map.',
+    summary: {
+      none: 'No position yet',
+      here: 'Position: where you are now',
+      away: (way: string): string => `Position: ${way} of you`,
+      at: (coordinates: string): string => `Position: ${coordinates}`,
+    },
     hintEmpty: 'Tap the map to set the position.',
     hintPlaced: 'Tap the map, or hold and drag the pin, to move it.',
     coarse: (accuracy: string): string =>

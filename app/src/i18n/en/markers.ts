@@ -13,8 +13,7 @@ export const markers = {
     other: 'Other',
   } satisfies Record<MarkerType, string>,
   cluster: (count: number): string => counted(count, 'marker'),
-  away: (distance: string, direction: string): string =>
-    `${distance} ${direction}`,
+  here: 'right here',
   unsent: 'not sent yet',
 
   filter: {

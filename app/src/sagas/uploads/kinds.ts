@@ -9,13 +9,14 @@ import { groundList, groundRecord } from '../../api/resources/grounds';
 import { forgetGround } from '../../api/resources/grounds/choice';
 import { ownIncidents } from '../../api/resources/incidents';
 import { markerList } from '../../api/resources/markers';
+import { withTimeMade } from '../../api/resources/markers/writes';
 import {
   saveRecord,
   saveRows,
   type CachedList,
   type Identified,
 } from '../../api/storage/cache';
-import type { RecordKind } from '../../reducers/uploads/types';
+import type { Fields, RecordKind, Upload } from '../../reducers/uploads/types';
 
 /** How the queue keeps the server's answers for one kind of record. */
 interface UploadKind<Row extends Identified, Answer = Row> {
@@ -25,6 +26,8 @@ interface UploadKind<Row extends Identified, Answer = Row> {
   answer?: z.ZodType<Answer>;
   /** The server is told which photos will follow, and so must be told of any given up. */
   announcesPhotos?: boolean;
+  /** What is sent, where that is more than the stored payload. */
+  bodyOf?(upload: Upload): Fields;
   /** Replaces saving the answers as rows of the list. */
   save?(answers: Answer[], accountId: string): Promise<void>;
   /** Tidies up whatever else the device holds of a deleted record. Its row is still in the list. */
@@ -50,7 +53,7 @@ export const uploadKinds: Record<
   RecordKind,
   UploadKind<Identified & { photo_paths?: string[] }, Identified>
 > = {
-  markers: { list: markerList },
+  markers: { list: markerList, bodyOf: withTimeMade },
   grounds: groundUploads,
   incidents: { list: ownIncidents, announcesPhotos: true },
 };

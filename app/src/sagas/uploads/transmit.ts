@@ -36,14 +36,15 @@ export async function forgetRecord(
 }
 
 function callFor(upload: Upload): Call {
-  const { action, payload: body } = upload;
+  const { action, kind, payload } = upload;
+  const body = uploadKinds[kind].bodyOf?.(upload) ?? payload;
   if (action === 'edit') {
     const headers = { 'Idempotency-Key': upload.id };
     return { method: 'PUT', path: pathOf(upload), body, headers };
   }
   return {
     method: 'POST',
-    path: upload.path ?? `/${upload.kind}`,
+    path: upload.path ?? `/${kind}`,
     body: action === 'create' ? { ...body, id: upload.recordId } : body,
   };
 }

@@ -22,6 +22,11 @@ function groundOrNone(id: string | null | undefined): Sql | null | undefined {
     : (id as null | undefined);
 }
 
+/** Now if none is given, and within what a clock can truly have shown. */
+function timeMade(given: Sql): Sql {
+  return sql`greatest(least(${given}, now()), 'epoch')`;
+}
+
 /** One statement. A repeat gives the marker as it is now. */
 export function insertMarker({ id, ...marker }: NewMarker): Sql {
   const checkedId = id
@@ -31,6 +36,7 @@ export function insertMarker({ id, ...marker }: NewMarker): Sql {
     ...marker,
     id: checkedId,
     ground_id: groundOrNone(marker.ground_id),
+    created_at: timeMade(sql`${marker.created_at ?? null}::timestamptz`),
   };
   return sql`
     insert into markers ${insertValues(values)}
@@ -39,15 +45,19 @@ export function insertMarker({ id, ...marker }: NewMarker): Sql {
 }
 
 const givenColumns = raw(
-  newMarkerSchema.omit({ ground_id: true }).keyof().options.join(),
+  newMarkerSchema
+    .omit({ ground_id: true, created_at: true })
+    .keyof()
+    .options.join(),
 );
 
 /** Leaves out the markers that are there already or have been deleted. */
 export function insertMarkers(markers: NewMarker[]): Sql {
   const rows = markers.map((marker) => ({ notes: '', ...marker }));
   return sql`
-    insert into markers (ground_id, ${givenColumns})
-    select (select id from grounds where id = given.ground_id), ${givenColumns}
+    insert into markers (ground_id, created_at, ${givenColumns})
+    select (select id from grounds where id = given.ground_id),
+      ${timeMade(sql`created_at`)}, ${givenColumns}
     from jsonb_populate_recordset(null::markers, ${JSON.stringify(rows)}) as given
     where not app.is_deleted(id)
     on conflict do nothing`;

@@ -10,7 +10,8 @@ import {
 } from '@hunting/core/markers';
 import { newId } from '../../../helpers/ids';
 import { strings } from '../../../i18n';
-import type { Write } from '../../../reducers/uploads/types';
+import type { Fields, Upload, Write } from '../../../reducers/uploads/types';
+import { onServerClock, serverNow } from '../../transport/serverClock';
 import { placedEdit } from '../placedEdit';
 
 // What the queue is asked to send for each thing that a member does to a marker.
@@ -20,13 +21,11 @@ type Named = Pick<Marker, 'id' | 'name'>;
 const kind = 'markers';
 
 /** What the server will add, so that an unsent marker can be drawn like any other. */
-function serverFields(accountId: string): Partial<Marker> {
-  const now = new Date().toISOString();
+function serverFields(accountId: string, now: string): Partial<Marker> {
   return {
     profile_id: accountId,
     photo_paths: [],
     checks: [],
-    created_at: now,
     updated_at: now,
   };
 }
@@ -37,7 +36,13 @@ export function creation(
   groundId: string | null,
   accountId: string,
 ): Write {
-  const payload: NewMarker = { ...fields, ...position, ground_id: groundId };
+  const now = new Date(serverNow()).toISOString();
+  const payload: NewMarker = {
+    ...fields,
+    ...position,
+    ground_id: groundId,
+    created_at: now,
+  };
   return {
     kind,
     action: 'create',
@@ -45,7 +50,7 @@ export function creation(
     label: fields.name,
     payload,
     photoIds: photo_ids,
-    shows: { ...serverFields(accountId), import_key: null },
+    shows: { ...serverFields(accountId, now), import_key: null },
   };
 }
 
@@ -102,8 +107,9 @@ export function checkRemoval(marker: Marker, checkId: string): Write {
 }
 
 export function imports(waypoints: Waypoint[], accountId: string): Write[] {
+  const now = new Date(serverNow()).toISOString();
   const shows = {
-    ...serverFields(accountId),
+    ...serverFields(accountId, now),
     ground_id: null,
     check_interval_days: null,
   };
@@ -115,6 +121,7 @@ export function imports(waypoints: Waypoint[], accountId: string): Write[] {
         ...waypointSchema.parse(waypoint),
         id: newId(),
         import_key: importKeyOf(waypoint),
+        created_at: now,
       }));
     writes.push({
       kind,
@@ -126,4 +133,13 @@ export function imports(waypoints: Waypoint[], accountId: string): Write[] {
     });
   }
   return writes;
+}
+
+/** A marker that version 0.1.0 queued carries no time, and was made when it was queued. */
+export function withTimeMade({ action, payload, queuedAt }: Upload): Fields {
+  const created_at = new Date(onServerClock(queuedAt)).toISOString();
+  const timed = (marker: Fields): Fields => ({ created_at, ...marker });
+  if (action === 'import')
+    return { items: (payload.items as Fields[]).map(timed) };
+  return action === 'create' ? timed(payload) : payload;
 }

@@ -1,6 +1,8 @@
-import moment from 'moment';
+import { dayIn, daysBetween, formatInstant } from '@hunting/core/dates';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { onServerClock } from '../../../api/transport/serverClock';
+import { useFederation } from '../../../context';
 import { strings } from '../../../i18n';
 import { tones } from '../../../theme';
 import { Icon } from '../Icon';
@@ -8,13 +10,20 @@ import type { Source } from '../source';
 import { Text } from '../Text';
 import { styles } from './styles';
 
+function LastUpdated({ fetchedAt }: { fetchedAt: number }): string {
+  const { offlineSince, lastUpdatedFormat } = strings.common;
+  const { timeZone, today } = useFederation();
+  const at = onServerClock(fetchedAt);
+  const daysAgo = daysBetween(dayIn(timeZone, at), today);
+  return offlineSince(formatInstant(timeZone, at, lastUpdatedFormat(daysAgo)));
+}
+
 /** Shows nothing while online. */
 export function OfflineLabel({
   offline,
   fetchedAt,
 }: Pick<Source, 'offline' | 'fetchedAt'>): ReactElement | null {
   if (!offline) return null;
-  const { offlineSince, lastUpdatedFormats } = strings.common;
   return (
     <View role="status" style={styles.band}>
       <Icon name="cloud-off-outline" size={18} color={tones.warning.text} />
@@ -24,9 +33,11 @@ export function OfflineLabel({
         maxFontSizeMultiplier={1.5}
         style={styles.text}
       >
-        {fetchedAt
-          ? offlineSince(moment(fetchedAt).calendar(lastUpdatedFormats))
-          : strings.common.offline}
+        {fetchedAt ? (
+          <LastUpdated fetchedAt={fetchedAt} />
+        ) : (
+          strings.common.offline
+        )}
       </Text>
     </View>
   );

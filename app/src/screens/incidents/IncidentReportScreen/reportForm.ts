@@ -3,6 +3,7 @@ import { newIncidentSchema, type Incident } from '@hunting/core/incidents';
 import { photoIdOf, photoPathsOf } from '@hunting/core/photos';
 import * as z from 'zod';
 import { placedEdit } from '../../../api/resources/placedEdit';
+import { serverNow } from '../../../api/transport/serverClock';
 import type { OwnIncident } from '../../../hooks/incidents/useOwnIncidents';
 import type { Write } from '../../../hooks/queue/useUnsent';
 import { strings } from '../../../i18n';
@@ -23,7 +24,7 @@ export const reportFormSchema = z.object({
   seen_at: shape.seen_at
     .unwrap()
     .refine(
-      (at) => !(Date.parse(at) > Date.now() + CLOCK_SLACK_MS),
+      (at) => !(Date.parse(at) > serverNow() + CLOCK_SLACK_MS),
       report.seenInFuture,
     ),
 });
@@ -40,7 +41,7 @@ export function blankReport({
       lat === undefined || lon === undefined
         ? undefined
         : { lat, lon, accuracy_m: null },
-    seen_at: new Date().toISOString(),
+    seen_at: new Date(serverNow()).toISOString(),
   };
 }
 
