@@ -33,6 +33,7 @@ export const ImageManipulator = {
       },
       /** Decodes upright, and enlarges if asked to. */
       async renderAsync() {
+        await camera.decodesAfter;
         const shot = JSON.parse(disk.read(uri).toString());
         if (shot.damaged) throw new Error('Could not load the image');
         let { width, height } = shot;

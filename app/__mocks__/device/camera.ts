@@ -21,6 +21,8 @@ class Camera {
   launches: { source: string; options: Record<string, unknown> }[] = [];
   saves: { width: number; height: number; format: string; compress: number }[] =
     [];
+  /** No photo is decoded before this resolves. */
+  decodesAfter: Promise<void> | null = null;
   /** Photos decoded and not yet released. */
   decoded = 0;
   mostDecoded = 0;

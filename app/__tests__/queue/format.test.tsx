@@ -105,6 +105,18 @@ test.each(FORMATS)(
   },
 );
 
+test('the markers queued in format 1 arrive with the time at which they were queued', async () => {
+  const member = await persona('member');
+  restore(1, member);
+  await renderPart(<Markers />);
+  await sees('Renamed: Sent');
+  await waitFor(() => expect(app.unsentCount).toBe(0));
+  const minutes = (await member.list('/markers')).map(({ created_at }) =>
+    new Date(created_at).toISOString().slice(0, 16),
+  );
+  expect(minutes).toEqual(Array(41).fill('2027-01-06T07:02'));
+});
+
 test.each(FORMATS)('the cache of format %i is read', async (format) => {
   const member = await persona('member');
   restore(format, member);

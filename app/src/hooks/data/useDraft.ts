@@ -9,6 +9,7 @@ import {
 import { useSession } from '../../context';
 import { bestEffort } from '../../helpers/bestEffort';
 import { watchForeground } from '../../helpers/foreground';
+import { inTurn } from '../../helpers/inTurn';
 import {
   navigationRef,
   openScreen,
@@ -25,6 +26,8 @@ export interface DraftStorage<Value> {
   reread: () => void;
   /** Null erases the draft. */
   save: (value: Value | null) => Promise<void>;
+  /** A form that opens this draft meanwhile reads it only afterwards. */
+  holdUntil: (saved: Promise<unknown>) => void;
   /** The last save failed, so leaving would lose the work. */
   unsaved: boolean;
 }
@@ -33,9 +36,10 @@ export interface DraftStorage<Value> {
 export function useDraft<Value>(name: string): DraftStorage<Value> {
   const accountId = useSession().accountId ?? '';
   const [unsaved, setUnsaved] = useState(false);
+  const turn = `draft/${accountId}/${name}`;
   const { data, isError, refetch } = useQuery({
     queryKey: ['device', accountId, 'opened-draft', name, useId()],
-    queryFn: () => readDraft<Value>(accountId, name),
+    queryFn: () => inTurn(turn, () => readDraft<Value>(accountId, name)),
     staleTime: Infinity,
     gcTime: 0,
   });
@@ -52,6 +56,7 @@ export function useDraft<Value>(name: string): DraftStorage<Value> {
     unreadable: isError,
     reread: () => void refetch(),
     save,
+    holdUntil: (saved) => void inTurn(turn, () => saved),
     unsaved,
   };
 }

@@ -19,8 +19,7 @@ export const incidents = {
       `If there is fire, or anyone is in danger, call ${number} first. Staff may not read this report for hours.`,
     call: (number: string): string => `Call ${number}`,
     draftTitle: 'Your unfinished report',
-    draftMessage:
-      'It has not been submitted. Its text, photos and position are as you left them.',
+    draftMessage: 'It has not been submitted.',
   },
   mine: {
     title: 'My incidents',

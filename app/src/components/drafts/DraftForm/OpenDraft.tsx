@@ -14,6 +14,7 @@ import { strings } from '../../../i18n';
 import { Form, useZodForm } from '../../form';
 import { PhotoField } from '../../photos/PhotoField';
 import { confirm, Notice, toast } from '../../ui';
+import { PositionSummary } from './PositionSummary';
 import type { Draft, DraftRules } from './types';
 
 const { drafts: text } = strings.queue;
@@ -44,11 +45,10 @@ export function OpenDraft<Values extends PlacedValues>({
   const navigation = useAppNavigation();
   const accountId = useSession().accountId ?? '';
   const form = useZodForm(schema, start.values as DefaultValues<Values>);
-  const photos = useController({
-    control: form.control as unknown as Control<PlacedValues>,
-    name: 'photo_ids',
-  });
-  const [photosBusy, setPhotosBusy] = useState(false);
+  const control = form.control as unknown as Control<PlacedValues>;
+  const photos = useController({ control, name: 'photo_ids' });
+  const [preparing, setPreparing] = useState<Promise<void>>();
+  const photosBusy = preparing !== undefined;
   const closed = useRef(false);
   const pickerOpened = useRef(false);
 
@@ -78,7 +78,7 @@ export function OpenDraft<Values extends PlacedValues>({
 
   const onLeave = useStableHandler(() => {
     if (closed.current || asks) return;
-    if (keptOnLeaving?.(form.getValues()))
+    if (photosBusy || keptOnLeaving?.(form.getValues()))
       toast.info(text.kept, text.keptDetail);
     else void storage.save(null);
   });
@@ -86,6 +86,13 @@ export function OpenDraft<Values extends PlacedValues>({
     () => navigation.addListener('beforeRemove', onLeave),
     [navigation, onLeave],
   );
+
+  /** Photos go on arriving after the screen has closed, when nothing else stores the draft. */
+  function followPhotos(prepared: Promise<void>): void {
+    setPreparing(prepared);
+    storage.holdUntil(prepared.then(store));
+    void prepared.then(() => setPreparing(undefined));
+  }
 
   /** Erases the draft once the work, which may leave the screen, has succeeded. */
   async function close(work?: () => unknown): Promise<void> {
@@ -100,10 +107,11 @@ export function OpenDraft<Values extends PlacedValues>({
   }
 
   async function discard(work?: () => unknown): Promise<void> {
+    await close(work);
+    await preparing;
     const added = form
       .getValues()
       .photo_ids.filter((photo) => !before?.photo_ids.includes(photo));
-    await close(work);
     await discardPhotos(accountId, added);
   }
 
@@ -128,18 +136,26 @@ export function OpenDraft<Values extends PlacedValues>({
       onDiscard={() => void discard()}
       removal={deletion && { ...deletion, run: () => discard(deletion.run) }}
       footer={
-        storage.unsaved && <Notice tone="warning" message={text.notSaved} />
+        <>
+          {storage.unsaved && <Notice tone="warning" message={text.notSaved} />}
+          <PositionSummary control={control} />
+        </>
       }
     >
       {resumed && resumedNotice && (
         <Notice
           {...resumedNotice}
+          message={
+            start.values.position
+              ? resumedNotice.message
+              : `${resumedNotice.message} ${strings.map.picker.leftEmpty}`
+          }
           action={{ label: text.startAgain, onPress: () => void startAgain() }}
         />
       )}
       <Fields
         control={form.control}
-        isNew={!before}
+        resumed={resumed}
         photos={
           <PhotoField
             kind={kind}
@@ -152,7 +168,7 @@ export function OpenDraft<Values extends PlacedValues>({
               pickerOpened.current = true;
               return store();
             }}
-            onBusyChange={setPhotosBusy}
+            onPreparing={followPhotos}
           />
         }
       />

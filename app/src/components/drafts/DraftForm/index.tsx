@@ -48,9 +48,9 @@ export function DraftForm<
     return record && valuesOf(record);
   }
 
-  function openFresh(draftId = id ?? newId()): void {
+  function openFresh(): void {
     const before = currentValues(id) ?? opened?.start.before;
-    const start = { id: draftId, before, values: before ?? blank() };
+    const start = { id: id ?? newId(), before, values: before ?? blank() };
     setOpened({ start, resumed: false });
   }
 
@@ -71,8 +71,6 @@ export function DraftForm<
       before: stored.before ?? stored.saved ?? undefined,
     };
     if (!start || wasQueued(start)) openFresh();
-    // With the same id, so that a photo that the camera still has can rejoin it.
-    else if (rules.keptOnLeaving?.(start.values) === false) openFresh(start.id);
     else setOpened({ start, resumed: true });
   }
 

@@ -20,7 +20,8 @@ export interface FieldsProps<Values extends PlacedValues> {
   control: Control<Values, unknown, Values>;
   /** The photo field, for the form to place among its own. */
   photos: ReactNode;
-  isNew: boolean;
+  /** The member may be far from the place by now: show the position first, and never fill it in. */
+  resumed: boolean;
 }
 
 /** What is particular to one kind of record's form. */

@@ -34,7 +34,7 @@ interface Props {
   error?: string;
   /** Drawn for bearings, and shown first while there is no position. */
   areas?: MapArea[];
-  /** Fills an empty value from the first fresh fix. */
+  /** Fills an empty value from the first fresh fix, if that comes within minutes. */
   autoLocate?: boolean;
 }
 

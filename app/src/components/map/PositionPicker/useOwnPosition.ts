@@ -18,6 +18,9 @@ interface OwnPosition {
   cancel: () => void;
 }
 
+/** A later fix may be of another place: the phone may have gone home in a pocket. */
+const LONGEST_WAIT_MS = 5 * 60_000;
+
 function sharpens(fix: Fix, source: Fix): boolean {
   const radius = source.accuracy ?? Infinity;
   return (
@@ -27,23 +30,27 @@ function sharpens(fix: Fix, source: Fix): boolean {
   );
 }
 
-/** Puts the user's own position into a field, as soon as there is a fresh one. */
+/** Puts the user's own position into a field, if a fresh one comes soon after it is asked for. */
 export function useOwnPosition(
   value: Point | null,
   autoLocate: boolean,
   onTaken: (fix: Fix) => void,
 ): OwnPosition {
-  const [isAsked, setAsked] = useState(false);
+  const [askedAt, setAskedAt] = useState(() =>
+    autoLocate && value === null ? Date.now() : null,
+  );
   const [taken, setTaken] = useState<Fix | null>(null);
-  const isAwaited = isAsked || (autoLocate && value === null);
+  const isAwaited = askedAt !== null;
   const { state, fix } = useLocation({ ask: isAwaited });
   const source =
     taken && taken.lat === value?.lat && taken.lon === value.lon ? taken : null;
 
-  if (fix && (isAwaited || (source && sharpens(fix, source)))) {
+  if (fix && isAwaited) {
     // A copy, so that taking the same fix a second time is reported too.
-    if (!taken || taken.at !== fix.at || isAsked) setTaken({ ...fix });
-    if (isAsked) setAsked(false);
+    if (fix.at - askedAt <= LONGEST_WAIT_MS) setTaken({ ...fix });
+    setAskedAt(null);
+  } else if (fix && source && sharpens(fix, source)) {
+    setTaken(fix);
   }
 
   const report = useStableHandler(onTaken);
@@ -56,7 +63,7 @@ export function useOwnPosition(
     fix,
     source,
     isAwaited,
-    take: () => setAsked(true),
-    cancel: () => setAsked(false),
+    take: () => setAskedAt(Date.now()),
+    cancel: () => setAskedAt(null),
   };
 }

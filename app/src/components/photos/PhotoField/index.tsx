@@ -32,8 +32,8 @@ interface Props {
   savedIds?: readonly string[];
   /** Save the draft here: Android may kill the app while the camera is open. */
   onBeforePick?: () => unknown;
-  /** Photos are being prepared, and saving now would leave them out. */
-  onBusyChange?: (busy: boolean) => void;
+  /** Saving before this resolves would leave photos out. `onChange` is called until then, on a closed screen too. */
+  onPreparing?: (prepared: Promise<void>) => void;
   error?: string;
 }
 

@@ -29,7 +29,7 @@ export interface Attaching {
   room: number;
   onAttached: (photoId: string) => void;
   onBeforePick?: () => unknown;
-  onBusyChange?: (busy: boolean) => void;
+  onPreparing?: (prepared: Promise<void>) => void;
 }
 
 export type PhotoProblem = { denied: PhotoSource } | { message: string };
@@ -45,15 +45,13 @@ export function usePhotoAttaching(options: Attaching): {
   const [problem, setProblem] = useState<PhotoProblem>();
   const onAttached = useStableHandler(options.onAttached);
 
-  async function attach(uris: string[]): Promise<void> {
-    if (accountId === null || uris.length === 0) return;
+  async function prepare(owner: string, uris: string[]): Promise<void> {
     setBusy(true);
-    options.onBusyChange?.(true);
     let failed = 0;
     // One at a time: five decoded photos at once exhaust a phone's memory.
     for (const uri of uris.slice(0, room)) {
       try {
-        onAttached(await attachPhoto(accountId, uri));
+        onAttached(await attachPhoto(owner, uri));
       } catch {
         failed += 1;
       }
@@ -64,7 +62,12 @@ export function usePhotoAttaching(options: Attaching): {
       setProblem({ message: strings.photos.tooMany(limits.photosPerRecord) });
     }
     setBusy(false);
-    options.onBusyChange?.(false);
+  }
+
+  function attach(uris: string[]): void {
+    if (accountId === null || uris.length === 0) return;
+    const prepared = prepare(accountId, uris);
+    options.onPreparing?.(prepared);
   }
 
   async function pick(source: PhotoSource): Promise<void> {
@@ -76,7 +79,7 @@ export function usePhotoAttaching(options: Attaching): {
     try {
       const picked = await pickPhotos(source, room);
       if (picked === 'denied') setProblem({ denied: source });
-      else await attach(picked);
+      else attach(picked);
     } catch {
       setProblem({ message: strings.photos.notOpened[source] });
     }
@@ -85,7 +88,7 @@ export function usePhotoAttaching(options: Attaching): {
   const recover = useStableHandler(() => {
     void bestEffort(
       readPreference(pickerOwner).then(async (owner) => {
-        if (owner === recordId) await attach(await interruptedPhotos());
+        if (owner === recordId) attach(await interruptedPhotos());
       }),
     );
   });

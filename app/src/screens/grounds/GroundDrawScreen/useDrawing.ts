@@ -22,6 +22,7 @@ const unfinishedDrawing: Preference<Position[]> = {
   name: 'drawing',
   initial: [],
   perAccount: true,
+  unsent: true,
 };
 
 export interface Drawing {

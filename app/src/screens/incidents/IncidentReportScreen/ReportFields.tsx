@@ -16,14 +16,28 @@ const { report } = strings.incidents;
 export function ReportFields({
   control,
   photos,
+  resumed,
 }: FieldsProps<Report>): ReactElement {
   const category = useController({ control, name: 'category' });
   const position = useController({ control, name: 'position' });
   const { ground } = useChosenGround();
   const areas = useMemo(() => (ground ? [ground] : []), [ground]);
   const chosen: Report['category'] | undefined = category.field.value;
+  const picker = (
+    <PositionPicker
+      autoLocate={!resumed}
+      value={position.field.value ?? null}
+      onChange={({ lat, lon }, accuracy) =>
+        position.field.onChange({ lat, lon, accuracy_m: accuracy })
+      }
+      symbol={incidentSymbol(chosen ?? 'other')}
+      areas={areas}
+      error={position.fieldState.error && report.positionMissing}
+    />
+  );
   return (
     <>
+      {resumed && picker}
       <CategoryTiles
         value={chosen}
         onChange={category.field.onChange}
@@ -39,16 +53,7 @@ export function ReportFields({
         multiline
       />
       {photos}
-      <PositionPicker
-        autoLocate
-        value={position.field.value ?? null}
-        onChange={({ lat, lon }, accuracy) =>
-          position.field.onChange({ lat, lon, accuracy_m: accuracy })
-        }
-        symbol={incidentSymbol(chosen ?? 'other')}
-        areas={areas}
-        error={position.fieldState.error && report.positionMissing}
-      />
+      {!resumed && picker}
       <DateTimeField control={control} name="seen_at" label={report.seenAt} />
     </>
   );

@@ -14,13 +14,30 @@ const { editor: text } = strings.markers;
 export function MarkerFields({
   control,
   photos,
-  isNew,
+  resumed,
 }: FieldsProps<MarkerForm>): ReactElement {
   const type = useWatch({ control, name: 'type' });
   const { ground } = useChosenGround();
   const areas = useMemo(() => (ground ? [ground] : []), [ground]);
+  const picker = (
+    <Controller
+      control={control}
+      name="position"
+      render={({ field, fieldState }) => (
+        <PositionPicker
+          value={field.value ?? null}
+          onChange={({ lat, lon }) => field.onChange({ lat, lon })}
+          symbol={markerSymbol(type ?? 'other')}
+          error={fieldState.error?.message}
+          areas={areas}
+          autoLocate={!resumed}
+        />
+      )}
+    />
+  );
   return (
     <>
+      {resumed && picker}
       <SelectField
         control={control}
         name="type"
@@ -34,20 +51,7 @@ export function MarkerFields({
         limit={markerLimits.name}
         returnKeyType="done"
       />
-      <Controller
-        control={control}
-        name="position"
-        render={({ field, fieldState }) => (
-          <PositionPicker
-            value={field.value ?? null}
-            onChange={({ lat, lon }) => field.onChange({ lat, lon })}
-            symbol={markerSymbol(type ?? 'other')}
-            error={fieldState.error?.message}
-            areas={areas}
-            autoLocate={isNew}
-          />
-        )}
-      />
+      {!resumed && picker}
       <TextField
         control={control}
         name="notes"
