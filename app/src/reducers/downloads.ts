@@ -101,6 +101,25 @@ export function selectDownload(
   return downloads[id];
 }
 
+/** Why a download is not moving. */
+export type HoldUp = DownloadProblem | 'no_wifi' | 'no_signal';
+
+export function selectHoldUp(
+  { downloads }: Pick<State, 'downloads'>,
+  id: string,
+): HoldUp | undefined {
+  const download = downloads[id];
+  if (!download) return undefined;
+  if (download.status === 'failed') return download.problem;
+  if (download.status === 'waiting_for_wifi') return 'no_wifi';
+  // It also holds up those of its kind that wait their turn.
+  const isCut = Object.values(downloads).some(
+    ({ job, status }) =>
+      job.kind === download.job.kind && status === 'interrupted',
+  );
+  return isCut ? 'no_signal' : undefined;
+}
+
 function mayRun({ job, status }: Download, device: DeviceState): boolean {
   // A background run's time and data are for unsent work.
   if (device.woken && status !== 'running') return false;

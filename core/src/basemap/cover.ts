@@ -1,5 +1,6 @@
 import {
   type Boundary,
+  boxContains,
   boxesOverlap,
   boxOf,
   centreOf,
@@ -46,6 +47,17 @@ function overviewTiles(basemap: Extent): Tile[] {
 
 export function isOnBasemap(boundary: Boundary, basemap: Extent): boolean {
   return boxesOverlap(boxOf(boundary), basemap.bounds);
+}
+
+export function isWhollyOnBasemap(
+  boundary: Boundary,
+  { bounds }: Extent,
+): boolean {
+  const [west, south, east, north] = boxOf(boundary);
+  return (
+    boxContains(bounds, { lon: west, lat: south }) &&
+    boxContains(bounds, { lon: east, lat: north })
+  );
 }
 
 /**

@@ -52,6 +52,11 @@ export class UnknownOutcome extends Error {
   }
 }
 
+/** The server says that the thing asked for is not there, or has been deleted. */
+export function isGone(error: unknown): boolean {
+  return isRefusal(error) && [404, 410].includes(error.status ?? 0);
+}
+
 export function isUnreachable(error: unknown): boolean {
   return error instanceof ApiFailure && error.kind === 'unreachable';
 }

@@ -9,10 +9,15 @@ import {
 } from '../../api/resources/basemap/savedMaps';
 import { useSession } from '../../context';
 import { mapDownloadId } from '../../reducers/basemap';
-import { type Download, selectDownload } from '../../reducers/downloads';
+import {
+  type Download,
+  type HoldUp,
+  selectDownload,
+  selectHoldUp,
+} from '../../reducers/downloads';
 import { saveGroundMap } from '../../sagas/basemap';
 import { useAppDispatch, useAppSelector } from '../data/useAppState';
-import { useCachedRecord } from '../data/useCached';
+import { type Freshness, useCachedRecord } from '../data/useCached';
 import { useStableHandler } from '../ui/useStableHandler';
 
 export type GroundMapStatus =
@@ -32,7 +37,9 @@ export interface GroundMap {
   basemap: Basemap | null | undefined;
   /** When the server last said so. */
   fetchedAt: number | null;
+  freshness: Freshness;
   download: Download | undefined;
+  holdUp: HoldUp | undefined;
   /** From 0 to 1, while saving. */
   progress: number | undefined;
   /** Resolves once the download is queued; rejects if the server cannot be reached. */
@@ -81,7 +88,7 @@ function useMapOnDevice(
 /** Whether a ground's map is on the phone, judged from the tile files, and the way to save it. */
 export function useGroundMap(ground: MappedGround | null): GroundMap {
   const dispatch = useAppDispatch();
-  const { record, loading, refresh, fetchedAt } =
+  const { record, loading, refresh, fetchedAt, freshness } =
     useCachedRecord(basemapStatus);
   const basemap = record?.basemap;
   const groundId = ground?.id ?? '';
@@ -90,6 +97,9 @@ export function useGroundMap(ground: MappedGround | null): GroundMap {
   );
   const isPreparing = useAppSelector((state) =>
     state.basemap.preparing.includes(groundId),
+  );
+  const holdUp = useAppSelector((state) =>
+    isPreparing ? undefined : selectHoldUp(state, mapDownloadId(groundId)),
   );
   const revision = useAppSelector((state) => state.basemap.revision);
   const [checks, setChecks] = useState(0);
@@ -134,7 +144,9 @@ export function useGroundMap(ground: MappedGround | null): GroundMap {
     ...judge(),
     basemap,
     fetchedAt,
+    freshness,
     download,
+    holdUp,
     progress:
       isSaving && download?.total
         ? download.received / download.total

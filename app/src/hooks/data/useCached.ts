@@ -9,6 +9,9 @@ import { usePull, type Pull } from './usePull';
 const SLOW_MS = 4_000;
 const NO_ROWS: never[] = [];
 
+/** Whether the server has vouched for what the device holds. */
+export type Freshness = 'asking' | 'confirmed' | 'unconfirmed';
+
 export interface CacheStatus extends Pull {
   /** Nothing to draw yet, and no failure either. */
   loading: boolean;
@@ -17,6 +20,7 @@ export interface CacheStatus extends Pull {
   /** The server is slow, failing or unreachable. */
   offline: boolean;
   fetchedAt: number | null;
+  freshness: Freshness;
 }
 
 interface Options {
@@ -64,6 +68,7 @@ export function useCachedRecord<Value>(
   const table = allowed ? stored.data : null;
   const lastFailure = (allowed && data?.failure) || null;
   const awaited = stored.isPending || (refreshes && (isFetching || !data));
+  const answered = data && !lastFailure ? 'confirmed' : 'unconfirmed';
   return {
     ...pull,
     record: table?.rows,
@@ -71,6 +76,7 @@ export function useCachedRecord<Value>(
     failure: table || awaited ? null : lastFailure,
     offline: slow || (lastFailure !== null && lastFailure.kind !== 'refused'),
     fetchedAt: table?.fetched_at ?? null,
+    freshness: isFetching ? 'asking' : answered,
   };
 }
 

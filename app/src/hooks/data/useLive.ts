@@ -28,14 +28,17 @@ function statusOf(result: {
   data: unknown;
   error: Error | null;
   isLoading: boolean;
+  isFetching: boolean;
   dataUpdatedAt: number;
 }): Omit<CacheStatus, 'refresh' | 'refreshing'> {
   const failure = result.error as ApiFailure | null;
+  const answered = result.data && !failure ? 'confirmed' : 'unconfirmed';
   return {
     loading: result.isLoading,
     failure: result.data === undefined ? failure : null,
     offline: failure !== null && failure.kind !== 'refused',
     fetchedAt: result.dataUpdatedAt || null,
+    freshness: result.isFetching ? 'asking' : answered,
   };
 }
 

@@ -8,10 +8,13 @@ import { useFederation } from '../../context';
 import {
   damageSuspected,
   isSavedAndCurrent,
+  jobIdOf,
   saveAsked,
   selectDocumentDownload,
 } from '../../reducers/documents';
+import { type HoldUp, selectHoldUp } from '../../reducers/downloads';
 import { useAppDispatch, useAppSelector } from '../data/useAppState';
+import type { Freshness } from '../data/useCached';
 import { useDocuments } from './useDocuments';
 
 /** An order that starts during a trip is needed as much as today's. */
@@ -22,7 +25,9 @@ export interface SeasonOrdersReadiness {
   status: 'checking' | 'unknown' | 'ready' | 'missing' | 'saving';
   total: number;
   missing: number;
-  /** Starts the downloads; `status` follows them. */
+  holdUp: HoldUp | undefined;
+  freshness: Freshness;
+  /** Starts the downloads; `status` follows them. Rejects if there is no list to go by. */
   fix: () => Promise<void>;
 }
 
@@ -30,7 +35,7 @@ export interface SeasonOrdersReadiness {
 export function useSeasonOrdersReadiness(): SeasonOrdersReadiness {
   const dispatch = useAppDispatch();
   const { today } = useFederation();
-  const { documents, copies, loading, fetchedAt } = useDocuments();
+  const { documents, copies, loading, fetchedAt, freshness } = useDocuments();
   const ordersAmong = (listed: LibraryDocument[]): LibraryDocument[] =>
     listed.filter(
       (document) =>
@@ -66,11 +71,14 @@ export function useSeasonOrdersReadiness(): SeasonOrdersReadiness {
     gcTime: 0,
   });
   const missing = data ?? [];
+  const holdUp = useAppSelector((state) =>
+    missing.map(({ id }) => selectHoldUp(state, jobIdOf(id))).find(Boolean),
+  );
   const saving = useAppSelector((state) =>
-    missing.some(({ id }) => {
-      const status = selectDocumentDownload(state, id)?.status;
-      return status === 'running' || status === 'waiting';
-    }),
+    missing.some(
+      ({ id }) =>
+        selectDocumentDownload(state, id) && !selectHoldUp(state, jobIdOf(id)),
+    ),
   );
 
   function statusNow(): SeasonOrdersReadiness['status'] {
@@ -84,11 +92,11 @@ export function useSeasonOrdersReadiness(): SeasonOrdersReadiness {
     status: statusNow(),
     total: orders.length,
     missing: missing.length,
+    holdUp,
+    freshness,
     fix: async () => {
       const listed =
-        fetchedAt === null
-          ? await refreshCached(documentList).catch(() => undefined)
-          : undefined;
+        fetchedAt === null ? await refreshCached(documentList) : undefined;
       dispatch(saveAsked(await lacking(ordersAmong(listed ?? documents))));
     },
   };

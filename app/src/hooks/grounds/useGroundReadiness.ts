@@ -7,10 +7,12 @@ import {
 } from '../../api/resources/grounds/choice';
 import { useSession } from '../../context';
 import { useGround } from './useGround';
+import type { Freshness } from '../data/useCached';
 import { usePreference } from '../data/usePreference';
 
 export interface GroundReadiness {
   status: 'checking' | 'none' | StoredGroundStatus;
+  freshness: Freshness;
   /** Downloads the boundary again. Rejects with a message fit to show. */
   fix: () => Promise<void>;
 }
@@ -19,7 +21,7 @@ export interface GroundReadiness {
 export function useGroundReadiness(): GroundReadiness {
   const { accountId } = useSession();
   const [{ chosenId }, , read] = usePreference(groundChoice);
-  const { ground } = useGround(chosenId);
+  const { ground, freshness } = useGround(chosenId);
   // The queue keeps a new ground's boundary until the server has it.
   const queued = ground?.unsent?.recordArrived === false;
   const { data, refetch } = useQuery({
@@ -40,6 +42,7 @@ export function useGroundReadiness(): GroundReadiness {
     await downloadGround(chosenId, accountId).finally(refetch);
   }
 
-  if (read && chosenId === null) return { status: 'none', fix };
-  return { status: queued ? 'current' : (data ?? 'checking'), fix };
+  if (read && chosenId === null) return { status: 'none', freshness, fix };
+  if (queued) return { status: 'current', freshness: 'confirmed', fix };
+  return { status: data ?? 'checking', freshness, fix };
 }

@@ -17,6 +17,7 @@ export const basemap = {
   saving: 'Saving the map',
   cancel: 'Cancel saving',
   notSaved: 'The map was not saved',
+  heldUp: 'The map is not saved yet',
   checking: 'Checking the saved map',
   measuring: 'Working out the size',
   sizeUnknown: 'Connect to see the size and save it.',

@@ -7,6 +7,7 @@ export const fieldReady = {
     lacking: 'Needs attention',
     working: 'In progress',
     irrelevant: 'Not needed',
+    unavailable: 'Not available',
   },
   checking: 'Checking…',
   verdicts: {
@@ -14,9 +15,14 @@ export const fieldReady = {
       title: 'You can leave coverage',
       message: 'Everything you need is on this phone.',
     },
-    readyOffline: {
+    withoutMap: {
+      title: 'The map will be missing',
+      message:
+        'The rest is on this phone. Where there is no map, the boundary, your markers and your position show on a blank background.',
+    },
+    unconfirmed: {
       title: 'Everything is on this phone',
-      message: 'With no connection, newer versions could not be looked for.',
+      message: 'The server did not answer, so there may be newer versions.',
     },
     working: {
       title: 'One moment',
@@ -32,16 +38,22 @@ export const fieldReady = {
   needsConnection: 'This needs a connection.',
   fixing: 'Working on it…',
   notFixed: 'Not everything could be done',
+  holdUps: {
+    no_wifi: 'The download is waiting for Wi-Fi.',
+    no_signal: 'The download was cut off. It goes on when the server answers.',
+  },
 
   membership: {
     title: 'Membership',
     valid: (day: string): string => `Valid until ${day}`,
     ending: (day: string): string =>
       `Ends on ${day}, and the map locks after that. Ask the federation to renew it.`,
+    contact: 'Open the directory',
   },
   boundary: {
     title: 'Boundary',
     none: 'No ground chosen',
+    deleted: 'The chosen ground has been deleted',
     missing: 'Not on this phone',
     outdated: 'The register has a newer one',
     archived: (ground: string): string =>
@@ -62,6 +74,8 @@ export const fieldReady = {
     outdated: 'The federation has a newer map',
     saving: 'Saving…',
     saved: 'Saved for this ground',
+    partlyOffTheMap:
+      "Saved, but part of this ground lies outside the federation's map",
   },
   markers: {
     title: 'Markers and photos',

@@ -1,6 +1,13 @@
 import { groundSchema } from '@hunting/core/grounds';
-import { changeCached, readCached, saveRecord } from '../../storage/cache';
+import { bestEffort } from '../../../helpers/bestEffort';
+import {
+  changeCached,
+  readCached,
+  removeRow,
+  saveRecord,
+} from '../../storage/cache';
 import { loadTable, tableKey } from '../../storage/cache/tables';
+import { isGone } from '../../transport/failure';
 import { groundList, groundRecord } from '.';
 import {
   type Preference,
@@ -82,7 +89,7 @@ export async function readStoredGround(
     : null;
 }
 
-export type StoredGroundStatus = 'missing' | 'outdated' | 'current';
+export type StoredGroundStatus = 'deleted' | 'missing' | 'outdated' | 'current';
 
 /** Judges the stored boundary by the server's, or with no signal by the list last loaded. */
 export async function checkStoredGround(
@@ -90,14 +97,20 @@ export async function checkStoredGround(
   accountId: string,
 ): Promise<StoredGroundStatus> {
   const stored = await readStoredGround(id, accountId);
+  let latest: { updated_at: string } | undefined;
+  try {
+    const fresh = await groundRecord(id).fetch(accountId, stored?.etag ?? null);
+    latest = fresh?.value;
+  } catch (failure) {
+    if (isGone(failure)) {
+      await bestEffort(removeRow(groundList, id, accountId));
+      return 'deleted';
+    }
+    const listed = await readCached(groundList, accountId).catch(() => null);
+    latest = listed?.find((ground) => ground.id === id);
+    if (listed && !latest && !stored) return 'deleted';
+  }
   if (!stored) return 'missing';
-  const latest = await groundRecord(id)
-    .fetch(accountId, stored.etag)
-    .then((fresh) => fresh?.value)
-    .catch(async () => {
-      const listed = await readCached(groundList, accountId).catch(() => []);
-      return listed?.find((ground) => ground.id === id);
-    });
   return latest && Date.parse(latest.updated_at) > Date.parse(stored.updatedAt)
     ? 'outdated'
     : 'current';

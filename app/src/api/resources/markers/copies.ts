@@ -10,8 +10,6 @@ import { markerList } from '.';
 export interface StoredMarkers {
   /** What the next start would read is what the app shows now. */
   saved: boolean;
-  markers: number;
-  photos: number;
   missingPhotos: string[];
 }
 
@@ -34,8 +32,6 @@ export async function checkStoredMarkers(
     saved:
       Boolean(table?.fetched_at) &&
       JSON.stringify(table?.rows) === JSON.stringify(shown),
-    markers: shown.length,
-    photos: paths.length,
     missingPhotos,
   };
 }

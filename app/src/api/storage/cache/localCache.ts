@@ -4,7 +4,7 @@ import { inTurn } from '../../../helpers/inTurn';
 import { removeFile } from '../../../helpers/storage/files';
 import type { Versioned } from '../../transport/client';
 import { currentAccountId } from '../../transport/credentials';
-import { ApiFailure, isRefusal, isUnreachable } from '../../transport/failure';
+import { ApiFailure, isGone, isUnreachable } from '../../transport/failure';
 import { queryClient, SERVER, serverKey } from '../queryClient';
 import type { CachedSource } from './sources';
 import {
@@ -184,9 +184,8 @@ async function refresh<Value>(
     return { failure: null };
   } catch (error) {
     if (!(error instanceof ApiFailure)) throw error;
-    const gone = isRefusal(error) && [404, 410].includes(error.status ?? 0);
     const savedSince = journal.overtaken || journal.changes.length > 0;
-    if (gone && !source.isList && !savedSince) {
+    if (isGone(error) && !source.isList && !savedSince) {
       await bestEffort(replaceTable(source, owner, null));
     }
     return { failure: error };

@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { markerList } from '../../../api/resources/markers';
-import { useCachedList } from '../../../hooks/data/useCached';
 import { useConnectivity } from '../../../hooks/data/useConnectivity';
 import { strings } from '../../../i18n';
 import { Button, Notice, Stack, Text } from '../../ui';
@@ -19,22 +17,18 @@ import {
 
 interface Props {
   onChooseGround: () => void;
-  onReviewUnsent: () => void;
+  onOpen: (screen: 'Unsent' | 'Directory') => void;
 }
 
-export function Checklist({
-  onChooseGround,
-  onReviewUnsent,
-}: Props): ReactElement {
+export function Checklist({ onChooseGround, onOpen }: Props): ReactElement {
   const { fieldReady: text } = strings;
   const { connected, wifi } = useConnectivity();
-  const { offline } = useCachedList(markerList);
   const { boundary, map } = useGroundChecks(onChooseGround);
   const { checks, fixAll, problem } = useFixAll([
     {
       title: text.membership.title,
       icon: 'card-account-details-outline',
-      ...useMembershipCheck(),
+      ...useMembershipCheck(() => onOpen('Directory')),
     },
     { title: text.boundary.title, icon: 'vector-polygon', ...boundary },
     { title: text.map.title, icon: 'map-outline', ...map },
@@ -51,7 +45,7 @@ export function Checklist({
     {
       title: text.unsent.title,
       icon: 'cloud-upload-outline',
-      ...useUnsentCheck(onReviewUnsent),
+      ...useUnsentCheck(() => onOpen('Unsent')),
     },
     {
       title: text.location.title,
@@ -67,10 +61,13 @@ export function Checklist({
     if (lacking > 0)
       return <Notice tone="warning" {...verdicts.lacking(lacking)} />;
     if (working) return <Notice icon="timer-sand" {...verdicts.working} />;
+    if (checks.some(({ state }) => state === 'unavailable'))
+      return <Notice tone="warning" {...verdicts.withoutMap} />;
+    const unconfirmed = checks.some((check) => check.unconfirmed);
     return (
       <Notice
         tone="success"
-        {...(offline || !connected ? verdicts.readyOffline : verdicts.ready)}
+        {...(unconfirmed ? verdicts.unconfirmed : verdicts.ready)}
       />
     );
   }

@@ -18,6 +18,11 @@ const looks = {
   ready: { tone: 'success', mark: 'check-circle', color: colors.success },
   lacking: { tone: 'warning', mark: 'alert', color: colors.warning },
   working: { tone: 'brand', mark: null, color: colors.primary },
+  unavailable: {
+    tone: 'warning',
+    mark: 'close-circle-outline',
+    color: colors.warning,
+  },
   irrelevant: {
     tone: 'neutral',
     mark: 'minus-circle-outline',
@@ -45,7 +50,7 @@ export function ReadinessRow({
         <IconTile name={icon} tone={tone} />
         <View style={styles.texts}>
           <Text variant="strong">{title}</Text>
-          <Text variant="caption" tone={state === 'lacking' ? tone : undefined}>
+          <Text variant="caption" tone={tone === 'warning' ? tone : undefined}>
             {detail}
           </Text>
         </View>

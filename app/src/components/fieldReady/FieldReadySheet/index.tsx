@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useAppNavigation } from '../../../helpers/ui/navigation';
+import { openScreen } from '../../../helpers/ui/navigation';
 import { strings } from '../../../i18n';
 import { GroundPickerSheet } from '../../grounds/GroundPickerSheet';
 import { Sheet } from '../../ui';
@@ -12,17 +12,11 @@ interface Props {
 
 /** Answers "can I leave coverage now?". A closed sheet has no content, so each opening checks afresh. */
 export function FieldReadySheet({ visible, onClose }: Props): ReactElement {
-  const navigation = useAppNavigation();
   const [choosingGround, setChoosingGround] = useState(false);
 
   function chooseGround(): void {
     onClose();
     setChoosingGround(true);
-  }
-
-  function reviewUnsent(): void {
-    onClose();
-    navigation.navigate('Unsent');
   }
 
   return (
@@ -34,7 +28,10 @@ export function FieldReadySheet({ visible, onClose }: Props): ReactElement {
       >
         <Checklist
           onChooseGround={chooseGround}
-          onReviewUnsent={reviewUnsent}
+          onOpen={(screen) => {
+            onClose();
+            openScreen(screen);
+          }}
         />
       </Sheet>
       <GroundPickerSheet

@@ -1,3 +1,5 @@
+import { isWhollyOnBasemap } from '@hunting/core/basemap';
+import { photoPathsOf } from '@hunting/core/photos';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import {
@@ -8,63 +10,68 @@ import { useSession } from '../../../context';
 import { useChosenGround } from '../../../hooks/grounds/useChosenGround';
 import { useGroundMap } from '../../../hooks/basemap/useGroundMap';
 import { useGroundReadiness } from '../../../hooks/grounds/useGroundReadiness';
-import { useCachedList } from '../../../hooks/data/useCached';
+import { useMarkers } from '../../../hooks/markers/useMarkers';
 import { useSeasonOrdersReadiness } from '../../../hooks/documents/useSeasonOrdersReadiness';
-import { markerList } from '../../../api/resources/markers';
 import { strings } from '../../../i18n';
-import { CHECKING, type Finding } from './readiness';
+import type { HoldUp } from '../../../reducers/downloads';
+import { CHECKING, onceKnown, type Finding } from './readiness';
 
 // What must be on the phone. Each is judged from its files.
 
 const { fieldReady } = strings;
+
+function reasonOf(holdUp: HoldUp): string {
+  return { ...strings.downloads.problems, ...fieldReady.holdUps }[holdUp];
+}
 
 export function useGroundChecks(onChooseGround: () => void): {
   boundary: Finding;
   map: Finding;
 } {
   const { ground } = useChosenGround();
-  const { status, fix } = useGroundReadiness();
+  const { status, freshness, fix } = useGroundReadiness();
   const map = useGroundMap(ground);
 
   function boundaryFinding(): Finding {
     const text = fieldReady.boundary;
-    if (status === 'checking') return CHECKING;
     const action = { label: strings.map.chooseGround, onPress: onChooseGround };
-    if (status === 'current' && ground?.archived)
+    if (status === 'none' || status === 'deleted')
+      return { state: 'lacking', detail: text[status], action };
+    if (status === 'missing' || status === 'outdated')
+      return { state: 'lacking', detail: text[status], fix };
+    if (status === 'checking' || !ground) return CHECKING;
+    if (ground.archived)
       return { state: 'lacking', detail: text.archived(ground.name), action };
-    if (status === 'current')
-      return ground
-        ? { state: 'ready', detail: text.current(ground.name) }
-        : CHECKING;
-    return status === 'none'
-      ? {
-          state: 'lacking',
-          detail: text.none,
-          action,
-        }
-      : { state: 'lacking', detail: text[status], fix };
+    return onceKnown(freshness, {
+      state: 'ready',
+      detail: text.current(ground.name),
+    });
   }
 
   function mapFinding(): Finding {
     const text = fieldReady.map;
-    if (map.status === 'checking' || status === 'checking') return CHECKING;
-    if (map.status === 'saved') return { state: 'ready', detail: text.saved };
-    if (map.status === 'saving')
-      return { state: 'working', detail: text.saving, progress: map.progress };
-    if (map.status === 'unavailable') {
-      const obstacle =
-        map.basemap === null ? 'no_basemap' : (map.obstacle ?? 'no_basemap');
-      return {
-        state: obstacle === 'no_ground' ? 'lacking' : 'irrelevant',
-        detail: text.obstacles[obstacle],
-      };
-    }
-    // The boundary decides which tiles are needed, so it goes first.
-    return {
+    const { basemap, obstacle, holdUp, progress } = map;
+    const known = (state: Finding['state'], detail: string): Finding =>
+      onceKnown(map.freshness, { state, detail });
+    const lacking = (detail: string): Finding => ({
       state: 'lacking',
-      detail: text[map.status],
+      detail,
+      // The boundary decides which tiles are needed, so it goes first.
       fix: status === 'current' ? () => map.save() : undefined,
-    };
+    });
+    if (map.status === 'checking' || status === 'checking') return CHECKING;
+    if (basemap === null) return known('irrelevant', text.obstacles.no_basemap);
+    if (!ground) return lacking(text.obstacles.no_ground);
+    if (map.status === 'unavailable')
+      return known('unavailable', text.obstacles[obstacle ?? 'no_basemap']);
+    if (map.status === 'saved')
+      return basemap && isWhollyOnBasemap(ground.boundary, basemap)
+        ? known('ready', text.saved)
+        : known('unavailable', text.partlyOffTheMap);
+    if (holdUp) return lacking(reasonOf(holdUp));
+    if (map.status === 'saving')
+      return { state: 'working', detail: text.saving, progress };
+    return lacking(text[map.status]);
   }
 
   return { boundary: boundaryFinding(), map: mapFinding() };
@@ -73,10 +80,10 @@ export function useGroundChecks(onChooseGround: () => void): {
 export function useMarkersCheck(): Finding {
   const text = fieldReady.markers;
   const accountId = useSession().accountId ?? '';
-  const { items, loading, fetchedAt } = useCachedList(markerList);
+  const { items, loading, fetchedAt, freshness } = useMarkers();
   const [progress, setProgress] = useState<number>();
   const photoCount = items.reduce(
-    (sum, { photo_paths }) => sum + photo_paths.length,
+    (sum, marker) => sum + photoPathsOf('markers', marker).length,
     0,
   );
   const { data, isFetching, refetch } = useQuery({
@@ -105,7 +112,7 @@ export function useMarkersCheck(): Finding {
   if (progress !== undefined)
     return { state: 'working', detail: text.saving, progress };
   if (!data || isFetching) return CHECKING;
-  const { saved, markers, photos, missingPhotos } = data;
+  const { saved, missingPhotos } = data;
   if (!saved) return { state: 'lacking', detail: text.unsaved, fix };
   if (missingPhotos.length > 0)
     return {
@@ -113,15 +120,17 @@ export function useMarkersCheck(): Finding {
       detail: text.photosMissing(missingPhotos.length),
       fix,
     };
-  return {
+  return onceKnown(freshness, {
     state: 'ready',
-    detail: markers === 0 ? text.none : text.ready(markers, photos),
-  };
+    detail:
+      items.length === 0 ? text.none : text.ready(items.length, photoCount),
+  });
 }
 
 export function useOrdersCheck(): Finding {
   const text = fieldReady.orders;
-  const { status, total, missing, fix } = useSeasonOrdersReadiness();
+  const { status, total, missing, holdUp, freshness, fix } =
+    useSeasonOrdersReadiness();
   if (status === 'checking') return CHECKING;
   if (status === 'saving')
     return {
@@ -130,13 +139,15 @@ export function useOrdersCheck(): Finding {
       progress: 1 - missing / total,
     };
   if (status === 'ready')
-    return {
+    return onceKnown(freshness, {
       state: 'ready',
       detail: total === 0 ? text.none : text.ready(total),
-    };
+    });
+  const lack =
+    status === 'unknown' ? text.unknown : text.missing(missing, total);
   return {
     state: 'lacking',
-    detail: status === 'unknown' ? text.unknown : text.missing(missing, total),
+    detail: holdUp ? `${lack}. ${reasonOf(holdUp)}` : lack,
     fix,
   };
 }

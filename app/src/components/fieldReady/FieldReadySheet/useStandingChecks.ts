@@ -1,6 +1,5 @@
 import { daysBetween, formatDay } from '@hunting/core/dates';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useFederation, useSession } from '../../../context';
 import { readLocationAccess } from '../../../helpers/position/locationAccess';
 import { locationRemedy } from '../../../helpers/position/locationRemedy';
@@ -21,19 +20,23 @@ const { fieldReady } = strings;
 /** A membership that ends during a long weekend would lock the map in the field. */
 const TRIP_DAYS = 3;
 
-export function useMembershipCheck(): Finding {
+export function useMembershipCheck(onContact: () => void): Finding {
+  const text = fieldReady.membership;
   const { profile, refreshProfile } = useSession();
   const { today } = useFederation();
-  useEffect(() => void refreshProfile(), [refreshProfile]);
+  const { isFetching } = useQuery({
+    queryKey: ['membership-check'],
+    queryFn: () => refreshProfile().then(() => null),
+    gcTime: 0,
+  });
+  if (isFetching) return CHECKING;
   const expires = profile?.membership_expires ?? today;
   return daysBetween(today, expires) >= TRIP_DAYS
-    ? {
-        state: 'ready',
-        detail: fieldReady.membership.valid(formatDay(expires)),
-      }
+    ? { state: 'ready', detail: text.valid(formatDay(expires)) }
     : {
         state: 'lacking',
-        detail: fieldReady.membership.ending(formatDay(expires)),
+        detail: text.ending(formatDay(expires)),
+        action: { label: text.contact, onPress: onContact },
       };
 }
 

@@ -50,6 +50,34 @@ function Question({ message, answers }: QuestionProps): ReactElement {
   );
 }
 
+interface SavingProps {
+  message: string;
+  /** From 0 to 1. Without it, the saving has stopped. */
+  progress?: number;
+  onPress: () => void;
+}
+
+function Saving({ message, progress, onPress }: SavingProps): ReactElement {
+  const isMoving = progress !== undefined;
+  return (
+    <Touchable onPress={onPress} style={[styles.prompt, styles.progress]}>
+      <Icon name={isMoving ? 'download' : 'alert-circle-outline'} size={20} />
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={LARGEST_TEXT}
+        style={styles.shrink}
+      >
+        {message}
+      </Text>
+      {isMoving && (
+        <View style={styles.grow}>
+          <ProgressBar label={message} progress={progress} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
 interface Props {
   ground: MappedGround | null;
   groundMap: GroundMap;
@@ -67,9 +95,9 @@ export function Prompt({
   const words = strings.basemap;
   const [keepsAwake, setKeepsAwake, isRead] =
     usePreference(keepAwakePreference);
-  const offeredBytes = useAutoSave(ground, groundMap);
+  const { offeredBytes, hasFailed } = useAutoSave(ground, groundMap);
   const save = useAction(words.notSaved, groundMap.save);
-  const { status, download, progress } = groundMap;
+  const { status, download, holdUp, progress = 0 } = groundMap;
 
   if (offeredBytes !== undefined) {
     const answers = [
@@ -84,35 +112,16 @@ export function Prompt({
     );
   }
 
-  const hasFailed = download?.status === 'failed';
-  const isStalled =
-    download?.status === 'waiting_for_wifi' ||
-    download?.status === 'interrupted';
-  if (hasFailed || (status === 'saving' && !isStalled)) {
+  if (hasFailed || download?.status === 'failed')
+    return <Saving message={words.notSaved} onPress={onOpenBasemap} />;
+  if (status === 'saving' && !holdUp)
     return (
-      <Touchable
+      <Saving
+        message={words.saving}
+        progress={progress}
         onPress={onOpenBasemap}
-        style={[styles.prompt, styles.progress]}
-      >
-        <Icon
-          name={hasFailed ? 'alert-circle-outline' : 'download'}
-          size={20}
-        />
-        <Text
-          variant="label"
-          maxFontSizeMultiplier={LARGEST_TEXT}
-          style={styles.shrink}
-        >
-          {hasFailed ? words.notSaved : words.saving}
-        </Text>
-        {!hasFailed && (
-          <View style={styles.grow}>
-            <ProgressBar label={words.saving} progress={progress ?? 0} />
-          </View>
-        )}
-      </Touchable>
+      />
     );
-  }
 
   if (hasVerdict && isRead && keepsAwake === null) {
     const { message, dismiss, keepAwake } = strings.map.alertHint;
@@ -122,5 +131,7 @@ export function Prompt({
     ];
     return <Question message={message} answers={answers} />;
   }
-  return null;
+  return holdUp && status === 'saving' ? (
+    <Saving message={words.heldUp} onPress={onOpenBasemap} />
+  ) : null;
 }

@@ -1,17 +1,24 @@
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import type { MappedGround } from '../../../api/resources/basemap/savedMaps';
 import { unwantedMapsPreference } from '../../../constants/mapPreferences';
-import { bestEffort } from '../../../helpers/bestEffort';
 import { useConnectivity } from '../../../hooks/data/useConnectivity';
 import type { GroundMap } from '../../../hooks/basemap/useGroundMap';
 import { usePreference } from '../../../hooks/data/usePreference';
 import { needsSaving, useSaveSize } from './useSaveSize';
 
-/** Saves the chosen ground's map unasked on Wi-Fi. On mobile data it gives the size to ask about. */
+interface AutoSave {
+  /** On mobile data, the size to ask about. */
+  offeredBytes: number | undefined;
+  /** The last try did not get as far as a download. */
+  hasFailed: boolean;
+}
+
+/** Saves the chosen ground's map unasked on Wi-Fi. */
 export function useAutoSave(
   ground: MappedGround | null,
   groundMap: GroundMap,
-): number | undefined {
+): AutoSave {
   const { status, basemap, fetchedAt, download, save } = groundMap;
   const { connected, wifi } = useConnectivity();
   const [unwanted, , isRead] = usePreference(unwantedMapsPreference);
@@ -23,17 +30,25 @@ export function useAutoSave(
     needsSaving(status) &&
     !unwanted.includes(ground.id);
 
+  const groundId = ground?.id;
+  const { mutate, isError, variables } = useMutation({
+    mutationFn: (_groundId?: string) => save({ wifiOnly: true }),
+  });
+
   // One try for each ground, word from the server and return to Wi-Fi, so that a failure cannot loop.
-  const attemptKey = wifi ? `${ground?.id}-${fetchedAt}` : null;
+  const attemptKey = wifi ? `${groundId}-${fetchedAt}` : null;
   const tried = useRef<string>(null);
   useEffect(() => {
     if (tried.current !== attemptKey) tried.current = null;
     if (!isDue || attemptKey === null || tried.current !== null) return;
     tried.current = attemptKey;
-    void bestEffort(save({ wifiOnly: true }));
-  }, [isDue, attemptKey, save]);
+    mutate(groundId);
+  }, [isDue, attemptKey, groundId, mutate]);
 
   const asks = isDue && connected && !wifi;
   const size = useSaveSize(ground, groundMap, asks);
-  return asks ? (size ?? undefined) : undefined;
+  return {
+    offeredBytes: asks ? (size ?? undefined) : undefined,
+    hasFailed: isDue && isError && variables === groundId,
+  };
 }
