@@ -1,13 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
-import {
-  Children,
-  Component,
-  type ContextType,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { Component, type ContextType, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { appState } from './device/appState';
 
 // Every part renders a view with its own properties and a test id: `map`, `map-marker`, `map-polygon`,
 // `map-polyline`, `map-circle` or `map-tiles`. Drive them with `__tests__/map/gestures`.
@@ -38,33 +31,19 @@ interface MapProps {
 export default class MapView extends Component<MapProps, { isReady: boolean }> {
   static override contextType = NavigationContext;
   override state = { isReady: false };
-  private mounted: ReactElement[] = [];
-  private readonly addedWhilePaused = new Set<unknown>();
-  private readonly strays: ReactElement[] = [];
+  /** Android never draws the children of a map that was covered before it was ready. */
+  private isSpoilt = false;
+  private stopListening?: () => void;
 
-  /** Android keeps drawing what is removed while a screen covers the map, and whatever was added while the app was paused. */
-  private drawn(children: ReactElement[]): ReactElement[] {
-    if (Platform.OS !== 'android') return children;
-    const lacks = (list: ReactElement[]) => (child: ReactElement) =>
-      !list.some(({ key }) => key === child.key);
-    const isCovered =
-      (this.context as ContextType<typeof NavigationContext>)?.isFocused() ===
-      false;
-    if (appState.currentState === 'background') {
-      for (const { key } of children.filter(lacks(this.mounted)))
-        this.addedWhilePaused.add(key);
-    }
-    this.strays.push(
-      ...this.mounted
-        .filter(lacks(children))
-        .filter(lacks(this.strays))
-        .filter(({ key }) => isCovered || this.addedWhilePaused.has(key)),
-    );
-    this.mounted = children;
-    return [...children, ...this.strays.filter(lacks(children))];
+  override componentWillUnmount() {
+    this.stopListening?.();
   }
 
   override componentDidMount() {
+    const navigation = this.context as ContextType<typeof NavigationContext>;
+    this.stopListening = navigation?.addListener('blur', () => {
+      this.isSpoilt ||= Platform.OS === 'android' && !this.state.isReady;
+    });
     mapLog.release = () => {
       this.props.onLayout?.({
         nativeEvent: { layout: { x: 0, y: 0, ...MAP_SIZE } },
@@ -83,9 +62,7 @@ export default class MapView extends Component<MapProps, { isReady: boolean }> {
     const { children, ...props } = this.props;
     return (
       <View testID="map" {...props}>
-        {this.state.isReady
-          ? this.drawn(Children.toArray(children) as ReactElement[])
-          : null}
+        {this.state.isReady && !this.isSpoilt ? children : null}
       </View>
     );
   }
@@ -105,16 +82,7 @@ const part = (testID: string) =>
     return <View testID={testID} {...props} />;
   };
 
-/** iOS may set the outline first, and then never looks at the holes. */
-export function Polygon({ holes, ...props }) {
-  return (
-    <View
-      testID="map-polygon"
-      {...props}
-      {...{ holes: Platform.OS === 'ios' ? [] : holes }}
-    />
-  );
-}
+export const Polygon = part('map-polygon');
 export const Polyline = part('map-polyline');
 export const Circle = part('map-circle');
 export const UrlTile = part('map-tiles');

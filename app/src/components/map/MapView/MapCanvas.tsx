@@ -3,7 +3,6 @@ import {
   centreOf,
   distanceMetres,
   metresPerPoint,
-  polygonsOf,
   zoomOfBox,
 } from '@hunting/core/geometry';
 import {
@@ -34,8 +33,7 @@ import {
 import { isDecoration } from './pinOrder';
 import { styles } from './styles';
 import type { CanvasProps, Size } from './types';
-import { useArrivalOrder } from './useArrivalOrder';
-import { useRenewal } from './useRenewal';
+import { useIsCovered } from './useIsCovered';
 import { middleOfView } from './viewport';
 
 const ANIMATION_MS = 350;
@@ -99,16 +97,14 @@ export function MapCanvas({
   onLongPress,
   onPinPress,
   onPinDragEnd,
-}: CanvasProps): ReactElement {
+}: CanvasProps): ReactElement | null {
   const map = useRef<NativeMap>(null);
   const shownBox = useRef(initialBox);
   const lastPinPress = useRef<{ pin: MapPin; at: number }>(null);
-  const [start, setStart] = useState(() => ({
-    count: 0,
-    camera: cameraFor(initialBox),
-  }));
+  const [initialCamera] = useState(() => cameraFor(initialBox));
   const [size, setSize] = useState<Size | null>(null);
   const [isLoaded, setLoaded] = useState(false);
+  const isCovered = useIsCovered();
 
   useImperativeHandle(
     ref,
@@ -155,54 +151,17 @@ export function MapCanvas({
     if (nativeEvent.action !== 'marker-press' && !isEcho) onPress(point);
   });
 
+  // An Android map that is covered before it is ready never draws a child.
+  if (isCovered && !isLoaded) return null;
+
   // Apple Maps stacks overlays as they arrive, so shapes come again after each new layer of tiles.
   const layer = tiles?.key ?? 'platform';
-  const features = useArrivalOrder([
-    ...(tiles ? [<TileFeature key={layer} tiles={tiles} />] : []),
-    ...areas.map(({ id, boundary, tone }) => (
-      <AreaFeature
-        key={`${layer}-area-${id}-${polygonsOf(boundary)
-          .map((rings) => rings.length)
-          .join()}`}
-        boundary={boundary}
-        tone={tone}
-      />
-    )),
-    ...lines
-      .filter(({ positions }) => positions.length > 1)
-      .map(({ id, positions, dashed }) => (
-        <LineFeature
-          key={`${layer}-line-${id}`}
-          positions={positions}
-          dashed={dashed}
-        />
-      )),
-    ...(accuracy
-      ? [<AccuracyFeature key={`${layer}-accuracy`} circle={accuracy} />]
-      : []),
-    ...pins.map((pin) => (
-      <PinFeature
-        key={`pin-${pin.id}`}
-        pin={pin}
-        onPinPress={pressPin}
-        onPinDragEnd={onPinDragEnd}
-      />
-    )),
-  ]);
-
-  useRenewal([isLoaded, ...features.map(({ key }) => key)].join(), () => {
-    setStart({ count: start.count + 1, camera: cameraFor(shownBox.current) });
-    setLoaded(false);
-    setSize(null);
-  });
-
   return (
     <NativeMap
-      key={start.count}
       ref={map}
       style={styles.canvas}
       accessibilityLabel={label}
-      initialCamera={start.camera}
+      initialCamera={initialCamera}
       mapType={tiles && Platform.OS === 'android' ? 'none' : platformMap}
       userInterfaceStyle="light"
       scrollEnabled={interactive}
@@ -229,7 +188,30 @@ export function MapCanvas({
         onLongPress(fromLatLng(nativeEvent.coordinate))
       }
     >
-      {features}
+      {tiles && <TileFeature key={layer} tiles={tiles} />}
+      {areas.map(({ id, boundary, tone }) => (
+        <AreaFeature key={`${layer}-${id}`} boundary={boundary} tone={tone} />
+      ))}
+      {lines
+        .filter(({ positions }) => positions.length > 1)
+        .map(({ id, positions, dashed }) => (
+          <LineFeature
+            key={`${layer}-${id}`}
+            positions={positions}
+            dashed={dashed}
+          />
+        ))}
+      {accuracy && (
+        <AccuracyFeature key={`${layer}-accuracy`} circle={accuracy} />
+      )}
+      {pins.map((pin) => (
+        <PinFeature
+          key={pin.id}
+          pin={pin}
+          onPinPress={pressPin}
+          onPinDragEnd={onPinDragEnd}
+        />
+      ))}
     </NativeMap>
   );
 }

@@ -19,15 +19,12 @@ import type { MapPin } from '../../../constants/mapPins';
 import { colors } from '../../../theme';
 import { areaStyles, type AreaTone, mapColors } from '../../../theme/mapColors';
 import { anchorY, PIN_HEIGHT, pinName } from '../PinSymbol/drawing';
-import { joinRings } from './joinRings';
 import { pinImages } from './pinImages';
 import { isDecoration, isSamePin, pinLevel } from './pinOrder';
 import { styles } from './styles';
 import type { AccuracyCircle, CanvasProps, MapLine, TileLayer } from './types';
 
 const isAndroid = Platform.OS === 'android';
-/** React Native sorts positioned children by zIndex, which would undo `useArrivalOrder`. */
-const featureStyle = isAndroid ? styles.unsorted : undefined;
 const CASING_WIDTH = 3;
 const DASHES = [8, 8];
 
@@ -63,7 +60,6 @@ export const TileFeature = memo(function TileFeature({
       maximumNativeZ={tiles.maxZoom}
       shouldReplaceMapContent
       zIndex={-1}
-      style={featureStyle}
     />
   );
 });
@@ -82,11 +78,7 @@ function CasedStroke({
   width,
   dashed,
 }: StrokeProps): ReactElement {
-  const shared = {
-    coordinates: path,
-    lineJoin: 'round',
-    style: featureStyle,
-  } as const;
+  const shared = { coordinates: path, lineJoin: 'round' } as const;
   return (
     <>
       <Polyline
@@ -117,10 +109,7 @@ export const AreaFeature = memo(function AreaFeature({
   const { fill, stroke, width } = areaStyles[tone];
   return polygonsOf(boundary).map((rings, part) => {
     const paths = rings.map(toPath);
-    // iOS takes properties in no set order, and ignores holes that come after the outline.
-    const [outline = [], ...holes] = isAndroid
-      ? paths
-      : [toPath(joinRings(rings))];
+    const [outline = [], ...holes] = paths;
     return (
       <Fragment key={part}>
         <Polygon
@@ -130,7 +119,6 @@ export const AreaFeature = memo(function AreaFeature({
           strokeColor={colors.transparent}
           strokeWidth={0}
           zIndex={1}
-          style={featureStyle}
         />
         {paths.map((path, ring) => (
           <CasedStroke key={ring} path={path} colour={stroke} width={width} />
@@ -167,7 +155,6 @@ export function AccuracyFeature({
       strokeColor={mapColors.accuracyEdge}
       strokeWidth={1}
       zIndex={4}
-      style={featureStyle}
     />
   );
 }
@@ -206,7 +193,6 @@ export const PinFeature = memo(
         onDragEnd={({ nativeEvent }) =>
           onPinDragEnd(pin, fromLatLng(nativeEvent.coordinate))
         }
-        style={featureStyle}
       >
         {isAndroid ? undefined : <Image source={image} style={styles.pin} />}
       </Marker>

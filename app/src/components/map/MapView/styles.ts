@@ -7,7 +7,6 @@ export const styles = StyleSheet.create({
   frame: { flexGrow: 1, overflow: 'hidden', backgroundColor: mapColors.blank },
   canvas: { position: 'absolute', inset: 0, zIndex: 0 },
   pin: { width: PIN_WIDTH, height: PIN_HEIGHT },
-  unsorted: { position: 'static' },
   legend: {
     position: 'absolute',
     alignItems: 'flex-start',
