@@ -42,6 +42,18 @@ test.describe('with location allowed', () => {
     await expect(banner(page)).toContainText('Outside ground boundary');
   });
 
+  test('a position that stands still keeps its verdict', async ({ page }) => {
+    await chooseGround(page, ground.name);
+    await page.clock.install();
+    await page.reload();
+    await expect(banner(page)).toContainText(`Inside ${ground.name}`);
+    // The browser answers in real time, so the page's minute passes in parts.
+    for (let part = 0; part < 6; part++) {
+      await page.clock.runFor(10_000);
+      await expect(banner(page)).toContainText(`Inside ${ground.name}`);
+    }
+  });
+
   test('a coarse fix, and one at the edge, are said to be doubtful', async ({
     page,
   }) => {

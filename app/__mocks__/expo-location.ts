@@ -61,10 +61,10 @@ export async function watchPositionAsync(
   }
   const watcher: Watcher = {
     options,
-    deliver: ({ lat, lon, accuracy = 5, ageMs = 0 }) =>
+    deliver: ({ lat, lon, accuracy = 5, ageMs = 0, takenAt }) =>
       onLocation({
         coords: { latitude: lat, longitude: lon, accuracy },
-        timestamp: Date.now() - ageMs,
+        timestamp: takenAt ?? gps.now() - ageMs,
       }),
     fail() {
       gps.watchers.delete(watcher);

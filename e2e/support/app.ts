@@ -10,13 +10,6 @@ interface Start {
   firstRun?: boolean;
 }
 
-/** An emulated position keeps the time at which it was set, and would go stale in a slow test. */
-function stampFixesAnew() {
-  Object.defineProperty(GeolocationPosition.prototype, 'timestamp', {
-    get: () => Date.now(),
-  });
-}
-
 export async function openApp(
   page: Page,
   { as, path = '/', firstRun }: Start = {},
@@ -28,7 +21,6 @@ export async function openApp(
       token: { accountId: as.profile.id, token: as.token },
     }),
   };
-  await page.addInitScript(stampFixesAnew);
   // Any small file of the same origin gives access to the app's storage.
   await page.goto('/keep-offline.js');
   await page.evaluate((entries) => {

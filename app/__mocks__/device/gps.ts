@@ -6,6 +6,8 @@ export interface Reading {
   accuracy?: number | null;
   /** How long ago the fix was taken. */
   ageMs?: number;
+  /** On the receiver's clock. A frozen fix keeps it at every delivery. */
+  takenAt?: number;
 }
 
 export interface Watcher {
@@ -24,7 +26,14 @@ class Gps {
   position: Reading | null = null;
   /** How often the app has asked for permission. */
   asked = 0;
+  /** How far the phone's clock, which is `Date`, is ahead of the receiver's. */
+  phoneAheadMs = 0;
   readonly watchers = new Set<Watcher>();
+
+  /** The time on the receiver's own clock. */
+  now(): number {
+    return Date.now() - this.phoneAheadMs;
+  }
 
   moveTo(reading: Reading): void {
     this.position = reading;
@@ -47,6 +56,7 @@ class Gps {
     this.switchedOn = true;
     this.position = null;
     this.asked = 0;
+    this.phoneAheadMs = 0;
     this.watchers.clear();
   }
 }

@@ -55,6 +55,94 @@ test('a remembered fix does not replace a newer one', async () => {
   expect(currentLocation().fix).toMatchObject(HERE);
 });
 
+async function walk(...metres: number[]) {
+  for (const step of metres) {
+    await pass(1_000);
+    gps.moveTo(east(step));
+  }
+}
+
+function setPhoneClock(byMs: number) {
+  jest.setSystemTime(Date.now() + byMs);
+  gps.phoneAheadMs += byMs;
+}
+
+describe.each([30_000, -30_000, 3_600_000, -3_600_000])(
+  'on a phone whose clock is %d ms ahead',
+  (aheadMs) => {
+    beforeEach(() => setPhoneClock(aheadMs));
+
+    test('the second fix is live, and expires 30 s after it arrived', async () => {
+      await listen();
+      await walk(0, 20);
+      gps.loseSignal();
+      expect(currentLocation().fix).toMatchObject({
+        ...east(20),
+        at: Date.now(),
+      });
+      await pass(29_000);
+      expect(currentLocation().state).toBe('live');
+      await pass(1_000);
+      expect(currentLocation().state).toBe('stale');
+    });
+
+    test.each([15_000, 300_000])(
+      'a fix remembered from %d ms ago is never live, however often it is repeated',
+      async (ageMs) => {
+        gps.position = { ...HERE, takenAt: gps.now() - ageMs };
+        const states = new Set();
+        await listen(jest.fn(() => states.add(currentLocation().state)));
+        await pass(120_000);
+        expect([...states]).toContain('waiting');
+        expect([...states]).not.toContain('live');
+      },
+    );
+
+    test('a burst of remembered fixes is not live', async () => {
+      await listen();
+      for (const ageMs of [302_000, 301_000, 300_000])
+        gps.moveTo({ ...HERE, ageMs });
+      expect(currentLocation().fix).toBeNull();
+    });
+
+    test('a fix that freezes expires, though it keeps arriving', async () => {
+      await listen();
+      await walk(0, 20);
+      const frozen = { ...east(20), takenAt: gps.now() };
+      for (let second = 0; second < 30; second++) {
+        gps.moveTo(frozen);
+        await pass(1_000);
+      }
+      expect(currentLocation().state).toBe('stale');
+    });
+
+    test('a fix remembered from the time in the pocket has its true age', async () => {
+      await listen();
+      await walk(0, 20);
+      appState.change('background');
+      await pass(600_000);
+      gps.position = { ...east(900), ageMs: 120_000 };
+      appState.change('active');
+      await pass(0);
+      expect(currentLocation()).toMatchObject({
+        state: 'stale',
+        lastFix: { ...east(900), at: Date.now() - 120_000 },
+      });
+    });
+
+    test('putting the clock right voids the last fix, and costs two more', async () => {
+      await listen();
+      await walk(0, 20);
+      gps.loseSignal();
+      setPhoneClock(-aheadMs);
+      await pass(1_000);
+      expect(currentLocation().fix).toBeNull();
+      await walk(40, 60);
+      expect(currentLocation().fix).toMatchObject(east(60));
+    });
+  },
+);
+
 test('asks for every fix and for no settings dialog', async () => {
   await listen();
   expect([...gps.watchers].map(({ options }) => options)).toEqual([

@@ -4,7 +4,7 @@ import { distanceMetres, type Point } from '../geometry';
 export interface Fix extends Point {
   /** Radius in metres, or null when the device does not say. */
   accuracy: number | null;
-  /** Milliseconds since 1970. */
+  /** Milliseconds since 1970: on the receiver's clock as it arrives, and on the phone's after `FixClock`. */
   at: number;
 }
 
@@ -13,8 +13,8 @@ const UPDATE_EVERY_METRES = 10;
 const STALE_AFTER_MS = 30_000;
 const LOW_ACCURACY_METRES = 50;
 
-export function isStale(fix: Fix, now: number): boolean {
-  return now - fix.at >= STALE_AFTER_MS;
+export function isStale({ at }: Pick<Fix, 'at'>, now: number): boolean {
+  return now - at >= STALE_AFTER_MS;
 }
 
 export function hasLowAccuracy({ accuracy }: Fix): boolean {

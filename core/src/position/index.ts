@@ -1,2 +1,3 @@
 export * from './fix';
+export * from './FixClock';
 export * from './verdict';

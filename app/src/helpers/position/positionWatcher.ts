@@ -1,5 +1,7 @@
 import {
   type Fix,
+  FIX_DELAY_MS,
+  FixClock,
   hasLowAccuracy,
   isStale,
   isUpdateDue,
@@ -40,6 +42,7 @@ let watch: Promise<(() => void) | undefined> | undefined;
 let ticks = 0;
 let silentTicks = 0;
 let access: LocationAccess | 'checking' = 'checking';
+let clock = new FixClock();
 let newest: Fix | null = null;
 let reading: LocationReading = { state: 'checking', fix: null, lastFix: null };
 
@@ -51,6 +54,7 @@ function nextReading(now: number): LocationReading {
   const shown = reading.fix;
   const keepsShown =
     shown &&
+    shown.at <= now &&
     !isUpdateDue(shown, newest, now) &&
     hasLowAccuracy(shown) === hasLowAccuracy(newest);
   const fix = keepsShown ? shown : newest;
@@ -58,7 +62,10 @@ function nextReading(now: number): LocationReading {
 }
 
 function publish(): void {
-  const next = nextReading(Date.now());
+  const now = Date.now();
+  // The phone's clock was set back, so the fix's age is lost.
+  if (newest && newest.at > now + FIX_DELAY_MS) newest = null;
+  const next = nextReading(now);
   if (next.state === reading.state && next.lastFix === reading.lastFix) return;
   reading = next;
   for (const listener of listeners) listener();
@@ -67,9 +74,10 @@ function publish(): void {
 function receive(fix: Fix): void {
   if (!ticker) return;
   silentTicks = 0;
-  // A new watcher may begin with a remembered fix, and a receiver's clock may run ahead of the phone's.
-  const at = Math.min(fix.at, Date.now());
-  if (!newest || at >= newest.at || newest.at > Date.now())
+  const now = Date.now();
+  const at = clock.timeOf(fix.at, now);
+  // A new watcher may begin with a remembered fix.
+  if (at !== null && (!newest || at >= newest.at || newest.at > now))
     newest = { ...fix, at };
   publish();
 }
@@ -143,6 +151,7 @@ export function subscribeToLocation(listener: () => void): () => void {
       stopWatchingForeground = undefined;
       setRunning(false);
       access = 'checking';
+      clock = new FixClock();
       newest = null;
       publish();
     });
