@@ -14,13 +14,17 @@ import {
   KeyboardAvoidingView,
   Modal,
   Platform,
+  ScrollView,
+  TextInput,
   View,
 } from 'react-native';
 import * as z from 'zod';
 import { DateField, useZodForm } from '../../src/components/form';
+import { LabelledInput } from '../../src/components/form/TextField';
 import {
   Button,
   confirm,
+  Screen,
   Sheet,
   Text,
   toast,
@@ -97,6 +101,37 @@ test('a form and its button end above the keyboard', async () => {
     });
   });
   expect(padded).toHaveStyle({ paddingBottom: header + height - keyboardTop });
+});
+
+test('on iOS a focused multiline field is scrolled above the keyboard, and again as it grows', async () => {
+  const place = { top: 500, height: 120 };
+  const focused = jest
+    .spyOn(TextInput.State, 'currentlyFocusedInput')
+    .mockReturnValue({
+      measureLayout: (_, report) => report(0, place.top, 400, place.height),
+    });
+  await renderPart(
+    <Screen>
+      <LabelledInput label="Notes" multiline />
+    </Screen>,
+  );
+  const scroller = screen.UNSAFE_getByType(ScrollView);
+  const { scrollTo } = scroller.instance;
+  scrollTo.mockClear();
+  const resize = (height) =>
+    scroller.props.onLayout({ nativeEvent: { layout: { height } } });
+
+  resize(700);
+  fireEvent(screen.getByLabelText('Notes'), 'focus');
+  resize(300);
+  place.height = 180;
+  scroller.props.onContentSizeChange();
+  fireEvent(screen.getByLabelText('Notes'), 'blur');
+  resize(200);
+  focused.mockRestore();
+  expect(scrollTo.mock.calls).toEqual(
+    Platform.OS === 'ios' ? [[{ y: 352 }], [{ y: 412 }]] : [],
+  );
 });
 
 const openModals = () =>

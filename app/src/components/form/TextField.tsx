@@ -1,8 +1,9 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { use, useState, type ReactElement, type Ref } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
 import { strings } from '../../i18n';
 import { colors } from '../../theme';
+import { FieldFocusContext } from '../ui/FieldScroller';
 import { FieldFrame } from './FieldFrame';
 import { styles } from './FieldFrame/styles';
 import type { FieldProps } from './useZodForm';
@@ -34,6 +35,7 @@ export function LabelledInput({
   ...input
 }: InputProps): ReactElement {
   const [focused, setFocused] = useState(false);
+  const tellScroller = use(FieldFocusContext);
   const counter =
     limit === undefined
       ? undefined
@@ -46,9 +48,13 @@ export function LabelledInput({
         accessibilityHint={error ?? hint}
         placeholderTextColor={colors.muted}
         {...input}
-        onFocus={() => setFocused(true)}
+        onFocus={() => {
+          setFocused(true);
+          tellScroller(true);
+        }}
         onBlur={(event) => {
           setFocused(false);
+          tellScroller(false);
           onBlur?.(event);
         }}
         style={[

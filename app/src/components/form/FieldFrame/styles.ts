@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { colors, radius, spacing, typography } from '../../../theme';
 
 export const styles = StyleSheet.create({
@@ -25,7 +25,12 @@ export const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 120, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 120,
+    // Past this an iPhone's field scrolls its own text, which keeps the caret above the keyboard.
+    maxHeight: Platform.select({ ios: 180 }),
+    textAlignVertical: 'top',
+  },
   focused: {
     borderColor: colors.primary,
     boxShadow: `0 0 0 1px ${colors.primary}`,

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import { FieldScroller } from '../FieldScroller';
 import { Page, pullToRefresh, type PageProps } from './Page';
 import { styles } from './styles';
 
@@ -19,9 +20,8 @@ export function Screen({
   return (
     <Page {...page}>
       {scroll ? (
-        <ScrollView
+        <FieldScroller
           tabIndex={0}
-          keyboardShouldPersistTaps="handled"
           refreshControl={pullToRefresh(page.source)}
           contentContainerStyle={[
             column,
@@ -30,7 +30,7 @@ export function Screen({
           ]}
         >
           {children}
-        </ScrollView>
+        </FieldScroller>
       ) : (
         <View style={[column, styles.fill]}>{children}</View>
       )}

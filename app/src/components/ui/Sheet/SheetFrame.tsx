@@ -7,17 +7,12 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  ScrollView,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { strings } from '../../../i18n';
 import { spacing } from '../../../theme';
+import { FieldScroller } from '../FieldScroller';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { ToastHost } from '../ToastHost';
@@ -156,13 +151,12 @@ export function SheetFrame({
               {children}
             </View>
           ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
+            <FieldScroller
               style={styles.scroller}
               contentContainerStyle={!flush && styles.content}
             >
               {children}
-            </ScrollView>
+            </FieldScroller>
           )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
