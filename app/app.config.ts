@@ -139,6 +139,8 @@ export default function appConfig(): ExpoConfig {
       ],
       '@config-plugins/react-native-blob-util',
       '@config-plugins/react-native-pdf',
+      // Built with Xcode 27, an app with no scenes stops at launch.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ],
     extra: {
       apiUrl: settings.API_URL?.replace(/\/+$/, ''),

@@ -6,5 +6,5 @@ import { WORK_FOLDER, checkReleaseGuards } from './native/release';
 rmSync(WORK_FOLDER, { recursive: true, force: true });
 checkReleaseGuards();
 checkManifests();
-checkBundles();
+await checkBundles();
 console.log('The native checks pass.');

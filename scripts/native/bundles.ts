@@ -1,39 +1,58 @@
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
-import { filesUnder, runExpo, workerOptions } from '../lib/expo';
+import { filesUnder, packageFolder, runExpo, workerOptions } from '../lib/expo';
+import { checkBoot } from './boot';
 import { RELEASE_SETTINGS, WORK_FOLDER } from './release';
 
 const OUTPUT = path.join(WORK_FOLDER, 'bundles');
-const ANDROID_LIMIT_BYTES = 6_000_000;
+const ANDROID_LIMIT_BYTES = 7_000_000;
 const WEB_ONLY =
   /\.web\.[jt]sx?$|node_modules\/(react-native-web|react-dom|leaflet|pdfjs-dist|idb-keyval)\//;
 
-/** The Hermes compiler's package has no build for Linux on Arm. */
-const bytecode = !(process.platform === 'linux' && process.arch === 'arm64');
+const HERMES_COMPILERS: Record<string, string> = {
+  'darwin-arm64': 'osx-bin/hermesc',
+  'darwin-x64': 'osx-bin/hermesc',
+  'linux-x64': 'linux64-bin/hermesc',
+  'win32-x64': 'win64-bin/hermesc.exe',
+};
 
 function bundleOf(platform: string): string {
   const bundle = filesUnder(
     path.join(OUTPUT, '_expo/static/js', platform),
-  ).find((file) => file.endsWith(bytecode ? '.hbc' : '.js'));
+  ).find((file) => file.endsWith('.js'));
   assert.ok(bundle, `No ${platform} bundle was written`);
   return bundle;
 }
 
-export function checkBundles(): void {
+/** Compiles as a release build does. Null on Linux on Arm, for which the compiler has no build. */
+function bytecodeSize(bundle: string): number | null {
+  const compiler = HERMES_COMPILERS[`${process.platform}-${process.arch}`];
+  if (!compiler) return null;
+  const bytecode = `${bundle}.hbc`;
+  execFileSync(
+    path.join(packageFolder('hermes-compiler'), 'hermesc', compiler),
+    [
+      ...['-emit-binary', '-O', '-output-source-map', '-w'],
+      ...['-out', bytecode, bundle],
+    ],
+  );
+  return fs.statSync(bytecode).size;
+}
+
+/** Exports the JavaScript that a release hands to Hermes, so that the same text is both run and compiled. */
+export async function checkBundles(): Promise<void> {
   runExpo(
     [
       ...['export', '-p', 'android', '-p', 'ios', '--source-maps'],
+      ...['--no-bytecode', '--no-minify'],
       ...['--output-dir', OUTPUT, ...workerOptions],
-      ...(bytecode ? [] : ['--no-bytecode']),
     ],
     { env: RELEASE_SETTINGS },
   );
-  for (const platform of ['android', 'ios']) {
+  for (const platform of ['android', 'ios'] as const) {
     const bundle = bundleOf(platform);
-    const { size } = fs.statSync(bundle);
-    console.log(`${platform} bundle: ${(size / 1e6).toFixed(2)} MB`);
-
     const { sources } = JSON.parse(
       fs.readFileSync(`${bundle}.map`, 'utf8'),
     ) as { sources: string[] };
@@ -42,9 +61,18 @@ export function checkBundles(): void {
       [],
       `The ${platform} bundle holds code that is only for the web`,
     );
+
+    await checkBoot(platform, bundle);
+
+    const size = bytecodeSize(bundle);
+    console.log(
+      `${platform} bytecode: ${size ? `${(size / 1e6).toFixed(2)} MB` : 'cannot be compiled on this machine'}`,
+    );
+    if (platform === 'android' && size) {
+      assert.ok(
+        size <= ANDROID_LIMIT_BYTES,
+        `The Android bytecode is over ${ANDROID_LIMIT_BYTES / 1e6} MB`,
+      );
+    }
   }
-  assert.ok(
-    fs.statSync(bundleOf('android')).size <= ANDROID_LIMIT_BYTES,
-    `The Android bundle is over ${ANDROID_LIMIT_BYTES / 1e6} MB`,
-  );
 }

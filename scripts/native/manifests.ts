@@ -107,15 +107,16 @@ function checkAndroid(): void {
   );
 }
 
-function plistList(name: string): string[] {
+/** The text, or the list of texts, under a key of Info.plist. */
+function plistTexts(name: string): string[] {
   return filesUnder(path.join(PROJECT, 'ios'))
     .filter((file) => file.endsWith('Info.plist'))
-    .flatMap((file) => elements(file, 'array'))
-    .filter(
-      (list) => list.previousSibling?.previousSibling?.textContent === name,
+    .flatMap((file) => elements(file, 'key'))
+    .filter((key) => key.textContent === name)
+    .flatMap(
+      (key) =>
+        key.nextSibling?.nextSibling?.textContent?.trim().split(/\s+/) ?? [],
     )
-    .flatMap((list) => [...list.getElementsByTagName('string')])
-    .map((entry) => entry.textContent ?? '')
     .sort();
 }
 
@@ -130,14 +131,32 @@ function checkIos(): void {
   );
   assert.ok(!keys.includes('aps-environment'), 'iOS must have no remote push');
   // Above all, neither `location` nor `remote-notification`.
-  assert.deepEqual(plistList('UIBackgroundModes'), ['fetch', 'processing']);
-  assert.deepEqual(plistList('BGTaskSchedulerPermittedIdentifiers'), [
+  assert.deepEqual(plistTexts('UIBackgroundModes'), ['fetch', 'processing']);
+  assert.deepEqual(plistTexts('BGTaskSchedulerPermittedIdentifiers'), [
     'com.expo.modules.backgroundtask.processing',
   ]);
+}
+
+/** The scene's delegate must start React Native, with the factory that the app's delegate gives it. */
+function checkScenes(): void {
+  assert.deepEqual(
+    plistTexts('UISceneDelegateClassName'),
+    ['EXExpoAppSceneDelegate'],
+    'The iOS project must use the scene life cycle',
+  );
+
+  const appDelegate = filesUnder(path.join(PROJECT, 'ios')).find((file) =>
+    file.endsWith('AppDelegate.swift'),
+  );
+  assert.ok(appDelegate, 'The iOS project has no AppDelegate.swift');
+  const source = fs.readFileSync(appDelegate, 'utf8');
+  assert.match(source, /class AppDelegate:.*ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(source, /UIWindow\(|startReactNative/);
 }
 
 export function checkManifests(): void {
   generateProjects();
   checkAndroid();
   checkIos();
+  checkScenes();
 }
