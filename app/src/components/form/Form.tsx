@@ -30,7 +30,6 @@ interface Props<Input extends FieldValues, Output, Saved> {
   removal?: Removal;
   /** Above the submit button, such as a progress bar. */
   footer?: ReactNode;
-  wide?: boolean;
   children: ReactNode;
 }
 
@@ -45,7 +44,6 @@ export function Form<Input extends FieldValues, Output, Saved>({
   onDiscard,
   removal,
   footer,
-  wide,
   children,
 }: Props<Input, Output, Saved>): ReactElement {
   const { submit, submitting, problem, problemTitle, invalid, inDoubt } =
@@ -76,7 +74,6 @@ export function Form<Input extends FieldValues, Output, Saved>({
 
   return (
     <Screen
-      wide={wide}
       footer={
         <>
           {problem !== undefined && (

@@ -1,17 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
-import { PaperProvider } from 'react-native-paper';
-import { paperTheme } from '../../theme/libraryThemes';
+import { MD3LightTheme, PaperProvider } from 'react-native-paper';
 import { ConfirmHost } from './Sheet/confirm';
 import { ToastHost } from './ToastHost';
 
-/** The theme, and the places where questions and toasts appear. */
+/** What Paper's ripple needs, and the places where questions and toasts appear. */
 export function KitProvider({
   children,
 }: {
   children: ReactNode;
 }): ReactElement {
   return (
-    <PaperProvider theme={paperTheme}>
+    <PaperProvider theme={MD3LightTheme}>
       <ConfirmHost />
       {children}
       <ToastHost />

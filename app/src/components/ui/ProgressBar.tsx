@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Bar } from 'react-native-progress';
-import { colors, tones, type Tone } from '../../theme';
+import { colors } from '../../theme';
 
 interface Props {
   label: string;
   /** From 0 to 1. Without it the bar shows only that work goes on. */
   progress?: number;
-  tone?: Tone;
 }
 
-export function ProgressBar({ label, progress, tone }: Props): ReactElement {
+export function ProgressBar({ label, progress }: Props): ReactElement {
   return (
     <View
       accessible
@@ -29,7 +28,7 @@ export function ProgressBar({ label, progress, tone }: Props): ReactElement {
         width={null}
         height={8}
         borderWidth={0}
-        color={tone ? tones[tone].text : colors.primary}
+        color={colors.primary}
         unfilledColor={colors.skeleton}
       />
     </View>

@@ -14,7 +14,6 @@ export interface TouchableProps extends Omit<
   | 'onPressOut'
 > {
   onPress: () => void;
-  onLongPress?: () => void;
   disabled?: boolean;
   onDark?: boolean;
   style?: StyleProp<ViewStyle>;

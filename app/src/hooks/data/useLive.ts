@@ -44,7 +44,6 @@ function statusOf(result: {
 
 export interface PagedList<Item> extends CacheStatus {
   items: Item[];
-  hasMore: boolean;
   loadingMore: boolean;
   loadMore: () => void;
   /** The items still answer the previous query. */
@@ -84,7 +83,6 @@ export function usePagedList<Item>({
       () => data?.pages.flatMap(({ items }) => items) ?? [],
       [data],
     ),
-    hasMore: hasNextPage,
     loadingMore: result.isFetchingNextPage,
     loadMore: useCallback(() => {
       if (hasNextPage) void fetchNextPage({ cancelRefetch: false });

@@ -17,15 +17,11 @@ export interface Section<Item> {
 type Line<Item> = { key: string; title: string } | { key: string; item: Item };
 
 interface Props<Item>
-  extends
-    PageProps,
-    Pick<FlashListProps<Item>, 'onEndReached' | 'extraData' | 'testID'> {
+  extends PageProps, Pick<FlashListProps<Item>, 'onEndReached' | 'extraData'> {
   /** Give `items` or `sections`. A section with no items is left out. */
   items?: readonly Item[];
   sections?: readonly Section<Item>[];
   renderItem: (item: Item) => ReactElement | null;
-  /** By default the item's `id`. */
-  keyOf?: (item: Item) => string;
   empty: EmptyStateProps;
   skeleton?: ReactElement;
   /** Scrolls with the items, above them. */
@@ -34,7 +30,6 @@ interface Props<Item>
   after?: ReactNode;
 }
 
-const idOf = (item: unknown): string => (item as { id: string }).id;
 // FlashList would otherwise hold its place and hide a record added at the top.
 const keepScrollOffset = { disabled: true };
 
@@ -47,23 +42,21 @@ export function SectionTitle({ title }: { title: string }): ReactElement {
 }
 
 /** A whole screen of cards, with its loading, empty, error and offline states. */
-export function List<Item>({
+export function List<Item extends { id: string }>({
   items,
   sections,
   renderItem,
-  keyOf = idOf,
   empty,
   skeleton,
   header,
   after,
   onEndReached,
   extraData,
-  testID,
   ...page
 }: Props<Item>): ReactElement {
   const lines = useMemo((): Line<Item>[] => {
     const linesOf = (group: readonly Item[], prefix = ''): Line<Item>[] =>
-      group.map((item) => ({ key: prefix + keyOf(item), item }));
+      group.map((item) => ({ key: prefix + item.id, item }));
     if (!sections) return linesOf(items ?? []);
     return sections
       .filter((section) => section.items.length > 0)
@@ -71,14 +64,13 @@ export function List<Item>({
         { key: title, title },
         ...linesOf(group, title),
       ]);
-  }, [items, sections, keyOf]);
+  }, [items, sections]);
 
   const cell = [page.wide ? pageStyles.wide : pageStyles.readable, styles.cell];
   return (
     <Page {...page}>
       <FlashList
         CellRendererComponent={ListCell}
-        testID={testID}
         data={lines}
         extraData={extraData}
         keyExtractor={(line) => line.key}

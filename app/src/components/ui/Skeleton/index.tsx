@@ -10,25 +10,15 @@ interface BlockProps {
   height?: number;
 }
 
-export function Skeleton({
-  width = '100%',
-  height = 14,
-}: BlockProps): ReactElement {
+function Skeleton({ width = '100%', height = 14 }: BlockProps): ReactElement {
   return <View style={[styles.block, { width, height }]} />;
 }
 
-export function SkeletonCards({
-  count = 4,
-  picture,
-}: {
-  count?: number;
-  picture?: boolean;
-}): ReactElement {
+export function SkeletonCards({ count = 4 }: { count?: number }): ReactElement {
   return (
     <Stack accessible role="progressbar" aria-label={strings.common.loading}>
       {Array.from({ length: count }, (_, index) => (
         <Card key={index} style={styles.card}>
-          {picture && <Skeleton height={140} />}
           <Skeleton width="60%" height={20} />
           <Skeleton />
           <Skeleton width="40%" />

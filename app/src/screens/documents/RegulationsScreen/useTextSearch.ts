@@ -13,7 +13,6 @@ import { usePagedList } from '../../../hooks/data/useLive';
 
 /** On one bar of signal, the saved documents answer while the server is still being asked. */
 const PATIENCE_MS = 1_500;
-const NO_HITS: DocumentHit[] = [];
 
 export interface TextSearch {
   hits: DocumentHit[];
@@ -65,18 +64,11 @@ export function useTextSearch(
     gcTime: 0,
   });
   const deviceHits = useMemo(
-    () => device.data?.pages.flatMap(({ items }) => items) ?? NO_HITS,
+    () => device.data?.pages.flatMap(({ items }) => items) ?? [],
     [device.data],
   );
 
-  if (!asking)
-    return {
-      hits: NO_HITS,
-      searching: false,
-      savedSearched: null,
-      loadMore: () => undefined,
-    };
-  if (!onDevice)
+  if (!asking || !onDevice)
     return {
       hits: server.items,
       searching: awaited,
