@@ -1,7 +1,7 @@
 import { contactGroups, type Contact } from '@hunting/core/contacts';
-import { searchableList } from '@hunting/core/text';
 import { useMemo, type ComponentProps, type ReactElement } from 'react';
 import { useContacts } from '../../../hooks/contacts/useContacts';
+import { useMatches } from '../../../hooks/data/useMatches';
 import { strings } from '../../../i18n';
 import { List, SearchBar, Stack, Text, useSearch } from '../../ui';
 import { styles } from './styles';
@@ -31,17 +31,15 @@ type Props = Pick<
 export function ContactList(props: Props): ReactElement {
   const contacts = useContacts();
   const { query, bar } = useSearch();
-  const search = useMemo(
-    () => searchableList(contacts.items, ({ name }) => name),
-    [contacts.items],
+  const found = useMatches(contacts.items, query, 'name');
+  const sections = useMemo(
+    () =>
+      contactGroups.map((group) => ({
+        title: text.groups[group],
+        items: found.filter((contact) => contact.group === group),
+      })),
+    [found],
   );
-  const sections = useMemo(() => {
-    const found = search(query);
-    return contactGroups.map((group) => ({
-      title: text.groups[group],
-      items: found.filter((contact) => contact.group === group),
-    }));
-  }, [search, query]);
 
   return (
     <List

@@ -1,8 +1,8 @@
 import { groupGrounds, orderGrounds } from '@hunting/core/grounds';
-import { searchableList } from '@hunting/core/text';
 import { useMemo, useState, type ReactElement } from 'react';
 import { isUnreachable } from '../../../api/transport/failure';
 import { groundChoice } from '../../../api/resources/grounds/choice';
+import { useMatches } from '../../../hooks/data/useMatches';
 import { useChosenGround } from '../../../hooks/grounds/useChosenGround';
 import { useFirstFix } from '../../../hooks/position/useFirstFix';
 import {
@@ -39,22 +39,19 @@ export function GroundChoices({ onChosen, onEdit }: Props): ReactElement {
   const [loadingId, setLoadingId] = useState<string>();
   const [problem, setProblem] = useState<string>();
 
-  const search = useMemo(
-    () =>
-      searchableList(
-        orderGrounds(grounds.items, from),
-        ({ name, registry_code }) => `${name} ${registry_code ?? ''}`,
-      ),
+  const ordered = useMemo(
+    () => orderGrounds(grounds.items, from),
     [grounds.items, from],
   );
+  const found = useMatches(ordered, query, 'name', 'registry_code');
   const sections = useMemo(() => {
-    const { mine, recent, others } = groupGrounds(search(query), recentIds);
+    const { mine, recent, others } = groupGrounds(found, recentIds);
     return [
       { title: words.mine, items: mine },
       { title: words.recent, items: recent },
       { title: from ? words.nearest : words.register, items: others },
     ];
-  }, [search, query, recentIds, from, words]);
+  }, [found, recentIds, from, words]);
 
   async function pick(ground: ListedGround): Promise<void> {
     if (loadingId !== undefined) return;

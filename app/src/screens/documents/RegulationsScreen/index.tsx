@@ -1,5 +1,4 @@
 import type { DocumentHit, LibraryDocument } from '@hunting/core/documents';
-import { searchableList } from '@hunting/core/text';
 import { useMemo, useState, type ReactElement } from 'react';
 import { sectionsByCategory } from '../../../components/documents/DocumentSummary';
 import {
@@ -11,6 +10,7 @@ import {
   type EmptyStateProps,
   type Section,
 } from '../../../components/ui';
+import { useMatches } from '../../../hooks/data/useMatches';
 import { useDocuments } from '../../../hooks/documents/useDocuments';
 import { strings } from '../../../i18n';
 import { DocumentCard, HitCard } from './cards';
@@ -47,14 +47,9 @@ export function RegulationsScreen(): ReactElement {
     library,
   );
 
-  const findTitles = useMemo(
-    () => searchableList(documents, ({ title }) => title),
-    [documents],
-  );
+  const byTitle = useMatches(documents, query, 'title');
   const sections = useMemo((): Section<Line>[] => {
-    const shown = findTitles(query).filter(
-      ({ id }) => !savedOnly || copies[id]?.saved,
-    );
+    const shown = byTitle.filter(({ id }) => !savedOnly || copies[id]?.saved);
     if (query === '')
       return sectionsByCategory(shown).map(({ title, items }) => ({
         title,
@@ -71,7 +66,7 @@ export function RegulationsScreen(): ReactElement {
       { title: regulations.search.titles, items: shown.map(lineOf) },
       { title: regulations.search.inText, items: pages },
     ];
-  }, [findTitles, documents, copies, query, savedOnly, hits]);
+  }, [byTitle, documents, copies, query, savedOnly, hits]);
 
   function emptyState(): EmptyStateProps {
     if (query !== '')

@@ -1,5 +1,4 @@
 import { inLibraryOrder } from '@hunting/core/documents';
-import { searchableList } from '@hunting/core/text';
 import { useMemo, type ReactElement } from 'react';
 import { documentList } from '../../../api/resources/documents';
 import {
@@ -10,6 +9,7 @@ import { Card, List, SearchBar, useSearch } from '../../../components/ui';
 import { useFederation } from '../../../context';
 import type { ScreenProps } from '../../../helpers/ui/navigation';
 import { useCachedList } from '../../../hooks/data/useCached';
+import { useMatches } from '../../../hooks/data/useMatches';
 import { strings } from '../../../i18n';
 
 export function StaffDocumentsScreen({
@@ -19,15 +19,12 @@ export function StaffDocumentsScreen({
   const list = useCachedList(documentList);
   const { today } = useFederation();
   const { query, bar } = useSearch();
-  const find = useMemo(
-    () =>
-      searchableList(inLibraryOrder(list.items, today), ({ title }) => title),
+  const ordered = useMemo(
+    () => inLibraryOrder(list.items, today),
     [list.items, today],
   );
-  const sections = useMemo(
-    () => sectionsByCategory(find(query)),
-    [find, query],
-  );
+  const found = useMatches(ordered, query, 'title');
+  const sections = useMemo(() => sectionsByCategory(found), [found]);
   return (
     <List
       source={list}

@@ -1,6 +1,5 @@
 import { reportedGroundsSchema } from '@hunting/core/incidents';
-import { searchableList } from '@hunting/core/text';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { TRIAGE_PATH } from '../../../api/resources/incidents';
 import { FieldFrame, PickerBox } from '../../../components/form';
 import {
@@ -12,6 +11,7 @@ import {
   useSheet,
 } from '../../../components/ui';
 import { useLiveRecord } from '../../../hooks/data/useLive';
+import { useMatches } from '../../../hooks/data/useMatches';
 import { strings } from '../../../i18n';
 
 const { triage } = strings.incidents;
@@ -34,15 +34,8 @@ export function GroundFilter({ value, onChange }: Props): ReactElement {
     schema: reportedGroundsSchema,
     enabled: sheet.props.visible,
   });
-  const find = useMemo(
-    () =>
-      searchableList(
-        source.record?.grounds ?? [],
-        ({ name, registry_code }) => `${name} ${registry_code ?? ''}`,
-      ),
-    [source.record],
-  );
-  const grounds = useMemo(() => find(search.query), [find, search.query]);
+  const reported = source.record?.grounds ?? [];
+  const grounds = useMatches(reported, search.query, 'name', 'registry_code');
 
   function choose(ground?: NamedGround): void {
     onChange(ground);

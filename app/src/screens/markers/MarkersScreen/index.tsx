@@ -1,5 +1,4 @@
-import { searchableList } from '@hunting/core/text';
-import { useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { MarkerFilterChips } from '../../../components/markers/MarkerFilterChips';
 import { MarkerSheet } from '../../../components/markers/MarkerSheet';
 import {
@@ -13,6 +12,7 @@ import {
 } from '../../../components/ui';
 import type { ScreenProps } from '../../../helpers/ui/navigation';
 import { useAppDispatch } from '../../../hooks/data/useAppState';
+import { useMatches } from '../../../hooks/data/useMatches';
 import {
   useFilteredMarkers,
   useMarkers,
@@ -31,11 +31,7 @@ export function MarkersScreen({
   const dispatch = useAppDispatch();
   const source = useMarkers();
   const search = useSearch();
-  const find = useMemo(
-    () => searchableList(source.items, ({ name, notes }) => `${name} ${notes}`),
-    [source.items],
-  );
-  const found = useMemo(() => find(search.query), [find, search.query]);
+  const found = useMatches(source.items, search.query, 'name', 'notes');
   const { sorted, origin } = useNearestFirst(useFilteredMarkers(found));
   const [openId, setOpenId] = useState<string | null>(null);
 

@@ -1,10 +1,10 @@
-import { searchableList } from '@hunting/core/text';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { sponsorList } from '../../../api/resources/offers';
 import { TextField, type FieldProps } from '../../../components/form';
 import { Chips } from '../../../components/ui';
 import { useCachedList } from '../../../hooks/data/useCached';
+import { useMatches } from '../../../hooks/data/useMatches';
 import { strings } from '../../../i18n';
 
 const MOST_SUGGESTIONS = 12;
@@ -15,11 +15,8 @@ export function SponsorField<Input extends FieldValues>(
 ): ReactElement {
   const { field } = useController(props);
   const sponsors = useCachedList(sponsorList).items;
-  const search = useMemo(
-    () => searchableList(sponsors, ({ name }) => name),
-    [sponsors],
-  );
-  const found = search(field.value).slice(0, MOST_SUGGESTIONS);
+  const matches = useMatches(sponsors, field.value, 'name');
+  const found = matches.slice(0, MOST_SUGGESTIONS);
   return (
     <>
       <TextField {...props} autoCapitalize="words" />

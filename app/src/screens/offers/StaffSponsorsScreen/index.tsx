@@ -1,10 +1,10 @@
-import { searchableList } from '@hunting/core/text';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { sponsorList } from '../../../api/resources/offers';
 import { SponsorHeading } from '../../../components/offers/SponsorHeading';
 import { Card, List, SearchBar, useSearch } from '../../../components/ui';
 import type { ScreenProps } from '../../../helpers/ui/navigation';
 import { useCachedList } from '../../../hooks/data/useCached';
+import { useMatches } from '../../../hooks/data/useMatches';
 import { strings } from '../../../i18n';
 
 export function StaffSponsorsScreen({
@@ -13,15 +13,12 @@ export function StaffSponsorsScreen({
   const text = strings.offers.staff;
   const source = useCachedList(sponsorList);
   const { query, bar } = useSearch();
-  const search = useMemo(
-    () => searchableList(source.items, ({ name }) => name),
-    [source.items],
-  );
+  const sponsors = useMatches(source.items, query, 'name');
   return (
     <List
       source={source}
       toolbar={<SearchBar label={text.searchSponsors} {...bar} />}
-      items={useMemo(() => search(query), [search, query])}
+      items={sponsors}
       renderItem={(sponsor) => (
         <Card
           onPress={() =>
