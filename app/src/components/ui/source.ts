@@ -6,4 +6,6 @@ export interface Source {
   fetchedAt?: number | null;
   refreshing?: boolean;
   refresh: () => unknown;
+  /** A list calls it as its end comes into view. */
+  loadMore?: () => void;
 }

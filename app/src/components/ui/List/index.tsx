@@ -17,7 +17,7 @@ export interface Section<Item> {
 type Line<Item> = { key: string; title: string } | { key: string; item: Item };
 
 interface Props<Item>
-  extends PageProps, Pick<FlashListProps<Item>, 'onEndReached' | 'extraData'> {
+  extends PageProps, Pick<FlashListProps<Item>, 'extraData'> {
   /** Give `items` or `sections`. A section with no items is left out. */
   items?: readonly Item[];
   sections?: readonly Section<Item>[];
@@ -50,7 +50,6 @@ export function List<Item extends { id: string }>({
   skeleton,
   header,
   after,
-  onEndReached,
   extraData,
   ...page
 }: Props<Item>): ReactElement {
@@ -95,7 +94,7 @@ export function List<Item extends { id: string }>({
             />
           </View>
         }
-        onEndReached={onEndReached}
+        onEndReached={page.source?.loadMore}
         refreshControl={pullToRefresh(page.source)}
         maintainVisibleContentPosition={keepScrollOffset}
         keyboardShouldPersistTaps="handled"

@@ -40,7 +40,6 @@ export function MembersScreen(): ReactElement {
         source={members}
         toolbar={<SearchBar label={text.searchMembers} {...bar} />}
         items={members.items}
-        onEndReached={members.loadMore}
         empty={{
           illustration: 'search',
           title: text.noMembers,

@@ -34,7 +34,6 @@ export function VerificationsScreen(): ReactElement {
       <List
         source={requests}
         items={requests.items}
-        onEndReached={requests.loadMore}
         empty={{
           illustration: 'done',
           title: text.noVerifications,

@@ -51,7 +51,6 @@ export function RegistrationListScreen({
         )
       }
       items={entrants.items}
-      onEndReached={entrants.loadMore}
       renderItem={(entrant) => <EntrantCard entrant={entrant} />}
       empty={{ compact: true, title: text.noRegistrations }}
     />

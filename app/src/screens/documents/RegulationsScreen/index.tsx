@@ -120,7 +120,7 @@ export function RegulationsScreen(): ReactElement {
 
   return (
     <List
-      source={{ ...library, loading: library.loading || searching }}
+      source={{ ...library, loading: library.loading || searching, loadMore }}
       toolbar={
         <>
           <SearchBar label={regulations.search.label} {...bar} />
@@ -135,7 +135,6 @@ export function RegulationsScreen(): ReactElement {
       header={header()}
       sections={sections}
       renderItem={renderLine}
-      onEndReached={loadMore}
       empty={emptyState()}
     />
   );

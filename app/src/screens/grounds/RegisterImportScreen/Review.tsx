@@ -129,7 +129,6 @@ export function Review({
       source={{ ...changes, loading: changes.loading || changes.outdated }}
       items={changes.outdated ? [] : changes.items}
       extraData={ticked}
-      onEndReached={changes.loadMore}
       empty={{ compact: true, title: words.emptyListing }}
       header={
         <Stack>

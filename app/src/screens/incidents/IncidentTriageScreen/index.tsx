@@ -55,7 +55,6 @@ export function IncidentTriageScreen(): ReactElement {
       source={{ ...incidents, ...pull }}
       items={incidents.items}
       renderItem={(incident) => <TriageCard incident={incident} />}
-      onEndReached={incidents.loadMore}
       after={incidents.loadingMore && <SkeletonCards count={1} />}
       empty={
         Object.values(query).some(Boolean)

@@ -23,7 +23,6 @@ function OffersAt({ stage }: { stage: OfferStage }): ReactElement {
     <List
       source={source}
       items={source.items}
-      onEndReached={source.loadMore}
       renderItem={(offer) => (
         <StaffOfferCard
           offer={offer}
