@@ -31,7 +31,7 @@ export function ErrorState({ failure, onRetry, compact }: Props): ReactElement {
   );
 }
 
-interface PlaceholderProps {
+export interface PlaceholderProps {
   source?: Source;
   /** By default it says that the record is gone. */
   empty?: EmptyStateProps;

@@ -24,7 +24,7 @@ export { Divider, MenuRow } from './MenuRow';
 export { Notice } from './Notice';
 export { OfflineLabel } from './OfflineLabel';
 export { ProgressBar } from './ProgressBar';
-export { Screen } from './Screen';
+export { PlaceholderScreen, Screen } from './Screen';
 export { SearchBar, useSearch } from './SearchBar';
 export {
   confirm,

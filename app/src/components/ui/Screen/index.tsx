@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { Placeholder, type PlaceholderProps } from '../ErrorState';
 import { FieldScroller } from '../FieldScroller';
 import { Page, pullToRefresh, type PageProps } from './Page';
 import { styles } from './styles';
@@ -35,5 +36,14 @@ export function Screen({
         <View style={[column, styles.fill]}>{children}</View>
       )}
     </Page>
+  );
+}
+
+/** A record's screen while the record is loading, cannot be loaded or is gone. */
+export function PlaceholderScreen(props: PlaceholderProps): ReactElement {
+  return (
+    <Screen source={props.source}>
+      <Placeholder {...props} />
+    </Screen>
   );
 }

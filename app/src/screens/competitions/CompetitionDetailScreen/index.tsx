@@ -6,7 +6,7 @@ import {
   Fact,
   MenuRow,
   Notice,
-  Placeholder,
+  PlaceholderScreen,
   Screen,
   Stack,
   Text,
@@ -30,13 +30,7 @@ export function CompetitionDetailScreen({
   const sheet = useSheet();
   const competition = competitions.find(({ id }) => id === route.params.id);
 
-  if (!competition) {
-    return (
-      <Screen source={source}>
-        <Placeholder source={source} />
-      </Screen>
-    );
-  }
+  if (!competition) return <PlaceholderScreen source={source} />;
   const registration = registrations.get(competition.id);
   const rulesId = competition.rules_document_id;
   return (

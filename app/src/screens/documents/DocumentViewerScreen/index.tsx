@@ -1,5 +1,5 @@
 import { useLayoutEffect, type ComponentProps, type ReactElement } from 'react';
-import { Placeholder, Screen } from '../../../components/ui';
+import { PlaceholderScreen } from '../../../components/ui';
 import type { ScreenProps } from '../../../helpers/ui/navigation';
 import { useDocuments } from '../../../hooks/documents/useDocuments';
 import { usePreference } from '../../../hooks/data/usePreference';
@@ -39,11 +39,7 @@ export function DocumentViewerScreen({
   }, [navigation, title]);
 
   if (!document || !library.copiesRead)
-    return (
-      <Screen source={library}>
-        <Placeholder source={library} />
-      </Screen>
-    );
+    return <PlaceholderScreen source={library} />;
   return (
     <KnownDocument
       key={JSON.stringify(route.params)}

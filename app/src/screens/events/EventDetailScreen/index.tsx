@@ -6,7 +6,7 @@ import {
   Button,
   Card,
   Fact,
-  Placeholder,
+  PlaceholderScreen,
   Screen,
   Stack,
   Text,
@@ -25,13 +25,7 @@ export function EventDetailScreen({
   const { timeZone } = useFederation();
   const events = useCachedList(eventsList);
   const event = events.items.find(({ id }) => id === route.params.id);
-  if (!event) {
-    return (
-      <Screen source={events}>
-        <Placeholder source={events} />
-      </Screen>
-    );
-  }
+  if (!event) return <PlaceholderScreen source={events} />;
 
   const { competition_id } = event;
   return (

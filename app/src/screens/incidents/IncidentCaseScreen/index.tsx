@@ -13,7 +13,7 @@ import {
   Card,
   Fact,
   Notice,
-  Placeholder,
+  PlaceholderScreen,
   Row,
   Screen,
   Stack,
@@ -93,13 +93,7 @@ export function IncidentCaseScreen({
   });
   const incident = source.record;
   const areas = useGroundArea(incident?.ground_id);
-  if (!incident) {
-    return (
-      <Screen source={source}>
-        <Placeholder source={source} />
-      </Screen>
-    );
-  }
+  if (!incident) return <PlaceholderScreen source={source} />;
 
   // One tree for both widths, so that resizing the window keeps a half-written note.
   return (

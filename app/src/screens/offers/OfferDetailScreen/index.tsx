@@ -8,7 +8,7 @@ import {
   MenuRow,
   MetaLine,
   Notice,
-  Placeholder,
+  PlaceholderScreen,
   Screen,
   Text,
 } from '../../../components/ui';
@@ -29,13 +29,8 @@ export function OfferDetailScreen({
   const { profile } = useSession();
   const favourites = useFavouriteOffers();
 
-  if (!offer) {
-    return (
-      <Screen source={source}>
-        <Placeholder source={source} empty={{ title: text.gone }} />
-      </Screen>
-    );
-  }
+  if (!offer)
+    return <PlaceholderScreen source={source} empty={{ title: text.gone }} />;
   return (
     <Screen
       source={source}

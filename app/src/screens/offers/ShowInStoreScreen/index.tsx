@@ -8,7 +8,7 @@ import { Barcode } from '../../../components/offers/ScanCodes';
 import {
   Badge,
   Notice,
-  Placeholder,
+  PlaceholderScreen,
   Screen,
   Text,
 } from '../../../components/ui';
@@ -45,13 +45,8 @@ export function ShowInStoreScreen({
   // The shop may have recorded a use meanwhile.
   useEffect(() => () => void refreshPaths(offerUseList.path), []);
 
-  if (!offer || !profile) {
-    return (
-      <Screen source={source}>
-        <Placeholder source={source} empty={{ title: text.gone }} />
-      </Screen>
-    );
-  }
+  if (!offer || !profile)
+    return <PlaceholderScreen source={source} empty={{ title: text.gone }} />;
   return (
     <Screen>
       {usesLeft === 0 && (

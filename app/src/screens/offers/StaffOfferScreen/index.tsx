@@ -9,7 +9,7 @@ import {
   confirm,
   Divider,
   MenuRow,
-  Placeholder,
+  PlaceholderScreen,
   Screen,
   useSheet,
 } from '../../../components/ui';
@@ -40,13 +40,7 @@ export function StaffOfferScreen({
     if (sure) source.setRecord(await withdrawOffer(id));
   });
 
-  if (!offer) {
-    return (
-      <Screen source={source}>
-        <Placeholder source={source} />
-      </Screen>
-    );
-  }
+  if (!offer) return <PlaceholderScreen source={source} />;
   return (
     <Screen
       source={{
