@@ -11,12 +11,13 @@ const shrink = { flexShrink: 1 };
 
 interface FactProps {
   label: string;
-  value: string;
+  value: string | null;
   icon?: IconName;
 }
 
-/** A labelled value on a detail screen. */
-export function Fact({ label, value, icon }: FactProps): ReactElement {
+/** A labelled value on a detail screen. Without a value it draws nothing. */
+export function Fact({ label, value, icon }: FactProps): ReactElement | null {
+  if (value === null) return null;
   return (
     <Row gap="md">
       {icon && <IconTile name={icon} />}
@@ -30,16 +31,17 @@ export function Fact({ label, value, icon }: FactProps): ReactElement {
   );
 }
 
-/** A small icon and a line of text on a card. */
+/** A small icon and a line of text on a card. Without a text it draws nothing. */
 export function MetaLine({
   icon,
   text,
   lines,
 }: {
   icon: IconName;
-  text: string;
+  text: string | null;
   lines?: number;
-}): ReactElement {
+}): ReactElement | null {
+  if (text === null) return null;
   return (
     <Row>
       <Icon name={icon} size={18} color={colors.muted} />

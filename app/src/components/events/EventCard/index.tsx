@@ -32,9 +32,7 @@ export function EventCard({ event, onPress }: Props): ReactElement {
       <CategoryBadge category={event.category} />
       <Text variant="title">{event.title}</Text>
       <MetaLine icon="clock-outline" text={eventTimes(event, timeZone)} />
-      {event.place !== null && (
-        <MetaLine icon="map-marker-outline" text={event.place} />
-      )}
+      <MetaLine icon="map-marker-outline" text={event.place} />
     </Card>
   );
 }

@@ -58,7 +58,7 @@ export function OfferDetails({
         </Text>
         {offer.description !== '' && <Text>{offer.description}</Text>}
       </Card>
-      <Card style={styles.facts}>
+      <Card gap="md">
         {code !== null && (
           <View style={styles.coupon}>
             <Text variant="heading" centered selectable style={styles.code}>

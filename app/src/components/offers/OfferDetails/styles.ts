@@ -3,7 +3,6 @@ import { colors, radius, spacing } from '../../../theme';
 
 export const styles = StyleSheet.create({
   discount: { flexShrink: 1, marginRight: 'auto' },
-  facts: { gap: spacing.md },
   coupon: {
     gap: spacing.md,
     padding: spacing.md,

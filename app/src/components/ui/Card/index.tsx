@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { spacing } from '../../../theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { styles } from './styles';
@@ -11,6 +12,7 @@ interface Props {
   accessibilityLabel?: string;
   /** No padding or gap: for pictures and menu rows that reach the edge. */
   flush?: boolean;
+  gap?: keyof typeof spacing;
   style?: StyleProp<ViewStyle>;
   testID?: string;
   children?: ReactNode;
@@ -21,11 +23,13 @@ export function Card({
   title,
   onPress,
   flush,
+  gap = 'sm',
   style,
   children,
   ...rest
 }: Props): ReactElement {
-  const look = [styles.card, flush ? styles.flush : styles.padded, style];
+  const inside = flush ? styles.flush : [styles.padded, { gap: spacing[gap] }];
+  const look = [styles.card, inside, style];
   const content = (
     <>
       {title !== undefined && (

@@ -9,6 +9,6 @@ export const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  padded: { padding: spacing.lg, gap: spacing.sm },
+  padded: { padding: spacing.lg },
   flush: { overflow: 'hidden' },
 });

@@ -18,7 +18,7 @@ export function SkeletonCards({ count = 4 }: { count?: number }): ReactElement {
   return (
     <Stack accessible role="progressbar" aria-label={strings.common.loading}>
       {Array.from({ length: count }, (_, index) => (
-        <Card key={index} style={styles.card}>
+        <Card key={index} gap="md">
           <Skeleton width="60%" height={20} />
           <Skeleton />
           <Skeleton width="40%" />

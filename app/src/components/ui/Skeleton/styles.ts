@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { colors, spacing } from '../../../theme';
+import { colors } from '../../../theme';
 
 export const styles = StyleSheet.create({
   block: { borderRadius: 6, backgroundColor: colors.skeleton },
-  card: { gap: spacing.md },
 });

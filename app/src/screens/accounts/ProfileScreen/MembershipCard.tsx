@@ -29,13 +29,11 @@ export function MembershipCard({
   return (
     <Card title={text.membership}>
       <Stack>
-        {licence_number !== null && (
-          <Fact
-            icon="card-account-details-outline"
-            label={verification.licence}
-            value={licence_number}
-          />
-        )}
+        <Fact
+          icon="card-account-details-outline"
+          label={verification.licence}
+          value={licence_number}
+        />
         <ExpiryFact expires={membership_expires} />
         {rejection_reason !== null && !waiting && (
           <Notice

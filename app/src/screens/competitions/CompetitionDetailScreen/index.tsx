@@ -8,7 +8,6 @@ import {
   Notice,
   PlaceholderScreen,
   Screen,
-  Stack,
   Text,
   useSheet,
 } from '../../../components/ui';
@@ -55,42 +54,40 @@ export function CompetitionDetailScreen({
       )}
       {registration?.status === 'waitlisted' &&
         !profile?.notify_competitions && <Notice message={text.notTold} />}
-      <Card>
-        <Stack>
-          <Text variant="heading" role="heading">
-            {competition.title}
-          </Text>
-          <Fact
-            icon="target"
-            label={text.modality}
-            value={competition.modality}
-          />
-          <Fact
-            icon="calendar-blank-outline"
-            label={text.date}
-            value={formatDay(competition.date, 'dddd D MMMM YYYY')}
-          />
-          <Fact
-            icon="map-marker-outline"
-            label={text.venue}
-            value={competition.venue}
-          />
-          <Fact
-            icon="account-group-outline"
-            label={text.capacity}
-            value={text.places(competition.capacity)}
-          />
-          <Fact
-            icon="account-plus-outline"
-            label={text.placesLeftLabel}
-            value={String(competition.places_left)}
-          />
-          <Fact
-            icon="clock-outline"
-            label={text.closesAt}
-            value={formatInstant(timeZone, competition.registration_closes_at)}
-          />
-        </Stack>
+      <Card gap="md">
+        <Text variant="heading" role="heading">
+          {competition.title}
+        </Text>
+        <Fact
+          icon="target"
+          label={text.modality}
+          value={competition.modality}
+        />
+        <Fact
+          icon="calendar-blank-outline"
+          label={text.date}
+          value={formatDay(competition.date, 'dddd D MMMM YYYY')}
+        />
+        <Fact
+          icon="map-marker-outline"
+          label={text.venue}
+          value={competition.venue}
+        />
+        <Fact
+          icon="account-group-outline"
+          label={text.capacity}
+          value={text.places(competition.capacity)}
+        />
+        <Fact
+          icon="account-plus-outline"
+          label={text.placesLeftLabel}
+          value={String(competition.places_left)}
+        />
+        <Fact
+          icon="clock-outline"
+          label={text.closesAt}
+          value={formatInstant(timeZone, competition.registration_closes_at)}
+        />
       </Card>
       {rulesId !== null && (
         <Card flush>

@@ -47,15 +47,10 @@ export function AboutSheet({
       }
     >
       <DocumentHeading document={document} />
-      {onPhone.change_note !== null && (
-        <Fact
-          label={viewer.version(
-            onPhone.version,
-            formatDay(onPhone.uploaded_on),
-          )}
-          value={onPhone.change_note}
-        />
-      )}
+      <Fact
+        label={viewer.version(onPhone.version, formatDay(onPhone.uploaded_on))}
+        value={onPhone.change_note}
+      />
       <DocumentSaving document={document} />
     </Sheet>
   );

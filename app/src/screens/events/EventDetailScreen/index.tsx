@@ -8,7 +8,6 @@ import {
   Fact,
   PlaceholderScreen,
   Screen,
-  Stack,
   Text,
 } from '../../../components/ui';
 import { useFederation } from '../../../context';
@@ -30,25 +29,21 @@ export function EventDetailScreen({
   const { competition_id } = event;
   return (
     <Screen source={events}>
-      <Card>
-        <Stack>
-          <CategoryBadge category={event.category} />
-          <Text role="heading" variant="heading">
-            {event.title}
-          </Text>
-          <Fact
-            icon="clock-outline"
-            label={text.when}
-            value={eventTimes(event, timeZone)}
-          />
-          {event.place !== null && (
-            <Fact
-              icon="map-marker-outline"
-              label={text.place}
-              value={event.place}
-            />
-          )}
-        </Stack>
+      <Card gap="md">
+        <CategoryBadge category={event.category} />
+        <Text role="heading" variant="heading">
+          {event.title}
+        </Text>
+        <Fact
+          icon="clock-outline"
+          label={text.when}
+          value={eventTimes(event, timeZone)}
+        />
+        <Fact
+          icon="map-marker-outline"
+          label={text.place}
+          value={event.place}
+        />
       </Card>
       {event.description !== '' && (
         <Card>

@@ -68,12 +68,8 @@ function Reporter({ reporter }: Pick<IncidentCase, 'reporter'>): ReactElement {
     <Card title={review.reporter}>
       {reporter ? (
         <>
-          {reporter.full_name !== null && (
-            <Fact label={review.name} value={reporter.full_name} />
-          )}
-          {reporter.licence_number !== null && (
-            <Fact label={review.licence} value={reporter.licence_number} />
-          )}
+          <Fact label={review.name} value={reporter.full_name} />
+          <Fact label={review.licence} value={reporter.licence_number} />
           <Fact label={review.email} value={reporter.email} />
         </>
       ) : (

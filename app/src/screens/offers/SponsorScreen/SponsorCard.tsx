@@ -26,53 +26,45 @@ export function SponsorCard({ sponsor }: { sponsor: Sponsor }): ReactElement {
   }
 
   return (
-    <Card>
-      <Stack>
-        <SponsorHeading sponsor={sponsor} />
-        {address !== null && (
-          <Fact
-            icon="map-marker-outline"
-            label={text.address}
-            value={address}
-          />
-        )}
-        {phone !== null && (
-          <Row>
-            <Stack grow>
-              <Fact
-                icon="phone-outline"
-                label={text.phone}
-                value={phone_display ?? phone}
-              />
-            </Stack>
-            {canDial && (
-              <IconButton
-                variant="filled"
-                icon="phone"
-                label={text.call}
-                onPress={() => void call(phone)}
-              />
-            )}
-          </Row>
-        )}
-        {website !== null && (
-          <Row>
-            <Stack grow>
-              <Fact
-                icon="web"
-                label={text.website}
-                value={website.replace(/^https?:\/\//, '')}
-              />
-            </Stack>
+    <Card gap="md">
+      <SponsorHeading sponsor={sponsor} />
+      <Fact icon="map-marker-outline" label={text.address} value={address} />
+      {phone !== null && (
+        <Row>
+          <Stack grow>
+            <Fact
+              icon="phone-outline"
+              label={text.phone}
+              value={phone_display ?? phone}
+            />
+          </Stack>
+          {canDial && (
             <IconButton
               variant="filled"
-              icon="open-in-new"
-              label={text.openWebsite}
-              onPress={() => visit.run(website)}
+              icon="phone"
+              label={text.call}
+              onPress={() => void call(phone)}
             />
-          </Row>
-        )}
-      </Stack>
+          )}
+        </Row>
+      )}
+      {website !== null && (
+        <Row>
+          <Stack grow>
+            <Fact
+              icon="web"
+              label={text.website}
+              value={website.replace(/^https?:\/\//, '')}
+            />
+          </Stack>
+          <IconButton
+            variant="filled"
+            icon="open-in-new"
+            label={text.openWebsite}
+            onPress={() => visit.run(website)}
+          />
+        </Row>
+      )}
     </Card>
   );
 }
