@@ -40,3 +40,4 @@ export { TapShield } from './TapShield';
 export { Text } from './Text';
 export { TopTabs } from './TopTabs';
 export { Touchable } from './Touchable';
+export { useHeaderButton } from './useHeaderButton';

@@ -1,17 +1,15 @@
 import type { TriageFilter } from '@hunting/core/incidents';
-import { useLayoutEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { TRIAGE_PATH } from '../../../api/resources/incidents';
 import {
-  IconButton,
   MenuRow,
   Sheet,
   Text,
+  useHeaderButton,
   useSheet,
 } from '../../../components/ui';
 import { useFederation } from '../../../context';
-import { useAppNavigation } from '../../../helpers/ui/navigation';
 import { useExport } from '../../../hooks/files/useExport';
-import { useStableHandler } from '../../../hooks/ui/useStableHandler';
 import { strings } from '../../../i18n';
 import { styles } from './styles';
 
@@ -34,25 +32,15 @@ const formats = [
 
 /** Opens from its own button in the header. */
 export function ExportSheet({ query }: { query: TriageFilter }): ReactElement {
-  const navigation = useAppNavigation();
   const { today } = useFederation();
   const { running: exporting, run: start } = useExport();
   const sheet = useSheet();
-  const open = useStableHandler(sheet.open);
-
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      headerRight: () => (
-        <IconButton
-          variant="header"
-          icon={exporting ? 'timer-sand' : 'tray-arrow-down'}
-          label={triage.export}
-          disabled={exporting}
-          onPress={open}
-        />
-      ),
-    });
-  }, [navigation, exporting, open]);
+  useHeaderButton({
+    icon: exporting ? 'timer-sand' : 'tray-arrow-down',
+    label: triage.export,
+    disabled: exporting,
+    onPress: sheet.open,
+  });
 
   return (
     <Sheet flush title={triage.export} {...sheet.props}>

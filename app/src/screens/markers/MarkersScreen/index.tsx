@@ -1,11 +1,11 @@
-import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { MarkerFilterChips } from '../../../components/markers/MarkerFilterChips';
 import { MarkerSheet } from '../../../components/markers/MarkerSheet';
 import {
-  IconButton,
   List,
   SearchBar,
   Text,
+  useHeaderButton,
   useSearch,
   useSheet,
   type EmptyStateProps,
@@ -17,7 +17,6 @@ import {
   useFilteredMarkers,
   useMarkers,
 } from '../../../hooks/markers/useMarkers';
-import { useStableHandler } from '../../../hooks/ui/useStableHandler';
 import { strings } from '../../../i18n';
 import { markerFilterCleared } from '../../../reducers/markers';
 import { FilesSheet } from './FilesSheet';
@@ -36,19 +35,11 @@ export function MarkersScreen({
   const [openId, setOpenId] = useState<string | null>(null);
 
   const files = useSheet();
-  const openFiles = useStableHandler(files.open);
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      headerRight: () => (
-        <IconButton
-          variant="header"
-          icon="dots-vertical"
-          label={text.files}
-          onPress={openFiles}
-        />
-      ),
-    });
-  }, [navigation, openFiles, text.files]);
+  useHeaderButton({
+    icon: 'dots-vertical',
+    label: text.files,
+    onPress: files.open,
+  });
 
   const hasAny = source.items.length > 0;
   const empty: EmptyStateProps = hasAny

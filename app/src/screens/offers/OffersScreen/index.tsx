@@ -1,11 +1,11 @@
 import { offerCatalogue } from '@hunting/core/offers';
-import { useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { offerList } from '../../../api/resources/offers';
 import { OfferCard } from '../../../components/offers/OfferCard';
 import {
-  IconButton,
   List,
   SearchBar,
+  useHeaderButton,
   useSearch,
   type EmptyStateProps,
 } from '../../../components/ui';
@@ -37,18 +37,11 @@ export function OffersScreen({
     [catalogue, query, category, ids],
   );
 
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      headerRight: () => (
-        <IconButton
-          variant="header"
-          icon="history"
-          label={strings.offers.myUses}
-          onPress={() => navigation.navigate('OfferUses')}
-        />
-      ),
-    });
-  }, [navigation]);
+  useHeaderButton({
+    icon: 'history',
+    label: text.myUses,
+    onPress: () => navigation.navigate('OfferUses'),
+  });
 
   const noMatch: EmptyStateProps = {
     illustration: 'search',
