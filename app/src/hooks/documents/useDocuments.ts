@@ -2,7 +2,11 @@ import { inLibraryOrder, type LibraryDocument } from '@hunting/core/documents';
 import { useMemo } from 'react';
 import { documentList } from '../../api/resources/documents';
 import { useFederation } from '../../context';
-import type { DocumentCopy } from '../../reducers/documents';
+import {
+  selectDocumentDownload,
+  type DocumentCopy,
+  type DocumentDownload,
+} from '../../reducers/documents';
 import { useAppSelector } from '../data/useAppState';
 import { useCachedList, type CacheStatus } from '../data/useCached';
 
@@ -35,4 +39,8 @@ export function useDocuments(): DocumentLibrary {
     copies,
     copiesRead: ready,
   };
+}
+
+export function useDocumentDownload(id: string): DocumentDownload | undefined {
+  return useAppSelector((state) => selectDocumentDownload(state, id));
 }

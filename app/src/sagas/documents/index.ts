@@ -9,7 +9,8 @@ import {
   takeEvery,
   type SagaGenerator,
 } from 'typed-redux-saga';
-import { refreshDocuments } from '../../api/resources/documents';
+import { documentList } from '../../api/resources/documents';
+import { refreshPaths } from '../../api/storage/queryClient';
 import { resumed } from '../../reducers/device';
 import { downloadChanged, type DownloadJob } from '../../reducers/downloads';
 import {
@@ -93,7 +94,7 @@ export function* documentsSaga(): SagaGenerator<void> {
     buffers.expanding(),
   );
   yield* takeEvery(downloadChanged, ({ payload }) => {
-    if (payload.problem === 'gone') refreshDocuments();
+    if (payload.problem === 'gone') void refreshPaths(documentList.path);
   });
   yield* loadCopies();
   yield* fork(() => runDownloads('document', { finished }));

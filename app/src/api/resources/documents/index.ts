@@ -1,7 +1,6 @@
 import { documentSchema, type LibraryDocument } from '@hunting/core/documents';
 import { defineList } from '../../storage/cache';
 import type { StaffKind } from '../staffRecords';
-import { refreshPaths } from '../../storage/queryClient';
 
 const PATH = '/documents';
 export const DOCUMENT_SEARCH_PATH = `${PATH}/search`;
@@ -12,10 +11,6 @@ export const documentList = defineList({
   item: documentSchema,
   access: 'anyone',
 });
-
-export function refreshDocuments(): void {
-  void refreshPaths(PATH);
-}
 
 export const staffDocuments: StaffKind<LibraryDocument> = {
   path: PATH,

@@ -4,13 +4,13 @@ import {
   useAppDispatch,
   useAppSelector,
 } from '../../../hooks/data/useAppState';
+import { useDocumentDownload } from '../../../hooks/documents/useDocuments';
 import { strings } from '../../../i18n';
 import {
   cancelAsked,
   hasUpdate,
   removalAsked,
   saveAsked,
-  selectDocumentDownload,
 } from '../../../reducers/documents';
 import { DocumentBadges } from '../DocumentSummary';
 import { DownloadProgress } from '../../downloads/DownloadProgress';
@@ -26,9 +26,7 @@ export function DocumentSaving({
   const { saving } = strings.documents;
   const dispatch = useAppDispatch();
   const copy = useAppSelector(({ documents }) => documents.copies[document.id]);
-  const fetching = useAppSelector((state) =>
-    selectDocumentDownload(state, document.id),
-  );
+  const fetching = useDocumentDownload(document.id);
   const download = fetching?.job.details.saved ? fetching : undefined;
   const outdated = copy?.saved === true && hasUpdate(copy, document);
 

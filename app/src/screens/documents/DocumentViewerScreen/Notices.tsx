@@ -10,12 +10,9 @@ import {
   useAppDispatch,
   useAppSelector,
 } from '../../../hooks/data/useAppState';
+import { useDocumentDownload } from '../../../hooks/documents/useDocuments';
 import { strings } from '../../../i18n';
-import {
-  hasUpdate,
-  saveAsked,
-  selectDocumentDownload,
-} from '../../../reducers/documents';
+import { hasUpdate, saveAsked } from '../../../reducers/documents';
 import { styles } from './styles';
 
 interface Props {
@@ -30,9 +27,7 @@ export function Notices({ document, replacement }: Props): ReactElement | null {
   const navigation = useAppNavigation();
   const { today } = useFederation();
   const copy = useAppSelector(({ documents }) => documents.copies[document.id]);
-  const download = useAppSelector((state) =>
-    selectDocumentDownload(state, document.id),
-  );
+  const download = useDocumentDownload(document.id);
   const standing = standingOf(document, today);
   const outdated = copy !== undefined && hasUpdate(copy, document);
   if (standing === 'in_force' && !outdated) return null;

@@ -3,16 +3,10 @@ import type { ReactElement } from 'react';
 import { DocumentSummary } from '../../../components/documents/DocumentSummary';
 import { DownloadProgress } from '../../../components/downloads/DownloadProgress';
 import { Card, EmptyState, ProgressBar, Screen } from '../../../components/ui';
-import {
-  useAppDispatch,
-  useAppSelector,
-} from '../../../hooks/data/useAppState';
+import { useAppDispatch } from '../../../hooks/data/useAppState';
+import { useDocumentDownload } from '../../../hooks/documents/useDocuments';
 import { strings } from '../../../i18n';
-import {
-  openAsked,
-  selectDocumentDownload,
-  type DocumentCopy,
-} from '../../../reducers/documents';
+import { openAsked, type DocumentCopy } from '../../../reducers/documents';
 
 interface Props {
   document: LibraryDocument;
@@ -23,9 +17,7 @@ interface Props {
 export function Opening({ document, copy }: Props): ReactElement {
   const { viewer } = strings.documents;
   const dispatch = useAppDispatch();
-  const download = useAppSelector((state) =>
-    selectDocumentDownload(state, document.id),
-  );
+  const download = useDocumentDownload(document.id);
   const stuck =
     download?.status === 'interrupted' || download?.status === 'failed';
   const problem =
