@@ -4,6 +4,7 @@ import {
   useSyncExternalStore,
   type ReactElement,
 } from 'react';
+import { createSignal } from '../../../helpers/signal';
 import { strings } from '../../../i18n';
 import { Button } from '../Button';
 import { Text } from '../Text';
@@ -23,16 +24,11 @@ interface Asked extends Question {
 }
 
 let state: { hosts: string[]; asked?: Asked } = { hosts: [] };
-const listeners = new Set<() => void>();
+const changed = createSignal();
 
 function update(changes: Partial<typeof state>): void {
   state = { ...state, ...changes };
-  listeners.forEach((listener) => listener());
-}
-
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+  changed.emit();
 }
 
 function answer(given: boolean): void {
@@ -65,7 +61,7 @@ export function confirmDiscard(inDoubt = false): Promise<boolean> {
 /** The innermost host asks, since iOS shows a second modal only from within the first. */
 export function ConfirmHost(): ReactElement | null {
   const id = useId();
-  const { hosts, asked } = useSyncExternalStore(subscribe, () => state);
+  const { hosts, asked } = useSyncExternalStore(changed.listen, () => state);
 
   useEffect(() => {
     update({ hosts: [...state.hosts, id] });
