@@ -5,44 +5,64 @@ import { useFederation } from '../../context';
 import { strings } from '../../i18n';
 import { IconButton, Row } from '../ui';
 import { DateInput } from './DateInput';
-import { FieldFrame } from './FieldFrame';
+import { FieldFrame, type FrameProps } from './FieldFrame';
 import type { FieldProps } from './useZodForm';
+
+interface DayProps extends Omit<FrameProps, 'children'> {
+  /** `YYYY-MM-DD`, or empty. */
+  value: string;
+  onChange: (day: string) => void;
+  optional?: boolean;
+}
+
+/** A date field outside a form. */
+export function DayInput({
+  value,
+  onChange,
+  optional,
+  ...frame
+}: DayProps): ReactElement {
+  return (
+    <FieldFrame {...frame}>
+      <Row>
+        <DateInput
+          mode="date"
+          label={frame.label}
+          value={value}
+          onChange={onChange}
+          invalid={frame.error !== undefined}
+        />
+        {optional && value !== '' && (
+          <IconButton
+            icon="close"
+            label={strings.common.clearField(frame.label)}
+            onPress={() => onChange('')}
+          />
+        )}
+      </Row>
+    </FieldFrame>
+  );
+}
 
 /** Holds `YYYY-MM-DD`. An optional one can be cleared, to null. */
 export function DateField<Input extends FieldValues, Output>({
   control,
   name,
-  optional,
-  ...frame
+  ...input
 }: FieldProps<Input, Output> & { optional?: boolean }): ReactElement {
   const {
     field,
     fieldState: { error },
   } = useController({ control, name });
-  const change = (day: string): void =>
-    field.onChange(day === '' && optional ? null : day);
   return (
-    <FieldFrame
-      {...frame}
+    <DayInput
+      {...input}
+      value={field.value ?? ''}
+      onChange={(day) =>
+        field.onChange(day === '' && input.optional ? null : day)
+      }
       error={error && (field.value ? error.message : strings.common.chooseDate)}
-    >
-      <Row>
-        <DateInput
-          mode="date"
-          label={frame.label}
-          value={field.value ?? ''}
-          onChange={change}
-          invalid={error !== undefined}
-        />
-        {optional && Boolean(field.value) && (
-          <IconButton
-            icon="close"
-            label={strings.common.clearField(frame.label)}
-            onPress={() => change('')}
-          />
-        )}
-      </Row>
-    </FieldFrame>
+    />
   );
 }
 

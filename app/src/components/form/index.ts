@@ -1,5 +1,5 @@
 export { ChipsField, SelectField, SwitchField } from './choiceFields';
-export { DateField, DateTimeField } from './dateFields';
+export { DateField, DateTimeField, DayInput } from './dateFields';
 export { FieldFrame, PickerBox } from './FieldFrame';
 export { Form, type Removal } from './Form';
 export { Select } from './Select';

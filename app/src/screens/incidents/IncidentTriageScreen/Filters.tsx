@@ -1,7 +1,6 @@
 import { incidentCategories, type TriageFilter } from '@hunting/core/incidents';
 import type { ReactElement } from 'react';
-import { FieldFrame, Select } from '../../../components/form';
-import { DateInput } from '../../../components/form/DateInput';
+import { DayInput, Select } from '../../../components/form';
 import {
   Button,
   IconButton,
@@ -39,26 +38,13 @@ const categories = incidentCategories.map((value) => ({
 
 function fields({ value, onChange }: Props): ReactElement[] {
   const day = (end: 'from' | 'to'): ReactElement => (
-    <FieldFrame key={end} label={triage[end]}>
-      <Row>
-        <DateInput
-          mode="date"
-          label={triage[end]}
-          value={value[end] ?? ''}
-          onChange={(picked) =>
-            onChange({ ...value, [end]: picked || undefined })
-          }
-          invalid={false}
-        />
-        {value[end] !== undefined && (
-          <IconButton
-            icon="close"
-            label={strings.common.clearField(triage[end])}
-            onPress={() => onChange({ ...value, [end]: undefined })}
-          />
-        )}
-      </Row>
-    </FieldFrame>
+    <DayInput
+      key={end}
+      optional
+      label={triage[end]}
+      value={value[end] ?? ''}
+      onChange={(picked) => onChange({ ...value, [end]: picked || undefined })}
+    />
   );
   return [
     <Select
