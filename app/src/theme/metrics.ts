@@ -18,6 +18,13 @@ export const sizes = {
   wideWidth: 1200,
 } as const;
 
+/** Centred, and no wider than is easy to read. */
+export const readableColumn = {
+  width: '100%',
+  maxWidth: sizes.readableWidth,
+  alignSelf: 'center',
+} as const;
+
 export const shadows = {
   card: { boxShadow: '0 2px 6px rgba(20, 14, 80, 0.08)' },
   floating: { boxShadow: '0 4px 14px rgba(20, 14, 80, 0.28)' },

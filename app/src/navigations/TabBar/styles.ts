@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, sizes } from '../../theme';
+import { colors, radius, readableColumn } from '../../theme';
 
 export const styles = StyleSheet.create({
   bar: {
@@ -8,12 +8,7 @@ export const styles = StyleSheet.create({
     borderTopColor: colors.border,
   },
   spacer: { backgroundColor: colors.surface },
-  tabs: {
-    flexDirection: 'row',
-    width: '100%',
-    maxWidth: sizes.readableWidth,
-    alignSelf: 'center',
-  },
+  tabs: { ...readableColumn, flexDirection: 'row' },
   tab: {
     flexGrow: 1,
     minHeight: 62,

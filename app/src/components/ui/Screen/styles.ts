@@ -1,14 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { colors, sizes, spacing } from '../../../theme';
+import { colors, readableColumn, sizes, spacing } from '../../../theme';
 
 export const styles = StyleSheet.create({
   fill: { flex: 1 },
-  readable: {
-    width: '100%',
-    maxWidth: sizes.readableWidth,
-    alignSelf: 'center',
-  },
-  wide: { width: '100%', maxWidth: sizes.wideWidth, alignSelf: 'center' },
+  readable: readableColumn,
+  wide: { ...readableColumn, maxWidth: sizes.wideWidth },
   content: { flexGrow: 1, padding: spacing.md, gap: spacing.md },
   clearOfAction: { paddingBottom: 88 },
   toolbar: {

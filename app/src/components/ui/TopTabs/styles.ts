@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, sizes, spacing } from '../../../theme';
+import { colors, readableColumn, spacing } from '../../../theme';
 
 export const styles = StyleSheet.create({
   band: {
@@ -7,12 +7,7 @@ export const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  strip: {
-    flexDirection: 'row',
-    width: '100%',
-    maxWidth: sizes.readableWidth,
-    alignSelf: 'center',
-  },
+  strip: { ...readableColumn, flexDirection: 'row' },
   tab: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, sizes, spacing } from '../../../theme';
+import { colors, radius, readableColumn, sizes, spacing } from '../../../theme';
 
 const bar = { backgroundColor: colors.surface, borderColor: colors.border };
 
 export const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: { width: '100%', maxWidth: sizes.readableWidth, alignSelf: 'center' },
+  column: readableColumn,
   notices: { flexGrow: 0, maxHeight: '35%' },
   noticeList: { padding: spacing.sm, gap: spacing.sm },
   findBar: {
