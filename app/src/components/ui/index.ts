@@ -34,6 +34,7 @@ export {
   useUnsavedInSheet,
   type SheetControl,
 } from './Sheet';
+export { useRecordSheet } from './Sheet/useRecordSheet';
 export { SkeletonCards } from './Skeleton';
 export { Row, Stack } from './Stack';
 export { TapShield } from './TapShield';

@@ -15,11 +15,11 @@ import {
   Row,
   SearchBar,
   Sheet,
+  useRecordSheet,
   useSearch,
 } from '../../../components/ui';
 import { useFederation } from '../../../context';
 import { usePagedList } from '../../../hooks/data/useLive';
-import { useRecordSheet } from '../../../components/map/useRecordSheet';
 import { strings } from '../../../i18n';
 import { MemberForm } from './MemberForm';
 

@@ -13,10 +13,10 @@ import {
   MetaLine,
   Row,
   Sheet,
+  useRecordSheet,
 } from '../../../components/ui';
 import { useFederation } from '../../../context';
 import { usePagedList } from '../../../hooks/data/useLive';
-import { useRecordSheet } from '../../../components/map/useRecordSheet';
 import { strings } from '../../../i18n';
 import { Review } from './Review';
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useSheet, type SheetControl } from '../ui';
+import { useSheet, type SheetControl } from '.';
 
 interface RecordSheet<Row> extends Pick<SheetControl, 'close' | 'props'> {
   /** Stays while the sheet slides away. */
