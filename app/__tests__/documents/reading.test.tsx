@@ -217,7 +217,7 @@ test('staff publish a version: a refusal stands beside the file, and what they t
   await press('Choose another PDF');
   await screen.findByText('second.pdf');
   await press('Save');
-  await screen.findByText('Saved');
+  await screen.findByText('Document saved');
   expect(await demoDocument(document.title)).toMatchObject({
     version: 2,
     page_count: 2,
