@@ -226,6 +226,6 @@ test.each([
   );
   expect([answer.status, Object.keys(answer.data)]).toEqual([
     status,
-    ['code', 'message'],
+    ['code', 'message', 'key'],
   ]);
 });
