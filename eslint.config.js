@@ -73,7 +73,7 @@ const NOT_FOR_USERS = [
   'NewExpression[callee.name=/^(Start|Type|Range)?Error$/]',
   'CallExpression[callee.property.name=/^(info|warn|error)$/]:not([callee.object.name="toast"])',
   'CallExpression[callee.name="reading"]',
-  'Property[key.name=/^(summary|description)$/]',
+  'Property[key.name="summary"]',
 ].map((parent) => `${parent} *`);
 const NO_LITERAL_WORDS = [
   `:matches(Literal[value=${SENTENCE}], TemplateElement[value.raw=${SENTENCE}]):not(${NOT_FOR_USERS.join()})`,
@@ -140,7 +140,7 @@ export default defineConfig(
     ignores: [
       '*/src/words/**',
       'server/src/{backup,commands,database,demo,jobs}/**',
-      'server/src/{cli,settings,mail/MailFailure}.ts',
+      'server/src/{cli,settings,http/openApi,mail/MailFailure}.ts',
       'server/src/features/basemap/mbtiles.ts',
     ],
     rules: { 'no-restricted-syntax': ['error', ...NO_LITERAL_WORDS] },

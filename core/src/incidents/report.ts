@@ -53,7 +53,7 @@ export const newIncidentSchema = z.object({
   category: incidentCategorySchema,
   description: optionalText('description', DESCRIPTION_LENGTH.max).min(
     DESCRIPTION_LENGTH.min,
-    `Describe it in at least ${DESCRIPTION_LENGTH.min} characters`,
+    english('rule.describe', { least: DESCRIPTION_LENGTH.min }),
   ),
   lat: latitudeSchema,
   lon: longitudeSchema,

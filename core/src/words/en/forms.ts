@@ -6,6 +6,7 @@ export const rule = {
   invalid: 'This value is not valid',
   atLeast: 'Enter {least} or more',
   atMost: 'Enter {most} or less',
+  describe: 'Describe it in at least {least} characters',
   tooShort: 'This is too short',
   tooLong: 'This is too long',
   id: 'Not a valid id',
