@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { BackgroundSchedule } from '../components/background/BackgroundSchedule';
 import { PushListener } from '../components/notifications/PushListener';
 import { Prefetcher } from '../components/prefetch/Prefetcher';
+import { GoneRecordOffer } from '../components/queue/GoneRecordOffer';
 import { navigationRef, TAB_NAMES } from '../helpers/ui/navigation';
 import { ReopenInterruptedForm } from '../hooks/data/useDraft';
 import { WelcomeScreen } from '../screens/accounts/WelcomeScreen';
@@ -53,6 +54,7 @@ export function Navigation({ firstRun }: { firstRun: boolean }): ReactElement {
           <Prefetcher />
           <ReopenInterruptedForm />
           <PushListener />
+          <GoneRecordOffer />
           <BackgroundSchedule />
         </>
       )}

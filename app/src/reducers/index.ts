@@ -20,8 +20,8 @@ export const appReducer = combineReducers({
 });
 
 export type AppState = ReturnType<typeof appReducer>;
-export type AppThunk = ThunkAction<
-  Promise<void>,
+export type AppThunk<Result = void> = ThunkAction<
+  Promise<Result>,
   AppState,
   undefined,
   UnknownAction

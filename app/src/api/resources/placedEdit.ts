@@ -1,4 +1,5 @@
 import type { Point } from '@hunting/core/geometry';
+import type { Backup } from '../../reducers/uploads/types';
 
 /** What the forms of a marker and of a report have in common. */
 export type PlacedValues = { position: Point; photo_ids: string[] };
@@ -7,7 +8,12 @@ export type PlacedValues = { position: Point; photo_ids: string[] };
 export function placedEdit<Values extends PlacedValues>(
   before: Values,
   { position, photo_ids, ...fields }: Values,
-): { payload: object; photoIds: string[]; removedPhotoIds: string[] } {
+): {
+  payload: object;
+  photoIds: string[];
+  removedPhotoIds: string[];
+  backup: Backup;
+} {
   const changed = Object.entries(fields).filter(
     ([name, value]) =>
       JSON.stringify(value) !== JSON.stringify(before[name as keyof Values]),
@@ -19,5 +25,6 @@ export function placedEdit<Values extends PlacedValues>(
     payload: { ...Object.fromEntries(changed), ...(moved && position) },
     photoIds: photo_ids.filter((id) => !before.photo_ids.includes(id)),
     removedPhotoIds: before.photo_ids.filter((id) => !photo_ids.includes(id)),
+    backup: { ...fields, ...position, photo_ids },
   };
 }

@@ -2,17 +2,21 @@ import { photoIdOf } from '@hunting/core/photos';
 import { bestEffort } from '../../helpers/bestEffort';
 import {
   copyIn,
+  fileSize,
   fileUri,
   listFiles,
+  moveFile,
   removeFile,
   writeFile,
 } from '../../helpers/storage/files';
+import { readValuesUnder } from '../../helpers/storage/keyValues';
 import { newId } from '../../helpers/ids';
 import { inTurn } from '../../helpers/inTurn';
 import { shrinkPhoto } from '../../helpers/photos/photoPicker';
 import {
   accountFolder,
   keptPhotoPath,
+  unsentFolder,
   unsentPhotoPath,
 } from '../../helpers/storage/storagePaths';
 import { isRefusal } from '../transport/failure';
@@ -35,14 +39,32 @@ function keptPath(accountId: string, path: string): string {
     : `${accountFolder(accountId)}/images/${path.replace(/\W/g, '_')}`;
 }
 
-/** Where the device keeps these records' photos, if it has them. */
-export function keptPhotosOf(
-  records: { photo_paths: string[] }[],
+type WithPhotos = { id: string; photo_paths: string[] };
+
+/**
+ * Erases the copies of the photos that the records have lost. Those of a deleted record that a
+ * draft or a queued write still names become unsent again, so that it can be kept as a new one.
+ */
+export async function releasePhotos(
+  before: WithPhotos[],
+  after: WithPhotos[] | undefined,
   accountId: string,
-): string[] {
-  return records.flatMap(({ photo_paths }) =>
-    photo_paths.map((path) => keptPhotoPath(accountId, photoIdOf(path))),
-  );
+): Promise<void> {
+  const left = new Map(after?.map(({ id, photo_paths }) => [id, photo_paths]));
+  let unsentWork: string | undefined;
+  for (const { id, photo_paths } of before) {
+    for (const path of photo_paths) {
+      if (left.get(id)?.includes(path)) continue;
+      const kept = keptPhotoPath(accountId, photoIdOf(path));
+      if ((await fileSize(kept)) === null) continue;
+      unsentWork ??= JSON.stringify(
+        await readValuesUnder(unsentFolder(accountId)),
+      );
+      await (!left.has(id) && unsentWork.includes(id)
+        ? moveFile(kept, unsentPhotoPath(accountId, photoIdOf(path)))
+        : removeFile(kept));
+    }
+  }
 }
 
 /** The device's own copy, sent or not. */
@@ -81,7 +103,7 @@ export async function keepImages(
   }
 }
 
-/** Of the logos and news images. A record's photos go with its row: see `keptPhotosOf`. */
+/** Of the logos and news images. A record's photos go with its row: see `releasePhotos`. */
 export async function eraseImagesExcept(
   accountId: string,
   paths: string[],

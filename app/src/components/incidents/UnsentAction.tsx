@@ -5,7 +5,10 @@ import { ownIncidents } from '../../api/resources/incidents';
 import { refreshPaths } from '../../api/storage/queryClient';
 import { useQueue, type UnsentState } from '../../hooks/queue/useUnsent';
 import { strings } from '../../i18n';
-import { Button, failureMessage, toast } from '../ui';
+import { useGiveUp } from '../queue/useGiveUp';
+import { Button } from '../ui';
+
+const { detail } = strings.incidents;
 
 export function cameTooLate(unsent?: UnsentState): boolean {
   return unsent?.state === 'not_sent' && unsent.code === INCIDENT_LOCKED_CODE;
@@ -25,23 +28,23 @@ export function UnsentAction({
   unsent,
   style,
 }: Props): ReactElement | null {
-  const { retry, discard } = useQueue();
+  const { retry } = useQueue();
+  const giveUp = useGiveUp();
   const tooLate = cameTooLate(unsent);
   useEffect(() => {
     if (tooLate) void refreshPaths(ownIncidents.path);
   }, [tooLate]);
 
   if (unsent?.state !== 'not_sent') return null;
-  return tooLate ? (
+  const { wayOut } = unsent;
+  return tooLate && wayOut ? (
     <Button
       variant="secondary"
-      label={strings.incidents.detail.dropChange}
-      style={style}
-      onPress={() =>
-        void discard(id).catch((failure: unknown) =>
-          toast.error(failureMessage(failure)),
-        )
+      label={
+        wayOut === 'drop_refused_delete' ? detail.dropDelete : detail.dropChange
       }
+      style={style}
+      onPress={() => void giveUp(id, wayOut)}
     />
   ) : (
     <Button

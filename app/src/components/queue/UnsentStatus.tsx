@@ -1,6 +1,6 @@
 import { limits } from '@hunting/core/limits';
 import type { ReactElement } from 'react';
-import { unsentLabel } from '../../helpers/queue/unsentLabel';
+import { goneReason, unsentLabel } from '../../helpers/queue/unsentLabel';
 import {
   useSendingProgress,
   type UnsentState,
@@ -16,6 +16,7 @@ const looks = {
   queued: { tone: 'warning', icon: 'clock-outline' },
   sending: { tone: 'info', icon: 'cloud-upload-outline' },
   not_sent: { tone: 'danger', icon: 'cloud-alert-outline' },
+  gone: { tone: 'danger', icon: 'trash-can-outline' },
 } as const;
 
 export function UnsentBadge({ unsent }: Props): ReactElement {
@@ -38,6 +39,7 @@ export function UnsentStatus({ unsent }: Props): ReactElement {
         <Text>{strings.queue.overLimit(limits.incidentsPerDay)}</Text>
       )}
       {unsent.state === 'not_sent' && <Text>{unsent.reason}</Text>}
+      {unsent.state === 'gone' && <Text>{goneReason(unsent)}</Text>}
     </Stack>
   );
 }

@@ -1,4 +1,3 @@
-import { areaHectares, type Boundary, boxOf } from '@hunting/core/geometry';
 import type { GroundSummary } from '@hunting/core/grounds';
 import {
   downloadGround,
@@ -7,16 +6,17 @@ import {
   rememberChoice,
 } from '../../api/resources/grounds/choice';
 import { groundList } from '../../api/resources/grounds';
+import {
+  creation,
+  deletion,
+  renaming,
+  type GroundDraft,
+} from '../../api/resources/grounds/writes';
 import { useSession } from '../../context';
 import { bestEffort } from '../../helpers/bestEffort';
 import { newId } from '../../helpers/ids';
 import { type CacheStatus, useCachedList } from '../data/useCached';
-import {
-  useEnqueue,
-  useWithUnsent,
-  type WithUnsent,
-  type Write,
-} from '../queue/useUnsent';
+import { useEnqueue, useWithUnsent, type WithUnsent } from '../queue/useUnsent';
 
 export type ListedGround = WithUnsent<GroundSummary>;
 
@@ -24,12 +24,6 @@ export type ListedGround = WithUnsent<GroundSummary>;
 export function useGrounds(): CacheStatus & { items: ListedGround[] } {
   const { items, ...status } = useCachedList(groundList);
   return { ...status, items: useWithUnsent('grounds', items) };
-}
-
-export interface GroundDraft {
-  name: string;
-  registry_code: string | null;
-  boundary: Boundary;
 }
 
 interface GroundActions {
@@ -45,26 +39,6 @@ export function useGroundActions(): GroundActions {
   const accountId = useSession().accountId as string;
   const enqueue = useEnqueue();
 
-  function creation(
-    { name, registry_code, boundary }: GroundDraft,
-    recordId: string,
-  ): Write {
-    return {
-      kind: 'grounds',
-      action: 'create',
-      recordId,
-      label: name,
-      payload: { name, registry_code, boundary },
-      shows: {
-        owner_profile_id: accountId,
-        area_ha: areaHectares(boundary),
-        bbox: boxOf(boundary),
-        archived: false,
-        updated_at: new Date().toISOString(),
-      },
-    };
-  }
-
   return {
     async choose({ id, unsent }) {
       const queued = unsent?.recordArrived === false;
@@ -75,27 +49,17 @@ export function useGroundActions(): GroundActions {
     async add(drafts) {
       const ids = drafts.map(() => newId());
       await enqueue(
-        ...drafts.map((draft, index) => creation(draft, ids[index] as string)),
+        ...drafts.map((draft, index) =>
+          creation(ids[index] as string, draft, accountId),
+        ),
       );
       if (ids.length === 1)
         await bestEffort(rememberChoice(ids[0] as string, accountId));
     },
-    rename: ({ id }, name) =>
-      enqueue({
-        kind: 'grounds',
-        action: 'edit',
-        recordId: id,
-        label: name,
-        payload: { name },
-      }),
-    async remove({ id, name }) {
-      await enqueue({
-        kind: 'grounds',
-        action: 'delete',
-        recordId: id,
-        label: name,
-      });
-      await bestEffort(forgetChoice(id, accountId));
+    rename: ({ id }, name) => enqueue(renaming(id, name)),
+    async remove(ground) {
+      await enqueue(deletion(ground));
+      await bestEffort(forgetChoice(ground.id, accountId));
     },
   };
 }

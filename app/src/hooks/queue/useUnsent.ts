@@ -3,10 +3,22 @@ import { shallowEqual } from 'react-redux';
 import { overlay } from '../../reducers/uploads/overlay';
 import type {
   RecordKind,
+  WayOut,
   WithUnsent,
   Write,
 } from '../../reducers/uploads/types';
-import { discardUnsent, enqueue, retryUnsent } from '../../sagas/uploads';
+import {
+  unsentRecordsOf,
+  type UnsentRecord,
+} from '../../reducers/uploads/unsentState';
+import {
+  enqueue,
+  giveUp,
+  keepAsNew,
+  outcomeOf,
+  retryUnsent,
+  type Outcome,
+} from '../../sagas/uploads';
 import { useAppDispatch, useAppSelector } from '../data/useAppState';
 
 export type {
@@ -20,7 +32,9 @@ export interface QueueActions {
   enqueue: (...writes: Write[]) => Promise<void>;
   /** Of one record, or of everything. */
   retry: (recordId?: string) => Promise<void>;
-  discard: (recordId: string) => Promise<void>;
+  giveUp: (recordId: string, wayOut: WayOut) => Promise<void>;
+  keepAsNew: (recordId: string) => Promise<void>;
+  outcomeOf: (recordId: string) => Promise<Outcome>;
 }
 
 export function useQueue(): QueueActions {
@@ -29,7 +43,9 @@ export function useQueue(): QueueActions {
     () => ({
       enqueue: (...writes) => dispatch(enqueue(...writes)),
       retry: (recordId) => dispatch(retryUnsent(recordId)),
-      discard: (recordId) => dispatch(discardUnsent(recordId)),
+      giveUp: (recordId, wayOut) => dispatch(giveUp(recordId, wayOut)),
+      keepAsNew: (recordId) => dispatch(keepAsNew(recordId)),
+      outcomeOf: (recordId) => dispatch(outcomeOf(recordId)),
     }),
     [dispatch],
   );
@@ -54,6 +70,12 @@ export function useWithUnsent<Row extends { id: string }>(
       : null,
   );
   return useMemo(() => overlay(rows, own, sending), [rows, own, sending]);
+}
+
+export function useUnsentRecords(): UnsentRecord[] {
+  const items = useAppSelector(({ uploads }) => uploads.items);
+  const sending = useAppSelector(({ uploads }) => uploads.sending);
+  return useMemo(() => unsentRecordsOf(items, sending), [items, sending]);
 }
 
 /** False for the moment after a start in which unsent records may still be missing. */

@@ -107,6 +107,10 @@ export const accounts = {
       count === 1
         ? '1 item has not been sent. It stays on this phone and goes when you sign in again.'
         : `${count} items have not been sent. They stay on this phone and go when you sign in again.`,
+    refused: (count: number): string =>
+      count === 1
+        ? '1 item could not be sent, and will not go by itself. It stays on this phone, under Unsent, until you sign in again and decide.'
+        : `${count} items could not be sent, and will not go by themselves. They stay on this phone, under Unsent, until you sign in again and decide.`,
     signedOut: 'Signed out',
     notSignedOut: 'Not signed out',
     deleteAccount: 'Delete account',

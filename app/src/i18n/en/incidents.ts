@@ -57,10 +57,14 @@ export const incidents = {
     tooLateTitle: 'Staff got there first',
     tooLateMessage:
       'They took this report up before your change arrived, so it stays as it was.',
+    tooLateToDelete:
+      'They took this report up before your delete arrived, so it stays with them.',
+    dropDelete: 'Leave it with staff',
     dropChange: 'Drop my change',
     delete: 'Delete report',
     deleteTitle: 'Delete this report?',
-    deleteMessage: 'It is withdrawn from the federation, with its photos.',
+    deleteMessage:
+      'It is withdrawn from the federation, with its photos, unless staff have taken it up by then.',
     deleted: 'Report deleted',
   },
   triage: {

@@ -1,3 +1,12 @@
+const discarding = {
+  button: 'Discard',
+  buttonFor: (name: string): string => `Discard ${name}`,
+  title: (name: string): string => `Discard “${name}”?`,
+  cancel: 'Keep',
+  done: 'Discarded',
+  notDone: 'Not discarded',
+};
+
 export const queue = {
   unnamedFederation: 'Hunting Federation',
   failures: {
@@ -9,7 +18,11 @@ export const queue = {
   signInToSave: 'Sign in to save this.',
   notSaved:
     'Not saved: this phone’s storage is full or cannot be written. Free some space and try again.',
-  notDiscarded: 'Not discarded: this phone’s storage cannot be written.',
+  cannotWrite: 'This phone’s storage cannot be written.',
+  changedMeanwhile:
+    'The server has answered in the meantime. Look at it again.',
+  beingDeleted:
+    'This is being deleted. To keep it, undo the delete under More, Unsent.',
   unreadable: 'This phone’s storage could not be read.',
   contentMissing: 'Its content is no longer on this phone.',
   photoMissing: 'Its file is no longer on this phone.',
@@ -22,6 +35,7 @@ export const queue = {
   sendingPhoto: (number: number, count: number): string =>
     `Sending photo ${number} of ${count}`,
   notSent: 'Not sent',
+  changeNotSent: 'Change not sent',
   overLimit: (most: number): string =>
     `Staff do not have this report yet: a member can send ${most} a day. It goes by itself once the day is over.`,
   goesAgain: 'It stays on this phone, and will be tried again by itself.',
@@ -42,7 +56,8 @@ export const queue = {
   retryAll: 'Send now',
   retryOne: (label: string): string => `Retry ${label}`,
   editOne: (label: string): string => `Edit ${label}`,
-  discardOne: (label: string): string => `Discard ${label}`,
+  nameWithExcerpt: (label: string, excerpt: string, cut: boolean): string =>
+    `${label}: ${excerpt}${cut ? '…' : ''}`,
   describe: (what: string, when: string): string => `${what} · ${when}`,
   what: {
     markers: {
@@ -50,28 +65,94 @@ export const queue = {
       import: 'Imported markers',
       edit: 'Changes to a marker',
       delete: 'Deleting a marker',
+      restore: 'Undoing the delete of a marker',
+      retract: 'Taking back a marker’s photos',
     },
     grounds: {
       create: 'New ground',
       import: 'Imported grounds',
       edit: 'Changes to a ground',
       delete: 'Deleting a ground',
+      restore: 'Undoing the delete of a ground',
+      retract: 'Taking back a ground’s photos',
     },
     incidents: {
       create: 'Incident report',
       import: 'Incident reports',
       edit: 'Changes to a report',
       delete: 'Deleting a report',
+      restore: 'Undoing the delete of a report',
+      retract: 'Telling staff that photos will not come',
     },
   },
-  discardTitle: (label: string): string => `Discard “${label}”?`,
-  discardWhole:
-    'It will be erased from this phone, with its photos, and cannot be brought back.',
-  discardChanges:
-    'The changes or photos that could not be sent will be erased. What has already been sent stays.',
-  discardDeletion: 'It will not be deleted, and stays in your list.',
-  keep: 'Keep',
-  discarded: 'Discarded',
+  waysOut: {
+    withdraw: {
+      ...discarding,
+      message:
+        'It leaves your list now. In case it has already reached the server, it is deleted there too, and only then erased from this phone.',
+    },
+    drop_changes: {
+      ...discarding,
+      message:
+        'The changes or photos that have not been sent will be erased. What has already reached the server stays.',
+    },
+    drop_import: {
+      ...discarding,
+      message:
+        'They will not be sent. Any that have already reached the server stay.',
+    },
+    drop_refused_delete: {
+      ...discarding,
+      title: (name: string): string => `Give up deleting “${name}”?`,
+      message: 'The server refused to delete it, so it stays in your list.',
+      done: 'It stays in your list',
+    },
+    drop_copy: {
+      ...discarding,
+      message:
+        'This phone’s copy will be erased, with its photos, and cannot be brought back.',
+    },
+    undo_delete: {
+      button: 'Undo',
+      buttonFor: (name: string): string => `Undo deleting ${name}`,
+      title: (name: string): string => `Undo deleting “${name}”?`,
+      message:
+        'It goes back in your list. If the delete has already reached the server, you can keep it as a new one, with the photos that this phone has.',
+      cancel: 'Cancel',
+      done: 'Delete undone',
+      notDone: 'Not undone',
+    },
+  },
+  announce: {
+    edit: {
+      waiting: 'Changes kept on this phone',
+      whenSent: 'They are sent as soon as the server can be reached.',
+      refused: 'Change not sent',
+    },
+    delete: {
+      waiting: 'Delete queued',
+      whenSent: 'It is sent as soon as the server can be reached.',
+      refused: 'Not deleted',
+    },
+    undo: {
+      waiting: 'Undo queued',
+      whenSent: 'It is sent as soon as the server can be reached.',
+      refused: 'Not sent',
+    },
+  },
+  gone: {
+    label: 'Deleted on the server',
+    title: (name: string): string => `“${name}” has been deleted`,
+    elsewhere:
+      'It was deleted on another phone, so what you saved here could not be added to it.',
+    undoneTooLate: 'Your delete reached the server before you undid it.',
+    offer: 'You can keep it as a new one, with the photos that this phone has.',
+    noCopy: 'This phone does not hold enough of it to make it again.',
+    keep: 'Keep as new',
+    keepOne: (name: string): string => `Keep ${name} as new`,
+    later: 'Decide later',
+    kept: 'Kept as a new one',
+  },
 
   drafts: {
     kept: 'Kept as a draft',

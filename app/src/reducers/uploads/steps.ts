@@ -19,6 +19,33 @@ export function isFinished(upload: Upload): boolean {
   return nextStepOf(upload) === null && upload.photos.length === 0;
 }
 
+export const DELETED_CODE = 'deleted';
+
+/** The server has said that the record is deleted. */
+export function isGone({ problem }: Upload): boolean {
+  return problem?.code === DELETED_CODE;
+}
+
+/** The write itself was refused, and not just some of its photos. */
+export function isTurnedDown(upload: Upload): boolean {
+  return upload.problem?.type === 'refused' && nextStepOf(upload) !== null;
+}
+
+export function isWaitingDelete(upload: Upload): boolean {
+  return upload.action === 'delete' && !isTurnedDown(upload);
+}
+
+/** Without the edits and deletes that were refused, and the edits that those hold up. */
+export function inForce(uploads: Upload[]): Upload[] {
+  const heldUp = new Set<string>();
+  return uploads.filter((upload) => {
+    if (upload.action === 'delete') return isWaitingDelete(upload);
+    if (upload.action !== 'edit') return true;
+    if (isTurnedDown(upload)) heldUp.add(upload.recordId);
+    return !heldUp.has(upload.recordId);
+  });
+}
+
 export function afterStep(upload: Upload, step: UploadStep): Upload {
   const rest = {
     ...upload,
@@ -34,32 +61,50 @@ export function afterStep(upload: Upload, step: UploadStep): Upload {
   };
 }
 
+/** The ids of the records and photos that a waiting write deletes. */
+function beingDeleted(uploads: Upload[]): Set<string> {
+  return new Set(
+    inForce(uploads).flatMap(({ action, recordId, removedPhotoIds }) =>
+      action === 'delete' ? [recordId] : removedPhotoIds,
+    ),
+  );
+}
+
 /**
  * The steps that may go now, most urgent first. A record's writes keep their
  * order, one record never holds up another, and all text goes before any photo.
+ * What is being deleted is held back, and goes after all if the delete does not.
  */
 export function readySteps(
   uploads: Upload[],
 ): { upload: Upload; step: UploadStep }[] {
+  const held = beingDeleted(uploads);
+  const importing = new Set<string>();
   const textWaiting = new Set<string>();
   const photosWaiting = new Set<string>();
   const texts = [];
   const photos = [];
   for (const upload of uploads) {
+    const { action, recordId, problem } = upload;
     const step = nextStepOf(upload);
     if (!step) continue;
+    if (action === 'delete' || action === 'retract') {
+      // An import that was left waiting would draw its deleted record again.
+      if (!problem && !importing.has(recordId)) texts.push({ upload, step });
+      continue;
+    }
     const ids = recordIdsOf(upload);
     const free =
-      !upload.problem &&
-      (upload.action === 'delete' || !ids.some((id) => textWaiting.has(id)));
+      !problem && !held.has(recordId) && !ids.some((id) => textWaiting.has(id));
     if (step.type === 'photo') {
-      if (free && !photosWaiting.has(upload.recordId)) {
+      if (free && !held.has(step.photoId) && !photosWaiting.has(recordId)) {
         photos.push({ upload, step });
       }
-      photosWaiting.add(upload.recordId);
+      photosWaiting.add(recordId);
     } else {
       if (free) texts.push({ upload, step });
       ids.forEach((id) => textWaiting.add(id));
+      if (action === 'import') ids.forEach((id) => importing.add(id));
     }
   }
   return [...texts, ...photos];

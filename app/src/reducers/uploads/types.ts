@@ -2,6 +2,9 @@ export type RecordKind = 'markers' | 'grounds' | 'incidents';
 
 export type Fields = Record<string, unknown>;
 
+/** What it takes to make a record again. */
+export type Backup = Fields & { photo_ids: string[] };
+
 interface WriteBase {
   kind: RecordKind;
   /** Names the record on the Unsent screen. */
@@ -28,6 +31,8 @@ export type Write = WriteBase &
         payload: object;
         photoIds?: string[];
         removedPhotoIds?: string[];
+        /** Stands in for the queue's own, when the phone has stopped listing the record. */
+        backup?: Backup;
       }
     | { action: 'delete'; recordId: string }
     | {
@@ -57,11 +62,17 @@ export interface Upload extends WriteBase {
   id: string;
   order: number;
   queuedAt: number;
-  action: Write['action'];
+  /**
+   * A `restore` is a delete that was undone: an empty edit that spends the delete's key.
+   * A `retract` tells the server that the photos which a discarded write announced will not come.
+   */
+  action: Write['action'] | 'restore' | 'retract';
   /** An import has an id of its own here. */
   recordId: string;
   path?: string;
   payload: Fields;
+  /** Under the payload, the record as its owner saw it, in case it proves to be deleted. */
+  backup?: Backup;
   recordSent: boolean;
   removedPhotoIds: string[];
   photos: QueuedPhoto[];
@@ -80,16 +91,34 @@ export interface Upload extends WriteBase {
 export type UploadStep =
   { type: 'record' } | { type: 'photo' | 'removal'; photoId: string };
 
+/** What giving up a record's unsent work comes to. */
+export type WayOut =
+  /** A new record is deleted, since it may have arrived with no reply. */
+  | 'withdraw'
+  | 'undo_delete'
+  | 'drop_changes'
+  | 'drop_import'
+  | 'drop_refused_delete'
+  /** The phone's copy of a record that the server has deleted. */
+  | 'drop_copy';
+
 export type UnsentState = {
   action: Upload['action'];
   /** The server has the record itself, and only its photos or later changes wait. */
   recordArrived: boolean;
   /** Photos that the server does not have yet. */
   photoIds: string[];
+  wayOut: WayOut | null;
 } & (
   | { state: 'queued'; overLimit?: boolean }
   | { state: 'sending'; photo: { number: number; count: number } | null }
   | { state: 'not_sent'; reason: string; code?: string; refused: boolean }
+  /** The server has deleted the record, so its unsent work can only become a new one. */
+  | { state: 'gone'; keepable: boolean }
 );
 
-export type WithUnsent<Row> = Row & { unsent?: UnsentState };
+export type WithUnsent<Row> = Row & {
+  unsent?: UnsentState;
+  /** With the changes that the server refused, for the editor that cures them. */
+  asTyped?: WithUnsent<Row>;
+};

@@ -5,12 +5,13 @@ import { inTurnWithOtherTabs } from '../../helpers/storage/otherTabs';
 import { strings } from '../../i18n';
 import type { AppThunk } from '../../reducers';
 import { sendingChanged, sendingProgressed } from '../../reducers/uploads';
-import { afterStep } from '../../reducers/uploads/steps';
+import { afterStep, DELETED_CODE } from '../../reducers/uploads/steps';
 import type { Upload, UploadStep } from '../../reducers/uploads/types';
+import { settleDeleted } from './deletedRecord';
+import { serverAnswered } from './outcome';
 import { revise, reviseOne } from './revise';
 import { LONGEST_WAIT_MS, MOST_RETRIES, type Pacing } from './pacing';
-import { eraseUnsentPhotos } from './pendingUploads';
-import { forgetRecord, transmit } from './transmit';
+import { transmit } from './transmit';
 
 export interface Attempt {
   accountId: string;
@@ -20,19 +21,21 @@ export interface Attempt {
   signal: AbortSignal;
 }
 
-/** The record was deleted on another phone, and a delete wins. */
-function dropDeletedRecord({ accountId, upload }: Attempt): AppThunk {
-  return async (dispatch, getState) => {
-    await forgetRecord(upload, accountId);
-    const isOwn = ({ recordId }: Upload): boolean =>
-      recordId === upload.recordId;
-    const own = getState().uploads.items.filter(isOwn);
-    await dispatch(revise(accountId, (each) => (isOwn(each) ? null : each)));
-    await eraseUnsentPhotos(
-      accountId,
-      own.flatMap(({ photos }) => photos),
-    );
-  };
+function withoutPhoto(upload: Upload, photoId: string): Upload {
+  const photos = upload.photos.filter(({ id }) => id !== photoId);
+  return photos.length === upload.photos.length
+    ? upload
+    : { ...upload, photos, photoCount: upload.photoCount - 1 };
+}
+
+function recordSuccess({ accountId, upload, step }: Attempt): AppThunk {
+  if (upload.action === 'delete') return settleDeleted(accountId, upload);
+  return revise(accountId, (each) => {
+    if (each.id === upload.id) return afterStep(each, step);
+    const removed =
+      step.type === 'removal' && each.recordId === upload.recordId;
+    return removed ? withoutPhoto(each, step.photoId) : each;
+  });
 }
 
 function afterRefusal(
@@ -43,6 +46,10 @@ function afterRefusal(
   // A lapsed membership is no fault of the write, which goes again once it is renewed.
   if (status === 403) {
     return { ...upload, problem: { type: 'stalled', code, message } };
+  }
+  // The record or the photo stays as it is, and its owner has nothing to decide.
+  if (upload.action === 'restore' || upload.action === 'retract') {
+    return afterStep(upload, step);
   }
   if (step.type !== 'photo') {
     return { ...upload, problem: { type: 'refused', code, message } };
@@ -102,8 +109,6 @@ function recordFailure(
 
     if (failure.code === SIGNED_OUT_CODE) {
       pacing.backOff(upload, 1, true);
-    } else if (isRefusal(error, 'deleted')) {
-      await dispatch(dropDeletedRecord(tried));
     } else if (failure.code === TOO_MANY_REPORTS_CODE) {
       await change((now) => afterDailyLimit(now, failure));
     } else if (failure.kind === 'refused') {
@@ -125,15 +130,24 @@ function sendStep(tried: Attempt): AppThunk {
       if (!signal.aborted) dispatch(sendingProgressed(fraction));
     };
     try {
-      await transmit(upload, step, { accountId, signal, onProgress });
-      await dispatch(
-        reviseOne(accountId, upload.id, (now) => afterStep(now, step)),
+      const noteAnswer = await transmit(upload, step, {
+        accountId,
+        signal,
+        onProgress,
+      }).then(
+        () => recordSuccess(tried),
+        (error: unknown) => {
+          if (!isRefusal(error, DELETED_CODE)) throw error;
+          return settleDeleted(accountId, upload);
+        },
       );
+      await dispatch(noteAnswer);
     } catch (error) {
       if (!signal.aborted) {
         await dispatch(recordFailure(tried, error, connected));
       }
     }
+    serverAnswered.emit(upload.recordId);
   };
 }
 

@@ -1,14 +1,25 @@
 import { createAction } from '@reduxjs/toolkit';
-import { bestEffort } from '../../helpers/bestEffort';
+import { fileSize } from '../../helpers/storage/files';
+import { unsentPhotoPath } from '../../helpers/storage/storagePaths';
 import { strings } from '../../i18n';
 import type { AppThunk } from '../../reducers';
-import { uploadsRemoved } from '../../reducers/uploads';
-import { nextStepOf, recordIdsOf } from '../../reducers/uploads/steps';
-import type { Upload, Write } from '../../reducers/uploads/types';
+import {
+  isTurnedDown,
+  isWaitingDelete,
+  recordIdsOf,
+} from '../../reducers/uploads/steps';
+import type { Upload, WayOut } from '../../reducers/uploads/types';
+import { lastSeen, wayOutOf } from '../../reducers/uploads/unsentState';
 import { uploadKinds } from './kinds';
 import { enqueue } from './enqueue';
-import { revise, withFreshAttempts } from './revise';
-import { eraseUnsentPhotos, eraseUploads } from './pendingUploads';
+import { ownerActed } from './outcome';
+import {
+  inTurnOnRecord,
+  revise,
+  reviseForGood,
+  uploadsOf,
+  withFreshAttempts,
+} from './revise';
 
 // What the owner may decide about a record's unsent work.
 
@@ -33,50 +44,134 @@ export function retryUnsent(recordId?: string): AppThunk {
 }
 
 /** With a refusal, only that write and those it holds up: the rest can still be sent. */
-function toDiscard(own: Upload[]): Upload[] {
-  const refused = own.find(({ problem }) => problem?.type === 'refused');
-  if (!refused) return own;
-  return nextStepOf(refused) ? own.slice(own.indexOf(refused)) : [refused];
+function changesToDrop(own: Upload[]): Upload[] {
+  const changes = own.filter(
+    ({ action }) => action === 'create' || action === 'edit',
+  );
+  const turnedDown = changes.findIndex(isTurnedDown);
+  if (turnedDown >= 0) return changes.slice(turnedDown);
+  const withRefusedPhotos = changes.find(
+    ({ problem }) => problem?.type === 'refused',
+  );
+  return withRefusedPhotos ? [withRefusedPhotos] : changes;
 }
 
-/** Without these, staff would wait for the discarded photos for good. */
-function retractions(discarded: Upload[]): Write[] {
-  return discarded
-    .filter(
-      ({ kind, recordSent }) => recordSent && uploadKinds[kind].announcesPhotos,
-    )
-    .map(({ kind, label, recordId, photos }) => ({
-      kind,
-      label,
-      recordId,
-      action: 'edit',
-      payload: {},
-      removedPhotoIds: photos.map(({ id }) => id),
-    }));
-}
-
-/** Gives up what is unsent of a record. What the server already has stays. */
-export function discardUnsent(recordId: string): AppThunk {
-  return async (dispatch, getState) => {
-    const { device, uploads } = getState();
-    if (device.accountId === null) return;
-    const own = toDiscard(
-      uploads.items.filter((upload) => upload.recordId === recordId),
-    );
-    try {
-      await eraseUploads(device.accountId, own);
-    } catch (cause) {
-      throw new Error(strings.queue.notDiscarded, { cause });
-    }
-    const ids = own.map(({ id }) => id);
-    dispatch(uploadsRemoved(ids));
-    // Again, in case a step was recorded while the rows were being erased.
-    await eraseUploads(device.accountId, own);
-    await eraseUnsentPhotos(
-      device.accountId,
-      own.flatMap(({ photos }) => photos),
-    );
-    if (getState().device.accountId !== device.accountId) return;
-    await bestEffort(dispatch(enqueue(...retractions(own))));
+/** Even a write with no reply may have announced its photos, which staff would wait for. */
+function retraction(upload: Upload): Upload | null {
+  if (!uploadKinds[upload.kind].announcesPhotos) return null;
+  const { id, order, queuedAt, kind, label, recordId, photos } = upload;
+  return {
+    id,
+    order,
+    queuedAt,
+    kind,
+    label,
+    recordId,
+    action: 'retract',
+    payload: {},
+    recordSent: true,
+    removedPhotoIds: photos.map((photo) => photo.id),
+    photos: [],
+    photoCount: 0,
+    attempts: 0,
   };
+}
+
+/** What each of a record's uploads becomes. Null leaves the queue. */
+function afterGivingUp(
+  wayOut: Exclude<WayOut, 'withdraw'>,
+  own: Upload[],
+): (upload: Upload) => Upload | null {
+  switch (wayOut) {
+    case 'undo_delete':
+      return (upload) =>
+        isWaitingDelete(upload)
+          ? { ...withFreshAttempts(upload), action: 'restore' }
+          : upload;
+    case 'drop_refused_delete':
+      return (upload) => (upload.action === 'delete' ? null : upload);
+    case 'drop_changes': {
+      const dropped = changesToDrop(own).map(({ id }) => id);
+      return (upload) =>
+        dropped.includes(upload.id) ? retraction(upload) : upload;
+    }
+    case 'drop_import':
+    case 'drop_copy':
+      return () => null;
+  }
+}
+
+/** Runs a decision only if the record is still as it was when its owner was asked. */
+function decide(
+  recordId: string,
+  asked: WayOut,
+  decision: (own: Upload[], accountId: string) => AppThunk,
+): AppThunk {
+  return (dispatch, getState) =>
+    inTurnOnRecord(recordId, async () => {
+      const { accountId } = getState().device;
+      const own = uploadsOf(getState(), recordId);
+      if (accountId === null || wayOutOf(own) !== asked) {
+        throw new Error(strings.queue.changedMeanwhile);
+      }
+      await dispatch(decision(own, accountId));
+      ownerActed.emit(recordId);
+    });
+}
+
+function giveUpStored(
+  wayOut: Exclude<WayOut, 'withdraw'>,
+  own: Upload[],
+  accountId: string,
+): AppThunk {
+  const change = afterGivingUp(wayOut, own);
+  const ids = own.map(({ id }) => id);
+  return (dispatch) =>
+    dispatch(
+      reviseForGood(accountId, (upload) =>
+        ids.includes(upload.id) ? change(upload) : upload,
+      ),
+    ).catch((cause: unknown) => {
+      throw new Error(strings.queue.cannotWrite, { cause });
+    });
+}
+
+/** Discard, or Undo of a delete. Rejects, with a message fit to show, unless it has been done. */
+export function giveUp(recordId: string, wayOut: WayOut): AppThunk {
+  return decide(recordId, wayOut, (own, accountId) => {
+    if (wayOut !== 'withdraw') return giveUpStored(wayOut, own, accountId);
+    const { kind, label } = own.at(-1) as Upload;
+    return enqueue({ kind, label, recordId, action: 'delete' });
+  });
+}
+
+async function photosOnPhone(
+  photoIds: string[],
+  accountId: string,
+): Promise<string[]> {
+  const sizes = await Promise.all(
+    photoIds.map((id) => fileSize(unsentPhotoPath(accountId, id))),
+  );
+  return photoIds.filter((_, index) => sizes[index] !== null);
+}
+
+/** Makes a new record of one that the server has deleted, with the photos that the phone has. */
+export function keepAsNew(recordId: string): AppThunk {
+  return decide(recordId, 'drop_copy', (own, accountId) => async (dispatch) => {
+    const backup = lastSeen(own);
+    if (!backup) throw new Error(strings.queue.contentMissing);
+    const photo_ids = await photosOnPhone(backup.photo_ids, accountId);
+    // The new id is fixed, so that keeping it again after a kill makes no twin.
+    const { id, kind } = own.at(-1) as Upload;
+    await dispatch(
+      enqueue(
+        ...uploadKinds[kind].copy(id, { ...backup, photo_ids }, accountId),
+      ),
+    );
+    await dispatch(
+      revise(accountId, (upload) =>
+        upload.recordId === recordId ? null : upload,
+      ),
+    );
+  });
 }

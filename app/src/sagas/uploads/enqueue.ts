@@ -3,10 +3,12 @@ import { newId } from '../../helpers/ids';
 import { strings } from '../../i18n';
 import type { AppThunk } from '../../reducers';
 import { uploadsSaved } from '../../reducers/uploads';
-import { isFinished } from '../../reducers/uploads/steps';
+import { isFinished, isWaitingDelete } from '../../reducers/uploads/steps';
 import type { Upload, Write } from '../../reducers/uploads/types';
-import { revise, withFreshAttempts } from './revise';
-import { eraseUnsentPhotos, eraseUploads, storeUpload } from './pendingUploads';
+import { withBackup } from './backup';
+import { ownerActed } from './outcome';
+import { revise, uploadsOf, withFreshAttempts } from './revise';
+import { eraseUploads, storeUpload } from './pendingUploads';
 
 let lastOrder = 0;
 
@@ -28,44 +30,13 @@ function uploadOf(write: Write, queue: Upload[]): Upload {
     path: 'path' in write ? write.path : undefined,
     payload,
     shows: write.shows,
+    backup: 'backup' in write ? write.backup : undefined,
     recordSent: write.action === 'edit' && Object.keys(payload).length === 0,
     removedPhotoIds:
       ('removedPhotoIds' in write && write.removedPhotoIds) || [],
     photos: photoIds.map((photoId) => ({ id: photoId })),
     photoCount: photoIds.length,
     attempts: 0,
-  };
-}
-
-/** What is left of an earlier upload once a later one deletes its record or removes its photos. */
-function leftAfter(earlier: Upload, later: Upload): Upload | null {
-  if (later.action === 'delete') return null;
-  const photos = earlier.photos.filter(
-    ({ id }) => !later.removedPhotoIds.includes(id),
-  );
-  const removed = earlier.photos.length - photos.length;
-  return removed === 0
-    ? earlier
-    : { ...earlier, photos, photoCount: earlier.photoCount - removed };
-}
-
-/** Also run at start, since the app may have been killed between queueing and this. */
-export function supersede(accountId: string, later: Upload): AppThunk {
-  return async (dispatch) => {
-    if (later.action !== 'delete' && later.removedPhotoIds.length === 0) return;
-    const dropped: { id: string }[] = [];
-    await dispatch(
-      revise(accountId, (earlier) => {
-        if (earlier.recordId !== later.recordId) return earlier;
-        if (earlier.order >= later.order) return earlier;
-        const left = leftAfter(earlier, later);
-        dropped.push(
-          ...earlier.photos.filter((photo) => !left?.photos.includes(photo)),
-        );
-        return left;
-      }),
-    );
-    await eraseUnsentPhotos(accountId, dropped);
   };
 }
 
@@ -111,9 +82,20 @@ export function enqueue(...writes: Write[]): AppThunk {
   return async (dispatch, getState) => {
     const { accountId } = getState().device;
     if (accountId === null) throw new Error(strings.queue.signInToSave);
-    const uploads = writes
-      .map((write) => uploadOf(write, getState().uploads.items))
-      .filter((upload) => !isFinished(upload));
+    const isBeingDeleted = ({ recordId }: Upload): boolean =>
+      uploadsOf(getState(), recordId).some(isWaitingDelete);
+    const { items: queue } = getState().uploads;
+    const asked = writes.map((write) => uploadOf(write, queue));
+    if (
+      asked.some((upload) => upload.action === 'edit' && isBeingDeleted(upload))
+    ) {
+      throw new Error(strings.queue.beingDeleted);
+    }
+    const uploads: Upload[] = [];
+    for (const upload of asked) {
+      if (isFinished(upload) || isBeingDeleted(upload)) continue;
+      uploads.push(await withBackup(upload, [...queue, ...uploads], accountId));
+    }
     try {
       for (const upload of uploads) await storeUpload(accountId, upload);
     } catch (cause) {
@@ -124,7 +106,7 @@ export function enqueue(...writes: Write[]): AppThunk {
     if (getState().device.accountId !== accountId) return;
     dispatch(uploadsSaved(uploads));
     for (const upload of uploads) {
-      await dispatch(supersede(accountId, upload));
+      ownerActed.emit(upload.recordId);
       if (upload.action === 'edit') {
         await bestEffort(dispatch(amendRefused(accountId, upload)));
       }

@@ -1,3 +1,4 @@
-export { discardUnsent, retryUnsent } from './decisions';
+export { giveUp, keepAsNew, retryUnsent } from './decisions';
 export { enqueue } from './enqueue';
+export { outcomeOf, type Outcome } from './outcome';
 export { uploadsSaga } from './sender';

@@ -7,16 +7,28 @@ import {
 import type * as z from 'zod';
 import { groundList, groundRecord } from '../../api/resources/grounds';
 import { forgetGround } from '../../api/resources/grounds/choice';
+import { copy as copyGround } from '../../api/resources/grounds/writes';
 import { ownIncidents } from '../../api/resources/incidents';
+import { copy as copyReport } from '../../api/resources/incidents/writes';
 import { markerList } from '../../api/resources/markers';
-import { withTimeMade } from '../../api/resources/markers/writes';
 import {
+  copy as copyMarker,
+  withTimeMade,
+} from '../../api/resources/markers/writes';
+import {
+  readCached,
   saveRecord,
   saveRows,
   type CachedList,
   type Identified,
 } from '../../api/storage/cache';
-import type { Fields, RecordKind, Upload } from '../../reducers/uploads/types';
+import type {
+  Backup,
+  Fields,
+  RecordKind,
+  Upload,
+  Write,
+} from '../../reducers/uploads/types';
 
 /** How the queue keeps the server's answers for one kind of record. */
 interface UploadKind<Row extends Identified, Answer = Row> {
@@ -32,6 +44,10 @@ interface UploadKind<Row extends Identified, Answer = Row> {
   save?(answers: Answer[], accountId: string): Promise<void>;
   /** Tidies up whatever else the device holds of a deleted record. Its row is still in the list. */
   forget?(id: string, accountId: string): Promise<void>;
+  /** Needed when a row of the list is not the whole record. Undefined if the phone lacks the rest. */
+  whole?(row: Row, accountId: string): Promise<object | undefined>;
+  /** The writes that make a deleted record again, under a new id. */
+  copy(id: string, backup: Backup, accountId: string): Write[];
 }
 
 const groundUploads: UploadKind<GroundSummary, Ground> = {
@@ -47,13 +63,21 @@ const groundUploads: UploadKind<GroundSummary, Ground> = {
     await saveRows(groundList, summaries, accountId);
   },
   forget: forgetGround,
+  async whole(row, accountId) {
+    const ground = {
+      ...(await readCached(groundRecord(row.id), accountId)),
+      ...row,
+    };
+    return ground.boundary && ground;
+  },
+  copy: copyGround,
 };
 
 export const uploadKinds: Record<
   RecordKind,
   UploadKind<Identified & { photo_paths?: string[] }, Identified>
 > = {
-  markers: { list: markerList, bodyOf: withTimeMade },
+  markers: { list: markerList, bodyOf: withTimeMade, copy: copyMarker },
   grounds: groundUploads,
-  incidents: { list: ownIncidents, announcesPhotos: true },
+  incidents: { list: ownIncidents, announcesPhotos: true, copy: copyReport },
 };

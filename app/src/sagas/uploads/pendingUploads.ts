@@ -7,16 +7,13 @@ import {
   removeValues,
   writeValue,
 } from '../../helpers/storage/keyValues';
-import {
-  unsentFolder,
-  unsentPhotoPath,
-} from '../../helpers/storage/storagePaths';
+import { unsentFolder } from '../../helpers/storage/storagePaths';
 import { strings } from '../../i18n';
 import type { Upload } from '../../reducers/uploads/types';
 
 // The durable queue: one AsyncStorage row an upload, so that no write can overwrite another.
 
-type Content = Pick<Upload, 'payload' | 'shows'>;
+type Content = Pick<Upload, 'payload' | 'shows' | 'backup'>;
 type StoredUpload = Omit<Upload, keyof Content> & Partial<Content>;
 
 const LARGEST_INLINE_CONTENT = 4_000;
@@ -42,7 +39,7 @@ export function rewriteUpload(
   upload: Upload,
 ): Promise<void> {
   const row: StoredUpload = payloadsInFiles.has(upload.payload)
-    ? { ...upload, payload: undefined, shows: undefined }
+    ? { ...upload, payload: undefined, shows: undefined, backup: undefined }
     : upload;
   return writeValue(keyOf(accountId, upload.id), row);
 }
@@ -52,8 +49,8 @@ export async function storeUpload(
   accountId: string,
   upload: Upload,
 ): Promise<void> {
-  const { payload, shows } = upload;
-  const content = JSON.stringify({ payload, shows });
+  const { payload, shows, backup } = upload;
+  const content = JSON.stringify({ payload, shows, backup });
   if (content.length > LARGEST_INLINE_CONTENT) {
     await writeFile(fileOf(accountId, upload.id), content);
     payloadsInFiles.add(payload);
@@ -77,15 +74,6 @@ export async function eraseUploads(
   for (const { id, payload } of uploads) {
     if (payloadsInFiles.has(payload))
       await bestEffort(removeFile(fileOf(accountId, id)));
-  }
-}
-
-export async function eraseUnsentPhotos(
-  accountId: string,
-  photos: { id: string }[],
-): Promise<void> {
-  for (const { id } of photos) {
-    await bestEffort(removeFile(unsentPhotoPath(accountId, id)));
   }
 }
 

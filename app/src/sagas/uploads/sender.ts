@@ -23,11 +23,10 @@ import {
   uploadsRemoved,
   uploadsSaved,
 } from '../../reducers/uploads';
-import { readySteps } from '../../reducers/uploads/steps';
+import { isWaitingDelete, readySteps } from '../../reducers/uploads/steps';
 import type { Upload } from '../../reducers/uploads/types';
 import { attempt, type Attempt } from './attempt';
 import { retryRequested } from './decisions';
-import { supersede } from './enqueue';
 import { revise, withFreshAttempts } from './revise';
 import { reloadUpload, uploadsChangedElsewhere } from './otherTabs';
 import { Pacing, retryAfterMs } from './pacing';
@@ -52,9 +51,6 @@ function* load(accountId: string): SagaGenerator<void> {
       yield* race([delay(REREAD_MS), take(resumed.match)]);
     }
   }
-  for (const upload of yield* select(selectQueue)) {
-    yield* perform(supersede(accountId, upload));
-  }
 }
 
 function* followOtherTabs(
@@ -72,15 +68,25 @@ function* resumeStalled(accountId: string): SagaGenerator<void> {
   );
 }
 
-/** Stops early when the upload is discarded or its record deleted. */
+/** The upload has been given up, or its record is to be deleted. */
+function interrupts(action: Action, sent: Upload): boolean {
+  if (uploadsRemoved.match(action)) return action.payload.includes(sent.id);
+  return (
+    uploadsSaved.match(action) &&
+    action.payload.some((saved) =>
+      saved.id === sent.id
+        ? saved.action !== sent.action
+        : saved.recordId === sent.recordId && isWaitingDelete(saved),
+    )
+  );
+}
+
 function* send(step: Omit<Attempt, 'signal'>): SagaGenerator<void> {
   const controller = new AbortController();
-  const isRemoval = (action: Action): boolean =>
-    uploadsRemoved.match(action) && action.payload.includes(step.upload.id);
   try {
     yield* race([
       call(perform, attempt({ ...step, signal: controller.signal })),
-      take(isRemoval),
+      take((action: Action) => interrupts(action, step.upload)),
     ]);
   } finally {
     controller.abort();

@@ -1,8 +1,9 @@
 import { photoIdOf, photoSchema } from '@hunting/core/photos';
 import * as z from 'zod';
-import { changeRow, removeRow, saveRows } from '../../api/storage/cache';
+import { changeRow, saveRows } from '../../api/storage/cache';
 import {
   ApiFailure,
+  isRefusal,
   request,
   requestDone,
   upload as uploadFile,
@@ -24,22 +25,15 @@ export type SendOptions = Pick<Call, 'signal' | 'onProgress'> & {
 
 const pathOf = ({ kind, recordId }: Upload): string => `/${kind}/${recordId}`;
 
-export async function forgetRecord(
-  { kind, recordId }: Upload,
-  accountId: string,
-): Promise<void> {
-  const uploadKind = uploadKinds[kind];
-  if (uploadKind.forget) {
-    await bestEffort(uploadKind.forget(recordId, accountId));
-  }
-  await removeRow(uploadKind.list, recordId, accountId);
-}
+const keyOf = (upload: Upload): Call['headers'] => ({
+  'Idempotency-Key': upload.id,
+});
 
 function callFor(upload: Upload): Call {
   const { action, kind, payload } = upload;
   const body = uploadKinds[kind].bodyOf?.(upload) ?? payload;
-  if (action === 'edit') {
-    const headers = { 'Idempotency-Key': upload.id };
+  if (action !== 'create' && action !== 'import') {
+    const headers = keyOf(upload);
     return { method: 'PUT', path: pathOf(upload), body, headers };
   }
   return {
@@ -51,8 +45,9 @@ function callFor(upload: Upload): Call {
 
 async function sendRecord(upload: Upload, options: SendOptions): Promise<void> {
   if (upload.action === 'delete') {
-    await requestDone({ ...options, method: 'DELETE', path: pathOf(upload) });
-    return forgetRecord(upload, options.accountId);
+    const call = { ...options, path: pathOf(upload), headers: keyOf(upload) };
+    await requestDone({ ...call, method: 'DELETE' });
+    return;
   }
   const kind = uploadKinds[upload.kind];
   const schema = kind.answer ?? kind.list.item;
@@ -122,6 +117,24 @@ async function removePhoto(
   );
 }
 
+/** Staff are told at once of a photo that is missing or that the server cannot read. */
+async function sendOrRetractPhoto(
+  upload: Upload,
+  photoId: string,
+  options: SendOptions,
+): Promise<void> {
+  try {
+    await sendPhoto(upload, photoId, options);
+  } catch (error) {
+    const hopeless =
+      isRefusal(error) && [undefined, 400, 415, 422].includes(error.status);
+    if (hopeless && uploadKinds[upload.kind].announcesPhotos) {
+      await removePhoto(upload, photoId, options);
+    }
+    throw error;
+  }
+}
+
 /** Sends one step and caches its answer, so that the record never drops out of sight. */
 export function transmit(
   upload: Upload,
@@ -129,6 +142,6 @@ export function transmit(
   options: SendOptions,
 ): Promise<void> {
   if (step.type === 'record') return sendRecord(upload, options);
-  const send = step.type === 'photo' ? sendPhoto : removePhoto;
+  const send = step.type === 'photo' ? sendOrRetractPhoto : removePhoto;
   return send(upload, step.photoId, options);
 }

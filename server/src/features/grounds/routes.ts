@@ -11,6 +11,7 @@ import { MEGABYTE } from '@hunting/core/limits';
 import { insertValues, raw, setColumns, type Sql, sql } from '../../database';
 import { listRoute, route, spooledJson } from '../../http';
 import { runInWorker } from '../../workerPool';
+import { deleteStands } from '../deleteStands';
 import { MAP_FILE, type GroundFileOrder, WORKER_LIMITS } from './import/orders';
 import { soundColumns } from './soundColumns';
 
@@ -110,10 +111,11 @@ export const groundRoutes = [
     access: 'member',
     summary: 'Delete a private ground. Its markers stay',
     response: doneSchema,
-    async handler({ db, params: { id } }) {
+    async handler({ db, params: { id }, writeKey }) {
       await db.batch([
-        sql`select app.refuse_foreign_ground(${id}), app.mark_deleted(${id})`,
-        sql`delete from grounds where id = ${id}`,
+        sql`select app.refuse_foreign_ground(${id})`,
+        sql`select app.mark_deleted(${id}) where ${deleteStands(id, writeKey)}`,
+        sql`delete from grounds where id = ${id} and (select app.is_deleted(${id}))`,
       ]);
       return DONE;
     },

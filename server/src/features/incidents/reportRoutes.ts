@@ -8,6 +8,7 @@ import {
 import { limits } from '@hunting/core/limits';
 import { type Sql, sql } from '../../database';
 import { listRoute, route } from '../../http';
+import { deleteStands } from '../deleteStands';
 import { ownIncidents } from './queries';
 
 const ownIncident = (id: string): Sql => sql`${ownIncidents} and i.id = ${id}`;
@@ -59,8 +60,10 @@ export const reportRoutes = [
     summary: 'Withdraw your report for good, until staff take it up',
     params: idParamsSchema,
     response: doneSchema,
-    async handler({ db, params: { id } }) {
-      await db.rows(sql`select app.withdraw_incident(${id})`);
+    async handler({ db, params: { id }, writeKey }) {
+      await db.rows(
+        sql`select app.withdraw_incident(${id}) where ${deleteStands(id, writeKey)}`,
+      );
       return DONE;
     },
   }),

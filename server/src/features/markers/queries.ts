@@ -13,6 +13,7 @@ import {
   sql,
   fail,
 } from '../../database';
+import { deleteStands } from '../deleteStands';
 import { refusal } from '../../errors/ApiError';
 
 /** A ground may have been deleted while the marker waited on a phone. The marker stays. */
@@ -95,10 +96,10 @@ export function changeMarker(
 }
 
 /** An id that has not arrived yet is marked too, so that a late create cannot bring it back. */
-export function deleteMarker(id: string): Sql[] {
+export function deleteMarker(id: string, writeKey: string | null): Sql[] {
   return [
     sql`select ${fail(refusal('not_found'))} where app.is_anothers_marker(${id})`,
-    sql`select app.mark_deleted(${id})`,
-    sql`delete from markers where id = ${id}`,
+    sql`select app.mark_deleted(${id}) where ${deleteStands(id, writeKey)}`,
+    sql`delete from markers where id = ${id} and (select app.is_deleted(${id}))`,
   ];
 }

@@ -74,8 +74,8 @@ export const markerRoutes = [
     summary: 'Delete a marker and its photos for good',
     params: idParamsSchema,
     response: doneSchema,
-    async handler({ db, params }) {
-      await db.batch(deleteMarker(params.id));
+    async handler({ db, params, writeKey }) {
+      await db.batch(deleteMarker(params.id, writeKey));
       return DONE;
     },
   }),

@@ -6,7 +6,7 @@ import {
 } from '@hunting/core/incidents';
 import { defineList } from '../../storage/cache';
 import { repeatIfUnanswered, request } from '../../transport/client';
-import { keptPhotosOf } from '../../storage/images';
+import { releasePhotos } from '../../storage/images';
 
 export const TRIAGE_PATH = '/staff/incidents';
 /** The name of the one new report that a member may have unfinished. */
@@ -17,7 +17,7 @@ export const ownIncidents = defineList({
   path: '/incidents',
   item: incidentSchema,
   access: 'member',
-  filesOf: keptPhotosOf,
+  releaseFiles: releasePhotos,
 });
 
 export function readIncidentCase(id: string): Promise<IncidentCase> {

@@ -4,7 +4,7 @@ import {
   type MarkerPreview,
 } from '@hunting/core/markers';
 import { defineList, refreshCached } from '../../storage/cache';
-import { keptPhotosOf } from '../../storage/images';
+import { releasePhotos } from '../../storage/images';
 import { sendMapFile, type FileReading } from '../mapFiles';
 
 export const markerList = defineList({
@@ -13,7 +13,7 @@ export const markerList = defineList({
   item: markerSchema,
   access: 'member',
   freshForMs: 5_000,
-  filesOf: keptPhotosOf,
+  releaseFiles: releasePhotos,
 });
 
 export async function previewWaypoints(

@@ -1,5 +1,6 @@
 import {
   importKeyOf,
+  markerFormOf,
   markerLimits,
   type Marker,
   type MarkerChanges,
@@ -10,7 +11,12 @@ import {
 } from '@hunting/core/markers';
 import { newId } from '../../../helpers/ids';
 import { strings } from '../../../i18n';
-import type { Fields, Upload, Write } from '../../../reducers/uploads/types';
+import type {
+  Backup,
+  Fields,
+  Upload,
+  Write,
+} from '../../../reducers/uploads/types';
 import { onServerClock, serverNow } from '../../transport/serverClock';
 import { placedEdit } from '../placedEdit';
 
@@ -60,14 +66,14 @@ export function edit(
   after: MarkerForm,
   groundId: string | null,
 ): Write {
-  const { payload, ...photos } = placedEdit(before, after);
+  const { payload, ...rest } = placedEdit(before, after);
   return {
     kind,
     action: 'edit',
     recordId: id,
     label: after.name,
     payload: { ...payload, ...('lat' in payload && { ground_id: groundId }) },
-    ...photos,
+    ...rest,
   };
 }
 
@@ -104,6 +110,25 @@ export function checkRemoval(marker: Marker, checkId: string): Write {
     { removed_check_ids: [checkId] },
     marker.checks.filter(({ id }) => id !== checkId),
   );
+}
+
+/** A deleted marker as a new one, with its checks. */
+export function copy(id: string, backup: Backup, accountId: string): Write[] {
+  const marker = {
+    ground_id: null,
+    checks: [],
+    ...backup,
+    id,
+    photo_paths: [],
+  } as unknown as Marker;
+  const { checks, ground_id } = marker;
+  const form = { ...markerFormOf(marker), photo_ids: backup.photo_ids };
+  return [
+    creation(id, form, ground_id, accountId),
+    ...(checks.length > 0
+      ? [checksChange(marker, { added_checks: checks }, checks)]
+      : []),
+  ];
 }
 
 export function imports(waypoints: Waypoint[], accountId: string): Write[] {

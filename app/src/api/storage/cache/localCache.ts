@@ -1,7 +1,6 @@
 import type { FetchQueryOptions } from '@tanstack/react-query';
 import { bestEffort } from '../../../helpers/bestEffort';
 import { inTurn } from '../../../helpers/inTurn';
-import { removeFile } from '../../../helpers/storage/files';
 import type { Versioned } from '../../transport/client';
 import { currentAccountId } from '../../transport/credentials';
 import { ApiFailure, isGone, isUnreachable } from '../../transport/failure';
@@ -82,18 +81,6 @@ export function refreshQuery<Value>(
   };
 }
 
-function filesDropped<Value>(
-  source: CachedSource<Value>,
-  owner: string | null,
-  before: Stored<Value>,
-  after: Stored<Value>,
-): string[] {
-  if (owner === null || !before || before.rows === after?.rows) return [];
-  const kept = new Set(after && source.filesOf?.(after.rows, owner));
-  const owned = source.filesOf?.(before.rows, owner) ?? [];
-  return owned.filter((file) => !kept.has(file));
-}
-
 /** Shows a table at once, then writes it. */
 function replaceTable<Value>(
   source: CachedSource<Value>,
@@ -106,11 +93,18 @@ function replaceTable<Value>(
     return Promise.resolve();
   }
   const key = tableKey(owner, source.name);
-  const dropped = filesDropped(source, owner, storedNow(source, owner), table);
+  const before = storedNow(source, owner);
   queryClient.setQueryData(storedQuery(source, owner).queryKey, table);
   return writeInTurn(owner, async () => {
     // Before the table that names them goes, so that a kill leaves none behind.
-    for (const file of dropped) await bestEffort(removeFile(file));
+    if (
+      source.releaseFiles &&
+      owner !== null &&
+      before &&
+      before.rows !== table?.rows
+    ) {
+      await bestEffort(source.releaseFiles(before.rows, table?.rows, owner));
+    }
     if (write) return write(key);
     return table ? storeTable(key, table, source.isList) : dropTable(key);
   });

@@ -24,8 +24,12 @@ export interface CachedSource<Value> extends Definition {
     etag: string | null,
   ) => Promise<Versioned<Value> | null>;
   isList: boolean;
-  /** The files that a value owns, which are erased when it no longer names them. */
-  filesOf?(value: Value, accountId: string): string[];
+  /** Lets go of the files that `before` owns and `after` does not. */
+  releaseFiles?(
+    before: Value,
+    after: Value | undefined,
+    accountId: string,
+  ): Promise<void>;
 }
 
 export interface CachedList<Row> extends CachedSource<Row[]> {
@@ -35,7 +39,7 @@ export interface CachedList<Row> extends CachedSource<Row[]> {
 export function defineList<Row>(
   list: Definition & { item: z.ZodType<Row> } & Pick<
       CachedList<NoInfer<Row>>,
-      'filesOf'
+      'releaseFiles'
     >,
 ): CachedList<Row> {
   const { path, query, item } = list;

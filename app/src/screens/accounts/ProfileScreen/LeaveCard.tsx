@@ -3,22 +3,26 @@ import { Card, confirm, Divider, MenuRow, toast } from '../../../components/ui';
 import { useSession } from '../../../context';
 import { resetNavigation } from '../../../helpers/ui/navigation';
 import { useAction } from '../../../hooks/data/useAction';
-import { useUnsentCount } from '../../../hooks/queue/useUnsent';
+import { useUnsentRecords } from '../../../hooks/queue/useUnsent';
 import { strings } from '../../../i18n';
+import { needsOwner } from '../../../reducers/uploads/unsentState';
 
 const text = strings.accounts.profile;
 
 export function LeaveCard(): ReactElement {
   const { signOut, deleteAccount } = useSession();
-  const unsent = useUnsentCount();
+  const records = useUnsentRecords();
+  const refused = records.filter(({ unsent }) => needsOwner(unsent)).length;
+  const waiting = records.length - refused;
 
   const leaving = useAction(text.notSignedOut, async () => {
     const sure = await confirm({
       title: text.signOutTitle,
-      message:
-        unsent > 0
-          ? `${text.unsent(unsent)}\n\n${text.signOutMessage}`
-          : text.signOutMessage,
+      message: [
+        ...(waiting > 0 ? [text.unsent(waiting)] : []),
+        ...(refused > 0 ? [text.refused(refused)] : []),
+        text.signOutMessage,
+      ].join('\n\n'),
       confirmLabel: text.signOut,
     });
     if (!sure) return;

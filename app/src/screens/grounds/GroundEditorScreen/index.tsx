@@ -6,7 +6,7 @@ import {
 import { useMemo, useState, type ReactElement } from 'react';
 import { Form, TextField, useZodForm } from '../../../components/form';
 import { GroundsMap } from '../../../components/grounds/GroundsMap';
-import { MetaLine, Placeholder, Screen, toast } from '../../../components/ui';
+import { MetaLine, Placeholder, Screen } from '../../../components/ui';
 import { UnsentStatus } from '../../../components/queue/UnsentStatus';
 import {
   type ScreenProps,
@@ -18,6 +18,7 @@ import {
   useGroundActions,
   useGrounds,
 } from '../../../hooks/grounds/useGrounds';
+import { useAnnounce } from '../../../hooks/queue/useAnnounce';
 import { strings } from '../../../i18n';
 
 export function GroundEditorScreen({
@@ -51,7 +52,9 @@ function GroundForm({ ground, boundary }: FormProps): ReactElement {
   const words = strings.grounds.editor;
   const navigation = useAppNavigation();
   const { rename, remove } = useGroundActions();
-  const form = useZodForm(groundNameSchema, { name: ground.name });
+  const announce = useAnnounce();
+  const { name: typed } = ground.asTyped ?? ground;
+  const form = useZodForm(groundNameSchema, { name: typed });
   const areas = useMemo(
     () => boundary && [{ id: ground.id, boundary }],
     [ground.id, boundary],
@@ -61,8 +64,8 @@ function GroundForm({ ground, boundary }: FormProps): ReactElement {
     <Form
       form={form}
       onSubmit={async ({ name }) => {
-        if (name !== ground.name) await rename(ground, name);
-        toast.success(strings.common.saved);
+        if (name !== typed) await rename(ground, name);
+        announce(ground.id, 'edit', strings.common.saved);
         navigation.goBack();
       }}
       removal={{
@@ -70,7 +73,7 @@ function GroundForm({ ground, boundary }: FormProps): ReactElement {
         message: words.deleteMessage,
         run: async () => {
           await remove(ground);
-          toast.success(strings.common.deleted);
+          announce(ground.id, 'delete', strings.common.deleted);
           navigation.goBack();
         },
       }}

@@ -1,7 +1,9 @@
 import { type Incident } from '@hunting/core/incidents';
 import type { ReactElement } from 'react';
+import { deletion } from '../../../api/resources/incidents/writes';
 import { Button, confirm, failureMessage, toast } from '../../../components/ui';
 import { useAppNavigation } from '../../../helpers/ui/navigation';
+import { useAnnounce } from '../../../hooks/queue/useAnnounce';
 import { useEnqueue } from '../../../hooks/queue/useUnsent';
 import { strings } from '../../../i18n';
 
@@ -14,6 +16,7 @@ export function OwnerActions({
 }): ReactElement {
   const navigation = useAppNavigation();
   const enqueue = useEnqueue();
+  const announce = useAnnounce();
 
   async function remove(): Promise<void> {
     const agreed = await confirm({
@@ -24,13 +27,8 @@ export function OwnerActions({
     });
     if (!agreed) return;
     try {
-      await enqueue({
-        kind: 'incidents',
-        action: 'delete',
-        recordId: id,
-        label: strings.shared.incidentCategory[category],
-      });
-      toast.success(detail.deleted);
+      await enqueue(deletion({ id, category }));
+      announce(id, 'delete', detail.deleted);
       navigation.goBack();
     } catch (failure) {
       toast.error(strings.common.notDeleted, failureMessage(failure));

@@ -54,7 +54,11 @@ export function IncidentDetailScreen({
         <Notice
           tone="danger"
           title={detail.tooLateTitle}
-          message={detail.tooLateMessage}
+          message={
+            unsent?.action === 'delete'
+              ? detail.tooLateToDelete
+              : detail.tooLateMessage
+          }
         />
       )}
       <Card>

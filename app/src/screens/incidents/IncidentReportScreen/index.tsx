@@ -1,20 +1,15 @@
 import type { ReactElement } from 'react';
 import { INCIDENT_DRAFT } from '../../../api/resources/incidents';
+import { creation, revision } from '../../../api/resources/incidents/writes';
 import { DraftForm } from '../../../components/drafts/DraftForm';
 import { toast } from '../../../components/ui';
 import type { ScreenProps } from '../../../helpers/ui/navigation';
 import { useOwnIncidents } from '../../../hooks/incidents/useOwnIncidents';
+import { useAnnounce } from '../../../hooks/queue/useAnnounce';
 import { useEnqueue } from '../../../hooks/queue/useUnsent';
 import { strings } from '../../../i18n';
 import { ReportFields } from './ReportFields';
-import {
-  blankReport,
-  creation,
-  isBegun,
-  reportFormSchema,
-  reportOf,
-  revision,
-} from './reportForm';
+import { blankReport, isBegun, reportFormSchema, reportOf } from './reportForm';
 
 const { report } = strings.incidents;
 
@@ -59,6 +54,7 @@ export function IncidentEditScreen({
   route,
 }: ScreenProps<'IncidentEdit'>): ReactElement {
   const { id } = route.params;
+  const announce = useAnnounce();
   const enqueue = useEnqueue();
   return (
     <DraftForm
@@ -68,7 +64,7 @@ export function IncidentEditScreen({
       source={useOwnIncidents()}
       onSubmit={async (values, { before = values }) => {
         await enqueue(revision(id, before, values));
-        toast.success(report.changesSaved);
+        announce(id, 'edit', report.changesSaved);
         navigation.goBack();
       }}
     />

@@ -1,11 +1,9 @@
 import type { Point } from '@hunting/core/geometry';
-import { newIncidentSchema, type Incident } from '@hunting/core/incidents';
+import { newIncidentSchema } from '@hunting/core/incidents';
 import { photoIdOf, photoPathsOf } from '@hunting/core/photos';
 import * as z from 'zod';
-import { placedEdit } from '../../../api/resources/placedEdit';
 import { serverNow } from '../../../api/transport/serverClock';
 import type { OwnIncident } from '../../../hooks/incidents/useOwnIncidents';
-import type { Write } from '../../../hooks/queue/useUnsent';
 import { strings } from '../../../i18n';
 
 const { report } = strings.incidents;
@@ -53,7 +51,8 @@ export function isBegun({
   return Boolean(category || description || photo_ids?.length);
 }
 
-export function reportOf(incident: OwnIncident): Report {
+export function reportOf(listed: OwnIncident): Report {
+  const incident = listed.asTyped ?? listed;
   const { category, description, lat, lon, accuracy_m, seen_at } = incident;
   return {
     category,
@@ -61,42 +60,5 @@ export function reportOf(incident: OwnIncident): Report {
     photo_ids: photoPathsOf('incidents', incident).map(photoIdOf),
     position: { lat, lon, accuracy_m },
     seen_at,
-  };
-}
-
-export function creation(id: string, { position, ...fields }: Report): Write {
-  const untilItArrives: Partial<Incident> = {
-    reference: '',
-    status: 'submitted',
-    ground_id: null,
-    ground_name: null,
-    staff_note: null,
-    timeline: [],
-  };
-  return {
-    kind: 'incidents',
-    action: 'create',
-    recordId: id,
-    label: strings.shared.incidentCategory[fields.category],
-    payload: { ...fields, ...position },
-    photoIds: fields.photo_ids,
-    shows: untilItArrives,
-  };
-}
-
-export function revision(id: string, before: Report, after: Report): Write {
-  const { payload, ...photos } = placedEdit(before, after);
-  const photosChanged =
-    photos.photoIds.length + photos.removedPhotoIds.length > 0;
-  return {
-    kind: 'incidents',
-    action: 'edit',
-    recordId: id,
-    label: strings.shared.incidentCategory[after.category],
-    payload: {
-      ...payload,
-      ...(photosChanged && { photo_ids: after.photo_ids }),
-    },
-    ...photos,
   };
 }

@@ -19,6 +19,7 @@ import { useAppDispatch } from '../../../hooks/data/useAppState';
 import { useConnectivity } from '../../../hooks/data/useConnectivity';
 import { useChosenGround } from '../../../hooks/grounds/useChosenGround';
 import { useMarkers } from '../../../hooks/markers/useMarkers';
+import { useAnnounce } from '../../../hooks/queue/useAnnounce';
 import { useEnqueue } from '../../../hooks/queue/useUnsent';
 import { strings } from '../../../i18n';
 import { markerFilterCleared } from '../../../reducers/markers';
@@ -34,17 +35,13 @@ export function MarkerEditorScreen({
   const accountId = useSession().accountId ?? '';
   const dispatch = useAppDispatch();
   const enqueue = useEnqueue();
+  const announce = useAnnounce();
   const { connected } = useConnectivity();
   const { ground } = useChosenGround();
   const markers = useMarkers({ refreshes: false });
   useLayoutEffect(() => {
     if (editedId) navigation.setOptions({ title: text.editTitle });
   }, [navigation, editedId]);
-
-  function leave(title: string): void {
-    toast.success(title, connected ? undefined : text.sentLater);
-    navigation.goBack();
-  }
 
   async function save(
     values: MarkerForm,
@@ -62,7 +59,9 @@ export function MarkerEditorScreen({
     );
     // A filter must not hide what was just made.
     if (values.type !== before?.type) dispatch(markerFilterCleared());
-    leave(text.saved);
+    if (before) announce(id, 'edit', text.saved);
+    else toast.success(text.saved, connected ? undefined : text.sentLater);
+    navigation.goBack();
   }
 
   return (
@@ -72,7 +71,7 @@ export function MarkerEditorScreen({
       id={editedId}
       source={markers}
       schema={markerFormSchema}
-      valuesOf={markerFormOf}
+      valuesOf={(marker) => markerFormOf(marker.asTyped ?? marker)}
       blank={() => ({
         name: '',
         notes: '',
@@ -88,8 +87,11 @@ export function MarkerEditorScreen({
         label: text.deleteLabel,
         title: text.deleteTitle,
         message: text.deleteMessage(name),
-        run: () =>
-          enqueue(deletion({ id, name })).then(() => leave(text.deleted)),
+        run: async () => {
+          await enqueue(deletion({ id, name }));
+          announce(id, 'delete', text.deleted);
+          navigation.goBack();
+        },
       })}
     />
   );

@@ -4,23 +4,24 @@ import {
   Button,
   Card,
   confirm,
-  failureMessage,
   IconTile,
   Row,
   Stack,
   Text,
-  toast,
   type IconName,
 } from '../../../components/ui';
 import { cameTooLate } from '../../../components/incidents/UnsentAction';
 import { UnsentStatus } from '../../../components/queue/UnsentStatus';
+import { useGiveUp } from '../../../components/queue/useGiveUp';
+import { useKeepAsNew } from '../../../components/queue/useKeepAsNew';
 import { useFederation, useSession } from '../../../context';
+import { unsentName } from '../../../helpers/queue/unsentLabel';
 import { useAppNavigation } from '../../../helpers/ui/navigation';
-import { useQueue, type UnsentState } from '../../../hooks/queue/useUnsent';
+import { useQueue } from '../../../hooks/queue/useUnsent';
 import { strings } from '../../../i18n';
-import type { RecordKind } from '../../../reducers/uploads/types';
+import type { RecordKind, WayOut } from '../../../reducers/uploads/types';
+import type { UnsentRecord } from '../../../reducers/uploads/unsentState';
 import { editors } from './editors';
-import type { UnsentRecord } from './useUnsentRecords';
 
 const { queue, common } = strings;
 
@@ -30,39 +31,35 @@ const icons: Record<RecordKind, IconName> = {
   incidents: 'alert-outline',
 };
 
-function whatIsLost({ action, recordArrived }: UnsentState): string {
-  if (action === 'delete') return queue.discardDeletion;
-  return recordArrived ? queue.discardChanges : queue.discardWhole;
-}
-
 export function UnsentCard({ record }: { record: UnsentRecord }): ReactElement {
-  const { id, kind, label, queuedAt, unsent } = record;
-  const { retry, discard } = useQueue();
+  const { id, kind, label, description, queuedAt, unsent } = record;
+  const name = unsentName(record);
+  const { retry } = useQueue();
+  const giveUp = useGiveUp();
+  const keepAsNew = useKeepAsNew();
   const { timeZone } = useFederation();
   const { can } = useSession();
   const navigation = useAppNavigation();
-  const { action } = unsent;
+  const { action, wayOut } = unsent;
   const edit =
     can('member') &&
     !cameTooLate(unsent) &&
+    unsent.state !== 'gone' &&
     (action === 'create' || action === 'edit')
       ? editors[kind]
       : undefined;
 
-  const askToDiscard = async (): Promise<void> => {
+  async function askToGiveUp(way: WayOut): Promise<void> {
+    const words = queue.waysOut[way];
     const agreed = await confirm({
-      title: queue.discardTitle(label),
-      message: whatIsLost(unsent),
-      confirmLabel: common.discard,
-      cancelLabel: queue.keep,
-      destructive: true,
+      title: words.title(name),
+      message: words.message,
+      confirmLabel: words.button,
+      cancelLabel: words.cancel,
+      destructive: way !== 'undo_delete',
     });
-    if (!agreed) return;
-    await discard(id).then(
-      () => toast.info(queue.discarded),
-      (error: unknown) => toast.error(failureMessage(error)),
-    );
-  };
+    if (agreed) await giveUp(id, way);
+  }
 
   return (
     <Card>
@@ -72,6 +69,9 @@ export function UnsentCard({ record }: { record: UnsentRecord }): ReactElement {
           <Text variant="title" numberOfLines={3}>
             {label}
           </Text>
+          {description !== undefined && (
+            <Text numberOfLines={2}>{description}</Text>
+          )}
           <Text variant="caption">
             {queue.describe(
               queue.what[kind][action],
@@ -85,10 +85,17 @@ export function UnsentCard({ record }: { record: UnsentRecord }): ReactElement {
         <Text variant="caption">{queue.goesAgain}</Text>
       )}
       <Row wrap>
+        {unsent.state === 'gone' && unsent.keepable && (
+          <Button
+            label={queue.gone.keep}
+            accessibilityLabel={queue.gone.keepOne(name)}
+            onPress={() => void keepAsNew(id)}
+          />
+        )}
         {unsent.state === 'not_sent' && (
           <Button
             label={common.retry}
-            accessibilityLabel={queue.retryOne(label)}
+            accessibilityLabel={queue.retryOne(name)}
             onPress={() => void retry(id)}
           />
         )}
@@ -96,16 +103,18 @@ export function UnsentCard({ record }: { record: UnsentRecord }): ReactElement {
           <Button
             variant="secondary"
             label={common.edit}
-            accessibilityLabel={queue.editOne(label)}
+            accessibilityLabel={queue.editOne(name)}
             onPress={() => edit(navigation, id)}
           />
         )}
-        <Button
-          variant="dangerText"
-          label={common.discard}
-          accessibilityLabel={queue.discardOne(label)}
-          onPress={() => void askToDiscard()}
-        />
+        {wayOut && (
+          <Button
+            variant={wayOut === 'undo_delete' ? 'secondary' : 'dangerText'}
+            label={queue.waysOut[wayOut].button}
+            accessibilityLabel={queue.waysOut[wayOut].buttonFor(name)}
+            onPress={() => void askToGiveUp(wayOut)}
+          />
+        )}
       </Row>
     </Card>
   );

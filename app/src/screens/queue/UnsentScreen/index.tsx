@@ -1,12 +1,20 @@
 import { useMemo, type ReactElement } from 'react';
 import { Button, List, Notice, toast } from '../../../components/ui';
 import { useConnectivity } from '../../../hooks/data/useConnectivity';
-import { useQueue, useQueueLoaded } from '../../../hooks/queue/useUnsent';
+import {
+  useQueue,
+  useQueueLoaded,
+  useUnsentRecords,
+  type UnsentState,
+} from '../../../hooks/queue/useUnsent';
 import { strings } from '../../../i18n';
+import { needsOwner } from '../../../reducers/uploads/unsentState';
 import { UnsentCard } from './UnsentCard';
-import { useUnsentRecords } from './useUnsentRecords';
 
 const { queue } = strings;
+
+const isOnItsWay = ({ state }: UnsentState): boolean =>
+  state === 'queued' || state === 'sending';
 
 export function UnsentScreen(): ReactElement {
   const records = useUnsentRecords();
@@ -17,19 +25,17 @@ export function UnsentScreen(): ReactElement {
     () => [
       {
         title: queue.needsYou,
-        items: records.filter(({ unsent }) => unsent.state === 'not_sent'),
+        items: records.filter(({ unsent }) => !isOnItsWay(unsent)),
       },
       {
         title: queue.waiting,
-        items: records.filter(({ unsent }) => unsent.state !== 'not_sent'),
+        items: records.filter(({ unsent }) => isOnItsWay(unsent)),
       },
     ],
     [records],
   );
   const waiting = records.length > 0;
-  const goesByItself = records.some(
-    ({ unsent }) => unsent.state !== 'not_sent' || !unsent.refused,
-  );
+  const goesByItself = records.some(({ unsent }) => !needsOwner(unsent));
 
   function sendNow(): void {
     if (!connected) toast.info(queue.stillOffline, queue.stillOfflineDetail);
