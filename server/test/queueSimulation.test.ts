@@ -9,7 +9,7 @@ beforeAll(async () => {
 });
 afterAll(() => simulation?.stop());
 
-test('over 50 seeded runs, the queue loses, doubles, resurrects and misdirects nothing, and drains', async () => {
+test('over 50 seeded runs, the queue loses, doubles, resurrects and misdirects nothing, shows nothing false, and drains', async () => {
   const { violations, events } = await simulation.play({
     runs: 50,
     runsPerServerKill: 30,
@@ -30,12 +30,18 @@ test('over 50 seeded runs, the queue loses, doubles, resurrects and misdirects n
       'full disk',
       'app killed',
       'server killed',
+      'withdraw',
+      'undo delete',
+      'drop changes',
+      'keep as new',
+      'report taken up',
+      'background run',
+      'claims checked',
     ]),
   );
 }, 300_000);
 
-// The benchmark tries them all.
-test.each(sabotages.slice(0, 2))(
+test.each(sabotages)(
   'the simulation catches a queue that $name',
   async (sabotage) => {
     const { violations } = await simulation.play({ runs: 300, sabotage });

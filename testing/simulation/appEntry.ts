@@ -1,4 +1,17 @@
+export { readCached, refreshCached } from '../../app/src/api/storage/cache';
+export { runInBackground } from '../../app/src/context/backgroundRun';
 export { startRuntime } from '../../app/src/context/runtime';
 export { writeFile } from '../../app/src/helpers/storage/files';
 export { unsentPhotoPath } from '../../app/src/helpers/storage/storagePaths';
-export { enqueue } from '../../app/src/sagas/uploads';
+export { overlay } from '../../app/src/reducers/uploads/overlay';
+export {
+  needsOwner,
+  unsentRecordsOf,
+} from '../../app/src/reducers/uploads/unsentState';
+export {
+  enqueue,
+  giveUp,
+  keepAsNew,
+  outcomeOf,
+} from '../../app/src/sagas/uploads';
+export { uploadKinds } from '../../app/src/sagas/uploads/kinds';

@@ -28,6 +28,9 @@ type GlobalName = (typeof GLOBALS)[number];
 
 const APP = path.resolve(import.meta.dirname, '../../app');
 
+const OTHER_SAGAS =
+  /sagas[\\/](basemap|documents|downloads|news)(?:[\\/]index)?\.ts$/;
+
 const REPLACED: Record<string, string> = {
   'react-native': `export { appState as AppState } from './device/appState'; export const Platform = {};`,
   '@tanstack/react-query': `export * from '@tanstack/query-core';`,
@@ -55,8 +58,9 @@ function onFakeDevice(shared: Set<string>, sabotage?: Sabotage): Plugin {
         contents: REPLACED[module.path],
         resolveDir: APP,
       }));
-      bundler.onLoad({ filter: /sagas[\\/]index\.ts$/ }, () => ({
-        contents: `import { uploadsSaga } from './uploads'; export const featureSagas = [uploadsSaga];`,
+      // The other sagas never touch the queue, and would only slow each start.
+      bundler.onLoad({ filter: OTHER_SAGAS }, ({ path: file }) => ({
+        contents: `export function* ${OTHER_SAGAS.exec(file)?.[1]}Saga() {}`,
       }));
       bundler.onLoad({ filter: /\.ts$/ }, async ({ path: file }) => {
         if (!sabotage || file !== path.join(APP, 'src', sabotage.file)) return;

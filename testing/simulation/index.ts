@@ -3,13 +3,14 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
-import { type Account, Client, createPersona } from '../client';
+import { type Account, Client, createPersona, staffOf } from '../client';
 import { freePort } from '../freePort';
 import { startServerProcess, type RunningServer } from '../standIn';
 import { buildApp } from './build';
 import type { Violation } from './records';
-import { Run, type World } from './run';
+import { Run } from './run';
 import type { Sabotage } from './sabotage';
+import type { World } from './world';
 
 export interface Report {
   events: Record<string, number>;
@@ -35,6 +36,7 @@ const MOST_TRIES = 20;
 export class Simulation {
   private server!: Promise<RunningServer>;
   private lanes: { accounts: Account[]; runs: number }[] = [];
+  private readonly leftOver = new Set<string>();
 
   private constructor(
     private readonly folder: string,
@@ -74,6 +76,8 @@ export class Simulation {
       })
         .jpeg()
         .toBuffer(),
+      staff: await staffOf((await this.server).url),
+      leftOver: this.leftOver,
       call: (request) => this.call(request),
       serverIsUp: () => this.server,
       count(event, times = 1) {
@@ -134,12 +138,12 @@ export class Simulation {
     path: route,
     headers,
     body,
-  }: Parameters<World['call']>[0]): Promise<unknown> {
+  }: Parameters<World['call']>[0]): ReturnType<World['call']> {
     for (let tries = 1; tries <= MOST_TRIES; tries++) {
       const reply = await new Client((await this.server).url)
         .send(method, route, body.length > 0 ? body : undefined, { headers })
         .catch(() => null);
-      if (reply && reply.status < 500) return reply.data;
+      if (reply && reply.status < 500) return reply;
       await sleep(100);
     }
     throw new Error(`The server never answered ${method} ${route}`);

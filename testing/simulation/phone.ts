@@ -1,8 +1,11 @@
 import { EventEmitter, once } from 'node:events';
 import { setImmediate } from 'node:timers/promises';
 import type { Runtime } from '../../app/src/context/runtime';
+import type { Upload } from '../../app/src/reducers/uploads/types';
 import type { AppModule, Build, Device } from './build';
 import type { Clock } from './clock';
+
+const QUEUED_PATH = /\/(markers|grounds|incidents)\b/;
 
 /** The parts that React Native's FormData hands to its networking module. */
 class PhoneFormData {
@@ -32,6 +35,7 @@ class PhoneFormData {
 /** One start of the app. Once dead, it can reach neither the disk nor the network. */
 export interface Life {
   app: AppModule;
+  /** Missing while only the background task runs. */
   runtime?: Runtime;
   dead: boolean;
 }
@@ -41,6 +45,8 @@ export class Phone {
   life!: Life;
   /** The app is killed at this many touches of the disk or the keychain from now. */
   fuse = Infinity;
+  /** The most writes of the queue that one start of the app has had open at once. */
+  mostWritesAtOnce = 0;
   private readonly onTheWire = new Set<object>();
   private readonly wire = new EventEmitter();
 
@@ -61,7 +67,39 @@ export class Phone {
     this.device.network.cut();
   }
 
+  get queue(): Upload[] {
+    return this.life.runtime?.store.getState().uploads.items ?? [];
+  }
+
+  /** What the next start would find. */
+  get storedQueue(): Upload[] {
+    return [...this.device.disk.values]
+      .filter(([key]) => key.includes('pending_uploads/'))
+      .map(([, row]) => JSON.parse(row) as Upload);
+  }
+
   async start(): Promise<void> {
+    this.launch();
+    await this.open();
+  }
+
+  /** The member opens the app, which the background task may have launched already. */
+  async open(): Promise<void> {
+    const { life } = this;
+    this.device.appState.change('active');
+    const started = await life.app.startRuntime();
+    if (typeof started === 'string') life.dead = true;
+    else life.runtime = started;
+  }
+
+  /** Beside the app in a pocket, or after the system has ended it. */
+  runInBackground(besideApp: boolean): void {
+    this.device.appState.change('background');
+    if (!besideApp) this.launch();
+    this.life.app.runInBackground().catch(() => undefined);
+  }
+
+  private launch(): void {
     this.kill();
     const life = { dead: false } as Life;
     const { disk, keychain } = this.device;
@@ -74,9 +112,6 @@ export class Phone {
       this.globalsFor(life),
     );
     this.life = life;
-    const started = await life.app.startRuntime();
-    if (typeof started === 'string') life.dead = true;
-    else life.runtime = started;
   }
 
   /** Waits until only a timer or a held request can move the app on. */
@@ -103,7 +138,13 @@ export class Phone {
 
   private globalsFor(life: Life): Parameters<Build['newApp']>[1] {
     const { clock, onTheWire, wire } = this;
+    const writes = new Set<object>();
+    const countWrite = (request: object): void => {
+      writes.add(request);
+      this.mostWritesAtOnce = Math.max(this.mostWritesAtOnce, writes.size);
+    };
     const answered = (request: object): void => {
+      writes.delete(request);
       onTheWire.delete(request);
       wire.emit('answered');
     };
@@ -117,8 +158,15 @@ export class Phone {
       Math: Object.create(Math, { random: { value: this.random } }),
       FormData: PhoneFormData,
       XMLHttpRequest: class extends this.device.FakeXMLHttpRequest {
+        private isQueued = false;
+        override open(method: string, url: string): void {
+          this.isQueued = method !== 'GET' && QUEUED_PATH.test(url);
+          super.open(method, url);
+        }
         override send(body: never): void {
-          if (!life.dead) super.send(body);
+          if (life.dead) return;
+          if (this.isQueued) countWrite(this);
+          super.send(body);
         }
         protected override transmit(loseReply: boolean): Promise<void> {
           onTheWire.add(this);

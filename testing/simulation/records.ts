@@ -1,17 +1,30 @@
 import { photoIdOf } from '@hunting/core/photos';
 import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
-import type { RecordKind } from '../../app/src/reducers/uploads/types';
+import type { RecordKind, Upload } from '../../app/src/reducers/uploads/types';
 import type { Dice } from './dice';
 
-/** A record as its owner was told it would be. */
+/** A record as its owner was told it would be, and what has happened to it behind their back. */
 export interface Promised {
   id: string;
   kind: RecordKind;
   owner: string;
+  /** Its fields but for those that are edited. */
+  base: object;
   fields: Record<string, string>;
   photoIds: string[];
-  deleted: boolean;
+  /** Fields and photos whose write was given up or overtaken, and so may or may not have arrived. */
+  unsure: Set<string>;
+  /** Every value that a field could rightly hold. */
+  pastValues: string[];
+  /** Values that the server will refuse. */
+  refusedValues: string[];
+  wish: 'kept' | 'deleted' | 'undeleted';
+  deletedElsewhere?: boolean;
+  takenUp?: boolean;
+  /** Saved after another phone had deleted it, so it must be offered as a new record. */
+  owed?: Record<string, string>;
+  /** Its owner has been told that it is deleted, and offered the copy. */
+  offered?: boolean;
 }
 
 export interface Stored {
@@ -20,8 +33,19 @@ export interface Stored {
   [field: string]: unknown;
 }
 
-export type Verdict =
-  'lost' | 'doubled' | 'resurrected' | 'wrong_account' | 'stuck';
+export const VERDICTS = [
+  'lost',
+  'doubled',
+  'resurrected',
+  'wrong_account',
+  'stuck',
+  'two_senders',
+  'shown_while_deleted',
+  'refusal_shown',
+  'false_claim',
+  'photo_awaited',
+] as const;
+export type Verdict = (typeof VERDICTS)[number];
 
 export interface Violation {
   verdict: Verdict;
@@ -51,31 +75,108 @@ export function uniqueText(): string {
   return `Text ${randomUUID()}`;
 }
 
+/** Too long for any field. */
+export function refusedText(): string {
+  return uniqueText().repeat(60);
+}
+
+export function pathOf({ kind, id }: Promised): string {
+  return `/${kind}/${id}`;
+}
+
+/** Whether these writes arrive is out of their owner's hands from here on. */
+export function leaveOpen(record: Promised, uploads: Upload[]): void {
+  for (const { action, payload, photos, removedPhotoIds } of uploads) {
+    const fields = action === 'edit' ? Object.keys(payload) : [];
+    const names = [
+      ...fields,
+      ...photos.map(({ id }) => id),
+      ...removedPhotoIds,
+    ];
+    names.forEach((name) => record.unsure.add(name));
+  }
+}
+
 export function newRecord(
   kind: RecordKind,
   owner: string,
   photoIds: string[],
   dice: Dice,
-): { record: Promised; payload: object } {
+): Promised {
   const fields = Object.fromEntries(
     EDITABLE[kind].map((field) => [field, uniqueText()]),
   );
-  const rest = {
+  const base = {
     markers: { ...HERE, type: 'feeder' },
     grounds: { boundary: circle(dice.below(2) ? 4 : 400) },
     incidents: { ...HERE, category: 'other', photo_ids: photoIds },
   }[kind];
   return {
-    record: { id: randomUUID(), kind, owner, fields, photoIds, deleted: false },
-    payload: { ...rest, ...fields },
+    id: randomUUID(),
+    kind,
+    owner,
+    base,
+    fields,
+    photoIds,
+    unsure: new Set(),
+    pastValues: Object.values(fields),
+    refusedValues: [],
+    wish: 'kept',
   };
 }
 
-export function someChange(
-  { kind }: Promised,
-  dice: Dice,
-): Record<string, string> {
-  return { [dice.pick(EDITABLE[kind]) as string]: uniqueText() };
+export function someField({ kind }: Promised, dice: Dice): string {
+  return dice.pick(EDITABLE[kind]) as string;
+}
+
+export function noteValue(
+  record: Promised,
+  field: string,
+  value: string,
+): void {
+  record.fields[field] = value;
+  record.pastValues.push(value);
+  record.unsure.delete(field);
+}
+
+function mustBeGone({
+  takenUp,
+  wish,
+  deletedElsewhere,
+  offered,
+}: Promised): boolean {
+  return !takenUp && Boolean(wish === 'deleted' || deletedElsewhere || offered);
+}
+
+function faultsOf(
+  record: Promised,
+  row: Stored | undefined,
+): [Verdict, string][] {
+  const { fields, photoIds, unsure, pastValues, wish } = record;
+  if (mustBeGone(record)) {
+    if (row) return [['resurrected', 'all']];
+    const unoffered = record.owed && !record.offered && wish !== 'deleted';
+    return unoffered ? [['lost', 'what was saved after the delete']] : [];
+  }
+  if (!row) return [['lost', 'all']];
+
+  const faults: [Verdict, string][] = [];
+  for (const [field, value] of Object.entries(fields)) {
+    const right = unsure.has(field) ? pastValues : [value];
+    if (!right.includes(row[field] as string))
+      faults.push(['lost', `the latest ${field}`]);
+  }
+  const isSure = (photo: string): boolean => !unsure.has(photo);
+  const photos = (row.photo_paths ?? []).map(photoIdOf);
+  if (photoIds.filter(isSure).some((photo) => !photos.includes(photo))) {
+    faults.push(['lost', 'a photo']);
+  }
+  if (photos.filter(isSure).some((photo) => !photoIds.includes(photo))) {
+    faults.push(['resurrected', 'a photo']);
+  }
+  if (new Set(photos).size < photos.length) faults.push(['doubled', 'a photo']);
+  if (row.photos_pending) faults.push(['photo_awaited', 'a photo']);
+  return faults;
 }
 
 /** Holds what the server has of one account's records against what was promised. */
@@ -86,25 +187,10 @@ export function compare(promised: Promised[], stored: Stored[]): Violation[] {
       found.push({ verdict: 'doubled', detail: `nobody saved ${id}` });
     }
   }
-  for (const { id, kind, fields, photoIds, deleted } of promised) {
-    const note = (verdict: Verdict, what: string): number =>
-      found.push({ verdict, detail: `${what} of /${kind}/${id}` });
-    const row = stored.find((each) => each.id === id);
-    if (deleted || !row) {
-      if (deleted && row) note('resurrected', 'all');
-      if (!deleted) note('lost', 'all');
-      continue;
-    }
-    for (const [field, value] of Object.entries(fields)) {
-      if (row[field] !== value) note('lost', `the latest ${field}`);
-    }
-    const photos = (row.photo_paths ?? []).map(photoIdOf);
-    if (photoIds.some((photo) => !photos.includes(photo))) {
-      note('lost', 'a photo');
-    } else if (photos.some((photo) => !photoIds.includes(photo))) {
-      note('resurrected', 'a photo');
-    } else if (!isDeepStrictEqual(photos.toSorted(), photoIds.toSorted())) {
-      note('doubled', 'a photo');
+  for (const record of promised) {
+    const row = stored.find(({ id }) => id === record.id);
+    for (const [verdict, what] of faultsOf(record, row)) {
+      found.push({ verdict, detail: `${what} of ${pathOf(record)}` });
     }
   }
   return found;

@@ -1,7 +1,6 @@
 import type { Session } from '@hunting/core/accounts';
-import type { SentRequest } from '../../app/__mocks__/device/network';
 import type { Upload } from '../../app/src/reducers/uploads/types';
-import type { Build } from './build';
+import type { UnsentRecord } from '../../app/src/reducers/uploads/unsentState';
 import { SteppedClock } from './clock';
 import { Dice } from './dice';
 import { Link, type Fate } from './link';
@@ -9,24 +8,21 @@ import { Phone } from './phone';
 import {
   compare,
   KINDS,
-  someChange,
+  leaveOpen,
+  noteValue,
+  pathOf,
+  someField,
+  uniqueText,
   type Promised,
-  type Stored,
   type Violation,
 } from './records';
+import { isTrue, Screens } from './screens';
 import { User } from './user';
+import { ask, storedRecords, type World } from './world';
 
-export interface World {
-  build: Build;
-  url: string;
-  photo: Uint8Array;
-  /** Straight to the server, repeated until it answers. */
-  call(request: Omit<SentRequest, 'url'>): Promise<unknown>;
-  serverIsUp(): Promise<unknown>;
-  count(event: string, times?: number): void;
-}
-
-const STEPS = 45;
+const STEPS = 55;
+/** Enough for a write to show Not sent. */
+const FAILURES_IN_AN_OUTAGE = 7;
 const MOST_STEPS_TO_DRAIN = 400;
 
 const FATES: Record<Fate, number> = {
@@ -41,13 +37,19 @@ const FATES: Record<Fate, number> = {
 };
 
 const EVENTS = {
-  create: 8,
+  create: 9,
   import: 1,
   edit: 7,
-  'replace a photo': 2,
-  delete: 3,
+  'edit that is refused': 2,
+  'replace a photo': 3,
+  delete: 4,
+  'decide in Unsent': 5,
+  'staff take a report up': 3,
+  refresh: 2,
+  outage: 1,
+  'background run': 2,
   'edit on another phone': 3,
-  'delete on another phone': 1,
+  'delete on another phone': 2,
   wait: 10,
   'late arrival': 2,
   offline: 1,
@@ -63,6 +65,7 @@ export class Run {
   private readonly clock = new SteppedClock();
   private readonly phone: Phone;
   private readonly link: Link;
+  private readonly screens: Screens;
   private readonly user: User;
   private readonly violations: Violation[] = [];
 
@@ -75,14 +78,21 @@ export class Run {
     const jitter = new Dice(`jitter ${seed}`).fraction;
     this.phone = new Phone(world.build, world.url, this.clock, jitter);
     this.link = new Link(this.phone);
-    this.user = new User(this.phone, this.dice, world.photo);
+    this.screens = new Screens(this.phone);
+    this.user = new User(
+      this.phone,
+      this.screens,
+      this.dice,
+      world.photo,
+      world.count,
+    );
   }
 
   async play(): Promise<Violation[]> {
     await this.phone.start();
     for (let step = 0; step < STEPS; step++) {
       await this.step();
-      await this.phone.settle();
+      await this.settleAndLook();
     }
     this.phone.fuse = Infinity;
     this.phone.device.disk.full = false;
@@ -93,7 +103,6 @@ export class Run {
 
     this.checkSenders();
     for (const account of this.accounts) await this.checkServer(account);
-    this.world.count('confirmed writes', this.user.confirmed);
     return this.violations;
   }
 
@@ -102,8 +111,27 @@ export class Run {
     return this.accounts.find((each) => each.profile.id === profile?.id);
   }
 
-  private get queue(): Upload[] {
-    return this.phone.life.runtime?.store.getState().uploads.items ?? [];
+  /** Holds what the screens show, and what their toasts have said, against what is true. */
+  private async settleAndLook(): Promise<void> {
+    const { phone, user, world } = this;
+    await phone.settle();
+    for (const claim of user.claims.splice(0)) {
+      const { kind, id, owner } = claim.record;
+      const account = this.accounts.find(({ profile }) => profile.id === owner);
+      const rows = await storedRecords(world, account as Session, kind);
+      world.count('claims checked');
+      if (
+        !isTrue(
+          claim,
+          rows.find((row) => row.id === id),
+        )
+      ) {
+        const detail = `${claim.outcome.is}, of ${pathOf(claim.record)}`;
+        this.violations.push({ verdict: 'false_claim', detail });
+      }
+    }
+    if (phone.life.dead || !this.signedIn) return;
+    this.violations.push(...(await this.screens.check(user.promised)));
   }
 
   private async step(): Promise<void> {
@@ -116,13 +144,16 @@ export class Run {
     if (dice.below(3) === 0) disk.full = false;
     if (!network.up && dice.below(4) === 0) network.goOnline();
 
-    const account = this.signedIn;
-    if (!account) return this.signIn(dice.pick(this.accounts) as Session);
     if (this.link.isHolding && dice.below(10) < 7) {
       const fate = dice.weighted(FATES);
       world.count(fate);
       return this.link.release(fate);
     }
+    if (!phone.life.runtime) {
+      return dice.below(2) ? phone.open() : this.clock.advance(3_000);
+    }
+    const account = this.signedIn;
+    if (!account) return this.signIn(dice.pick(this.accounts) as Session);
     await this.happen(dice.weighted(EVENTS), account);
   }
 
@@ -133,27 +164,46 @@ export class Run {
     const { phone, dice, user, world } = this;
     const owner = account.profile.id;
     const own = user.promised.filter(
-      (each) => each.owner === owner && !each.deleted,
+      (each) =>
+        each.owner === owner &&
+        !each.offered &&
+        (each.wish !== 'deleted' || this.isUnsent(each)),
     );
     const record = dice.pick(own);
-    const marker = dice.pick(own.filter(({ kind }) => kind === 'markers'));
+    const pictured = dice.pick(own.filter(({ kind }) => kind !== 'grounds'));
+    const report = dice.pick(own.filter(({ kind }) => kind === 'incidents'));
     switch (event) {
       case 'create':
         return user.create(dice.pick(KINDS) ?? 'markers', owner);
       case 'import':
         return user.importMarkers(owner);
       case 'edit':
-        return record && user.edit(record);
+      case 'edit that is refused':
+        return record && user.edit(record, event === 'edit');
       case 'replace a photo':
-        return marker && user.replacePhoto(marker);
+        return pictured && user.replacePhoto(pictured);
       case 'delete':
         return record && user.delete(record);
       case 'edit on another phone':
         return record && this.editElsewhere(record, account);
       case 'delete on another phone':
-        if (!record) return;
-        record.deleted = true;
-        return void (await this.ask(account, 'DELETE', pathOf(record)));
+        return record && this.deleteElsewhere(record, account);
+      case 'staff take a report up':
+        return report && this.takeUp(report);
+      case 'decide in Unsent': {
+        const card = dice.pick(this.screens.unsent());
+        return card && user.decide(card);
+      }
+      case 'refresh': {
+        const { refreshCached, uploadKinds } = phone.life.app;
+        const { list } = uploadKinds[record?.kind ?? 'markers'];
+        return void refreshCached(list).catch(() => undefined);
+      }
+      case 'outage':
+        return this.outage();
+      case 'background run':
+        world.count(event);
+        return phone.runInBackground(dice.below(2) === 0);
       case 'wait':
         return this.clock.advance(dice.pick([3_000, 20_000, 70_000]) ?? 0);
       case 'late arrival':
@@ -175,14 +225,57 @@ export class Run {
     }
   }
 
+  private isUnsent({ id }: Promised): boolean {
+    return this.phone.queue.some(
+      ({ recordId, action }) => recordId === id || action === 'import',
+    );
+  }
+
   /** Only once this phone's own writes have gone, so that the latest value is known. */
   private async editElsewhere(record: Promised, as: Session): Promise<void> {
-    const unsent = ({ recordId, action }: Upload): boolean =>
-      recordId === record.id || action === 'import';
-    if (this.queue.some(unsent)) return;
-    const change = someChange(record, this.dice);
-    await this.ask(as, 'PUT', pathOf(record), change);
-    Object.assign(record.fields, change);
+    if (this.isUnsent(record)) return;
+    const field = someField(record, this.dice);
+    const value = uniqueText();
+    const { status } = await ask(this.world, as, 'PUT', pathOf(record), {
+      [field]: value,
+    });
+    if (status === 200) noteValue(record, field, value);
+  }
+
+  private async deleteElsewhere(record: Promised, as: Session): Promise<void> {
+    const { status } = await ask(this.world, as, 'DELETE', pathOf(record));
+    if (status === 200) record.deletedElsewhere = true;
+  }
+
+  private async takeUp(report: Promised): Promise<void> {
+    const { world, phone } = this;
+    const { status } = await ask(
+      world,
+      world.staff,
+      'PUT',
+      `/staff${pathOf(report)}`,
+      { status: 'in_review' },
+    );
+    if (status !== 200 || report.takenUp) return;
+    world.count('report taken up');
+    report.takenUp = true;
+    leaveOpen(
+      report,
+      phone.queue.filter(
+        ({ recordId, action }) => recordId === report.id && action === 'edit',
+      ),
+    );
+  }
+
+  private async outage(): Promise<void> {
+    for (let failures = 0; failures < FAILURES_IN_AN_OUTAGE; failures++) {
+      this.clock.advance(40_000);
+      await this.phone.settle();
+      while (this.link.isHolding) {
+        this.link.release('5xx');
+        await this.phone.settle();
+      }
+    }
   }
 
   private async signIn(account: Session): Promise<void> {
@@ -196,7 +289,7 @@ export class Run {
     this.phone.device.appState.change('active');
   }
 
-  /** With the faults over, the queue must empty with no Retry pressed. */
+  /** With the faults over, the queue must empty with no Retry pressed, and ask its owner only with cause. */
   private async drain(account: Session): Promise<void> {
     await this.phone.start();
     if (this.signedIn !== account) {
@@ -204,24 +297,43 @@ export class Run {
       await this.signIn(account);
     }
     for (let step = 0; step < MOST_STEPS_TO_DRAIN; step++) {
-      await this.phone.settle();
-      if (this.queue.length === 0) return;
+      await this.settleAndLook();
+      if (this.phone.queue.length === 0) return;
       await this.world.serverIsUp();
+      const card = this.screens.unsent().find((each) => this.rightlyAsks(each));
       if (this.link.isHolding) {
         this.link.release('delivered');
+      } else if (card) {
+        await this.user.decide(card);
       } else {
         this.clock.advance(70_000);
         this.foreground();
       }
     }
-    const [{ action, kind, problem }] = this.queue as [Upload];
+    const [{ action, kind, problem }] = this.phone.queue as [Upload];
     this.violations.push({
       verdict: 'stuck',
       detail: `${action} ${kind}: ${problem?.message}`,
     });
   }
 
+  private rightlyAsks({ id, unsent }: UnsentRecord): boolean {
+    const record = this.user.promised.find((each) => each.id === id);
+    if (!record || !this.phone.life.app.needsOwner(unsent)) return false;
+    return (
+      unsent.state === 'gone' ||
+      Boolean(record.takenUp) ||
+      record.refusedValues.length > 0
+    );
+  }
+
   private checkSenders(): void {
+    if (this.phone.mostWritesAtOnce > 1) {
+      this.violations.push({
+        verdict: 'two_senders',
+        detail: 'writes overlap',
+      });
+    }
     for (const { path, body, headers } of this.phone.device.network.requests) {
       const sender = this.accounts.find(
         ({ token }) => headers.authorization === `Bearer ${token}`,
@@ -239,39 +351,21 @@ export class Run {
 
   private async checkServer(account: Session): Promise<void> {
     for (const kind of KINDS) {
-      const page = await this.ask(account, 'GET', `/${kind}`);
-      const stored = (page as { items: Stored[] }).items.filter(
-        ({ owner_profile_id }) => owner_profile_id !== null,
-      );
+      const stored = await storedRecords(this.world, account, kind);
       const promised = this.user.promised.filter(
         (each) => each.kind === kind && each.owner === account.profile.id,
       );
       this.violations.push(...compare(promised, stored));
       // The lane's next run starts from empty lists.
       for (const { id } of stored) {
-        await this.ask(account, 'DELETE', `/${kind}/${id}`);
+        const { status } = await ask(
+          this.world,
+          account,
+          'DELETE',
+          `/${kind}/${id}`,
+        );
+        if (status !== 200) this.world.leftOver.add(id);
       }
     }
   }
-
-  private ask(
-    { token }: Session,
-    method: string,
-    path: string,
-    json?: object,
-  ): Promise<unknown> {
-    return this.world.call({
-      method,
-      path,
-      headers: {
-        authorization: `Bearer ${token}`,
-        ...(json && { 'content-type': 'application/json' }),
-      },
-      body: Buffer.from(json ? JSON.stringify(json) : ''),
-    });
-  }
-}
-
-function pathOf({ kind, id }: Promised): string {
-  return `/${kind}/${id}`;
 }

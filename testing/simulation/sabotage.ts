@@ -27,8 +27,8 @@ export const sabotages: Sabotage[] = [
   {
     name: 'sends edits with no Idempotency-Key',
     file: 'sagas/uploads/transmit.ts',
-    replace: "{ 'Idempotency-Key': upload.id }",
-    with: '{}',
+    replace: 'body, headers: keyOf(upload)',
+    with: 'body',
     finds: 'lost',
   },
   {
@@ -41,8 +41,8 @@ export const sabotages: Sabotage[] = [
   {
     name: 'takes a delete for done without an answer',
     file: 'sagas/uploads/transmit.ts',
-    replace: "method: 'DELETE', path: pathOf(upload) })",
-    with: "method: 'DELETE', path: pathOf(upload) }).catch(() => {})",
+    replace: "...call, method: 'DELETE' })",
+    with: "...call, method: 'DELETE' }).catch(() => {})",
     finds: 'resurrected',
   },
   {
@@ -51,5 +51,70 @@ export const sabotages: Sabotage[] = [
     replace: "failure.kind === 'refused'",
     with: "failure.kind !== 'unreachable'",
     finds: 'stuck',
+  },
+  {
+    name: 'draws a record again when its delete stalls',
+    file: 'reducers/uploads/overlay.ts',
+    replace: 'own.some(isWaitingDelete)',
+    with: 'own.some((each) => isWaitingDelete(each) && !each.problem)',
+    finds: 'shown_while_deleted',
+  },
+  {
+    name: 'draws a refused edit',
+    file: 'reducers/uploads/overlay.ts',
+    replace: 'const row = after(accepted);',
+    with: 'const row = after(own);',
+    finds: 'refusal_shown',
+  },
+  {
+    name: 'says "saved" or "deleted" without the answer',
+    file: 'sagas/uploads/outcome.ts',
+    replace: "end({ is: 'waiting' })",
+    with: "end({ is: 'done' })",
+    finds: 'false_claim',
+  },
+  {
+    name: 'only erases a new record that is discarded',
+    file: 'reducers/uploads/unsentState.ts',
+    replace: "return 'withdraw';",
+    with: "return 'drop_import';",
+    finds: 'resurrected',
+  },
+  {
+    name: 'does not tell staff of discarded photos',
+    file: 'sagas/uploads/decisions.ts',
+    replace: 'announced.map(({ id }) => id)',
+    with: '[]',
+    finds: 'photo_awaited',
+  },
+  {
+    name: 'erases unsent work at the tap on Delete',
+    file: 'sagas/uploads/enqueue.ts',
+    replace: 'ownerActed.emit(upload.recordId);',
+    with: `ownerActed.emit(upload.recordId);
+      if (upload.action === 'delete') await dispatch(revise(accountId, (each) =>
+        each.recordId === upload.recordId && each.id !== upload.id ? null : each));`,
+    finds: 'lost',
+  },
+  {
+    name: 'lets a late delete outlive its Undo',
+    file: 'sagas/uploads/transmit.ts',
+    replace: 'path: pathOf(upload), headers: keyOf(upload)',
+    with: 'path: pathOf(upload)',
+    finds: 'lost',
+  },
+  {
+    name: 'drops what is saved to a deleted record',
+    file: 'sagas/uploads/deletedRecord.ts',
+    replace: 'if (wanted)',
+    with: 'if (false)',
+    finds: 'lost',
+  },
+  {
+    name: 'sends from the background task and the open app at once',
+    file: 'context/runtime.ts',
+    replace: 'shared ??= ',
+    with: 'shared = ',
+    finds: 'two_senders',
   },
 ];

@@ -66,7 +66,7 @@ export const queue = {
       edit: 'Changes to a marker',
       delete: 'Deleting a marker',
       restore: 'Undoing the delete of a marker',
-      retract: 'Taking back a marker’s photos',
+      retract: 'Discarding changes to a marker',
     },
     grounds: {
       create: 'New ground',
@@ -74,7 +74,7 @@ export const queue = {
       edit: 'Changes to a ground',
       delete: 'Deleting a ground',
       restore: 'Undoing the delete of a ground',
-      retract: 'Taking back a ground’s photos',
+      retract: 'Discarding changes to a ground',
     },
     incidents: {
       create: 'Incident report',
@@ -82,7 +82,7 @@ export const queue = {
       edit: 'Changes to a report',
       delete: 'Deleting a report',
       restore: 'Undoing the delete of a report',
-      retract: 'Telling staff that photos will not come',
+      retract: 'Discarding a report’s changes or photos',
     },
   },
   waysOut: {

@@ -88,7 +88,7 @@ export function readySteps(
     const { action, recordId, problem } = upload;
     const step = nextStepOf(upload);
     if (!step) continue;
-    if (action === 'delete' || action === 'retract') {
+    if (action === 'delete') {
       // An import that was left waiting would draw its deleted record again.
       if (!problem && !importing.has(recordId)) texts.push({ upload, step });
       continue;
@@ -102,7 +102,9 @@ export function readySteps(
       }
       photosWaiting.add(recordId);
     } else {
-      if (free) texts.push({ upload, step });
+      // A refusal of an earlier write must not leave staff waiting for photos.
+      if (free || (action === 'retract' && !problem))
+        texts.push({ upload, step });
       ids.forEach((id) => textWaiting.add(id));
       if (action === 'import') ids.forEach((id) => importing.add(id));
     }

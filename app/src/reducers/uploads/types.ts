@@ -63,8 +63,8 @@ export interface Upload extends WriteBase {
   order: number;
   queuedAt: number;
   /**
-   * A `restore` is a delete that was undone: an empty edit that spends the delete's key.
-   * A `retract` tells the server that the photos which a discarded write announced will not come.
+   * A `restore` was a delete and a `retract` a change, until its owner gave it up. Each spends its
+   * key on an empty edit, so that a late request does nothing. A `retract` also takes back announced photos.
    */
   action: Write['action'] | 'restore' | 'retract';
   /** An import has an id of its own here. */

@@ -56,24 +56,19 @@ function changesToDrop(own: Upload[]): Upload[] {
   return withRefusedPhotos ? [withRefusedPhotos] : changes;
 }
 
-/** Even a write with no reply may have announced its photos, which staff would wait for. */
-function retraction(upload: Upload): Upload | null {
-  if (!uploadKinds[upload.kind].announcesPhotos) return null;
-  const { id, order, queuedAt, kind, label, recordId, photos } = upload;
+/** A write with no reply may still arrive, or may have announced photos that staff would wait for. */
+function retraction(upload: Upload, wasRefused: boolean): Upload {
+  const { kind, recordSent, photos } = upload;
+  const announced = uploadKinds[kind].announcesPhotos ? photos : [];
   return {
-    id,
-    order,
-    queuedAt,
-    kind,
-    label,
-    recordId,
+    ...withFreshAttempts({ ...upload, damaged: undefined }),
     action: 'retract',
     payload: {},
-    recordSent: true,
-    removedPhotoIds: photos.map((photo) => photo.id),
+    shows: undefined,
+    backup: undefined,
+    recordSent: recordSent || wasRefused,
+    removedPhotoIds: announced.map(({ id }) => id),
     photos: [],
-    photoCount: 0,
-    attempts: 0,
   };
 }
 
@@ -92,8 +87,9 @@ function afterGivingUp(
       return (upload) => (upload.action === 'delete' ? null : upload);
     case 'drop_changes': {
       const dropped = changesToDrop(own).map(({ id }) => id);
+      const refused = own.some(isTurnedDown);
       return (upload) =>
-        dropped.includes(upload.id) ? retraction(upload) : upload;
+        dropped.includes(upload.id) ? retraction(upload, refused) : upload;
     }
     case 'drop_import':
     case 'drop_copy':

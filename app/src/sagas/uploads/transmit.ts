@@ -117,6 +117,9 @@ async function removePhoto(
   );
 }
 
+/** The statuses of a photo that no Retry can cure. A missing file has none. */
+const HOPELESS = [undefined, 415, 422];
+
 /** Staff are told at once of a photo that is missing or that the server cannot read. */
 async function sendOrRetractPhoto(
   upload: Upload,
@@ -126,8 +129,7 @@ async function sendOrRetractPhoto(
   try {
     await sendPhoto(upload, photoId, options);
   } catch (error) {
-    const hopeless =
-      isRefusal(error) && [undefined, 400, 415, 422].includes(error.status);
+    const hopeless = isRefusal(error) && HOPELESS.includes(error.status);
     if (hopeless && uploadKinds[upload.kind].announcesPhotos) {
       await removePhoto(upload, photoId, options);
     }
