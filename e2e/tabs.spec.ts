@@ -46,14 +46,16 @@ test('tabs share one queue: each sees, discards and sends the work of the other'
   await fillReport(other, 'Fire risk', 'A report to think better of');
   await button(other, 'Submit').click();
   await expect(shown(other, 'Queued')).toBeVisible();
-  await button(page, 'Discard Fire risk').click();
+  await button(page, 'Discard Fire risk: A report to think better of').click();
   await button(page, 'Discard').click();
   await expect(shown(other, 'Queued')).toBeHidden();
 
   await other.goto(FORM);
   await fillReport(other, 'Other', 'Left behind by a closed tab');
   await button(other, 'Submit').click();
-  await expect(button(page, 'Discard Other')).toBeVisible();
+  await expect(
+    button(page, 'Discard Other: Left behind by a closed tab'),
+  ).toBeVisible();
   await other.close();
 
   await context.setOffline(false);

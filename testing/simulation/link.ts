@@ -48,9 +48,10 @@ export class Link {
     return this.held.length > 0;
   }
 
-  release(fate: Fate): void {
+  release(fate: Fate): SentRequest | undefined {
     const next = this.held.shift();
     if (next && fate === 'late request') this.late.push(next.request);
     next?.release(FAULTS[fate]);
+    return next?.request;
   }
 }

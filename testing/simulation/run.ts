@@ -36,6 +36,8 @@ const FATES: Record<Fate, number> = {
   '401': 1,
 };
 
+const KINDS_MADE = { markers: 2, grounds: 1, incidents: 3 };
+
 const EVENTS = {
   create: 9,
   import: 1,
@@ -44,7 +46,7 @@ const EVENTS = {
   'replace a photo': 3,
   delete: 4,
   'decide in Unsent': 5,
-  'staff take a report up': 3,
+  'staff take a report up': 4,
   refresh: 2,
   outage: 1,
   'background run': 2,
@@ -147,7 +149,10 @@ export class Run {
     if (this.link.isHolding && dice.below(10) < 7) {
       const fate = dice.weighted(FATES);
       world.count(fate);
-      return this.link.release(fate);
+      const request = this.link.release(fate);
+      const inDoubt = fate === 'late request' || fate === 'lost reply';
+      if (request && inDoubt && dice.below(2)) await this.regret(request.path);
+      return;
     }
     if (!phone.life.runtime) {
       return dice.below(2) ? phone.open() : this.clock.advance(3_000);
@@ -171,10 +176,9 @@ export class Run {
     );
     const record = dice.pick(own);
     const pictured = dice.pick(own.filter(({ kind }) => kind !== 'grounds'));
-    const report = dice.pick(own.filter(({ kind }) => kind === 'incidents'));
     switch (event) {
       case 'create':
-        return user.create(dice.pick(KINDS) ?? 'markers', owner);
+        return user.create(dice.weighted(KINDS_MADE), owner);
       case 'import':
         return user.importMarkers(owner);
       case 'edit':
@@ -189,9 +193,11 @@ export class Run {
       case 'delete on another phone':
         return record && this.deleteElsewhere(record, account);
       case 'staff take a report up':
-        return report && this.takeUp(report);
+        return this.takeUp(account);
       case 'decide in Unsent': {
+        // Most cards are of new records, which would otherwise seldom live to be sent.
         const card = dice.pick(this.screens.unsent());
+        if (card?.unsent.wayOut === 'withdraw' && dice.below(2)) return;
         return card && user.decide(card);
       }
       case 'refresh': {
@@ -225,6 +231,13 @@ export class Run {
     }
   }
 
+  /** The worst moment for Undo or Discard: the phone cannot know whether the write arrives. */
+  private async regret(path: string): Promise<void> {
+    await this.settleAndLook();
+    const card = this.screens.unsent().find(({ id }) => path.includes(id));
+    if (card && !this.phone.life.dead) await this.user.decide(card);
+  }
+
   private isUnsent({ id }: Promised): boolean {
     return this.phone.queue.some(
       ({ recordId, action }) => recordId === id || action === 'import',
@@ -247,16 +260,18 @@ export class Run {
     if (status === 200) record.deletedElsewhere = true;
   }
 
-  private async takeUp(report: Promised): Promise<void> {
-    const { world, phone } = this;
-    const { status } = await ask(
-      world,
-      world.staff,
-      'PUT',
-      `/staff${pathOf(report)}`,
-      { status: 'in_review' },
+  private async takeUp(reporter: Session): Promise<void> {
+    const { world, phone, user } = this;
+    const stored = await storedRecords(world, reporter, 'incidents');
+    const report = this.dice.pick(
+      user.promised.filter(
+        ({ id, takenUp }) => !takenUp && stored.some((row) => row.id === id),
+      ),
     );
-    if (status !== 200 || report.takenUp) return;
+    if (!report) return;
+    await ask(world, world.staff, 'PUT', `/staff${pathOf(report)}`, {
+      status: 'in_review',
+    });
     world.count('report taken up');
     report.takenUp = true;
     leaveOpen(

@@ -27,8 +27,8 @@ export const sabotages: Sabotage[] = [
   {
     name: 'sends edits with no Idempotency-Key',
     file: 'sagas/uploads/transmit.ts',
-    replace: 'body, headers: keyOf(upload)',
-    with: 'body',
+    replace: 'const headers = keyOf(upload);',
+    with: 'const headers = {};',
     finds: 'lost',
   },
   {

@@ -5,7 +5,13 @@ import type {
 import type { UnsentRecord } from '../../app/src/reducers/uploads/unsentState';
 import type { Outcome } from '../../app/src/sagas/uploads';
 import type { Phone } from './phone';
-import { pathOf, type Promised, type Stored, type Violation } from './records';
+import {
+  KINDS,
+  pathOf,
+  type Promised,
+  type Stored,
+  type Violation,
+} from './records';
 
 /** What a toast said of a change. */
 export interface Claim {
@@ -46,8 +52,10 @@ export class Screens {
 
   async check(promised: Promised[]): Promise<Violation[]> {
     const found: Violation[] = [];
+    const rows = [];
+    for (const kind of KINDS) rows.push(...(await this.list(kind)));
     for (const record of promised) {
-      const row = await this.find(record);
+      const row = rows.find(({ id }) => id === record.id);
       const detail = pathOf(record);
       if (row && record.wish === 'deleted' && !record.takenUp) {
         found.push({ verdict: 'shown_while_deleted', detail });

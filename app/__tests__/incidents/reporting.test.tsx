@@ -247,7 +247,7 @@ describe('a report that was made', () => {
     await press('Photo 1 of 1');
     await press('Remove');
     await press('Save');
-    await see('Changes saved');
+    await see('Changes kept on this phone');
     await goOnline();
     await untilStored(member, [
       {
@@ -347,8 +347,8 @@ test('staff stop waiting for a photo that its owner discards', async () => {
   await (await staff()).put(`/staff/incidents/${id}`, { status: 'in_review' });
 
   await open('Unsent');
-  await press('Discard Other');
-  await answer('Discard “Other”?', 'Discard');
+  await press(`Discard Other: ${DESCRIPTION}`);
+  await answer(`Discard “Other: ${DESCRIPTION}”?`, 'Discard');
   await untilStored(member, [{ photos_pending: 0, photo_paths: [] }]);
   await see('Everything has been sent');
 });

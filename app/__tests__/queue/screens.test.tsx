@@ -68,12 +68,12 @@ describe('the Unsent screen', () => {
     expect(await member.list('/markers')).toMatchObject([{ name: 'Feeder' }]);
   });
 
-  test('Discard asks first, then erases the record and its photo for good', async () => {
+  test('Discard asks first, and erases the record and its photo once the server has answered', async () => {
     const member = await openWith('Feeder');
     await press('Discard Feeder');
-    await sees(/cannot be brought back/);
+    await sees(/only then erased from this phone/);
     await answer('Discard “Feeder”?', 'Discard');
-    await sees('Everything has been sent');
+    await sees(/^Deleting a marker/);
 
     await restartApp(() => network.goOnline());
     await open('Unsent');

@@ -57,7 +57,7 @@ test('a repeated edit does not undo a newer one from another phone', async () =>
   expect(await member.list('/markers')).toMatchObject([{ name: 'Third' }]);
 });
 
-test('a delete on another phone wins over an unsent edit', async () => {
+test('a delete on another phone wins over an unsent edit, which waits for its owner', async () => {
   const member = await startAsMember();
   const marker = newMarker('Blind');
   await save(marker);
@@ -67,8 +67,12 @@ test('a delete on another phone wins over an unsent edit', async () => {
   await member.delete(`/markers/${marker.recordId}`);
   await goOnline();
 
-  await waitFor(() => expect(app.unsentCount).toBe(0));
+  await waitFor(async () =>
+    expect(await app.outcomeOf(marker.recordId)).toEqual({ is: 'gone' }),
+  );
   expect(screen.queryByText(/blind/i)).toBeNull();
+  await act(() => app.giveUp(marker.recordId, 'drop_copy'));
+  expect(app.unsentCount).toBe(0);
   expect(await member.list('/markers')).toEqual([]);
 });
 
@@ -287,9 +291,9 @@ test("discarding a refused edit keeps the record's own waiting photos", async ()
     path.endsWith('/photos') ? BAD_GATEWAY : undefined;
   const marker = newMarker('Feeder', await takePhotos(member, 2));
   await save(marker, renaming(marker.recordId, 'x'.repeat(61)));
-  await sees(/x: Not sent/);
+  await sees('Feeder: Change not sent');
 
-  await act(() => app.discard(marker.recordId));
+  await act(() => app.giveUp(marker.recordId, 'drop_changes'));
   network.intercept = null;
   await reopenApp();
   await sees('Feeder: Sent');

@@ -165,7 +165,7 @@ test.each([
   expect((await member.list('/markers'))[0].photo_paths).toEqual([
     expect.stringContaining(photos[1]),
   ]);
-  await act(() => app.discard(marker.recordId));
+  await act(() => app.giveUp(marker.recordId, 'drop_changes'));
   await sees('Feeder: Sent');
 });
 

@@ -3,7 +3,7 @@ import { newId } from '../../helpers/ids';
 import { strings } from '../../i18n';
 import type { AppThunk } from '../../reducers';
 import { uploadsSaved } from '../../reducers/uploads';
-import { isFinished, isWaitingDelete } from '../../reducers/uploads/steps';
+import { isWaitingDelete } from '../../reducers/uploads/steps';
 import type { Upload, Write } from '../../reducers/uploads/types';
 import { withBackup } from './backup';
 import { ownerActed } from './outcome';
@@ -18,6 +18,8 @@ function uploadOf(write: Write, queue: Upload[]): Upload {
   // The phone's clock may be set back; the order never is.
   lastOrder = Math.max(queuedAt, lastOrder + 1, (queue.at(-1)?.order ?? 0) + 1);
   const photoIds = ('photoIds' in write && write.photoIds) || [];
+  const removedPhotoIds =
+    ('removedPhotoIds' in write && write.removedPhotoIds) || [];
   const payload = 'payload' in write ? { ...write.payload } : {};
   return {
     id,
@@ -31,9 +33,12 @@ function uploadOf(write: Write, queue: Upload[]): Upload {
     payload,
     shows: write.shows,
     backup: 'backup' in write ? write.backup : undefined,
-    recordSent: write.action === 'edit' && Object.keys(payload).length === 0,
-    removedPhotoIds:
-      ('removedPhotoIds' in write && write.removedPhotoIds) || [],
+    // Only photos changed. An edit of nothing is still sent, since the record may be deleted.
+    recordSent:
+      write.action === 'edit' &&
+      Object.keys(payload).length === 0 &&
+      photoIds.length + removedPhotoIds.length > 0,
+    removedPhotoIds,
     photos: photoIds.map((photoId) => ({ id: photoId })),
     photoCount: photoIds.length,
     attempts: 0,
@@ -93,7 +98,7 @@ export function enqueue(...writes: Write[]): AppThunk {
     }
     const uploads: Upload[] = [];
     for (const upload of asked) {
-      if (isFinished(upload) || isBeingDeleted(upload)) continue;
+      if (isBeingDeleted(upload)) continue;
       uploads.push(await withBackup(upload, [...queue, ...uploads], accountId));
     }
     try {

@@ -38,8 +38,10 @@ export function rewriteUpload(
   accountId: string,
   upload: Upload,
 ): Promise<void> {
+  // The row still names its photos, which keeps them from being swept as strays.
+  const backup = upload.backup && { photo_ids: upload.backup.photo_ids };
   const row: StoredUpload = payloadsInFiles.has(upload.payload)
-    ? { ...upload, payload: undefined, shows: undefined, backup: undefined }
+    ? { ...upload, payload: undefined, shows: undefined, backup }
     : upload;
   return writeValue(keyOf(accountId, upload.id), row);
 }

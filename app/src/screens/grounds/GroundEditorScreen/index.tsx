@@ -53,8 +53,9 @@ function GroundForm({ ground, boundary }: FormProps): ReactElement {
   const navigation = useAppNavigation();
   const { rename, remove } = useGroundActions();
   const announce = useAnnounce();
-  const { name: typed } = ground.asTyped ?? ground;
-  const form = useZodForm(groundNameSchema, { name: typed });
+  const form = useZodForm(groundNameSchema, {
+    name: (ground.asTyped ?? ground).name,
+  });
   const areas = useMemo(
     () => boundary && [{ id: ground.id, boundary }],
     [ground.id, boundary],
@@ -64,7 +65,7 @@ function GroundForm({ ground, boundary }: FormProps): ReactElement {
     <Form
       form={form}
       onSubmit={async ({ name }) => {
-        if (name !== typed) await rename(ground, name);
+        await rename(ground, name);
         announce(ground.id, 'edit', strings.common.saved);
         navigation.goBack();
       }}
