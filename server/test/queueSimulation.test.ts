@@ -44,7 +44,7 @@ test('over 50 seeded runs, the queue loses, doubles, resurrects and misdirects n
 test.each(sabotages)(
   'the simulation catches a queue that $name',
   async (sabotage) => {
-    const { violations } = await simulation.play({ runs: 300, sabotage });
+    const { violations } = await simulation.play({ runs: 600, sabotage });
     expect(violations.map(({ verdict }) => verdict)).toContain(sabotage.finds);
   },
   300_000,

@@ -48,10 +48,13 @@ export class Link {
     return this.held.length > 0;
   }
 
-  release(fate: Fate): SentRequest | undefined {
+  get next(): SentRequest | undefined {
+    return this.held[0]?.request;
+  }
+
+  release(fate: Fate): void {
     const next = this.held.shift();
     if (next && fate === 'late request') this.late.push(next.request);
     next?.release(FAULTS[fate]);
-    return next?.request;
   }
 }

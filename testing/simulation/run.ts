@@ -36,6 +36,9 @@ const FATES: Record<Fate, number> = {
   '401': 1,
 };
 
+/** Deletes are few, and Undo is hardest when one is late. */
+const FATES_OF_A_DELETE = { ...FATES, 'late request': 12 };
+
 const KINDS_MADE = { markers: 2, grounds: 1, incidents: 3 };
 
 const EVENTS = {
@@ -146,12 +149,15 @@ export class Run {
     if (dice.below(3) === 0) disk.full = false;
     if (!network.up && dice.below(4) === 0) network.goOnline();
 
-    if (this.link.isHolding && dice.below(10) < 7) {
-      const fate = dice.weighted(FATES);
+    const request = this.link.next;
+    if (request && dice.below(10) < 7) {
+      const fate = dice.weighted(
+        request.method === 'DELETE' ? FATES_OF_A_DELETE : FATES,
+      );
       world.count(fate);
-      const request = this.link.release(fate);
+      this.link.release(fate);
       const inDoubt = fate === 'late request' || fate === 'lost reply';
-      if (request && inDoubt && dice.below(2)) await this.regret(request.path);
+      if (inDoubt && dice.below(2)) await this.regret(request.path);
       return;
     }
     if (!phone.life.runtime) {

@@ -172,7 +172,8 @@ describe('a delete', () => {
     await open('IncidentDetail', { id });
     await see(/before your delete arrived/);
     await press('Leave it with staff');
-    await see('In review');
+    await waitFor(() => expect(isShown('Staff got there first')).toBe(false));
+    await see('It stays in your list');
   });
 });
 

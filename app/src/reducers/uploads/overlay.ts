@@ -1,5 +1,4 @@
 import { photoIdOf } from '@hunting/core/photos';
-import { translated } from '../../i18n';
 import type { Sending } from '.';
 import { inForce, isGone, isWaitingDelete, recordIdsOf } from './steps';
 import type { Fields, Upload, WithUnsent } from './types';

@@ -1,3 +1,4 @@
+import { translated } from '../../i18n';
 import type { Sending } from '.';
 import { inForce, isGone, isTurnedDown, isWaitingDelete } from './steps';
 import type { Backup, RecordKind, UnsentState, Upload, WayOut } from './types';
@@ -95,7 +96,7 @@ export function unsentStateOf(
   return {
     ...common,
     state: 'not_sent',
-    reason: problem.message,
+    reason: translated(problem.message),
     code: problem.code,
     refused: problem.type === 'refused',
   };
