@@ -1,5 +1,11 @@
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 import { colors } from './colors';
+
+/** The platform's own typeface. Paper asks for Roboto in a browser otherwise. */
+export const fontFamily = Platform.select({
+  android: 'sans-serif',
+  default: 'System',
+});
 
 export const typography = {
   display: {

@@ -1,16 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
-import { MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
+import { paperTheme } from '../../theme/libraryThemes';
 import { ConfirmHost } from './Sheet/confirm';
 import { ToastHost } from './ToastHost';
 
-/** What Paper's ripple needs, and the places where questions and toasts appear. */
+/** The theme, and the places where questions and toasts appear. */
 export function KitProvider({
   children,
 }: {
   children: ReactNode;
 }): ReactElement {
   return (
-    <PaperProvider theme={MD3LightTheme}>
+    <PaperProvider theme={paperTheme}>
       <ConfirmHost />
       {children}
       <ToastHost />
