@@ -33,6 +33,7 @@ test('a report resumed at home shows its map at once, and waits to be placed', a
   const map = page.getByLabel('Position on the map');
   await expect(map).toBeInViewport({ ratio: 0.5 });
   await expect(shown(page, 'No position yet')).toBeInViewport();
+  await expect(page.getByText(/^\d\d? km$/)).toBeVisible();
   await checkScreen(page, 'incident-draft-unplaced');
 
   await button(page, 'Use my position').click();

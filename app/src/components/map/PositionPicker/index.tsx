@@ -18,6 +18,7 @@ import type {
 } from '../../../constants/mapPins';
 import { locationRemedy } from '../../../helpers/position/locationRemedy';
 import { usePreference } from '../../../hooks/data/usePreference';
+import { useFirstFix } from '../../../hooks/position/useFirstFix';
 import { strings } from '../../../i18n';
 import { FieldFrame } from '../../form';
 import { MapButtons } from '../MapButtons';
@@ -39,6 +40,7 @@ interface Props {
 }
 
 const CLOSE_METRES = 150;
+const SURROUNDINGS_METRES = 15_000;
 const CLOSE_ZOOM = 16;
 
 /** A position field. Placing by hand works in every state of the phone's location. */
@@ -63,6 +65,12 @@ export function PositionPicker({
         ? joinBoxes(areas.map(({ boundary }) => boxOf(boundary)))
         : null,
     [areas],
+  );
+
+  const user = useFirstFix();
+  const surroundings = useMemo(
+    () => (user && !autoLocate ? boxAround(user, SURROUNDINGS_METRES) : null),
+    [user, autoLocate],
   );
 
   const own = useOwnPosition(value, autoLocate, ({ lat, lon, accuracy }) => {
@@ -124,7 +132,7 @@ export function PositionPicker({
             ref={map}
             label={text.mapLabel}
             initialBox={initialBox}
-            fitBox={value ? null : groundBox}
+            fitBox={value ? null : (groundBox ?? surroundings)}
             areas={areas}
             pins={pins}
             fix={own.fix}
