@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { newEmail, signIn, become } from '../../../testing/client';
+import { loseReplies } from '../staffRecords/kinds';
 import {
   goOffline,
   loseNextReply,
@@ -308,13 +309,18 @@ describe('staff', () => {
     );
   });
 
-  test('see corrected details before a rejection lands, and keep the reason', async () => {
-    const account = await applicant('Test Mistyped');
+  async function startRejecting(name) {
+    const account = await applicant(name);
     await renderApp({ as: await staff() });
     await open('Verifications');
-    await press('Test Mistyped');
+    await press(name);
     await press('Reject');
     await type('Reason', 'Not in the register');
+    return account;
+  }
+
+  test('see corrected details before a rejection lands, and keep the reason', async () => {
+    const account = await startRejecting('Test Mistyped');
     await account.post('/verification', {
       full_name: 'Test Corrected',
       licence_number: 'C-1',
@@ -365,6 +371,26 @@ describe('staff', () => {
       full_name: 'Test Typed',
       licence_number: 'FRESH-2',
     });
+  });
+
+  async function closeAfterNoAnswer(button) {
+    loseReplies();
+    await press(button);
+    await screen.findByText(/may or may not have gone through/);
+    await press('Close');
+    await screen.findByText(/has not said whether this was saved/);
+  }
+
+  test('are not told that a member is unsaved when there was no answer', async () => {
+    const { member } = await listedMember();
+    await press(member.profile.email);
+    await type('Full name', 'Test Perhaps');
+    await closeAfterNoAnswer('Save');
+  });
+
+  test('are not told that a reason is unsaved when there was no answer', async () => {
+    await startRejecting('Test Unanswered');
+    await closeAfterNoAnswer('Reject request');
   });
 
   test('are warned of a licence in use as they type, and an earlier date is no renewal', async () => {

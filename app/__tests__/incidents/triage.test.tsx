@@ -4,7 +4,7 @@ import { CAPTIVE_PORTAL, network } from '../../__mocks__/device/network';
 import { officialGround } from '../grounds/steps';
 import { pinLabels, pressPin } from '../map/gestures';
 import { loseNextReply, open, renderApp, reopenApp } from '../support/app';
-import { press, type } from '../support/forms';
+import { answer, press, type } from '../support/forms';
 import { persona, staff } from '../support/server';
 import { reportBy, see } from './steps';
 
@@ -88,6 +88,8 @@ test('a note whose reply is lost is saved once, even if more is typed before the
   await press('Save review');
   await see('No answer from the server');
   network.intercept = null;
+  await press('Back');
+  await answer('Leave without an answer?', 'Keep editing');
   await type('Internal note', 'Third');
   await press('Save review');
   await see(/Someone changed this report/);

@@ -64,6 +64,10 @@ test('leaving a save that has no answer does not call it unsaved', async () => {
   loseReplies(2);
   await press('Save');
   await screen.findByText('No answer from the server');
+  // A try that never leaves the phone settles nothing.
+  await type('Title', '');
+  await press('Save');
+  await screen.findByText('Check the fields marked in red.');
   await press('Back');
   await screen.findByText(/has not said whether this was saved/);
   expect(screen.queryByText(/has not been saved/)).not.toBeOnTheScreen();

@@ -31,17 +31,18 @@ export function useSubmit<Input extends FieldValues, Output>(
   save: (values: Output) => unknown,
 ): Submission {
   const [failed, setFailed] = useState<unknown>();
-  const inDoubt = useRef<UnknownOutcome>(undefined);
+  const [unanswered, setUnanswered] = useState<UnknownOutcome>();
   const busy = useRef(false);
 
   async function trySave(values: Output): Promise<void> {
     try {
       await save(values);
-      inDoubt.current = undefined;
+      setUnanswered(undefined);
     } catch (failure) {
       // Only an answer from the server ends the doubt about an earlier try.
-      if (failure instanceof UnknownOutcome) inDoubt.current = failure;
-      else if (isRefusal(failure)) inDoubt.current = undefined;
+      const earlier = isRefusal(failure) ? undefined : unanswered;
+      const doubt = failure instanceof UnknownOutcome ? failure : earlier;
+      setUnanswered(doubt);
       const field = fieldOf(failure);
       const message = failureMessage(failure);
       if (field !== undefined && field in form.getValues()) {
@@ -51,7 +52,7 @@ export function useSubmit<Input extends FieldValues, Output>(
           { shouldFocus: true },
         );
       } else {
-        setFailed(inDoubt.current ?? failure);
+        setFailed(doubt ?? failure);
       }
     }
   }
@@ -72,6 +73,6 @@ export function useSubmit<Input extends FieldValues, Output>(
     problem: failed === undefined ? undefined : failureMessage(failed),
     problemTitle: failureTitle(failed, strings.common.notSaved),
     invalid,
-    inDoubt: isSubmitting || failed instanceof UnknownOutcome,
+    inDoubt: isSubmitting || unanswered !== undefined,
   };
 }

@@ -12,15 +12,17 @@ import { SheetFrame, type SheetProps } from './SheetFrame';
 export { confirm, confirmDiscard, type Question } from './confirm';
 export type { SheetProps };
 
-const MarkUnsaved = createContext<(unsaved: boolean) => void>(() => undefined);
+type Mark = (unsaved?: { inDoubt: boolean }) => void;
+
+const MarkUnsaved = createContext<Mark>(() => undefined);
 
 /** For a sheet's content: while this holds, dismissing the sheet asks first. */
-export function useUnsavedInSheet(unsaved: boolean): void {
+export function useUnsavedInSheet(unsaved: boolean, inDoubt = false): void {
   const mark = use(MarkUnsaved);
   useEffect(() => {
-    mark(unsaved);
-    return () => mark(false);
-  }, [mark, unsaved]);
+    if (unsaved) mark({ inDoubt });
+    return () => mark(undefined);
+  }, [mark, unsaved, inDoubt]);
 }
 
 /** Keep it mounted and switch `visible`, so that it can slide away. */
@@ -29,9 +31,11 @@ export function Sheet({
   onClose,
   ...frame
 }: SheetProps): ReactElement {
-  const [unsaved, setUnsaved] = useState(false);
+  const [unsaved, setUnsaved] = useState<{ inDoubt: boolean }>();
   const askThenClose = (): void =>
-    void confirmDiscard().then((discard) => discard && onClose());
+    void confirmDiscard(unsaved?.inDoubt).then(
+      (discard) => discard && onClose(),
+    );
   return (
     <MarkUnsaved value={setUnsaved}>
       <SheetFrame {...frame} onClose={unsaved ? askThenClose : onClose}>

@@ -84,7 +84,6 @@ function LoadedForm({
     loaded,
   );
   const member = record ?? loaded;
-  useUnsavedInSheet(form.formState.isDirty && record !== undefined);
 
   const saving = useSubmit(form, async (values) => {
     const saved = await save(values);
@@ -92,6 +91,10 @@ function LoadedForm({
     toast.success(outcomeOf(member, saved), saved.full_name ?? undefined);
     onDone();
   });
+  useUnsavedInSheet(
+    form.formState.isDirty && record !== undefined,
+    saving.inDoubt,
+  );
 
   const ending = useAction(strings.common.notSaved, async () => {
     const sure = await confirm({

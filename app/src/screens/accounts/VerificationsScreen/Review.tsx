@@ -77,7 +77,7 @@ export function Review({ request, onDecided, onChanged }: Props): ReactElement {
     ),
   );
 
-  useUnsavedInSheet(rejection.formState.isDirty);
+  useUnsavedInSheet(rejection.formState.isDirty, refusing.inDoubt);
 
   const licence = (
     <Fact

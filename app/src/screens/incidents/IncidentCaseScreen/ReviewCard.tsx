@@ -56,14 +56,13 @@ export function ReviewCard({ incident, onChanged }: Props): ReactElement {
     reset,
     formState: { isDirty, dirtyFields },
   } = form;
-  useLeaveGuard(isDirty);
 
   // Once writing has begun, the form keeps the version that was read, so that a refresh cannot hide a conflict.
   useEffect(() => {
     if (!isDirty) reset(untouched({ status, version }));
   }, [isDirty, reset, status, version]);
 
-  const { submit, submitting, problem, problemTitle } = useSubmit(
+  const { submit, submitting, problem, problemTitle, inDoubt } = useSubmit(
     form,
     async (values) => {
       if (!isDirty) throw new Error(review.nothingToSave);
@@ -79,6 +78,7 @@ export function ReviewCard({ incident, onChanged }: Props): ReactElement {
       }
     },
   );
+  useLeaveGuard(isDirty, undefined, inDoubt);
 
   /** Shows what the other person did and keeps what was typed, for a second, informed save. */
   async function catchUp(): Promise<void> {
