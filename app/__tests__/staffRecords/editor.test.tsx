@@ -39,6 +39,18 @@ test('where both changed one field, either text can be kept', async () => {
   });
 });
 
+test('a save with no answer after a conflict is not called unsaved', async () => {
+  const { office, path } = await edit('news');
+  await type('Title', 'My title');
+  await office.put(path, { title: 'Their title' });
+  await press('Save');
+  await screen.findByText('Changed since you opened it');
+  loseReplies(2);
+  await press('Save');
+  await screen.findByText('No answer from the server');
+  expect(screen.queryByText(/not saved/i)).not.toBeOnTheScreen();
+});
+
 test('a save with no answer stays in doubt offline, and can be typed back', async () => {
   const { stored } = await edit('news');
   await type('Title', 'A slip');

@@ -13,7 +13,7 @@ export const staffRecords = {
     changed: {
       title: 'Changed since you opened it',
       message:
-        'Your changes are still in the form, and are not saved yet. Check what has changed, then save again.',
+        'Your changes are still in the form. Check what has changed, then save again.',
     },
     deleted: {
       title: 'Deleted since you opened it',
