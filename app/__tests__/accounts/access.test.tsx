@@ -338,6 +338,20 @@ describe('staff', () => {
     );
   });
 
+  test('are sent to the national ID when nothing else has changed', async () => {
+    const account = await startRejecting('Test Resent');
+    await account.post('/verification', {
+      ...account.profile,
+      national_id: '00000000T',
+    });
+    await press('Reject request');
+    await screen.findByText(/The national ID may have changed/);
+    await type('National ID in your register', '00000000T');
+    await press('Check ID');
+    await screen.findByText(/It matches/);
+    screen.getByDisplayValue('Not in the register');
+  });
+
   async function listedMember() {
     const [member, colleague] = [await persona('member'), await staff()];
     await renderApp({ as: colleague });

@@ -134,6 +134,8 @@ export const accounts = {
       'Another verified member holds this licence number. Check the register first.',
     idFromRegister: 'National ID in your register',
     check: 'Check ID',
+    sentAgain:
+      'The applicant has just sent the request again with the same name and licence. The national ID may have changed. Check it, then decide again.',
     idMatches: 'It matches the ID that the applicant gave.',
     idDiffers: 'It does not match the ID that the applicant gave.',
     expires: 'Membership valid until',

@@ -10,7 +10,7 @@ import {
   readVerification,
   rejectVerification,
 } from '../../../api/resources/accounts/staff';
-import { isRefusal } from '../../../api/transport/client';
+import { ApiFailure, isRefusal } from '../../../api/transport/failure';
 import { ExpiryFact } from '../../../components/accounts/ExpiryFact';
 import { LicenceInUseNotice } from '../../../components/accounts/LicenceInUse';
 import {
@@ -44,6 +44,7 @@ export function Review({ request, onDecided, onChanged }: Props): ReactElement {
   const { id, requested_at, membership_expires } = request;
   const { today } = useFederation();
   const [rejecting, setRejecting] = useState(false);
+  const [idInQuestion, setIdInQuestion] = useState(false);
 
   async function announce(
     decision: Promise<void>,
@@ -52,9 +53,16 @@ export function Review({ request, onDecided, onChanged }: Props): ReactElement {
     try {
       await decision;
     } catch (failure) {
-      if (isRefusal(failure, 'request_changed'))
-        onChanged(await readVerification(id));
-      throw failure;
+      if (!isRefusal(failure, 'request_changed')) throw failure;
+      const current = await readVerification(id);
+      onChanged(current);
+      const looksTheSame =
+        current.full_name === request.full_name &&
+        current.licence_number === request.licence_number;
+      setIdInQuestion(looksTheSame);
+      throw looksTheSame
+        ? new ApiFailure('refused', { message: text.sentAgain })
+        : failure;
     }
     toast.success(message, request.full_name);
     onDecided();
@@ -86,10 +94,12 @@ export function Review({ request, onDecided, onChanged }: Props): ReactElement {
       value={request.licence_number}
     />
   );
+  const idCheck = <NationalIdCheck key={requested_at} applicantId={id} />;
   if (rejecting) {
     return (
       <>
         {licence}
+        {idInQuestion && idCheck}
         <TextField
           control={rejection.control}
           name="reason"
@@ -114,7 +124,7 @@ export function Review({ request, onDecided, onChanged }: Props): ReactElement {
     <>
       {licence}
       {request.licence_in_use && <LicenceInUseNotice />}
-      <NationalIdCheck key={requested_at} applicantId={id} />
+      {idCheck}
       <Divider />
       <ExpiryFact expires={membership_expires} label={text.presentExpiry} />
       <DateField
