@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { newEmail, signIn, become } from '../../../testing/client';
+import { network } from '../../__mocks__/device/network';
 import { loseReplies } from '../staffRecords/kinds';
 import {
   goOffline,
@@ -350,6 +351,28 @@ describe('staff', () => {
     await press('Check ID');
     await screen.findByText(/It matches/);
     screen.getByDisplayValue('Not in the register');
+  });
+
+  test('keep the reason that they are typing when an earlier answer comes late', async () => {
+    await applicant('Test Second');
+    await startRejecting('Test First');
+    let release;
+    const late = new Promise<undefined>((resolve) => (release = resolve));
+    network.intercept = ({ method }) => (method === 'POST' ? late : undefined);
+    await press('Reject request');
+    await press('Close');
+    await answer('Leave without an answer?', 'Leave');
+    await press('Test Second');
+    await waitFor(() =>
+      expect(screen.queryByLabelText('Reason')).not.toBeOnTheScreen(),
+    );
+    await press('Reject');
+    await type('Reason', 'Half typed');
+    release();
+    await screen.findByText('Request rejected');
+    await press('Close');
+    await answer('Discard your changes?', 'Keep editing');
+    screen.getByDisplayValue('Half typed');
   });
 
   async function listedMember() {

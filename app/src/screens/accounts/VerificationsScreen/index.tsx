@@ -69,7 +69,7 @@ export function VerificationsScreen(): ReactElement {
             key={sheet.record.id}
             request={sheet.record}
             onDecided={sheet.close}
-            onChanged={sheet.show}
+            onChanged={sheet.replace}
           />
         )}
       </Sheet>
