@@ -10,6 +10,7 @@ import {
 import { gps } from '../../__mocks__/device/gps';
 import { handover } from '../../__mocks__/device/handover';
 import { dragPin, pressMap } from '../map/gestures';
+import { loseReplies } from '../staffRecords/kinds';
 import {
   goOffline,
   goOnline,
@@ -204,7 +205,7 @@ describe('importing', () => {
   });
 });
 
-test('staff review a register, tick a missing ground and apply it', async () => {
+test('staff review a register, tick a missing ground and apply it, though replies are lost', async () => {
   const [grown, gone] = [officialGround(), officialGround()];
   await grown.publish(0.01);
   await gone.publish(0.01);
@@ -215,6 +216,15 @@ test('staff review a register, tick a missing ground and apply it', async () => 
   await screen.findByText(/62\.2 ha → 249 ha \(\+186 ha\)/);
   await press(/^Missing/, 'radio');
   await press(`Archive ${gone.name}`, 'checkbox');
+  loseReplies(2);
+  await press('Apply to the register');
+  await press('Apply');
+  await screen.findByText('No answer from the server');
+  await press('Back');
+  await answer('Leave without an answer?', 'Keep editing');
+  await waitFor(() =>
+    expect(screen.queryByText('Keep editing')).not.toBeOnTheScreen(),
+  );
   await press('Apply to the register');
   await press('Apply');
   await screen.findByText('The register is up to date');

@@ -9,7 +9,7 @@ import {
   applyRegister,
   registerChangesPath,
 } from '../../../api/resources/grounds/register';
-import { isRefusal } from '../../../api/transport/client';
+import { isRefusal, UnknownOutcome } from '../../../api/transport/client';
 import { useLeaveGuard } from '../../../components/form';
 import {
   describeNotes,
@@ -92,7 +92,8 @@ export function Review({
     item: registerChangeSchema,
     enabled: !applying && !applied,
   });
-  useLeaveGuard(ticked.size > 0 && !applied);
+  const inDoubt = applying || error instanceof UnknownOutcome;
+  useLeaveGuard(ticked.size > 0 && !applied, undefined, inDoubt);
   const summary = words.summary(counts.new, counts.changed, ticked.size);
   const matchesNothing =
     counts.new > 0 &&
