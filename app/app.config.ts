@@ -60,7 +60,7 @@ function readSettings(): z.infer<typeof settingsSchema> {
     ({ path, message }) => `  ${path.join('.')} ${message}`,
   );
   throw new Error(
-    ['Mend app/.env (see docs/phone-builds.md):', ...faults].join('\n'),
+    ['Correct app/.env (see docs/phone-builds.md):', ...faults].join('\n'),
   );
 }
 

@@ -61,7 +61,7 @@ test('acceptance check 1: a guest reads the calendar, directory and regulations,
   expect(await screen.findByRole('tab', { name: 'Calendar' })).toBeSelected();
 });
 
-test('a newcomer mends a wrong code, asks for verification and lands on the calendar', async () => {
+test('a newcomer corrects a wrong code, asks for verification and lands on the calendar', async () => {
   await renderApp({ firstRun: true });
   await type('E-mail address', 'no address');
   await press('Send code');

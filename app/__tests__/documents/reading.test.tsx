@@ -167,7 +167,7 @@ test('a document that is not saved says so offline, and opens when the signal is
   await screen.findByText('PDF page 1 of 4');
 });
 
-test('readiness is judged from the season orders’ files, and mended', async () => {
+test('readiness is judged from the season orders’ files, and fixed', async () => {
   let readiness;
   function Probe() {
     readiness = useSeasonOrdersReadiness();

@@ -199,7 +199,7 @@ test('a missing copy is noticed at the start, and offered again', async () => {
   await expectOnCard(document, 'Saved');
 });
 
-test('a copy with one changed byte is not shown, and mends itself once there is a signal', async () => {
+test('a copy with one changed byte is not shown, and is fetched again once there is a signal', async () => {
   const document = await sampleAct();
   await openLibrary();
   await save(document);

@@ -15,7 +15,7 @@ import {
   untilStored,
 } from '../incidents/steps';
 import { pinLabels, pressMap, walkTo } from '../map/gestures';
-import { addPhoto, serverHolds } from '../markers/steps';
+import { addPhoto, expectOnServer } from '../markers/steps';
 import { open, renderApp, restartApp } from '../support/app';
 import { answer, press, type } from '../support/forms';
 import { persona } from '../support/server';
@@ -74,7 +74,7 @@ describe('a draft with no position', () => {
     await press('Use my position');
     await see('Position: where you are now');
     await press('Save');
-    await serverHolds(member, [{ name: 'Oak', lat: HOME.lat }]);
+    await expectOnServer(member, [{ name: 'Oak', lat: HOME.lat }]);
   });
 
   test('left open in a pocket is not placed by a fix that comes an hour later', async () => {

@@ -102,7 +102,7 @@ test('unsent work is counted, and the button sends it', async () => {
   await line('Unsent work: Ready');
 });
 
-test('what only the member can mend is named: the ground, a membership about to end, and location', async () => {
+test('what only the member can fix is named: the ground, a membership about to end, and location', async () => {
   const member = await startOn('Map');
   const tomorrow = addDays(
     dayIn((await member.get('/federation')).time_zone),

@@ -188,7 +188,7 @@ describe('the stored boundary', () => {
     await waitFor(() => expect(seen.ground?.id).toBe(id));
   }
 
-  test('it is in a file at full precision, and a lost file is noticed and mended', async () => {
+  test('it is in a file at full precision, and a lost file is noticed and fetched again', async () => {
     await startWith(await persona('member'), ridge.id);
     await waitFor(() => expect(fileOf(ridge.id)).toBeDefined());
     await statusBecomes('current');

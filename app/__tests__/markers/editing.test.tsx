@@ -17,7 +17,7 @@ import {
   HERE,
   postMarker,
   save,
-  serverHolds,
+  expectOnServer,
   startOn,
 } from './steps';
 
@@ -41,13 +41,15 @@ test('acceptance check 5: a marker is made by a long press, and once deleted is 
   await save();
   panMapTo(HERE);
   await screen.findByLabelText('Feeder: Oak feeder');
-  await serverHolds(member, [{ type: 'feeder', name: 'Oak feeder', ...spot }]);
+  await expectOnServer(member, [
+    { type: 'feeder', name: 'Oak feeder', ...spot },
+  ]);
 
   pressPin('Feeder: Oak feeder');
   await press('Edit');
   await deleteMarker();
   expect(pinLabels().join()).not.toContain('Oak feeder');
-  await serverHolds(member, []);
+  await expectOnServer(member, []);
   await restartApp();
   await open('Markers');
   await screen.findByText('No markers yet');
@@ -76,7 +78,7 @@ test('a create, an edit and a delete made offline outlive a restart and then arr
   expect(screen.queryByText('Doomed')).toBeNull();
 
   await goOnline();
-  await serverHolds(member, [
+  await expectOnServer(member, [
     { name: 'Renamed' },
     { name: 'High seat', type: 'blind', ...HERE },
   ]);
@@ -94,7 +96,7 @@ test("an edit at home keeps the position and another phone's notes, until the pi
   await member.put(`/markers/${marker.id}`, { notes: 'From the other phone' });
   await type('Name', 'Beech');
   await save();
-  await serverHolds(member, [
+  await expectOnServer(member, [
     { name: 'Beech', notes: 'From the other phone', ...HERE },
   ]);
   expect(
@@ -106,7 +108,7 @@ test("an edit at home keeps the position and another phone's notes, until the pi
   await editFromList(/Beech/);
   dragPin('Chosen position', { lat: 42.802, lon: -1.451 });
   await save();
-  await serverHolds(member, [{ lat: 42.802, lon: -1.451 }]);
+  await expectOnServer(member, [{ lat: 42.802, lon: -1.451 }]);
 });
 
 test('a delete on another phone wins over an edit that was waiting', async () => {
@@ -122,7 +124,7 @@ test('a delete on another phone wins over an edit that was waiting', async () =>
   await member.delete(`/markers/${marker.id}`);
   await goOnline();
   await screen.findByText('No markers yet');
-  await serverHolds(member, []);
+  await expectOnServer(member, []);
 });
 
 test('a save that the phone is too full for says so and keeps the form', async () => {
@@ -134,7 +136,7 @@ test('a save that the phone is too full for says so and keeps the form', async (
   await screen.findByText('Not saved');
   disk.full = false;
   await save();
-  await serverHolds(member, [{ name: 'Boar' }]);
+  await expectOnServer(member, [{ name: 'Boar' }]);
 });
 
 test('a form that was discarded does not come back', async () => {
@@ -168,5 +170,7 @@ test('the draft of an edit that version 0.1.0 stored opens, and sends only what 
   await open('MarkerEditor', { id });
   await screen.findByText('This is the marker that you had not finished.');
   await save();
-  await serverHolds(member, [{ name: 'Old oak', notes: 'From another phone' }]);
+  await expectOnServer(member, [
+    { name: 'Old oak', notes: 'From another phone' },
+  ]);
 });

@@ -6,7 +6,7 @@ import { walkTo } from '../map/gestures';
 import { goOffline, goOnline, open, restartApp } from '../support/app';
 import { guest } from '../support/server';
 import { press, type } from '../support/forms';
-import { postMarker, serverHolds, startOn } from './steps';
+import { postMarker, expectOnServer, startOn } from './steps';
 
 const shownNames = () =>
   screen.getAllByText(/^(Near|Far|Pond)$/).map(({ props }) => props.children);
@@ -52,7 +52,7 @@ test('a check made offline clears the overdue badge and joins the history', asyn
   await screen.findByText(/^Due in/);
   expect(screen.queryByText(/^Overdue/)).toBeNull();
   await goOnline();
-  await serverHolds(member, [
+  await expectOnServer(member, [
     { checks: [] },
     { checks: [{ note: 'Refilled' }, earlier] },
   ]);
@@ -88,7 +88,7 @@ test('a mislabelled GPX is imported, and neither it nor our export makes twins',
     ]),
   );
   await goOnline();
-  await serverHolds(member, [{}, {}]);
+  await expectOnServer(member, [{}, {}]);
   expect(await member.list('/markers')).toContainEqual(
     expect.objectContaining({ name: 'Peña', type: 'blind', lat: 42.81 }),
   );

@@ -63,7 +63,7 @@ export async function startOn(
   return member;
 }
 
-export function serverHolds(member: Account, markers: object[]) {
+export function expectOnServer(member: Account, markers: object[]) {
   return waitFor(async () =>
     expect(await member.list('/markers')).toMatchObject(markers),
   );

@@ -3,7 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { imports } from '../../src/api/resources/markers/writes';
 import { goOffline, goOnline } from '../support/app';
 import { press } from '../support/forms';
-import { fillIn, HERE, postMarker, save, serverHolds, startOn } from './steps';
+import {
+  fillIn,
+  HERE,
+  postMarker,
+  save,
+  expectOnServer,
+  startOn,
+} from './steps';
 
 const DAY = 86_400_000;
 const trueNow = Date.now;
@@ -32,7 +39,7 @@ test("a marker made offline keeps that time, by the server's clock", async () =>
   const after = await postMarker(member, { name: 'After' });
 
   await goOnline();
-  await serverHolds(member, [{}, {}, {}]);
+  await expectOnServer(member, [{}, {}, {}]);
   const sent = (await member.list('/markers')).find(
     ({ name }) => name === 'Waiting',
   );

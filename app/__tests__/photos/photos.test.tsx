@@ -12,7 +12,7 @@ import {
   postMarker,
   postPhoto,
   save,
-  serverHolds,
+  expectOnServer,
   startOn,
 } from '../markers/steps';
 import { goOffline, goOnline, open, restartApp } from '../support/app';
@@ -72,7 +72,9 @@ test('a photo outlives an emptied cache and a moved folder, and sets no position
   await press(/Oak/);
   expect(await shownFile()).not.toHaveLength(0);
   await goOnline();
-  await serverHolds(member, [{ ...HERE, photo_paths: [expect.any(String)] }]);
+  await expectOnServer(member, [
+    { ...HERE, photo_paths: [expect.any(String)] },
+  ]);
   expect(camera.launches).toMatchObject([{ options: { exif: false } }]);
 });
 
@@ -88,7 +90,7 @@ test('the form comes back after a kill at the camera, on Android with the photo'
   const recovered = Platform.OS === 'android' ? [expect.any(String)] : [];
   if (recovered.length > 0) await tile('Photo 1 of 1');
   await save();
-  await serverHolds(member, [
+  await expectOnServer(member, [
     { name: 'Oak', type: 'feeder', photo_paths: recovered },
   ]);
 });
@@ -104,7 +106,7 @@ test('a denied camera or library is explained, and the marker is saved without p
   await press('Open settings');
   expect(openSettings).toHaveBeenCalled();
   await save();
-  await serverHolds(member, [{ photo_paths: [] }]);
+  await expectOnServer(member, [{ photo_paths: [] }]);
 });
 
 test('a damaged photo or a full phone costs that photo alone, and leaves no file', async () => {
@@ -164,7 +166,7 @@ test('an edit swaps one photo for another', async () => {
   await press('Photo 1 of 2');
   await press('Remove');
   await save();
-  await serverHolds(member, [
+  await expectOnServer(member, [
     { photo_paths: [expect.not.stringContaining(old.id)] },
   ]);
 });

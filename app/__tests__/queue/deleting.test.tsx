@@ -19,7 +19,7 @@ import {
   HERE,
   postMarker,
   save,
-  serverHolds,
+  expectOnServer,
   startOn,
 } from '../markers/steps';
 import {
@@ -101,7 +101,7 @@ describe('a delete', () => {
     await see('Not sent');
 
     await reconnect();
-    await serverHolds(member, []);
+    await expectOnServer(member, []);
   });
 
   test('that is undone does nothing when its request arrives late', async () => {
@@ -125,14 +125,14 @@ describe('a delete', () => {
     const { member } = await startWithMarker();
     failWrites('lose_reply');
     await deleteMarker();
-    await serverHolds(member, []);
+    await expectOnServer(member, []);
     await goOffline();
     await undoDeleting('Oak');
     await see('Undo queued');
     await reconnect();
     await screen.findAllByText(/reached the server before you undid it/);
     await answer('“Oak” has been deleted', 'Keep as new');
-    await serverHolds(member, [{ name: 'Oak', notes: 'By the gate' }]);
+    await expectOnServer(member, [{ name: 'Oak', notes: 'By the gate' }]);
   });
 
   test('of a queued report can be undone, photo and all', async () => {
@@ -189,7 +189,7 @@ describe('a record that another phone has deleted', () => {
 
     await open('Unsent');
     await press('Keep Old oak as new');
-    await serverHolds(member, [{ name: 'Old oak', notes: 'By the gate' }]);
+    await expectOnServer(member, [{ name: 'Old oak', notes: 'By the gate' }]);
     await see('Everything has been sent');
   });
 
@@ -198,7 +198,7 @@ describe('a record that another phone has deleted', () => {
     await member.delete(`/markers/${marker.id}`);
     await save();
     await answer('“Oak” has been deleted', 'Keep as new');
-    await serverHolds(member, [{ name: 'Oak', notes: 'By the gate' }]);
+    await expectOnServer(member, [{ name: 'Oak', notes: 'By the gate' }]);
   });
 
   test('keeps its text, checks and photo when a refresh learns it before the queue', async () => {
@@ -229,7 +229,7 @@ describe('a record that another phone has deleted', () => {
 
     await reconnect();
     await answer('“Oak” has been deleted', 'Keep as new');
-    await serverHolds(member, [
+    await expectOnServer(member, [
       {
         name: 'Oak',
         ...HERE,

@@ -150,7 +150,7 @@ describe('repair', () => {
     );
   });
 
-  test('a scribble with more crossings than can be mended is listed', async () => {
+  test('a scribble with more crossings than can be repaired is listed', async () => {
     const corners = Array.from({ length: 50_000 }, (_, index) => [
       1 + Math.sin(index * 12.9),
       42 + Math.sin(index * 78.2),

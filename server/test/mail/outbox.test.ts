@@ -148,7 +148,7 @@ describe('a mailbox that is refused', () => {
   });
 
   test.each(['452 4.2.2 Mailbox full', '554 5.7.1 Relay access denied'])(
-    'with "%s" keeps its mail, and gets all of it in one message once that is mended',
+    'with "%s" keeps its mail, and gets all of it in one message once that is over',
     async (reply) => {
       server.mail.refusals.set(SECOND, reply);
       for (let n = 0; n < 2; n += 1) {

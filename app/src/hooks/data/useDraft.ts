@@ -27,7 +27,7 @@ export interface DraftStorage<Value> {
   /** Null erases the draft. */
   save: (value: Value | null) => Promise<void>;
   /** A form that opens this draft meanwhile reads it only afterwards. */
-  holdUntil: (saved: Promise<unknown>) => void;
+  delayReadingUntil: (saved: Promise<unknown>) => void;
   /** The last save failed, so leaving would lose the work. */
   unsaved: boolean;
 }
@@ -56,7 +56,7 @@ export function useDraft<Value>(name: string): DraftStorage<Value> {
     unreadable: isError,
     reread: () => void refetch(),
     save,
-    holdUntil: (saved) => void inTurn(turn, () => saved),
+    delayReadingUntil: (saved) => void inTurn(turn, () => saved),
     unsaved,
   };
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DONE, doneSchema, idParamsSchema } from '@hunting/core/api';
+import { DONE, doneSchema } from '@hunting/core/api';
 import {
   incidentChangesSchema,
   incidentSchema,
@@ -44,7 +44,6 @@ export const reportRoutes = [
     url: '/incidents/:id',
     access: 'member',
     summary: 'Change some fields of your report, until staff take it up',
-    params: idParamsSchema,
     body: incidentChangesSchema,
     response: incidentSchema,
     handler: ({ db, params: { id }, body, writeKey }) =>
@@ -58,7 +57,6 @@ export const reportRoutes = [
     url: '/incidents/:id',
     access: 'member',
     summary: 'Withdraw your report for good, until staff take it up',
-    params: idParamsSchema,
     response: doneSchema,
     async handler({ db, params: { id }, writeKey }) {
       await db.rows(

@@ -1,4 +1,3 @@
-import { idParamsSchema } from '@hunting/core/api';
 import {
   incidentCaseSchema,
   incidentStatuses,
@@ -89,7 +88,6 @@ export const triageRoutes = [
     access: 'staff',
     summary:
       'Set the status and add notes; with a stale version, nothing is saved',
-    params: idParamsSchema,
     body: reviewSchema,
     response: incidentCaseSchema,
     handler({ db, params: { id }, body }) {

@@ -1,4 +1,4 @@
-import { DONE, doneSchema, idParamsSchema } from '@hunting/core/api';
+import { DONE, doneSchema } from '@hunting/core/api';
 import { limits, MEGABYTE } from '@hunting/core/limits';
 import {
   markerBatchSchema,
@@ -61,7 +61,6 @@ export const markerRoutes = [
     access: 'member',
     summary:
       'Change the given fields; a repeated Idempotency-Key changes nothing',
-    params: idParamsSchema,
     body: markerChangesSchema,
     response: markerSchema,
     handler: ({ db, params, body, writeKey }) =>
@@ -72,7 +71,6 @@ export const markerRoutes = [
     url: '/markers/:id',
     access: 'member',
     summary: 'Delete a marker and its photos for good',
-    params: idParamsSchema,
     response: doneSchema,
     async handler({ db, params, writeKey }) {
       await db.batch(deleteMarker(params.id, writeKey));

@@ -90,7 +90,7 @@ export function OpenDraft<Values extends PlacedValues>({
   /** Photos go on arriving after the screen has closed, when nothing else stores the draft. */
   function followPhotos(prepared: Promise<void>): void {
     setPreparing(prepared);
-    storage.holdUntil(prepared.then(store));
+    storage.delayReadingUntil(prepared.then(store));
     void prepared.then(() => setPreparing(undefined));
   }
 
