@@ -201,6 +201,23 @@ describe('a record that another phone has deleted', () => {
     await expectOnServer(member, [{ name: 'Oak', notes: 'By the gate' }]);
   });
 
+  test('is not called saved when only a photo was added', async () => {
+    const { member, marker } = await startWithMarker();
+    await member.delete(`/markers/${marker.id}`);
+    await goOffline();
+    await addMarkerPhoto('Camera');
+    await screen.findByRole('button', { name: 'Photo 1 of 1' });
+    await save();
+    await see('Changes kept on this phone');
+    expect(isShown('Marker saved')).toBe(false);
+
+    await goOnline();
+    await answer('“Oak” has been deleted', 'Keep as new');
+    await expectOnServer(member, [
+      { name: 'Oak', photo_paths: [expect.any(String)] },
+    ]);
+  });
+
   test('keeps its text, checks and photo when a refresh learns it before the queue', async () => {
     const member = await startOn('Markers');
     await open('MarkerEditor', HERE);

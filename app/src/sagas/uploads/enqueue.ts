@@ -33,11 +33,11 @@ function uploadOf(write: Write, queue: Upload[]): Upload {
     payload,
     shows: write.shows,
     backup: 'backup' in write ? write.backup : undefined,
-    // Only photos changed. An edit of nothing is still sent, since the record may be deleted.
+    // The record may be deleted, so even an edit of nothing is sent. A removal's answer tells as much.
     recordSent:
       write.action === 'edit' &&
       Object.keys(payload).length === 0 &&
-      photoIds.length + removedPhotoIds.length > 0,
+      removedPhotoIds.length > 0,
     removedPhotoIds,
     photos: photoIds.map((photoId) => ({ id: photoId })),
     photoCount: photoIds.length,
