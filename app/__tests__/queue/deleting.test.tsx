@@ -135,6 +135,26 @@ describe('a delete', () => {
     await expectOnServer(member, [{ name: 'Oak', notes: 'By the gate' }]);
   });
 
+  test('that is undone too late, with an edit waiting, is not blamed on another phone', async () => {
+    const { member, marker } = await startWithMarker();
+    await goOffline();
+    await type('Name', 'Elm');
+    await save();
+    await editorHasClosed();
+    await open('MarkerEditor', { id: marker.id });
+    await screen.findByDisplayValue('Elm');
+    await deleteMarker();
+    failWrites('lose_reply');
+    await goOnline();
+    await expectOnServer(member, []);
+    await goOffline();
+    await undoDeleting('Elm');
+    await see('Undo queued');
+    await reconnect();
+    await screen.findAllByText(/reached the server before you undid it/);
+    expect(isShown(/another phone/)).toBe(false);
+  });
+
   test('of a queued report can be undone, photo and all', async () => {
     const member = await startAsMember();
     await goOffline();

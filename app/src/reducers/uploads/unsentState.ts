@@ -75,7 +75,10 @@ export function unsentStateOf(
     wayOut: wayOutOf(own),
   };
   if (common.wayOut === 'drop_copy') {
-    return { ...common, state: 'gone', keepable: lastSeen(own) !== undefined };
+    // An undone delete explains it, whatever else waited.
+    const { action } = own.find((each) => each.action === 'restore') ?? first;
+    const keepable = lastSeen(own) !== undefined;
+    return { ...common, action, state: 'gone', keepable };
   }
 
   const active = uploads.find(({ id }) => id === sending?.uploadId);
