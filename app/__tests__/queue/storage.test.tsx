@@ -238,6 +238,29 @@ test('on a full phone a save fails aloud and leaves nothing behind', async () =>
   expect(network.writes()).toEqual([]);
 });
 
+test('a long refused write outlives a cure that the phone has no room for', async () => {
+  await startAsMember();
+  const marker = newMarker('Feeder');
+  marker.payload.notes = 'n'.repeat(5_000);
+  await save(marker);
+  await sees('Feeder: Not sent');
+  await goOffline();
+
+  const { setItem } = AsyncStorage;
+  AsyncStorage.setItem = async (key, value) => {
+    await setItem(key, value);
+    disk.full ||= key.includes('pending_uploads/');
+  };
+  await save({
+    ...renaming(marker.recordId, 'Cured'),
+    payload: { name: 'Cured', notes: '' },
+  });
+  AsyncStorage.setItem = setItem;
+
+  await restartApp(() => (disk.full = false));
+  await sees('Cured: Not sent');
+});
+
 test('a phone that fills up still sends what it had queued', async () => {
   const member = await startAsMember();
   await goOffline();

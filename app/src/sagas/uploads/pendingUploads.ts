@@ -57,15 +57,10 @@ export async function storeUpload(
     await writeFile(fileOf(accountId, upload.id), content);
     payloadsInFiles.add(payload);
   }
-  try {
-    await rewriteUpload(accountId, upload).catch(async () => {
-      await moveTablesToFiles();
-      await rewriteUpload(accountId, upload);
-    });
-  } catch (error) {
-    await bestEffort(removeFile(fileOf(accountId, upload.id)));
-    throw error;
-  }
+  await rewriteUpload(accountId, upload).catch(async () => {
+    await moveTablesToFiles();
+    await rewriteUpload(accountId, upload);
+  });
 }
 
 export async function eraseUploads(
