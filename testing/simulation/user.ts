@@ -117,6 +117,7 @@ export class User {
       photoIds,
       removedPhotoIds,
     });
+    if (saved) this.listen(record, {});
     if (!saved || record.takenUp) return;
     removedPhotoIds.forEach((id) => record.unsure.delete(id));
     record.photoIds = [
