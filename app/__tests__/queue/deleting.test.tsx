@@ -195,6 +195,28 @@ describe('a delete', () => {
     await waitFor(() => expect(isShown('Staff got there first')).toBe(false));
     await see('It stays in your list');
   });
+
+  test('that was refused is given up in Unsent without a word of discarding', async () => {
+    const member = await persona('member');
+    const { id } = await reportBy(member);
+    await renderApp({ as: member });
+    await open('IncidentDetail', { id });
+    await screen.findByRole('button', { name: 'Delete report' });
+    await goOffline();
+    await takeUp(id);
+    await deleteReport();
+    await see('Delete queued');
+    await open('Unsent');
+    await see(/^Deleting a report/);
+    await goOnline();
+    await screen.findByRole('button', { name: `Let ${REPORT} stay` });
+    expect(isShown('Discard')).toBe(false);
+
+    await press(`Let ${REPORT} stay`);
+    await answer(`Give up deleting “${REPORT}”?`, 'Let it stay');
+    await see('Everything has been sent');
+    expect(await member.list('/incidents')).toMatchObject([{ id }]);
+  });
 });
 
 describe('a record that another phone has deleted', () => {

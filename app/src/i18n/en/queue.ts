@@ -102,10 +102,13 @@ export const queue = {
         'They will not be sent. Any that have already reached the server stay.',
     },
     drop_refused_delete: {
-      ...discarding,
+      button: 'Let it stay',
+      buttonFor: (name: string): string => `Let ${name} stay`,
       title: (name: string): string => `Give up deleting “${name}”?`,
       message: 'The server refused to delete it, so it stays in your list.',
+      cancel: 'Cancel',
       done: 'It stays in your list',
+      notDone: 'Nothing was changed',
     },
     drop_copy: {
       ...discarding,

@@ -31,6 +31,9 @@ const icons: Record<RecordKind, IconName> = {
   incidents: 'alert-outline',
 };
 
+const keepsRecord = (way: WayOut): boolean =>
+  way === 'undo_delete' || way === 'drop_refused_delete';
+
 export function UnsentCard({ record }: { record: UnsentRecord }): ReactElement {
   const { id, kind, label, description, queuedAt, unsent } = record;
   const name = unsentName(record);
@@ -56,7 +59,7 @@ export function UnsentCard({ record }: { record: UnsentRecord }): ReactElement {
       message: words.message,
       confirmLabel: words.button,
       cancelLabel: words.cancel,
-      destructive: way !== 'undo_delete',
+      destructive: !keepsRecord(way),
     });
     if (agreed) await giveUp(id, way);
   }
@@ -109,7 +112,7 @@ export function UnsentCard({ record }: { record: UnsentRecord }): ReactElement {
         )}
         {wayOut && (
           <Button
-            variant={wayOut === 'undo_delete' ? 'secondary' : 'dangerText'}
+            variant={keepsRecord(wayOut) ? 'secondary' : 'dangerText'}
             label={queue.waysOut[wayOut].button}
             accessibilityLabel={queue.waysOut[wayOut].buttonFor(name)}
             onPress={() => void askToGiveUp(wayOut)}
