@@ -196,7 +196,7 @@ describe('a delete', () => {
     await see('It stays in your list');
   });
 
-  test('that was refused is given up in Unsent without a word of discarding', async () => {
+  test('that was refused can only be given up in Unsent, with no word of discarding', async () => {
     const member = await persona('member');
     const { id } = await reportBy(member);
     await renderApp({ as: member });
@@ -211,6 +211,8 @@ describe('a delete', () => {
     await goOnline();
     await screen.findByRole('button', { name: `Let ${REPORT} stay` });
     expect(isShown('Discard')).toBe(false);
+    expect(isShown('Retry')).toBe(false);
+    expect(isShown('Send now')).toBe(false);
 
     await press(`Let ${REPORT} stay`);
     await answer(`Give up deleting “${REPORT}”?`, 'Let it stay');
@@ -230,6 +232,8 @@ describe('a record that another phone has deleted', () => {
     await see('No markers yet');
 
     await open('Unsent');
+    await see('Deleted on the server');
+    expect(isShown('Send now')).toBe(false);
     await press('Keep Old oak as new');
     await expectOnServer(member, [{ name: 'Old oak', notes: 'By the gate' }]);
     await see('Everything has been sent');

@@ -95,7 +95,7 @@ export function UnsentCard({ record }: { record: UnsentRecord }): ReactElement {
             onPress={() => void keepAsNew(id)}
           />
         )}
-        {unsent.state === 'not_sent' && (
+        {unsent.state === 'not_sent' && !cameTooLate(unsent) && (
           <Button
             label={common.retry}
             accessibilityLabel={queue.retryOne(name)}

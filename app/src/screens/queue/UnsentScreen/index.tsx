@@ -1,4 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
+import { cameTooLate } from '../../../components/incidents/UnsentAction';
 import { Button, List, Notice, toast } from '../../../components/ui';
 import { useConnectivity } from '../../../hooks/data/useConnectivity';
 import {
@@ -34,7 +35,9 @@ export function UnsentScreen(): ReactElement {
     ],
     [records],
   );
-  const waiting = records.length > 0;
+  const canBeSent = records.some(
+    ({ unsent }) => unsent.state !== 'gone' && !cameTooLate(unsent),
+  );
   const goesByItself = records.some(({ unsent }) => !needsOwner(unsent));
 
   function sendNow(): void {
@@ -56,7 +59,7 @@ export function UnsentScreen(): ReactElement {
         )
       }
       footer={
-        waiting && (
+        canBeSent && (
           <Button
             label={queue.retryAll}
             icon="cloud-upload-outline"
