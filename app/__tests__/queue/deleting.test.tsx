@@ -361,6 +361,7 @@ test('Discard withdraws a report whose reply was lost, and tells it from another
   await press(`Discard ${REPORT}`);
   await answer(`Discard “${REPORT}”?`, 'Discard');
   await see(/^Deleting a report/);
+  await see('To be deleted');
   expect(photoFiles()).toHaveLength(1);
 
   await reconnect();

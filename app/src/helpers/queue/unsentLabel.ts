@@ -18,6 +18,7 @@ export function unsentLabel(unsent: UnsentState): string {
       ? queue.sendingPhoto(photo.number, photo.count)
       : queue.sending;
   }
+  if (unsent.action === 'delete') return queue.toBeDeleted;
   return unsent.action === 'create' &&
     unsent.recordArrived &&
     unsent.photoIds.length > 0

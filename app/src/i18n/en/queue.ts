@@ -29,6 +29,7 @@ export const queue = {
   photoRefused: (reason: string): string => `A photo was not sent. ${reason}`,
 
   queued: 'Queued',
+  toBeDeleted: 'To be deleted',
   photosQueued: (count: number): string =>
     count === 1 ? '1 photo queued' : `${count} photos queued`,
   sending: 'Sending',
@@ -89,7 +90,7 @@ export const queue = {
     withdraw: {
       ...discarding,
       message:
-        'It leaves your list now. In case it has already reached the server, it is deleted there too, and only then erased from this phone.',
+        'It may have reached the server, so it is deleted there first, and only then erased from this phone. Until then you can undo this here.',
     },
     drop_changes: {
       ...discarding,
