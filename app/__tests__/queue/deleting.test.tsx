@@ -161,6 +161,7 @@ describe('a delete', () => {
     await fillReport();
     await addPhoto(1);
     await press('Submit');
+    await see('Staff get it once you have a connection.');
     await deleteReport();
     await see('Delete queued');
     await undoDeleting(REPORT);

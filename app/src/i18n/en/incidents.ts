@@ -13,6 +13,7 @@ export const incidents = {
     seenInFuture: 'That time has not come yet',
     submit: 'Submit',
     saved: 'Report saved',
+    sentLater: 'Staff get it once you have a connection.',
     changesSaved: 'Changes saved',
     emergencyTitle: 'A report is not an emergency call',
     emergencyMessage: (number = 'the emergency number'): string =>

@@ -4,6 +4,7 @@ import { creation, revision } from '../../../api/resources/incidents/writes';
 import { DraftForm } from '../../../components/drafts/DraftForm';
 import { toast } from '../../../components/ui';
 import type { ScreenProps } from '../../../helpers/ui/navigation';
+import { useConnectivity } from '../../../hooks/data/useConnectivity';
 import { useOwnIncidents } from '../../../hooks/incidents/useOwnIncidents';
 import { useAnnounce } from '../../../hooks/queue/useAnnounce';
 import { useEnqueue } from '../../../hooks/queue/useUnsent';
@@ -25,6 +26,7 @@ export function IncidentReportScreen({
   navigation,
   route,
 }: ScreenProps<'IncidentReport'>): ReactElement {
+  const { connected } = useConnectivity();
   const enqueue = useEnqueue();
   return (
     <DraftForm
@@ -42,7 +44,7 @@ export function IncidentReportScreen({
       submitIcon="send"
       onSubmit={async (values, { id }) => {
         await enqueue(creation(id, values));
-        toast.success(report.saved);
+        toast.success(report.saved, connected ? undefined : report.sentLater);
         navigation.replace('IncidentDetail', { id });
       }}
     />
