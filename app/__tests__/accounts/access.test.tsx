@@ -372,7 +372,7 @@ describe('staff', () => {
     await screen.findByText('Request rejected');
     await press('Close');
     await answer('Discard your changes?', 'Keep editing');
-    screen.getByDisplayValue('Half typed');
+    await screen.findByDisplayValue('Half typed');
   });
 
   async function listedMember() {
