@@ -6,8 +6,10 @@ test('a save shows a colleague’s changes, and its second tap opens no tab', as
   staff,
 }) => {
   const { id, title } = await createCompetition(staff);
-  await openApp(page, { as: staff, path: '/app/more/staff-competitions' });
-  await page.getByRole('button', { name: title }).click();
+  await openApp(page, {
+    as: staff,
+    path: `/app/more/registration-list?id=${id}`,
+  });
   await button(page, 'Edit competition').click();
   await page.getByRole('textbox', { name: 'Title' }).fill(`${title} final`);
   await page.getByRole('textbox', { name: 'Venue' }).fill('South range');

@@ -18,7 +18,13 @@ import {
   renderApp,
   restartApp,
 } from '../support/app';
-import { answer, chooseOption, press, type } from '../support/forms';
+import {
+  answer,
+  chooseOption,
+  press,
+  type,
+  untilAnswered,
+} from '../support/forms';
 import { persona, staff } from '../support/server';
 import {
   officialGround,
@@ -222,9 +228,7 @@ test('staff review a register, tick a missing ground and apply it, though replie
   await screen.findByText('No answer from the server');
   await press('Back');
   await answer('Leave without an answer?', 'Keep editing');
-  await waitFor(() =>
-    expect(screen.queryByText('Keep editing')).not.toBeOnTheScreen(),
-  );
+  await untilAnswered('Leave without an answer?');
   await press('Apply to the register');
   await press('Apply');
   await screen.findByText('The register is up to date');

@@ -16,15 +16,22 @@ export async function type(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+const questionOf = (title: string) =>
+  screen
+    .UNSAFE_queryAllByType(Modal)
+    .find(({ props }) => props['aria-label'] === title);
+
 /** Answers a `confirm` question, whose button may be named like the one that asked. */
 export async function answer(title: string, button: string) {
   await screen.findByRole('heading', { name: title });
-  const question = within(
-    screen
-      .UNSAFE_getAllByType(Modal)
-      .find(({ props }) => props['aria-label'] === title),
+  fireEvent.press(
+    within(questionOf(title)).getByRole('button', { name: button }),
   );
-  fireEvent.press(question.getByRole('button', { name: button }));
+}
+
+/** No other question can be asked until this one has wholly gone. */
+export async function untilAnswered(title: string) {
+  await waitFor(() => expect(questionOf(title) === undefined).toBe(true));
 }
 
 export async function chooseOption(label: string, option: string | RegExp) {
