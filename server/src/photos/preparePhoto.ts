@@ -6,7 +6,6 @@ import type { FileContent } from '../files';
 import { type Ticket, WaitingLine } from '../WaitingLine';
 import { runInWorker } from '../workerPool';
 import {
-  DECODING_SECONDS,
   type PhotoOptions,
   type PhotoOrder,
   type Picture,
@@ -19,7 +18,8 @@ const DECODABLE = new Set(['jpg', 'png', 'apng', 'webp', 'gif', 'tif', 'avif']);
 /** The app's own photos have at most half as many. */
 const PIXELS_WITHOUT_WORKER = 8_000_000;
 const EDGE_WITHOUT_WORKER = 16_000;
-const WORKER_LIMITS = { seconds: 2 * DECODING_SECONDS, megabytes: 1200 };
+const SECONDS_WITHOUT_WORKER = 20;
+const WORKER_LIMITS = { seconds: 40, megabytes: 1200 };
 
 // libvips decodes off the main thread, in the pool that file reads need too.
 const decoding = new WaitingLine({
@@ -83,7 +83,9 @@ export async function preparePhoto(
       .metadata()
       .catch(damaged);
     checkPixels(header);
-    return needsWorker(header) ? null : redraw(picture, options).catch(damaged);
+    return needsWorker(header)
+      ? null
+      : redraw(picture, options, SECONDS_WITHOUT_WORKER).catch(damaged);
   }, ticket);
   // libvips cannot be stopped halfway, but what it drew need not be stored.
   ticket?.signal?.throwIfAborted();

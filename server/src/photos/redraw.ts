@@ -4,7 +4,9 @@ import sharp, { type Sharp } from 'sharp';
 import { refusal } from '../errors/ApiError';
 
 const THUMBNAIL_LONG_EDGE = 400;
-export const DECODING_SECONDS = 20;
+/** sharp's errors have no codes. These are the server's trouble, not the picture's. */
+const OWN_TROUBLE =
+  /^timeout:|file is missing|unable to open|(out of|insufficient) memory/im;
 
 sharp.cache(false);
 
@@ -33,21 +35,24 @@ export interface PhotoOrder {
   options: PhotoOptions;
 }
 
-/** The `catch` for whatever sharp does with a picture of this format. */
-export function refuseAsDamaged(format: string): () => never {
-  return () => {
+/** The `catch` for sharp's work on a picture of this format. A phone gives up on a damaged photo. */
+export function refuseAsDamaged(format: string): (error: Error) => never {
+  return (error) => {
+    if (OWN_TROUBLE.test(error.message)) throw error;
     throw refusal('damaged_photo', { format });
   };
 }
 
+/** With no `seconds` it takes as long as it needs: a worker has a deadline of its own. */
 export async function redraw(
   picture: Picture,
   { longEdge = PHOTO_LONG_EDGE, keepTransparency = false }: PhotoOptions,
+  seconds = 0,
 ): Promise<PreparedPhoto> {
   // sharp writes no metadata unless asked. Some cameras' files draw harmless warnings.
   const fitted = (source: Picture, edge: number): Sharp => {
     const upright = sharp(source, { autoOrient: true, failOn: 'error' })
-      .timeout({ seconds: DECODING_SECONDS })
+      .timeout({ seconds })
       .resize(edge, edge, { fit: 'inside', withoutEnlargement: true });
     return keepTransparency
       ? upright.png()

@@ -12,6 +12,9 @@ import { registerOfSquares } from '../../../testing/manyRecords';
 import { polygon, square } from '../../../testing/mapFixtures';
 import { makePdf } from '../../../testing/pdfFixtures';
 import { jpegFile, picture } from '../../../testing/photoFixtures';
+import { newSpoolPath } from '../../src/files/spool';
+import { toApiError } from '../../src/http/toApiError';
+import { redraw, refuseAsDamaged } from '../../src/photos/redraw';
 import { WaitingLine } from '../../src/WaitingLine';
 import { runInWorker } from '../../src/workerPool';
 import { serverForFile } from '../support/testServer';
@@ -252,4 +255,15 @@ test('a picture that must be unpacked whole is redrawn by a worker, or refused a
   });
   const cut = multipart({}, { bytes: bytes.subarray(0, bytes.length / 2) });
   expect((await other.send('POST', path, cut)).data.code).toBe('damaged_photo');
+});
+
+test.each([
+  ['whose spooled file is gone', () => redraw(newSpoolPath(), {})],
+  [
+    'that ran out of time',
+    () => picture(20_000, 10_000).blur(60).timeout({ seconds: 1 }).toBuffer(),
+  ],
+])('a photo %s is to be sent again, not called damaged', async (_, draw) => {
+  const failure = await draw().catch(refuseAsDamaged('JPG')).catch(toApiError);
+  expect(failure).toMatchObject({ status: 500, code: 'server_error' });
 });
