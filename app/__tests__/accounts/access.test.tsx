@@ -10,7 +10,14 @@ import {
   reopenApp,
   restartApp,
 } from '../support/app';
-import { answer, chooseOption, pickDate, press, type } from '../support/forms';
+import {
+  answer,
+  chooseOption,
+  pickDate,
+  press,
+  type,
+  untilAnswered,
+} from '../support/forms';
 import { guest, persona, serverUrl, staff } from '../support/server';
 
 const nextYear = new Date().getFullYear() + 1;
@@ -362,10 +369,11 @@ describe('staff', () => {
     await press('Reject request');
     await press('Close');
     await answer('Leave without an answer?', 'Leave');
-    await press('Test Second');
+    await untilAnswered('Leave without an answer?');
     await waitFor(() =>
       expect(screen.queryByLabelText('Reason')).not.toBeOnTheScreen(),
     );
+    await press('Test Second');
     await press('Reject');
     await type('Reason', 'Half typed');
     release();
