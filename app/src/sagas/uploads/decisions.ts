@@ -110,8 +110,9 @@ function decide(
       if (accountId === null || wayOutOf(own) !== asked) {
         throw new Error(strings.queue.changedMeanwhile);
       }
-      await dispatch(decision(own, accountId));
+      // First, or a toast that is waiting would take a dropped write for one that was carried out.
       ownerActed.emit(recordId);
+      await dispatch(decision(own, accountId));
     });
 }
 
