@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { boundarySchema } from '../geometry';
-import { english } from '../words';
+import { readingChoicesSchema } from '../mapFiles';
 
 /** A walked track whose ends lie further apart than this is the user's to confirm. */
 export const TRACK_GAP_METRES = 100;
@@ -9,14 +9,9 @@ export const TRACK_GAP_METRES = 100;
 export const NO_COLUMN = '-';
 
 /** The form fields beside the file. A column left out is guessed. */
-export const importChoicesSchema = z.object({
+export const importChoicesSchema = readingChoicesSchema.extend({
   name_field: z.string().max(200).optional(),
   code_field: z.string().max(200).optional(),
-  epsg: z
-    .string()
-    .trim()
-    .regex(/^((EPSG[\s:]*)?[1-9]\d{3,5})?$/i, english('rule.epsg'))
-    .optional(),
 });
 export type ImportChoices = z.infer<typeof importChoicesSchema>;
 
@@ -53,6 +48,8 @@ export const fileReportSchema = z.object({
   examples: z.record(z.string(), z.string()),
   name_field: z.string().nullable(),
   code_field: z.string().nullable(),
+  /** What the text was read as, when choosing another encoding could change it. */
+  encoding: z.string().nullish(),
   skipped: z.array(skippedFeatureSchema),
 });
 export type FileReport = z.infer<typeof fileReportSchema>;

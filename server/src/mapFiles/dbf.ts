@@ -1,6 +1,6 @@
 import { isUtf8 } from 'node:buffer';
-import iconv from 'iconv-lite';
 import { refusal } from '../errors/ApiError';
+import type { TextReader } from './text';
 
 /** The language byte's values for each code page. 87 is Windows' own, in the West 1252. */
 const LANGUAGE_BYTES: Record<string, number[]> = {
@@ -36,6 +36,7 @@ const DELETED = 0x2a;
 export function readTable(
   dbf: Buffer,
   cpg: string | undefined,
+  reader: TextReader,
 ): (Record<string, string> | null)[] {
   const damaged = refusal('unreadable_map_file.dbf');
   if (dbf.length < DESCRIPTOR_BYTES) throw damaged;
@@ -49,13 +50,10 @@ export function readTable(
   const encoding = declaredEncoding(cpg, dbf.readUInt8(29));
   const text = (start: number, length: number): string => {
     const bytes = dbf.subarray(start, start + length);
-    if (!encoding && !isUtf8(bytes)) {
-      throw refusal('unreadable_map_file.noCpg');
+    if (!encoding && !reader.chosen && !isUtf8(bytes)) {
+      throw refusal('unreadable_map_file.noCpg').at('encoding');
     }
-    return iconv
-      .decode(bytes, encoding ?? 'utf8')
-      .replace(/\0.*/s, '')
-      .trim();
+    return reader.decode(bytes, encoding).replace(/\0.*/s, '').trim();
   };
 
   const columns = [];
@@ -96,10 +94,8 @@ function declaredEncoding(
       LANGUAGE_BYTES[page]?.includes(languageByte),
     );
   }
-  const name = cpg
+  return cpg
     .replace(/^(ANSI|OEM)\s*/i, '')
     .replace(/^8859/, 'iso8859')
-    .replace(/^65001$/, 'utf8');
-  if (iconv.encodingExists(name)) return name;
-  throw refusal('unreadable_map_file.cpg', { encoding: cpg.slice(0, 40) });
+    .replace(/^65001$/, 'utf-8');
 }

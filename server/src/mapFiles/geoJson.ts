@@ -2,8 +2,7 @@ import type { Geometry } from 'geojson';
 import { refusal } from '../errors/ApiError';
 import { fromDegrees, fromEpsg } from './coordinateSystems';
 import { type RawFeature, toMapFeature } from './feature';
-import { decodeText } from './text';
-import type { MapFeature, MapFileOptions, ToWgs84 } from './types';
+import type { MapFeature, Reading, ToWgs84 } from './types';
 
 interface GeoJsonObject extends RawFeature {
   type?: string;
@@ -13,9 +12,9 @@ interface GeoJsonObject extends RawFeature {
 
 export function readGeoJson(
   bytes: Buffer,
-  { epsg }: MapFileOptions,
+  { epsg, text }: Reading,
 ): MapFeature[] {
-  const root = parse(decodeText(bytes));
+  const root = parse(text.decode(bytes));
   const features = featuresOf(root);
   const toWgs84 = epsg ? fromEpsg(epsg) : declaredSystem(root);
   return features.map((feature, index) =>

@@ -1,12 +1,14 @@
+import type { ReadingOptions } from '@hunting/core/mapFiles';
 import { refusal } from '../errors/ApiError';
 import { readArchive } from './archive';
 import { readGeoJson } from './geoJson';
 import { readShapefile, SHAPEFILE_SIGNATURE } from './shapefile';
-import type { MapFeature, MapFileOptions } from './types';
+import { TextReader } from './text';
+import type { MapFeature, MapFile, Reading } from './types';
 import { readXml } from './xml';
 
 export { nameColumnOf } from './nameColumn';
-export type { MapFeature, MapFileOptions } from './types';
+export type { MapFeature } from './types';
 
 /**
  * Reads GeoJSON, KML, KMZ, GPX or a zipped shapefile. The content decides the format, because
@@ -15,9 +17,18 @@ export type { MapFeature, MapFileOptions } from './types';
  */
 export async function readMapFile(
   file: Uint8Array,
-  options: MapFileOptions = {},
-): Promise<MapFeature[]> {
+  { epsg, encoding }: ReadingOptions = {},
+): Promise<MapFile> {
   const bytes = Buffer.from(file.buffer, file.byteOffset, file.byteLength);
+  const text = new TextReader(encoding);
+  const features = await readFeatures(bytes, { epsg, text });
+  return { features, encoding: text.used };
+}
+
+async function readFeatures(
+  bytes: Buffer,
+  options: Reading,
+): Promise<MapFeature[]> {
   if (bytes.length === 0) throw refusal('unreadable_map_file.empty');
   if (bytes.toString('latin1', 0, 2) === 'PK') return readZip(bytes, options);
   if (bytes.subarray(0, 4).equals(SHAPEFILE_SIGNATURE)) {
@@ -28,18 +39,15 @@ export async function readMapFile(
 
 async function readDocument(
   bytes: Buffer,
-  options: MapFileOptions,
+  options: Reading,
 ): Promise<MapFeature[]> {
   const opening = new TextDecoder().decode(bytes.subarray(0, 4096)).trimStart();
   if (/^[{[]/.test(opening)) return readGeoJson(bytes, options);
-  if (opening.startsWith('<')) return readXml(bytes, opening);
+  if (opening.startsWith('<')) return readXml(bytes, opening, options);
   throw refusal('unreadable_map_file.format');
 }
 
-async function readZip(
-  bytes: Buffer,
-  options: MapFileOptions,
-): Promise<MapFeature[]> {
+async function readZip(bytes: Buffer, options: Reading): Promise<MapFeature[]> {
   const files = await readArchive(
     bytes,
     /\.(shp|dbf|prj|cpg|kml|gpx|geojson|json)$/,

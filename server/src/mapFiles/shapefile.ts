@@ -3,7 +3,7 @@ import { refusal } from '../errors/ApiError';
 import { fromDegrees, fromEpsg, fromWkt } from './coordinateSystems';
 import { readTable } from './dbf';
 import { nestRings } from './nestRings';
-import type { MapFeature, MapFileOptions, ToWgs84 } from './types';
+import type { MapFeature, Reading, ToWgs84 } from './types';
 
 export const SHAPEFILE_SIGNATURE = Buffer.from([0, 0, 0x27, 0x0a]);
 
@@ -24,12 +24,12 @@ function damaged(): Error {
 
 export function readShapefile(
   { shp, dbf, prj, cpg }: ShapefileParts,
-  { epsg }: MapFileOptions,
+  { epsg, text }: Reading,
 ): MapFeature[] {
   const wkt = prj?.toString().trim();
   const toWgs84 = epsg ? fromEpsg(epsg) : wkt ? fromWkt(wkt) : fromDegrees;
   const records = splitRecords(shp);
-  const table = dbf && readTable(dbf, cpg?.toString().trim());
+  const table = dbf && readTable(dbf, cpg?.toString().trim(), text);
   if (table && table.length !== records.length) {
     throw refusal('unreadable_map_file.rows', {
       shapes: records.length,

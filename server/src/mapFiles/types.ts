@@ -1,9 +1,12 @@
 import type { Geometry, Position } from 'geojson';
+import type { TextReader } from './text';
 
 export interface MapFeature {
   /** The feature's columns as text. Empty and nested values are left out. */
   properties: Record<string, string>;
   hasPolygons: boolean;
+  /** Why a feature that should have a shape has none, as a reason for skipping it. */
+  fault?: string;
   /**
    * The shape in WGS84 `[lon, lat]`, or null when the feature has none. It is worked out on
    * each call, so that a large file is never in memory as coordinates all at once.
@@ -11,9 +14,17 @@ export interface MapFeature {
   geometry: () => Geometry | null;
 }
 
-export interface MapFileOptions {
-  /** Overrides the coordinate system that a GeoJSON file or shapefile declares. */
-  epsg?: number | undefined;
+export interface MapFile {
+  features: MapFeature[];
+  /** What the text was read as, when choosing another encoding could change it. */
+  encoding: string | null;
+}
+
+/** What each format's reader is given. */
+export interface Reading {
+  /** Overrides the coordinate system that the file declares. */
+  epsg: number | undefined;
+  text: TextReader;
 }
 
 export type ToWgs84 = (x: number, y: number) => Position;

@@ -4,12 +4,15 @@ import type { Feature, Geometry } from 'geojson';
 import { refusal } from '../errors/ApiError';
 import { fromStrictDegrees } from './coordinateSystems';
 import { type RawFeature, toMapFeature } from './feature';
-import { decodeText } from './text';
-import type { MapFeature } from './types';
+import type { MapFeature, Reading } from './types';
 
-export function readXml(bytes: Buffer, opening: string): MapFeature[] {
+export function readXml(
+  bytes: Buffer,
+  opening: string,
+  { text }: Reading,
+): MapFeature[] {
   const encoding = /^<\?xml[^>]*encoding=["']([\w-]+)/.exec(opening)?.[1];
-  const document = parse(decodeText(bytes, encoding).trimStart());
+  const document = parse(text.decode(bytes, encoding).trimStart());
   const root = document.documentElement;
   let features: RawFeature[];
   if (root?.localName === 'gpx') features = gpxFeatures(document, root);

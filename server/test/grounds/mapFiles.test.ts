@@ -22,10 +22,12 @@ const ED50_UTM_30 = ETRS89_UTM_30.replaceAll(
 );
 
 async function read(file, options?) {
-  return (await readMapFile(Buffer.from(file), options)).map((feature) => ({
-    ...feature.properties,
-    shape: feature.geometry() as never,
-  }));
+  return (await readMapFile(Buffer.from(file), options)).features.map(
+    (feature) => ({
+      ...feature.properties,
+      shape: feature.geometry() as never,
+    }),
+  );
 }
 const shapefile = (
   { encoding = 'utf8', ...options },

@@ -36,6 +36,7 @@ export const rule = {
   openRing: 'Each ring must end where it starts',
   outline: 'A boundary needs an outline',
   manyVertices: 'A ground can have at most {most} vertices',
+  encoding: 'Choose an encoding from the list, such as windows-1252',
   epsg: 'Enter an EPSG code, such as 25830',
   markerType: 'Choose a type',
   markerPlace: 'Place the marker on the map',

@@ -1,6 +1,6 @@
 import { errors } from './errors';
 import { label, rule } from './forms';
-import { mapFileErrors, skipped } from './mapFiles';
+import { encoding, mapFileErrors, skipped } from './mapFiles';
 
 /**
  * What both the app and the server say. `{name}` takes a value as it is, `{#name}` takes a number
@@ -11,6 +11,7 @@ export const en = {
   rule,
   label,
   skipped,
+  encoding,
 
   notification: {
     newIncident: 'New incident report {reference}',

@@ -23,8 +23,6 @@ export const mapFileErrors = {
   'unknown_column.none': 'The file has no column "{column}". It has: none.',
   'unreadable_map_file.coordinates':
     'Feature {number} has coordinates that cannot be read.',
-  'unreadable_map_file.cpg':
-    'The shapefile\'s .cpg names an unknown encoding, "{encoding}".',
   'unreadable_map_file.dbf': "The shapefile's table (.dbf) is incomplete.",
   'unreadable_map_file.empty': 'The file is empty.',
   'unreadable_map_file.format':
@@ -32,7 +30,7 @@ export const mapFileErrors = {
   'unreadable_map_file.json':
     'The file is damaged or incomplete JSON ({detail}).',
   'unreadable_map_file.noCpg':
-    'The shapefile does not say how its accents are encoded. Add a .cpg file that names the encoding, such as 1252, or export it as UTF-8.',
+    'The shapefile does not say how its accents are encoded. Choose the encoding, or add a .cpg file that names it.',
   'unreadable_map_file.onePart':
     'This is one part of a shapefile. Put the .shp, .dbf and .prj files in one zip, and choose that.',
   'unreadable_map_file.otherJson':
@@ -48,7 +46,7 @@ export const mapFileErrors = {
     'The shapefile has {shapes} shapes but {rows} rows in its table, so names cannot be matched to shapes.',
   'unreadable_map_file.shp': 'The shapefile (.shp) is damaged or incomplete.',
   'unreadable_map_file.text':
-    "The file's text is not valid {encoding}. Save it again as UTF-8.",
+    "The file's text is not valid {encoding}. Choose the encoding that it was saved in.",
   'unreadable_map_file.xml':
     'The file is damaged or incomplete XML ({detail}).',
   'unreadable_map_file.zip':
@@ -68,4 +66,20 @@ export const skipped = {
   fewPoints: 'Too few points to enclose an area.',
   tangled: 'It crosses itself too often to repair.',
   noArea: 'It encloses no area.',
+} as const;
+
+export const encoding = {
+  'utf-8': 'Unicode (UTF-8)',
+  'windows-1252': 'Western European (Windows-1252, Latin-1)',
+  'iso-8859-15': 'Western European (Latin-9)',
+  cp850: 'Western European (DOS 850)',
+  macintosh: 'Western European (Mac)',
+  'windows-1250': 'Central European (Windows-1250)',
+  'iso-8859-2': 'Central European (Latin-2)',
+  cp852: 'Central European (DOS 852)',
+  'windows-1257': 'Baltic (Windows-1257)',
+  'windows-1251': 'Cyrillic (Windows-1251)',
+  'windows-1253': 'Greek (Windows-1253)',
+  'windows-1254': 'Turkish (Windows-1254)',
+  'utf-16': 'Unicode (UTF-16)',
 } as const;

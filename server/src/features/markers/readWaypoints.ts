@@ -89,7 +89,7 @@ function lowerCased(properties: MapFeature['properties']): Columns {
 /** The file's points as markers, and a line for everything else in it. Call it in a worker. */
 export async function readWaypoints(file: Uint8Array): Promise<MarkerPreview> {
   const preview: MarkerPreview = { items: [], skipped: [] };
-  const features = await readMapFile(file);
+  const { features } = await readMapFile(file);
   const headings = new Set(
     features.flatMap(({ properties }) => Object.keys(properties)),
   );

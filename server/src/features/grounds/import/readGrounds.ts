@@ -13,6 +13,7 @@ import {
   TRACK_GAP_METRES,
 } from '@hunting/core/grounds';
 import { limits } from '@hunting/core/limits';
+import { readingOptions } from '@hunting/core/mapFiles';
 import { cutTo } from '@hunting/core/text';
 import { english } from '@hunting/core/words';
 import { refusal } from '../../../errors/ApiError';
@@ -46,12 +47,14 @@ export async function readGrounds(
   choices: ImportChoices,
   { needCodes = false } = {},
 ): Promise<GroundsInFile> {
-  const epsg = Number(choices.epsg?.replace(/\D/g, '')) || undefined;
-  const features = await readMapFile(bytes, { epsg });
+  const { features, encoding } = await readMapFile(
+    bytes,
+    readingOptions(choices),
+  );
   const areas = features.filter(({ hasPolygons }) => hasPolygons);
   const tracksCount = areas.length === 0;
   const columns = chooseColumns(tracksCount ? features : areas, choices);
-  const report: FileReport = { ...columns, skipped: [] };
+  const report: FileReport = { ...columns, encoding, skipped: [] };
 
   const groups = groupByCode(
     features.map((feature, index) => {
