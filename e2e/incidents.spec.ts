@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { extractText } from 'unpdf';
 import { brokenFencePicture } from '../server/src/demo/brokenFence';
+import { textOfPdf } from '../testing/pdfText';
 import { picture } from '../testing/photoFixtures';
 import {
   button,
@@ -220,10 +220,7 @@ test('at a desk, staff filter, export, review and print', async ({
     page.waitForEvent('download'),
     button(page, 'Create PDF').click(),
   ]);
-  const { text } = await extractText(
-    new Uint8Array(await readFile(await download.path())),
-    { mergePages: true },
-  );
+  const text = await textOfPdf(await readFile(await download.path()));
   expect(text).toContain('A warden will mend it');
   expect(text).not.toMatch(/owner for the key|Test Member/);
 });

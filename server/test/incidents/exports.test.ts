@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import PDFDocument from 'pdfkit';
-import { extractText } from 'unpdf';
 import { beforeAll, expect, test, vi } from 'vitest';
+import { textOfPdf } from '../../../testing/pdfText';
 import { sql } from '../../src/database';
 import { serverForFile } from '../support/testServer';
 import { addOfficialGround, report, sendPhoto } from './support';
@@ -91,10 +91,7 @@ async function dossier(query = '') {
   const bytes = await server.staff.bytes(
     `/staff/incidents/${incident.id}/report.pdf${query}`,
   );
-  const { text } = await extractText(new Uint8Array(bytes), {
-    mergePages: true,
-  });
-  return { bytes, text: text.replace(/\s+/g, ' ') };
+  return { bytes, text: await textOfPdf(bytes) };
 }
 
 test('the PDF has the facts, the timeline and each photo with its hash, and no reporter', async () => {

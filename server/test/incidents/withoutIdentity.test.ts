@@ -1,6 +1,6 @@
 import type { Incident } from '@hunting/core/incidents';
-import { extractText } from 'unpdf';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { textOfPdf } from '../../../testing/pdfText';
 import { sql } from '../../src/database';
 import { deleteAccount } from '../../src/features/accounts/deleteAccount';
 import { nationalIdHash } from '../../src/features/accounts/queries';
@@ -158,11 +158,9 @@ describe('every way out', () => {
 
   test('the PDF that withholds the reporter', async () => {
     const bytes = await server.staff.bytes(`${path}/report.pdf`);
-    const { text } = await extractText(new Uint8Array(bytes), {
-      mergePages: true,
-    });
+    const text = await textOfPdf(bytes);
     for (const start of ['Seen', 'First', 'Last'])
-      expect(text.replace(/\s+/g, ' ')).toContain(`${start}: ${REMOVED}`);
+      expect(text).toContain(`${start}: ${REMOVED}`);
   });
 
   test('only staff are given what the rule looks for', async () => {

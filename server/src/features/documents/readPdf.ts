@@ -1,10 +1,9 @@
 import type { DocumentText, OutlineEntry } from '@hunting/core/documents';
 import { limits } from '@hunting/core/limits';
-import { getDocumentProxy } from 'unpdf';
 import { ApiError, refusal } from '../../errors/ApiError';
+import { openPdf, type Pdf } from './openPdf';
 import { Reflow, type TextRun } from './paragraphs';
 
-type Pdf = Awaited<ReturnType<typeof getDocumentProxy>>;
 type OutlineNode = NonNullable<Awaited<ReturnType<Pdf['getOutline']>>>[number];
 
 /** How far from each end of the file a reader looks for the format's markers. */
@@ -81,7 +80,7 @@ function checkMarkers(bytes: Uint8Array): void {
 export async function readPdf(bytes: Uint8Array): Promise<DocumentText> {
   checkMarkers(bytes);
   try {
-    const pdf = await getDocumentProxy(bytes, { verbosity: 0 });
+    const pdf = await openPdf(bytes);
     if (pdf.numPages > limits.pdfPages)
       throw refusal('too_many_pages', {
         most: limits.pdfPages,
