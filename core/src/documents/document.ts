@@ -100,5 +100,7 @@ export const documentHitSchema = z.object({
   marks: z.array(z.object({ start: z.number(), end: z.number() })),
   /** The page has the words as typed, in that order. */
   exact: z.boolean(),
+  /** The page is a scan, so its text may be misread. */
+  recognised: z.boolean().default(false),
 });
 export type DocumentHit = z.infer<typeof documentHitSchema>;

@@ -1,7 +1,7 @@
 import type { Page } from '../api';
 import type { DocumentHit, LibraryDocument } from './document';
-import { snippetOf } from './marking';
 import { hasEveryWord, parseQuery, type Query } from './query';
+import { snippetOf } from './snippets';
 import {
   blockHas,
   readTextFile,
@@ -109,7 +109,7 @@ export class TextLibrary {
     });
     const items: DocumentHit[] = [];
     for (const { document, page, exact } of places.slice(0, HITS_PER_PAGE)) {
-      const { pages } = await this.textOf(document);
+      const { pages, recognised = [] } = await this.textOf(document);
       await breathe();
       const { text, marks } = snippetOf(pages[page - 1] ?? '', query);
       items.push({
@@ -118,6 +118,7 @@ export class TextLibrary {
         snippet: text,
         marks,
         exact,
+        recognised: recognised.includes(page),
       });
     }
     const hasMore = places.length > HITS_PER_PAGE;

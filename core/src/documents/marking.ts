@@ -1,13 +1,10 @@
 import { foldedWords, WORD_CHARACTERS } from '../text';
 import type { DocumentHit } from './document';
 import { foldPage, LINE_END_HYPHEN, readingsOf, type Query } from './query';
+import { isRow } from './rows';
 
-const LETTERS = `[${WORD_CHARACTERS}\\u0300-\\u036f\\u00b2\\u00b3\\u00b9]+`;
+const LETTERS = `[${WORD_CHARACTERS}\\u0300-\\u036f\\u00b2\\u00b3\\u00b9\\u2070-\\u2079]+`;
 const WRITTEN_WORD = new RegExp(`${LETTERS}(?:-?\\u00ad${LETTERS})*`, 'g');
-/** Where a heading or a table's row would run into what follows it. */
-const UNPUNCTUATED_BREAK = /([^.:;,])\n(.)/g;
-const SNIPPET_LEAD = 60;
-const SNIPPET_LENGTH = 200;
 
 export type Mark = DocumentHit['marks'][number];
 export type MarkedText = { text: string; marks: Mark[] };
@@ -80,75 +77,27 @@ export function markParagraph(
   return { text, marks: withoutOverlaps(marks) };
 }
 
-/** The position of the paragraph where the phrase starts, or else with most of the words. */
+/** The position of the paragraph or row where the phrase starts, or else with most of the words. */
 export function bestParagraph(paragraphs: string[], query: Query): number {
   const folded: string[] = [];
   for (const paragraph of paragraphs) {
     const length = folded.push(foldPage(paragraph));
     if (folded[length - 1]?.includes(query.phrase)) return length - 1;
   }
-  const straddling = folded.findIndex((paragraph, index) =>
-    `${paragraph.trimEnd()}${folded[index + 1] ?? ''}`.includes(query.phrase),
+  const straddling = folded.findIndex(
+    (paragraph, index) =>
+      !paragraphs.slice(index, index + 2).some(isRow) &&
+      `${paragraph.trimEnd()}${folded[index + 1] ?? ''}`.includes(query.phrase),
   );
   if (straddling >= 0) return straddling;
-  const words = tellingWords(query);
-  const scores = folded.map(
-    (paragraph) =>
-      words.filter((word) => paragraph.includes(word)).join('').length,
-  );
+  // Every row has the headings' words, so a word that few lines have says the most.
+  const scores = folded.map(() => 0);
+  for (const word of tellingWords(query)) {
+    const having = folded.flatMap((text, at) =>
+      text.includes(word) ? at : [],
+    );
+    for (const at of having)
+      scores[at] = (scores[at] ?? 0) + word.length * (1 + 1 / having.length);
+  }
   return scores.indexOf(Math.max(...scores));
-}
-
-/** A few lines of a page around the words, cut at spaces. */
-export function snippetOf(
-  page: string,
-  query: Query,
-  lead = SNIPPET_LEAD,
-): MarkedText {
-  const paragraphs = page.split('\n');
-  const at = bestParagraph(paragraphs, query);
-  // A heading, or a phrase at a paragraph's end, needs what follows it.
-  const passage = [
-    paragraphs[at],
-    ...paragraphs.slice(at + 1, at + 3).map(firstLines),
-  ]
-    .join('\n')
-    .replace(UNPUNCTUATED_BREAK, (_, last: string, first: string) =>
-      first === first.toLowerCase() ? `${last} ${first}` : `${last} · ${first}`,
-    )
-    .replaceAll('\n', ' ');
-  const { text, marks } = markParagraph(passage, query);
-  const anchor = anchorOf(marks);
-  const from =
-    anchor.start <= lead
-      ? 0
-      : Math.min(
-          text.indexOf(' ', anchor.start - lead) + 1 || anchor.start,
-          anchor.start,
-        );
-  const limit = from + SNIPPET_LENGTH;
-  const to =
-    limit >= text.length
-      ? text.length
-      : Math.max(text.lastIndexOf(' ', limit), anchor.end);
-  const opening = from > 0 ? '… ' : '';
-  const shift = opening.length - from;
-  return {
-    text: opening + text.slice(from, to) + (to < text.length ? ' …' : ''),
-    marks: marks
-      .filter(({ start, end }) => start >= from && end <= to)
-      .map(({ start, end }) => ({ start: start + shift, end: end + shift })),
-  };
-}
-
-function firstLines(paragraph: string): string {
-  return paragraph.slice(0, SNIPPET_LENGTH);
-}
-
-/** The first mark that is more than a "de" or a "the". */
-function anchorOf(marks: Mark[]): Mark {
-  return (
-    marks.find(({ start, end }) => end - start > 3) ??
-    marks[0] ?? { start: 0, end: 0 }
-  );
 }

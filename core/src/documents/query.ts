@@ -1,6 +1,7 @@
 import { foldedWords, foldText } from '../text';
+import { cellsOf, isRow } from './rows';
 
-/** Stands in a page's text where a word was hyphenated across two lines. */
+/** Stands in a page's text between what may be one word or two, as at a hyphen that ends a line. */
 export const LINE_END_HYPHEN = '\u00ad';
 const BROKEN_WORD = /-?\u00ad/g;
 export const SHORTEST_STEM = 4;
@@ -47,12 +48,27 @@ export function readingsOf(text: string): string[] {
     : [text];
 }
 
+/** The stretches of a page that a phrase may run through: rows, headings and the prose between. */
+function passagesOf(page: string): string[] {
+  const passages = [''];
+  const headings = new Set<string>();
+  for (const line of page.split('\n')) {
+    if (isRow(line)) {
+      const cells = cellsOf(line);
+      for (const { heading } of cells) headings.add(heading);
+      passages.push(cells.map(({ text }) => text).join(' '), '');
+    } else passages[passages.length - 1] += `${line}\n`;
+  }
+  return [...passages, ...headings].filter(Boolean);
+}
+
 export function foldPage(text: string): string {
-  const hyphenated = text
-    .split('\n')
+  const passages = passagesOf(text);
+  const hyphenated = passages
+    .flatMap((passage) => passage.split('\n'))
     .filter((paragraph) => paragraph.includes(LINE_END_HYPHEN));
   const readings = [
-    text.replace(BROKEN_WORD, ''),
+    ...passages.map((passage) => passage.replace(BROKEN_WORD, '')),
     ...hyphenated.map((paragraph) => paragraph.replace(BROKEN_WORD, ' ')),
   ];
   return ` ${readings.map(foldText).join(' | ')} `;

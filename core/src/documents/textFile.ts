@@ -15,8 +15,10 @@ export interface OutlineEntry {
 
 export interface DocumentText {
   outline: OutlineEntry[];
-  /** One paragraph a line. */
+  /** One paragraph or table row a line. See `rows.ts`. */
   pages: string[];
+  /** The pages, counted from 1, whose text was recognised from a picture. */
+  recognised?: number[];
 }
 
 export interface IndexBlock {
@@ -28,7 +30,8 @@ export interface IndexBlock {
   folded: string[];
 }
 
-export function writeTextFile({ outline, pages }: DocumentText): string {
+export function writeTextFile(text: DocumentText): string {
+  const { outline, pages } = text;
   const lines = [JSON.stringify(outline)];
   for (let first = 0; first < pages.length; first += PAGES_PER_BLOCK) {
     const block = pages.slice(first, first + PAGES_PER_BLOCK);
@@ -36,8 +39,18 @@ export function writeTextFile({ outline, pages }: DocumentText): string {
     const words = [...new Set(folded.join('').split(' '))].filter(Boolean);
     const vocabulary = ` ${words.sort().join(' ')} `;
     const runs = writeRunFilter(folded);
+    const recognised = text.recognised?.filter(
+      (page) => page > first && page <= first + block.length,
+    );
     lines.push(
-      JSON.stringify({ firstPage: first + 1, vocabulary, runs, folded, block }),
+      JSON.stringify({
+        firstPage: first + 1,
+        vocabulary,
+        runs,
+        folded,
+        block,
+        recognised,
+      }),
     );
   }
   return lines.join('\n');
@@ -49,17 +62,24 @@ export async function readTextFile(
 ): Promise<{ text: DocumentText; index: IndexBlock[] }> {
   const [outline = '[]', ...lines] = file.split('\n');
   const pages: string[] = [];
+  const recognised: number[] = [];
   const index: IndexBlock[] = [];
   for (const line of lines) {
     await breathe();
-    const { block, ...searchable } = JSON.parse(line) as IndexBlock & {
+    const {
+      block,
+      recognised: scans = [],
+      ...searchable
+    } = JSON.parse(line) as IndexBlock & {
       block: string[];
+      recognised?: number[];
     };
     pages.push(...block);
+    recognised.push(...scans);
     index.push(searchable);
   }
   return {
-    text: { outline: JSON.parse(outline) as OutlineEntry[], pages },
+    text: { outline: JSON.parse(outline) as OutlineEntry[], pages, recognised },
     index,
   };
 }

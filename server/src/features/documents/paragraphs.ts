@@ -7,7 +7,7 @@ export interface TextRun {
   y: number;
   width: number;
   size: number;
-  endsLine: boolean;
+  endsLine?: boolean;
 }
 
 interface Line {
@@ -49,7 +49,7 @@ function lineOf(runs: TextRun[]): Line[] {
 function linesOf(runs: TextRun[]): Line[] {
   let start = 0;
   return runs.flatMap((run, index) =>
-    run.endsLine || index === runs.length - 1
+    (run.endsLine ?? run.y !== runs[index + 1]?.y) || index === runs.length - 1
       ? lineOf(runs.slice(start, (start = index + 1)))
       : [],
   );
@@ -135,4 +135,11 @@ export class Reflow {
         .join('');
     });
   }
+}
+
+/** The text of a page that is read by itself, as a recognised one is. */
+export function layOutPage(runs: TextRun[]): string {
+  const reflow = new Reflow();
+  reflow.addPage(runs);
+  return reflow.finish().join('');
 }
