@@ -1,4 +1,6 @@
-import { request as httpRequest } from 'node:http';
+import { type IncomingMessage, request as httpRequest } from 'node:http';
+import { pipeline, type Readable } from 'node:stream';
+import { createGunzip } from 'node:zlib';
 import { Platform } from 'react-native';
 import { network, type SentRequest } from '../device/network';
 
@@ -38,6 +40,16 @@ function replyBody() {
       },
     }),
   };
+}
+
+/** Both platforms unpack by themselves. Android then drops the headers that told of it. */
+function unpacked(response: IncomingMessage): Readable {
+  if (response.headers['content-encoding'] !== 'gzip') return response;
+  if (!isIos) {
+    delete response.headers['content-encoding'];
+    delete response.headers['content-length'];
+  }
+  return pipeline(response, createGunzip(), () => {});
 }
 
 /** Expo's streaming fetch, for GET, over real HTTP and through the faults of `network`. */
@@ -83,11 +95,12 @@ export function fetch(
     function transmit(): void {
       const outgoing = httpRequest(
         url,
-        { headers, agent: false },
-        (incoming) => {
+        { headers: { 'accept-encoding': 'gzip', ...headers }, agent: false },
+        (response) => {
+          const incoming = unpacked(response);
           const at = streams.stops.findIndex((stop) => stop.path.test(path));
           const [stop] = at < 0 ? [] : streams.stops.splice(at, 1);
-          answer(incoming.statusCode!, incoming.headers);
+          answer(response.statusCode!, response.headers);
           if (stop?.then === 'cut_unread') {
             // Android then gives what it had as the whole body. iOS's stream stays open, deaf to the signal.
             init.signal.removeEventListener('abort', fail);

@@ -50,27 +50,63 @@ test('a title with square brackets can be shared', async () => {
   expect(handover.shared[0].name).toBe('Order 2 of 5 th.pdf');
 });
 
-test('a download cut before its first read neither hangs nor counts as damaged', async () => {
+const PARTS = {
+  PDF: ({ id, size_bytes, sha256 }) => ({
+    path: `/documents/${id}/file`,
+    saveAs: 'cut',
+    bytes: size_bytes,
+    sha256,
+  }),
+  'compressed text': ({ id, text_size_bytes, text_sha256 }) => ({
+    path: `/documents/${id}/text`,
+    saveAs: 'cut',
+    bytes: text_size_bytes,
+    sha256: text_sha256,
+  }),
+};
+
+const download = (file, signal = new AbortController().signal) =>
+  downloadFile(file, { accountId: null, signal, onProgress() {} });
+
+test.each(Object.entries(PARTS))(
+  'a %s cut before its first read neither hangs nor counts as damaged',
+  async (_, fileOf) => {
+    const document = await publishPdf(await staff(), await makePdf(['Cut']));
+    const file = fileOf(document);
+    streams.stops.push({
+      path: /documents/,
+      afterBytes: 20,
+      then: 'cut_unread',
+    });
+    const giveUp = new AbortController();
+    const outcome = download(file, giveUp.signal).catch(({ kind }) => kind);
+    while (!network.requests.some(({ status }) => status))
+      await new Promise(setImmediate);
+    if (Platform.OS === 'ios') giveUp.abort();
+    expect(await outcome).toBe('unreachable');
+
+    await download(file);
+    expect(disk.documents()).toEqual(['cut']);
+    await (await staff()).delete(`/documents/${document.id}`);
+  },
+);
+
+test('a text is asked for whole, and after a cut only its rest is fetched', async () => {
   const document = await publishPdf(await staff(), await makePdf(['Cut']));
-  const file = {
-    path: `/documents/${document.id}/file`,
-    saveAs: 'cut.pdf',
-    bytes: document.size_bytes,
-    sha256: document.sha256,
-  };
-  const download = (signal = new AbortController().signal) =>
-    downloadFile(file, { accountId: null, signal, onProgress() {} });
-
-  streams.stops.push({ path: /\/file$/, afterBytes: 100, then: 'cut_unread' });
-  const giveUp = new AbortController();
-  const outcome = download(giveUp.signal).catch((failure) => failure.kind);
-  while (!network.requests.some(({ status }) => status))
-    await new Promise(setImmediate);
-  if (Platform.OS === 'ios') giveUp.abort();
-  expect(await outcome).toBe('unreachable');
-
-  await download();
-  expect(disk.documents()).toEqual(['cut.pdf']);
+  const file = PARTS['compressed text'](document);
+  streams.stops.push({ path: /\/text$/, afterBytes: 20, then: 'cut' });
+  await expect(download(file)).rejects.toMatchObject({ kind: 'unreachable' });
+  await download(file);
+  expect(
+    network.requests.map(({ headers, replyBytes }) => [
+      headers.range,
+      replyBytes,
+    ]),
+  ).toEqual([
+    [undefined, 20],
+    ['bytes=20-', file.bytes - 20],
+  ]);
+  expect(disk.documents()).toEqual(['cut']);
   await (await staff()).delete(`/documents/${document.id}`);
 });
 

@@ -42,6 +42,7 @@ export function createHttpServer(
     reply
       .removeHeader('etag')
       .removeHeader('content-disposition')
+      .removeHeader('content-encoding')
       .header('cache-control', 'no-store')
       .code(failure.status)
       .type('application/json')

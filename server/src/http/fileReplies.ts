@@ -1,13 +1,16 @@
 import { open, rm } from 'node:fs/promises';
-import { pipeline, type Readable } from 'node:stream';
-import { createGzip } from 'node:zlib';
+import type { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { MEGABYTE } from '@hunting/core/limits';
 import contentDisposition from 'content-disposition';
 import type { FastifyReply } from 'fastify';
+import { LRUCache } from 'lru-cache';
 import parseRange from 'range-parser';
 import type { ByteRange } from '../files';
-import { isMissingFile } from '../files/FileStore';
+import { type FileStore, isMissingFile } from '../files/FileStore';
 import { newSpoolPath } from '../files/spool';
 import { refusal } from '../errors/ApiError';
+import { compress, markAsGzip, takesGzip } from './compression';
 import { isUnchanged } from './jsonReply';
 import type { RouteContext } from './route';
 
@@ -54,27 +57,64 @@ export async function rangedContent(
   return content;
 }
 
+type FileExchange = Exchange & Pick<RouteContext, 'services'>;
+
+function logIfMissing(
+  { services }: FileExchange,
+  key: string,
+): (error: unknown) => never {
+  return (error) => {
+    if (isMissingFile(error)) services.log.error({ key }, 'file_missing');
+    throw error;
+  };
+}
+
 /** Streams a stored file. Look its key up as the caller first: that is the access check. */
 export async function storedFile(
-  context: Exchange & Pick<RouteContext, 'services'>,
+  context: FileExchange,
   { key, size, tag = key }: { key: string; size?: number; tag?: string },
 ): Promise<Readable | Buffer | ''> {
-  const { files, log } = context.services;
-  try {
-    return await rangedContent(context, {
-      size: size ?? (await files.size(key)),
-      tag,
-      read: (range) => files.read(key, range),
-    });
-  } catch (error) {
-    if (isMissingFile(error)) log.error({ key }, 'file_missing');
-    throw error;
-  }
+  const { files } = context.services;
+  const failed = logIfMissing(context, key);
+  return rangedContent(context, {
+    size: size ?? (await files.size(key).catch(failed)),
+    tag,
+    read: (range) => files.read(key, range).catch(failed),
+  });
+}
+
+/** By file key, whose bytes never change. A crowd that saves one text costs one compression. */
+const compressedFiles = new LRUCache<string, Buffer, FileStore>({
+  maxSize: 16 * MEGABYTE,
+  sizeCalculation: ({ length }) => length,
+  ignoreFetchAbort: true,
+  fetchMethod: async (key, _stale, { context: files }) =>
+    compress(await buffer(await files.read(key))),
+});
+
+/**
+ * A stored file of text, compressed when it is asked for whole. Clients unpack as they receive, so
+ * what they hold after a cut is a part of the plain file, and a `Range` is always of that.
+ */
+export async function storedText(
+  context: FileExchange,
+  file: { key: string; size: number; tag: string },
+): Promise<Readable | Buffer | ''> {
+  const { request, reply, services } = context;
+  reply.header('vary', 'accept-encoding');
+  if (request.headers.range || !takesGzip(request))
+    return storedFile(context, file);
+  // Weak, so that `If-Range` never joins plain bytes to compressed ones.
+  if (isUnchanged(request, reply, `W/"${file.tag}"`)) return '';
+  const content = await compressedFiles
+    .forceFetch(file.key, { context: services.files })
+    .catch(logIfMissing(context, file.key));
+  markAsGzip(reply);
+  return content;
 }
 
 /** Streams the JSON that `write` leaves at a path: for an answer too large to hold in memory. */
 export async function spooledJson(
-  { request, reply }: Exchange,
   write: (path: string) => Promise<void>,
 ): Promise<Readable> {
   const path = newSpoolPath();
@@ -82,10 +122,5 @@ export async function spooledJson(
   const file = await write(path)
     .then(() => open(path))
     .finally(() => rm(path, { force: true }));
-  const json = file.createReadStream();
-  reply.type('application/json; charset=utf-8');
-  if (!request.headers['accept-encoding']?.includes('gzip')) return json;
-  reply.header('content-encoding', 'gzip').header('vary', 'accept-encoding');
-  // A failure reaches Fastify through the stream that it is given.
-  return pipeline(json, createGzip({ level: 3 }), () => {});
+  return file.createReadStream();
 }

@@ -3,6 +3,7 @@ export {
   rangedContent,
   spooledJson,
   storedFile,
+  storedText,
 } from './fileReplies';
 export { listPage, ON_SCROLL } from './listPage';
 export { listRoute } from './listRoute';

@@ -1,11 +1,10 @@
 import { hash } from 'node:crypto';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { Readable } from 'node:stream';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { RawJson } from '../database/RawJson';
+import { compressed } from './compression';
 
-const compress = promisify(gzip);
-const WORTH_COMPRESSING = 4096;
+const JSON_TYPE = 'application/json; charset=utf-8';
 
 export function tagOf(text: string): string {
   return hash('sha1', text, 'base64url');
@@ -29,7 +28,9 @@ export function jsonReply(
   request: FastifyRequest,
   reply: FastifyReply,
   result: unknown,
-): string | Promise<Buffer> {
+): ReturnType<typeof compressed> {
+  if (result instanceof Readable)
+    return compressed(request, reply.type(JSON_TYPE), result);
   const { text, tag } =
     result instanceof RawJson ? result : new RawJson(JSON.stringify(result));
   if (
@@ -38,13 +39,5 @@ export function jsonReply(
   ) {
     return '';
   }
-  reply.type('application/json; charset=utf-8');
-  if (
-    text.length < WORTH_COMPRESSING ||
-    !request.headers['accept-encoding']?.includes('gzip')
-  ) {
-    return text;
-  }
-  reply.header('content-encoding', 'gzip').header('vary', 'accept-encoding');
-  return compress(text, { level: 3 });
+  return compressed(request, reply.type(JSON_TYPE), text);
 }

@@ -4,6 +4,7 @@ import type * as z from 'zod';
 import type { Services } from '../services';
 import { brokenRule, refusal } from '../errors/ApiError';
 import type { Ticket } from '../WaitingLine';
+import { compressed } from './compression';
 import { jsonReply } from './jsonReply';
 import type { DatabaseLine } from './overload/DatabaseLine';
 import { leaveJsonUnread, withLargeJson } from './readLargeJson';
@@ -11,6 +12,8 @@ import { withUpload } from './readUpload';
 import type { Route, Upload } from './route';
 import { ticketOf } from './ticketOf';
 import { toApiError } from './toApiError';
+
+const EXPORTED_TEXT = /^(text\/csv|application\/geo\+json)/;
 
 function parse(schema: z.ZodType | undefined, value: unknown): unknown {
   const result = schema?.safeParse(value);
@@ -102,11 +105,11 @@ async function answer(
 
   if (route.status) reply.code(route.status);
   if (typeof route.response !== 'string')
-    return result instanceof Readable
-      ? result
-      : jsonReply(request, reply, result);
+    return jsonReply(request, reply, result);
   if (!reply.hasHeader('content-type')) reply.type(route.response);
-  return result;
+  return EXPORTED_TEXT.test(route.response)
+    ? compressed(request, reply, result as string | Readable)
+    : result;
 }
 
 export function mountRoute(

@@ -103,7 +103,8 @@ async function receive(
   try {
     const headers = {
       ...(await authHeaders(accountId)),
-      Range: `bytes=${from}-`,
+      // Only a whole file comes compressed.
+      ...(from > 0 && { Range: `bytes=${from}-` }),
     };
     if (signal.aborted) abort();
     const reply = await fetch(apiUrl(file.path), {
@@ -128,7 +129,11 @@ async function receive(
     // A proxy may ignore the range and send it all.
     let received = reply.status === 206 ? from : 0;
     if (received < from) await removeFile(partOf(file));
-    const promised = received + Number(reply.headers.get('content-length'));
+    // Unpacked on the way, it has another length than the one sent. Android leaves only this sign.
+    const wasCompressed = reply.headers.get('etag')?.startsWith('W/');
+    const promised = wasCompressed
+      ? file.bytes
+      : received + Number(reply.headers.get('content-length'));
     const reader = reply.body.getReader();
     // Cut before its first read, iOS's stream neither ends nor heeds the signal.
     const release = (): void => void bestEffort(reader.cancel());

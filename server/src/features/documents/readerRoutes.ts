@@ -6,7 +6,13 @@ import {
 import * as z from 'zod';
 import { type Sql, sql } from '../../database';
 import { refusal } from '../../errors/ApiError';
-import { attachAs, route, type RouteContext, storedFile } from '../../http';
+import {
+  attachAs,
+  route,
+  type RouteContext,
+  storedFile,
+  storedText,
+} from '../../http';
 import { shelfOf } from './search';
 
 const FILE_NAME_LENGTH = 100;
@@ -74,7 +80,7 @@ export const readerRoutes = [
     query: versionQuery,
     response: 'application/x-ndjson',
     handler: async (context) =>
-      storedFile(
+      storedText(
         context,
         await findVersion(
           context,

@@ -128,8 +128,8 @@ export const groundRoutes = [
     upload: MAP_FILE,
     body: importChoicesSchema,
     response: groundPreviewSchema,
-    handler: ({ file: { path, ticket }, body: choices, ...exchange }) =>
-      spooledJson(exchange, (outputPath) => {
+    handler: ({ file: { path, ticket }, body: choices }) =>
+      spooledJson((outputPath) => {
         const order: GroundFileOrder = { path, choices, outputPath };
         return runInWorker('groundPreview', order, {
           ...WORKER_LIMITS,

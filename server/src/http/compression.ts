@@ -1,0 +1,35 @@
+import { pipeline, Readable } from 'node:stream';
+import { promisify } from 'node:util';
+import { createGzip, gzip } from 'node:zlib';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+
+const WORTH_COMPRESSING = 4096;
+const QUICKLY = { level: 3 };
+
+export const compress = promisify(gzip);
+
+/** Only gzip, which is all that Android's XHR takes. */
+export function takesGzip({ headers }: FastifyRequest): boolean {
+  return /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i.test(
+    headers['accept-encoding'] ?? '',
+  );
+}
+
+export function markAsGzip(reply: FastifyReply): void {
+  reply.header('content-encoding', 'gzip').header('vary', 'accept-encoding');
+}
+
+/** For text that is made for one request, and so is never resumed. */
+export function compressed(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  text: string | Readable,
+): string | Readable | Promise<Buffer> {
+  const isShort = typeof text === 'string' && text.length < WORTH_COMPRESSING;
+  if (isShort || !takesGzip(request)) return text;
+  markAsGzip(reply);
+  // A failure reaches Fastify through the stream that it is given.
+  return text instanceof Readable
+    ? pipeline(text, createGzip(QUICKLY), () => {})
+    : compress(text, QUICKLY);
+}
