@@ -6,6 +6,7 @@ import { join as joinSql, Queries, raw, sql } from '../database';
 import { runBatch } from '../database/Batch';
 import { BACKUP_LOCK, keysInUse } from '../files/cleanUp';
 import { nullIfMissing } from '../files/FileStore';
+import { pipedThrough } from '../files/pipedThrough';
 import { writeDurably } from '../files/writeDurably';
 import type { Stores } from '../stores';
 import { BACKUP_FORMAT, type Manifest, MANIFEST_NAME } from './manifest';
@@ -46,7 +47,7 @@ async function copyTable(
   }
   await writeDurably(
     join(folder, tableFileName(name)),
-    Readable.from(lines(), { objectMode: false }).compose(createGzip()),
+    pipedThrough(Readable.from(lines(), { objectMode: false }), createGzip()),
   );
   return count;
 }

@@ -13,6 +13,7 @@ import {
   sql,
 } from '../database';
 import { linesIn } from '../files/linesIn';
+import { pipedThrough } from '../files/pipedThrough';
 import { StartError } from '../StartError';
 import { isInstalled, refuseOthersFiles, type Stores } from '../stores';
 import type { Manifest } from './manifest';
@@ -34,7 +35,10 @@ async function* rowBatches(
   let batch: string[] = [];
   let bytes = 0;
   try {
-    const text = createReadStream(join(folder, name)).compose(createGunzip());
+    const text = pipedThrough(
+      createReadStream(join(folder, name)),
+      createGunzip(),
+    );
     for await (const lines of linesIn(text)) {
       batch.push(...lines);
       for (const line of lines) bytes += line.length;
