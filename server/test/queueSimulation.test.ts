@@ -42,15 +42,13 @@ test('over 50 seeded runs, the queue loses, doubles, resurrects and misdirects n
 }, 300_000);
 
 test.each([
-  ['discarded', 4834],
-  ['kept as new', 5341],
-])(
-  'a change that is %s while it waits is not called saved',
-  async (_, firstSeed) => {
-    const { violations } = await simulation.play({ runs: 1, firstSeed });
-    expect(violations).toEqual([]);
-  },
-);
+  ['a change that is discarded while it waits is not called saved', 4834],
+  ['a change that is kept as new while it waits is not called saved', 5341],
+  ['a photo sent on a full disk is not missed after a sign-out', 5475],
+])('%s', async (_, firstSeed) => {
+  const { violations } = await simulation.play({ runs: 1, firstSeed });
+  expect(violations).toEqual([]);
+});
 
 test.each(sabotages)(
   'the simulation catches a queue that $name',

@@ -128,6 +128,13 @@ export async function attachPhoto(
   return id;
 }
 
+/** Makes an unsent photo the phone's copy of the server's, which a sign-out erases. */
+export function keepSentPhoto(accountId: string, id: string): Promise<void> {
+  return writeInTurn(accountId, () =>
+    moveFile(unsentPhotoPath(accountId, id), keptPhotoPath(accountId, id)),
+  );
+}
+
 /** For photos of a form that was given up. */
 export async function discardPhotos(
   accountId: string,

@@ -30,12 +30,16 @@ function withoutPhoto(upload: Upload, photoId: string): Upload {
 
 function recordSuccess({ accountId, upload, step }: Attempt): AppThunk {
   if (upload.action === 'delete') return settleDeleted(accountId, upload);
-  return revise(accountId, (each) => {
-    if (each.id === upload.id) return afterStep(each, step);
-    const removed =
-      step.type === 'removal' && each.recordId === upload.recordId;
-    return removed ? withoutPhoto(each, step.photoId) : each;
-  });
+  return revise(
+    accountId,
+    (each) => {
+      if (each.id === upload.id) return afterStep(each, step);
+      const removed =
+        step.type === 'removal' && each.recordId === upload.recordId;
+      return removed ? withoutPhoto(each, step.photoId) : each;
+    },
+    step.type === 'photo' ? step.photoId : undefined,
+  );
 }
 
 function afterRefusal(

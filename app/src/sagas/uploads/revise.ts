@@ -1,4 +1,4 @@
-import { discardPhotos } from '../../api/storage/images';
+import { discardPhotos, keepSentPhoto } from '../../api/storage/images';
 import { bestEffort } from '../../helpers/bestEffort';
 import { inTurn } from '../../helpers/inTurn';
 import type { AppState, AppThunk } from '../../reducers';
@@ -45,9 +45,13 @@ function photosNamedBy(uploads: Upload[]): string[] {
  * Revises the queue as it is now: in memory at once, then on the device. Null, or
  * an upload with no step left, leaves it. If the device is too full to record this,
  * a step is repeated after the next start, which changes nothing on the server.
- * An unsent photo is erased only here, once no upload names it.
+ * An unsent photo is erased only here, once no stored upload names it. `sentPhotoId` is kept instead.
  */
-export function revise(accountId: string, change: Change): AppThunk {
+export function revise(
+  accountId: string,
+  change: Change,
+  sentPhotoId?: string,
+): AppThunk {
   return async (dispatch, getState) => {
     const { device, uploads } = getState();
     if (device.accountId !== accountId) return;
@@ -64,7 +68,10 @@ export function revise(accountId: string, change: Change): AppThunk {
       photosNamedBy(touched).filter((id) => !named.has(id)),
     );
     await bestEffort(
-      Promise.all(writes).then(() => discardPhotos(accountId, [...unnamed])),
+      Promise.all(writes).then(async () => {
+        if (sentPhotoId) await keepSentPhoto(accountId, sentPhotoId);
+        await discardPhotos(accountId, [...unnamed]);
+      }),
     );
   };
 }

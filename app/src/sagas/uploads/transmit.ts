@@ -10,7 +10,7 @@ import {
   type Call,
 } from '../../api/transport/client';
 import { bestEffort } from '../../helpers/bestEffort';
-import { fileSize, moveFile } from '../../helpers/storage/files';
+import { fileSize } from '../../helpers/storage/files';
 import {
   keptPhotoPath,
   unsentPhotoPath,
@@ -87,7 +87,7 @@ async function sendPhoto(
   const unsent = unsentPhotoPath(options.accountId, photoId);
   const kept = keptPhotoPath(options.accountId, photoId);
   if ((await fileSize(unsent)) === null) {
-    // Moved means acknowledged, just before the app was killed.
+    // Moved means acknowledged: storage format 1 moved a photo before it rewrote the row.
     if ((await fileSize(kept)) !== null) return;
     throw new ApiFailure('refused', { message: strings.queue.photoMissing });
   }
@@ -101,8 +101,6 @@ async function sendPhoto(
   await changePhotoPaths(upload, options.accountId, (paths) =>
     paths.includes(path) ? paths : [...paths, path],
   );
-  // After a sign-out it stays unsent, since the account's folder has been erased.
-  if (!options.signal?.aborted) await bestEffort(moveFile(unsent, kept));
 }
 
 async function removePhoto(
