@@ -1,7 +1,9 @@
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 import manifest from '../../package.json';
+import { beginRun, changesRoute, forgetOldChanges } from './changes';
 import { features } from './features';
+import { settingsTagOf } from './features/federation/settingsTag';
 import { RawJson, type Route, route } from './http';
 import { createHttpServer } from './http/createHttpServer';
 import { openApiDocument } from './http/openApi';
@@ -14,7 +16,7 @@ import { createFaultSwitch } from './standIn/faults';
 const BACKLOG = 16_384;
 
 export const nightlyJobs: Record<string, Job> = Object.assign(
-  {},
+  { forgetOldChanges },
   ...features.map(({ nightly }) => nightly),
 );
 
@@ -40,9 +42,12 @@ export async function assembleServer(
   const faults =
     services.settings.mode === 'stand-in' ? createFaultSwitch() : undefined;
   const routes = features.flatMap((feature) => feature.routes);
+  const lists = features.flatMap((feature) => feature.lists ?? []);
+  routes.push(changesRoute(lists, settingsTagOf));
   routes.push(openApiRoute(routes), ...(faults ? [faults.route] : []));
   const server = createHttpServer(services, routes);
   faults?.attach(server);
+  await beginRun(services);
   await checkClockAtStart(services);
   for (const feature of features) {
     const stop = await feature.start?.(services);

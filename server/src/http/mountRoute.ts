@@ -55,9 +55,13 @@ async function answer(
     writes: !['GET', 'HEAD'].includes(request.method),
     signal,
   });
-  let admitted = route.access === 'anyone';
+  const access =
+    route.knowsCaller && request.headers.authorization !== undefined
+      ? 'signed_in'
+      : route.access;
+  let admitted = access === 'anyone';
   const tokenHash = admitted ? null : tokenHashOf(request, services);
-  const db = services.database.asCaller(tokenHash, route.access, inTurn, () => {
+  const db = services.database.asCaller(tokenHash, access, inTurn, () => {
     admitted = true;
   });
   const admit = async (): Promise<void> => {

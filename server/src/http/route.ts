@@ -27,7 +27,7 @@ export interface RouteContext<
   Query = unknown,
   Body = unknown,
 > {
-  /** Runs as the caller, under row-level security. On an `anyone` route, always as a guest. */
+  /** Runs as the caller, under row-level security. On an `anyone` route, as a guest unless it `knowsCaller`. */
   db: Session;
   /** Past every policy. Unlike `services.database.system`, it waits for the request's turn. */
   system: Session;
@@ -55,6 +55,8 @@ export interface Route<Params = unknown, Query = unknown, Body = unknown> {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';
   url: string;
   access: Access;
+  /** For an `anyone` route: a request with an `Authorization` header runs as `signed_in`. */
+  knowsCaller?: boolean;
   summary: string;
   /** For an address with any parameter other than `:id`. */
   params?: z.ZodType<Params>;

@@ -121,7 +121,7 @@ describe('the database, queried directly', () => {
       name: string;
       secured: boolean;
     }>(sql`
-      select relname::text as name, relrowsecurity as secured from pg_class
+      select oid::regclass::text as name, relrowsecurity as secured from pg_class
       where relkind in ('r', 'p') and relnamespace in ('public'::regnamespace, 'app'::regnamespace)`);
     expect(tables.filter(({ secured }) => !secured)).toEqual([]);
     expect(sorted(tableRules.map(([name]) => name))).toEqual(
@@ -133,7 +133,7 @@ describe('the database, queried directly', () => {
     expect(
       await server.system.rows(sql`
         select relname::text as name from pg_class
-        where relkind in ('v', 'm') and relnamespace in ('public'::regnamespace, 'app'::regnamespace)
+        where relkind in ('v', 'm') and relnamespace::regnamespace::text in ('public', 'app', 'placed')
           and has_table_privilege('hunting_caller', oid, 'select')
           and not coalesce(reloptions::text ~ 'security_invoker=(true|on)', false)
         union all

@@ -5,7 +5,11 @@ import {
 } from '@hunting/core/competitions';
 import { sql } from '../../database';
 import { listRoute, route } from '../../http';
-import { competitionById, registrationColumns } from './queries';
+import {
+  competitionById,
+  ownRegistrations,
+  registrationColumns,
+} from './queries';
 
 export const memberRoutes = [
   route({
@@ -23,8 +27,7 @@ export const memberRoutes = [
     summary: "The caller's confirmed and waitlisted registrations",
     item: registrationSchema,
     list: () => ({
-      select: sql`select ${registrationColumns} from registrations
-          where profile_id = (select app.caller_id()) and status <> 'cancelled'`,
+      select: ownRegistrations,
       orderBy: ['created_at', 'id'],
       descending: true,
     }),

@@ -6,6 +6,11 @@ export const allCompetitions = sql`select id, title, modality, venue, date, capa
 
 export const registrationColumns = sql`id, competition_id, profile_id, category, status, created_at`;
 
+export const publishedCompetitions = sql`${allCompetitions} where status <> 'draft'`;
+
+export const ownRegistrations = sql`select ${registrationColumns} from registrations
+  where profile_id = (select app.caller_id()) and status <> 'cancelled'`;
+
 export function competitionById(id: string): Sql {
   return sql`${allCompetitions} where id = ${id}`;
 }

@@ -16,6 +16,7 @@ import {
   allCompetitions,
   competitionById,
   entrantsOf,
+  publishedCompetitions,
   registrationColumns,
 } from './queries';
 
@@ -44,7 +45,7 @@ export const staffRoutes = [
     readers: {
       access: 'member',
       list: () => ({
-        select: sql`${allCompetitions} where status <> 'draft'`,
+        select: publishedCompetitions,
         orderBy: ['date', 'id'],
       }),
     },

@@ -4,13 +4,23 @@ import { recordRoutes } from '../../staffRecords';
 import type { Feature } from '../Feature';
 import { phoneColumns } from './phoneNumber';
 
+const allContacts = sql`select *, sort = 0 as has_no_position from contacts`;
+
 export const contactsFeature: Feature = {
+  lists: [
+    {
+      name: 'contacts',
+      access: 'anyone',
+      item: contactSchema,
+      select: allContacts,
+    },
+  ],
   routes: recordRoutes({
     table: 'contacts',
     noun: 'a contact',
     input: contactInputSchema,
     record: contactSchema,
-    select: sql`select *, sort = 0 as has_no_position from contacts`,
+    select: allContacts,
     list: () => ({ orderBy: ['has_no_position', 'sort', 'id'] }),
     readers: { access: 'anyone' },
     toColumns: {

@@ -1,9 +1,20 @@
+import { documentSchema } from '@hunting/core/documents';
 import type { Feature } from '../Feature';
+import { allDocuments, withPredecessors } from './queries';
 import { readerRoutes } from './readerRoutes';
 import { prepareSearch } from './search';
 import { staffRoutes } from './staffRoutes';
 
 export const documentsFeature: Feature = {
+  lists: [
+    {
+      name: 'documents',
+      access: 'anyone',
+      item: documentSchema,
+      select: allDocuments,
+      follows: { replaced_documents: withPredecessors },
+    },
+  ],
   routes: [...readerRoutes, ...staffRoutes],
   start: async (services) => prepareSearch(services),
 };

@@ -1,4 +1,4 @@
-import { sql } from '../../database';
+import { type Sql, sql } from '../../database';
 
 /** A withdrawn document replaces nothing, but what replaces it also replaces its predecessor. */
 export const allDocuments = sql`
@@ -19,3 +19,15 @@ export const allDocuments = sql`
     select id, in_force_from from later where not withdrawn
     order by in_force_from nulls first, id limit 1
   ) newer on true`;
+
+/** These documents, and the earlier ones that their successors replace through a withdrawn one. */
+export function withPredecessors(ids: Sql): Sql {
+  return sql`
+    with recursive earlier as (
+      select id, replaces_id, withdrawn from documents where id = any(${ids})
+      union
+      select d.id, d.replaces_id, d.withdrawn
+      from earlier join documents d on d.id = earlier.replaces_id where earlier.withdrawn
+    )
+    select id from earlier`;
+}

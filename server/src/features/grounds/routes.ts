@@ -22,6 +22,8 @@ const summary = raw(
   'id, name, registry_code, owner_profile_id, area_ha, bbox, updated_at',
 );
 
+export const listedGrounds = sql`select ${summary} from grounds where archived_at is null`;
+
 function groundById(id: string): Sql {
   return sql`select ${summary}, archived_at is not null as archived, boundary from grounds where id = ${id}`;
 }
@@ -37,7 +39,7 @@ export const groundRoutes = [
     summary: "The official grounds and the caller's own, without boundaries",
     item: groundSummarySchema,
     list: () => ({
-      select: sql`select ${summary} from grounds where archived_at is null`,
+      select: listedGrounds,
       orderBy: ['id'],
       pageSize: 2000,
     }),

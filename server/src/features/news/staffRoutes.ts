@@ -5,6 +5,8 @@ import { recordRoutes } from '../../staffRecords';
 
 const allNews = sql`select id, title, body, published_at, edit_version,
   '/news/' || id || '/image/' || left(md5(image_key), 16) as image_path from news`;
+/** The policy says the same, but would show more to a member who is also staff. */
+export const publishedNews = sql`${allNews} where published_at <= now()`;
 const NEWEST_FIRST = { orderBy: ['published_at', 'id'], descending: true };
 
 export const staffRoutes = recordRoutes({
@@ -16,11 +18,7 @@ export const staffRoutes = recordRoutes({
   list: () => NEWEST_FIRST,
   readers: {
     access: 'member',
-    // The policy says the same, but would show more to a member who is also staff.
-    list: () => ({
-      ...NEWEST_FIRST,
-      select: sql`${allNews} where published_at <= now()`,
-    }),
+    list: () => ({ ...NEWEST_FIRST, select: publishedNews }),
   },
   file: {
     upload: photoUpload,

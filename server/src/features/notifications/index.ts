@@ -24,6 +24,14 @@ const wanted = sql`
       else me.notify_incidents end`;
 
 export const notificationsFeature: Feature = {
+  lists: [
+    {
+      name: 'notifications',
+      access: 'signed_in',
+      item: notificationSchema,
+      select: wanted,
+    },
+  ],
   routes: [
     listRoute({
       url: '/notifications',

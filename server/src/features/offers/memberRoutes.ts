@@ -6,7 +6,7 @@ import {
 import { sql } from '../../database';
 import { listRoute, route } from '../../http';
 import { callerId } from '../accounts/queries';
-import { liveOffers } from './queries';
+import { liveOffers, ownUses } from './queries';
 import { passKeyOf } from './scanPass';
 
 export const memberRoutes = [
@@ -25,7 +25,7 @@ export const memberRoutes = [
     summary: 'The uses that shops have recorded for the caller, latest first',
     item: offerUseSchema,
     list: () => ({
-      select: sql`select id, offer_id, offer_title, sponsor_name, used_at from offer_uses`,
+      select: ownUses,
       orderBy: ['used_at', 'id'],
       descending: true,
     }),

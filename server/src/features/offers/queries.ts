@@ -16,6 +16,8 @@ export const offerStage = sql`app.offer_stage(offers, (select app.today()))`;
 export const liveOffers = sql`
   select ${offerColumns} from ${offersWithSponsors} where ${offerStage} = 'live'`;
 
+export const ownUses = sql`select id, offer_id, offer_title, sponsor_name, used_at from offer_uses`;
+
 export const staffOffers = sql`
   select ${offerColumns}, ${offerStage} as stage, withdrawn_at,
     (select coalesce(sum(uses), 0) from offer_use_totals where offer_id = offers.id) as uses

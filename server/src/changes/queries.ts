@@ -1,0 +1,105 @@
+import { empty, join, type Sql, sql } from '../database';
+import type { ChangeList } from './ChangeList';
+import type { Snapshot, Viewpoint } from './cursor';
+
+/** The present, as `app.feed_head` gives it. */
+export interface Head extends Snapshot {
+  instant: number;
+  run: string;
+  horizon: number;
+  caller: string | null;
+  is_member: boolean;
+  is_staff: boolean;
+  touched: string[];
+  topics: Viewpoint['topics'] | null;
+  groups: string[];
+}
+
+/** A stretch of one list in the order of its ids. */
+export interface Slice {
+  /** JSON objects, joined by commas. */
+  changed: string | null;
+  removed: string[] | null;
+  count: number;
+  bytes: number;
+  /** The last id, when more follow. */
+  cut_at: string | null;
+}
+
+export interface SliceOrder {
+  list: ChangeList;
+  from?: Viewpoint;
+  target: Viewpoint;
+  /** A condition on `id`. */
+  among?: Sql;
+  after: string;
+  most: { count: number; bytes: number };
+}
+
+export function oldestUnseen({ next, open }: Snapshot): number {
+  return open[0] ?? next;
+}
+
+function snapshotText(snapshot: Snapshot): string {
+  return `${oldestUnseen(snapshot)}:${snapshot.next}:${snapshot.open.join()}`;
+}
+
+function viewpoint(seen?: Viewpoint): Sql {
+  return seen
+    ? sql`row(${snapshotText(seen.snapshot)}::pg_snapshot, ${seen.instant}::bigint,
+        ${seen.groups}::uuid[], ${seen.topics}::jsonb)::app.viewpoint`
+    : sql`null::app.viewpoint`;
+}
+
+function idsOf(selects: Sql[]): Sql {
+  return selects.length === 0
+    ? sql`'{}'::uuid[]`
+    : sql`array(select distinct id from (${join(
+        selects.map((select) => sql`(${select})`),
+        ' union all ',
+      )}) as every (id) order by id)`;
+}
+
+export function selectHead(groups: Sql[], since?: Viewpoint): Sql {
+  return sql`select *, ${idsOf(groups)} as groups from app.feed_head(
+    ${since ? snapshotText(since.snapshot) : null}, ${since?.instant ?? null}, ${since?.groups ?? []})`;
+}
+
+/**
+ * The placements say which ids to look at, and the list's own query, as the caller, gives the
+ * records. The head comes with them, to show that the caller is still who the round began with.
+ */
+export function selectSlice(
+  groups: Sql[],
+  { list, from, target, among, after, most }: SliceOrder,
+): Sql {
+  const followers = Object.entries(from ? (list.follows ?? {}) : {}).map(
+    ([name, idsFor]) =>
+      idsFor(
+        sql`(select app.touched_ids(${name}, ${viewpoint(from)}))::uuid[]`,
+      ),
+  );
+  return sql`
+    with due as materialized (
+      select id, held, wanted
+      from app.pending(${list.name}, ${viewpoint(from)}, ${viewpoint(target)}, ${idsOf(followers)}, ${after})
+      where (held or wanted) ${among ? sql`and ${among}` : empty}
+      order by id limit ${most.count}::int + 1
+    ), filled as materialized (
+      select id, held, (
+        select row_to_json(item)::text from (${list.select}) item where item.id = due.id and wanted
+      ) as record from due
+    ), measured as (
+      select *, row_number() over running <= ${most.count}::int
+        and sum(size) over running - size < ${most.bytes}::int as fits
+      from (select *, coalesce(octet_length(record), 0) as size from filled) as sized
+      window running as (order by id rows unbounded preceding)
+    )
+    select * from (${selectHead(groups)}) as head, (
+      select string_agg(record, ',') filter (where fits) as changed,
+        array_agg(id) filter (where fits and held and record is null) as removed,
+        count(*) filter (where fits) as count,
+        coalesce(sum(size) filter (where fits), 0) as bytes,
+        case when not bool_and(fits) then max(id::text collate "C") filter (where fits) end as cut_at
+      from measured) as slice`;
+}
