@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { idSchema, instantSchema, optionalText, requiredText } from '../api';
 import { boundarySchema, boxSchema } from '../geometry';
+import { replayedEditShape } from '../replay';
 
 export const GROUND_NAME_LENGTH = 120;
 export const REGISTRY_CODE_LENGTH = 60;
@@ -34,4 +35,7 @@ export const newGroundSchema = groundNameSchema.extend({
   boundary: boundarySchema,
 });
 
-export const groundChangesSchema = newGroundSchema.omit({ id: true }).partial();
+export const groundChangesSchema = newGroundSchema
+  .omit({ id: true })
+  .extend(replayedEditShape)
+  .partial();

@@ -7,6 +7,7 @@ import {
   optionalText,
 } from '../api';
 import { limits } from '../limits';
+import { replayedEditShape } from '../replay';
 import { english } from '../words';
 
 export const incidentCategories = [
@@ -70,10 +71,17 @@ export const newIncidentSchema = z.object({
       english('rule.reportPhotos', { most: limits.photosPerRecord }),
     )
     .optional(),
+  /** For a report that a restore has lost: the `receipt` that it was answered with. */
+  receipt: z
+    .string()
+    .max(100)
+    .regex(/^[\w.]*$/)
+    .nullish(),
 });
 
 export const incidentChangesSchema = newIncidentSchema
-  .omit({ id: true })
+  .omit({ id: true, receipt: true })
+  .extend(replayedEditShape)
   .partial();
 export type IncidentChanges = z.infer<typeof incidentChangesSchema>;
 
@@ -91,6 +99,8 @@ export const incidentSchema = z.object({
   profile_id: idSchema.nullable(),
   /** Short enough to quote by phone. */
   reference: z.string(),
+  /** Proves the reference and `created_at`, should the report have to be sent again. */
+  receipt: z.string().nullish(),
   category: incidentCategorySchema,
   description: z.string(),
   lat: latitudeSchema,

@@ -36,10 +36,12 @@ export const triageQuerySchema = triageFilterSchema.extend(
   pageQuerySchema.shape,
 );
 
-export const triageItemSchema = incidentSchema.omit({ timeline: true }).extend({
-  /** Rises with every change; send it back with a review. */
-  version: z.number().int(),
-});
+export const triageItemSchema = incidentSchema
+  .omit({ timeline: true, receipt: true })
+  .extend({
+    /** Rises with every change; send it back with a review. */
+    version: z.number().int(),
+  });
 export type TriageItem = z.infer<typeof triageItemSchema>;
 
 export const triageCountsSchema = z.record(

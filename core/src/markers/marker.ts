@@ -9,6 +9,7 @@ import {
   requiredText,
 } from '../api';
 import { photoIdOf, photoIdsSchema, photoPathsOf } from '../photos';
+import { replayedEditShape } from '../replay';
 import { english } from '../words';
 
 export const markerTypes = [
@@ -102,6 +103,7 @@ export const markerChangesSchema = markerFieldsSchema
   .extend({
     added_checks: z.array(markerCheckSchema).max(markerLimits.checks),
     removed_check_ids: z.array(idSchema).max(markerLimits.checks),
+    ...replayedEditShape,
   })
   .partial()
   .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), {

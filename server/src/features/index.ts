@@ -10,6 +10,7 @@ import { markersFeature } from './markers';
 import { newsFeature } from './news';
 import { notificationsFeature } from './notifications';
 import { offersFeature } from './offers';
+import { replayFeature } from './replay';
 import type { Feature } from './Feature';
 import { federationFeature } from './federation';
 
@@ -20,6 +21,7 @@ export const features: Feature[] = [
   groundsFeature,
   markersFeature,
   incidentsFeature,
+  replayFeature,
   documentsFeature,
   offersFeature,
   competitionsFeature,

@@ -12,6 +12,7 @@ import { insertValues, raw, setColumns, type Sql, sql } from '../../database';
 import { listRoute, route, spooledJson } from '../../http';
 import { runInWorker } from '../../workerPool';
 import { deleteStands } from '../deleteStands';
+import { unlessEditedSince } from '../replay/latestEdit';
 import { MAP_FILE, type GroundFileOrder, WORKER_LIMITS } from './import/orders';
 import { soundColumns } from './soundColumns';
 
@@ -93,10 +94,13 @@ export const groundRoutes = [
       ticket,
       writeKey,
       params: { id },
-      body: { boundary, ...texts },
+      body: { boundary, saved_at, ...texts },
     }) {
       const changes = setColumns(
-        { ...texts, ...(boundary && (await soundColumns(boundary, ticket))) },
+        unlessEditedSince(id, saved_at, {
+          ...texts,
+          ...(boundary && (await soundColumns(boundary, ticket))),
+        }),
         raw('name = name'),
       );
       return db.json(

@@ -14,6 +14,7 @@ import {
   fail,
 } from '../../database';
 import { deleteStands } from '../deleteStands';
+import { isLatestEdit, unlessEditedSince } from '../replay/latestEdit';
 import { refusal } from '../../errors/ApiError';
 
 /** A ground may have been deleted while the marker waited on a phone. The marker stays. */
@@ -71,17 +72,25 @@ export function changeMarker(
     added_checks = [],
     removed_check_ids = [],
     ground_id,
+    saved_at,
     ...fields
   }: MarkerChanges,
   writeKey: string | null,
 ): Sql[] {
+  const added = sql`(select coalesce(jsonb_agg(entry), '[]')
+    from jsonb_array_elements(${JSON.stringify(added_checks)}) as entry
+    where ${isLatestEdit(id, sql`entry ->> 'id'`, saved_at)})`;
+  const removed = sql`array(select gone from unnest(${removed_check_ids}::uuid[]) as gone
+    where ${isLatestEdit(id, sql`gone::text`, saved_at)})`;
   const checks =
     added_checks.length + removed_check_ids.length > 0
-      ? sql`app.merge_checks(checks, ${JSON.stringify(added_checks)}, ${removed_check_ids}, ${markerLimits.checks})`
+      ? sql`app.merge_checks(checks, ${added}, ${removed}, ${markerLimits.checks})`
       : undefined;
   const changes = setColumns({
-    ...fields,
-    ground_id: groundOrNone(ground_id),
+    ...unlessEditedSince(id, saved_at, {
+      ...fields,
+      ground_id: groundOrNone(ground_id),
+    }),
     checks,
     updated_at: sql`now()`,
   });
