@@ -6,6 +6,7 @@ import { BackgroundSchedule } from '../components/background/BackgroundSchedule'
 import { PushListener } from '../components/notifications/PushListener';
 import { Prefetcher } from '../components/prefetch/Prefetcher';
 import { GoneRecordOffer } from '../components/queue/GoneRecordOffer';
+import { LostRecordsNotice } from '../components/queue/LostRecordsNotice';
 import { navigationRef, TAB_NAMES } from '../helpers/ui/navigation';
 import { ReopenInterruptedForm } from '../hooks/data/useDraft';
 import { WelcomeScreen } from '../screens/accounts/WelcomeScreen';
@@ -55,6 +56,7 @@ export function Navigation({ firstRun }: { firstRun: boolean }): ReactElement {
           <ReopenInterruptedForm />
           <PushListener />
           <GoneRecordOffer />
+          <LostRecordsNotice />
           <BackgroundSchedule />
         </>
       )}

@@ -3,8 +3,10 @@ import { useEffect, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { ownIncidents } from '../../api/resources/incidents';
 import { refreshPaths } from '../../api/storage/queryClient';
+import { retryLabel } from '../../helpers/queue/unsentLabel';
 import { useQueue, type UnsentState } from '../../hooks/queue/useUnsent';
 import { strings } from '../../i18n';
+import { isLostState } from '../../reducers/uploads/unsentState';
 import { useGiveUp } from '../queue/useGiveUp';
 import { Button } from '../ui';
 
@@ -49,8 +51,12 @@ export function UnsentAction({
   ) : (
     <Button
       icon="refresh"
-      label={strings.common.retry}
-      accessibilityLabel={strings.incidents.mine.retry(name)}
+      label={retryLabel(unsent)}
+      accessibilityLabel={
+        isLostState(unsent)
+          ? strings.queue.lost.sendOneAgain(name)
+          : strings.incidents.mine.retry(name)
+      }
       style={style}
       onPress={() => void retry(id)}
     />

@@ -8,6 +8,7 @@ export function unsentLabel(unsent: UnsentState): string {
   const { queue } = strings;
   if (unsent.state === 'gone') return queue.gone.label;
   if (unsent.state === 'not_sent') {
+    if (unsent.wayOut === 'drop_lost') return queue.lost.label;
     if (!unsent.refused) return queue.notSent;
     if (unsent.action === 'delete') return strings.common.notDeleted;
     return unsent.action === 'edit' ? queue.changeNotSent : queue.notSent;
@@ -24,6 +25,13 @@ export function unsentLabel(unsent: UnsentState): string {
     unsent.photoIds.length > 0
     ? queue.photosQueued(unsent.photoIds.length)
     : queue.queued;
+}
+
+/** The button that sends what was not sent. */
+export function retryLabel({ wayOut }: UnsentState): string {
+  return wayOut === 'drop_lost'
+    ? strings.queue.lost.sendAgain
+    : strings.common.retry;
 }
 
 /** Tells a record from the others in a button's label or a dialog's title. */

@@ -94,6 +94,18 @@ export async function moveFile(from: string, to: string): Promise<void> {
   replace(to, open(from));
 }
 
+/** Moves each file, so the target may hold others, and a move that was cut can be repeated. */
+export async function moveFolder(from: string, to: string): Promise<void> {
+  const folder = new Directory(Paths.document, from);
+  if (!folder.exists) return;
+  for (const entry of folder.list()) {
+    const target = `${to}/${entry.name}`;
+    if (entry instanceof File) replace(target, entry);
+    else await moveFolder(`${from}/${entry.name}`, target);
+  }
+  discard(folder);
+}
+
 export async function removeFile(path: string): Promise<void> {
   discard(new File(Paths.document, path + REPLACING));
   discard(new File(Paths.document, path));

@@ -81,6 +81,14 @@ export async function moveFile(from: string, to: string): Promise<void> {
   await del(from, store);
 }
 
+export async function moveFolder(from: string, to: string): Promise<void> {
+  const paths = await store('readonly', (files) =>
+    promisifyRequest(files.getAllKeys(under(from))),
+  );
+  for (const path of paths as string[])
+    await moveFile(path, path.replace(from, to));
+}
+
 export async function removeFile(path: string): Promise<void> {
   await del(path, store);
   revokeUrl(path);

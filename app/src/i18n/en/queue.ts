@@ -116,6 +116,11 @@ export const queue = {
       message:
         'This phone’s copy will be erased, with its photos, and cannot be brought back.',
     },
+    drop_lost: {
+      ...discarding,
+      message:
+        'The server does not have it, so this may be the only copy. It will be erased from this phone, with its photos.',
+    },
     undo_delete: {
       button: 'Undo',
       buttonFor: (name: string): string => `Undo deleting ${name}`,
@@ -156,6 +161,22 @@ export const queue = {
     keepOne: (name: string): string => `Keep ${name} as new`,
     later: 'Decide later',
     kept: 'Kept as a new one',
+  },
+
+  lost: {
+    label: 'Missing on the server',
+    reason:
+      'The federation’s server was restored from a backup that lacks this. This phone has kept its copy.',
+    noCopy:
+      'The federation’s server was restored from a backup that lacks this, and this phone does not hold enough of it to send it again.',
+    what: 'Found missing',
+    sendAgain: 'Send again',
+    sendOneAgain: (name: string): string => `Send ${name} again`,
+    sendAllAgain: 'Send all missing ones again',
+    title: 'The server has lost some of your records',
+    where: 'This phone has kept them. Send them again under More, Unsent.',
+    noRoom:
+      'The server has lost some of your records, and this phone needs room to send them again. Free some space.',
   },
 
   drafts: {

@@ -26,6 +26,20 @@ export function isGone({ problem }: Upload): boolean {
   return problem?.code === DELETED_CODE;
 }
 
+export const LOST_CODE = 'lost';
+/** Of a ground whose boundary the phone lacks. */
+export const LOST_IN_PART_CODE = 'lost_in_part';
+
+/** A record that a restore has lost and this phone did not make. It goes only when its owner says so. */
+export function isLost({ problem }: Upload): boolean {
+  return problem?.code === LOST_CODE || problem?.code === LOST_IN_PART_CODE;
+}
+
+/** The server does not have the record yet. */
+export function isUnsentCreate({ action, recordSent }: Upload): boolean {
+  return (action === 'create' || action === 'import') && !recordSent;
+}
+
 /** The write itself was refused, and not just some of its photos. */
 export function isTurnedDown(upload: Upload): boolean {
   return upload.problem?.type === 'refused' && nextStepOf(upload) !== null;

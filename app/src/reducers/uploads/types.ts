@@ -84,6 +84,8 @@ export interface Upload extends WriteBase {
   /** A report past the day's limit waits until then, and holds back nothing else. */
   overLimitUntil?: number;
   problem?: UploadProblem;
+  /** It is sent again because a restore lost it. An edit goes under this, its first Idempotency-Key. */
+  replayOf?: string;
   /** The file with its payload is gone, so it can only be discarded. */
   damaged?: boolean;
 }
@@ -100,7 +102,9 @@ export type WayOut =
   | 'drop_import'
   | 'drop_refused_delete'
   /** The phone's copy of a record that the server has deleted. */
-  | 'drop_copy';
+  | 'drop_copy'
+  /** The phone's copy of a record that a restore has lost. */
+  | 'drop_lost';
 
 export type UnsentState = {
   action: Upload['action'];

@@ -1,6 +1,14 @@
 import { translated } from '../../i18n';
 import type { Sending } from '.';
-import { inForce, isGone, isTurnedDown, isWaitingDelete } from './steps';
+import {
+  inForce,
+  isGone,
+  isLost,
+  isTurnedDown,
+  isUnsentCreate,
+  isWaitingDelete,
+  LOST_CODE,
+} from './steps';
 import type { Backup, RecordKind, UnsentState, Upload, WayOut } from './types';
 
 // What is true of one record, from its uploads. Every screen's words come from here.
@@ -33,6 +41,7 @@ export function wayOutOf(own: Upload[]): WayOut | null {
   // With no backup, nothing could be offered if the delete has already arrived.
   if (deletion) return deletion.backup ? 'undo_delete' : null;
   if (own.some(isGone)) return 'drop_copy';
+  if (own.some(isLost)) return 'drop_lost';
   const actions = own.map(({ action }) => action);
   if (actions.includes('delete')) return 'drop_refused_delete';
   if (actions.includes('import')) return 'drop_import';
@@ -67,10 +76,7 @@ export function unsentStateOf(
   const [first] = uploads as [Upload];
   const common = {
     action: first.action,
-    recordArrived: own.every(
-      ({ action, recordSent }) =>
-        recordSent || (action !== 'create' && action !== 'import'),
-    ),
+    recordArrived: !own.some(isUnsentCreate),
     photoIds: unsentPhotoIds(drawn),
     wayOut: wayOutOf(own),
   };
@@ -110,6 +116,14 @@ export function needsOwner(unsent: UnsentState): boolean {
   return (
     unsent.state === 'gone' || (unsent.state === 'not_sent' && unsent.refused)
   );
+}
+
+export function isLostState({ wayOut }: UnsentState): boolean {
+  return wayOut === 'drop_lost';
+}
+
+export function canBeSentAgain(unsent: UnsentState): boolean {
+  return unsent.state === 'not_sent' && unsent.code === LOST_CODE;
 }
 
 export interface UnsentRecord {

@@ -5,7 +5,12 @@ import { inTurnWithOtherTabs } from '../../helpers/storage/otherTabs';
 import { strings } from '../../i18n';
 import type { AppThunk } from '../../reducers';
 import { sendingChanged, sendingProgressed } from '../../reducers/uploads';
-import { afterStep, DELETED_CODE } from '../../reducers/uploads/steps';
+import {
+  afterStep,
+  DELETED_CODE,
+  isUnsentCreate,
+  recordIdsOf,
+} from '../../reducers/uploads/steps';
 import type { Upload, UploadStep } from '../../reducers/uploads/types';
 import { settleDeleted } from './deletedRecord';
 import { serverAnswered } from './outcome';
@@ -96,6 +101,22 @@ function afterDailyLimit(upload: Upload, { retryAfterMs }: ApiFailure): Upload {
   return { ...upload, attempts: 0, overLimitUntil: Date.now() + wait };
 }
 
+/** A restore had lost the record, and its replay was queued while this write was on its way. */
+function isToBeMadeFirst(
+  { action, recordId, order }: Upload,
+  queue: Upload[],
+): boolean {
+  return (
+    (action === 'create' || action === 'edit') &&
+    queue.some(
+      (each) =>
+        each.order < order &&
+        isUnsentCreate(each) &&
+        recordIdsOf(each).includes(recordId),
+    )
+  );
+}
+
 function recordFailure(
   tried: Attempt,
   error: unknown,
@@ -111,6 +132,11 @@ function recordFailure(
         : new ApiFailure('busy', { message: strings.queue.unreadable });
     const offline = !wasConnected || !getState().device.connected;
 
+    if (
+      failure.status === 404 &&
+      isToBeMadeFirst(upload, getState().uploads.items)
+    )
+      return;
     if (failure.code === SIGNED_OUT_CODE) {
       pacing.backOff(upload, 1, true);
     } else if (failure.code === TOO_MANY_REPORTS_CODE) {

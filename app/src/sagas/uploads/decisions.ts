@@ -4,6 +4,7 @@ import { unsentPhotoPath } from '../../helpers/storage/storagePaths';
 import { strings } from '../../i18n';
 import type { AppThunk } from '../../reducers';
 import {
+  isLost,
   isTurnedDown,
   isWaitingDelete,
   recordIdsOf,
@@ -25,16 +26,18 @@ import {
 
 export const retryRequested = createAction('uploads/retryRequested');
 
-/** Of one record, or of everything. */
+/** Of one record, or of everything but the lost records, each of which takes its owner's word. */
 export function retryUnsent(recordId?: string): AppThunk {
   return async (dispatch, getState) => {
     const { accountId } = getState().device;
     if (accountId === null) return;
     await dispatch(
       revise(accountId, (upload) =>
-        recordId === undefined ||
-        upload.recordId === recordId ||
-        recordIdsOf(upload).includes(recordId)
+        (
+          recordId === undefined
+            ? !isLost(upload)
+            : [upload.recordId, ...recordIdsOf(upload)].includes(recordId)
+        )
           ? withFreshAttempts(upload)
           : upload,
       ),
@@ -93,6 +96,7 @@ function afterGivingUp(
     }
     case 'drop_import':
     case 'drop_copy':
+    case 'drop_lost':
       return () => null;
   }
 }

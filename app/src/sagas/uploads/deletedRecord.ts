@@ -5,6 +5,7 @@ import type { AppThunk } from '../../reducers';
 import { DELETED_CODE, isWaitingDelete } from '../../reducers/uploads/steps';
 import type { Upload, UploadProblem } from '../../reducers/uploads/types';
 import { uploadKinds } from './kinds';
+import { noteSent } from './replay/journal';
 import { inTurnOnRecord, revise, uploadsOf } from './revise';
 
 const GONE: UploadProblem = {
@@ -32,7 +33,7 @@ async function forgetRecord(
  * list would bring the record back at the next start.
  */
 export function settleDeleted(accountId: string, upload: Upload): AppThunk {
-  const { recordId } = upload;
+  const { kind, label, recordId } = upload;
   return (dispatch, getState) =>
     inTurnOnRecord(recordId, async () => {
       const change = (next: (own: Upload) => Upload | null): Promise<void> =>
@@ -41,12 +42,18 @@ export function settleDeleted(accountId: string, upload: Upload): AppThunk {
             each.recordId === recordId ? next(each) : each,
           ),
         );
-      const own = uploadsOf(getState(), recordId);
+      await noteSent(accountId, { kind, label, recordId, action: 'delete' });
+      // A replay is older than the delete, so nobody is asked about it.
+      const own = uploadsOf(getState(), recordId).filter(
+        ({ replayOf }) => !replayOf,
+      );
       const wanted =
         !own.some(isWaitingDelete) &&
         own.some(({ action }) => action !== 'retract');
       if (wanted) {
-        await change((each) => ({ ...each, problem: GONE }));
+        await change((each) =>
+          each.replayOf ? null : { ...each, problem: GONE },
+        );
         return bestEffort(forgetRecord(upload, accountId));
       }
       // The delete goes last: without it, a kill would leave the rest to be offered as new.

@@ -12,7 +12,7 @@ import { eraseUploads, storeUpload } from './pendingUploads';
 
 let lastOrder = 0;
 
-function uploadOf(write: Write, queue: Upload[]): Upload {
+export function uploadOf(write: Write, queue: Upload[]): Upload {
   const id = newId();
   const queuedAt = Date.now();
   // The phone's clock may be set back; the order never is.
@@ -79,6 +79,18 @@ function amendRefused(accountId: string, edit: Upload): AppThunk {
   };
 }
 
+export async function storeAllOrNone(
+  accountId: string,
+  uploads: Upload[],
+): Promise<void> {
+  try {
+    for (const upload of uploads) await storeUpload(accountId, upload);
+  } catch (cause) {
+    await bestEffort(eraseUploads(accountId, uploads));
+    throw new Error(strings.queue.notSaved, { cause });
+  }
+}
+
 /**
  * Resolves once every write is on the device, and only then may the user be told
  * that it is saved. Rejects, queueing none of them, with a message fit to show.
@@ -101,12 +113,7 @@ export function enqueue(...writes: Write[]): AppThunk {
       if (isBeingDeleted(upload)) continue;
       uploads.push(await withBackup(upload, [...queue, ...uploads], accountId));
     }
-    try {
-      for (const upload of uploads) await storeUpload(accountId, upload);
-    } catch (cause) {
-      await bestEffort(eraseUploads(accountId, uploads));
-      throw new Error(strings.queue.notSaved, { cause });
-    }
+    await storeAllOrNone(accountId, uploads);
     // Signed out meanwhile: the rows wait for this account's return.
     if (getState().device.accountId !== accountId) return;
     dispatch(uploadsSaved(uploads));

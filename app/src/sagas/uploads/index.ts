@@ -1,4 +1,5 @@
 export { giveUp, keepAsNew, retryUnsent } from './decisions';
 export { enqueue } from './enqueue';
 export { outcomeOf, type Outcome } from './outcome';
+export { keepOwnRecords } from './replay/keepOwnRecords';
 export { uploadsSaga } from './sender';

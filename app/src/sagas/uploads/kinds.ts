@@ -4,6 +4,8 @@ import {
   type Ground,
   type GroundSummary,
 } from '@hunting/core/grounds';
+import type { Incident } from '@hunting/core/incidents';
+import type { Marker } from '@hunting/core/markers';
 import type * as z from 'zod';
 import { groundList, groundRecord } from '../../api/resources/grounds';
 import { forgetGround } from '../../api/resources/grounds/choice';
@@ -12,6 +14,7 @@ import { ownIncidents } from '../../api/resources/incidents';
 import { copy as copyReport } from '../../api/resources/incidents/writes';
 import { markerList } from '../../api/resources/markers';
 import {
+  batches as markerBatches,
   copy as copyMarker,
   withTimeMade,
 } from '../../api/resources/markers/writes';
@@ -22,6 +25,7 @@ import {
   type CachedList,
   type Identified,
 } from '../../api/storage/cache';
+import { strings } from '../../i18n';
 import type {
   Backup,
   Fields,
@@ -46,8 +50,15 @@ interface UploadKind<Row extends Identified, Answer = Row> {
   forget?(id: string, accountId: string): Promise<void>;
   /** Needed when a row of the list is not the whole record. Undefined if the phone lacks the rest. */
   whole?(row: Row, accountId: string): Promise<object | undefined>;
-  /** The writes that make a deleted record again, under a new id. */
+  /** The writes that make a record again: its create, and then any edits. */
   copy(id: string, backup: Backup, accountId: string): Write[];
+  labelOf(row: Row): string;
+  /** Needed when the list holds other people's records too. */
+  isOwn?(row: Row): boolean;
+  /** What a lost record's create adds to its copy's, so that it comes back as the same record. */
+  origin?(row: Row): Fields;
+  /** The imports that stand for many creates. */
+  batches?(items: Identified[], shows?: object): Write[];
 }
 
 const groundUploads: UploadKind<GroundSummary, Ground> = {
@@ -71,13 +82,35 @@ const groundUploads: UploadKind<GroundSummary, Ground> = {
     return ground.boundary && ground;
   },
   copy: copyGround,
+  labelOf: ({ name }) => name,
+  isOwn: ({ owner_profile_id }) => owner_profile_id !== null,
+};
+
+const markerUploads: UploadKind<Marker> = {
+  list: markerList,
+  bodyOf: withTimeMade,
+  copy: copyMarker,
+  labelOf: ({ name }) => name,
+  origin: ({ created_at, import_key }) => ({
+    created_at,
+    ...(import_key !== null && { import_key }),
+  }),
+  batches: markerBatches,
+};
+
+const incidentUploads: UploadKind<Incident> = {
+  list: ownIncidents,
+  announcesPhotos: true,
+  copy: copyReport,
+  labelOf: ({ category }) => strings.shared.incidentCategory[category],
+  origin: ({ receipt }) => ({ receipt }),
 };
 
 export const uploadKinds: Record<
   RecordKind,
   UploadKind<Identified & { photo_paths?: string[] }, Identified>
 > = {
-  markers: { list: markerList, bodyOf: withTimeMade, copy: copyMarker },
+  markers: markerUploads,
   grounds: groundUploads,
-  incidents: { list: ownIncidents, announcesPhotos: true, copy: copyReport },
+  incidents: incidentUploads,
 };

@@ -31,6 +31,8 @@ import { revise, withFreshAttempts } from './revise';
 import { reloadUpload, uploadsChangedElsewhere } from './otherTabs';
 import { Pacing, retryAfterMs } from './pacing';
 import { loadUploads } from './pendingUploads';
+import { forgetOldWrites } from './replay/journal';
+import { recheckLost } from './replay/recheckLost';
 import { senderResting } from './rest';
 import { sweepStrayFiles } from './strayFiles';
 
@@ -58,6 +60,13 @@ function* followOtherTabs(
   changed: EventChannel<string>,
 ): SagaGenerator<void> {
   for (;;) yield* perform(reloadUpload(accountId, yield* take(changed)));
+}
+
+function* followLostRecords(accountId: string): SagaGenerator<void> {
+  for (;;) {
+    yield* perform((dispatch) => bestEffort(dispatch(recheckLost(accountId))));
+    yield* take([resumed.match, retryRequested.match]);
+  }
 }
 
 function* resumeStalled(accountId: string): SagaGenerator<void> {
@@ -109,7 +118,9 @@ function* sendQueue(accountId: string): SagaGenerator<void> {
   try {
     yield* load(accountId);
     yield* fork(followOtherTabs, accountId, changedElsewhere);
+    yield* fork(followLostRecords, accountId);
     void bestEffort(sweepStrayFiles(accountId));
+    void bestEffort(forgetOldWrites(accountId));
     yield* resumeStalled(accountId);
     for (;;) {
       yield* flush(changes);

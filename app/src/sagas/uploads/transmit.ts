@@ -1,6 +1,11 @@
 import { photoIdOf, photoSchema } from '@hunting/core/photos';
 import * as z from 'zod';
-import { changeRow, saveRows } from '../../api/storage/cache';
+import {
+  changeRow,
+  readCached,
+  saveRows,
+  type Identified,
+} from '../../api/storage/cache';
 import {
   ApiFailure,
   isRefusal,
@@ -16,8 +21,10 @@ import {
   unsentPhotoPath,
 } from '../../helpers/storage/storagePaths';
 import { strings } from '../../i18n';
-import type { Upload, UploadStep } from '../../reducers/uploads/types';
+import type { Fields, Upload, UploadStep } from '../../reducers/uploads/types';
 import { uploadKinds } from './kinds';
+import { noteSent } from './replay/journal';
+import { sentWriteOf } from './replay/replayable';
 
 export type SendOptions = Pick<Call, 'signal' | 'onProgress'> & {
   accountId: string;
@@ -26,7 +33,7 @@ export type SendOptions = Pick<Call, 'signal' | 'onProgress'> & {
 const pathOf = ({ kind, recordId }: Upload): string => `/${kind}/${recordId}`;
 
 const keyOf = (upload: Upload): Call['headers'] => ({
-  'Idempotency-Key': upload.id,
+  'Idempotency-Key': upload.replayOf ?? upload.id,
 });
 
 function callFor(upload: Upload): Call {
@@ -41,6 +48,28 @@ function callFor(upload: Upload): Call {
     path: upload.path ?? `/${kind}`,
     body: action === 'create' ? { ...body, id: upload.recordId } : body,
   };
+}
+
+/**
+ * Only a refresh takes a photo off a record. The answer of a restored server may lack one that
+ * only this phone still has, and the phone does not know of the restore yet.
+ */
+async function withKnownPhotos<
+  Row extends Identified & { photo_paths?: string[] },
+>(
+  { kind, recordId }: Upload,
+  answers: Row[],
+  accountId: string,
+): Promise<Row[]> {
+  const rows = await readCached(uploadKinds[kind].list, accountId).catch(
+    () => undefined,
+  );
+  const known = rows?.find(({ id }) => id === recordId)?.photo_paths ?? [];
+  if (known.length === 0) return answers;
+  return answers.map((row) => ({
+    ...row,
+    photo_paths: [...new Set([...(row.photo_paths ?? []), ...known])],
+  }));
 }
 
 async function sendRecord(upload: Upload, options: SendOptions): Promise<void> {
@@ -63,7 +92,13 @@ async function sendRecord(upload: Upload, options: SendOptions): Promise<void> {
       : [await request({ ...call, schema })];
   await (kind.save
     ? bestEffort(kind.save(answers, options.accountId))
-    : saveRows(kind.list, answers, options.accountId));
+    : saveRows(
+        kind.list,
+        await withKnownPhotos(upload, answers, options.accountId),
+        options.accountId,
+      ));
+  const sent = sentWriteOf(upload, answers as (Identified & Fields)[]);
+  if (sent) await noteSent(options.accountId, sent);
 }
 
 function changePhotoPaths(
@@ -110,6 +145,14 @@ async function removePhoto(
 ): Promise<void> {
   const path = `${pathOf(upload)}/photos/${photoId}`;
   await requestDone({ ...options, method: 'DELETE', path });
+  const { kind, label, recordId } = upload;
+  await noteSent(options.accountId, {
+    kind,
+    label,
+    recordId,
+    action: 'removal',
+    photoId,
+  });
   await changePhotoPaths(upload, options.accountId, (paths) =>
     paths.filter((each) => photoIdOf(each) !== photoId),
   );

@@ -138,16 +138,19 @@ export function imports(waypoints: Waypoint[], accountId: string): Write[] {
     ground_id: null,
     check_interval_days: null,
   };
+  const items = waypoints.map((waypoint) => ({
+    ...waypointSchema.parse(waypoint),
+    id: newId(),
+    import_key: importKeyOf(waypoint),
+    created_at: now,
+  }));
+  return batches(items, shows);
+}
+
+export function batches(markers: { id: string }[], shows?: object): Write[] {
   const writes: Write[] = [];
-  for (let start = 0; start < waypoints.length; start += markerLimits.batch) {
-    const items = waypoints
-      .slice(start, start + markerLimits.batch)
-      .map((waypoint) => ({
-        ...waypointSchema.parse(waypoint),
-        id: newId(),
-        import_key: importKeyOf(waypoint),
-        created_at: now,
-      }));
+  for (let start = 0; start < markers.length; start += markerLimits.batch) {
+    const items = markers.slice(start, start + markerLimits.batch);
     writes.push({
       kind,
       action: 'import',

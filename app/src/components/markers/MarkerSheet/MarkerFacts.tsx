@@ -9,6 +9,7 @@ import { useLocation } from '../../../hooks/position/useLocation';
 import type { OwnMarker } from '../../../hooks/markers/useMarkers';
 import { usePreference } from '../../../hooks/data/usePreference';
 import { useQueue } from '../../../hooks/queue/useUnsent';
+import { retryLabel } from '../../../helpers/queue/unsentLabel';
 import { strings } from '../../../i18n';
 import { PhotoGrid } from '../../photos/PhotoGrid';
 import { PinSymbol } from '../../map/PinSymbol';
@@ -49,7 +50,7 @@ export function MarkerFacts({ marker }: { marker: OwnMarker }): ReactElement {
         <Button
           variant="secondary"
           icon="refresh"
-          label={strings.common.retry}
+          label={retryLabel(marker.unsent)}
           onPress={() => void retry(marker.id)}
         />
       )}

@@ -20,7 +20,11 @@ import { useAppNavigation } from '../../../helpers/ui/navigation';
 import { useQueue } from '../../../hooks/queue/useUnsent';
 import { strings } from '../../../i18n';
 import type { RecordKind, WayOut } from '../../../reducers/uploads/types';
-import type { UnsentRecord } from '../../../reducers/uploads/unsentState';
+import {
+  canBeSentAgain,
+  isLostState,
+  type UnsentRecord,
+} from '../../../reducers/uploads/unsentState';
 import { editors } from './editors';
 
 const { queue, common } = strings;
@@ -48,6 +52,7 @@ export function UnsentCard({ record }: { record: UnsentRecord }): ReactElement {
     can('member') &&
     !cameTooLate(unsent) &&
     unsent.state !== 'gone' &&
+    !isLostState(unsent) &&
     (action === 'create' || action === 'edit')
       ? editors[kind]
       : undefined;
@@ -77,7 +82,7 @@ export function UnsentCard({ record }: { record: UnsentRecord }): ReactElement {
           )}
           <Text variant="caption">
             {queue.describe(
-              queue.what[kind][action],
+              isLostState(unsent) ? queue.lost.what : queue.what[kind][action],
               formatInstant(timeZone, queuedAt, 'D MMM, HH:mm'),
             )}
           </Text>
@@ -95,13 +100,22 @@ export function UnsentCard({ record }: { record: UnsentRecord }): ReactElement {
             onPress={() => void keepAsNew(id)}
           />
         )}
-        {unsent.state === 'not_sent' && !cameTooLate(unsent) && (
+        {canBeSentAgain(unsent) && (
           <Button
-            label={common.retry}
-            accessibilityLabel={queue.retryOne(name)}
+            label={queue.lost.sendAgain}
+            accessibilityLabel={queue.lost.sendOneAgain(name)}
             onPress={() => void retry(id)}
           />
         )}
+        {unsent.state === 'not_sent' &&
+          !cameTooLate(unsent) &&
+          !isLostState(unsent) && (
+            <Button
+              label={common.retry}
+              accessibilityLabel={queue.retryOne(name)}
+              onPress={() => void retry(id)}
+            />
+          )}
         {edit && (
           <Button
             variant="secondary"

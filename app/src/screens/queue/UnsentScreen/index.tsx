@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { cameTooLate } from '../../../components/incidents/UnsentAction';
-import { Button, List, Notice, toast } from '../../../components/ui';
+import { Button, List, Notice, Stack, toast } from '../../../components/ui';
 import { useConnectivity } from '../../../hooks/data/useConnectivity';
 import {
   useQueue,
@@ -9,7 +9,11 @@ import {
   type UnsentState,
 } from '../../../hooks/queue/useUnsent';
 import { strings } from '../../../i18n';
-import { needsOwner } from '../../../reducers/uploads/unsentState';
+import {
+  canBeSentAgain,
+  isLostState,
+  needsOwner,
+} from '../../../reducers/uploads/unsentState';
 import { UnsentCard } from './UnsentCard';
 
 const { queue } = strings;
@@ -36,8 +40,10 @@ export function UnsentScreen(): ReactElement {
     [records],
   );
   const canBeSent = records.some(
-    ({ unsent }) => unsent.state !== 'gone' && !cameTooLate(unsent),
+    ({ unsent }) =>
+      unsent.state !== 'gone' && !cameTooLate(unsent) && !isLostState(unsent),
   );
+  const lost = records.filter(({ unsent }) => canBeSentAgain(unsent));
   const goesByItself = records.some(({ unsent }) => !needsOwner(unsent));
 
   function sendNow(): void {
@@ -59,12 +65,23 @@ export function UnsentScreen(): ReactElement {
         )
       }
       footer={
-        canBeSent && (
-          <Button
-            label={queue.retryAll}
-            icon="cloud-upload-outline"
-            onPress={sendNow}
-          />
+        (canBeSent || lost.length > 1) && (
+          <Stack>
+            {lost.length > 1 && (
+              <Button
+                variant="secondary"
+                label={queue.lost.sendAllAgain}
+                onPress={() => lost.forEach(({ id }) => void retry(id))}
+              />
+            )}
+            {canBeSent && (
+              <Button
+                label={queue.retryAll}
+                icon="cloud-upload-outline"
+                onPress={sendNow}
+              />
+            )}
+          </Stack>
         )
       }
       empty={{
