@@ -41,7 +41,6 @@ describe('a word that runs over two lines', () => {
         y: -12 * row,
         width: 400,
         size: 10,
-        endsLine: true,
       })),
     );
     return reflow.finish()[0].replaceAll('\u00ad', '|');

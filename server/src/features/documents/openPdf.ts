@@ -12,12 +12,16 @@ const library = dirname(
 );
 
 /** Takes `bytes` over. Fonts, character maps and picture decoders come from the installed package. */
-export function openPdf(bytes: Uint8Array): Promise<Pdf> {
+export function openPdf(
+  bytes: Uint8Array,
+  { pictures = true } = {},
+): Promise<Pdf> {
   return getDocument({
     data: bytes,
     cMapUrl: `${library}/cmaps/`,
     standardFontDataUrl: `${library}/standard_fonts/`,
     wasmUrl: `${library}/wasm/`,
+    maxImageSize: pictures ? -1 : 0,
     isEvalSupported: false,
     verbosity: 0,
   }).promise;

@@ -1,8 +1,9 @@
 import type { DocumentText, OutlineEntry } from '@hunting/core/documents';
 import { limits } from '@hunting/core/limits';
 import { ApiError, refusal } from '../../errors/ApiError';
+import { drawnOn } from './layout/drawn';
 import { openPdf, type Pdf } from './openPdf';
-import { Reflow, type TextRun } from './paragraphs';
+import { Reflow } from './paragraphs';
 
 type OutlineNode = NonNullable<Awaited<ReturnType<Pdf['getOutline']>>>[number];
 
@@ -12,27 +13,6 @@ const OUTLINE_ENTRIES = 5000;
 const OUTLINE_TITLE_LENGTH = 200;
 
 const damaged = (): ApiError => refusal('pdf_damaged').at('file');
-
-async function runsOf(pdf: Pdf, pageNumber: number): Promise<TextRun[]> {
-  const page = await pdf.getPage(pageNumber);
-  const { items } = await page.getTextContent();
-  page.cleanup();
-  return items.flatMap((item) => {
-    if (!('str' in item)) return [];
-    const [a = 1, b = 0, c = 0, d = 1, x = 0, y = 0] =
-      item.transform as number[];
-    // Measured along the writing, so that a table set sideways reads like any other page.
-    const scale = Math.hypot(a, b) || 1;
-    return {
-      text: item.str,
-      x: (x * a + y * b) / scale,
-      y: (y * a - x * b) / scale,
-      width: item.width,
-      size: Math.hypot(c, d) || 1,
-      endsLine: item.hasEOL,
-    };
-  });
-}
 
 async function pageOf(pdf: Pdf, { dest }: OutlineNode): Promise<number | null> {
   try {
@@ -80,7 +60,7 @@ function checkMarkers(bytes: Uint8Array): void {
 export async function readPdf(bytes: Uint8Array): Promise<DocumentText> {
   checkMarkers(bytes);
   try {
-    const pdf = await openPdf(bytes);
+    const pdf = await openPdf(bytes, { pictures: false });
     if (pdf.numPages > limits.pdfPages)
       throw refusal('too_many_pages', {
         most: limits.pdfPages,
@@ -88,8 +68,10 @@ export async function readPdf(bytes: Uint8Array): Promise<DocumentText> {
       }).at('file');
     if (pdf.numPages === 0) throw damaged();
     const reflow = new Reflow();
-    for (let page = 1; page <= pdf.numPages; page++)
-      reflow.addPage(await runsOf(pdf, page));
+    for (let page = 1; page <= pdf.numPages; page++) {
+      const { runs, rules } = await drawnOn(await pdf.getPage(page));
+      reflow.addPage(runs, rules);
+    }
     const outline = await outlineOf(pdf);
     await pdf.loadingTask.destroy();
     return { outline, pages: reflow.finish() };
