@@ -178,8 +178,10 @@ begin
   perform from app.feed for update;
   with forgotten as (
     delete from app.placements where ctid = any (array(
-      select ctid from app.placements
+      select ctid from app.placements p
       where ended_at < older_than and changed < pg_snapshot_xmin(pg_current_snapshot())
+        -- A list's last write stays, or its ETag would go back to an earlier one.
+        and exists (select from app.placements where (audience, list) = (p.audience, p.list) and changed > p.changed)
       for update skip locked))
     returning changed)
   update app.feed set horizon = greatest(horizon, (select max(changed) from forgotten)), written = default;

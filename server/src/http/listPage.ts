@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { empty, join, type Queries, raw, type Sql, sql } from '../database';
 import { invalidInput } from '../errors/ApiError';
-import { tagOf } from './jsonReply';
 import { RawJson } from '../database/RawJson';
 
 export interface Listing {
@@ -13,13 +12,18 @@ export interface Listing {
   cursor?: string;
   pageSize?: number;
   /**
-   * False for a list that is paged on scroll and never kept whole: its first page then skips
-   * reading every row for the collection's ETag.
+   * For a list that is kept whole: the names under which all that it shows is tracked. They give it
+   * one ETag, which is checked without reading the list. Otherwise each page's ETag is its hash.
    */
-  keptWhole?: boolean;
+  trackedAs?: string[];
+  /** The request's `If-None-Match`. */
+  heldTags?: string;
 }
 
-export const ON_SCROLL = { pageSize: 50, keptWhole: false };
+export const ON_SCROLL = { pageSize: 50 };
+
+/** As `app.list_tag` writes it. */
+const LIST_TAG = /"([0-9a-f]{32}(?:-[1-9]\d{0,17}){0,200})"/;
 
 const cursorSchema = z.object({
   after: z.array(z.union([z.string(), z.number(), z.boolean()])),
@@ -44,13 +48,13 @@ function readCursor(text: string, keys: number): Cursor {
 interface PageRow {
   items: string | null;
   last: Cursor['after'] | null;
-  whole: string | null;
+  tag: string | null;
 }
 
 /**
  * One page as `{items, next}`, built by the database in one statement. The ETag covers the whole
  * collection: the first page works it out and the cursor carries it on, so that a change made
- * while a client pages shows at its next refresh.
+ * while a client pages shows at its next refresh. With a tag that still stands, no row is read.
  */
 export async function listPage(
   db: Queries,
@@ -60,7 +64,8 @@ export async function listPage(
     descending,
     cursor,
     pageSize = 500,
-    keptWhole = true,
+    trackedAs,
+    heldTags = '',
   }: Listing,
 ): Promise<RawJson> {
   const from = cursor ? readCursor(cursor, orderBy.length) : undefined;
@@ -72,25 +77,26 @@ export async function listPage(
   const rest = from
     ? sql`where (${keys}) ${raw(descending ? '<' : '>')} (${join(from.after)})`
     : empty;
-  const wholeHash =
-    keptWhole && !from
-      ? sql`(select sum(hashtextextended(item::text, 0))::text from (${select}) item)`
-      : sql`null::text`;
-  const { items, last, whole } = await db.one<PageRow>(sql`
-    select array_to_string(items[1:${size}], ',') as items,
+  const tracked = trackedAs && !from;
+  const held = (tracked && LIST_TAG.exec(heldTags)?.[1]) || '';
+  const currentTag = tracked
+    ? sql`app.list_tag(${trackedAs}, ${held})`
+    : sql`null::text`;
+  const { items, last, ...page } = await db.one<PageRow>(sql`
+    select tag, array_to_string(items[1:${size}], ',') as items,
       case when cardinality(items) > ${size} then (
         select json_build_array(${raw(orderBy.map((key) => `edge -> '${key}'`).join(', '))})
         from (select items[${size}] as edge) as last_item
-      ) end as last,
-      case when cardinality(items) > ${size} then ${wholeHash} end as whole
+      ) end as last
     from (
-      select array(
+      select tag, case when tag is distinct from ${held} then array(
         select row_to_json(item) from (
           select * from (${select}) item ${rest} order by ${order} limit ${size} + 1
         ) item
-      ) as items offset 0
+      ) end as items
+      from (select ${currentTag} as tag offset 0) as version offset 0
     ) page`);
-  const tag = from?.tag ?? (whole ? tagOf(whole) : undefined);
+  const tag = from?.tag ?? page.tag ?? undefined;
   const next =
     last &&
     Buffer.from(JSON.stringify({ after: last, tag })).toString('base64url');

@@ -22,6 +22,6 @@ export function listRoute<Query extends { cursor?: string }>({
     ...definition,
     response: pageOf(item),
     handler: (context) =>
-      listPage(context.db, { ...list(context), cursor: context.query.cursor }),
+      listPage(context.db, { ...list(context), cursor: context.query.cursor, heldTags: context.request.headers['if-none-match'] }),
   });
 }

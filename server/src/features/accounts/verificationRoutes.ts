@@ -52,7 +52,6 @@ export const verificationRoutes = [
       select: waitingRequests,
       orderBy: ['requested_at', 'id'],
       pageSize: 100,
-      keptWhole: false,
     }),
   }),
   route({

@@ -30,6 +30,7 @@ export const memberRoutes = [
       select: ownRegistrations,
       orderBy: ['created_at', 'id'],
       descending: true,
+      trackedAs: ['registrations'],
     }),
   }),
   route({

@@ -47,6 +47,7 @@ export const staffRoutes = [
       list: () => ({
         select: publishedCompetitions,
         orderBy: ['date', 'id'],
+        trackedAs: ['competitions'],
       }),
     },
   }),

@@ -21,7 +21,10 @@ export const contactsFeature: Feature = {
     input: contactInputSchema,
     record: contactSchema,
     select: allContacts,
-    list: () => ({ orderBy: ['has_no_position', 'sort', 'id'] }),
+    list: () => ({
+      orderBy: ['has_no_position', 'sort', 'id'],
+      trackedAs: ['contacts'],
+    }),
     readers: { access: 'anyone' },
     toColumns: {
       phone_e164: (typed, { services }) =>

@@ -17,7 +17,11 @@ export const staffRoutes = recordRoutes({
   input: documentInputSchema,
   record: documentSchema,
   select: allDocuments,
-  list: () => ({ orderBy: ['published_on', 'id'], descending: true }),
+  list: () => ({
+    orderBy: ['published_on', 'id'],
+    descending: true,
+    trackedAs: ['documents', 'replaced_documents'],
+  }),
   readers: { access: 'anyone' },
   file: {
     upload: { maxBytes: limits.pdfBytes, label: 'pdf' },

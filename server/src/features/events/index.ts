@@ -25,7 +25,10 @@ export const eventsFeature: Feature = {
     input: eventInputSchema,
     record: eventSchema,
     select: allEvents,
-    list: () => ({ orderBy: ['starts_at', 'id'] }),
+    list: () => ({
+      orderBy: ['starts_at', 'id'],
+      trackedAs: ['events', 'draft_competitions'],
+    }),
     readers: { access: 'anyone' },
   }),
 };

@@ -43,6 +43,7 @@ export const groundRoutes = [
       select: listedGrounds,
       orderBy: ['id'],
       pageSize: 2000,
+      trackedAs: ['grounds'],
     }),
   }),
   route({

@@ -23,6 +23,7 @@ export const reportRoutes = [
       select: ownIncidents,
       orderBy: ['created_at', 'id'],
       descending: true,
+      trackedAs: ['incidents', 'grounds'],
     }),
   }),
   route({

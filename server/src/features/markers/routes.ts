@@ -28,6 +28,7 @@ export const markerRoutes = [
       select: sql`select * from markers`,
       orderBy: ['created_at', 'id'],
       pageSize: 1000,
+      trackedAs: ['markers'],
     }),
   }),
   route({

@@ -13,6 +13,7 @@ export const memberRoutes = [
     list: () => ({
       select: sql`select news_id from news_reads`,
       orderBy: ['news_id'],
+      trackedAs: ['news_reads'],
     }),
   }),
   route({

@@ -7,7 +7,11 @@ const allNews = sql`select id, title, body, published_at, edit_version,
   '/news/' || id || '/image/' || left(md5(image_key), 16) as image_path from news`;
 /** The policy says the same, but would show more to a member who is also staff. */
 export const publishedNews = sql`${allNews} where published_at <= now()`;
-const NEWEST_FIRST = { orderBy: ['published_at', 'id'], descending: true };
+const NEWEST_FIRST = {
+  orderBy: ['published_at', 'id'],
+  descending: true,
+  trackedAs: ['news'],
+};
 
 export const staffRoutes = recordRoutes({
   table: 'news',

@@ -43,6 +43,7 @@ export const notificationsFeature: Feature = {
         select: wanted,
         orderBy: ['created_at', 'id'],
         descending: true,
+        trackedAs: ['notifications', 'profile', 'topic_resumptions'],
       }),
     }),
   ],

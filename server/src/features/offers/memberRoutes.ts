@@ -28,6 +28,7 @@ export const memberRoutes = [
       select: ownUses,
       orderBy: ['used_at', 'id'],
       descending: true,
+      trackedAs: ['offer_uses'],
     }),
   }),
   route({

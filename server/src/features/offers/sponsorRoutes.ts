@@ -34,7 +34,7 @@ export const sponsorRoutes = [
     input: sponsorInputSchema,
     record: staffSponsorSchema,
     select: sql`select ${sponsorColumns}, phone_display as phone, name_key from sponsors`,
-    list: () => ({ orderBy: ['name_key'] }),
+    list: () => ({ orderBy: ['name_key'], trackedAs: ['sponsors'] }),
     toColumns: {
       async name(name, { tx, id }) {
         const name_key = sponsorKey(name);

@@ -24,12 +24,15 @@ export const staffRoutes = [
       orderBy: [stage === 'scheduled' ? 'valid_from' : 'valid_to', 'id'],
       descending: stage === 'ended',
       pageSize: 100,
-      keptWhole: false,
     }),
     readers: {
       access: 'member',
       record: offerSchema,
-      list: () => ({ select: liveOffers, orderBy: ['valid_to', 'id'] }),
+      list: () => ({
+        select: liveOffers,
+        orderBy: ['valid_to', 'id'],
+        trackedAs: ['offers', 'sponsors'],
+      }),
     },
     toColumns: {
       async sponsor_name(name, { tx }) {
