@@ -12,9 +12,26 @@ function describeError(error: Error & { code?: unknown }): object {
   };
 }
 
+/** One write for all the lines of a turn of the event loop: a write costs more than its line. */
+function standardOutput(): DestinationStream {
+  const output = pino.destination({ sync: true });
+  let lines = '';
+  function flush(): void {
+    if (lines) output.write(lines);
+    lines = '';
+  }
+  process.once('exit', flush);
+  return {
+    write(line) {
+      if (!lines) setImmediate(flush);
+      lines += line;
+    },
+  };
+}
+
 export function createLog(
   level = 'info',
-  destination: DestinationStream = pino.destination({ sync: true }),
+  destination = standardOutput(),
 ): Logger {
   return pino(
     { level, base: null, serializers: { err: describeError } },

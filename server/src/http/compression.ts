@@ -1,7 +1,8 @@
-import { pipeline, Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { createGzip, gzip } from 'node:zlib';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { pipedThrough } from '../files/pipedThrough';
 
 const WORTH_COMPRESSING = 4096;
 const QUICKLY = { level: 3 };
@@ -28,8 +29,7 @@ export function compressed(
   const isShort = typeof text === 'string' && text.length < WORTH_COMPRESSING;
   if (isShort || !takesGzip(request)) return text;
   markAsGzip(reply);
-  // A failure reaches Fastify through the stream that it is given.
   return text instanceof Readable
-    ? pipeline(text, createGzip(QUICKLY), () => {})
+    ? pipedThrough(text, createGzip(QUICKLY))
     : compress(text, QUICKLY);
 }

@@ -12,6 +12,7 @@ import { newSpoolPath } from '../files/spool';
 import { refusal } from '../errors/ApiError';
 import { compress, markAsGzip, takesGzip } from './compression';
 import { isUnchanged } from './jsonReply';
+import { paced } from './overload/paced';
 import type { RouteContext } from './route';
 
 type Exchange = Pick<RouteContext, 'request' | 'reply'>;
@@ -79,7 +80,7 @@ export async function storedFile(
   return rangedContent(context, {
     size: size ?? (await files.size(key).catch(failed)),
     tag,
-    read: (range) => files.read(key, range).catch(failed),
+    read: (range) => files.read(key, range).then(paced, failed),
   });
 }
 
