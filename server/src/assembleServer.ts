@@ -7,7 +7,7 @@ import { settingsTagOf } from './features/federation/settingsTag';
 import { RawJson, type Route, route } from './http';
 import { createHttpServer } from './http/createHttpServer';
 import { openApiDocument } from './http/openApi';
-import type { Job } from './jobs';
+import type { BackgroundJob, Job } from './jobs';
 import { checkClockAtStart } from './jobs/clock';
 import type { Services } from './services';
 import { createFaultSwitch } from './standIn/faults';
@@ -19,6 +19,8 @@ export const nightlyJobs: Record<string, Job> = Object.assign(
   { forgetOldChanges },
   ...features.map(({ nightly }) => nightly),
 );
+
+export const backgroundJobs: Record<string, BackgroundJob> = Object.assign({}, ...features.map(({ background }) => background));
 
 function openApiRoute(routes: Route[]): Route {
   let document: RawJson | undefined;

@@ -1,10 +1,15 @@
 import type { LibraryDocument } from '@hunting/core/documents';
+import { MEGABYTE } from '@hunting/core/limits';
 import {
   createAction,
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import { filesOf, type DocumentCopy } from '../api/resources/documents/copies';
+import {
+  filesOf,
+  textFileOf,
+  type DocumentCopy,
+} from '../api/resources/documents/copies';
 import type { Download, DownloadJob, Downloads } from './downloads';
 
 export type { DocumentCopy };
@@ -15,6 +20,7 @@ export interface DocumentRequest {
   saved: boolean;
 }
 export type DocumentDownload = Download & { job: DownloadJob<DocumentRequest> };
+type TextDownload = Download & { job: DownloadJob<LibraryDocument> };
 
 interface DocumentsState {
   /** The device's copies have been read. */
@@ -87,6 +93,42 @@ export function documentDownloads(downloads: Downloads): DocumentDownload[] {
   return Object.values(downloads).filter(
     ({ job }) => job.kind === 'document',
   ) as DocumentDownload[];
+}
+
+export function textJobIdOf(documentId: string): string {
+  return `document-text-${documentId}`;
+}
+
+/** Fetches a newer text for a PDF that the device has. */
+export function textJobFor(
+  document: LibraryDocument,
+): DownloadJob<LibraryDocument> {
+  return {
+    wifiOnly: document.text_size_bytes > MEGABYTE,
+    id: textJobIdOf(document.id),
+    kind: 'documentText',
+    files: [textFileOf(document, document.text_path)],
+    details: document,
+  };
+}
+
+export function selectTextDownload(
+  { downloads }: { downloads: Downloads },
+  id: string,
+): TextDownload | undefined {
+  return downloads[textJobIdOf(id)] as TextDownload | undefined;
+}
+
+/** The same version, read anew. */
+export function hasOtherText(
+  held: LibraryDocument,
+  listed: LibraryDocument,
+): boolean {
+  return (
+    listed.version === held.version &&
+    listed.sha256 === held.sha256 &&
+    listed.text_sha256 !== held.text_sha256
+  );
 }
 
 export function hasUpdate(copy: DocumentCopy, latest = copy.latest): boolean {

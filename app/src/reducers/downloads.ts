@@ -8,7 +8,7 @@ export type { DownloadFile, DownloadProblem };
 export interface DownloadJob<Details = unknown> {
   /** Asking again with the same id replaces the job, and keeps the bytes that it still needs. */
   id: string;
-  kind: 'document' | 'basemap';
+  kind: 'document' | 'documentText' | 'basemap';
   files: DownloadFile[];
   wifiOnly: boolean;
   /** Someone is waiting to see it, so it goes before the others of its kind. */

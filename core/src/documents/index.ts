@@ -2,6 +2,7 @@ export * from './document';
 export * from './library';
 export * from './marking';
 export * from './query';
+export * from './reading';
 export * from './rows';
 export * from './snippets';
 export * from './standing';

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { setFlagsFromString } from 'node:v8';
-import { assembleServer, listen, nightlyJobs } from '../assembleServer';
+import { assembleServer, backgroundJobs, listen, nightlyJobs } from '../assembleServer';
 import { startJobs } from '../jobs';
 import { openServices, type Services } from '../services';
 import { type Mode, readSettings, refuseUnlessReadyToServe } from '../settings';
@@ -44,7 +44,7 @@ export async function runServer(
     const address = await listen(server, services).catch((error: Error) => {
       throw new StartError(`HOST and PORT: ${error.message}`);
     });
-    const stopJobs = startJobs(services, nightlyJobs);
+    const stopJobs = startJobs(services, nightlyJobs, backgroundJobs);
     if (mode === 'serve') services.log.info({ address }, 'listening');
     else await announceDemo(services, address);
     process.send?.({ address });

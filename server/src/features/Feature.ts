@@ -1,6 +1,6 @@
 import type { ChangeList } from '../changes';
 import type { Route } from '../http';
-import type { Job } from '../jobs';
+import type { BackgroundJob, Job } from '../jobs';
 import type { Services } from '../services';
 
 export interface Feature {
@@ -9,6 +9,8 @@ export interface Feature {
   lists?: ChangeList[];
   /** Each runs once a day on one server, just after the federation's midnight. */
   nightly?: Record<string, Job>;
+  /** Long work that every server looks for every two seconds. */
+  background?: Record<string, BackgroundJob>;
   /** Runs before the server listens. It may throw `StartError`, and return what to run at shutdown. */
   start?(services: Services): Promise<(() => unknown) | void>;
 }

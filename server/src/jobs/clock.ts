@@ -9,6 +9,7 @@ const repairs = [
   sql`update profiles set membership_status = 'active'
     where membership_status = 'expired' and membership_expires >= app.today()`,
   sql`delete from job_runs where claimed_until > now() + interval '1 hour'`,
+  sql`update document_readings set claimed_until = now() where claimed_until > now() + interval '2 minutes'`,
   sql`delete from sign_in_codes where expires_at > now() + interval '1 hour'`,
   sql`delete from rate_limits where resets_at > now() + interval '25 hours'`,
   sql`update mail_outbox set due_at = now() where due_at > now() + interval '2 hours'`,

@@ -9,6 +9,8 @@ import type { Services } from '../services';
 import { readClock } from './clock';
 
 export type Job = (services: Services) => Promise<unknown>;
+/** It ends soon after `stopping` aborts, since a shutdown waits for it. */
+export type BackgroundJob = (services: Services, stopping: AbortSignal) => Promise<unknown>;
 
 /** Runs a job unless it has run today, or another server is running it. */
 async function runOnceToday(
@@ -45,7 +47,9 @@ export async function runNightlyJobs(
 export function startJobs(
   services: Services,
   nightly: Record<string, Job>,
+  background: Record<string, BackgroundJob>,
 ): () => Promise<void> {
+  const stopping = new AbortController();
   const running = new Set<Promise<unknown>>();
   const repeat = (pattern: string, name: string, job: Job): Cron => {
     const cron = new Cron(pattern, { protect: true }, async () => {
@@ -68,8 +72,10 @@ export function startJobs(
     repeat('*/10 * * * * *', 'removeReleasedFiles', removeReleasedFiles),
     repeat('*/30 * * * * *', 'tidyEmbeddedTables', tidyEmbeddedTables),
     repeat('*/10 * * * * *', 'checkpointEmbedded', checkpointEmbedded),
+    ...Object.entries(background).map(([name, job]) => repeat('*/2 * * * * *', name, () => job(services, stopping.signal))),
   ];
   return async () => {
+    stopping.abort();
     crons.forEach((cron) => cron.stop());
     await Promise.all(running);
   };

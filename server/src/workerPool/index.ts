@@ -86,3 +86,6 @@ export function runInWorker<Output, Progress = never>(
 ): Promise<Output> {
   return workers.run(() => runNow(name, input, terms), terms.ticket);
 }
+
+/** For a job that runs one worker at a time. It takes no upload's place in the line. */
+export const runInBackground = runNow;

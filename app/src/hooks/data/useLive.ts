@@ -96,7 +96,12 @@ export function useLiveRecord<Value>({
   query,
   schema,
   enabled = true,
-}: LiveSource & { schema: z.ZodType<Value> }): CacheStatus & {
+  askAgainAfter,
+}: LiveSource & {
+  schema: z.ZodType<Value>;
+  /** In milliseconds, for a record that follows work on the server. */
+  askAgainAfter?: (record: Value) => number | false;
+}): CacheStatus & {
   record: Value | undefined;
   /** Shows what a write answered with. */
   setRecord: (record: Value) => void;
@@ -107,6 +112,8 @@ export function useLiveRecord<Value>({
     queryKey,
     queryFn: ({ signal }) =>
       request({ path, query, schema, accountId, signal }),
+    refetchInterval: ({ state }) =>
+      state.data !== undefined && askAgainAfter?.(state.data),
     enabled,
   });
   return {

@@ -165,7 +165,17 @@ export const documents = {
     createLabel: 'Publish',
     saved: 'Document saved',
     deleted: 'Document deleted',
-    scanSaved: 'This PDF is a scan, so its text cannot be searched.',
+    scanSaved:
+      'This PDF has no text of its own. Its scanned pages can be searched once the server has read them.',
+    reading: {
+      waiting: 'Waiting for its text to be read',
+      label: 'Reading scans',
+      progress: (done: number, pages: number): string =>
+        `Reading scans: ${done} of ${counted(pages, 'page')}`,
+      failed: 'Its text could not be read. The server tries again each day.',
+      failedPages: (pages: number[]): string =>
+        `${pages.length > 10 ? counted(pages.length, 'page') : `${pages.length === 1 ? 'Page' : 'Pages'} ${pages.join(', ')}`} could not be read. To try again, upload a new scan as a new version.`,
+    },
     deleteTitle: 'Delete this document?',
     deleteMessage:
       'It leaves the library and links to it stop working. Saved copies stay on phones, marked as withdrawn.',

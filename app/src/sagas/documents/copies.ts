@@ -16,6 +16,8 @@ import {
   copyStored,
   jobIdOf,
   selectDocumentDownload,
+  selectTextDownload,
+  textJobIdOf,
   type DocumentCopy,
   type DocumentRequest,
 } from '../../reducers/documents';
@@ -55,12 +57,15 @@ export function* checkCopy(id: string): SagaGenerator<void> {
   if (intact === copy.damaged) yield* amendCopy(copy, { damaged: !intact });
 }
 
-function* removeUnusedFiles(id: string): SagaGenerator<void> {
+export function* removeUnusedFiles(id: string): SagaGenerator<void> {
   const copies = yield* allCopies();
   const coming = yield* select(selectDocumentDownload, id);
-  const kept = [copies[id]?.document, coming?.job.details.document].flatMap(
-    (one) => one ?? [],
-  );
+  const text = yield* select(selectTextDownload, id);
+  const kept = [
+    copies[id]?.document,
+    coming?.job.details.document,
+    text?.job.details,
+  ].flatMap((one) => one ?? []);
   yield* call(() => bestEffort(removeOtherVersions(id, kept)));
   deviceLibrary.keepOnly(Object.values(copies).map((copy) => copy.document));
 }
@@ -73,6 +78,7 @@ export function* cancelDownload(id: string): SagaGenerator<void> {
 export function* dropCopy(id: string): SagaGenerator<void> {
   yield* call(() => bestEffort(removeCopy(id)));
   yield* put(copyRemoved(id));
+  yield* put(downloadCancelled(textJobIdOf(id)));
   yield* removeUnusedFiles(id);
 }
 

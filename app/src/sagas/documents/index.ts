@@ -12,7 +12,7 @@ import {
 import { documentList } from '../../api/resources/documents';
 import { refreshPaths } from '../../api/storage/queryClient';
 import { resumed } from '../../reducers/device';
-import { downloadChanged, type DownloadJob } from '../../reducers/downloads';
+import { downloadChanged } from '../../reducers/downloads';
 import {
   cancelAsked,
   damageSuspected,
@@ -20,9 +20,8 @@ import {
   openAsked,
   removalAsked,
   saveAsked,
-  type DocumentRequest,
 } from '../../reducers/documents';
-import { runDownloads } from '../downloads';
+import { runDownloads, type DownloadHandlers } from '../downloads';
 import {
   recordCopy,
   cancelDownload,
@@ -30,32 +29,38 @@ import {
   dropCopy,
   loadCopies,
 } from './copies';
+import { recordText } from './newText';
 import { applyServerList, open, save } from './requests';
 
 const FILES_ARRIVED = 'documents/filesArrived';
 
 interface FilesArrived extends UnknownAction {
-  request: DocumentRequest;
+  record: () => SagaGenerator<void>;
   settle: (failure?: unknown) => void;
 }
 
 /** Hands verified files to the loop below, and waits until their record is written. */
-function* finished({
-  details,
-}: DownloadJob<DocumentRequest>): SagaGenerator<void> {
-  let settle: FilesArrived['settle'] = () => undefined;
-  const outcome = new Promise((resolve) => (settle = resolve));
-  yield* put({ type: FILES_ARRIVED, request: details, settle });
-  const failure = yield* call(() => outcome);
-  if (failure) throw failure;
+function recordedBy<Details>(
+  record: (details: Details) => SagaGenerator<void>,
+): DownloadHandlers<Details> {
+  return {
+    *finished({ details }): SagaGenerator<void> {
+      let settle: FilesArrived['settle'] = () => undefined;
+      const outcome = new Promise((resolve) => (settle = resolve));
+      yield* put({
+        type: FILES_ARRIVED,
+        record: () => record(details),
+        settle,
+      });
+      const failure = yield* call(() => outcome);
+      if (failure) throw failure;
+    },
+  };
 }
 
-function* recordArrival({
-  request,
-  settle,
-}: FilesArrived): SagaGenerator<void> {
+function* recordArrival({ record, settle }: FilesArrived): SagaGenerator<void> {
   try {
-    yield* recordCopy(request);
+    yield* record();
     settle();
   } catch (failure) {
     settle(failure);
@@ -97,6 +102,7 @@ export function* documentsSaga(): SagaGenerator<void> {
     if (payload.problem === 'gone') void refreshPaths(documentList.path);
   });
   yield* loadCopies();
-  yield* fork(() => runDownloads('document', { finished }));
+  yield* fork(() => runDownloads('document', recordedBy(recordCopy)));
+  yield* fork(() => runDownloads('documentText', recordedBy(recordText)));
   for (;;) yield* handle(yield* take(actions));
 }

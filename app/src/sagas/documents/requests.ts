@@ -4,12 +4,14 @@ import type { AppState } from '../../reducers';
 import { downloadRequested } from '../../reducers/downloads';
 import {
   documentDownloads,
+  hasOtherText,
   hasUpdate,
   jobFor,
   selectDocumentDownload,
   type DocumentCopy,
 } from '../../reducers/documents';
 import { allCopies, amendCopy, cancelDownload, dropCopy } from './copies';
+import { followText } from './newText';
 
 export function* save(documents: LibraryDocument[]): SagaGenerator<void> {
   const copies = yield* allCopies();
@@ -55,6 +57,7 @@ function* updateCopy(
     return yield* dropCopy(id);
   if (JSON.stringify(latest) !== JSON.stringify(copy.latest))
     yield* amendCopy(copy, { latest });
+  yield* followText(copy, latest);
   if (!copy.saved) return;
   if (hasUpdate(copy, latest)) yield* saveOnWifi(latest);
   // Only when the news first comes, so that a replacement that the reader removes stays removed.
@@ -74,7 +77,10 @@ export function* applyServerList(
     const { document: wanted, saved } = job.details;
     const document = listed.get(wanted.id);
     if (!document) yield* cancelDownload(wanted.id);
-    else if (document.version > wanted.version)
+    else if (
+      document.version > wanted.version ||
+      hasOtherText(wanted, document)
+    )
       yield* put(downloadRequested(jobFor({ document, saved }, job)));
   }
   for (const copy of Object.values(yield* allCopies()))

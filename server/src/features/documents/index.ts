@@ -1,6 +1,8 @@
 import { documentSchema } from '@hunting/core/documents';
 import type { Feature } from '../Feature';
 import { allDocuments, withPredecessors } from './queries';
+import { progressRoute } from './background/progressRoute';
+import { readDocuments } from './background/readDocuments';
 import { readerRoutes } from './readerRoutes';
 import { prepareSearch } from './search';
 import { staffRoutes } from './staffRoutes';
@@ -15,6 +17,7 @@ export const documentsFeature: Feature = {
       follows: { replaced_documents: withPredecessors },
     },
   ],
-  routes: [...readerRoutes, ...staffRoutes],
+  routes: [...readerRoutes, ...staffRoutes, progressRoute],
+  background: { readDocuments },
   start: async (services) => prepareSearch(services),
 };

@@ -6,7 +6,7 @@ export const allDocuments = sql`
     d.withdrawn, d.version, d.change_note, d.uploaded_on, d.size_bytes, d.sha256, d.page_count,
     d.searchable, d.text_size_bytes, d.text_sha256, d.edit_version,
     format('/documents/%s/file?version=%s', d.id, d.version) as file_path,
-    format('/documents/%s/text?version=%s', d.id, d.version) as text_path,
+    format('/documents/%s/text?version=%s&text=%s', d.id, d.version, left(d.text_sha256, 16)) as text_path,
     newer.id as replaced_by_id, newer.in_force_from as replaced_from
   from documents d
   left join lateral (

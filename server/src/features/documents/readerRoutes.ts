@@ -17,6 +17,10 @@ import { shelfOf } from './search';
 
 const FILE_NAME_LENGTH = 100;
 const versionQuery = z.object({ version: z.coerce.number().int().optional() });
+const textQuery = versionQuery.extend({
+  /** The start of the text's SHA-256, since one version's text can be made anew. */
+  text: z.string().optional(),
+});
 
 interface StoredVersion {
   title: string;
@@ -31,13 +35,16 @@ async function findVersion(
     db,
     params,
     query,
-  }: RouteContext<{ id: string }, z.infer<typeof versionQuery>>,
+  }: RouteContext<{ id: string }, z.infer<typeof textQuery>>,
   file: Sql,
 ): Promise<StoredVersion> {
   const stored = await db.one<StoredVersion>(
     sql`select title, version, ${file} from documents where id = ${params.id}`,
   );
-  if ((query.version ?? stored.version) !== stored.version)
+  if (
+    (query.version ?? stored.version) !== stored.version ||
+    !stored.tag.startsWith(query.text ?? '')
+  )
     throw refusal('old_version');
   return stored;
 }
@@ -77,7 +84,7 @@ export const readerRoutes = [
     url: '/documents/:id/text',
     access: 'anyone',
     summary: "The document's outline, text and search index, for use offline",
-    query: versionQuery,
+    query: textQuery,
     response: 'application/x-ndjson',
     handler: async (context) =>
       storedText(

@@ -8,7 +8,7 @@ import { sql } from '../../database';
 import { invalidInput, refusal } from '../../errors/ApiError';
 import { recordRoutes } from '../../staffRecords';
 import { runInWorker } from '../../workerPool';
-import { type Edition, filesOf } from './edition';
+import { type Edition, filesOf, READING_CAPS } from './edition';
 import { allDocuments } from './queries';
 
 export const staffRoutes = recordRoutes({
@@ -29,7 +29,7 @@ export const staffRoutes = recordRoutes({
       const edition = await runInWorker<Edition>(
         'readPdf',
         { path },
-        { seconds: 120, megabytes: 1024, ticket },
+        { ...READING_CAPS, ticket },
       );
       return filesOf({ path }, edition);
     },

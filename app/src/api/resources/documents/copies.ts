@@ -45,7 +45,7 @@ export function pdfFileOf({
   };
 }
 
-function textFileOf(
+export function textFileOf(
   { id, text_sha256: sha256, text_size_bytes: bytes }: TextSource,
   path = '',
 ): DownloadFile {

@@ -4,6 +4,7 @@ import type { StaffKind } from '../staffRecords';
 
 const PATH = '/documents';
 export const DOCUMENT_SEARCH_PATH = `${PATH}/search`;
+export const DOCUMENT_READINGS_PATH = '/staff/document-readings';
 
 export const documentList = defineList({
   name: 'documents',

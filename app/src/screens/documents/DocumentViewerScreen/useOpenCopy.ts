@@ -31,10 +31,17 @@ export function useOpenCopy(
   const dispatch = useAppDispatch();
   const store = useStore<AppState>();
   const { id } = document;
+  const version = copy?.document.version;
   const usable = copy !== undefined && !copy.damaged;
 
   const { data } = useQuery({
-    queryKey: ['open-copy', id, copy?.document.version, copy?.damaged],
+    queryKey: [
+      'open-copy',
+      id,
+      version,
+      copy?.document.text_sha256,
+      copy?.damaged,
+    ],
     queryFn: async (): Promise<OpenCopy | null> => {
       if (!copy) return null;
       // A check that cannot run must not keep a hunter from the document.
@@ -45,6 +52,9 @@ export function useOpenCopy(
       if (uri === null) dispatch(damageSuspected(id));
       return uri === null ? null : { onPhone: copy.document, uri };
     },
+    // A new text leaves the pages where they are.
+    placeholderData: (shown) =>
+      shown?.onPhone.version === version ? shown : undefined,
     enabled: usable,
     staleTime: Infinity,
     gcTime: 0,

@@ -35,7 +35,7 @@ export function useDocumentText(
   document: LibraryDocument,
 ): DocumentText | undefined {
   return useQuery({
-    queryKey: ['document-text', document.id, document.version],
+    queryKey: ['document-text', document.id, document.text_sha256],
     queryFn: () => deviceLibrary.textOf(document),
     structuralSharing: false,
     gcTime: 0,
@@ -48,7 +48,7 @@ export function usePagesWith(
   typed: string,
 ): number[] | undefined {
   return useQuery({
-    queryKey: ['document-hits', document.id, document.version, typed],
+    queryKey: ['document-hits', document.id, document.text_sha256, typed],
     queryFn: () => deviceLibrary.pagesWith(document, typed),
     enabled: typed !== '',
     gcTime: 0,

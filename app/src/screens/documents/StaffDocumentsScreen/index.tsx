@@ -5,18 +5,27 @@ import {
   DocumentSummary,
   sectionsByCategory,
 } from '../../../components/documents/DocumentSummary';
-import { Card, List, SearchBar, useSearch } from '../../../components/ui';
+import {
+  Card,
+  List,
+  SearchBar,
+  Stack,
+  useSearch,
+} from '../../../components/ui';
 import { useFederation } from '../../../context';
 import type { ScreenProps } from '../../../helpers/ui/navigation';
 import { useCachedList } from '../../../hooks/data/useCached';
 import { useMatches } from '../../../hooks/data/useMatches';
 import { strings } from '../../../i18n';
+import { ReadingProgress } from './ReadingProgress';
+import { useReadings } from './useReadings';
 
 export function StaffDocumentsScreen({
   navigation,
 }: ScreenProps<'StaffDocuments'>): ReactElement {
   const { staff, empty, search } = strings.documents;
   const list = useCachedList(documentList);
+  const readings = useReadings();
   const { today } = useFederation();
   const { query, bar } = useSearch();
   const ordered = useMemo(
@@ -30,13 +39,17 @@ export function StaffDocumentsScreen({
       source={list}
       toolbar={<SearchBar label={staff.search} {...bar} />}
       sections={sections}
+      extraData={readings}
       renderItem={(document) => (
         <Card
           onPress={() =>
             navigation.navigate('DocumentEditor', { id: document.id })
           }
         >
-          <DocumentSummary document={document} />
+          <Stack gap="sm">
+            <DocumentSummary document={document} />
+            <ReadingProgress reading={readings.get(document.id)} />
+          </Stack>
         </Card>
       )}
       empty={

@@ -1,0 +1,101 @@
+import tesseract, { type Line } from 'tesseract.js';
+import { packagePath } from '../../../paths';
+import type { TextRun } from '../paragraphs';
+import { LANGUAGES_FOLDER, SCAN_LANGUAGES } from './languages';
+import type { PagePicture } from './pagePicture';
+
+const TURNS = [0, 90, 270, 180];
+/** Tesseract's confidence, of 100. A signature, a seal or a photo gives lines below it. */
+const LEGIBLE = 55;
+const SURE = 80;
+/** Lines of one type measure up to this much apart, by which letters they happen to have. */
+const SIZE_JITTER = 0.25;
+
+const lengthOf = (lines: Line[]): number =>
+  lines.reduce((sum, { text }) => sum + text.trim().length, 0);
+
+/** Tesseract also reads some lines that run down the page, but gives them in no useful order. */
+const isLevel = ({ baseline: { x0, x1, y0, y1 } }: Line): boolean =>
+  Math.abs(x1 - x0) > Math.abs(y1 - y0);
+
+const sureLengthOf = (lines: Line[]): number =>
+  lines
+    .filter(isLevel)
+    .flatMap(({ words }) => words)
+    .filter(({ confidence, text }) => confidence >= SURE && text.length > 1)
+    .reduce((sum, { text }) => sum + text.length + 1, 0);
+
+function runsOf(lines: Line[], pixelsPerPoint: number): TextRun[] {
+  const heightOf = ({ rowAttributes }: Line): number =>
+    // The library's types call it `row_height`.
+    (rowAttributes as unknown as { rowHeight: number }).rowHeight;
+  const heights = lines.map(heightOf).sort((a, b) => a - b);
+  const usual = heights[heights.length >> 1] ?? 1;
+  return lines.flatMap((line) => {
+    const isUsual = Math.abs(heightOf(line) / usual - 1) <= SIZE_JITTER;
+    return line.words.map(({ text, bbox }) => ({
+      text: `${text} `,
+      x: bbox.x0 / pixelsPerPoint,
+      y: -(line.baseline.y0 + line.baseline.y1) / 2 / pixelsPerPoint,
+      width: (bbox.x1 - bbox.x0) / pixelsPerPoint,
+      size: (isUsual ? usual : heightOf(line)) / pixelsPerPoint,
+    }));
+  });
+}
+
+/** Finds the words in pictures of pages. It keeps a thread busy: use it in a worker. */
+export class Recogniser {
+  /** A page most likely lies as the one before it did. */
+  private lastTurn = 0;
+
+  private constructor(private readonly engine: tesseract.Worker) {}
+
+  static async start(): Promise<Recogniser> {
+    // With no `langPath` it would download the languages.
+    const engine = await tesseract.createWorker(
+      SCAN_LANGUAGES,
+      tesseract.OEM.LSTM_ONLY,
+      { langPath: packagePath(LANGUAGES_FOLDER), cacheMethod: 'none' },
+    );
+    await engine.setParameters({ tessedit_pageseg_mode: tesseract.PSM.AUTO });
+    return new Recogniser(engine);
+  }
+
+  /** Tries each way up until one reads well, and else takes the best. */
+  async wordsIn(picture: PagePicture): Promise<TextRun[]> {
+    let best = { lines: [] as Line[], sure: 0 };
+    for (const turn of new Set([this.lastTurn, ...TURNS])) {
+      const lines = await this.linesIn(picture, turn);
+      const sure = sureLengthOf(lines);
+      if (sure > best.sure) best = { lines, sure };
+      if (lines.length === 0) break;
+      if (sure < lengthOf(lines) / 2) continue;
+      this.lastTurn = turn;
+      break;
+    }
+    return runsOf(
+      best.lines.filter((line) => isLevel(line) && line.confidence >= LEGIBLE),
+      picture.pixelsPerPoint,
+    );
+  }
+
+  async stop(): Promise<void> {
+    await this.engine.terminate();
+  }
+
+  private async linesIn(picture: PagePicture, turn: number): Promise<Line[]> {
+    await this.engine.setParameters({
+      user_defined_dpi: String(Math.round(picture.pixelsPerPoint * 72)),
+    });
+    const { data } = await this.engine.recognize(
+      await picture.turned(turn),
+      // Straightens a skewed page, so that the cells of a row are level.
+      { rotateAuto: true },
+      { text: false, blocks: true },
+    );
+    return (data.blocks ?? [])
+      .flatMap(({ paragraphs }) => paragraphs)
+      .flatMap(({ lines }) => lines)
+      .filter(({ text }) => text.trim() !== '');
+  }
+}
