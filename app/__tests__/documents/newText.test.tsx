@@ -90,7 +90,7 @@ test('a saved copy gets a better text unseen and without its PDF, also while it 
   await restartApp(() => network.goOffline());
   await open('Regulations');
   await search(word);
-  await screen.findByText('Page 1');
+  await screen.findByText(`${document.title} · Page 1`);
 });
 
 test('staff see how many scanned pages have been read', async () => {

@@ -1,8 +1,8 @@
 import { documentSchema } from '@hunting/core/documents';
 import type { Feature } from '../Feature';
-import { allDocuments, withPredecessors } from './queries';
 import { progressRoute } from './background/progressRoute';
 import { readDocuments } from './background/readDocuments';
+import { allDocuments, withPredecessors } from './queries';
 import { readerRoutes } from './readerRoutes';
 import { prepareSearch } from './search';
 import { staffRoutes } from './staffRoutes';
