@@ -1,5 +1,6 @@
 import { type ReactElement, type Ref, useLayoutEffect, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { useMeasuredRef } from './useMeasuredRef';
 
 interface ListCellProps extends ViewProps {
   ref?: Ref<View>;
@@ -12,9 +13,11 @@ interface ListCellProps extends ViewProps {
  */
 export function ListCell({
   index: _,
+  ref,
   onLayout,
   ...props
 }: ListCellProps): ReactElement {
+  const measured = useMeasuredRef(ref);
   const current = useRef(onLayout);
   useLayoutEffect(() => {
     current.current = onLayout;
@@ -22,5 +25,11 @@ export function ListCell({
       current.current = undefined;
     };
   }, [onLayout]);
-  return <View {...props} onLayout={(event) => current.current?.(event)} />;
+  return (
+    <View
+      {...props}
+      ref={measured}
+      onLayout={(event) => current.current?.(event)}
+    />
+  );
 }
