@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 import { signIn } from '../testing/client';
+import { scatteredWaypoints } from '../testing/manyRecords';
 import { jpegFile } from '../testing/photoFixtures';
 import {
   button,
@@ -33,10 +34,12 @@ async function chooseFile(
   await (await chooser).setFiles({ name, mimeType, buffer });
 }
 
-async function chooseType(page: Page, type: string) {
-  await button(page, /^Type:/).click();
-  await page.getByRole('radio', { name: type }).click();
+async function choose(page: Page, field: RegExp, option: string | RegExp) {
+  await button(page, field).click();
+  await page.getByRole('radio', { name: option }).click();
 }
+
+const chooseType = (page: Page, type: string) => choose(page, /^Type:/, type);
 
 test('acceptance check 5: a marker is made by a long press, and once deleted is gone after a restart', async ({
   page,
@@ -234,8 +237,48 @@ test('a file is previewed and imported once, and the export holds it', async ({
     exported,
   );
   await expect(
-    page.getByText('You already have every waypoint in this file.'),
+    page.getByText(
+      'You seem to have every waypoint in this file. Tick any that you want all the same.',
+    ),
   ).toBeVisible();
+});
+
+test("a club's sheet of 2,600 points is previewed and saved, and no list draws them all", async ({
+  page,
+  persona,
+}) => {
+  const member = await persona('member');
+  const kinds = ['Comedero', 'Puesto', 'Majano'];
+  const rows = scatteredWaypoints(2_600).map(
+    ({ lat, lon }, at) => `${kinds[at % 3]} ${at};Peña;${lat};${lon};1,5;1,5`,
+  );
+  const sheet = ['Nombre;Paraje;A;B;C;D', ...rows].join('\n');
+  await openApp(page, { as: member, path: '/app/more/markers' });
+  await button(page, 'Import waypoints').click();
+  await chooseFile(
+    page,
+    'Choose a file',
+    'club.csv',
+    'text/csv',
+    Buffer.from(sheet, 'latin1'),
+  );
+  await expect(page.getByText('Which encoding?')).toBeVisible();
+  await checkScreen(page, 'marker-import-encoding');
+  await choose(page, /^Text encoding/, /Windows-1252/);
+  await expect(
+    page.getByText('Which columns hold the position?'),
+  ).toBeVisible();
+  await checkScreen(page, 'marker-import-columns');
+  await choose(page, /^Column with the latitude/, /^A \(/);
+  await choose(page, /^Column with the longitude/, /^B \(/);
+  await button(page, 'Columns and text').click();
+  await button(page, 'Types').click();
+  await choose(page, /^Majano/, /Blind/);
+  await checkScreen(page, 'marker-import-types');
+  await button(page, 'Import 2,600 markers').click();
+
+  await expect(page.getByText(/^2,600 markers, /)).toBeVisible();
+  expect(await page.getByText(/^Puesto \d+$/).count()).toBeLessThan(50);
 });
 
 test('a tap takes a cluster apart', async ({ page, persona }) => {

@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { offsetPoint } from '../src/geometry';
 import {
   importKeyOf,
   markerChangesSchema,
-  newWaypoints,
+  newMarkerSchema,
   overdueOn,
+  twinsOfWaypoints,
   upkeepOf,
 } from '../src/markers';
 
@@ -68,6 +70,75 @@ describe('importing again', () => {
   const imported = (waypoint) => ({
     ...waypoint,
     import_key: importKeyOf(waypoint),
+  });
+
+  const newWaypoints = (file, markers) => {
+    const twins = twinsOfWaypoints(file, markers);
+    return file.filter((_, index) => !twins[index]);
+  };
+
+  test('a different waypoint on the same spot is new', () => {
+    const camera = point('Camera');
+    const markers = [
+      imported(point('Feeder')),
+      { ...point('Oak'), import_key: null },
+    ];
+    expect(newWaypoints([camera], markers)).toEqual([camera]);
+  });
+
+  test('the same name is a twin within 10 m and not beyond, anywhere on Earth', () => {
+    const within = (most) => fc.double({ min: -most, max: most, noNaN: true });
+    fc.assert(
+      fc.property(
+        within(80),
+        within(179),
+        within(9),
+        within(9),
+        (lat, lon, east, north) => {
+          const marker = { name: 'Peña 1', lat, lon, import_key: null };
+          const waypoint = {
+            ...point('PENA 1'),
+            ...offsetPoint(marker, east, north),
+          };
+          const metres = Math.hypot(east, north);
+          fc.pre(Math.abs(metres - 10) > 0.01);
+          expect(twinsOfWaypoints([waypoint], [marker])).toEqual([
+            metres < 10 ? marker : undefined,
+          ]);
+        },
+      ),
+      { seed: 1, numRuns: 3000 },
+    );
+  });
+
+  test('a waypoint that the file repeats is a twin, unless its type differs', () => {
+    const file = [
+      point('Oak'),
+      point('Oak', 42.8000005),
+      { ...point('Oak'), type: 'blind' as const },
+    ];
+    expect(twinsOfWaypoints(file, [])).toEqual([
+      undefined,
+      'repeat',
+      undefined,
+    ]);
+  });
+
+  test('a marker whose key holds only the spot stands for one waypoint there', () => {
+    const file = [point('Feeder'), point('Camera')];
+    const marker = (name) => ({
+      ...point(name),
+      import_key: '4280000,-145000',
+    });
+    expect(newWaypoints(file, [marker('Renamed')])).toEqual([file[1]]);
+    expect(newWaypoints(file, [marker('Camera')])).toEqual([file[0]]);
+  });
+
+  test('the longest key is one that the server takes', () => {
+    const waypoint = { ...point('ß'.repeat(60), -89.5), lon: -179.5 };
+    expect(newMarkerSchema.parse(imported(waypoint)).import_key).toBe(
+      importKeyOf(waypoint),
+    );
   });
 
   test('finds nothing new, even after a rename or a drag', () => {

@@ -165,7 +165,7 @@ describe('importing', () => {
     await type('EPSG code', '25830');
     await press('Read the file');
     await screen.findByRole('checkbox', { name: 'Plot 7' });
-    await press('Columns');
+    await press('Columns and text');
     await chooseOption('Column with the name', 'LUGAR (Peña)');
     await screen.findByRole('checkbox', { name: 'Peña' });
     await press('Save 1 ground');
@@ -193,6 +193,27 @@ describe('importing', () => {
     await screen.findByText('You already have this ground.');
     screen.getByText(/^Repaired/);
     screen.getByRole('button', { name: 'Save 1 ground' });
+  });
+
+  test('a repeated ground, and far rows with one code, start unticked and can be ticked', async () => {
+    const at = (x) => polygon(square(x, 42, 0.01));
+    const member = await importFile(
+      'a.geojson',
+      geoJsonFile([
+        [{ name: 'Oak' }, at(1)],
+        [{ name: 'OAK' }, at(1)],
+        [{ name: 'Ash', code: '0' }, at(2)],
+        [{ name: 'Elm', code: '0' }, at(2.1)],
+      ]),
+    );
+    await screen.findByText('It is in the file more than once.');
+    screen.getByText(/7.4 km apart.*Also called Elm/);
+    screen.getByRole('button', { name: 'Save 1 ground' });
+    await press('OAK', 'checkbox');
+    await press('Save 2 grounds');
+    await waitFor(async () =>
+      expect(await namesOn(member)).toEqual(['OAK', 'Oak']),
+    );
   });
 
   test('a file that is no map, or no connection, says what to do', async () => {

@@ -5,7 +5,7 @@ import { handover } from '../../__mocks__/device/handover';
 import { walkTo } from '../map/gestures';
 import { goOffline, goOnline, open, restartApp } from '../support/app';
 import { guest } from '../support/server';
-import { press, type } from '../support/forms';
+import { chooseOption, press, type } from '../support/forms';
 import { postMarker, expectOnServer, startOn } from './steps';
 
 const shownNames = () =>
@@ -94,9 +94,54 @@ test('a mislabelled GPX is imported, and neither it nor our export makes twins',
   );
 
   await preview(handover.shared[0]);
-  await screen.findByText('You already have every waypoint in this file.');
+  await screen.findByText(
+    'You seem to have every waypoint in this file. Tick any that you want all the same.',
+  );
   handover.document = handheld;
   await press('Choose another file');
   await screen.findByText('1 new');
   screen.getByText('2 already yours');
+
+  await press(/Peña/, 'checkbox');
+  await press('Import 2 markers');
+  await expectOnServer(member, [{}, {}, {}, {}]);
+});
+
+test("a club's sheet takes an encoding, its columns and a type for a group", async () => {
+  const member = await startOn('Markers');
+  const rows = [
+    'Nombre;Paraje;Lat A;Lon A;Lat B;Lon B',
+    'Comedero 1;Peña;1,5;1,5;42,81;-1,45',
+    'Majano 1;Río;1,5;1,5;42,82;-1,45',
+    'Majano 2;Loma;1,5;1,5;42,83;-1,45',
+    'Majano 2;Loma;1,5;1,5;42,83;-1,45',
+  ];
+  handover.document = {
+    name: 'club.csv',
+    content: Buffer.from(rows.join('\r\n'), 'latin1'),
+  };
+  await open('MarkerImport');
+  await press('Choose a file');
+  await screen.findByText('Which encoding?');
+  await chooseOption(
+    'Text encoding',
+    'Western European (Windows-1252, Latin-1)',
+  );
+  await screen.findByText('Which columns hold the position?');
+  await chooseOption('Column with the latitude, or Y', 'Lat B (42,81)');
+  await chooseOption('Column with the longitude, or X', 'Lon B (-1,45)');
+  await screen.findByText('1 repeated');
+  screen.getByRole('button', { name: /^Column with the name/ });
+  await press('Types');
+  await chooseOption('Majano .3.', 'Blind');
+  await press('Import 3 markers');
+  await expectOnServer(member, [{}, {}, {}]);
+  const markers = await member.list('/markers');
+  expect(
+    markers.map(({ name, type, lat }) => `${name} ${type} ${lat}`).sort(),
+  ).toEqual([
+    'Comedero 1 feeder 42.81',
+    'Majano 1 blind 42.82',
+    'Majano 2 blind 42.83',
+  ]);
 });

@@ -4,3 +4,4 @@ export * from './preview';
 export * from './register';
 export * from './rings';
 export * from './order';
+export * from './twins';

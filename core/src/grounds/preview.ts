@@ -18,6 +18,8 @@ export type ImportChoices = z.infer<typeof importChoicesSchema>;
 export const skippedFeatureSchema = z.object({
   name: z.string(),
   reason: z.string(),
+  /** Its registry code, when it has one. */
+  code: z.string().optional(),
 });
 export type SkippedFeature = z.infer<typeof skippedFeatureSchema>;
 
@@ -31,8 +33,19 @@ export const shapeNotesSchema = z.object({
   rows: z.number(),
   /** The name was longer than a ground's may be. */
   name_cut: z.boolean(),
+  /** The gap between rows that share its code, when they may be different grounds. */
+  apart_m: z.number().optional(),
+  /** The names of those rows, other than its own. */
+  other_names: z.array(z.string()).optional(),
+  /** How many more rows have its code, and could not be read. */
+  rows_skipped: z.number().optional(),
 });
 export type ShapeNotes = z.infer<typeof shapeNotesSchema>;
+
+/** Whether the shape may not be the ground that the file means. */
+export function isInDoubt({ gap_m, apart_m }: ShapeNotes): boolean {
+  return gap_m !== null || apart_m !== undefined;
+}
 
 export const previewedGroundSchema = shapeNotesSchema.extend({
   name: z.string(),

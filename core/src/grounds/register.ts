@@ -4,7 +4,8 @@ import { boundarySchema } from '../geometry';
 import { fileReportSchema, shapeNotesSchema } from './preview';
 
 const registerChangeKinds = ['new', 'changed', 'missing', 'unchanged'] as const;
-const kindSchema = z.enum(registerChangeKinds);
+/** An `unread` ground has a row in the file that could not be read, and stays as it is. */
+const kindSchema = z.enum([...registerChangeKinds, 'unread']);
 
 export const registerImportSchema = z.object({
   id: idSchema,
@@ -15,14 +16,15 @@ export const registerImportSchema = z.object({
   failure: errorSchema.nullable(),
   report: fileReportSchema.nullable(),
   /** Against the register as it is now; once applied, what was done, with `missing` archived. */
-  counts: z.record(kindSchema, z.number()).nullable(),
-  /** How many of the file's grounds were repaired, closed across a gap or had a name cut. */
+  counts: z.record(z.enum(registerChangeKinds), z.number()).nullable(),
+  /** How many of the file's grounds have `notes` that staff should see. */
   to_check: z.number(),
+  unread: z.number(),
 });
 export type RegisterImport = z.infer<typeof registerImportSchema>;
 
 export const registerChangesQuerySchema = pageQuerySchema.extend({
-  kind: z.enum([...registerChangeKinds, 'to_check']),
+  kind: z.enum([...kindSchema.options, 'to_check']),
 });
 export type RegisterListing = z.infer<
   typeof registerChangesQuerySchema
@@ -37,7 +39,7 @@ export const registerChangeSchema = z.object({
   area_ha: z.number(),
   previous_name: z.string().nullable(),
   previous_area_ha: z.number().nullable(),
-  /** The boundary simplified for a thumbnail. Null for a missing ground. */
+  /** The boundary simplified for a thumbnail. Null for a missing or unread ground. */
   sketch: boundarySchema.nullable(),
   notes: shapeNotesSchema.nullable(),
 });

@@ -8,6 +8,8 @@ export const limits = {
   pdfPages: 2_000,
   mapFileBytes: 100 * MEGABYTE,
   mapFileUnpackedBytes: 500 * MEGABYTE,
+  spreadsheetBytes: 50 * MEGABYTE,
+  spreadsheetRows: 250_000,
   verticesPerGround: 100_000,
   markersPerMember: 10_000,
   incidentsPerDay: 100,

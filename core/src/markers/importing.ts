@@ -1,5 +1,7 @@
 import * as z from 'zod';
-import { type Marker, markerFieldsSchema } from './marker';
+import { fileReportSchema } from '../grounds/preview';
+import { readingChoicesSchema } from '../mapFiles';
+import { markerFieldsSchema } from './marker';
 
 export const waypointSchema = markerFieldsSchema.pick({
   type: true,
@@ -10,55 +12,41 @@ export const waypointSchema = markerFieldsSchema.pick({
 });
 export type Waypoint = z.infer<typeof waypointSchema>;
 
+const fieldSchema = z.string().max(200).optional();
+
+/** The form fields beside the file. A column left out is guessed. */
+export const waypointChoicesSchema = readingChoicesSchema.extend({
+  name_field: fieldSchema,
+  lat_field: fieldSchema,
+  lon_field: fieldSchema,
+});
+export type WaypointChoices = z.infer<typeof waypointChoicesSchema>;
+
 export const previewedWaypointSchema = waypointSchema.extend({
   /** The fields that were longer in the file than a marker allows. */
   cut: z.array(z.enum(['name', 'notes'])),
+  /** What it shares with others of its type, in the file's words. Empty for the rest. */
+  group: z.string(),
 });
 export type PreviewedWaypoint = z.infer<typeof previewedWaypointSchema>;
 
-export const markerPreviewSchema = z.object({
-  items: z.array(previewedWaypointSchema),
-  skipped: z.array(z.object({ name: z.string(), reason: z.string() })),
+export const positionColumnsSchema = z.object({
+  /** Those that could hold a position. One that holds both numbers is listed as two. */
+  columns: z.array(z.object({ field: z.string(), example: z.string() })),
+  lat_field: z.string().nullable(),
+  lon_field: z.string().nullable(),
+  /** Why the user must choose the two. */
+  question: z.string().nullable(),
 });
+export type PositionColumns = z.infer<typeof positionColumnsSchema>;
+
+export const markerPreviewSchema = fileReportSchema
+  .omit({ code_field: true })
+  .extend({
+    items: z.array(previewedWaypointSchema),
+    /** More than `skipped` lists, when that is cut short. */
+    skipped_count: z.number(),
+    /** Only for a spreadsheet. */
+    position: positionColumnsSchema.nullable(),
+  });
 export type MarkerPreview = z.infer<typeof markerPreviewSchema>;
-
-/** Five decimals are about a metre, and all that some GPS apps write. */
-export function importKeyOf({ lat, lon }: Pick<Marker, 'lat' | 'lon'>): string {
-  return `${Math.round(lat * 1e5)},${Math.round(lon * 1e5)}`;
-}
-
-type Placed = Pick<Marker, 'name' | 'lat' | 'lon' | 'import_key'>;
-
-/**
- * The waypoints that the member does not have yet. Each marker stands for one
- * waypoint at the spot where it is or was imported, so renaming or dragging it
- * makes no twin, while a feeder and a camera on one tree both come in.
- */
-export function newWaypoints<Point extends Waypoint>(
-  waypoints: readonly Point[],
-  markers: readonly Placed[],
-): Point[] {
-  const atSpot = new Map<string, Set<Placed>>();
-  const spotsOf = (marker: Placed): string[] =>
-    marker.import_key
-      ? [marker.import_key, importKeyOf(marker)]
-      : [importKeyOf(marker)];
-  for (const marker of markers) {
-    for (const spot of spotsOf(marker)) {
-      atSpot.set(spot, (atSpot.get(spot) ?? new Set<Placed>()).add(marker));
-    }
-  }
-
-  const claim = (point: Point, fits: (marker: Placed) => boolean): boolean => {
-    for (const marker of atSpot.get(importKeyOf(point)) ?? []) {
-      if (!fits(marker)) continue;
-      for (const spot of spotsOf(marker)) atSpot.get(spot)?.delete(marker);
-      return true;
-    }
-    return false;
-  };
-
-  return waypoints
-    .filter((point) => !claim(point, ({ name }) => name === point.name))
-    .filter((point) => !claim(point, () => true));
-}

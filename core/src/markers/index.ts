@@ -2,3 +2,4 @@ export * from './exportFormats';
 export * from './importing';
 export * from './marker';
 export * from './upkeep';
+export * from './twins';

@@ -7,7 +7,6 @@ import { TextReader } from './text';
 import type { MapFeature, MapFile, Reading } from './types';
 import { readXml } from './xml';
 
-export { nameColumnOf } from './nameColumn';
 export type { MapFeature } from './types';
 
 /**

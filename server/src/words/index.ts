@@ -14,9 +14,14 @@ const en = {
   passPage,
   /** Names for what has none in an imported file. */
   unnamed: {
+    column: (letters: string): string => `Column ${letters}`,
     feature: (number: number): string => `Feature ${number}`,
     ground: (number: number): string => `Ground ${number}`,
     item: (number: number): string => `Item ${number}`,
+    row: (number: number, sheet: string | null): string =>
+      sheet === null ? `Row ${number}` : `${sheet}, row ${number}`,
+    sheet: (name: string | null): string =>
+      name === null ? 'Every row' : `Sheet ${name}`,
     waypoint: (number: number): string => `Waypoint ${number}`,
   },
 };

@@ -1,6 +1,10 @@
 import { open, readFile } from 'node:fs/promises';
 import { simplifyForDrawing } from '@hunting/core/geometry';
-import type { FileReport, PreviewedGround } from '@hunting/core/grounds';
+import {
+  type FileReport,
+  isInDoubt,
+  type PreviewedGround,
+} from '@hunting/core/grounds';
 import type {
   GroundFileOrder,
   RegisterProgress,
@@ -25,7 +29,11 @@ function stagedRow({
     registry_code,
     ...measures,
     digest: digestOf(boundary),
-    to_check: notes.repaired || notes.name_cut || notes.gap_m !== null,
+    to_check:
+      notes.repaired ||
+      notes.name_cut ||
+      isInDoubt(notes) ||
+      notes.rows_skipped !== undefined,
     notes,
     sketch: simplifyForDrawing(boundary, SKETCH_VERTICES),
   });

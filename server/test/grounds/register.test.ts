@@ -105,6 +105,53 @@ test('a later import shows what is new, changed and missing, and archives only w
   expect((await register()).D.id).toBe(before.D.id);
 });
 
+test('a ground whose row cannot be read is not missing, and cannot be archived', async () => {
+  await publish(FIRST);
+  const before = await register();
+  const staged = await stage([
+    row('A', 'Ash', 1),
+    [{ code: 'b', name: 'Beech wood' }, null],
+    row(undefined, 'Cedar', 3),
+    row('D', 'Date', 4),
+    [{ code: 'D', name: 'Date' }, null],
+  ]);
+  expect(staged).toMatchObject({ unread: 2, to_check: 1 });
+  expect(staged.counts).toEqual({
+    new: 0,
+    changed: 0,
+    missing: 1,
+    unchanged: 2,
+  });
+  expect(await changes(staged, 'unread')).toMatchObject([
+    { name: 'Beech' },
+    { name: 'Cedar' },
+  ]);
+  expect(await changes(staged, 'to_check')).toMatchObject([
+    { name: 'Date', notes: { rows_skipped: 1 } },
+  ]);
+  await applyRegister(server.staff, staged, [
+    before.B.id,
+    before.C.id,
+    before.E.id,
+  ]);
+  expect(Object.keys(await register()).sort()).toEqual(['A', 'B', 'C', 'D']);
+});
+
+test('rows far apart that share a code are listed to check, and near ones are not', async () => {
+  const staged = await stage([
+    row('0', 'La Solana', 1),
+    row('0', 'Los Llanos', 1.1),
+    row('A', 'Ash', 2),
+    row('A', 'Ash', 2.02),
+  ]);
+  expect(await changes(staged, 'to_check')).toMatchObject([
+    {
+      name: 'La Solana',
+      notes: { apart_m: expect.closeTo(7437, -2), other_names: ['Los Llanos'] },
+    },
+  ]);
+});
+
 test('a review left open is not applied over a newer import', async () => {
   await publish(FIRST);
   const leftOpen = await stage([row('A', 'Alder', 1)]);

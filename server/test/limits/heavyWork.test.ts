@@ -62,11 +62,15 @@ async function occupyWorker(owner = undefined) {
   const path = join(server.environment.DATA_DIR, crypto.randomUUID());
   execFileSync('mkfifo', [path]);
   const controller = new AbortController();
-  const ending = runInWorker('readWaypoints', path, {
-    seconds: 600,
-    megabytes: 1000,
-    ticket: { owner, signal: controller.signal },
-  }).catch((reason) => reason);
+  const ending = runInWorker(
+    'readWaypoints',
+    { path },
+    {
+      seconds: 600,
+      megabytes: 1000,
+      ticket: { owner, signal: controller.signal },
+    },
+  ).catch((reason) => reason);
   const pipe = await open(path, 'w');
   const abandon = () => (controller.abort('abandoned'), ending);
   onTestFinished(() => abandon().then(() => pipe.close()));
@@ -158,7 +162,7 @@ test('a full line turns members away, and makes room for staff', async () => {
   const ticket = { rank: 1, signal: crowd.signal };
   const crowded = Promise.allSettled(
     Array.from({ length: 32 }, () =>
-      runInWorker('readWaypoints', '', { seconds: 1, megabytes: 100, ticket }),
+      runInWorker('readWaypoints', {}, { seconds: 1, megabytes: 100, ticket }),
     ),
   );
   expect(outcomeOf(await preview(other))).toEqual(BUSY);

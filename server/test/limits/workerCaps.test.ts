@@ -12,7 +12,7 @@ const pathOf = (name) => join(server.environment.DATA_DIR, name);
 afterEach(() => vi.useRealTimers());
 
 const refusalOf = (path, caps) =>
-  runInWorker('readWaypoints', path, caps).catch(({ status, body }) => ({
+  runInWorker('readWaypoints', { path }, caps).catch(({ status, body }) => ({
     status,
     ...body,
   }));

@@ -3,12 +3,14 @@ import { join } from 'node:path';
 import { markerExportFormats, markerTypes } from '@hunting/core/markers';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { geoJsonFile, polygon, square } from '../../../testing/mapFixtures';
+import { applyRegister, stageRegister } from '../../../testing/register';
 import { multipart } from '../../../testing/client';
 import { hasSamples, samplesFolder } from '../../../testing/samples';
 import { readWaypoints } from '../../src/features/markers/readWaypoints';
 import { serverForFile } from '../support/testServer';
 
-const read = (text) => readWaypoints(Buffer.from(text));
+const read = (text, choices?) => readWaypoints(Buffer.from(text), choices);
 const gpx = (inner) =>
   `<gpx xmlns="http://www.topografix.com/GPX/1/1">${inner}</gpx>`;
 const wpt = (inner) => `<wpt lat="42.8" lon="-1.45">${inner}</wpt>`;
@@ -63,8 +65,9 @@ describe.each(Object.entries(markerExportFormats))(
         fc.asyncProperty(
           fc.array(marker, { minLength: 1, maxLength: 4 }),
           async (markers) => {
-            expect(await read(write(markers, 'Markers'))).toEqual({
-              items: markers.map((each) => ({ ...each, cut: [] })),
+            const { items, skipped } = await read(write(markers, 'Markers'));
+            expect({ items, skipped }).toEqual({
+              items: markers.map((each) => ({ ...each, cut: [], group: '' })),
               skipped: [],
             });
           },
@@ -147,12 +150,54 @@ describe('POST /markers/preview', () => {
     expect(await member.list('/markers')).toEqual([]);
   });
 
+  test('takes an encoding and an EPSG code', async () => {
+    const bytes = Buffer.from('Nombre;X;Y\nPeña;626746;4739772', 'latin1');
+    const send = (choices) =>
+      server.staff.send(
+        'POST',
+        '/markers/preview',
+        multipart(choices, { bytes }),
+      );
+    expect((await send({})).data.field).toBe('encoding');
+    const encoding = 'windows-1252';
+    expect((await send({ encoding })).data.code).toBe(
+      'coordinate_system_missing',
+    );
+    expect((await send({ encoding, epsg: '25830' })).data).toMatchObject({
+      encoding,
+      items: [
+        {
+          name: 'Peña',
+          lat: expect.closeTo(42.8, 4),
+          lon: expect.closeTo(-1.45, 4),
+        },
+      ],
+    });
+  });
+
+  test("the register's grounds settle which of two numbers is the latitude", async () => {
+    const member = await server.create('member');
+    const sheet = 'Nombre;Coordenadas\nRoble;-1.45, 42.8';
+    expect((await preview(member, sheet)).data.items).toEqual([]);
+    const register = geoJsonFile([
+      [{ code: 'A' }, polygon(square(-2, 42, 0.01))],
+    ]);
+    await applyRegister(
+      server.staff,
+      await stageRegister(server.staff, register),
+    );
+    expect((await preview(member, sheet)).data.items).toMatchObject([
+      { lat: 42.8, lon: -1.45 },
+    ]);
+  });
+
   test.each([
-    ['name;lat;lon', 422, 'not a map file'],
+    ['Dear members', 422, 'not a map file'],
+    ['name;lat;lon', 422, 'No row of the sheet has a position'],
     [
       JSON.stringify({ type: 'Point', coordinates: [626746, 4739772] }),
       422,
-      'WGS84',
+      'Enter the EPSG code',
     ],
     [
       JSON.stringify({
@@ -183,6 +228,76 @@ test.each(['NOMBRE', 'Nom', 'point_name', 'label'])(
     expect(items).toMatchObject([{ name: 'Comedero' }]);
   },
 );
+
+const pointsWith = (rows) =>
+  geoJsonFile(
+    rows.map((row) => [row, { type: 'Point', coordinates: [-1.45, 42.8] }]),
+  );
+
+test('the name column can be chosen, or turned off', async () => {
+  const file = pointsWith([
+    { Bezeichnung: 'Kanzel am Bach', Bemerkung: 'Leiter neu' },
+  ]);
+  expect(await read(file)).toMatchObject({
+    fields: ['Bezeichnung', 'Bemerkung'],
+    name_field: 'Bezeichnung',
+    items: [{ name: 'Kanzel am Bach', notes: 'Leiter neu' }],
+  });
+  expect((await read(file, { name_field: 'bemerkung' })).items).toMatchObject([
+    { name: 'Leiter neu', notes: '' },
+  ]);
+  expect((await read(file, { name_field: '-' })).items).toMatchObject([
+    { name: 'Waypoint 1' },
+  ]);
+});
+
+test.each([
+  ['Comedero 3', 'feeder'],
+  ['BEBEDERO12', 'water_point'],
+  ['Puestos altos', 'blind'],
+  ['Puesto de la Fuente', 'blind'],
+  ['Cámara comedero', 'trail_camera'],
+  ['Huellas de jabalí', 'track'],
+  ['Camino del comedero', 'other'],
+  ['Feeder cam', 'trail_camera'],
+  ['Stand by the pond', 'blind'],
+  ['Salt Creek', 'other'],
+  ['Standing stone', 'other'],
+])('the name "%s" gives %s', async (name, type) => {
+  expect(
+    (await read(gpx(wpt(`<name>${name}</name><sym>Flag, Blue</sym>`)))).items,
+  ).toMatchObject([{ type }]);
+});
+
+test("a file's own type outranks the name, and waypoints are grouped by the word that they share", async () => {
+  const { items } = await read(
+    pointsWith([
+      { Nombre: 'Fuente Fría', Tipo: 'Puesto' },
+      { Nombre: 'Comedero 1' },
+      { Nombre: 'comedero 2' },
+      { Nombre: 'Majano 1' },
+      { Nombre: 'Majano 2' },
+      { Nombre: 'La Loma', Tipo: 'Refugio' },
+      { Nombre: 'Roble' },
+    ]),
+  );
+  expect(items.map(({ type, group }) => `${type} ${group}`)).toEqual([
+    'blind Puesto',
+    'feeder Comedero',
+    'feeder Comedero',
+    'other Majano',
+    'other Majano',
+    'other Refugio',
+    'other ',
+  ]);
+});
+
+test('only the first 1,000 skipped items are listed, and all are counted', async () => {
+  const { skipped, skipped_count } = await read(
+    `Name,Lat,Lon\nOak,42.8,-1.45\n${'Ash,,\n'.repeat(1200)}`,
+  );
+  expect([skipped.length, skipped_count]).toEqual([1000, 1200]);
+});
 
 test.skipIf(!hasSamples)('every sample file gives its waypoints', async () => {
   const sample = (name) => readFileSync(join(samplesFolder, 'waypoints', name));

@@ -1,4 +1,5 @@
 import type { ImportChoices } from '@hunting/core/grounds';
+import type { WaypointChoices } from '@hunting/core/markers';
 import type * as z from 'zod';
 import type { UploadFile } from '../../helpers/storage/fileTypes';
 import { upload } from '../transport/client';
@@ -10,9 +11,11 @@ export type ReadingProgress =
   | { step: 'sending'; fraction: number }
   | { step: 'reading'; done?: number; total?: number };
 
+export type FileChoices = ImportChoices & WaypointChoices;
+
 export interface FileReading {
   file: UploadFile;
-  choices: ImportChoices;
+  choices: FileChoices;
   signal: AbortSignal;
   onProgress: (progress: ReadingProgress) => void;
 }

@@ -1,9 +1,8 @@
-import { asksForEpsg, importChoicesSchema } from '@hunting/core/grounds';
-import type { ReactElement } from 'react';
+import { asksForEpsg } from '@hunting/core/grounds';
+import type { ReactElement, ReactNode } from 'react';
 import { ApiFailure } from '../../api/transport/failure';
 import type { ReadingProgress } from '../../api/resources/mapFiles';
 import { strings } from '../../i18n';
-import { TextField, useSubmit, useZodForm } from '../form';
 import {
   Button,
   Card,
@@ -14,6 +13,7 @@ import {
   Screen,
   Text,
 } from '../ui';
+import { EncodingPicker, EpsgField } from './readingFields';
 import type { MapFile } from './useMapFile';
 
 interface Props {
@@ -42,30 +42,23 @@ function Progress({ progress }: { progress: ReadingProgress }): ReactElement {
   );
 }
 
-function EpsgForm({ reading }: Pick<Props, 'reading'>): ReactElement {
-  const words = strings.mapFiles;
-  const form = useZodForm(importChoicesSchema, {
-    epsg: reading.choices.epsg ?? '',
-  });
-  const { submit } = useSubmit(form, reading.reread);
+/** What the server must be told before it can read the file. */
+function Question({
+  reading,
+  title,
+  children,
+}: Pick<Props, 'reading' | 'title'> & { children: ReactNode }): ReactElement {
   return (
-    <Screen footer={<Button label={words.readAgain} onPress={submit} />}>
+    <Screen>
       <Notice
         tone="warning"
-        title={words.needsSystem}
+        title={title}
         message={failureMessage(reading.failure)}
       />
-      <TextField
-        control={form.control}
-        name="epsg"
-        label={words.epsg}
-        hint={words.epsgHint}
-        inputMode="numeric"
-        onSubmitEditing={submit}
-      />
+      {children}
       <Button
         variant="text"
-        label={words.chooseAnother}
+        label={strings.mapFiles.chooseAnother}
         onPress={reading.pick}
       />
     </Screen>
@@ -92,7 +85,22 @@ export function FileStep({ reading, title, message }: Props): ReactElement {
       </Screen>
     );
   }
-  if (asksForEpsg(refusal?.code)) return <EpsgForm reading={reading} />;
+  if (asksForEpsg(refusal?.code)) {
+    return (
+      <Question reading={reading} title={words.needsSystem}>
+        <EpsgField reading={reading} />
+      </Question>
+    );
+  }
+  // A wrong encoding can make any other fault appear.
+  const isAfterChoice = refusal?.kind === 'refused' && reading.choices.encoding;
+  if (refusal?.field === 'encoding' || isAfterChoice) {
+    return (
+      <Question reading={reading} title={words.needsEncoding}>
+        <EncodingPicker reading={reading} used={reading.choices.encoding} />
+      </Question>
+    );
+  }
 
   const mayPass = refusal !== undefined && refusal.kind !== 'refused';
   return (

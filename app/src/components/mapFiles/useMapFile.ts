@@ -1,7 +1,7 @@
-import type { ImportChoices } from '@hunting/core/grounds';
 import { limits, MEGABYTE } from '@hunting/core/limits';
 import { useEffect, useRef, useState } from 'react';
 import type {
+  FileChoices,
   FileReading,
   ReadingProgress,
 } from '../../api/resources/mapFiles';
@@ -13,7 +13,7 @@ import { strings } from '../../i18n';
 
 interface State<Result> {
   file?: PickedDocument;
-  choices: ImportChoices;
+  choices: FileChoices;
   progress?: ReadingProgress;
   failure?: unknown;
   result?: Result;
@@ -21,8 +21,8 @@ interface State<Result> {
 
 export interface MapFile<Result> extends State<Result> {
   pick: () => void;
-  /** Reads the same file again with other columns or another coordinate system. */
-  reread: (changes: ImportChoices) => void;
+  /** Reads the same file again with other columns, another coordinate system or another encoding. */
+  reread: (changes: FileChoices) => void;
   cancel: () => void;
 }
 
@@ -36,7 +36,7 @@ export function useMapFile<Result>(
 
   async function read(
     file: PickedDocument,
-    choices: ImportChoices,
+    choices: FileChoices,
   ): Promise<void> {
     running.current?.abort();
     running.current = new AbortController();
@@ -76,7 +76,11 @@ export function useMapFile<Result>(
         setState({ choices: {}, failure }),
       ),
     reread: (changes) => {
-      if (state.file) void read(state.file, { ...state.choices, ...changes });
+      // Another encoding spells the columns' headings differently.
+      const kept = changes.encoding
+        ? { epsg: state.choices.epsg }
+        : state.choices;
+      if (state.file) void read(state.file, { ...kept, ...changes });
     },
     cancel: () => {
       running.current?.abort();

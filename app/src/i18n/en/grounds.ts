@@ -51,21 +51,20 @@ export const grounds = {
     saved: 'Ground saved',
   },
   file: {
-    formats: 'GeoJSON, KML, KMZ, a walked GPX track or a zipped shapefile.',
-    nameColumn: 'Column with the name',
+    formats:
+      'GeoJSON, KML, KMZ, GeoPackage, GML, Esri JSON, a walked GPX track or a zipped shapefile.',
     codeColumn: 'Column with the registry code',
-    noColumn: 'None',
-    columns: 'Columns',
-    columnsInUse: (name: string | null, code: string | null): string =>
-      `Name: ${name ?? 'none'} · Code: ${code ?? 'none'}`,
-    column: (field: string, example: string): string => `${field} (${example})`,
-    skipped: (value: number): string => `${counted(value, 'item')} skipped`,
-    skippedTitle: 'Skipped',
+    codeInUse: (field: string | null): string => `Code: ${field ?? 'none'}`,
     repaired: 'Repaired: its outline crossed or overlapped itself.',
     gap: (distance: string): string =>
       `The track's ends are ${distance} apart, and a straight line closes it.`,
     rows: (value: number): string =>
       `Made of ${value} rows that share its code.`,
+    apart: (distance: string): string =>
+      `They lie ${distance} apart, and may be different grounds.`,
+    otherNames: (names: string[]): string => `Also called ${names.join(', ')}.`,
+    rowsSkipped: (value: number): string =>
+      `It lacks ${counted(value, 'skipped row')} with its code.`,
     nameCut: 'Its name was too long and was cut.',
   },
   import: {
@@ -79,8 +78,11 @@ export const grounds = {
     nothingHint: 'It needs an area, or a track that goes round one.',
     confirmGap: 'Tick it to accept that.',
     alreadySaved: 'You already have this ground.',
-    tickAll: 'Tick all',
-    tickNone: 'Untick all',
+    repeated: 'It is in the file more than once.',
+    sameShape: (name: string): string => `It has the same shape as ${name}.`,
+    keepApart: 'To keep them apart, choose None as the code column.',
+    twins: (value: number): string =>
+      `Left unticked: ${counted(value, 'likely twin')}, with the name and shape of another ground. Tick any that you want all the same.`,
     save: (value: number): string =>
       value === 0
         ? 'Tick a ground to save'
@@ -103,6 +105,7 @@ export const grounds = {
       changed: 'Changed',
       missing: 'Missing',
       unchanged: 'Unchanged',
+      unread: 'Not read',
       to_check: 'To check',
     },
     listing: (label: string, value: number): string =>
@@ -110,6 +113,10 @@ export const grounds = {
     emptyListing: 'None in this file',
     missingHint:
       'These are in the register but not in the file. They stay unless you tick them to be archived.',
+    unreadHint:
+      'These are in the file, but their rows could not be read. They stay as they are. The skipped items say why.',
+    toCheck: (value: number): string =>
+      `The list To check has ${counted(value, 'ground')}.`,
     archive: (name: string): string => `Archive ${name}`,
     areaChange: (before: number, after: number): string =>
       `${hectares(before)} → ${hectares(after)} (${after < before ? '−' : '+'}${hectares(Math.abs(after - before))})`,

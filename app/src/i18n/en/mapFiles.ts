@@ -15,4 +15,18 @@ export const mapFiles = {
   epsgHint:
     'Whoever made the file can tell you. ETRS89 / UTM zone 30N is 25830.',
   readAgain: 'Read the file',
+  needsEncoding: 'Which encoding?',
+  encoding: 'Text encoding',
+  encodingHint:
+    'It decides how accents are read. Files from Windows are mostly Windows-1252.',
+  settings: 'Columns and text',
+  nameInUse: (field: string | null): string => `Name: ${field ?? 'none'}`,
+  nameColumn: 'Column with the name',
+  noColumn: 'None',
+  column: (field: string, example: string): string => `${field} (${example})`,
+  skipped: (value: number): string => `${counted(value, 'item')} skipped`,
+  skippedTitle: 'Skipped',
+  moreSkipped: (value: number): string => `And ${whole(value)} more.`,
+  tickAll: 'Tick all',
+  tickNone: 'Untick all',
 };

@@ -102,27 +102,40 @@ export const markers = {
 
   importing: {
     title: 'Import waypoints',
-    formats: 'From a GPX, KML, KMZ or GeoJSON file',
+    formats: 'From a GPS file, a map file or a spreadsheet',
     introTitle: 'Bring your waypoints',
     intro:
-      'Choose a GPX, KML, KMZ or GeoJSON file. You see what it holds before anything is saved. Reading it needs a connection.',
+      'Choose a GPX, KML, KMZ, GeoJSON or other map file, or a spreadsheet of points (Excel, OpenDocument or CSV). You see what it holds before anything is saved. Reading it needs a connection.',
     mapLabel: 'The waypoints on the map',
     fresh: (count: number): string => `${count} new`,
     known: (count: number): string => `${count} already yours`,
     cutCount: (count: number): string => `${count} shortened`,
-    skippedCount: (count: number): string => `${count} skipped`,
+    repeated: (count: number): string => `${count} repeated`,
+    found: (count: number): string => `${counted(count, 'waypoint')} found`,
     freshSection: 'New',
     knownSection: 'Already among your markers',
-    skippedSection: 'Skipped',
+    repeatedSection: 'In the file more than once',
+    nowCalled: (name: string): string => `Your marker ${name}`,
     noWaypoints: 'This file holds no waypoints.',
-    nothingNew: 'You already have every waypoint in this file.',
-    fallbackType: 'Type for waypoints that have none',
+    nothingNew:
+      'You seem to have every waypoint in this file. Tick any that you want all the same.',
+    types: 'Types',
+    groupSize: (label: string, count: number): string => `${label} (${count})`,
+    untyped: 'Waypoints with no type',
+    needsColumns: 'Which columns hold the position?',
+    latColumn: 'Column with the latitude, or Y',
+    lonColumn: 'Column with the longitude, or X',
+    positionInUse: (lat: string | null, lon: string | null): string =>
+      `Latitude: ${lat ?? 'none'} · Longitude: ${lon ?? 'none'}`,
     cut: {
       name: (most: number): string => `Name cut to ${most} characters`,
       notes: (most: number): string => `Notes cut to ${most} characters`,
     },
     endsWith: (ending: string): string => `They now end: "…${ending}"`,
-    submit: (count: number): string => `Import ${counted(count, 'marker')}`,
+    submit: (count: number): string =>
+      count === 0
+        ? 'Tick a waypoint to import'
+        : `Import ${counted(count, 'marker')}`,
     done: (count: number): string => `${counted(count, 'marker')} imported`,
     batchLabel: (count: number): string => counted(count, 'imported marker'),
     noRoom: (room: number, most: number): string =>

@@ -1,16 +1,17 @@
 import { errors } from './errors';
 import { label, rule } from './forms';
 import { encoding, mapFileErrors, skipped } from './mapFiles';
+import { skippedRows, spreadsheetErrors } from './spreadsheets';
 
 /**
  * What both the app and the server say. `{name}` takes a value as it is, `{#name}` takes a number
  * and groups its thousands, and `{@name}` takes other words of this catalogue.
  */
 export const en = {
-  error: { ...errors, ...mapFileErrors },
+  error: { ...errors, ...mapFileErrors, ...spreadsheetErrors },
   rule,
   label,
-  skipped,
+  skipped: { ...skipped, ...skippedRows },
   encoding,
 
   notification: {

@@ -11,8 +11,6 @@ export const mapFileErrors = {
     'The file\'s coordinate system, "{name}", is not known. Enter its EPSG code.',
   'coordinate_system_unusable.unsupported':
     'The coordinate system of {@system} is not supported. Export the file as WGS84, or enter its EPSG code if it has another.',
-  'coordinate_system_unusable.waypoints':
-    "The file's coordinate system is missing or unknown. Export it again in WGS84 degrees, or as GPX or KML.",
   'map_file_too_large.waypoints':
     'The file holds more than {#most} waypoints, which is the most markers that a member can have.',
   'map_file_too_large.zip':

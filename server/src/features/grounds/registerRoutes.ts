@@ -19,7 +19,8 @@ function importById(id: string): Sql {
       case when abandoned then 'failed' else status end as status,
       case when abandoned then ${INTERRUPTED}::json else failure end as failure,
       case when status = 'ready' then app.register_counts(id)::json else applied_counts end as counts,
-      (select count(*) from staged_grounds where import_id = ${id} and to_check and status = 'ready') as to_check
+      (select count(*) from staged_grounds where import_id = ${id} and to_check and status = 'ready') as to_check,
+      (select count(*) from app.register_changes(${id}) where kind = 'unread' and status = 'ready') as unread
     from register_imports,
       lateral (select status = 'reading' and touched_at < now() - interval '1 minute' as abandoned) pulse
     where id = ${id}`;

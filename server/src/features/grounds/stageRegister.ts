@@ -101,9 +101,13 @@ async function stage(
         select ${id}, ${stagedColumns} from json_populate_recordset(null::staged_grounds, ${rows})`);
       storedShare += rows.length / size;
     }
+    const codes = report.skipped.flatMap(({ code }) => code ?? []);
+    const names = report.skipped.flatMap(({ code, name }) =>
+      code ? [] : name,
+    );
     await db.rows(sql`
       update register_imports set status = 'ready', report = ${report}, done = ${read.total},
-        total = ${read.total}, touched_at = now()
+        total = ${read.total}, unread_codes = ${codes}, unread_names = ${names}, touched_at = now()
       where id = ${id}`);
   } finally {
     clearInterval(heartbeat);

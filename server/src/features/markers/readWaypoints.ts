@@ -1,48 +1,77 @@
+import type { Point } from '@hunting/core/geometry';
 import { limits } from '@hunting/core/limits';
+import { readingOptions } from '@hunting/core/mapFiles';
 import {
   markerLimits,
   type MarkerPreview,
-  type MarkerType,
-  markerTypes,
   type PreviewedWaypoint,
+  type WaypointChoices,
 } from '@hunting/core/markers';
 import { cutTo, foldText } from '@hunting/core/text';
 import { english } from '@hunting/core/words';
 import type { Geometry, Position } from 'geojson';
 import { convert as htmlToText } from 'html-to-text';
 import { refusal } from '../../errors/ApiError';
-import { type MapFeature, nameColumnOf, readMapFile } from '../../mapFiles';
+import { type MapFeature, readMapFile } from '../../mapFiles';
+import { chosenOrGuessed, fieldsOf, valueIn } from '../../mapFiles/fields';
+import { isNameHeading, nameColumnOf } from '../../mapFiles/nameColumn';
+import {
+  type PointFile,
+  readPointSheet,
+  type SheetFeature,
+} from '../../mapFiles/pointSheet';
 import { serverWords } from '../../words';
+import { type Hints, type Kind, kindsOf } from './waypointTypes';
+
+export interface WaypointOrder {
+  path: string;
+  choices: WaypointChoices;
+  /** Any place in the federation's territory. */
+  near: Point | undefined;
+}
 
 type Columns = Record<string, string | undefined>;
 
-/** Matched against the symbols and types of Garmin, onX and our own export, in this order. */
-const TYPE_WORDS: [MarkerType, RegExp][] = [
-  ['trail_camera', /\bcam(era)?s?\b/],
-  ['feeder', /\b(feeders?|feeding|food|bait|salt|mineral)\b/],
-  ['water_point', /\b(water|waterhole|spring|pond|wallow)\b/],
-  ['blind', /\b(blinds?|stands?|treestand|hide|high seat)\b/],
-  ['track', /\b(tracks?|footprints?|scat|droppings|blood trail)\b/],
+const MOST_SKIPPED_LISTED = 1_000;
+
+/** The headings that people give to what the formats call `notes` and `type`. */
+const SYNONYMS: [string, RegExp][] = [
+  [
+    'notes',
+    /^(note|notas?|comments?|comentarios?|observaciones|obs|remarks?|bemerkung|descripcion)$/,
+  ],
+  ['type', /^(tipo( de \w+)?|kind|category|categoria|clase)$/],
+  ['sym', /^(symbol|simbolo|icon|icono|onx icon)$/],
 ];
 
-function typeOf(columns: Columns): MarkerType {
-  const own = markerTypes.find((type) => type === columns.type);
-  if (own) return own;
-  // In a KML, `icon` can be the address of a picture.
-  const hints = [columns.type, columns.sym, columns.icon, columns.onx_icon]
-    .filter((hint) => hint && !hint.includes('://'))
-    .join(' ');
-  const words = foldText(hints);
-  return TYPE_WORDS.find(([, rule]) => rule.test(words))?.[0] ?? 'other';
+/** Gives a feature's columns under the headings that the formats use. */
+function columnReader(fields: string[]): (feature: MapFeature) => Columns {
+  const headings = fields.map((field) => {
+    const folded = foldText(field);
+    const [heading = folded] =
+      SYNONYMS.find(([, rule]) => rule.test(folded)) ?? [];
+    return [field, heading] as const;
+  });
+  return (feature) => {
+    const columns = new Map<string, string>();
+    for (const [field, heading] of headings) {
+      const value = valueIn(feature, field).replaceAll('\0', '');
+      // In a KML, `icon` can be the address of a picture.
+      if (!value || (heading === 'sym' && value.includes('://'))) continue;
+      const before = heading === 'notes' ? columns.get(heading) : undefined;
+      if (before) columns.set(heading, `${before}\n${value}`);
+      else if (!columns.has(heading)) columns.set(heading, value);
+    }
+    return Object.fromEntries(columns);
+  };
 }
 
 /** onX's GPX wraps the notes in a list of its own fields. */
 const ONX_DESCRIPTION = /^name=.*\nnotes=([^]*?)\nid=[\da-f-]{36}(?:\n|$)/;
 const HTML_TAG = /<\/?(a|b|br|div|font|i|img|p|span|table|td)\b[^<>]*>/i;
 
-function notesOf({ notes, note, desc, cmt, description }: Columns): string {
-  const plain = notes ?? note;
-  if (plain !== undefined) return plain;
+function notesOf({ notes, desc, cmt, description }: Columns): string {
+  if (notes !== undefined) return notes;
   if (description !== undefined) {
     return HTML_TAG.test(description)
       ? htmlToText(description, {
@@ -73,72 +102,124 @@ function pointsOf(geometry: Geometry | null): Position[] {
 }
 
 function whyNoPoint(feature: MapFeature, geometry: Geometry | null): string {
+  if (feature.fault) return feature.fault;
   if (feature.hasPolygons) return english('skipped.area');
   return geometry ? english('skipped.line') : english('skipped.noPosition');
 }
 
-function lowerCased(properties: MapFeature['properties']): Columns {
-  return Object.fromEntries(
-    Object.entries(properties).map(([column, value]) => [
-      column.trim().toLowerCase(),
-      value.replaceAll('\0', ''),
-    ]),
-  );
+/** Gives a feature's name. Each layer or sheet may head its names differently. */
+function titleReader(
+  features: SheetFeature[],
+  fields: string[],
+  nameField: string | null,
+): (feature: SheetFeature) => string {
+  if (nameField === null) return () => '';
+  const bySheet = new Map<SheetFeature['sheet'], string[]>();
+  function nameFieldsOf(sheet: SheetFeature['sheet'], field: string): string[] {
+    const rows = features.filter((feature) => feature.sheet === sheet);
+    const own = rows.some((row) => valueIn(row, field))
+      ? field
+      : (nameColumnOf(rows, fields) ?? field);
+    return [own, ...fields.filter(isNameHeading)];
+  }
+  return (feature) => {
+    const candidates =
+      bySheet.get(feature.sheet) ?? nameFieldsOf(feature.sheet, nameField);
+    bySheet.set(feature.sheet, candidates);
+    const values = candidates.map((field) =>
+      valueIn(feature, field).replaceAll('\0', '').trim(),
+    );
+    return values.find(Boolean) ?? '';
+  };
+}
+
+function skippedName(
+  { where }: SheetFeature,
+  title: string,
+  index: number,
+): string {
+  const name = [where, title].filter(Boolean).join(': ');
+  return cutTo(name || serverWords.unnamed.item(index + 1), markerLimits.name);
+}
+
+function waypointOf(name: string, notes: string, [lon = 0, lat = 0]: Position) {
+  const cut: PreviewedWaypoint['cut'] = [];
+  if (name.length > markerLimits.name) cut.push('name');
+  if (notes.length > markerLimits.notes) cut.push('notes');
+  return {
+    name: cutTo(name, markerLimits.name),
+    notes: cutTo(notes, markerLimits.notes),
+    lat,
+    lon,
+    cut,
+  };
 }
 
 /** The file's points as markers, and a line for everything else in it. Call it in a worker. */
-export async function readWaypoints(file: Uint8Array): Promise<MarkerPreview> {
-  const preview: MarkerPreview = { items: [], skipped: [] };
-  const { features } = await readMapFile(file);
-  const headings = new Set(
-    features.flatMap(({ properties }) => Object.keys(properties)),
+export async function readWaypoints(
+  bytes: Buffer,
+  choices: WaypointChoices = {},
+  near?: Point,
+): Promise<MarkerPreview> {
+  const options = readingOptions(choices);
+  const { lat_field, lon_field } = choices;
+  const { features, encoding, position }: PointFile =
+    (await readPointSheet(bytes, { ...options, lat_field, lon_field, near })) ??
+    (await readMapFile(bytes, options));
+  const { fields, examples } = fieldsOf(features);
+  const name_field =
+    fields.length === 0
+      ? null
+      : chosenOrGuessed(choices.name_field, fields, () =>
+          nameColumnOf(features, fields),
+        );
+  const titleOf = titleReader(features, fields, name_field);
+  const columnsOf = columnReader(
+    fields.filter((field) => field !== name_field),
   );
-  const nameColumn =
-    nameColumnOf([...headings])
-      ?.trim()
-      .toLowerCase() ?? 'name';
 
+  const found: { waypoint: ReturnType<typeof waypointOf>; hints: Hints }[] = [];
+  const skipped: MarkerPreview['skipped'] = [];
   features.forEach((feature, index) => {
-    const columns = lowerCased(feature.properties);
-    const title = (
-      columns[nameColumn] ??
-      columns.name ??
-      columns.title ??
-      columns.label
-    )?.trim();
+    const title = titleOf(feature);
     const geometry = feature.geometry();
     const points = pointsOf(geometry);
     if (points.length === 0) {
-      preview.skipped.push({
-        name: cutTo(
-          title || serverWords.unnamed.item(index + 1),
-          markerLimits.name,
-        ),
-        reason: whyNoPoint(feature, geometry),
-      });
+      const reason = whyNoPoint(feature, geometry);
+      skipped.push({ name: skippedName(feature, title, index), reason });
+      return;
     }
-
-    const notes = notesOf(columns).trim();
-    for (const [lon = 0, lat = 0] of points) {
-      const name =
-        title || serverWords.unnamed.waypoint(preview.items.length + 1);
-      const cut: PreviewedWaypoint['cut'] = [];
-      if (name.length > markerLimits.name) cut.push('name');
-      if (notes.length > markerLimits.notes) cut.push('notes');
-      preview.items.push({
-        type: typeOf(columns),
-        name: cutTo(name, markerLimits.name),
-        notes: cutTo(notes, markerLimits.notes),
-        lat,
-        lon,
-        cut,
-      });
-    }
-    if (preview.items.length > limits.markersPerMember) {
+    if (found.length + points.length > limits.markersPerMember) {
       throw refusal('map_file_too_large.waypoints', {
         most: limits.markersPerMember,
       });
     }
+    const columns = columnsOf(feature);
+    const notes = notesOf(columns).trim();
+    const hints = {
+      type: columns.type ?? '',
+      symbol: columns.sym ?? '',
+      name: title,
+      sheet: feature.sheet ?? '',
+    };
+    for (const point of points) {
+      const name = title || serverWords.unnamed.waypoint(found.length + 1);
+      found.push({ waypoint: waypointOf(name, notes, point), hints });
+    }
   });
-  return preview;
+
+  const kinds = kindsOf(found.map(({ hints }) => hints));
+  return {
+    items: found.map(({ waypoint }, index) => ({
+      ...(kinds[index] as Kind),
+      ...waypoint,
+    })),
+    skipped: skipped.slice(0, MOST_SKIPPED_LISTED),
+    skipped_count: skipped.length,
+    fields,
+    examples,
+    name_field,
+    encoding,
+    position: position ?? null,
+  };
 }

@@ -1,4 +1,5 @@
 import { DONE, doneSchema } from '@hunting/core/api';
+import { type Box, centreOf } from '@hunting/core/geometry';
 import { limits, MEGABYTE } from '@hunting/core/limits';
 import {
   markerBatchSchema,
@@ -6,6 +7,7 @@ import {
   markerPreviewSchema,
   markerSchema,
   newMarkerSchema,
+  waypointChoicesSchema,
 } from '@hunting/core/markers';
 import * as z from 'zod';
 import { sql } from '../../database';
@@ -17,6 +19,7 @@ import {
   insertMarker,
   insertMarkers,
 } from './queries';
+import type { WaypointOrder } from './readWaypoints';
 
 export const markerRoutes = [
   listRoute({
@@ -83,14 +86,21 @@ export const markerRoutes = [
     url: '/markers/preview',
     access: 'member_or_staff',
     summary:
-      'Read the waypoints of a GPX, KML or GeoJSON file; nothing is stored',
+      'Read the waypoints of a map file or a spreadsheet; nothing is stored',
     upload: { maxBytes: limits.mapFileBytes, label: 'mapFile' },
+    body: waypointChoicesSchema,
     response: markerPreviewSchema,
-    handler: ({ file }) =>
-      runInWorker('readWaypoints', file.path, {
+    async handler({ db, file: { path, ticket }, body: choices }) {
+      const [ground] = await db.rows<{ bbox: Box }>(
+        sql`select bbox from grounds where owner_profile_id is null and archived_at is null limit 1`,
+      );
+      const near = ground && centreOf(ground.bbox);
+      const order: WaypointOrder = { path, choices, near };
+      return runInWorker('readWaypoints', order, {
         seconds: 60,
         megabytes: 1000,
-        ticket: file.ticket,
-      }),
+        ticket,
+      });
+    },
   }),
 ];

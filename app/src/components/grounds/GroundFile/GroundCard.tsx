@@ -12,11 +12,17 @@ export function describeNotes({
   gap_m,
   rows,
   name_cut,
+  apart_m,
+  other_names = [],
+  rows_skipped,
 }: ShapeNotes): string[] {
   const words = strings.grounds.file;
   return [
     repaired && words.repaired,
     rows > 1 && words.rows(rows),
+    apart_m !== undefined && words.apart(formatDistance(apart_m)),
+    other_names.length > 0 && words.otherNames(other_names),
+    rows_skipped !== undefined && words.rowsSkipped(rows_skipped),
     name_cut && words.nameCut,
     gap_m !== null && words.gap(formatDistance(gap_m)),
   ].filter((note) => note !== false);

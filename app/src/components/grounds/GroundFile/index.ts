@@ -1,2 +1,2 @@
-export { FileCard } from './FileCard';
+export { GroundFileCard } from './GroundFileCard';
 export { describeNotes, GroundCard } from './GroundCard';

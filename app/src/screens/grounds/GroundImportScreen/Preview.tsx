@@ -1,22 +1,26 @@
-import type {
-  GroundPreview,
-  GroundSummary,
-  PreviewedGround,
+import { boxOf } from '@hunting/core/geometry';
+import {
+  type GroundPreview,
+  type GroundSummary,
+  type GroundTwin,
+  isInDoubt,
+  twinsOfGrounds,
 } from '@hunting/core/grounds';
 import { useMemo, useState, type ReactElement } from 'react';
 import {
   describeNotes,
-  FileCard,
   GroundCard,
+  GroundFileCard,
 } from '../../../components/grounds/GroundFile';
 import { GroundsMap } from '../../../components/grounds/GroundsMap';
 import type { MapArea } from '../../../components/map/MapView';
 import {
   ImportButton,
   type MapFile,
+  TickAllRow,
   useTicks,
 } from '../../../components/mapFiles';
-import { Button, List, Row, Stack, Text } from '../../../components/ui';
+import { List, Notice, Stack, Text } from '../../../components/ui';
 import { useGroundActions } from '../../../hooks/grounds/useGrounds';
 import { strings } from '../../../i18n';
 
@@ -30,11 +34,10 @@ interface Props {
   known: GroundSummary[];
 }
 
-function duplicateKey({
-  name,
-  area_ha,
-}: PreviewedGround | GroundSummary): string {
-  return `${area_ha.toFixed(2)} ${name}`;
+function describeTwin({ name, isSaved, isNamesake }: GroundTwin): string {
+  const words = strings.grounds.import;
+  if (!isNamesake) return words.sameShape(name);
+  return isSaved ? words.alreadySaved : words.repeated;
 }
 
 export function Preview({ preview, reading, known }: Props): ReactElement {
@@ -42,24 +45,30 @@ export function Preview({ preview, reading, known }: Props): ReactElement {
   const { add } = useGroundActions();
 
   const [rows] = useState(() => {
-    const own = new Set(
-      known
-        .filter((ground) => ground.owner_profile_id !== null)
-        .map(duplicateKey),
+    const twins = twinsOfGrounds(
+      preview.items.map((ground) => ({
+        ...ground,
+        bbox: boxOf(ground.boundary),
+      })),
+      known.filter((ground) => ground.owner_profile_id !== null),
     );
-    return preview.items.map((ground, index) => ({
+    const all = preview.items.map((ground, index) => ({
       id: String(index),
       ground,
-      isDuplicate: own.has(duplicateKey(ground)),
+      twin: twins[index],
     }));
+    return [
+      ...all.filter(({ twin }) => !twin?.isNamesake),
+      ...all.filter(({ twin }) => twin?.isNamesake),
+    ];
   });
-  const { ticked, toggle, set } = useTicks(
+  const twinCount = rows.filter(({ twin }) => twin?.isNamesake).length;
+  const ticks = useTicks(
     rows
-      .filter(
-        ({ ground, isDuplicate }) => !isDuplicate && ground.gap_m === null,
-      )
+      .filter(({ ground, twin }) => !twin?.isNamesake && !isInDoubt(ground))
       .map(({ id }) => id),
   );
+  const { ticked, toggle } = ticks;
 
   const areas = useMemo(
     () =>
@@ -94,26 +103,18 @@ export function Preview({ preview, reading, known }: Props): ReactElement {
           {rows.length > areas.length && (
             <Text variant="caption">{words.partlyOnMap(areas.length)}</Text>
           )}
-          <FileCard reading={reading} report={preview} />
+          <GroundFileCard reading={reading} report={preview} />
+          {twinCount > 0 && <Notice message={words.twins(twinCount)} />}
           {rows.length > 0 && (
-            <Row wrap justify="space-between">
-              <Text role="heading" variant="title">
-                {words.found(rows.length)}
-              </Text>
-              {rows.length > 1 && (
-                <Button
-                  variant="text"
-                  label={ticked.size > 0 ? words.tickNone : words.tickAll}
-                  onPress={() =>
-                    set(ticked.size > 0 ? [] : rows.map(({ id }) => id))
-                  }
-                />
-              )}
-            </Row>
+            <TickAllRow
+              title={words.found(rows.length)}
+              ticks={ticks}
+              all={rows.map(({ id }) => id)}
+            />
           )}
         </Stack>
       }
-      renderItem={({ id, ground, isDuplicate }) => (
+      renderItem={({ id, ground, twin }) => (
         <GroundCard
           name={ground.name}
           code={ground.registry_code}
@@ -122,7 +123,8 @@ export function Preview({ preview, reading, known }: Props): ReactElement {
           notes={[
             ...describeNotes(ground),
             ...(ground.gap_m === null ? [] : [words.confirmGap]),
-            ...(isDuplicate ? [words.alreadySaved] : []),
+            ...(ground.apart_m === undefined ? [] : [words.keepApart]),
+            ...(twin ? [describeTwin(twin)] : []),
           ]}
           tick={{
             label: ground.name,

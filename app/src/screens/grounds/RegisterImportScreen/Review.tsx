@@ -39,8 +39,11 @@ const LISTINGS: RegisterListing[] = [
   'changed',
   'missing',
   'unchanged',
+  'unread',
   'to_check',
 ];
+/** Offered only when they hold a ground. */
+const RARE_LISTINGS: RegisterListing[] = ['unread', 'to_check'];
 
 interface Props {
   importId: string;
@@ -103,7 +106,13 @@ export function Review({
   async function apply(): Promise<void> {
     const sure = await confirm({
       title: words.confirmTitle,
-      message: matchesNothing ? `${summary} ${words.noMatch}` : summary,
+      message: [
+        summary,
+        matchesNothing && words.noMatch,
+        counts.to_check > 0 && words.toCheck(counts.to_check),
+      ]
+        .filter(Boolean)
+        .join(' '),
       confirmLabel: words.confirm,
     });
     if (sure) mutate();
@@ -141,7 +150,8 @@ export function Review({
             value={kind}
             onChange={setKind}
             options={LISTINGS.filter(
-              (listing) => listing !== 'to_check' || counts.to_check > 0,
+              (listing) =>
+                !RARE_LISTINGS.includes(listing) || counts[listing] > 0,
             ).map((listing) => ({
               value: listing,
               label: words.listing(words.listings[listing], counts[listing]),
@@ -150,6 +160,7 @@ export function Review({
           {kind === 'missing' && counts.missing > 0 && (
             <Notice message={words.missingHint} />
           )}
+          {kind === 'unread' && <Notice message={words.unreadHint} />}
         </Stack>
       }
       renderItem={(change) => (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { readRegister } from '../../../api/resources/grounds/register';
-import { FileCard } from '../../../components/grounds/GroundFile';
+import { GroundFileCard } from '../../../components/grounds/GroundFile';
 import { FileStep, useMapFile } from '../../../components/mapFiles';
 import { Notice, Screen } from '../../../components/ui';
 import { strings } from '../../../i18n';
@@ -21,7 +21,7 @@ export function RegisterImportScreen(): ReactElement {
 
   const { report, counts } = result;
   const fileCard = (
-    <FileCard
+    <GroundFileCard
       reading={reading}
       report={report}
       needsCode={report.code_field === null}
@@ -30,7 +30,7 @@ export function RegisterImportScreen(): ReactElement {
   return report.code_field !== null && counts ? (
     <Review
       importId={result.id}
-      counts={{ ...counts, to_check: result.to_check }}
+      counts={{ ...counts, to_check: result.to_check, unread: result.unread }}
       fileCard={fileCard}
       onReread={() => reading.reread({})}
     />

@@ -1,40 +1,60 @@
 import { limits } from '@hunting/core/limits';
 import {
-  newWaypoints,
+  type Marker,
   type MarkerPreview,
-  type MarkerType,
   type PreviewedWaypoint,
+  twinsOfWaypoints,
 } from '@hunting/core/markers';
 import { useMemo, useState, type ReactElement } from 'react';
-import { Select } from '../../../components/form';
 import {
   ImportButton,
   type MapFile,
+  TickAllRow,
   useTicks,
 } from '../../../components/mapFiles';
-import {
-  Badge,
-  Button,
-  List,
-  Notice,
-  Row,
-  Stack,
-  Text,
-} from '../../../components/ui';
+import { Badge, List, Notice, Row, Stack } from '../../../components/ui';
 import { useSession } from '../../../context';
-import { markerTypeChoices } from '../../../helpers/markers/markerText';
 import { useAppDispatch } from '../../../hooks/data/useAppState';
 import { useMarkers } from '../../../hooks/markers/useMarkers';
 import { useEnqueue } from '../../../hooks/queue/useUnsent';
-import { strings, translated } from '../../../i18n';
+import { strings } from '../../../i18n';
 import { markerFilterCleared } from '../../../reducers/markers';
 import { imports } from '../../../api/resources/markers/writes';
+import { type GroupTypes, TypeGroups, typeOf } from './TypeGroups';
+import { WaypointFileCard } from './WaypointFileCard';
 import { WaypointMap } from './WaypointMap';
 import { WaypointRow } from './WaypointRow';
 
-type Line = { id: string } & (
-  { waypoint: PreviewedWaypoint } | { name: string; reason?: string }
-);
+interface Line {
+  id: string;
+  waypoint: PreviewedWaypoint;
+  remark?: string;
+}
+
+type Sorted = Record<'fresh' | 'known' | 'repeated', Line[]>;
+
+function sortOut(
+  waypoints: PreviewedWaypoint[],
+  markers: readonly Marker[],
+): Sorted {
+  const sorted: Sorted = { fresh: [], known: [], repeated: [] };
+  const twins = twinsOfWaypoints(waypoints, markers);
+  waypoints.forEach((waypoint, index) => {
+    const twin = twins[index];
+    const line: Line = { id: String(index), waypoint };
+    if (twin === undefined) sorted.fresh.push(line);
+    else if (twin === 'repeat') sorted.repeated.push(line);
+    else {
+      if (twin.name !== waypoint.name) {
+        line.remark = strings.markers.importing.nowCalled(twin.name);
+      }
+      sorted.known.push(line);
+    }
+  });
+  // What was shortened comes first, so that it is seen.
+  sorted.fresh.sort((a, b) => b.waypoint.cut.length - a.waypoint.cut.length);
+  return sorted;
+}
 
 interface Props {
   preview: MarkerPreview;
@@ -47,44 +67,32 @@ export function WaypointReview({ preview, reading }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const enqueue = useEnqueue();
   const markers = useMarkers({ refreshes: false }).items;
-  const [fresh] = useState(() => newWaypoints(preview.items, markers));
-  const { ticked, toggle } = useTicks(fresh);
-  const [fallbackType, setFallbackType] = useState<MarkerType>('other');
+  const { items } = preview;
+  const [{ fresh, known, repeated }] = useState(() => sortOut(items, markers));
+  const ticks = useTicks(fresh.map(({ id }) => id));
+  const { ticked, toggle } = ticks;
+  const [given, setGiven] = useState<GroupTypes>({});
 
-  const sections = useMemo(() => {
-    const isFresh = new Set(fresh);
-    const numbered = <Each,>(items: Each[]): (Each & { id: string })[] =>
-      items.map((item, at) => ({ ...item, id: String(at) }));
-    // What was shortened comes first, so that it is seen.
-    const shortenedFirst = [...fresh].sort(
-      (a, b) => b.cut.length - a.cut.length,
-    );
-    return [
-      {
-        title: text.freshSection,
-        items: numbered(shortenedFirst.map((waypoint) => ({ waypoint }))),
-      },
-      {
-        title: text.knownSection,
-        items: numbered(preview.items.filter((item) => !isFresh.has(item))),
-      },
-      { title: text.skippedSection, items: numbered(preview.skipped) },
-    ];
-  }, [fresh, preview, text]);
-
-  const typeOf = ({ type }: PreviewedWaypoint): MarkerType =>
-    type === 'other' ? fallbackType : type;
+  const sections = useMemo(
+    () => [
+      { title: text.freshSection, items: fresh },
+      { title: text.knownSection, items: known },
+      { title: text.repeatedSection, items: repeated },
+    ],
+    [fresh, known, repeated, text],
+  );
+  const typed = useMemo(
+    () => items.map((each) => ({ ...each, type: typeOf(each, given) })),
+    [items, given],
+  );
   const count = ticked.size;
-  const known = preview.items.length - fresh.length;
-  const shortened = fresh.filter(({ cut }) => cut.length > 0).length;
+  const shortened = fresh.filter(({ waypoint }) => waypoint.cut[0]).length;
 
   async function save(): Promise<string> {
     const room = Math.max(0, limits.markersPerMember - markers.length);
     if (count > room)
       throw new Error(text.noRoom(room, limits.markersPerMember));
-    const chosen = fresh
-      .filter((each) => ticked.has(each))
-      .map((each) => ({ ...each, type: typeOf(each) }));
+    const chosen = typed.filter((_, index) => ticked.has(String(index)));
     await enqueue(...imports(chosen, accountId));
     dispatch(markerFilterCleared());
     return text.done(count);
@@ -92,68 +100,56 @@ export function WaypointReview({ preview, reading }: Props): ReactElement {
 
   const summary = (
     <Stack>
-      <Text role="heading" variant="title">
-        {reading.file?.name}
-      </Text>
-      <Row wrap>
-        <Badge
-          tone={fresh.length > 0 ? 'success' : 'neutral'}
-          label={text.fresh(fresh.length)}
-        />
-        {known > 0 && <Badge label={text.known(known)} />}
-        {shortened > 0 && (
-          <Badge tone="warning" label={text.cutCount(shortened)} />
-        )}
-        {preview.skipped.length > 0 && (
-          <Badge label={text.skippedCount(preview.skipped.length)} />
-        )}
-      </Row>
-      {preview.items.length > 0 && <WaypointMap waypoints={preview.items} />}
-      {fresh.length === 0 && (
-        <Notice message={known > 0 ? text.nothingNew : text.noWaypoints} />
-      )}
-      {fresh.some(({ type }) => type === 'other') && (
-        <Select
-          label={text.fallbackType}
-          options={markerTypeChoices}
-          value={fallbackType}
-          onChange={(type) => setFallbackType(type ?? 'other')}
-        />
+      {items.length > 0 && <WaypointMap waypoints={typed} />}
+      <WaypointFileCard preview={preview} reading={reading} />
+      {items.length > 0 && (
+        <>
+          <TypeGroups waypoints={items} given={given} onChange={setGiven} />
+          <TickAllRow
+            title={text.found(items.length)}
+            ticks={ticks}
+            all={items.map((_, index) => String(index))}
+          />
+          <Row wrap>
+            <Badge
+              tone={fresh.length > 0 ? 'success' : 'neutral'}
+              label={text.fresh(fresh.length)}
+            />
+            {known.length > 0 && <Badge label={text.known(known.length)} />}
+            {repeated.length > 0 && (
+              <Badge label={text.repeated(repeated.length)} />
+            )}
+            {shortened > 0 && (
+              <Badge tone="warning" label={text.cutCount(shortened)} />
+            )}
+          </Row>
+          {fresh.length === 0 && <Notice message={text.nothingNew} />}
+        </>
       )}
     </Stack>
   );
 
   return (
-    <List<Line>
+    <List
       sections={sections}
       header={summary}
-      extraData={[ticked, fallbackType]}
-      empty={{ title: strings.mapFiles.chooseAnother, compact: true }}
-      renderItem={(line) =>
-        'waypoint' in line ? (
-          <WaypointRow
-            waypoint={line.waypoint}
-            type={typeOf(line.waypoint)}
-            ticked={ticked.has(line.waypoint)}
-            onToggle={() => toggle(line.waypoint)}
-          />
-        ) : (
-          <Stack gap="xs">
-            <Text>{line.name}</Text>
-            {line.reason !== undefined && (
-              <Text variant="caption">{translated(line.reason)}</Text>
-            )}
-          </Stack>
-        )
-      }
+      extraData={[ticked, given]}
+      empty={{ title: text.noWaypoints, illustration: 'search', compact: true }}
+      renderItem={({ id, waypoint, remark }) => (
+        <WaypointRow
+          waypoint={waypoint}
+          type={typeOf(waypoint, given)}
+          remark={remark}
+          ticked={ticked.has(id)}
+          onToggle={() => toggle(id)}
+        />
+      )}
       footer={
-        count > 0 ? (
-          <ImportButton label={text.submit(count)} onImport={save} />
-        ) : (
-          <Button
-            variant="secondary"
-            label={strings.mapFiles.chooseAnother}
-            onPress={reading.pick}
+        items.length > 0 && (
+          <ImportButton
+            label={text.submit(count)}
+            disabled={count === 0}
+            onImport={save}
           />
         )
       }

@@ -25,6 +25,8 @@ const ENDING = 80;
 interface Props {
   waypoint: PreviewedWaypoint;
   type: MarkerType;
+  /** Said under its name. */
+  remark?: string | undefined;
   ticked: boolean;
   onToggle: () => void;
 }
@@ -32,6 +34,7 @@ interface Props {
 export function WaypointRow({
   waypoint: { name, notes, cut },
   type,
+  remark,
   ticked,
   onToggle,
 }: Props): ReactElement {
@@ -53,6 +56,11 @@ export function WaypointRow({
                 ? `${types[type]} · ${notes.replace(/\s+/g, ' ')}`
                 : types[type]}
             </Text>
+            {remark !== undefined && (
+              <Text variant="caption" tone="warning">
+                {remark}
+              </Text>
+            )}
             {cut.map((field) => (
               <Badge
                 key={field}

@@ -1,14 +1,24 @@
 import type { ReactElement } from 'react';
 import { previewWaypoints } from '../../../api/resources/markers';
 import { FileStep, useMapFile } from '../../../components/mapFiles';
+import { Screen } from '../../../components/ui';
 import { strings } from '../../../i18n';
+import { WaypointFileCard } from './WaypointFileCard';
 import { WaypointReview } from './WaypointReview';
 
 export function MarkerImportScreen(): ReactElement {
   const { introTitle, intro } = strings.markers.importing;
   const reading = useMapFile(previewWaypoints);
-  return reading.result ? (
-    <WaypointReview preview={reading.result} reading={reading} />
+  const { result } = reading;
+  if (result?.position?.question && result.items.length === 0) {
+    return (
+      <Screen>
+        <WaypointFileCard preview={result} reading={reading} />
+      </Screen>
+    );
+  }
+  return result ? (
+    <WaypointReview preview={result} reading={reading} />
   ) : (
     <FileStep reading={reading} title={introTitle} message={intro} />
   );

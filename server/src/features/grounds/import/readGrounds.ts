@@ -19,6 +19,7 @@ import { english } from '@hunting/core/words';
 import { refusal } from '../../../errors/ApiError';
 import { type MapFeature, readMapFile } from '../../../mapFiles';
 import { serverWords } from '../../../words';
+import { doubtsAbout } from './sharedCode';
 import { cellOf, chooseColumns } from './columns';
 import { encloseTrack, outlinesOf, roundInPlace } from './outlines';
 import { makeSound, type SoundBoundary, unite } from './repair';
@@ -75,14 +76,20 @@ export async function readGrounds(
     for (const rows of groups) {
       const kept = rows.flatMap((row) => {
         const skip = (reason: string) =>
-          report.skipped.push({ name: row.label, reason });
+          report.skipped.push({
+            name: row.label,
+            reason,
+            code: codeFault(row, true) ? undefined : row.code,
+          });
         const shape =
           codeFault(row, needCodes) ?? shapeOf(row, tracksCount, skip);
         if (typeof shape !== 'string') return { ...row, ...shape };
         skip(shape);
         return [];
       });
-      yield kept.length > 0 ? groundOf(kept, ++count) : null;
+      yield kept.length > 0
+        ? { ...groundOf(kept, ++count), ...doubtsAbout(kept, rows.length) }
+        : null;
     }
   }
   return { report, total: groups.length, grounds: grounds() };

@@ -1,0 +1,86 @@
+import type { MarkerPreview, PositionColumns } from '@hunting/core/markers';
+import { useState, type ReactElement } from 'react';
+import { Select } from '../../../components/form';
+import { FileCard, type MapFile } from '../../../components/mapFiles';
+import { Notice } from '../../../components/ui';
+import { strings, translated } from '../../../i18n';
+
+interface Props {
+  preview: MarkerPreview;
+  reading: MapFile<MarkerPreview>;
+}
+
+function PositionPickers({
+  position: { columns, lat_field, lon_field },
+  reading,
+}: Pick<Props, 'reading'> & { position: PositionColumns }): ReactElement {
+  const { importing: text } = strings.markers;
+  const [chosen, setChosen] = useState({ lat_field, lon_field });
+  const pickers = [
+    ['lat_field', 'lon_field', text.latColumn],
+    ['lon_field', 'lat_field', text.lonColumn],
+  ] as const;
+
+  function choose(
+    own: keyof typeof chosen,
+    other: keyof typeof chosen,
+    field: string | null,
+  ): void {
+    if (field === chosen[own]) return;
+    const next = { ...chosen, [own]: field };
+    // Taking the other's column swaps the two, and of two columns one choice settles both.
+    if (next[other] === field) next[other] = chosen[own];
+    if (columns.length === 2) {
+      next[other] = columns.find((each) => each.field !== field)?.field ?? null;
+    }
+    setChosen(next);
+    if (next.lat_field !== null && next.lon_field !== null) {
+      reading.reread({ lat_field: next.lat_field, lon_field: next.lon_field });
+    }
+  }
+
+  return (
+    <>
+      {pickers.map(([own, other, label]) => (
+        <Select
+          key={own}
+          label={label}
+          options={columns.map(({ field, example }) => ({
+            value: field,
+            label: strings.mapFiles.column(field, example),
+          }))}
+          value={chosen[own]}
+          onChange={(field) => choose(own, other, field)}
+        />
+      ))}
+    </>
+  );
+}
+
+export function WaypointFileCard({ preview, reading }: Props): ReactElement {
+  const { importing: text } = strings.markers;
+  const { position } = preview;
+  return (
+    <>
+      {position?.question && (
+        <Notice
+          tone="warning"
+          title={text.needsColumns}
+          message={translated(position.question)}
+        />
+      )}
+      <FileCard
+        reading={reading}
+        report={preview}
+        asks={Boolean(position?.question)}
+        inUse={
+          position
+            ? text.positionInUse(position.lat_field, position.lon_field)
+            : undefined
+        }
+      >
+        {position && <PositionPickers position={position} reading={reading} />}
+      </FileCard>
+    </>
+  );
+}

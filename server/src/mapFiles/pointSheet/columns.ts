@@ -1,0 +1,180 @@
+import {
+  type Cell,
+  filledCount,
+  type Row,
+  type Sheet,
+  type TableRow,
+  tableOf,
+} from '../../spreadsheets';
+import { headingWords } from '../nameColumn';
+import { type Axis, coordinateOf, pairOf } from './coordinates';
+
+/** A column of numbers that could place a point, or one half of a column that holds both. */
+export interface NumberColumn {
+  field: string;
+  /** The column that it is, or is half of. */
+  at: number;
+  cellOf: (row: Row) => Cell;
+  axis: Axis | undefined;
+  /** Only an X or a Y says which axis it is, and people swap those. */
+  isByLetter: boolean;
+  /** Its heading says west or south. */
+  isNegative: boolean;
+}
+
+export interface PointTable {
+  sheet: string | null;
+  headings: string[];
+  rows: TableRow[];
+  /** The rows down to the first point, where a datum may be named. */
+  opening: Row[];
+  numbers: NumberColumn[];
+}
+
+const AXIS_WORDS: [Axis, RegExp][] = [
+  ['lat', /^(lat|latitude?|breite|breitengrad|northing|north|norte|south|sur)$/],
+  [
+    'lon',
+    /^(lon|long|lng|longitude?|lange|langengrad|easting|east|este|west|oeste)$/,
+  ],
+];
+const AXIS_LETTERS: [Axis, RegExp][] = [
+  ['lat', /^(utm|coord?|pos)?y(utm|coord?|etrs|ed)?$|^n$/],
+  ['lon', /^(utm|coord?|pos)?x(utm|coord?|etrs|ed)?$|^[ewo]$/],
+];
+const POSITION_WORD =
+  /^(coord|pos(ition|icion)?$|gps$|utm$|wkt$|geom|location$|ubicacion$|localizacion$|latl|lonlat|lnglat|xy$)/;
+const NEGATIVE = { lat: /^(s|south|sur)$/, lon: /^(w|o|west|oeste)$/ };
+const ROWS_TO_JUDGE_BY = 200;
+
+function wordsOf(heading: Cell): string[] {
+  return headingWords(String(heading)).flatMap((word) =>
+    word.split(/(?<=^lat|^x)(?=lo|ln|y$)|(?<=^lon|^lng)(?=lat)/),
+  );
+}
+
+/** The axes that the words name, in their order. */
+function axesIn(words: string[], names: [Axis, RegExp][]): Axis[] {
+  const axes = words.flatMap(
+    (word) => names.find(([, name]) => name.test(word))?.[0] ?? [],
+  );
+  return [...new Set(axes)];
+}
+
+function namesPosition(cell: Cell): boolean {
+  const words = wordsOf(cell);
+  return (
+    axesIn(words, [...AXIS_WORDS, ...AXIS_LETTERS]).length > 0 ||
+    words.some((word) => POSITION_WORD.test(word))
+  );
+}
+
+function holdsPosition({ cells }: Row): boolean {
+  const numbers = cells.map(coordinateOf).filter((found) => found !== null);
+  return (
+    (numbers.length > 1 && numbers.some(({ isPrecise }) => isPrecise)) ||
+    cells.some(pairOf)
+  );
+}
+
+/** Of the rows above the first point, the one that most looks like headings. */
+function headerOf(above: Row[], first: Row): Row | undefined {
+  const merit = ({ cells }: Row) =>
+    filledCount(cells) * (1 + cells.filter(namesPosition).length);
+  const header = above
+    .filter(({ cells }) => filledCount(cells) > 1 || first.cells.length === 1)
+    .reduce<Row | undefined>(
+      (best, row) => (best && merit(best) >= merit(row) ? best : row),
+      undefined,
+    );
+  // Under a merged "Coordinates", X and Y have a row of their own.
+  const [upper, lower] = above.slice(-2) as [Row, Row?];
+  const isSplit =
+    lower?.cells[0] === '' &&
+    lower.cells.filter(namesPosition).length > 1 &&
+    filledCount(upper.cells) > 1;
+  if (!isSplit) return header;
+  const length = Math.max(upper.cells.length, lower.cells.length);
+  return {
+    number: lower.number,
+    cells: Array.from(
+      { length },
+      (_, at) => lower.cells[at] || (upper.cells[at] ?? ''),
+    ),
+  };
+}
+
+function numberColumns(
+  heading: string,
+  at: number,
+  sample: Row[],
+): NumberColumn[] {
+  const cellOf = ({ cells }: Row): Cell => cells[at] ?? '';
+  const cells = sample.map(cellOf).filter((cell) => cell !== '');
+  const words = wordsOf(heading);
+  const named = axesIn(words, AXIS_WORDS);
+  const axes = named.length > 0 ? named : axesIn(words, AXIS_LETTERS);
+  const column = (
+    field: string,
+    read: NumberColumn['cellOf'],
+    byHeading: Axis | undefined,
+    isSure: boolean,
+  ): NumberColumn => {
+    const lettered = sample.map((row) => coordinateOf(read(row))?.axis);
+    const axis = (isSure && byHeading) || lettered.find(Boolean) || byHeading;
+    return {
+      field,
+      at,
+      cellOf: read,
+      axis,
+      isByLetter: !isSure && !lettered.some(Boolean),
+      isNegative:
+        byHeading !== undefined &&
+        words.some((word) => NEGATIVE[byHeading].test(word)) &&
+        // "Longitude (E/W)" says nothing of the sign.
+        !words.some((word) => /^([ne]|north|norte|east|este)$/.test(word)),
+    };
+  };
+
+  const pairs = cells.map(pairOf).filter((pair) => pair !== null);
+  const singles = cells.map(coordinateOf).filter((found) => found !== null);
+  const needed = namesPosition(heading) ? 1 : Math.max(1, cells.length / 2);
+  if (pairs.length >= needed && (axes.length !== 1 || singles.length === 0)) {
+    const isWkt = pairs.some((pair) => pair.isWkt);
+    const order: Axis[] = isWkt ? ['lon', 'lat'] : axes.length > 1 ? axes : [];
+    return [0, 1].map((half) =>
+      column(
+        `${heading} (${half + 1})`,
+        (row) => pairOf(cellOf(row))?.halves[half] ?? '',
+        order[half],
+        isWkt || named.length > 1,
+      ),
+    );
+  }
+  return singles.length >= needed && singles.some(({ isPrecise }) => isPrecise)
+    ? [column(heading, cellOf, axes[0], named.length > 0)]
+    : [];
+}
+
+/** Null for a sheet in which no row holds a position. */
+export function pointTableOf(sheet: Sheet): PointTable | null {
+  const start = sheet.rows.findIndex(holdsPosition);
+  const first = sheet.rows[start];
+  if (!first) return null;
+  const { headings, rows } = tableOf(
+    sheet,
+    headerOf(sheet.rows.slice(0, start), first),
+  );
+  const sample = rows
+    .filter(({ number }) => number >= first.number)
+    .slice(0, ROWS_TO_JUDGE_BY);
+  return {
+    sheet: sheet.name,
+    headings,
+    rows,
+    opening: sheet.rows.slice(0, start + 1),
+    numbers: headings.flatMap((heading, at) =>
+      numberColumns(heading, at, sample),
+    ),
+  };
+}
