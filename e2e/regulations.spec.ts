@@ -115,6 +115,26 @@ test('with no signal, a search leads to the paragraph', async ({
   await checkScreen(page, 'document-text-view');
 });
 
+test('a hit in a table is one row with its headings, and so is the text view', async ({
+  page,
+}) => {
+  await openApp(page, { path: LIBRARY });
+  await page.getByRole('searchbox').fill('limit hare');
+  const hit = opener(page, `${ORDER} · Page 2`);
+  await expect(hit).toContainText(
+    /Species: Hare · Opens: .* · Bag limit: 1 a day$/,
+  );
+  await checkScreen(page, 'regulations-table-hit');
+  await hit.click();
+  await expectDrawn(page, 2, 'Hare');
+  await checkScreen(page, 'document-table-hit');
+  await button(page, 'Text view').click();
+  const row = page.getByTestId('table-row').filter({ hasText: 'Hare' });
+  await expect(row).toBeInViewport();
+  await expect(row.getByRole('listitem').last()).toHaveText('Bag limit1 a day');
+  await checkScreen(page, 'document-table-text');
+});
+
 test('Find marks a phrase that is hyphenated over two lines, and closing it clears the marks', async ({
   page,
   staff,

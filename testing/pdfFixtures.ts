@@ -38,6 +38,14 @@ export function makePdf(
   return buffer(pdf);
 }
 
+/** A PDF whose pages are drawn by hand, in 10 pt Helvetica unless they say otherwise. */
+export function drawPdf(...pages: ((pdf: PDFKit.PDFDocument) => unknown)[]) {
+  const pdf = new PdfDocument({ autoFirstPage: false, size: 'A4', margin: 0 });
+  for (const draw of pages) draw(pdf.addPage().font('Helvetica', 10));
+  pdf.end();
+  return buffer(pdf);
+}
+
 /** A word that no other test's documents have. */
 export function uniqueWord() {
   return `x${randomBytes(6).toString('hex')}x`;

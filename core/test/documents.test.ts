@@ -6,6 +6,7 @@ import {
   parseQuery,
   standingOf,
   TextLibrary,
+  writeRow,
   writeTextFile,
 } from '@hunting/core/documents';
 import fc from 'fast-check';
@@ -227,4 +228,65 @@ describe('standing', () => {
       'gone',
     ]);
   });
+});
+
+describe('a table', () => {
+  const row = (species, limit) =>
+    writeRow([
+      { heading: 'Especie', text: species },
+      { heading: 'Cupo', text: limit },
+    ]);
+  const page = [
+    'Caza menor',
+    row('Conejo', 'Sin cupo'),
+    row('Becada', '3'),
+    row('Zorro', 'Sin cupo'),
+    'Fin',
+  ].join('\n');
+
+  test('a hit is one row with its headings, and no phrase runs over two', async () => {
+    const [hit] = (await shelf([page])('cupo becada')).items;
+    expect(hit).toMatchObject({
+      snippet: 'Especie: Becada · Cupo: 3',
+      exact: false,
+    });
+    expect(marked(hit)).toEqual(['Becada', 'Cupo']);
+  });
+
+  test('a phrase runs along a row', async () => {
+    expect((await shelf([page])('zorro sin cupo')).items).toMatchObject([
+      { snippet: 'Especie: Zorro · Cupo: Sin cupo', exact: true },
+    ]);
+  });
+
+  test('the text above it does not run into its first row', async () => {
+    expect((await shelf([page])('caza menor')).items[0].snippet).toBe(
+      'Caza menor',
+    );
+  });
+
+  test('a long cell is cut around the words, and the other cells stay', async () => {
+    const long = `${'uno '.repeat(100)}becada${' dos'.repeat(100)}`;
+    const [hit] = (await shelf([row(long, '3')])('becada')).items;
+    expect(hit.snippet).toMatch(
+      /^Especie: … (uno )+becada( dos)+ … · Cupo: 3$/,
+    );
+    expect(marked(hit)).toEqual(['becada']);
+  });
+});
+
+test('a hit says whether its page was recognised', async () => {
+  const pages = Array.from({ length: 52 }, (_, at) => (at < 49 ? '' : 'veda'));
+  const library = new TextLibrary(async () =>
+    writeTextFile({ outline: [], pages, recognised: [50, 52] }),
+  );
+  const { items } = await library.search(
+    [{ id: 'a', text_sha256: 'a', text_size_bytes: 1 }],
+    'veda',
+  );
+  expect(items.map(({ page, recognised }) => [page, recognised])).toEqual([
+    [50, true],
+    [51, false],
+    [52, true],
+  ]);
 });

@@ -1,10 +1,17 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { disk } from '../../__mocks__/device/disk';
 import { handover } from '../../__mocks__/device/handover';
 import { network } from '../../__mocks__/device/network';
 import { pdfLog } from '../../__mocks__/react-native-pdf';
 import { makePdf, uniqueWord } from '../../../testing/pdfFixtures';
+import { pdfOf, scanned } from '../../../testing/scanFixtures';
 import { useSeasonOrdersReadiness } from '../../src/hooks/documents/useSeasonOrdersReadiness';
 import {
   goOffline,
@@ -61,6 +68,48 @@ test('search covers everything online, and the saved documents offline, and open
   await press(/Page 3/);
   await screen.findByText('PDF page 3 of 4');
 });
+
+test('with no signal, a hit in a table is one row with its headings, in the text view too', async () => {
+  await openLibrary();
+  await save(await demoDocument(ORDER));
+  await goOffline();
+  await search('limit hare');
+  await press(/Page 2/);
+  await screen.findByText('PDF page 2 of 4');
+  await screen.findByText(
+    /^Species: Hare · Opens: [^·]+ · Closes: [^·]+ · Bag limit: 1 a day$/,
+  );
+  await press('Text view');
+  const row = (await screen.findAllByTestId('table-row')).find((row) =>
+    within(row).queryByText('Hare'),
+  );
+  expect(row).toHaveTextContent(/^SpeciesHareOpens.*Bag limit1 a day$/);
+});
+
+test('a hit on a scan is marked and opens the picture, even for a reader of the text view', async () => {
+  const { id } = await publish(
+    await pdfOf(
+      scanned('Queda prohibida la captura\ndel urogallo en toda la provincia'),
+    ),
+  );
+  await waitFor(
+    async () =>
+      expect(
+        (await guest.get('/documents/search?q=urogallo')).items,
+      ).toMatchObject([{ document_id: id }]),
+    { timeout: 90_000, interval: 250 },
+  );
+  await openOrder();
+  await press('Text view');
+  await open('Regulations');
+  await search('urogallo');
+  await screen.findByText('Read from a scan');
+  await press(/Page 1/);
+  await screen.findByText('PDF page 1 of 1');
+  await press('Text view');
+  await screen.findByText(/^This text was read from a scan/);
+  expect(screen.queryByText('PDF page 1 of 1')).toBeNull();
+}, 120_000);
 
 test('on a link that never answers, the saved documents do', async () => {
   await openLibrary();

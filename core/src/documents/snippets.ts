@@ -88,11 +88,12 @@ export function snippetOf(
   page: string,
   query: Query,
   lead = SNIPPET_LEAD,
-): MarkedText {
+): MarkedText & { isRow?: true } {
   const paragraphs = page.split('\n');
   const at = bestParagraph(paragraphs, query);
   let passage = paragraphs[at] ?? '';
-  if (isRow(passage)) return rowSnippet(passage, query, lead);
+  if (isRow(passage))
+    return { ...rowSnippet(passage, query, lead), isRow: true };
   // A heading, or a phrase at a paragraph's end, needs what follows it.
   for (const following of paragraphs.slice(at + 1, at + 3)) {
     if (isRow(following)) break;

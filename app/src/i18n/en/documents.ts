@@ -12,6 +12,7 @@ export const documents = {
   },
   pages: (pages: number): string => counted(pages, 'page'),
   page: (page: number): string => `Page ${page}`,
+  recognised: 'Read from a scan',
   inForce: (from: string | null, to: string | null): string =>
     ['In force', from && `from ${from}`, to && `until ${to}`]
       .filter(Boolean)
@@ -107,6 +108,8 @@ export const documents = {
     textView: 'Text view',
     pageView: 'Page view',
     noText: 'This page is a picture, with no text to show or search.',
+    recognised:
+      'This text was read from a scan and may have mistakes. Check names and figures in the page view.',
     contents: 'Contents',
     contentsAndBookmarks: 'Contents and bookmarks',
     noContents: 'This PDF has no table of contents',

@@ -1,6 +1,7 @@
 import { snippetOf, type Query } from '@hunting/core/documents';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { RecognisedBadge } from '../../../components/documents/DocumentSummary/RecognisedBadge';
 import { MarkedText } from '../../../components/documents/MarkedText';
 import {
   IconButton,
@@ -14,6 +15,8 @@ import { styles } from './styles';
 
 /** Short enough that the marked words stay within the two lines shown. */
 const SNIPPET_LEAD = 20;
+/** A table's row needs room for its headings. */
+const ROW_LINES = 6;
 
 interface Props {
   typed: string;
@@ -23,6 +26,7 @@ interface Props {
   page: number;
   /** Given over a PDF page, in which a phone's viewer cannot mark the words. */
   pageText?: string;
+  recognised: boolean;
   goTo: (page: number) => void;
 }
 
@@ -33,6 +37,7 @@ export function FindBar({
   hits,
   page,
   pageText,
+  recognised,
   goTo,
 }: Props): ReactElement {
   const { viewer } = strings.documents;
@@ -68,12 +73,14 @@ export function FindBar({
                   : viewer.noHits}
               </Text>
             )}
+            {snippet && recognised && <RecognisedBadge />}
             {snippet && (
               <MarkedText
                 variant="caption"
-                numberOfLines={2}
+                numberOfLines={snippet.isRow ? ROW_LINES : 2}
                 maxFontSizeMultiplier={1.5}
-                {...snippet}
+                text={snippet.text}
+                marks={snippet.marks}
               />
             )}
           </Stack>

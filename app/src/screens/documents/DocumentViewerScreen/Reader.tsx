@@ -98,8 +98,22 @@ export function Reader({
     () => (finding ? parseQuery(settled) : null),
     [finding, settled],
   );
-  useEffect(() => pdf.current?.mark?.(query), [query, style.asText]);
   const hits = usePagesWith(onPhone, settled);
+
+  // Recognised text may be misread, so its hits show the page's picture until text is asked for.
+  const pageText = text?.pages[page - 1];
+  const recognised = text?.recognised?.includes(page) ?? false;
+  const [textAskedOn, setTextAskedOn] = useState<number>();
+  const hitOnScan =
+    query !== null &&
+    (pageText === '' || (recognised && (hits?.includes(page) ?? true)));
+  const asText = style.asText && (!hitOnScan || textAskedOn === page);
+  function switchView(): void {
+    setTextAskedOn(page);
+    setStyle({ ...style, asText: !asText });
+  }
+
+  useEffect(() => pdf.current?.mark?.(query), [query, asText]);
   useEffect(() => {
     const nearest = hits?.find((hit) => hit >= pageNow.current) ?? hits?.[0];
     if (nearest !== undefined && nearest !== pageNow.current) goTo(nearest);
@@ -131,7 +145,7 @@ export function Reader({
   }, [navigation, onPhone.searchable, finding, openAbout]);
 
   function zoom(direction: 1 | -1): void {
-    if (!style.asText) return pdf.current?.zoomBy(PAGE_ZOOM_STEP ** direction);
+    if (!asText) return pdf.current?.zoomBy(PAGE_ZOOM_STEP ** direction);
     const { step, least, most } = TEXT_SCALE;
     setStyle({
       ...style,
@@ -155,7 +169,6 @@ export function Reader({
     }));
 
   const outline = text?.outline ?? [];
-  const pageText = text?.pages[page - 1];
   return (
     <KeyboardAware>
       <Notices document={document} replacement={replacement} />
@@ -166,15 +179,16 @@ export function Reader({
           query={query}
           hits={hits}
           page={page}
-          pageText={style.asText ? undefined : pageText}
+          recognised={recognised}
+          pageText={asText ? undefined : pageText}
           goTo={goTo}
         />
       )}
       <View style={styles.fill}>
-        {undrawable && !style.asText && (
+        {undrawable && !asText && (
           <Notice tone="danger" message={viewer.unreadable} />
         )}
-        {style.asText ? (
+        {asText ? (
           pageText !== undefined && (
             <TextPage
               key={`${page} ${settled}`}
@@ -182,6 +196,7 @@ export function Reader({
               headings={outline
                 .filter((entry) => entry.page === page)
                 .map(({ title }) => title)}
+              recognised={recognised}
               query={query}
               scale={style.textScale}
             />
@@ -215,12 +230,12 @@ export function Reader({
         page={page}
         pages={onPhone.page_count}
         bookmarked={bookmarked}
-        asText={style.asText}
+        asText={asText}
         goTo={goTo}
         onContents={contents.open}
         onPosition={goToPage.open}
         onBookmark={toggleBookmark}
-        onSwitchView={() => setStyle({ ...style, asText: !style.asText })}
+        onSwitchView={switchView}
       />
       <ContentsSheet
         sheet={contents}

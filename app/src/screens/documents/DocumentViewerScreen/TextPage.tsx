@@ -1,5 +1,6 @@
 import {
   bestParagraph,
+  isRow,
   markParagraph,
   type Query,
 } from '@hunting/core/documents';
@@ -11,6 +12,7 @@ import { Notice } from '../../../components/ui';
 import { strings } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { styles } from './styles';
+import { TableRow } from './TableRow';
 
 const FONT_SIZE = 18;
 const LEADING = 1.5;
@@ -21,6 +23,7 @@ interface Props {
   text: string;
   /** The titles that the table of contents has for this page. */
   headings: string[];
+  recognised: boolean;
   query: Query | null;
   scale: number;
 }
@@ -29,6 +32,7 @@ interface Props {
 export function TextPage({
   text,
   headings,
+  recognised,
   query,
   scale,
 }: Props): ReactElement {
@@ -36,7 +40,9 @@ export function TextPage({
   const { paragraphs, found } = useMemo(() => {
     const written = text.split('\n');
     return {
-      paragraphs: written.map((paragraph) => markParagraph(paragraph, query)),
+      paragraphs: written.map((line) =>
+        isRow(line) ? line : markParagraph(line, query),
+      ),
       found: query ? bestParagraph(written, query) : 0,
     };
   }, [text, query]);
@@ -60,6 +66,9 @@ export function TextPage({
       style={styles.textPage}
       contentContainerStyle={[styles.column, styles.paragraphs]}
     >
+      {recognised && text !== '' && (
+        <Notice icon="ocr" message={strings.documents.viewer.recognised} />
+      )}
       {text === '' ? (
         <Notice
           icon="image-outline"
@@ -71,12 +80,16 @@ export function TextPage({
             key={index}
             onLayout={index > 0 && index === found ? reveal : undefined}
           >
-            <MarkedText
-              selectable
-              style={size}
-              {...(isHeading(paragraph.text) && HEADING)}
-              {...paragraph}
-            />
+            {typeof paragraph === 'string' ? (
+              <TableRow row={paragraph} query={query} size={size} />
+            ) : (
+              <MarkedText
+                selectable
+                style={size}
+                {...(isHeading(paragraph.text) && HEADING)}
+                {...paragraph}
+              />
+            )}
           </View>
         ))
       )}

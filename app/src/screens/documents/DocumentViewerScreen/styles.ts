@@ -32,6 +32,17 @@ export const styles = StyleSheet.create({
     paddingBottom: sizes.target + 2 * spacing.md,
     gap: spacing.md,
   },
+  tableRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xl,
+    rowGap: spacing.sm,
+    padding: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+  },
+  cell: { maxWidth: '100%' },
   inset: { paddingHorizontal: spacing.lg },
   entry: {
     minHeight: sizes.target,

@@ -6,6 +6,7 @@ import {
   DocumentBadges,
   DocumentHeading,
 } from '../../../components/documents/DocumentSummary';
+import { RecognisedBadge } from '../../../components/documents/DocumentSummary/RecognisedBadge';
 import { MarkedText } from '../../../components/documents/MarkedText';
 import { Card, Text, Touchable } from '../../../components/ui';
 import { useAppNavigation } from '../../../helpers/ui/navigation';
@@ -71,6 +72,7 @@ export const HitCard = memo(function HitCard({
         {document.title} · {strings.documents.page(hit.page)}
       </Text>
       <DocumentBadges standingOnly document={document} copy={copy} />
+      {hit.recognised && <RecognisedBadge />}
       <MarkedText text={hit.snippet} marks={hit.marks} />
     </Card>
   );

@@ -54,7 +54,7 @@ export function useTextSearch(
     queryKey: [
       'saved-text',
       query,
-      saved.map(({ id, version }) => id + version).join(),
+      saved.map(({ id, text_sha256 }) => id + text_sha256).join(),
     ],
     queryFn: ({ pageParam }) => deviceLibrary.search(saved, query, pageParam),
     initialPageParam: undefined as string | undefined,

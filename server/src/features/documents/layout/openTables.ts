@@ -132,12 +132,14 @@ function tiersByRow(tiers: Tier[], rules: Stroke[]): Tier[][] {
       row.flatMap((other) => other.cells.map(({ from }) => from)),
     );
     if (!first || isRuled(above, tier) || isWide(above)) return true;
-    if (byCells && step <= wrapStep && interleaves(row, tier)) return false;
+    const next = tiers[tiers.indexOf(tier) + 1];
     if (
       byCells &&
-      (cells.length > 1 || interleaves([tier], tiers[tiers.indexOf(tier) + 1]))
+      step <= wrapStep &&
+      (interleaves(row, tier) || interleaves(row, next))
     )
-      return true;
+      return false;
+    if (byCells && (cells.length > 1 || interleaves([tier], next))) return true;
     if (isWide(tier)) return true;
     if (step < HALF_LINE) return false;
     if (step > wrapStep)

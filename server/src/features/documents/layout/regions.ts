@@ -167,6 +167,8 @@ export function blocksOf(pieces: Piece[], across: Stroke[]): Block[] {
         columns[cut - 1]?.right,
         columns[cut]?.left,
       ];
+      // Just left of the second column, since the first one's lines may be ragged.
+      const gutter = start - Math.min(2, (start - edge) / 2);
       // One column may begin higher than the other.
       for (
         let below = band[0], above;
@@ -174,9 +176,7 @@ export function blocksOf(pieces: Piece[], across: Stroke[]): Block[] {
         below = above
       ) {
         if (
-          above.some(
-            ({ left, right }) => left < start - 1 && right > edge + 1,
-          ) ||
+          above.some(({ left, right }) => left <= gutter && right > gutter) ||
           isFarBelow(bottomOf(above), above, below)
         )
           break;
@@ -185,11 +185,11 @@ export function blocksOf(pieces: Piece[], across: Stroke[]): Block[] {
       }
       blocks.push(
         ...blocksOf(
-          all.filter(({ left }) => left < start - 1),
+          all.filter(({ left }) => left <= gutter),
           across,
         ),
         ...blocksOf(
-          all.filter(({ left }) => left >= start - 1),
+          all.filter(({ left }) => left > gutter),
           across,
         ),
       );
