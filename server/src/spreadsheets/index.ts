@@ -14,11 +14,11 @@ const UTF16_MARK = /^(\xff\xfe|\xfe\xff)/;
 // eslint-disable-next-line no-control-regex
 const NOT_TEXT = /^%PDF|[\0-\x08]/;
 
-async function kindOf(bytes: Buffer): Promise<'workbook' | 'csv' | null> {
+async function kindOf(bytes: Buffer): Promise<string | null> {
   const opening = bytes.toString('latin1', 0, 4096);
   if (UTF16_MARK.test(opening) || !NOT_TEXT.test(opening)) return 'csv';
   const type = await fileTypeFromBuffer(bytes).catch(() => undefined);
-  return WORKBOOKS.has(type?.ext ?? '') ? 'workbook' : null;
+  return type && WORKBOOKS.has(type.ext) ? type.ext : null;
 }
 
 /**
@@ -38,5 +38,5 @@ export async function readSheets(
   }
   if (kind === 'csv') return [readCsv(text.decode(bytes))];
   const { readWorkbook } = await import('./workbook');
-  return readWorkbook(bytes);
+  return readWorkbook(bytes, kind === 'ods');
 }

@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import type * as SheetJs from '@e965/xlsx';
 import { limits } from '@hunting/core/limits';
+import { unzipSync, zipSync } from 'fflate';
 import { refusal } from '../errors/ApiError';
 import { checkRowCount, filledCount } from './rows';
 import type { Cell, Row, Sheet } from './types';
@@ -12,9 +13,26 @@ const { read, SSF } = createRequire(import.meta.url)(
 
 const DAYS_FROM_1900_TO_1904 = 1462;
 
-function open(bytes: Buffer): SheetJs.WorkBook {
+/** GDAL and QGIS write an .ods number as an empty element, which SheetJS takes for a blank cell. */
+function withEndTags(ods: Buffer): Uint8Array {
+  const parts = unzipSync(ods, {
+    filter: ({ name }) => /^[^/]+$|manifest/.test(name),
+  });
+  const content = Buffer.from(parts['content.xml'] ?? [])
+    .toString()
+    .replace(
+      /(<table:table-cell [^<>]*office:value=[^<>]*)\/>/g,
+      '$1></table:table-cell>',
+    );
+  return zipSync(
+    { ...parts, 'content.xml': Buffer.from(content) },
+    { level: 0 },
+  );
+}
+
+function open(bytes: Buffer, isOds: boolean): SheetJs.WorkBook {
   try {
-    return read(bytes, {
+    return read(isOds ? withEndTags(bytes) : bytes, {
       dense: true,
       cellNF: true,
       cellText: false,
@@ -57,8 +75,8 @@ function rowsOf(sheet: SheetJs.WorkSheet | undefined, epoch: number): Row[] {
 }
 
 /** The sheets that are not hidden. */
-export function readWorkbook(bytes: Buffer): Sheet[] {
-  const { SheetNames, Sheets, Workbook } = open(bytes);
+export function readWorkbook(bytes: Buffer, isOds: boolean): Sheet[] {
+  const { SheetNames, Sheets, Workbook } = open(bytes, isOds);
   const epoch = Workbook?.WBProps?.date1904 ? DAYS_FROM_1900_TO_1904 : 0;
   const sheets = SheetNames.filter(
     (_, index) => !Workbook?.Sheets?.[index]?.Hidden,

@@ -113,6 +113,18 @@ describe('what is ambiguous', () => {
     });
   });
 
+  test('a longitude with no sign is asked about when only the west one is near', async () => {
+    const text = 'Nombre;Lat;Lon\nPuesto 1;40 27.312;3 42.306';
+    expect(await read(text, {}, MADRID)).toMatchObject({
+      items: [],
+      position: { question: expect.stringContaining('choose "Lon W"') },
+    });
+    const west = { lat_field: 'Lat', lon_field: 'Lon W' };
+    expect((await read(text, west, MADRID)).items).toMatchObject([PUESTO]);
+    const inMenorca = await read(text, {}, { lat: 40, lon: 4 });
+    expect(inMenorca.items).toMatchObject([{ lon: expect.closeTo(3.7051, 4) }]);
+  });
+
   test('degrees in an old datum ask for its code', () =>
     expect(read('Datum ED50\nLat;Lon\n40.4552;-3.7051')).rejects.toThrow(
       /in ED50. Enter the EPSG code/,
@@ -130,6 +142,7 @@ describe('what is ambiguous', () => {
         'Minutes,40 61.5,-3 42.3',
         'Both north,40.4N,3.7N',
         'Metres,4478521,440214',
+        'Total,80.9105,-7.4102',
       ].join('\n'),
     );
     expect(preview.items).toHaveLength(2);
@@ -140,6 +153,7 @@ describe('what is ambiguous', () => {
       expect.stringMatching(/^Row 7: .*cannot be read/),
       expect.stringMatching(/^Row 8: .*cannot be read/),
       expect.stringMatching(/^Row 9: .*not in degrees/),
+      'Row 10: Total: A total, not a point.',
     ]);
   });
 

@@ -1,6 +1,7 @@
 import { limits } from '@hunting/core/limits';
 import { stringify } from 'csv-stringify/sync';
 import fc from 'fast-check';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { TextReader } from '../../src/mapFiles/text';
 import { readSheets, tableOf } from '../../src/spreadsheets';
@@ -44,6 +45,18 @@ test.each(['xlsx', 'xls', 'ods'] as const)(
     ]);
   },
 );
+
+test('an .ods number is read when its cell shows no text, as GDAL writes it', async () => {
+  const parts = unzipSync(workbookFile({ A: [['Peña', 40.5]] }, 'ods'));
+  const written = strFromU8(parts['content.xml']);
+  const content = written.replace(
+    '><text:p>40.5</text:p></table:table-cell>',
+    '/>',
+  );
+  expect(content).not.toBe(written);
+  const file = zipSync({ ...parts, 'content.xml': strToU8(content) });
+  expect(await cellsOf(file)).toEqual([['Peña', 40.5]]);
+});
 
 test('a padded code, a date and a time are read as text', async () => {
   const row = [

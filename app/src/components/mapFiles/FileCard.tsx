@@ -79,7 +79,10 @@ export function FileCard({
         <FoldedFields
           icon="table-column"
           label={words.settings}
-          description={[words.nameInUse(report.name_field), inUse]
+          description={[
+            report.fields.length > 0 && words.nameInUse(report.name_field),
+            inUse,
+          ]
             .filter(Boolean)
             .join(' · ')}
           startsOpen={

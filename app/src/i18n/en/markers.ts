@@ -1,5 +1,5 @@
 import type { MarkerType } from '@hunting/core/markers';
-import { counted } from '../numbers';
+import { counted, whole } from '../numbers';
 
 export const markers = {
   title: 'Markers',
@@ -107,10 +107,10 @@ export const markers = {
     intro:
       'Choose a GPX, KML, KMZ, GeoJSON or other map file, or a spreadsheet of points (Excel, OpenDocument or CSV). You see what it holds before anything is saved. Reading it needs a connection.',
     mapLabel: 'The waypoints on the map',
-    fresh: (count: number): string => `${count} new`,
-    known: (count: number): string => `${count} already yours`,
-    cutCount: (count: number): string => `${count} shortened`,
-    repeated: (count: number): string => `${count} repeated`,
+    fresh: (count: number): string => `${whole(count)} new`,
+    known: (count: number): string => `${whole(count)} already yours`,
+    cutCount: (count: number): string => `${whole(count)} shortened`,
+    repeated: (count: number): string => `${whole(count)} repeated`,
     found: (count: number): string => `${counted(count, 'waypoint')} found`,
     freshSection: 'New',
     knownSection: 'Already among your markers',
@@ -120,7 +120,8 @@ export const markers = {
     nothingNew:
       'You seem to have every waypoint in this file. Tick any that you want all the same.',
     types: 'Types',
-    groupSize: (label: string, count: number): string => `${label} (${count})`,
+    groupSize: (label: string, count: number): string =>
+      `${label} (${whole(count)})`,
     untyped: 'Waypoints with no type',
     needsColumns: 'Which columns hold the position?',
     latColumn: 'Column with the latitude, or Y',

@@ -21,6 +21,9 @@ export const skippedRows = {
     'The headings do not say which columns hold the position. Choose them, or head them Latitude and Longitude.',
   whichOrder:
     'Either of "{first}" and "{second}" could be the latitude. Choose which, or mark the numbers N, S, E or W.',
+  whichSide:
+    'The numbers have no sign, which puts them far from the official grounds. If they are west or south, choose "{column}", or write them with a minus.',
+  total: 'A total, not a point.',
   shifted:
     'It has more cells than there are headings. Put quotation marks round any cell that holds the separator.',
   badPosition: 'Its position, "{text}", cannot be read.',

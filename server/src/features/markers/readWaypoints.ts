@@ -129,7 +129,7 @@ function titleReader(
     const values = candidates.map((field) =>
       valueIn(feature, field).replaceAll('\0', '').trim(),
     );
-    return values.find(Boolean) ?? '';
+    return values.find(Boolean)?.normalize('NFC') ?? '';
   };
 }
 

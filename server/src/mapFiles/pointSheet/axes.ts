@@ -11,6 +11,8 @@ export interface Axes {
 
 /** A place with its numbers swapped lies thousands of kilometres away, in nearly every country. */
 const NEAR_METRES = 1_000_000;
+/** Closer than this, a place may well be on the other side of Greenwich. */
+const AT_HOME_METRES = 150_000;
 const ROWS_TO_JUDGE_BY = 50;
 
 function coordinateIn(column: NumberColumn, row: Row): Coordinate | null {
@@ -58,11 +60,7 @@ function likelyAxes({ numbers }: PointTable): Axes | undefined {
   return lon && lat && others.length === 0 ? { lat, lon } : undefined;
 }
 
-/**
- * Which columns hold latitude and longitude, or else what the user must settle.
- * `near` is any place in the federation's territory.
- */
-export function guessAxes(
+function orderedAxes(
   table: PointTable,
   near: Point | undefined,
 ): Axes | string {
@@ -92,4 +90,50 @@ export function guessAxes(
   if (isNamed) return favoursMirror ? question : axes;
   if (favoursMirror) return swapped;
   return !fits(mirror) || (isNear(point) && !isNear(mirror)) ? axes : question;
+}
+
+/** West and south readings of columns with no sign, when only those lie near. */
+function negativeReadings(
+  table: PointTable,
+  axes: Axes,
+  near: Point,
+): NumberColumn[] {
+  const point = typicalPoint(axes, table);
+  if (!point || !inDegrees(point.lon, point.lat)) return [];
+  const unsigned = (['lat', 'lon'] as const).filter(
+    (axis) =>
+      near[axis] < 0 &&
+      !axes[axis].isNegative &&
+      !table.rows.some((row) => coordinateOf(axes[axis].cellOf(row))?.isSigned),
+  );
+  const flipped = { ...point };
+  for (const axis of unsigned) flipped[axis] *= -1;
+  const asWritten = distanceMetres(point, near);
+  if (asWritten < Math.max(AT_HOME_METRES, 2 * distanceMetres(flipped, near))) {
+    return [];
+  }
+  return unsigned.map((axis) => ({
+    ...axes[axis],
+    field: `${axes[axis].field} ${axis === 'lat' ? 'S' : 'W'}`,
+    isNegative: true,
+  }));
+}
+
+export interface Guess {
+  /** Or else what the user must settle. */
+  axes: Axes | string;
+  /** The columns to choose from. */
+  columns: NumberColumn[];
+}
+
+/** Which columns hold latitude and longitude. `near` is any place in the federation's territory. */
+export function guessAxes(table: PointTable, near: Point | undefined): Guess {
+  const axes = orderedAxes(table, near);
+  const others =
+    near && typeof axes !== 'string' ? negativeReadings(table, axes, near) : [];
+  const [other] = others;
+  return {
+    axes: other ? english('skipped.whichSide', { column: other.field }) : axes,
+    columns: [...table.numbers, ...others],
+  };
 }

@@ -8,7 +8,7 @@ import { serverWords } from '../../words';
 import { exampleOf, fieldNamed } from '../fields';
 import { TextReader } from '../text';
 import type { MapFeature, MapFile } from '../types';
-import { type Axes, guessAxes } from './axes';
+import { type Guess, guessAxes } from './axes';
 import { type PointTable, pointTableOf } from './columns';
 import { isInMetres, type Placed, placesOf } from './points';
 
@@ -53,9 +53,12 @@ function leftOut(sheet: string | null, reason: string): SheetFeature {
   });
 }
 
-interface SettledTable {
+interface GuessedTable extends Guess {
   table: PointTable;
-  axes: Axes | string;
+}
+
+interface SettledTable extends GuessedTable {
+  isChosen: boolean;
   inMetres: boolean;
 }
 
@@ -81,39 +84,45 @@ function featuresOf(
   );
 }
 
-/** The columns that the user chose, for the sheets that have them both. */
-function chosenAxes(
-  tables: PointTable[],
+/** The two columns that the user chose, or none. */
+function chosenFields(
+  tables: GuessedTable[],
   { lat_field, lon_field }: SheetOptions,
-): Map<PointTable, Axes> {
-  const chosen = new Map<PointTable, Axes>();
-  if (lat_field === undefined && lon_field === undefined) return chosen;
-  const fields = [
-    ...new Set(tables.flatMap(({ numbers }) => numbers.map((n) => n.field))),
-  ];
-  const wanted = [lat_field, lon_field].map(
-    (field) => field && fieldNamed(field, fields),
+): string[] {
+  if (lat_field === undefined && lon_field === undefined) return [];
+  const fields = new Set(
+    tables.flatMap(({ columns }) => columns.map(({ field }) => field)),
   );
-  if (!wanted[0] || !wanted[1] || wanted[0] === wanted[1]) {
-    throw refusal('unknown_column.position');
-  }
-  for (const table of tables) {
-    const [lat, lon] = wanted.map((name) =>
-      table.numbers.find(({ field }) => field === name),
-    );
-    if (lat && lon) chosen.set(table, { lat, lon });
-  }
-  return chosen;
+  const [lat, lon] = [lat_field, lon_field].map(
+    (field) => field && fieldNamed(field, [...fields]),
+  );
+  if (!lat || !lon || lat === lon) throw refusal('unknown_column.position');
+  return [lat, lon];
 }
 
-function positionColumns(
-  { numbers, rows }: PointTable,
-  axes: Axes | string,
-): PositionColumns {
+/** A choice holds for the sheets that have both its columns. */
+function settled(guessed: GuessedTable, chosen: string[]): SettledTable {
+  const [lat, lon] = chosen.map((name) =>
+    guessed.columns.find(({ field }) => field === name),
+  );
+  const axes = lat && lon ? { lat, lon } : guessed.axes;
+  return {
+    ...guessed,
+    axes,
+    isChosen: axes !== guessed.axes,
+    inMetres: typeof axes !== 'string' && isInMetres(guessed.table, axes),
+  };
+}
+
+function positionColumns({
+  table,
+  columns,
+  axes,
+}: SettledTable): PositionColumns {
   const known = typeof axes === 'string' ? undefined : axes;
   return {
-    columns: numbers.map(({ field, cellOf }) => {
-      const row = rows.find((each) => cellOf(each) !== '');
+    columns: columns.map(({ field, cellOf }) => {
+      const row = table.rows.find((each) => cellOf(each) !== '');
       return { field, example: exampleOf(String(row ? cellOf(row) : '')) };
     }),
     lat_field: known?.lat.field ?? null,
@@ -139,18 +148,16 @@ export async function readPointSheet(
   if (!sheets) return null;
 
   const found = sheets.map(pointTableOf);
-  const tables = found.filter((table) => table !== null);
-  const chosen = chosenAxes(tables, options);
-  const read = tables.map((table): SettledTable => {
-    const axes = chosen.get(table) ?? guessAxes(table, options.near);
-    const inMetres = typeof axes !== 'string' && isInMetres(table, axes);
-    return { table, axes, inMetres };
-  });
+  const tables = found.flatMap((table) =>
+    table ? { table, ...guessAxes(table, options.near) } : [],
+  );
+  const chosen = chosenFields(tables, options);
+  const read = tables.map((table) => settled(table, chosen));
   // Beside a sheet in metres, the EPSG code is not meant for one in degrees.
   const anyMetres = read.some(({ inMetres }) => inMetres);
-  const choosable = read.filter(({ table }) => table.numbers.length > 1);
+  const choosable = read.filter(({ columns }) => columns.length > 1);
   const shown =
-    choosable.find(({ table }) => chosen.has(table)) ??
+    choosable.find(({ isChosen }) => isChosen) ??
     choosable.find(({ axes }) => typeof axes === 'string') ??
     choosable[0];
   if (!shown) {
@@ -159,7 +166,7 @@ export async function readPointSheet(
   }
   return {
     encoding: text.used,
-    position: positionColumns(shown.table, shown.axes),
+    position: positionColumns(shown),
     features: [
       ...sheets
         .filter(({ rows }, index) => rows.length > 0 && !found[index])

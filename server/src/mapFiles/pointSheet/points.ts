@@ -13,6 +13,7 @@ export type Placed = Position | string;
 
 const QUOTED_LENGTH = 60;
 const OLD_DATUM = /\b(ED|NAD|OSGB)[ -]?(19)?(50|27|36)\b/i;
+const TOTAL = /^((sub)?total(s|es)?|suma?):?$/i;
 const ZONE_HEADING = /^(huso|fuso|fuseau)( utm)?$|^utm zone$|^zon[ae] utm$/;
 const ZONE_WITH_BAND = /^\d\d? ?[C-X]$/;
 const UTM_FALSE_EASTING = 500_000;
@@ -28,6 +29,7 @@ function quoted({ lat, lon }: Axes, { cells }: TableRow): string {
 /** The row's two numbers, in degrees or in metres as most of the sheet is. */
 function numbersAs(inMetres: boolean, axes: Axes, row: TableRow): Placed {
   if (row.isShifted) return english('skipped.shifted');
+  if (TOTAL.test(`${row.cells[0]}`)) return english('skipped.total');
   const text = quoted(axes, row);
   if (text === '') return english('skipped.noPosition');
   const [x, y] = numbersOf(axes, row) ?? [];

@@ -72,11 +72,15 @@ export function Preview({ preview, reading, known }: Props): ReactElement {
 
   const areas = useMemo(
     () =>
-      rows.slice(0, MOST_SHAPES_ON_MAP).map(({ id, ground }): MapArea => ({
-        id,
-        boundary: ground.boundary,
-        tone: ticked.has(id) ? 'ground' : 'muted',
-      })),
+      // Twins come last in the list, and must not cover the grounds that they repeat.
+      rows
+        .slice(0, MOST_SHAPES_ON_MAP)
+        .reverse()
+        .map(({ id, ground }): MapArea => ({
+          id,
+          boundary: ground.boundary,
+          tone: ticked.has(id) ? 'ground' : 'muted',
+        })),
     [rows, ticked],
   );
 
