@@ -11,37 +11,39 @@ import { accountFolder, unsentFolder } from '../helpers/storage/storagePaths';
 // A restore can lose a whole account. Its owner signs in again and gets a new id, and what the
 // phone holds under the old one is all that is left of their records.
 
-const expiredKey = (accountId: string): string =>
-  `${accountFolder(accountId)}/expired`;
+const addressKey = (accountId: string): string =>
+  `${accountFolder(accountId)}/address`;
 
-/** The address is the only link between the two ids. */
-export function noteExpired(accountId: string, email: string): Promise<void> {
-  return writeValue(expiredKey(accountId), email);
+/** The address is the only link between the two ids. Signing out erases it. */
+export function noteAddress(accountId: string, email: string): Promise<void> {
+  return writeValue(addressKey(accountId), email);
 }
 
-/** The account of this address whose session ended on this phone, unless it was deleted. */
-export async function expiredAccountOf(
+/** Those of the stored accounts that were this address's, and were not deleted. */
+export async function earlierAccountsOf(
   email: string,
   storedIds: Iterable<string>,
-): Promise<string | null> {
+): Promise<string[]> {
+  const ids = [];
   for (const id of storedIds) {
-    const address = await readValue<string>(expiredKey(id));
+    const address = await readValue<string>(addressKey(id));
     if (address !== email.trim().toLowerCase()) continue;
-    if (!(await accountWasDeleted(id))) return id;
+    if (!(await accountWasDeleted(id))) ids.push(id);
   }
-  return null;
+  return ids;
 }
 
-/** The note of the expiry goes last, so that the next sign-in finishes a move that was cut. */
+/** The address goes last, so that the next sign-in finishes a move that was cut. */
 export async function handOver(lostId: string, newId: string): Promise<void> {
+  if (lostId === newId) return;
   for (const folderOf of [unsentFolder, accountFolder]) {
     const [from, to] = [folderOf(lostId), folderOf(newId)];
     await moveFolder(from, to);
     for (const key of await keysUnder(from)) {
-      if (key === expiredKey(lostId)) continue;
+      if (key === addressKey(lostId)) continue;
       await writeValue(key.replace(from, to), await readValue(key));
       await removeValues([key]);
     }
   }
-  await removeValues([expiredKey(lostId)]);
+  await removeValues([addressKey(lostId)]);
 }

@@ -23,7 +23,7 @@ import { accountFolder, OWNED_FOLDERS } from '../helpers/storage/storagePaths';
 import { strings } from '../i18n';
 import { accountChanged, resumed } from '../reducers/device';
 import type { AppDispatch } from '../sagas/store';
-import { expiredAccountOf, handOver, noteExpired } from './lostAccount';
+import { earlierAccountsOf, handOver, noteAddress } from './lostAccount';
 
 export interface SessionState {
   profile: Profile | null;
@@ -75,20 +75,20 @@ export class SessionStore {
 
   readonly signIn = async (email: string, code: string): Promise<Profile> => {
     // First, so that a failure here does not spend the code.
-    const earlierId = await expiredAccountOf(email, await storedAccountIds());
+    const earlierIds = await earlierAccountsOf(email, await storedAccountIds());
     const session = await verifyCode(email, code);
-    await this.adopt(session, earlierId);
+    await this.adopt(session, earlierIds);
     return session.profile;
   };
 
   async adopt(
     { token, profile }: Session,
-    earlierId: string | null = null,
+    earlierIds: string[] = [],
   ): Promise<void> {
     await this.leaving;
     try {
-      if (earlierId !== null && earlierId !== profile.id)
-        await handOver(earlierId, profile.id);
+      await noteAddress(profile.id, profile.email);
+      for (const id of earlierIds) await handOver(id, profile.id);
       await saveToken(profile.id, token);
       await writeValue(PROFILE_KEY, profile);
     } catch (cause) {
@@ -116,8 +116,8 @@ export class SessionStore {
   /** Hides the account's data, and erases it only if the account proves to be gone. */
   readonly expire = (accountId: string): void => {
     if (accountId !== this.state.profile?.id) return;
-    // The note also lets `storedAccountIds` find an account that has only files.
-    void bestEffort(noteExpired(accountId, this.state.profile.email));
+    // A sign-in on version 0.1.0 left none. It also lets `storedAccountIds` find an account that has only files.
+    void bestEffort(noteAddress(accountId, this.state.profile.email));
     void bestEffort(this.leave([], { expired: true })).then(
       this.eraseDeletedAccounts,
     );
