@@ -28,6 +28,21 @@ describe.each([
   ['grounds', ground, 'name'],
   ['incidents', report, 'description'],
 ])('of %s', (kind, record, field) => {
+  test('an edit that came before its record was sent again keeps its key', async () => {
+    const member = await server.create('member');
+    const id = randomUUID();
+    const edit = () =>
+      member.send(
+        'PUT',
+        `/${kind}/${id}`,
+        { [field]: 'Edited meanwhile' },
+        { headers: { 'Idempotency-Key': id } },
+      );
+    expect((await edit()).status).toBe(404);
+    await member.post(`/${kind}`, { ...record, id });
+    expect((await edit()).data[field]).toBe('Edited meanwhile');
+  });
+
   test('the latest edit stands, in whatever order the edits are sent again', async () => {
     const member = await server.create('member');
     const { id } = await member.post(`/${kind}`, record);

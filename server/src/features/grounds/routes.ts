@@ -8,7 +8,15 @@ import {
   newGroundSchema,
 } from '@hunting/core/grounds';
 import { MEGABYTE } from '@hunting/core/limits';
-import { insertValues, raw, setColumns, type Sql, sql } from '../../database';
+import {
+  fail,
+  insertValues,
+  raw,
+  setColumns,
+  type Sql,
+  sql,
+} from '../../database';
+import { refusal } from '../../errors/ApiError';
 import { listRoute, route, spooledJson } from '../../http';
 import { runInWorker } from '../../workerPool';
 import { deleteStands } from '../deleteStands';
@@ -106,6 +114,8 @@ export const groundRoutes = [
       );
       return db.json(
         refuseUnlessWritable(id),
+        // Fails inside the transaction, so that the key is not spent.
+        sql`select ${fail(refusal('not_found'))} where not exists (select from grounds where id = ${id})`,
         sql`update grounds set ${changes}, updated_at = now()
           where id = ${id} and (select app.first_use(${writeKey}))`,
         groundById(id),
