@@ -1,4 +1,5 @@
-export { readCached, refreshCached } from '../../app/src/api/storage/cache';
+export { readCached } from '../../app/src/api/storage/cache';
+export { refreshChanges } from '../../app/src/api/storage/changes';
 export { runInBackground } from '../../app/src/context/backgroundRun';
 export { startRuntime } from '../../app/src/context/runtime';
 export { writeFile } from '../../app/src/helpers/storage/files';

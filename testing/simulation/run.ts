@@ -206,11 +206,8 @@ export class Run {
         if (card?.unsent.wayOut === 'withdraw' && dice.below(2)) return;
         return card && user.decide(card);
       }
-      case 'refresh': {
-        const { refreshCached, uploadKinds } = phone.life.app;
-        const { list } = uploadKinds[record?.kind ?? 'markers'];
-        return void refreshCached(list).catch(() => undefined);
-      }
+      case 'refresh':
+        return void phone.life.app.refreshChanges().catch(() => undefined);
       case 'outage':
         return this.outage();
       case 'background run':

@@ -92,7 +92,7 @@ test('registering offline says "Connection required", and is never queued', asyn
     expect(
       network.requests
         .slice(before)
-        .some(({ path, status }) => path === '/registrations' && status),
+        .some(({ path, status }) => path === '/changes' && status),
     ).toBe(true),
   );
   expect(await member.list('/registrations')).toEqual([]);

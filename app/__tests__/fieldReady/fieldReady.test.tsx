@@ -166,11 +166,10 @@ test('nothing is called ready while the list of markers is on its way', async ()
   await postPhoto(member, await postMarker(member));
   let arrive;
   const arrival = new Promise<undefined>((resolve) => (arrive = resolve));
-  network.intercept = ({ path }) => (path === '/markers' ? arrival : undefined);
+  network.intercept = ({ path }) => (path === '/changes' ? arrival : undefined);
   await act(async () => network.report('cellular'));
-  await line('Markers and photos: In progress');
-  for (const other of ['Membership', 'Boundary', 'Map', 'Season orders'])
-    await line(`${other}: Ready`);
+  for (const kept of ['Markers and photos', 'Boundary', 'Map', 'Season orders'])
+    await line(`${kept}: In progress`);
   screen.getByText('One moment');
   arrive();
   await line('Markers and photos: Needs attention. 1 photo not');

@@ -185,7 +185,7 @@ test('a walk sends no position, and asks for no tile', async () => {
   await open('Map');
   await bannerSays('Outside ground boundary');
   await waitFor(() =>
-    expect(network.requests.map(({ path }) => path)).toContain('/basemap'),
+    expect(network.requests.map(({ path }) => path)).toContain('/changes'),
   );
 
   const traffic = network.requests.map(({ url, headers, body }) =>

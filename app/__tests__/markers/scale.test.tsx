@@ -9,7 +9,8 @@ import { disk } from '../../__mocks__/device/disk';
 import { gps } from '../../__mocks__/device/gps';
 import { network } from '../../__mocks__/device/network';
 import { mapLog } from '../../__mocks__/react-native-maps';
-import { refreshCached } from '../../src/api/storage/cache';
+import { readCached } from '../../src/api/storage/cache';
+import { refreshChanges } from '../../src/api/storage/changes';
 import { groundList } from '../../src/api/resources/grounds';
 import { markerList } from '../../src/api/resources/markers';
 import { panMapTo, pinLabels, walkTo } from '../map/gestures';
@@ -35,8 +36,9 @@ test('with 10,000 markers and 7,500 grounds the map stays light, and an incident
   network.apiUrl = server.url;
   gps.position = { ...HERE, accuracy: 5 };
   await renderApp({ as: member });
-  expect(await refreshCached(markerList)).toHaveLength(10_000);
-  expect(await refreshCached(groundList)).toHaveLength(7_500);
+  await refreshChanges();
+  expect(await readCached(markerList)).toHaveLength(10_000);
+  expect(await readCached(groundList)).toHaveLength(7_500);
   await open('Map');
   await screen.findByRole('checkbox', { name: 'Feeder' });
 
@@ -58,11 +60,17 @@ test('with 10,000 markers and 7,500 grounds the map stays light, and an incident
   ).length;
 
   network.requests = [];
-  await refreshCached(markerList);
-  const refreshes = network.requests.filter(({ path }) => path === '/markers');
-  expect(refreshes).toMatchObject([{ status: 304 }]);
-  const { url, headers } = refreshes[0];
-  const reply = await member.send('GET', '/markers', undefined, { headers });
+  await refreshChanges();
+  const { url, headers } = network.requests.find(
+    ({ path }) => path === '/changes',
+  );
+  const reply = await member.send(
+    'GET',
+    url.slice(server.url.length),
+    undefined,
+    { headers },
+  );
+  expect(reply.data.lists).toEqual({});
   const refreshBytes = JSON.stringify([
     url,
     headers,

@@ -60,6 +60,14 @@ function restore(format: number, { profile, token }: Account): void {
   keychain.entries.set('session', { username: profile.id, password: token });
 }
 
+/** Otherwise the server would never have had the fixture's sent marker, which the phone would keep as lost. */
+async function deleteCachedElsewhere(member: Account): Promise<void> {
+  const key = `accounts/${member.profile.id}/cache/markers`;
+  const [{ id }] = JSON.parse(disk.values.get(key)).rows;
+  await member.post('/markers', { ...newMarker('Cached').payload, id });
+  await member.delete(`/markers/${id}`);
+}
+
 test('this release has a fixture, with the paths that it writes', async () => {
   const member = await startAsMember();
   await save(newMarker('Cached', await takePhotos(member, 1)));
@@ -87,6 +95,7 @@ test.each(FORMATS)(
   async (format) => {
     const member = await persona('member');
     restore(format, member);
+    await deleteCachedElsewhere(member);
     network.goOffline();
     await renderPart(<Markers />);
     await sees('Renamed: Queued');
@@ -108,6 +117,7 @@ test.each(FORMATS)(
 test('the markers queued in format 1 arrive with the time at which they were queued', async () => {
   const member = await persona('member');
   restore(1, member);
+  await deleteCachedElsewhere(member);
   await renderPart(<Markers />);
   await sees('Renamed: Sent');
   await waitFor(() => expect(app.unsentCount).toBe(0));
@@ -126,6 +136,26 @@ test.each(FORMATS)('the cache of format %i is read', async (format) => {
   await waitFor(() =>
     expect(app.list.items).toMatchObject([{ name: 'Cached' }]),
   );
+});
+
+test('the first refresh after format 1 removes what has gone meanwhile', async () => {
+  const member = await persona('member');
+  restore(1, member);
+  await deleteCachedElsewhere(member);
+  const [photo] = disk
+    .documents()
+    .filter((path) => /^accounts.*jpg$/.test(path));
+  const names = () => app.list.items.map(({ name }) => name);
+  network.goOffline();
+  await renderPart(<Markers />, { as: member });
+  await waitFor(() => expect(names()).toEqual(['Cached']));
+  expect(app.list.fetchedAt).not.toBeNull();
+
+  await goOnline();
+  await waitFor(() => expect(app.unsentCount).toBe(0));
+  await waitFor(() => expect(names()).not.toContain('Cached'));
+  expect(names()).toHaveLength(41);
+  await waitFor(() => expect(disk.documents()).not.toContain(photo));
 });
 
 test('data from a newer release is refused untouched', async () => {

@@ -4,6 +4,7 @@ import { disk } from '../../__mocks__/device/disk';
 import { keychain } from '../../__mocks__/device/keychain';
 import { network } from '../../__mocks__/device/network';
 import {
+  delayNextChanges,
   goOffline,
   loseNextReply,
   reopenApp,
@@ -87,18 +88,12 @@ test('signing out revokes the token', async () => {
 
 test('an answer that arrives after signing out is not stored', async () => {
   const member = await startAsMember();
-  let answer = () => {};
-  network.intercept = ({ path }) =>
-    path === '/markers'
-      ? new Promise((resolve) => {
-          answer = () =>
-            resolve({ status: 200, body: { items: [], next: null } });
-        })
-      : undefined;
+  await member.post('/markers', newMarker('Feeder').payload);
+  const delayed = delayNextChanges();
   void app.list.refresh();
-  await waitFor(() => expect(network.inFlight.size).toBeGreaterThan(0));
+  const { arrive } = await delayed;
   await act(() => app.session.signOut());
-  answer();
+  arrive();
   await waitFor(() => expect(network.inFlight.size).toBe(0));
   expect(foldersOf(member)).toEqual([]);
 });

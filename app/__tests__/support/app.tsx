@@ -2,6 +2,7 @@ import type { Session } from '@hunting/core/accounts';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Client } from '../../../testing/client';
 import { appState } from '../../__mocks__/device/appState';
 import { network, type ConnectionType } from '../../__mocks__/device/network';
 import App from '../../App';
@@ -96,6 +97,24 @@ export function goOnline(type?: ConnectionType): Promise<void> {
 export async function reopenApp(): Promise<void> {
   await act(async () => appState.change('background'));
   await act(async () => appState.change('active'));
+}
+
+/** The server answers the next refresh at once, and the phone hears it when `arrive` is called. */
+export function delayNextChanges(): Promise<{ arrive: () => void }> {
+  return new Promise((answered) => {
+    network.intercept = async ({ path, url, headers }) => {
+      if (path !== '/changes') return undefined;
+      network.intercept = null;
+      const { status, data } = await new Client(network.apiUrl).send(
+        'GET',
+        url.slice(network.apiUrl.length),
+        undefined,
+        { headers },
+      );
+      await new Promise<void>((arrive) => answered({ arrive }));
+      return { status, body: data };
+    };
+  });
 }
 
 /** The server acts on the next request of this method, and the phone hears nothing. */

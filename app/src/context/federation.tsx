@@ -7,10 +7,13 @@ import {
   useEffect,
   useMemo,
   useReducer,
+  useSyncExternalStore,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { storedQuery, refreshQuery } from '../api/storage/cache/localCache';
+import { refreshQuery } from '../api/storage/cache/fetched';
+import { storedQuery } from '../api/storage/cache/localCache';
+import { refreshStatus } from '../api/storage/changes';
 import { clockChecked, serverNow } from '../api/transport/serverClock';
 import { federationRecord } from '../api/resources/federation';
 import { watchForeground } from '../helpers/foreground';
@@ -48,11 +51,17 @@ function useToday(timeZone: string): string {
 export function FederationProvider({
   children,
 }: PropsWithChildren): ReactElement {
-  const federation = useQuery(storedQuery(federationRecord, null)).data?.rows;
+  const { data: table } = useQuery(storedQuery(federationRecord, null));
+  const settings = useSyncExternalStore(
+    refreshStatus.subscribe,
+    () => refreshStatus.snapshot().settings,
+  );
   useQuery({
-    ...refreshQuery(federationRecord, null),
+    ...refreshQuery(federationRecord, null, settings),
+    enabled: !table || (settings !== undefined && table.version !== settings),
     notifyOnChangeProps: [],
   });
+  const federation = table?.rows;
   const timeZone = federation?.time_zone ?? 'UTC';
   const today = useToday(timeZone);
   const value = useMemo(

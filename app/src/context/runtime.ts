@@ -1,6 +1,18 @@
 import { focusManager } from '@tanstack/react-query';
+import Constants from 'expo-constants';
 import { readCached } from '../api/storage/cache';
-import { repeatFailedRefreshes } from '../api/storage/cache/localCache';
+import { repeatFailedRefreshes } from '../api/storage/cache/fetched';
+import {
+  followChanges,
+  guardOwnRecords,
+  pollChanges,
+  refreshSoon,
+  refreshStatus,
+  restartChanges,
+  stopChanges,
+} from '../api/storage/changes';
+import { readPreference } from '../api/storage/preferences';
+import { isUnreachable } from '../api/transport/failure';
 import { contactRestored, loadServerClock } from '../api/transport/serverClock';
 import {
   accessDenied,
@@ -9,6 +21,8 @@ import {
 } from '../api/transport/credentials';
 import { textDamaged } from '../api/resources/documents/copies';
 import { federationRecord } from '../api/resources/federation';
+import { groundChoice } from '../api/resources/grounds/choice';
+import { keptLists } from '../api/resources/keptLists';
 import { queryClient, SERVER } from '../api/storage/queryClient';
 import { bestEffort } from '../helpers/bestEffort';
 import { watchConnectivity } from '../helpers/network/connectivity';
@@ -18,6 +32,7 @@ import { claimStorage } from '../helpers/storage/storageFormat';
 import { connectivityChanged, resumed, wokenChanged } from '../reducers/device';
 import { damageSuspected } from '../reducers/documents';
 import { startStore, type AppStore } from '../sagas/store';
+import { keepOwnRecords } from '../sagas/uploads';
 import { SessionStore } from './sessionStore';
 import { keepUnsentReminder } from './unsentReminder';
 
@@ -34,34 +49,51 @@ function refreshScreens(): void {
   void queryClient.invalidateQueries({ queryKey: [SERVER] });
 }
 
+function followSession(session: SessionStore): void {
+  followChanges(session.snapshot().profile?.id ?? null, {
+    lists: keptLists,
+    setProfile: session.setProfile,
+    storeProfile: session.storeProfile,
+    release: Constants.expoConfig?.version ?? '',
+    chosenGroundId: async (accountId) =>
+      (await readPreference(groundChoice, accountId)).chosenId,
+  });
+}
+
 function connect(store: AppStore, session: SessionStore): (() => void)[] {
   const resume = (): void => {
     store.dispatch(resumed());
-    void session.refreshProfile();
     void session.eraseDeletedAccounts();
   };
   store.dispatch(wokenChanged(!isInForeground()));
   let starting = true;
   return [
+    stopChanges,
+    guardOwnRecords((reload) => store.dispatch(keepOwnRecords(reload))),
+    session.subscribe(() => followSession(session)),
     tokenRejected.listen(session.expire),
     textDamaged.listen((id) => store.dispatch(damageSuspected(id))),
     watchOtherTabs(session.followOtherTab),
     // The fresh profile then puts the locked or pending message on screen.
-    accessDenied.listen(() => void session.refreshProfile()),
+    accessDenied.listen(() => void bestEffort(pollChanges())),
     contactRestored.listen(() => {
       store.dispatch(resumed());
       repeatFailedRefreshes();
+      if (isUnreachable(refreshStatus.snapshot().failure))
+        void bestEffort(pollChanges());
     }),
     watchForeground((inForeground) => {
       focusManager.setFocused(inForeground);
       if (!inForeground) return;
       store.dispatch(wokenChanged(false));
+      refreshSoon();
       resume();
     }),
     watchConnectivity((connectivity) => {
       store.dispatch(connectivityChanged(connectivity));
       if (!starting) {
         // Going offline too: it is the failed request that shows the offline label.
+        restartChanges();
         refreshScreens();
         if (connectivity.connected) resume();
       }
@@ -89,7 +121,6 @@ async function boot(): Promise<Runtime | StorageProblem> {
     stops.push(stopSagas, ...connect(store, session));
     await session.open();
     stops.push(keepUnsentReminder(store, session));
-    void session.refreshProfile();
     void session.eraseDeletedAccounts();
     return { store, session, stop };
   } catch {

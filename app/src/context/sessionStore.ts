@@ -2,11 +2,11 @@ import type { Profile, Session } from '@hunting/core/accounts';
 import {
   accountWasDeleted,
   deleteOwnAccount,
-  fetchProfile,
   revokeToken,
   verifyCode,
 } from '../api/resources/accounts';
 import { writeInTurn } from '../api/storage/cache/localCache';
+import { refreshChanges } from '../api/storage/changes';
 import { actAs, authHeaders } from '../api/transport/credentials';
 import { queryClient } from '../api/storage/queryClient';
 import { bestEffort } from '../helpers/bestEffort';
@@ -60,6 +60,7 @@ function forgetQueriesOf(accountId: string | undefined): void {
 export class SessionStore {
   private state: SessionState = { profile: null, expired: false };
   private readonly changed = createSignal();
+  private isProfileStored = true;
   private leaving: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly dispatch: AppDispatch) {}
@@ -143,7 +144,8 @@ export class SessionStore {
     if (profile.id !== before?.id) return;
     if (JSON.stringify(profile) === JSON.stringify(before)) return;
     this.publish({ profile, expired: false });
-    void bestEffort(writeValue(PROFILE_KEY, profile));
+    this.isProfileStored = false;
+    void bestEffort(this.storeProfile());
     if (
       profile.membership_status !== before.membership_status ||
       profile.membership_expires !== before.membership_expires
@@ -152,23 +154,31 @@ export class SessionStore {
     }
   };
 
+  /** Rejects unless the profile that is shown is on the disk. */
+  readonly storeProfile = async (): Promise<void> => {
+    const { profile } = this.state;
+    if (this.isProfileStored || !profile) return;
+    await writeValue(PROFILE_KEY, profile);
+    if (profile === this.state.profile) this.isProfileStored = true;
+  };
+
   /** The tabs of a browser share one sign-in. The tab that changed it has done the storing and erasing. */
   readonly followOtherTab = (key: string, value: unknown): void => {
     if (key !== PROFILE_KEY) return;
     const profile = value as Profile | null;
     const id = this.state.profile?.id;
-    if (profile?.id === id) return;
+    if (profile?.id === id) {
+      if (profile) this.publish({ profile, expired: false });
+      return;
+    }
     this.become(profile);
     forgetQueriesOf(id);
   };
 
-  /** Keeps the stored profile when the server cannot be reached. */
-  readonly refreshProfile = async (): Promise<void> => {
-    const before = this.state;
-    if (!before.profile) return;
-    const profile = await fetchProfile().catch(() => null);
-    // A profile saved meanwhile is newer than this answer.
-    if (profile && this.state === before) this.setProfile(profile);
+  /** Gives the profile as the server has it now. Rejects if the server cannot be asked. */
+  readonly refreshProfile = async (): Promise<Profile | null> => {
+    await refreshChanges();
+    return this.state.profile;
   };
 
   private async leave(

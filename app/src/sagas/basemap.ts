@@ -7,7 +7,7 @@ import {
   takeLatest,
 } from 'typed-redux-saga';
 import { basemapStatus, fetchTilePacks } from '../api/resources/basemap';
-import { refreshCached } from '../api/storage/cache';
+import { fetchAgain } from '../api/storage/cache';
 import { ApiFailure } from '../api/transport/client';
 import { savePreference } from '../api/storage/preferences';
 import {
@@ -107,7 +107,7 @@ export function saveGroundMap(
     } catch (failure) {
       const hasChanged =
         failure instanceof ApiFailure && failure.status === 410;
-      if (hasChanged) void bestEffort(refreshCached(basemapStatus));
+      if (hasChanged) void bestEffort(fetchAgain(basemapStatus));
       throw failure;
     } finally {
       dispatch(mapPrepared(ground.id));

@@ -1,5 +1,11 @@
 import type * as z from 'zod';
-import { removeRow, saveRows, type CachedList } from '../storage/cache';
+import {
+  removeRow,
+  saveRows,
+  whileWriting,
+  type CachedSource,
+} from '../storage/cache';
+import { refreshSoon } from '../storage/changes';
 import { refreshPaths } from '../storage/queryClient';
 import {
   isRefusal,
@@ -35,7 +41,7 @@ export interface StaffKind<Row extends StaffRecord> {
   readPath?: string;
   record: z.ZodType<Row>;
   /** The device's copy of the staff's list, if it keeps one. */
-  list?: CachedList<Row>;
+  list?: CachedSource<Row[]>;
   prepareFile?: (file: PickedFile) => Promise<PickedFile>;
 }
 
@@ -53,8 +59,13 @@ export interface Save {
  */
 export function staffWrite<Result>(
   write: () => Promise<Result>,
+  list?: CachedSource<unknown>,
 ): Promise<Result> {
-  return repeatIfUnanswered(write).finally(() => void refreshPaths('/'));
+  const send = (): Promise<Result> => repeatIfUnanswered(write);
+  return (list ? whileWriting(list, undefined, send) : send()).finally(() => {
+    refreshSoon();
+    void refreshPaths('/');
+  });
 }
 
 /** Never a stored copy. Null once it has been deleted. */
@@ -106,7 +117,7 @@ export async function saveStaffRecord<Row extends StaffRecord>(
       : request({ ...call, schema, body }));
     if (list) await saveRows(list, [saved]);
     return saved;
-  });
+  }, list);
 }
 
 export function deleteStaffRecord<Row extends StaffRecord>(
@@ -116,7 +127,7 @@ export function deleteStaffRecord<Row extends StaffRecord>(
   return staffWrite(async () => {
     await requestDone({ method: 'DELETE', path: `${path}/${id}` });
     if (list) await removeRow(list, id);
-  });
+  }, list);
 }
 
 export function isPicked(file: RecordFile | undefined): file is PickedFile {

@@ -47,10 +47,10 @@ type WithPhotos = { id: string; photo_paths: string[] };
  */
 export async function releasePhotos(
   before: WithPhotos[],
-  after: WithPhotos[] | undefined,
+  after: WithPhotos[],
   accountId: string,
 ): Promise<void> {
-  const left = new Map(after?.map(({ id, photo_paths }) => [id, photo_paths]));
+  const left = new Map(after.map(({ id, photo_paths }) => [id, photo_paths]));
   let unsentWork: string | undefined;
   for (const { id, photo_paths } of before) {
     for (const path of photo_paths) {

@@ -19,7 +19,7 @@ export function serverKey(
   return [SERVER, accountId, path, ...rest];
 }
 
-/** Asks again for what is on screen, cached or paged, whose path starts with any of these. */
+/** Asks again for what is on screen from a route of its own, whose path starts with any of these. */
 export function refreshPaths(...paths: string[]): Promise<void> {
   return queryClient.invalidateQueries({
     queryKey: [SERVER],

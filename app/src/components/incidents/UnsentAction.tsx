@@ -1,8 +1,7 @@
 import { INCIDENT_LOCKED_CODE } from '@hunting/core/incidents';
 import { useEffect, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { ownIncidents } from '../../api/resources/incidents';
-import { refreshPaths } from '../../api/storage/queryClient';
+import { refreshSoon } from '../../api/storage/changes';
 import { retryLabel } from '../../helpers/queue/unsentLabel';
 import { useQueue, type UnsentState } from '../../hooks/queue/useUnsent';
 import { strings } from '../../i18n';
@@ -34,7 +33,7 @@ export function UnsentAction({
   const giveUp = useGiveUp();
   const tooLate = cameTooLate(unsent);
   useEffect(() => {
-    if (tooLate) void refreshPaths(ownIncidents.path);
+    if (tooLate) refreshSoon();
   }, [tooLate]);
 
   if (unsent?.state !== 'not_sent') return null;

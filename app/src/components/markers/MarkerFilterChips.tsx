@@ -15,7 +15,7 @@ export const MarkerFilterChips = memo(
   function MarkerFilterChips(): ReactElement | null {
     const dispatch = useAppDispatch();
     const { types, overdueOnly } = useAppSelector((state) => state.markers);
-    const { items } = useMarkers({ refreshes: false });
+    const { items } = useMarkers();
     const overdue = useOverdueCount();
     const offered = useMemo(
       () => new Set([...types, ...items.map(({ type }) => type)]),

@@ -4,6 +4,7 @@ import {
 } from '@hunting/core/notifications';
 import { useEffect, useMemo } from 'react';
 import * as z from 'zod';
+import { TRIAGE_PATH } from '../../api/resources/incidents';
 import {
   LocalPushService,
   type PushService,
@@ -19,14 +20,11 @@ import {
 import { openScreen } from '../../helpers/ui/navigation';
 import { toast } from '../ui';
 
-const targets = {
-  news: { screen: 'NewsDetail', paths: ['/news'] },
-  competition: {
-    screen: 'CompetitionDetail',
-    paths: ['/competitions', '/registrations'],
-  },
-  incident: { screen: 'IncidentDetail', paths: ['/incidents'] },
-  staff_incident: { screen: 'IncidentCase', paths: ['/staff/incidents'] },
+const screens = {
+  news: 'NewsDetail',
+  competition: 'CompetitionDetail',
+  incident: 'IncidentDetail',
+  staff_incident: 'IncidentCase',
 } as const satisfies Record<NotificationTarget['opens'], unknown>;
 
 const reminderSchema = z.object({ opens: z.literal(OPENS_UNSENT) });
@@ -34,8 +32,7 @@ const reminderSchema = z.object({ opens: z.literal(OPENS_UNSENT) });
 function openTapped(data: unknown): void {
   if (reminderSchema.safeParse(data).success) return openScreen('Unsent');
   const { data: target } = notificationTargetSchema.safeParse(data);
-  if (target)
-    openScreen(targets[target.opens].screen, { id: target.record_id });
+  if (target) openScreen(screens[target.opens], { id: target.record_id });
 }
 
 /** Runs the push service for whoever may be notified, and opens what they tap. */
@@ -59,7 +56,8 @@ export function PushListener(): null {
   useEffect(() => {
     if (!push) return undefined;
     const stopMessages = push.onMessage((message, shown) => {
-      void refreshPaths(...targets[message.opens].paths);
+      // A member's records came with the message. Staff's are not kept on the phone.
+      if (message.opens === 'staff_incident') void refreshPaths(TRIAGE_PATH);
       if (!shown)
         toast.info(message.title, message.body, () => openTapped(message));
     });

@@ -1,30 +1,22 @@
-import { useQueries } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { contactsList } from '../../api/resources/contacts';
+import { useEffect, type ReactElement } from 'react';
 import { documentList } from '../../api/resources/documents';
-import { groundRecord } from '../../api/resources/grounds';
 import { groundChoice } from '../../api/resources/grounds/choice';
 import { newsList, staffNewsList } from '../../api/resources/news';
 import {
   offerList,
-  offerUseList,
   passKeyRecord,
   sponsorList,
 } from '../../api/resources/offers';
-import {
-  readCached,
-  type CachedSource,
-  type Identified,
-} from '../../api/storage/cache';
-import { refreshQuery } from '../../api/storage/cache/localCache';
+import { readCached, type CachedSource } from '../../api/storage/cache';
 import { eraseImagesExcept, keepImages } from '../../api/storage/images';
 import { useSession } from '../../context';
 import { bestEffort } from '../../helpers/bestEffort';
 import { inTurn } from '../../helpers/inTurn';
 import { useAppDispatch, useAppSelector } from '../../hooks/data/useAppState';
 import { useCachedList } from '../../hooks/data/useCached';
+import { useSetting } from '../../hooks/data/useFetched';
 import { usePreference } from '../../hooks/data/usePreference';
-import { useWithUnsent } from '../../hooks/queue/useUnsent';
+import { useGround } from '../../hooks/grounds/useGround';
 import { documentDownloads, libraryListed } from '../../reducers/documents';
 
 /** Notices new versions of the documents that are on the phone. */
@@ -60,39 +52,31 @@ async function updateImages(accountId: string): Promise<void> {
 
 /** Fetches the offers' logos, and erases the logos and news images that no list names. */
 function useImages(): void {
-  const { accountId } = useSession();
+  const { accountId, can } = useSession();
   const offers = useCachedList(offerList).fetchedAt;
-  const news = useCachedList(newsList, { refreshes: false }).fetchedAt;
+  const news = useCachedList(newsList).fetchedAt;
+  const arePartial = can('member') && (offers === null || news === null);
   useEffect(() => {
-    if (accountId === null) return;
+    if (accountId === null || arePartial) return;
     void bestEffort(
       inTurn(`images/${accountId}`, () => updateImages(accountId)),
     );
-  }, [accountId, offers, news]);
+  }, [accountId, arePartial, offers, news]);
+}
+
+function Boundary({ id }: { id: string }): null {
+  useGround(id);
+  return null;
 }
 
 /**
- * Brings what the field needs onto the phone whenever there is signal, whichever screen is open:
- * the emergency number, the recent grounds, the offers with their pass, and the saved documents.
+ * Fetches what the lists only name, whichever screen is open: the recent grounds' boundaries,
+ * the offers' logos and pass, and new versions of the saved documents.
  */
-export function Prefetcher(): null {
-  const { accountId, can } = useSession();
+export function Prefetcher(): ReactElement[] {
   const [{ recentIds }] = usePreference(groundChoice);
-  const unsentGrounds = useWithUnsent<Identified>('grounds', []).map(
-    ({ id }) => id,
-  );
-  const sources: CachedSource<unknown>[] = [
-    contactsList,
-    offerUseList,
-    passKeyRecord,
-    ...recentIds.filter((id) => !unsentGrounds.includes(id)).map(groundRecord),
-  ];
-  useQueries({
-    queries: sources
-      .filter(({ access }) => can(access))
-      .map((source) => refreshQuery(source, accountId)),
-  });
+  useSetting(passKeyRecord);
   useSavedDocuments();
   useImages();
-  return null;
+  return recentIds.map((id) => <Boundary key={id} id={id} />);
 }

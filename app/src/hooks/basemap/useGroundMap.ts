@@ -17,7 +17,8 @@ import {
 } from '../../reducers/downloads';
 import { saveGroundMap } from '../../sagas/basemap';
 import { useAppDispatch, useAppSelector } from '../data/useAppState';
-import { type Freshness, useCachedRecord } from '../data/useCached';
+import type { Freshness } from '../data/useCached';
+import { useSetting } from '../data/useFetched';
 import { useStableHandler } from '../ui/useStableHandler';
 
 export type GroundMapStatus =
@@ -89,7 +90,7 @@ function useMapOnDevice(
 export function useGroundMap(ground: MappedGround | null): GroundMap {
   const dispatch = useAppDispatch();
   const { record, loading, refresh, fetchedAt, freshness } =
-    useCachedRecord(basemapStatus);
+    useSetting(basemapStatus);
   const basemap = record?.basemap;
   const groundId = ground?.id ?? '';
   const download = useAppSelector((state) =>

@@ -20,11 +20,6 @@ export function useCompetitions(): Competitions {
     source: {
       ...competitions,
       loading: competitions.loading || registrations.loading,
-      refresh: async () =>
-        void (await Promise.all([
-          competitions.refresh(),
-          registrations.refresh(),
-        ])),
     },
     competitions: competitions.items,
     registrations: useMemo(

@@ -1,89 +1,62 @@
 import { useQuery } from '@tanstack/react-query';
-import { useCallback, useEffect, useState } from 'react';
-import type { CachedList, CachedSource } from '../../api/storage/cache';
-import { storedQuery, refreshQuery } from '../../api/storage/cache/localCache';
-import type { ApiFailure } from '../../api/transport/failure';
+import type { CachedList } from '../../api/storage/cache';
+import { storedQuery } from '../../api/storage/cache/localCache';
 import { useSession } from '../../context';
-import { usePull, type Pull } from './usePull';
+import type { Pull } from './usePull';
+import { useRefresh, useRefreshStatus, type Freshness } from './useRefresh';
 
-const SLOW_MS = 4_000;
-const NO_ROWS: never[] = [];
+export type { Freshness };
 
-/** Whether the server has vouched for what the device holds. */
-export type Freshness = 'asking' | 'confirmed' | 'unconfirmed';
+export const NO_ROWS: never[] = [];
 
 export interface CacheStatus extends Pull {
-  /** Nothing to draw yet, and no failure either. */
+  /** What is not drawn may still come. */
   loading: boolean;
   /** Set only when there is nothing to draw in its place. */
-  failure: ApiFailure | null;
+  failure: Error | null;
   /** The server is slow, failing or unreachable. */
   offline: boolean;
+  /** Null until the phone has had all of it. */
   fetchedAt: number | null;
   freshness: Freshness;
 }
 
-interface Options {
-  enabled?: boolean;
-  /** False reads the device and asks nothing, for a part that many rows mount. */
-  refreshes?: boolean;
+export interface ListStatus extends CacheStatus {
+  /** The device is still being read. */
+  opening: boolean;
+  /** When the rows last changed, for work that need not follow each refresh. */
+  changedAt: number;
 }
 
-function useOverdue(waiting: boolean): boolean {
-  const [overdue, setOverdue] = useState(false);
-  useEffect(() => {
-    if (!waiting) return undefined;
-    const timer = setTimeout(() => setOverdue(true), SLOW_MS);
-    return () => {
-      clearTimeout(timer);
-      setOverdue(false);
-    };
-  }, [waiting]);
-  return waiting && overdue;
-}
-
-/** Draws from the device at once, and refreshes on mount, foreground, reconnect and pull. */
-export function useCachedRecord<Value>(
-  source: CachedSource<Value>,
-  { enabled = true, refreshes = true }: Options = {},
-): CacheStatus & { record: Value | undefined } {
-  const { accountId, can } = useSession();
-  const allowed = enabled && can(source.access);
-  const stored = useQuery({
-    ...storedQuery(source, accountId),
-    enabled: allowed,
-  });
-  const { data, isFetching, refetch } = useQuery({
-    ...refreshQuery(source, accountId),
-    enabled: allowed && refreshes,
-  });
-  const pull = usePull(
-    useCallback(
-      async () => allowed && refetch({ cancelRefetch: false }),
-      [allowed, refetch],
-    ),
-  );
-  const slow = useOverdue(allowed && isFetching);
-
-  const table = allowed ? stored.data : null;
-  const lastFailure = (allowed && data?.failure) || null;
-  const awaited = stored.isPending || (refreshes && (isFetching || !data));
-  const answered = data && !lastFailure ? 'confirmed' : 'unconfirmed';
-  return {
-    ...pull,
-    record: table?.rows,
-    loading: allowed && !table && awaited,
-    failure: table || awaited ? null : lastFailure,
-    offline: slow || (lastFailure !== null && lastFailure.kind !== 'refused'),
-    fetchedAt: table?.fetched_at ?? null,
-    freshness: isFetching ? 'asking' : answered,
-  };
-}
-
+/** Draws from the device at once, and follows the app's one refresh. */
 export function useCachedList<Row>(
   list: CachedList<Row>,
-  options?: Options,
-): CacheStatus & { items: Row[] } {
-  const { record, ...status } = useCachedRecord(list, options);
-  return { ...status, items: record ?? NO_ROWS };
+  { enabled = true } = {},
+): ListStatus & { items: Row[] } {
+  const { accountId, can } = useSession();
+  const allowed = enabled && can(list.access);
+  const stored = useQuery({
+    ...storedQuery(list, accountId),
+    enabled: allowed,
+  });
+  const { awaited, failure, ...status } = useRefresh();
+  const { checkedAt, lists } = useRefreshStatus();
+
+  const table = allowed ? stored.data : null;
+  const items = table?.rows ?? NO_ROWS;
+  const wholeAt = table?.fetched_at ?? null;
+  const opening = allowed && stored.isPending;
+  const loading = allowed && wholeAt === null && (opening || awaited);
+  const isBare = allowed && wholeAt === null && items.length === 0;
+  return {
+    ...status,
+    items,
+    opening,
+    loading,
+    failure: isBare && !loading ? (failure ?? stored.error) : null,
+    offline: allowed && status.offline,
+    fetchedAt:
+      wholeAt && Math.max(wholeAt, (lists.includes(list.name) && checkedAt) || 0),
+    changedAt: stored.dataUpdatedAt,
+  };
 }

@@ -1,7 +1,8 @@
 import { addDays } from '@hunting/core/dates';
 import { standingOf, type LibraryDocument } from '@hunting/core/documents';
 import { useQuery } from '@tanstack/react-query';
-import { refreshCached } from '../../api/storage/cache';
+import { readCached } from '../../api/storage/cache';
+import { refreshChanges } from '../../api/storage/changes';
 import { isCopyIntact } from '../../api/resources/documents/copies';
 import { documentList } from '../../api/resources/documents';
 import { useFederation } from '../../context';
@@ -95,8 +96,9 @@ export function useSeasonOrdersReadiness(): SeasonOrdersReadiness {
     holdUp,
     freshness,
     fix: async () => {
+      if (fetchedAt === null) await refreshChanges();
       const listed =
-        fetchedAt === null ? await refreshCached(documentList) : undefined;
+        fetchedAt === null ? await readCached(documentList) : undefined;
       dispatch(saveAsked(await lacking(ordersAmong(listed ?? documents))));
     },
   };

@@ -1,7 +1,8 @@
 import type { Ground } from '@hunting/core/grounds';
 import { useMemo } from 'react';
-import { groundRecord } from '../../api/resources/grounds';
-import { type CacheStatus, useCachedRecord } from '../data/useCached';
+import { groundList, groundRecord } from '../../api/resources/grounds';
+import { type CacheStatus, useCachedList } from '../data/useCached';
+import { useFetched } from '../data/useFetched';
 import {
   useQueueLoaded,
   useWithUnsent,
@@ -10,7 +11,7 @@ import {
 
 const NONE: Ground[] = [];
 
-/** A ground with its whole boundary, from the device or the queue, kept in step with the server. */
+/** A ground with its whole boundary, from the device or the queue, fetched again when its row in the list moves. */
 export function useGround(
   id: string | null,
 ): CacheStatus & { ground: WithUnsent<Ground> | null } {
@@ -18,9 +19,22 @@ export function useGround(
   const onlyQueued = useWithUnsent('grounds', NONE).some(
     (ground) => ground.id === id,
   );
-  const { record, ...status } = useCachedRecord(groundRecord(id ?? 'none'), {
+  const { items, fetchedAt } = useCachedList(groundList, {
     enabled: id !== null,
-    refreshes: !onlyQueued,
+  });
+  const version = useMemo(
+    () => items.find((ground) => ground.id === id)?.updated_at,
+    [items, id],
+  );
+  const { record, ...status } = useFetched(groundRecord(id ?? 'none'), {
+    enabled: id !== null,
+    asks: !onlyQueued,
+    version,
+    // A ground that has left the list is either archived or deleted.
+    isCurrent: ({ rows: { archived, updated_at } }) =>
+      version === undefined
+        ? archived || fetchedAt === null
+        : !archived && updated_at === version,
   });
   const stored = useMemo(() => (record ? [record] : NONE), [record]);
   const ground =

@@ -1,7 +1,7 @@
 import type { Incident } from '@hunting/core/incidents';
 import { useMemo } from 'react';
 import { ownIncidents } from '../../api/resources/incidents';
-import { useCachedList, type CacheStatus } from '../data/useCached';
+import { useCachedList, type ListStatus } from '../data/useCached';
 import {
   useQueueLoaded,
   useWithUnsent,
@@ -12,10 +12,8 @@ import {
 export type OwnIncident = WithUnsent<Incident>;
 
 /** The member's reports, newest first, with those that still wait on this phone. */
-export function useOwnIncidents(options?: {
-  refreshes: boolean;
-}): CacheStatus & { items: OwnIncident[] } {
-  const { items: stored, ...status } = useCachedList(ownIncidents, options);
+export function useOwnIncidents(): ListStatus & { items: OwnIncident[] } {
+  const { items: stored, ...status } = useCachedList(ownIncidents);
   const merged = useWithUnsent('incidents', stored);
   const queueLoaded = useQueueLoaded();
   const items = useMemo(

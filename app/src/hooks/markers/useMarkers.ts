@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { markerList } from '../../api/resources/markers';
 import { useFederation } from '../../context';
 import { useAppSelector } from '../data/useAppState';
-import { useCachedList, type CacheStatus } from '../data/useCached';
+import { useCachedList, type ListStatus } from '../data/useCached';
 import {
   useQueueLoaded,
   useWithUnsent,
@@ -11,11 +11,11 @@ import {
 } from '../queue/useUnsent';
 
 export type OwnMarker = WithUnsent<Marker>;
-export type MarkerSource = CacheStatus & { items: OwnMarker[] };
+export type MarkerSource = ListStatus & { items: OwnMarker[] };
 
 /** The member's markers as they will be once everything unsent has gone. */
-export function useMarkers(options?: { refreshes: boolean }): MarkerSource {
-  const source = useCachedList(markerList, options);
+export function useMarkers(): MarkerSource {
+  const source = useCachedList(markerList);
   const queueLoaded = useQueueLoaded();
   return {
     ...source,
@@ -28,7 +28,7 @@ export function useMarker(id: string | null | undefined): {
   marker: OwnMarker | undefined;
   source: MarkerSource;
 } {
-  const source = useMarkers({ refreshes: false });
+  const source = useMarkers();
   const marker = useMemo(
     () => (id ? source.items.find((each) => each.id === id) : undefined),
     [source.items, id],
@@ -42,7 +42,7 @@ export function useIsOverdue(): (marker: Marker) => boolean {
 }
 
 export function useOverdueCount(): number {
-  const { items } = useMarkers({ refreshes: false });
+  const { items } = useMarkers();
   const isOverdue = useIsOverdue();
   return useMemo(() => items.filter(isOverdue).length, [items, isOverdue]);
 }

@@ -14,16 +14,14 @@ export function useNews(): NewsFeed {
   const reads = useCachedList(newsReadList);
   const [unsent, , unsentKnown] = usePreference(UNSENT_READS);
   const items = useMemo(() => newestFirst(news.items), [news.items]);
-  const known = unsentKnown && !reads.loading;
+  const known = unsentKnown && reads.fetchedAt !== null;
   const unread = useMemo(() => {
     const ids = new Set(known ? items.map(({ id }) => id) : []);
     for (const { news_id } of reads.items) ids.delete(news_id);
     for (const id of unsent) ids.delete(id);
     return ids;
   }, [known, items, reads.items, unsent]);
-  const refresh = async (): Promise<void> =>
-    void (await Promise.all([news.refresh(), reads.refresh()]));
-  return { ...news, items, unread, refresh };
+  return { ...news, items, unread };
 }
 
 export function useUnreadNewsCount(): number {

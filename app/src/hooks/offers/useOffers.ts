@@ -52,11 +52,7 @@ export function useOffer(id: string): CachedOffer {
   );
   const uses = allUses.items.filter((use) => use.offer_id === id);
   return {
-    source: {
-      ...offers,
-      refresh: async () =>
-        void (await Promise.all([offers.refresh(), allUses.refresh()])),
-    },
+    source: offers,
     offer,
     uses,
     usesLeft: usesLeft(offer?.max_uses_per_member ?? null, uses.length),

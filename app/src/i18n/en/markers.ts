@@ -88,6 +88,7 @@ export const markers = {
       `markers-${day}.${extension}`,
     as: (count: number, format: string): string =>
       `Export ${counted(count, 'marker')} as ${format}`,
+    partial: 'Only those on this phone. Some may not have arrived yet',
     formats: {
       gpx: {
         label: 'GPX',

@@ -9,8 +9,7 @@ import {
   takeEvery,
   type SagaGenerator,
 } from 'typed-redux-saga';
-import { documentList } from '../../api/resources/documents';
-import { refreshPaths } from '../../api/storage/queryClient';
+import { refreshSoon } from '../../api/storage/changes';
 import { resumed } from '../../reducers/device';
 import { downloadChanged } from '../../reducers/downloads';
 import {
@@ -99,7 +98,7 @@ export function* documentsSaga(): SagaGenerator<void> {
     buffers.expanding(),
   );
   yield* takeEvery(downloadChanged, ({ payload }) => {
-    if (payload.problem === 'gone') void refreshPaths(documentList.path);
+    if (payload.problem === 'gone') refreshSoon();
   });
   yield* loadCopies();
   yield* fork(() => runDownloads('document', recordedBy(recordCopy)));

@@ -4,6 +4,7 @@ import {
   changeRow,
   readCached,
   saveRows,
+  whileWriting,
   type Identified,
 } from '../../api/storage/cache';
 import {
@@ -21,6 +22,7 @@ import {
   unsentPhotoPath,
 } from '../../helpers/storage/storagePaths';
 import { strings } from '../../i18n';
+import { recordIdsOf } from '../../reducers/uploads/steps';
 import type { Fields, Upload, UploadStep } from '../../reducers/uploads/types';
 import { uploadKinds } from './kinds';
 import { noteSent } from './replay/journal';
@@ -184,7 +186,12 @@ export function transmit(
   step: UploadStep,
   options: SendOptions,
 ): Promise<void> {
-  if (step.type === 'record') return sendRecord(upload, options);
+  if (step.type === 'record') {
+    const { list } = uploadKinds[upload.kind];
+    return whileWriting(list, recordIdsOf(upload), () =>
+      sendRecord(upload, options),
+    );
+  }
   const send = step.type === 'photo' ? sendOrRetractPhoto : removePhoto;
   return send(upload, step.photoId, options);
 }

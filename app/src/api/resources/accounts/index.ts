@@ -11,12 +11,15 @@ import {
 import { SIGNED_OUT_CODE } from '@hunting/core/api';
 import type * as z from 'zod';
 import { newId } from '../../../helpers/ids';
+import { whileWriting } from '../../storage/cache';
+import { PROFILE } from '../../storage/changes';
 import {
   isRefusal,
   repeatIfUnanswered,
   request,
   requestDone,
   UnknownOutcome,
+  type Call,
 } from '../../transport/client';
 
 export function requestCode(
@@ -50,29 +53,21 @@ export function revokeToken(headers: Record<string, string>): Promise<void> {
   });
 }
 
-export function fetchProfile(): Promise<Profile> {
-  return request({ path: '/me', schema: profileSchema });
+function writeProfile(call: Call): Promise<Profile> {
+  return whileWriting(PROFILE, undefined, () =>
+    repeatIfUnanswered(() => request({ ...call, schema: profileSchema })),
+  );
 }
 
 export function changeProfile(body: ProfileChanges): Promise<Profile> {
-  return repeatIfUnanswered(() =>
-    request({ method: 'PUT', path: '/me', body, schema: profileSchema }),
-  );
+  return writeProfile({ method: 'PUT', path: '/me', body });
 }
 
 export function requestVerification(
   body: VerificationRequest,
 ): Promise<Profile> {
   const headers = { 'Idempotency-Key': newId() };
-  return repeatIfUnanswered(() =>
-    request({
-      method: 'POST',
-      path: '/verification',
-      body,
-      headers,
-      schema: profileSchema,
-    }),
-  );
+  return writeProfile({ method: 'POST', path: '/verification', body, headers });
 }
 
 export async function accountWasDeleted(id: string): Promise<boolean> {

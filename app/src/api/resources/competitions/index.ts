@@ -4,49 +4,52 @@ import {
   type Competition,
   type Registration,
 } from '@hunting/core/competitions';
+import { byTime } from '../../../helpers/byTime';
 import { newId } from '../../../helpers/ids';
-import { defineList, removeRow, saveRows } from '../../storage/cache';
+import {
+  defineList,
+  defineStaffList,
+  removeRow,
+  saveRows,
+  whileWriting,
+} from '../../storage/cache';
+import { refreshSoon } from '../../storage/changes';
 import { repeatIfUnanswered, request, type Call } from '../../transport/client';
 import type { StaffKind } from '../staffRecords';
 import { refreshPaths } from '../../storage/queryClient';
 
 export const competitionList = defineList({
   name: 'competitions',
-  path: '/competitions',
   item: competitionSchema,
   access: 'member',
+  order: byTime('date'),
 });
 
 /** The member's confirmed and waitlisted registrations. */
 export const registrationList = defineList({
   name: 'registrations',
-  path: '/registrations',
   item: registrationSchema,
   access: 'member',
 });
 
 export const STAFF_COMPETITIONS = '/staff/competitions';
 
-export const staffCompetitionList = defineList({
+export const staffCompetitionList = defineStaffList({
   name: 'staff-competitions',
   path: STAFF_COMPETITIONS,
   item: competitionSchema,
-  access: 'staff',
 });
 
 export const staffCompetitions: StaffKind<Competition> = {
-  path: competitionList.path,
+  path: '/competitions',
   record: competitionSchema,
   list: staffCompetitionList,
 };
 
 /** Also after a refusal or a lost reply, which mean that the phone's lists are behind. */
 function refreshLists(): void {
-  void refreshPaths(
-    competitionList.path,
-    registrationList.path,
-    STAFF_COMPETITIONS,
-  );
+  refreshSoon();
+  void refreshPaths(staffCompetitions.path, STAFF_COMPETITIONS);
 }
 
 function changeRegistration(call: Call): Promise<Registration> {
@@ -59,20 +62,25 @@ export function register(
   competitionId: string,
   category: string,
 ): Promise<void> {
-  return changeRegistration({
-    method: 'POST',
-    path: `/competitions/${competitionId}/register`,
-    body: { category },
-    headers: { 'Idempotency-Key': newId() },
-  })
-    .then((registration) => saveRows(registrationList, [registration]))
-    .finally(refreshLists);
+  return whileWriting(registrationList, undefined, async () => {
+    const registration = await changeRegistration({
+      method: 'POST',
+      path: `/competitions/${competitionId}/register`,
+      body: { category },
+      headers: { 'Idempotency-Key': newId() },
+    });
+    await saveRows(registrationList, [registration]);
+  }).finally(refreshLists);
 }
 
 export function cancelRegistration(id: string): Promise<void> {
-  return changeRegistration({ method: 'DELETE', path: `/registrations/${id}` })
-    .then(() => removeRow(registrationList, id))
-    .finally(refreshLists);
+  return whileWriting(registrationList, [id], async () => {
+    await changeRegistration({
+      method: 'DELETE',
+      path: `/registrations/${id}`,
+    });
+    await removeRow(registrationList, id);
+  }).finally(refreshLists);
 }
 
 /** For staff, at any time. */

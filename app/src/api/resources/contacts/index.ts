@@ -4,13 +4,12 @@ import type { StaffKind } from '../staffRecords';
 
 export const contactsList = defineList({
   name: 'contacts',
-  path: '/contacts',
   item: contactSchema,
   access: 'anyone',
 });
 
 export const staffContacts: StaffKind<Contact> = {
-  path: contactsList.path,
+  path: '/contacts',
   record: contactSchema,
   list: contactsList,
 };

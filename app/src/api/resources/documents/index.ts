@@ -8,7 +8,6 @@ export const DOCUMENT_READINGS_PATH = '/staff/document-readings';
 
 export const documentList = defineList({
   name: 'documents',
-  path: PATH,
   item: documentSchema,
   access: 'anyone',
 });

@@ -6,5 +6,4 @@ export const federationRecord = defineRecord({
   path: '/federation',
   schema: federationSchema,
   access: 'anyone',
-  freshForMs: 60_000,
 });

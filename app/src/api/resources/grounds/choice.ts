@@ -1,11 +1,5 @@
 import { groundSchema } from '@hunting/core/grounds';
-import { bestEffort } from '../../../helpers/bestEffort';
-import {
-  changeCached,
-  readCached,
-  removeRow,
-  saveRecord,
-} from '../../storage/cache';
+import { changeCached, readCached, saveRecord } from '../../storage/cache';
 import { loadTable, tableKey } from '../../storage/cache/tables';
 import { isGone } from '../../transport/failure';
 import { groundList, groundRecord } from '.';
@@ -102,10 +96,7 @@ export async function checkStoredGround(
     const fresh = await groundRecord(id).fetch(accountId, stored?.etag ?? null);
     latest = fresh?.value;
   } catch (failure) {
-    if (isGone(failure)) {
-      await bestEffort(removeRow(groundList, id, accountId));
-      return 'deleted';
-    }
+    if (isGone(failure)) return 'deleted';
     const listed = await readCached(groundList, accountId).catch(() => null);
     latest = listed?.find((ground) => ground.id === id);
     if (listed && !latest && !stored) return 'deleted';

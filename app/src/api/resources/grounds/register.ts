@@ -5,6 +5,7 @@ import {
 import { repeatIfUnanswered, request } from '../../transport/client';
 import { ApiFailure } from '../../transport/failure';
 import { type FileReading, sendMapFile } from '../mapFiles';
+import { refreshSoon } from '../../storage/changes';
 import { refreshPaths } from '../../storage/queryClient';
 
 const IMPORTS = '/staff/register-imports';
@@ -55,6 +56,7 @@ export async function applyRegister(
       deadlineMs: APPLY_DEADLINE_MS,
     }),
   );
+  refreshSoon();
   void refreshPaths('/grounds');
   return applied;
 }

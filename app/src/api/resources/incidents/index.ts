@@ -14,7 +14,6 @@ export const INCIDENT_DRAFT = 'incident';
 
 export const ownIncidents = defineList({
   name: 'incidents',
-  path: '/incidents',
   item: incidentSchema,
   access: 'member',
   releaseFiles: releasePhotos,

@@ -1,8 +1,6 @@
-import type { Marker } from '@hunting/core/markers';
 import { strings } from '../../../i18n';
-import { changeCached, readCached, refreshCached } from '../../storage/cache';
-import { writeInTurn } from '../../storage/cache/localCache';
-import { loadTable, tableKey } from '../../storage/cache/tables';
+import { isStoredWhole, readCached, storeShown } from '../../storage/cache';
+import { refreshChanges } from '../../storage/changes';
 import { ApiFailure } from '../../transport/client';
 import { keepImages, localImageUri } from '../../storage/images';
 import { markerList } from '.';
@@ -18,22 +16,13 @@ export async function checkStoredMarkers(
   accountId: string,
 ): Promise<StoredMarkers> {
   const shown = (await readCached(markerList, accountId).catch(() => [])) ?? [];
-  // A table is shown before it is written: wait for the writes under way.
-  await writeInTurn(accountId, async () => undefined);
-  const table = await loadTable<Marker[]>(
-    tableKey(accountId, markerList.name),
-  ).catch(() => null);
+  const saved = await isStoredWhole(markerList, accountId).catch(() => false);
   const paths = shown.flatMap((marker) => marker.photo_paths);
   const missingPhotos = [];
   for (const path of paths) {
     if (!(await localImageUri(accountId, path))) missingPhotos.push(path);
   }
-  return {
-    saved:
-      Boolean(table?.fetched_at) &&
-      JSON.stringify(table?.rows) === JSON.stringify(shown),
-    missingPhotos,
-  };
+  return { saved, missingPhotos };
 }
 
 /** Rejects with a message fit to show. What was saved before the failure stays. */
@@ -42,10 +31,10 @@ export async function storeMarkers(
   onProgress: (fraction: number) => void,
 ): Promise<void> {
   try {
-    await refreshCached(markerList, accountId);
+    await refreshChanges();
     const { saved, missingPhotos } = await checkStoredMarkers(accountId);
     // An unchanged refresh writes nothing, even when the file has gone.
-    if (!saved) await changeCached(markerList, (rows) => rows, accountId);
+    if (!saved) await storeShown(markerList, accountId);
     await keepImages(accountId, missingPhotos, onProgress);
   } catch (cause) {
     if (cause instanceof ApiFailure) throw cause;

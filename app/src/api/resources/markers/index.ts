@@ -3,16 +3,15 @@ import {
   markerSchema,
   type MarkerPreview,
 } from '@hunting/core/markers';
-import { defineList, refreshCached } from '../../storage/cache';
+import { defineList } from '../../storage/cache';
+import { refreshChanges } from '../../storage/changes';
 import { releasePhotos } from '../../storage/images';
 import { sendMapFile, type FileReading } from '../mapFiles';
 
 export const markerList = defineList({
   name: 'markers',
-  path: '/markers',
   item: markerSchema,
   access: 'member',
-  freshForMs: 5_000,
   releaseFiles: releasePhotos,
 });
 
@@ -25,6 +24,6 @@ export async function previewWaypoints(
     reading,
   );
   // Another phone may have imported this file already.
-  await refreshCached(markerList);
+  await refreshChanges();
   return preview;
 }

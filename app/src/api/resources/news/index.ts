@@ -5,7 +5,7 @@ import {
 } from '@hunting/core/news';
 import { shrinkPhoto } from '../../../helpers/photos/photoPicker';
 import { strings } from '../../../i18n';
-import { changeCached, defineList } from '../../storage/cache';
+import { changeCached, defineList, defineStaffList } from '../../storage/cache';
 import { isRefusal, requestDone } from '../../transport/client';
 import type { StaffKind } from '../staffRecords';
 import {
@@ -18,23 +18,21 @@ const PATH = '/news';
 
 export const newsList = defineList({
   name: 'news',
-  path: PATH,
   item: newsItemSchema,
   access: 'member',
 });
 
 export const newsReadList = defineList({
-  name: 'news-reads',
-  path: `${PATH}/reads`,
+  name: 'news_reads',
   item: newsReadSchema,
   access: 'member',
+  idOf: (read) => read.news_id,
 });
 
-export const staffNewsList = defineList({
+export const staffNewsList = defineStaffList({
   name: 'staff-news',
   path: '/staff/news',
   item: newsItemSchema,
-  access: 'staff',
 });
 
 function refusePicture(): never {

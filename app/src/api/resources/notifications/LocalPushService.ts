@@ -3,9 +3,9 @@ import {
   type NotificationTopic,
   type PushMessage,
 } from '@hunting/core/notifications';
-import { QueryObserver } from '@tanstack/react-query';
 import { bestEffort } from '../../../helpers/bestEffort';
 import { isInForeground } from '../../../helpers/foreground';
+import { byTime } from '../../../helpers/byTime';
 import { inTurn } from '../../../helpers/inTurn';
 import {
   allowNotifications,
@@ -13,17 +13,24 @@ import {
   raiseNotification,
 } from '../../../helpers/notifications/deviceNotifications';
 import { strings, translated } from '../../../i18n';
-import { requestWholeList } from '../../transport/client';
+import { defineList } from '../../storage/cache';
+import { openTable } from '../../storage/cache/localCache';
+import { pollChanges, refreshStatus } from '../../storage/changes';
 import { serverNow } from '../../transport/serverClock';
 import {
   readPreference,
   savePreference,
   type Preference,
 } from '../../storage/preferences';
-import { queryClient, serverKey } from '../../storage/queryClient';
 import type { MessageHandler, PushService } from './PushService';
 
-const PATH = '/notifications';
+export const notificationList = defineList({
+  name: 'notifications',
+  item: notificationSchema,
+  access: 'signed_in',
+  order: byTime('created_at'),
+});
+
 const POLL_MS = 30_000;
 /** A phone that has just signed in is told of this much of the past. */
 const CATCH_UP_MS = 24 * 60 * 60_000;
@@ -35,7 +42,7 @@ const handledIds: Preference<string[] | null> = {
   perAccount: true,
 };
 
-/** Polls the server, and raises each message once on the device. */
+/** Polls for changes, and raises each message that any refresh brings once on the device. */
 export class LocalPushService implements PushService {
   private topics: Record<NotificationTopic, boolean> = {
     news: true,
@@ -44,7 +51,6 @@ export class LocalPushService implements PushService {
   };
   private readonly handlers = new Set<MessageHandler>();
   private readonly delivered = new Set<string>();
-  private etag: string | null = null;
   private registered = false;
   private stopPolling?: () => void;
 
@@ -53,20 +59,25 @@ export class LocalPushService implements PushService {
   async register(): Promise<void> {
     this.registered = true;
     await bestEffort(allowNotifications(strings.notifications.channels));
-    if (!this.registered) return;
-    // As a query, it is also asked again on foreground and reconnect.
-    this.stopPolling ??= new QueryObserver(queryClient, {
-      queryKey: serverKey(this.accountId, PATH),
-      queryFn: () => this.poll(),
-      refetchInterval: POLL_MS,
-      refetchIntervalInBackground: true,
-    }).subscribe(() => undefined);
+    if (!this.registered || this.stopPolling) return;
+    const timer = setInterval(() => void bestEffort(pollChanges()), POLL_MS);
+    const follow = (): void => {
+      const { asking, failure } = refreshStatus.snapshot();
+      if (!asking && failure === null) void bestEffort(this.deliverInTurn());
+    };
+    const stopFollowing = refreshStatus.subscribe(follow);
+    this.stopPolling = () => {
+      clearInterval(timer);
+      stopFollowing();
+    };
+    follow();
   }
 
   /** For a background run, which can ask for no permission. */
   async pollOnce(): Promise<void> {
     this.registered = true;
-    await this.poll();
+    await pollChanges();
+    await this.deliverInTurn();
   }
 
   unregister(): void {
@@ -103,33 +114,29 @@ export class LocalPushService implements PushService {
   }
 
   /** The open app and a background run take turns, so each finds what the other has handled. */
-  private async poll(): Promise<null> {
-    await inTurn(`${PATH}/${this.accountId}`, () => this.deliverNew());
-    return null;
+  private deliverInTurn(): Promise<void> {
+    return inTurn(`notifications/${this.accountId}`, () => this.deliverNew());
   }
 
   private async deliverNew(): Promise<void> {
     // What the system will not show is kept for the app to show.
     if (!isInForeground() && !(await mayNotify())) return;
     const { accountId } = this;
-    const changed = await requestWholeList(
-      { path: PATH, item: notificationSchema, accountId },
-      this.etag,
-    );
-    if (!changed) return;
+    const table = await openTable(notificationList, accountId);
+    if (!table?.fetched_at) return;
 
     const before = await readPreference(handledIds, accountId);
     const handled = new Set(before);
     const since = before ? 0 : serverNow() - CATCH_UP_MS;
-    for (const message of [...changed.value].reverse()) {
+    for (const message of table.rows) {
       if (!handled.has(message.id) && Date.parse(message.created_at) >= since) {
         await this.deliver(message);
       }
     }
     if (!this.registered) return;
-    const listed = changed.value.map(({ id }) => id);
-    await bestEffort(savePreference(handledIds, listed, accountId));
-    this.etag = changed.etag;
+    const listed = table.rows.map(({ id }) => id);
+    if (listed.join() !== before?.join())
+      await bestEffort(savePreference(handledIds, listed, accountId));
   }
 }
 

@@ -1,2 +1,2 @@
-export { LocalPushService } from './LocalPushService';
+export { LocalPushService, notificationList } from './LocalPushService';
 export type { PushService } from './PushService';

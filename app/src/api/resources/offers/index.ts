@@ -7,22 +7,23 @@ import {
   type Sponsor,
   type StaffOffer,
 } from '@hunting/core/offers';
-import { defineList, defineRecord } from '../../storage/cache';
+import { byTime } from '../../../helpers/byTime';
+import { defineList, defineRecord, defineStaffList } from '../../storage/cache';
 import { request } from '../../transport/client';
 import { staffWrite, type StaffKind } from '../staffRecords';
 
 export const offerList = defineList({
   name: 'offers',
-  path: '/offers',
   item: offerSchema,
   access: 'member',
+  order: byTime('valid_to'),
 });
 
 export const offerUseList = defineList({
-  name: 'offer-uses',
-  path: '/offer-uses',
+  name: 'offer_uses',
   item: offerUseSchema,
   access: 'member',
+  order: (a, b) => byTime('used_at')(b, a),
 });
 
 export const passKeyRecord = defineRecord({
@@ -32,17 +33,16 @@ export const passKeyRecord = defineRecord({
   access: 'member',
 });
 
-export const sponsorList = defineList({
+export const sponsorList = defineStaffList({
   name: 'sponsors',
   path: '/staff/sponsors',
   item: sponsorSchema,
-  access: 'staff',
 });
 
 export const STAFF_OFFERS = '/staff/offers';
 
 export const staffOffers: StaffKind<StaffOffer> = {
-  path: offerList.path,
+  path: '/offers',
   record: staffOfferSchema,
 };
 

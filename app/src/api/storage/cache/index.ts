@@ -1,10 +1,9 @@
+export { fetchAgain } from './fetched';
+export { isStoredWhole, rereadCached, storeShown } from './lists';
+export { readCached } from './localCache';
+export { whileWriting } from './ownWrites';
 export {
   changeCached,
-  readCached,
-  refreshCached,
-  rereadCached,
-} from './localCache';
-export {
   changeRow,
   removeRow,
   saveRecord,
@@ -14,6 +13,8 @@ export {
 export {
   defineList,
   defineRecord,
+  defineStaffList,
   type CachedList,
   type CachedSource,
+  type FetchedSource,
 } from './sources';

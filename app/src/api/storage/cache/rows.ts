@@ -1,8 +1,26 @@
 import { bestEffort } from '../../../helpers/bestEffort';
-import { changeCached } from './localCache';
-import type { CachedSource } from './sources';
+import { currentAccountId } from '../../transport/credentials';
+import { changeFetched } from './fetched';
+import { changeList } from './lists';
+import type { Change } from './localCache';
+import type { CachedSource, FetchedSource, PatchedList } from './sources';
 
-// These put an answer of the server into the cache, so a full phone is no failure.
+/** Changes what the device holds. Rejects if it cannot be written. */
+export function changeCached<Value>(
+  source: CachedSource<Value>,
+  change: Change<Value>,
+  accountId: string | null = currentAccountId(),
+): Promise<void> {
+  return 'fetch' in source
+    ? changeFetched(source as FetchedSource<Value>, change, accountId)
+    : changeList(
+        source as unknown as PatchedList<unknown>,
+        change as unknown as Change<unknown[]>,
+        accountId,
+      );
+}
+
+// The rest put an answer of the server into the cache, so a full phone is no failure.
 
 export interface Identified {
   id: string;

@@ -1,4 +1,5 @@
 import {
+  fileSize,
   readText,
   removeFile,
   writeFile,
@@ -18,12 +19,15 @@ import {
 export interface Table<Value> {
   rows: Value;
   etag: string | null;
-  /** Null while it holds only what this phone saved. */
+  /** Null until it is whole: it holds only what this phone saved, or a first load's early pages. */
   fetched_at: number | null;
+  /** What `GET /changes` said of a setting when it was fetched. */
+  version?: string;
 }
 
 // Lists are few, so those up to this size cannot crowd the queue out of AsyncStorage.
 const LARGEST_ROW = 32_000;
+const ID_LENGTH = 36;
 
 export function tableKey(owner: string | null, name: string): string {
   return `${ownerFolder(owner)}/cache/${name}`;
@@ -44,20 +48,38 @@ export async function loadTable<Value>(
   return table && { ...table, fetched_at: checkedAt ?? table.fetched_at };
 }
 
-/** Records always go to files, since there is no bound on their number. */
-export async function storeTable(
+/** An empty table if nothing is stored, and null if it is in a file. */
+export async function loadSmallList<Row>(
+  key: string,
+): Promise<Table<Row[]> | null> {
+  const row = await readValue<Table<Row[]>>(key);
+  if (row || (await fileSize(fileOf(key))) !== null) return row;
+  return { rows: [], etag: null, fetched_at: null };
+}
+
+export function fitsInRow(table: Table<unknown[]>): boolean {
+  // No row is shorter than its id, so a long list need not be measured.
+  return (
+    table.rows.length * ID_LENGTH <= LARGEST_ROW &&
+    JSON.stringify(table).length <= LARGEST_ROW
+  );
+}
+
+export async function storeInRow(
   key: string,
   table: Table<unknown>,
-  isList: boolean,
 ): Promise<void> {
-  const text = JSON.stringify(table);
-  if (isList && text.length <= LARGEST_ROW) {
-    await writeValue(key, table);
-    await Promise.all([removeValues([stampOf(key)]), removeFile(fileOf(key))]);
-  } else {
-    await writeFile(fileOf(key), text);
-    await removeValues([key, stampOf(key)]);
-  }
+  await writeValue(key, table);
+  await Promise.all([removeValues([stampOf(key)]), removeFile(fileOf(key))]);
+}
+
+/** Records always go to files, since there is no bound on their number. */
+export async function storeInFile(
+  key: string,
+  table: Table<unknown>,
+): Promise<void> {
+  await writeFile(fileOf(key), JSON.stringify(table));
+  await removeValues([key, stampOf(key)]);
 }
 
 /** Records an unchanged refresh without writing the rows again. */
@@ -79,6 +101,6 @@ export async function moveTablesToFiles(): Promise<void> {
   for (const key of keys) {
     if (!key.includes('/cache/') || key.endsWith(stampOf(''))) continue;
     const table = await loadTable(key);
-    if (table) await storeTable(key, table, false);
+    if (table) await storeInFile(key, table);
   }
 }

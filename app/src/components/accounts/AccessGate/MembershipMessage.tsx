@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { fetchProfile } from '../../../api/resources/accounts';
 import { useSession } from '../../../context';
 import { useAppNavigation } from '../../../helpers/ui/navigation';
 import { useAction } from '../../../hooks/data/useAction';
@@ -14,15 +13,14 @@ export function MembershipMessage({
 }: {
   step: MembershipStep;
 }): ReactElement {
-  const { profile, setProfile } = useSession();
+  const { profile, refreshProfile } = useSession();
   const navigation = useAppNavigation();
   const { title, message, action } = gate[step];
   const reason = step === 'pending' ? null : profile?.rejection_reason;
 
   const check = useAction(strings.common.loadFailed, async () => {
-    const fresh = await fetchProfile();
-    setProfile(fresh);
-    if (fresh.verification_requested_at) toast.info(gate.checked);
+    const fresh = await refreshProfile();
+    if (fresh?.verification_requested_at) toast.info(gate.checked);
   });
 
   return (

@@ -17,7 +17,7 @@ interface Props<Row, Values extends PlacedValues> extends DraftRules<Values> {
   /** The record to edit. Without it the form makes a new one. */
   id?: string;
   /** The member's records, the unsent ones included. */
-  source: Source & { items: Row[] };
+  source: Source & { items: Row[]; opening: boolean };
   valuesOf: (record: Row) => Values;
   blank: () => Partial<Values>;
 }
@@ -87,7 +87,7 @@ export function DraftForm<
   }
   const { restored } = storage;
   const known = queueLoaded && restored !== undefined;
-  if (known && (id ? currentValues(id) : !source.loading)) open(restored);
+  if (known && (id ? currentValues(id) : !source.opening)) open(restored);
   return (
     <Screen>
       {storage.unreadable ? (

@@ -80,7 +80,7 @@ export function useGroundChecks(onChooseGround: () => void): {
 export function useMarkersCheck(): Finding {
   const text = fieldReady.markers;
   const accountId = useSession().accountId ?? '';
-  const { items, loading, fetchedAt, freshness } = useMarkers();
+  const { items, loading, changedAt, freshness } = useMarkers();
   const [progress, setProgress] = useState<number>();
   const photoCount = items.reduce(
     (sum, marker) => sum + photoPathsOf('markers', marker).length,
@@ -91,7 +91,7 @@ export function useMarkersCheck(): Finding {
       'device',
       accountId,
       'marker-check',
-      fetchedAt,
+      changedAt,
       items.length,
       photoCount,
     ],
@@ -111,7 +111,7 @@ export function useMarkersCheck(): Finding {
 
   if (progress !== undefined)
     return { state: 'working', detail: text.saving, progress };
-  if (!data || isFetching) return CHECKING;
+  if (loading || !data || isFetching) return CHECKING;
   const { saved, missingPhotos } = data;
   if (!saved) return { state: 'lacking', detail: text.unsaved, fix };
   if (missingPhotos.length > 0)

@@ -24,10 +24,13 @@ export function useMembershipCheck(onContact: () => void): Finding {
   const text = fieldReady.membership;
   const { profile, refreshProfile } = useSession();
   const { today } = useFederation();
+  // It refreshes the lists too, by which the sheet's other lines go.
   const { isFetching } = useQuery({
     queryKey: ['membership-check'],
-    queryFn: () => refreshProfile().then(() => null),
+    queryFn: refreshProfile,
     gcTime: 0,
+    // A return to the app refreshes by itself.
+    refetchOnWindowFocus: false,
   });
   if (isFetching) return CHECKING;
   const expires = profile?.membership_expires ?? today;

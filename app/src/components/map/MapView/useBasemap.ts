@@ -15,7 +15,7 @@ import {
 } from '../../../constants/mapPreferences';
 import { useSession } from '../../../context';
 import { useAppSelector } from '../../../hooks/data/useAppState';
-import { useCachedRecord } from '../../../hooks/data/useCached';
+import { useSetting } from '../../../hooks/data/useFetched';
 import { usePreference } from '../../../hooks/data/usePreference';
 import type { CanvasProps, TileLayer } from './types';
 
@@ -34,9 +34,8 @@ export function useBasemap(
   const saved = useAppSelector(({ basemap }) => basemap.saved);
   const revision = useAppSelector(({ basemap }) => basemap.revision);
   const isConnected = useAppSelector(({ device }) => device.connected);
-  const served = useCachedRecord(basemapStatus, {
-    enabled: tilesByView && Platform.OS === 'web',
-  }).record?.basemap;
+  const served = useSetting(basemapStatus, tilesByView && Platform.OS === 'web')
+    .record?.basemap;
 
   const offered = platformBasemaps();
   const chosen = offered.find((name) => name === choice);

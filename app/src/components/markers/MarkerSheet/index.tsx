@@ -122,7 +122,11 @@ export function MarkerSheet({
         </>
       ) : (
         <Text>
-          {source.loading ? strings.common.loading : strings.common.notFound}
+          {source.loading
+            ? strings.common.loading
+            : source.fetchedAt === null
+              ? strings.common.loadFailed
+              : strings.common.notFound}
         </Text>
       )}
     </Sheet>

@@ -4,14 +4,14 @@ import { CompetitionCard } from '../../../components/competitions/CompetitionCar
 import { StaffBadges } from '../../../components/competitions/CompetitionCard/badges';
 import { List } from '../../../components/ui';
 import type { ScreenProps } from '../../../helpers/ui/navigation';
-import { useCachedList } from '../../../hooks/data/useCached';
+import { useStaffList } from '../../../hooks/data/useFetched';
 import { strings } from '../../../i18n';
 
 export function StaffCompetitionsScreen({
   navigation,
 }: ScreenProps<'StaffCompetitions'>): ReactElement {
   const text = strings.competitions.staff;
-  const source = useCachedList(staffCompetitionList);
+  const source = useStaffList(staffCompetitionList);
   return (
     <List
       source={source}

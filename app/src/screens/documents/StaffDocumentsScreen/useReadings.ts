@@ -3,11 +3,8 @@ import {
   type DocumentReading,
 } from '@hunting/core/documents';
 import { useEffect, useMemo, useRef } from 'react';
-import {
-  DOCUMENT_READINGS_PATH,
-  documentList,
-} from '../../../api/resources/documents';
-import { refreshPaths } from '../../../api/storage/queryClient';
+import { DOCUMENT_READINGS_PATH } from '../../../api/resources/documents';
+import { refreshSoon } from '../../../api/storage/changes';
 import { useLiveRecord } from '../../../hooks/data/useLive';
 
 const ASK_EVERY_MS = 3000;
@@ -24,7 +21,7 @@ export function useReadings(): Map<string, DocumentReading> {
   const underWay = items?.filter(isUnderWay).length ?? 0;
   const before = useRef(underWay);
   useEffect(() => {
-    if (underWay < before.current) void refreshPaths(documentList.path);
+    if (underWay < before.current) refreshSoon();
     before.current = underWay;
   }, [underWay]);
 

@@ -8,14 +8,14 @@ import { staffCompetitionList } from '../../../api/resources/competitions';
 import { staffEvents } from '../../../api/resources/events';
 import { choicesOf, RecordEditor } from '../../../components/staffRecords';
 import type { ScreenProps } from '../../../helpers/ui/navigation';
-import { useCachedList } from '../../../hooks/data/useCached';
+import { useStaffList } from '../../../hooks/data/useFetched';
 import { strings } from '../../../i18n';
 
 export function EventEditorScreen({
   route,
 }: ScreenProps<'EventEditor'>): ReactElement {
   const { staff: text, categories, filter } = strings.events;
-  const competitions = useCachedList(staffCompetitionList).items;
+  const competitions = useStaffList(staffCompetitionList).items;
   return (
     <RecordEditor
       kind={staffEvents}

@@ -32,7 +32,7 @@ export function IncidentReportScreen({
     <DraftForm
       {...reportForm}
       name={INCIDENT_DRAFT}
-      source={useOwnIncidents({ refreshes: false })}
+      source={useOwnIncidents()}
       blank={() => blankReport(route.params)}
       keptOnLeaving={isBegun}
       resumedNotice={{

@@ -10,7 +10,6 @@ import {
   useState,
 } from 'react';
 import { View } from 'react-native';
-import { groundList } from '../../../api/resources/grounds';
 import { FieldReadySheet } from '../../../components/fieldReady/FieldReadySheet';
 import { GroundPickerSheet } from '../../../components/grounds/GroundPickerSheet';
 import {
@@ -24,7 +23,6 @@ import { MarkerSheet } from '../../../components/markers/MarkerSheet';
 import { IconButton, OfflineLabel, useSheet } from '../../../components/ui';
 import { keepAwakePreference } from '../../../constants/mapPreferences';
 import type { ScreenProps } from '../../../helpers/ui/navigation';
-import { useCachedList } from '../../../hooks/data/useCached';
 import { useChosenGround } from '../../../hooks/grounds/useChosenGround';
 import { useGroundMap } from '../../../hooks/basemap/useGroundMap';
 import { useLocation } from '../../../hooks/position/useLocation';
@@ -59,8 +57,6 @@ export function MapScreen({
   const { fix } = location;
   const chosen = useChosenGround();
   const { ground } = chosen;
-  // With no ground the picker comes next, and a large register takes seconds to arrive.
-  useCachedList(groundList, { enabled: !ground && !chosen.loading });
   const groundMap = useGroundMap(ground);
   const verdict = useVerdict(ground?.boundary, fix);
   const framing = useFraming(map, ground, chosen.loading, fix);

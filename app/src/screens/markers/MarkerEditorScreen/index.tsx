@@ -38,7 +38,7 @@ export function MarkerEditorScreen({
   const announce = useAnnounce();
   const { connected } = useConnectivity();
   const { ground } = useChosenGround();
-  const markers = useMarkers({ refreshes: false });
+  const markers = useMarkers();
   useLayoutEffect(() => {
     if (editedId) navigation.setOptions({ title: text.editTitle });
   }, [navigation, editedId]);

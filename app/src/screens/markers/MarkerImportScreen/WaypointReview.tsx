@@ -66,7 +66,7 @@ export function WaypointReview({ preview, reading }: Props): ReactElement {
   const accountId = useSession().accountId ?? '';
   const dispatch = useAppDispatch();
   const enqueue = useEnqueue();
-  const markers = useMarkers({ refreshes: false }).items;
+  const markers = useMarkers().items;
   const { items } = preview;
   const [{ fresh, known, repeated }] = useState(() => sortOut(items, markers));
   const ticks = useTicks(fresh.map(({ id }) => id));

@@ -22,9 +22,11 @@ interface Props {
   sheet: SheetControl;
   /** What the list shows, and so what is exported. */
   markers: Marker[];
+  /** False until a first load has ended. */
+  isWhole: boolean;
 }
 
-export function FilesSheet({ sheet, markers }: Props): ReactElement {
+export function FilesSheet({ sheet, markers, isWhole }: Props): ReactElement {
   const { exporting, importing, list } = strings.markers;
   const navigation = useAppNavigation();
   const { today } = useFederation();
@@ -59,7 +61,11 @@ export function FilesSheet({ sheet, markers }: Props): ReactElement {
               markers.length,
               exporting.formats[format].label,
             )}
-            description={exporting.formats[format].description}
+            description={
+              isWhole
+                ? exporting.formats[format].description
+                : exporting.partial
+            }
             trailing={null}
             onPress={() => sheet.closeThen(() => share(format))}
           />

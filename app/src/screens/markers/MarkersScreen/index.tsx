@@ -100,7 +100,11 @@ export function MarkersScreen({
         onClose={() => setOpenId(null)}
         offersMap
       />
-      <FilesSheet sheet={files} markers={sorted} />
+      <FilesSheet
+        sheet={files}
+        markers={sorted}
+        isWhole={source.fetchedAt !== null}
+      />
     </>
   );
 }

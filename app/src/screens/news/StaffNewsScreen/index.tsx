@@ -5,14 +5,14 @@ import { staffNewsList } from '../../../api/resources/news';
 import { NewsCard } from '../../../components/news/NewsCard';
 import { List } from '../../../components/ui';
 import type { ScreenProps } from '../../../helpers/ui/navigation';
-import { useCachedList } from '../../../hooks/data/useCached';
+import { useStaffList } from '../../../hooks/data/useFetched';
 import { strings } from '../../../i18n';
 
 export function StaffNewsScreen({
   navigation,
 }: ScreenProps<'StaffNews'>): ReactElement {
   const { empty, staff } = strings.news;
-  const list = useCachedList(staffNewsList);
+  const list = useStaffList(staffNewsList);
   const items = useMemo(() => newestFirst(list.items), [list.items]);
   return (
     <List

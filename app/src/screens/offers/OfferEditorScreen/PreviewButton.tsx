@@ -9,7 +9,7 @@ import { useFormContext } from 'react-hook-form';
 import { sponsorList } from '../../../api/resources/offers';
 import { OfferPreviewSheet } from '../../../components/offers/OfferPreviewSheet';
 import { Button, useSheet } from '../../../components/ui';
-import { useCachedList } from '../../../hooks/data/useCached';
+import { useStaffList } from '../../../hooks/data/useFetched';
 import { strings } from '../../../i18n';
 
 function asMembersSeeIt(input: OfferInput, sponsors: Sponsor[]): Offer {
@@ -39,7 +39,7 @@ function asMembersSeeIt(input: OfferInput, sponsors: Sponsor[]): Offer {
 
 export function PreviewButton(): ReactElement {
   const { handleSubmit } = useFormContext<OfferInput>();
-  const sponsors = useCachedList(sponsorList).items;
+  const sponsors = useStaffList(sponsorList).items;
   const sheet = useSheet();
   const [previewed, setPreviewed] = useState<Offer>();
   const preview = handleSubmit((input) => {

@@ -3,7 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { sponsorList } from '../../../api/resources/offers';
 import { TextField, type FieldProps } from '../../../components/form';
 import { Chips } from '../../../components/ui';
-import { useCachedList } from '../../../hooks/data/useCached';
+import { useStaffList } from '../../../hooks/data/useFetched';
 import { useMatches } from '../../../hooks/data/useMatches';
 import { strings } from '../../../i18n';
 
@@ -14,7 +14,7 @@ export function SponsorField<Input extends FieldValues>(
   props: FieldProps<Input, unknown>,
 ): ReactElement {
   const { field } = useController(props);
-  const sponsors = useCachedList(sponsorList).items;
+  const sponsors = useStaffList(sponsorList).items;
   const matches = useMatches(sponsors, field.value, 'name');
   const found = matches.slice(0, MOST_SUGGESTIONS);
   return (

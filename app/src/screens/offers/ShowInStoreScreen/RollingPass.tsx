@@ -5,7 +5,7 @@ import { passKeyRecord } from '../../../api/resources/offers';
 import { QrCode } from '../../../components/offers/ScanCodes';
 import { Notice, ProgressBar, Text } from '../../../components/ui';
 import { useFederation } from '../../../context';
-import { useCachedRecord } from '../../../hooks/data/useCached';
+import { useSetting } from '../../../hooks/data/useFetched';
 import { useServerTime } from '../../../hooks/data/useServerTime';
 import { strings } from '../../../i18n';
 import { styles } from './styles';
@@ -17,7 +17,7 @@ interface Props {
 
 export function RollingPass({ offerId, maxWidth }: Props): ReactElement {
   const text = strings.offers;
-  const { record: key, loading, refresh } = useCachedRecord(passKeyRecord);
+  const { record: key, loading, refresh } = useSetting(passKeyRecord);
   const { federation } = useFederation();
   const now = useServerTime(1000);
 

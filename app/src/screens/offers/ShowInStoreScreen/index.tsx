@@ -2,8 +2,7 @@ import { formatDay } from '@hunting/core/dates';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { offerUseList } from '../../../api/resources/offers';
-import { refreshPaths } from '../../../api/storage/queryClient';
+import { refreshSoon } from '../../../api/storage/changes';
 import { Barcode } from '../../../components/offers/ScanCodes';
 import {
   Badge,
@@ -43,7 +42,7 @@ export function ShowInStoreScreen({
   const qrRoom = Math.min(room, Math.max(NARROWEST_QR, heightLeft));
   useBrightScreen();
   // The shop may have recorded a use meanwhile.
-  useEffect(() => () => void refreshPaths(offerUseList.path), []);
+  useEffect(() => refreshSoon, []);
 
   if (!offer || !profile)
     return <PlaceholderScreen source={source} empty={{ title: text.gone }} />;

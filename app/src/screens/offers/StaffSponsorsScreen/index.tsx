@@ -3,7 +3,7 @@ import { sponsorList } from '../../../api/resources/offers';
 import { SponsorHeading } from '../../../components/offers/SponsorHeading';
 import { Card, List, SearchBar, useSearch } from '../../../components/ui';
 import type { ScreenProps } from '../../../helpers/ui/navigation';
-import { useCachedList } from '../../../hooks/data/useCached';
+import { useStaffList } from '../../../hooks/data/useFetched';
 import { useMatches } from '../../../hooks/data/useMatches';
 import { strings } from '../../../i18n';
 
@@ -11,7 +11,7 @@ export function StaffSponsorsScreen({
   navigation,
 }: ScreenProps<'StaffSponsors'>): ReactElement {
   const text = strings.offers.staff;
-  const source = useCachedList(sponsorList);
+  const source = useStaffList(sponsorList);
   const { query, bar } = useSearch();
   const sponsors = useMatches(source.items, query, 'name');
   return (
