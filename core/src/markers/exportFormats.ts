@@ -29,6 +29,8 @@ function decimal(degrees: number): string {
   return text.includes('e') ? degrees.toFixed(24) : text;
 }
 
+export const GPX_CREATOR = 'Hunting Federation';
+
 function toGpx(markers: readonly Waypoint[]): string {
   const waypoints = markers.map(
     ({ type, name, notes, lat, lon }) =>
@@ -38,7 +40,7 @@ function toGpx(markers: readonly Waypoint[]): string {
   );
   return [
     XML_HEAD,
-    '<gpx version="1.1" creator="Hunting Federation" xmlns="http://www.topografix.com/GPX/1/1">',
+    `<gpx version="1.1" creator="${GPX_CREATOR}" xmlns="http://www.topografix.com/GPX/1/1">`,
     ...waypoints,
     '</gpx>\n',
   ].join('\n');

@@ -49,11 +49,12 @@ export function readTable(
 
   const encoding = declaredEncoding(cpg, dbf.readUInt8(29));
   const text = (start: number, length: number): string => {
-    const bytes = dbf.subarray(start, start + length);
+    const cell = dbf.subarray(start, start + length);
+    const bytes = cell.includes(0) ? cell.subarray(0, cell.indexOf(0)) : cell;
     if (!encoding && !reader.chosen && !isUtf8(bytes)) {
       throw refusal('unreadable_map_file.noCpg').at('encoding');
     }
-    return reader.decode(bytes, encoding).replace(/\0.*/s, '').trim();
+    return reader.decode(bytes, encoding).trim();
   };
 
   const columns = [];
@@ -96,6 +97,5 @@ function declaredEncoding(
   }
   return cpg
     .replace(/^(ANSI|OEM)\s*/i, '')
-    .replace(/^8859/, 'iso8859')
-    .replace(/^65001$/, 'utf-8');
+    .replace(/^8859/, 'iso8859');
 }

@@ -1,5 +1,7 @@
-import type { Geometry, Position } from 'geojson';
-import { refusal } from '../errors/ApiError';
+import type { Position } from '@hunting/core/geometry';
+import { english } from '@hunting/core/words';
+import type { Geometry } from 'geojson';
+import { withoutHtml } from './html';
 import type { MapFeature, ToWgs84 } from './types';
 
 const NESTING = {
@@ -11,56 +13,91 @@ const NESTING = {
   MultiPolygon: 3,
 } as const;
 
-type Nested = Position | Nested[];
+const DESCRIPTION = /^description$/i;
 
 /** A GeoJSON feature as a file gave it: nothing about its content is checked yet. */
 export interface RawFeature {
   properties?: unknown;
   geometry?: Geometry | null;
+  fault?: string | undefined;
 }
 
-export function toMapFeature(
-  { properties, geometry }: RawFeature,
-  index: number,
-  toWgs84: ToWgs84,
-): MapFeature {
-  const malformed = () =>
-    refusal('unreadable_map_file.coordinates', { number: index + 1 });
-
-  function convert(value: unknown, depth: number): Nested {
-    if (!Array.isArray(value)) throw malformed();
-    if (depth > 0) return value.map((inner) => convert(inner, depth - 1));
-    const [x, y] = value as unknown[];
-    if (typeof x !== 'number' || typeof y !== 'number') throw malformed();
-    return toWgs84(x, y);
+export function toMapFeature(raw: RawFeature, toWgs84: ToWgs84): MapFeature {
+  const { geometry } = raw;
+  const properties = textColumns(raw.properties);
+  const fault =
+    raw.fault ??
+    (geometry && !isWellFormed(geometry)
+      ? english('skipped.unreadable')
+      : undefined);
+  if (fault) {
+    return { properties, hasPolygons: false, fault, geometry: () => null };
   }
-
-  function project(shape: Geometry): Geometry {
-    if (shape?.type === 'GeometryCollection') {
-      if (!Array.isArray(shape.geometries)) throw malformed();
-      return { type: shape.type, geometries: shape.geometries.map(project) };
-    }
-    if (!Object.hasOwn(NESTING, shape?.type)) throw malformed();
-    const coordinates = convert(shape.coordinates, NESTING[shape.type]);
-    return { type: shape.type, coordinates } as Geometry;
-  }
-
   return {
-    properties: textColumns(properties),
+    properties,
     hasPolygons: holdsPolygons(geometry),
-    geometry: () => (geometry && !isEmpty(geometry) ? project(geometry) : null),
+    geometry: () => (geometry ? project(geometry, toWgs84) : null),
   };
 }
 
-function isEmpty(shape: Geometry): boolean {
-  return shape.type !== 'GeometryCollection' && shape.coordinates?.length === 0;
+/** Such as `[]` or `[null, null]`, which programs write for a fix that they did not get. */
+function isBlank(position: unknown): boolean {
+  if (!Array.isArray(position)) return position == null;
+  return position[0] == null && position[1] == null;
+}
+
+function isNested(value: unknown, depth: number): boolean {
+  if (!Array.isArray(value)) return value == null;
+  if (depth > 0) return value.every((inner) => isNested(inner, depth - 1));
+  return (
+    (typeof value[0] === 'number' && typeof value[1] === 'number') ||
+    isBlank(value)
+  );
+}
+
+function isWellFormed(shape: Geometry | null): boolean {
+  if (shape?.type === 'GeometryCollection') {
+    return (
+      Array.isArray(shape.geometries) && shape.geometries.every(isWellFormed)
+    );
+  }
+  return (
+    typeof shape?.type === 'string' &&
+    Object.hasOwn(NESTING, shape.type) &&
+    isNested(shape.coordinates, NESTING[shape.type])
+  );
+}
+
+/** Leaves out heights, blank positions and the parts that hold nothing else. */
+function project(shape: Geometry, toWgs84: ToWgs84): Geometry | null {
+  function convert(list: unknown[] | null, depth: number): unknown[] {
+    if (depth > 1) {
+      return (list ?? [])
+        .map((inner) => convert(inner as unknown[], depth - 1))
+        .filter((inner) => inner.length > 0);
+    }
+    const given = (list ?? []).filter((at) => !isBlank(at)) as Position[];
+    return toWgs84(given.map((at) => [at[0], at[1]]));
+  }
+
+  if (shape.type === 'GeometryCollection') {
+    const geometries = shape.geometries.flatMap(
+      (part) => project(part, toWgs84) ?? [],
+    );
+    return geometries.length > 0 ? { type: shape.type, geometries } : null;
+  }
+  const { type } = shape;
+  const list =
+    type === 'Point'
+      ? convert([shape.coordinates], 1)
+      : convert(shape.coordinates, NESTING[type]);
+  if (list.length === 0) return null;
+  return { type, coordinates: type === 'Point' ? list[0] : list } as Geometry;
 }
 
 function holdsPolygons(shape: Geometry | null | undefined): boolean {
   if (shape?.type === 'GeometryCollection') {
-    return (
-      Array.isArray(shape.geometries) && shape.geometries.some(holdsPolygons)
-    );
+    return shape.geometries.some(holdsPolygons);
   }
   return shape?.type === 'Polygon' || shape?.type === 'MultiPolygon';
 }
@@ -68,7 +105,11 @@ function holdsPolygons(shape: Geometry | null | undefined): boolean {
 function textColumns(properties: unknown): Record<string, string> {
   return Object.fromEntries(
     Object.entries(properties ?? {})
-      .filter(([, value]) => typeof value !== 'object' && value !== '')
-      .map(([column, value]) => [column, String(value)]),
+      .filter(([, value]) => value !== undefined && typeof value !== 'object')
+      .map(([column, value]) => [
+        column,
+        DESCRIPTION.test(column) ? withoutHtml(String(value)) : String(value),
+      ])
+      .filter(([, value]) => value !== ''),
   );
 }

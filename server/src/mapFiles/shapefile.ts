@@ -1,18 +1,25 @@
-import type { Geometry, Position } from 'geojson';
+import type { Position } from '@hunting/core/geometry';
+import { english } from '@hunting/core/words';
+import type { Geometry } from 'geojson';
 import { refusal } from '../errors/ApiError';
 import { fromDegrees, fromEpsg, fromWkt } from './coordinateSystems';
 import { readTable } from './dbf';
 import { nestRings } from './nestRings';
+import { TextReader } from './text';
 import type { MapFeature, Reading, ToWgs84 } from './types';
 
 export const SHAPEFILE_SIGNATURE = Buffer.from([0, 0, 0x27, 0x0a]);
 
 const FILE_HEADER_BYTES = 100;
+const RECORD_HEADER_BYTES = 8;
+/** The format's number for "no value" is anything below this. */
+const NO_VALUE = -1e38;
 const POINT_BYTES = 16;
 const SHAPE = { point: 1, line: 3, polygon: 5, points: 8 };
 
 interface ShapefileParts {
   shp: Buffer;
+  shx: Buffer | undefined;
   dbf: Buffer | undefined;
   prj: Buffer | undefined;
   cpg: Buffer | undefined;
@@ -22,13 +29,15 @@ function damaged(): Error {
   return refusal('unreadable_map_file.shp');
 }
 
-export function readShapefile(
-  { shp, dbf, prj, cpg }: ShapefileParts,
+export async function readShapefile(
+  { shp, shx, dbf, prj, cpg }: ShapefileParts,
   { epsg, text }: Reading,
-): MapFeature[] {
-  const wkt = prj?.toString().trim();
-  const toWgs84 = epsg ? fromEpsg(epsg) : wkt ? fromWkt(wkt) : fromDegrees;
-  const records = splitRecords(shp);
+): Promise<MapFeature[]> {
+  const wkt = prj && new TextReader().decode(prj, 'latin1').trim();
+  let toWgs84 = fromDegrees;
+  if (epsg) toWgs84 = await fromEpsg(epsg);
+  else if (wkt) toWgs84 = await fromWkt(wkt, english('label.prj'));
+  const records = splitRecords(shp, shx);
   const table = dbf && readTable(dbf, cpg?.toString().trim(), text);
   if (table && table.length !== records.length) {
     throw refusal('unreadable_map_file.rows', {
@@ -53,22 +62,52 @@ export function readShapefile(
   });
 }
 
-function splitRecords(shp: Buffer): DataView[] {
+function splitRecords(shp: Buffer, shx: Buffer | undefined): DataView[] {
   if (
     shp.length < FILE_HEADER_BYTES ||
     !shp.subarray(0, 4).equals(SHAPEFILE_SIGNATURE)
   ) {
     throw damaged();
   }
-  // Lengths are counted in 16-bit words.
+  return (shx && indexedRecords(shp, shx)) ?? recordsInTurn(shp);
+}
+
+/** Undefined when no whole record starts there. Lengths are counted in 16-bit words. */
+function recordAt(shp: Buffer, at: number): DataView | undefined {
+  if (at < FILE_HEADER_BYTES || at + RECORD_HEADER_BYTES > shp.length) {
+    return undefined;
+  }
+  const start = at + RECORD_HEADER_BYTES;
+  const length = shp.readUInt32BE(at + 4) * 2;
+  return length >= 4 && start + length <= shp.length
+    ? new DataView(shp.buffer, shp.byteOffset + start, length)
+    : undefined;
+}
+
+/** An editor leaves gaps and moves records to the end, and only the index tells where they are. */
+function indexedRecords(shp: Buffer, shx: Buffer): DataView[] | undefined {
+  const records = [];
+  for (let at = FILE_HEADER_BYTES; at + 8 <= shx.length; at += 8) {
+    const record = recordAt(shp, shx.readUInt32BE(at) * 2);
+    if (!record) return undefined;
+    records.push(record);
+  }
+  return records.length > 0 ? records : undefined;
+}
+
+function recordsInTurn(shp: Buffer): DataView[] {
   const end = shp.readUInt32BE(24) * 2;
   if (end > shp.length) throw damaged();
   const records = [];
-  for (let at = FILE_HEADER_BYTES; at + 8 <= end;) {
-    const length = shp.readUInt32BE(at + 4) * 2;
-    if (length < 4 || at + 8 + length > end) throw damaged();
-    records.push(new DataView(shp.buffer, shp.byteOffset + at + 8, length));
-    at += 8 + length;
+  for (let at = FILE_HEADER_BYTES; at + RECORD_HEADER_BYTES <= end; ) {
+    const record = recordAt(shp, at);
+    if (!record) {
+      const isPadding = shp.subarray(at, end).every((byte) => byte === 0);
+      if (isPadding) break;
+      throw damaged();
+    }
+    records.push(record);
+    at += RECORD_HEADER_BYTES + record.byteLength;
   }
   return records;
 }
@@ -81,14 +120,15 @@ function shapeOf(record: DataView): number {
 
 function readShape(record: DataView, toWgs84: ToWgs84): Geometry | null {
   const integer = (at: number) => record.getUint32(at, true);
-  const point = (at: number) =>
-    toWgs84(record.getFloat64(at, true), record.getFloat64(at + 8, true));
-  const points = (at: number, from: number, to: number) => {
+  const points = (first: number, from: number, to: number) => {
     const list: Position[] = [];
     for (let index = from; index < to; index++) {
-      list.push(point(at + index * POINT_BYTES));
+      const at = first + index * POINT_BYTES;
+      const x = record.getFloat64(at, true);
+      const y = record.getFloat64(at + 8, true);
+      if (x > NO_VALUE && y > NO_VALUE) list.push([x, y]);
     }
-    return list;
+    return toWgs84(list);
   };
   const parts = () => {
     const count = integer(36);
@@ -101,8 +141,10 @@ function readShape(record: DataView, toWgs84: ToWgs84): Geometry | null {
   };
 
   switch (shapeOf(record)) {
-    case SHAPE.point:
-      return { type: 'Point', coordinates: point(4) };
+    case SHAPE.point: {
+      const [coordinates] = points(4, 0, 1);
+      return coordinates ? { type: 'Point', coordinates } : null;
+    }
     case SHAPE.points:
       return { type: 'MultiPoint', coordinates: points(40, 0, integer(36)) };
     case SHAPE.line:

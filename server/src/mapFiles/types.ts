@@ -1,4 +1,5 @@
-import type { Geometry, Position } from 'geojson';
+import type { Position } from '@hunting/core/geometry';
+import type { Geometry } from 'geojson';
 import type { TextReader } from './text';
 
 export interface MapFeature {
@@ -27,4 +28,5 @@ export interface Reading {
   text: TextReader;
 }
 
-export type ToWgs84 = (x: number, y: number) => Position;
+/** Overwrites each `[x, y]` with its `[lon, lat]`, and returns the same list. */
+export type ToWgs84 = (positions: Position[]) => Position[];

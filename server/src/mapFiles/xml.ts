@@ -1,39 +1,61 @@
-import { gpx, kml } from '@tmcw/togeojson';
-import { type Document, DOMParser, type Element } from '@xmldom/xmldom';
-import type { Feature, Geometry } from 'geojson';
+import { type Document, DOMParser } from '@xmldom/xmldom';
 import { refusal } from '../errors/ApiError';
-import { fromStrictDegrees } from './coordinateSystems';
-import { type RawFeature, toMapFeature } from './feature';
+import { fromDegrees } from './coordinateSystems';
+import { toMapFeature } from './feature';
+import { readGml } from './gdalLayers';
+import { gpxFeatures } from './gpx';
+import { kmlFeatures } from './kml';
 import type { MapFeature, Reading } from './types';
 
-export function readXml(
+const KML_ROOT = /^(kml|Document|Folder|Placemark)$/;
+const GML_NAMESPACE = /["']http:\/\/www\.opengis\.net\/(gml|wfs)/;
+const OWN_NAMESPACE =
+  /opengis\.net\/kml|earth\.google\.com|topografix\.com\/GPX\/1|^undeclared:(kml|gpx)$/;
+const GOOGLE_NAMESPACE = /google\.com\/kml\/ext/;
+
+export async function readXml(
   bytes: Buffer,
   opening: string,
-  { text }: Reading,
-): MapFeature[] {
-  const encoding = /^<\?xml[^>]*encoding=["']([\w-]+)/.exec(opening)?.[1];
-  const document = parse(text.decode(bytes, encoding).trimStart());
-  const root = document.documentElement;
-  let features: RawFeature[];
-  if (root?.localName === 'gpx') features = gpxFeatures(document, root);
-  else if (/^(kml|Document|Folder|Placemark)$/.test(root?.localName ?? '')) {
-    features = kmlFeatures(document);
-  } else throw refusal('unreadable_map_file.otherXml');
-  return features.map((feature, index) =>
-    toMapFeature(feature, index, fromStrictDegrees),
-  );
+  reading: Reading,
+): Promise<MapFeature[]> {
+  const stated = /^<\?xml[^>]*encoding\s*=\s*["']([\w-]+)/.exec(opening)?.[1];
+  const text = reading.text.decodeDocument(bytes, stated);
+  const root = rootName(text);
+  if (root === 'gpx' || KML_ROOT.test(root)) {
+    const featuresOf = root === 'gpx' ? gpxFeatures : kmlFeatures;
+    return featuresOf(withUsualPrefixes(parse(text))).map((feature) =>
+      toMapFeature(feature, fromDegrees),
+    );
+  }
+  if (
+    GML_NAMESPACE.test(text.slice(0, 8192)) &&
+    !/schema|metadata/i.test(root)
+  ) {
+    return readGml(text, reading);
+  }
+  throw refusal('unreadable_map_file.otherXml');
+}
+
+function rootName(text: string): string {
+  for (const [, name] of text.matchAll(
+    /<!--.*?(?:-->|$)|<(?:[\w.-]+:)?(\w+)/gs,
+  )) {
+    if (name) return name;
+  }
+  return '';
 }
 
 function parse(text: string): Document {
+  // Many programs use a prefix without declaring it.
+  const xmlns: Record<string, string> = {};
+  for (const [, prefix = ''] of text.matchAll(/[<\s](?!xml)([\w.-]+):\w/g)) {
+    xmlns[prefix] = `undeclared:${prefix}`;
+  }
   try {
     return new DOMParser({
       // Only fatal errors throw: a bare "&" in a name does not cost the file.
       onError: () => undefined,
-      // Google Earth uses these prefixes without always declaring them.
-      xmlns: {
-        xsi: 'http://www.w3.org/2001/XMLSchema-instance',
-        gx: 'http://www.google.com/kml/ext/2.2',
-      },
+      xmlns,
     }).parseFromString(text, 'text/xml');
   } catch (error) {
     throw refusal('unreadable_map_file.xml', {
@@ -42,49 +64,18 @@ function parse(text: string): Document {
   }
 }
 
-/** Converts one element at a time, because togeojson leaves out the empty ones in silence. */
-function gpxFeatures(document: Document, root: Element): RawFeature[] {
-  const elements = ['trk', 'rte', 'wpt'].flatMap((tag) =>
-    Array.from(root.getElementsByTagName(tag)),
-  );
-  return elements.map((element) => {
-    const alone = document.createElement('alone');
-    alone
-      .appendChild(root.cloneNode(false))
-      .appendChild(element.cloneNode(true));
-    const [feature] = gpx(alone as unknown as Document).features;
-    if (!feature) {
-      const name = element.getElementsByTagName('name')[0]?.textContent;
-      return { properties: { name }, geometry: null };
-    }
-    delete feature.properties?._gpxType;
-    return feature;
-  });
-}
-
-function kmlFeatures(document: Document): RawFeature[] {
-  // togeojson would take the space in "-1.5, 42.8" for the end of a point.
-  for (const list of Array.from(document.getElementsByTagName('coordinates'))) {
-    const text = list.textContent ?? '';
-    if (/\s,|,\s/.test(text)) {
-      list.textContent = text.replace(/\s+/g, ' ').replace(/ ?, ?/g, ',');
+/** togeojson knows an element only as it is usually spelled, such as `Placemark` or `gx:Track`. */
+function withUsualPrefixes(document: Document): Document {
+  const rootPrefix = document.documentElement?.prefix;
+  for (const element of Array.from(document.getElementsByTagName('*'))) {
+    const { prefix, localName } = element;
+    const namespace = element.namespaceURI ?? '';
+    const isOwn = prefix === rootPrefix || OWN_NAMESPACE.test(namespace);
+    const usual = GOOGLE_NAMESPACE.test(namespace) ? 'gx' : null;
+    if (prefix !== usual && (usual || isOwn)) {
+      const tagName = usual ? `${usual}:${localName}` : localName;
+      Object.assign(element, { prefix: usual, tagName, nodeName: tagName });
     }
   }
-  return kml(document).features.map(kmlFeature);
-}
-
-const KML_STYLE =
-  /^(stroke|fill|label|icon)-|^(stroke|fill|styleUrl|styleHash)$/;
-
-function kmlFeature(feature: Feature<Geometry | null>): RawFeature {
-  const { '@geometry-type': overlay, ...columns } = feature.properties ?? {};
-  // A description in CDATA arrives wrapped.
-  columns.description = columns.description?.value ?? columns.description ?? '';
-  return {
-    properties: Object.fromEntries(
-      Object.entries(columns).filter(([column]) => !KML_STYLE.test(column)),
-    ),
-    // The frame of a picture or of a linked file is not a shape that someone drew.
-    geometry: overlay ? null : feature.geometry,
-  };
+  return document;
 }

@@ -1,15 +1,15 @@
-import { fork } from 'node:child_process';
 import { setPriority } from 'node:os';
-import { fileURLToPath } from 'node:url';
 import { ApiError, refusal } from '../errors/ApiError';
-import { codeFolder, runsFromSource } from '../paths';
 import { type Ticket, WaitingLine } from '../WaitingLine';
 import type { TaskMessage, TaskOrder } from './messages';
+import { keepWorker, takeWorker } from './processes';
 
 export interface TaskTerms<Progress> {
   seconds: number;
   /** Resident memory of the whole worker process. */
   megabytes: number;
+  /** Leaves a process waiting for the next task, which then need not wait for one to start. */
+  staysWarm?: boolean;
   /** Whose task it is. Its signal drops the task, waiting or running. */
   ticket: Ticket | undefined;
   onProgress?(progress: Progress): void;
@@ -28,49 +28,56 @@ const workers = new WaitingLine({
 function runNow<Output, Progress>(
   name: string,
   input: unknown,
-  { seconds, megabytes, ticket, onProgress }: TaskTerms<Progress>,
+  { seconds, megabytes, staysWarm, ticket, onProgress }: TaskTerms<Progress>,
 ): Promise<Output> {
   const signal = ticket?.signal;
   signal?.throwIfAborted();
-  const entry = `workers/${name}.${runsFromSource ? 'ts' : 'js'}`;
+  const kind = { name, megabytes };
+  const worker = takeWorker(kind);
+
   return new Promise<Output>((resolve, reject) => {
-    const worker = fork(fileURLToPath(new URL(entry, codeFolder)), {
-      execArgv: [
-        `--max-old-space-size=${megabytes}`,
-        ...(runsFromSource ? ['--import', 'tsx'] : []),
-      ],
-      serialization: 'advanced',
-      // Parsers print pieces of the file that they are reading.
-      stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
-      signal,
-      killSignal: 'SIGKILL',
-    });
-    const deadline = setTimeout(() => {
-      reject(refusal('too_heavy.time', { seconds }));
-      worker.kill('SIGKILL');
-    }, seconds * 1000);
-    worker.on('error', (error) => reject(signal?.reason ?? error));
-    worker.on('spawn', () => setPriority(worker.pid!, LOW_PRIORITY));
-    worker.on('close', (exitCode) => {
+    const stopListening = () => {
       clearTimeout(deadline);
-      reject(
+      signal?.removeEventListener('abort', onAbort);
+      worker.off('error', fail).off('close', onClose).off('message', onMessage);
+    };
+    const fail = (reason: unknown) => {
+      stopListening();
+      worker.kill('SIGKILL');
+      reject(reason);
+    };
+    const onAbort = () => fail(signal?.reason);
+    const onClose = (exitCode: number | null) =>
+      fail(
         exitCode === null
           ? refusal('too_heavy.memory', { megabytes })
           : new Error(`The ${name} worker exited with ${exitCode}`),
       );
-    });
-    worker.on('message', (message: TaskMessage) => {
+    const onMessage = (message: TaskMessage) => {
       if (message.kind === 'progress') {
         return onProgress?.(message.progress as Progress);
       }
-      if (message.kind === 'done') resolve(message.output as Output);
-      else if (message.kind === 'failed') reject(message.error);
+      const isKept = staysWarm && message.kind === 'done' && message.isReusable;
+      if (message.kind === 'done') {
+        stopListening();
+        if (!isKept) worker.kill('SIGKILL');
+        resolve(message.output as Output);
+      } else if (message.kind === 'failed') fail(message.error);
       else {
         const { code, message: text, field, ...phrase } = message.body;
-        reject(new ApiError(message.status, code, text, phrase).at(field));
+        fail(new ApiError(message.status, code, text, phrase).at(field));
       }
-      worker.kill('SIGKILL');
-    });
+      if (staysWarm) keepWorker(kind, isKept ? worker : undefined);
+    };
+    const deadline = setTimeout(
+      () => fail(refusal('too_heavy.time', { seconds })),
+      seconds * 1000,
+    );
+    signal?.addEventListener('abort', onAbort);
+    worker.on('error', fail).on('close', onClose).on('message', onMessage);
+    // A process that could not be started has no id, and reports an error.
+    if (worker.pid === undefined) return;
+    setPriority(worker.pid, LOW_PRIORITY);
     worker.send({ input, megabytes } satisfies TaskOrder);
   });
 }

@@ -7,6 +7,6 @@ export interface TaskOrder {
 
 export type TaskMessage =
   | { kind: 'progress'; progress: unknown }
-  | { kind: 'done'; output: unknown }
+  | { kind: 'done'; output: unknown; isReusable: boolean }
   | { kind: 'refused'; status: number; body: ErrorBody }
   | { kind: 'failed'; error: unknown };

@@ -12,6 +12,16 @@ const WATCHDOG = `
     }
   }, 50);`;
 
+/** What a process holds after one task counts against the cap of the next. */
+const MOST_SHARE_KEPT = 1 / 3;
+
+let isLastTask = false;
+
+/** For a task that may leave this process in a state that no other task should meet. */
+export function makeLastTask(): void {
+  isLastTask = true;
+}
+
 function send(message: TaskMessage): void {
   process.send?.(message);
 }
@@ -23,17 +33,22 @@ export function serveTask<Input, Output, Progress = never>(
     report: (progress: Progress) => void,
   ) => Output | Promise<Output>,
 ): void {
-  process.once('message', async ({ input, megabytes }: TaskOrder) => {
-    new Worker(WATCHDOG, {
+  let watchdog: Worker | undefined;
+  process.once('disconnect', () => process.exit());
+  process.on('message', async ({ input, megabytes }: TaskOrder) => {
+    const bytes = megabytes * MEGABYTE;
+    watchdog ??= new Worker(WATCHDOG, {
       eval: true,
       execArgv: [],
-      workerData: { bytes: megabytes * MEGABYTE, parent: process.ppid },
+      workerData: { bytes, parent: process.ppid },
     });
     try {
       const output = await task(input as Input, (progress) =>
         send({ kind: 'progress', progress }),
       );
-      send({ kind: 'done', output });
+      const isReusable =
+        !isLastTask && process.memoryUsage.rss() < bytes * MOST_SHARE_KEPT;
+      send({ kind: 'done', output, isReusable });
     } catch (error) {
       send(
         error instanceof ApiError

@@ -96,5 +96,6 @@ export const label = {
   mapFile: 'A map file',
   pdf: 'A PDF',
   photo: 'A photo',
+  ownDefinition: "the file's own definition",
   prj: "the file's .prj",
 } as const;

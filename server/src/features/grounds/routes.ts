@@ -150,6 +150,7 @@ export const groundRoutes = [
         const order: GroundFileOrder = { path, choices, outputPath };
         return runInWorker('groundPreview', order, {
           ...WORKER_LIMITS,
+          staysWarm: true,
           ticket,
         });
       }),

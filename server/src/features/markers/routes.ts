@@ -99,6 +99,7 @@ export const markerRoutes = [
       return runInWorker('readWaypoints', order, {
         seconds: 60,
         megabytes: 1000,
+        staysWarm: true,
         ticket,
       });
     },

@@ -1,9 +1,4 @@
-import {
-  distanceMetres,
-  type PolygonRings,
-  type Position,
-  toPoint,
-} from '@hunting/core/geometry';
+import type { PolygonRings, Position } from '@hunting/core/geometry';
 import type { Geometry } from 'geojson';
 
 /** Coordinates are kept to 1e-7 of a degree, about a centimetre. */
@@ -56,25 +51,3 @@ export function outlinesOf(
   return found;
 }
 
-function metresBetween(from?: Position, to?: Position): number {
-  return from && to ? distanceMetres(toPoint(from), toPoint(to)) : 0;
-}
-
-/**
- * A track as a shape. Its segments are one walk with pauses, joined by straight lines, unless
- * each already closes on itself. `gapMetres` is the longest line that had to be added.
- */
-export function encloseTrack(lines: Position[][]): {
-  polygons: PolygonRings[];
-  gapMetres: number;
-} {
-  if (lines.every((line) => metresBetween(line[0], line.at(-1)) === 0)) {
-    return { polygons: [lines], gapMetres: 0 };
-  }
-  const gapMetres = lines.reduce(
-    (longest, line, index) =>
-      Math.max(longest, metresBetween(lines.at(index - 1)?.at(-1), line[0])),
-    0,
-  );
-  return { polygons: [[lines.flat()]], gapMetres };
-}

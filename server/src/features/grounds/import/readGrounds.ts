@@ -21,8 +21,9 @@ import { type MapFeature, readMapFile } from '../../../mapFiles';
 import { serverWords } from '../../../words';
 import { doubtsAbout } from './sharedCode';
 import { cellOf, chooseColumns } from './columns';
-import { encloseTrack, outlinesOf, roundInPlace } from './outlines';
+import { outlinesOf, roundInPlace } from './outlines';
 import { makeSound, type SoundBoundary, unite } from './repair';
+import { encloseTrack, joinRows } from './tracks';
 
 export interface GroundsInFile {
   /** `skipped` grows as `grounds` is read. */
@@ -57,7 +58,7 @@ export async function readGrounds(
   const columns = chooseColumns(tracksCount ? features : areas, choices);
   const report: FileReport = { ...columns, encoding, skipped: [] };
 
-  const groups = groupByCode(
+  const fileRows = (
     features.map((feature, index) => {
       const name = cellOf(feature, columns.name_field);
       const code = cellOf(feature, columns.code_field);
@@ -68,8 +69,9 @@ export async function readGrounds(
         code,
         label: cutTo(fullLabel, GROUND_NAME_LENGTH),
       };
-    }),
+    })
   );
+  const groups = groupByCode(tracksCount ? joinRows(fileRows) : fileRows);
 
   function* grounds(): Generator<PreviewedGround | null> {
     let count = 0;
@@ -118,6 +120,7 @@ function shapeOf(
   tracksCount: boolean,
   listAsSkipped: (reason: string) => void,
 ): Shape | string {
+  if (feature.fault) return feature.fault;
   const found = outlinesOf(feature.geometry());
   const isTrack = found.polygons.length === 0;
   if (isTrack && found.lines.length === 0) {
@@ -129,9 +132,10 @@ function shapeOf(
     if (isTrack) return english('skipped.track');
     listAsSkipped(english('skipped.track'));
   }
-  const { polygons, gapMetres } = isTrack
+  const { polygons, gapMetres, hasStrays } = isTrack
     ? encloseTrack(found.lines)
-    : { polygons: found.polygons, gapMetres: 0 };
+    : { polygons: found.polygons, gapMetres: 0, hasStrays: false };
+  if (hasStrays) listAsSkipped(english('skipped.strayLine'));
   checkVertices(polygons, label);
   roundInPlace(polygons);
   const sound = makeSound(polygons);

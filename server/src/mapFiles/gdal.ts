@@ -1,0 +1,59 @@
+import { createRequire } from 'node:module';
+import { dirname, relative } from 'node:path';
+import type initGdalJs from 'gdal3.js';
+
+/** The parts of the compiled library that gdal3.js exposes without types. */
+interface Compiled {
+  HEAPF64: Float64Array;
+  FS: {
+    writeFile(path: string, content: Uint8Array | string): void;
+    unlink(path: string): void;
+  };
+  ccall(
+    name: string,
+    returns: 'number',
+    types: ('number' | 'string')[],
+    values: (number | string)[],
+  ): number;
+  getValue(pointer: number, type: '*'): number;
+  UTF8ToString(pointer: number): string;
+}
+
+export type Gdal = Awaited<ReturnType<typeof initGdalJs>> & {
+  Module: Compiled;
+};
+
+const load = createRequire(import.meta.url);
+let started: Promise<Gdal> | undefined;
+
+/**
+ * GDAL and PROJ with the EPSG database, as WebAssembly that has no sockets and sees only files in
+ * its own memory. It takes most of a second to start, so ask for it only when a file needs it.
+ */
+export function loadGdal(): Promise<Gdal> {
+  started ??= (load('gdal3.js/node') as typeof initGdalJs)({
+    // The library joins this to the working folder.
+    path: relative('.', dirname(load.resolve('gdal3.js'))),
+    errorHandler: () => undefined,
+    env: {
+      OSR_WKT_FORMAT: 'WKT2_2019',
+      // A shift that a .prj spells out is used, as cs2cs uses it.
+      OSR_CT_USE_DEFAULT_EPSG_TOWGS84: 'YES',
+      // Or else the code 00123 becomes 123.
+      GML_FIELDTYPES: 'ALWAYS_STRING',
+      // In degrees. An arc with a radius of 10 km is followed to 0.4 m.
+      OGR_ARC_STEPSIZE: '1',
+    },
+  }) as Promise<Gdal>;
+  return started;
+}
+
+/** Calls a function of GDAL's C interface. */
+export function call(
+  { Module }: Gdal,
+  name: string,
+  ...values: (number | string)[]
+): number {
+  const types = values.map((value) => typeof value as 'number' | 'string');
+  return Module.ccall(name, 'number', types, values);
+}

@@ -1,0 +1,58 @@
+import { english } from '@hunting/core/words';
+import { kml } from '@tmcw/togeojson';
+import type { Document, Element } from '@xmldom/xmldom';
+import type { Feature, Geometry } from 'geojson';
+import type { RawFeature } from './feature';
+import { columnsInTable } from './html';
+import { readCoordinates, readPosition } from './kmlCoordinates';
+
+const STYLE = /^(stroke|fill|label|icon)-|^(stroke|fill|styleUrl|styleHash)$/;
+
+export function kmlFeatures(document: Document): RawFeature[] {
+  const readable = Array.from(
+    document.getElementsByTagName('Placemark'),
+    tidyCoordinates,
+  );
+  // togeojson gives the placemarks first, in their order.
+  return kml(document).features.flatMap((feature, index) => {
+    const { '@geometry-type': kind, href } = feature.properties ?? {};
+    const properties = columnsOf(feature);
+    if (kind === 'networklink') {
+      // A link within a KMZ leads to a file that is read anyway.
+      const isOnline = /^\s*\w+:\/\//.test(String(href));
+      return isOnline ? { properties, fault: english('skipped.link') } : [];
+    }
+    if (readable[index] === false) {
+      return { properties, fault: english('skipped.unreadable') };
+    }
+    // The frame of a picture is not a shape that someone drew.
+    return { properties, geometry: kind ? null : feature.geometry };
+  });
+}
+
+/** Respells coordinates in the one way that togeojson reads rightly. False when some cannot be read. */
+function tidyCoordinates(placemark: Element): boolean {
+  return Array.from(placemark.getElementsByTagName('*')).every((element) => {
+    const { localName, parentNode } = element;
+    if (localName !== 'coordinates' && localName !== 'coord') return true;
+    const isAlone = localName === 'coord' || parentNode?.localName === 'Point';
+    const read = isAlone ? readPosition : readCoordinates;
+    const positions = read(element.textContent ?? '');
+    if (!positions) return false;
+    if (positions.length === 0) parentNode?.removeChild(element);
+    else if (localName === 'coord') element.textContent = positions.flat().join(' ');
+    else element.textContent = positions.join(' ');
+    return true;
+  });
+}
+
+function columnsOf({ properties }: Feature<Geometry | null>): object {
+  const { '@geometry-type': _kind, ...columns } = properties ?? {};
+  // A description in CDATA arrives wrapped.
+  columns.description = columns.description?.value ?? columns.description ?? '';
+  const inTable = Object.entries(columnsInTable(String(columns.description)));
+  return Object.fromEntries([
+    ...Object.entries(columns).filter(([column]) => !STYLE.test(column)),
+    ...inTable.filter(([column]) => !columns[column]),
+  ]);
+}
