@@ -4,6 +4,9 @@ COPY . .
 RUN npm pack --pack-destination /tmp
 
 FROM node:26-bookworm-slim
+RUN apt-get update \
+  && apt-get install --yes --no-install-recommends proj-data \
+  && rm -rf /var/lib/apt/lists/*
 COPY --from=build /tmp/hunting-federation-*.tgz /tmp/
 RUN npm install --global /tmp/hunting-federation-*.tgz \
   && npm cache clean --force \

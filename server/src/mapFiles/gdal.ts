@@ -1,5 +1,6 @@
+import { readdir, readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { dirname, relative } from 'node:path';
+import { dirname, join, relative } from 'node:path';
 import type initGdalJs from 'gdal3.js';
 
 /** The parts of the compiled library that gdal3.js exposes without types. */
@@ -23,6 +24,9 @@ export type Gdal = Awaited<ReturnType<typeof initGdalJs>> & {
   Module: Compiled;
 };
 
+/** Where PROJ keeps its data, both on Linux and in the library's own memory. */
+const PROJ_FOLDER = '/usr/share/proj';
+
 const load = createRequire(import.meta.url);
 let started: Promise<Gdal> | undefined;
 
@@ -31,7 +35,12 @@ let started: Promise<Gdal> | undefined;
  * its own memory. It takes most of a second to start, so ask for it only when a file needs it.
  */
 export function loadGdal(): Promise<Gdal> {
-  started ??= (load('gdal3.js/node') as typeof initGdalJs)({
+  started ??= start();
+  return started;
+}
+
+async function start(): Promise<Gdal> {
+  const gdal = (await (load('gdal3.js/node') as typeof initGdalJs)({
     // The library joins this to the working folder.
     path: relative('.', dirname(load.resolve('gdal3.js'))),
     errorHandler: () => undefined,
@@ -44,8 +53,14 @@ export function loadGdal(): Promise<Gdal> {
       // In degrees. An arc with a radius of 10 km is followed to 0.4 m.
       OGR_ARC_STEPSIZE: '1',
     },
-  }) as Promise<Gdal>;
-  return started;
+  })) as Gdal;
+  // The library comes without the national grids that refine a shift, so it gets those installed.
+  for (const name of await readdir(PROJ_FOLDER).catch(() => [])) {
+    if (!name.endsWith('.gsb')) continue;
+    const path = join(PROJ_FOLDER, name);
+    gdal.Module.FS.writeFile(path, await readFile(path));
+  }
+  return gdal;
 }
 
 /** Calls a function of GDAL's C interface. */

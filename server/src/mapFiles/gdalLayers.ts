@@ -64,6 +64,7 @@ async function readLayers(
   try {
     const options = isGml ? ['DOWNLOAD_SCHEMA=NO', 'WRITE_GFS=NO'] : [];
     [dataset] = (await gdal.open(path, options)).datasets;
+    throwIfFailed(gdal);
     const { layers } = dataset?.info as { layers: Layer[] };
     const features: MapFeature[][] = [];
     for (const layer of layers) {
@@ -81,6 +82,11 @@ async function readLayers(
     if (dataset) await gdal.close(dataset);
     gdal.Module.FS.unlink(path);
   }
+}
+
+/** GDAL gives what it could read of a damaged file, and only notes the error. */
+function throwIfFailed(gdal: Gdal): void {
+  if (call(gdal, 'CPLGetLastErrorType') >= FAILURE) throw new Error('GDAL');
 }
 
 async function systemOf(
@@ -115,7 +121,7 @@ async function asGeoJson(
   );
   const { buffer, byteOffset, length } = await gdal.getFileBytes(output);
   gdal.Module.FS.unlink(output.local);
-  if (call(gdal, 'CPLGetLastErrorType') >= FAILURE) throw new Error(name);
+  throwIfFailed(gdal);
   return Buffer.from(buffer, byteOffset, length);
 }
 

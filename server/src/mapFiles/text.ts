@@ -40,7 +40,8 @@ function notIn(encoding: string): ApiError {
 function markedEncoding(bytes: Buffer): string | undefined {
   const start = bytes.toString('hex', 0, 3);
   if (start === 'efbbbf') return 'utf-8';
-  return /^(fffe|feff)/.test(start) ? 'utf-16' : undefined;
+  if (start.startsWith('fffe')) return 'utf-16le';
+  return start.startsWith('feff') ? 'utf-16be' : undefined;
 }
 
 /** As in a browser, Latin-1 means Windows-1252. */

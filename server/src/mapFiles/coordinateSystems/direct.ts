@@ -1,4 +1,4 @@
-import type { CoordinateSystem } from './system';
+import { type CoordinateSystem, SAME_DATUM } from './system';
 
 // The fast path: the commonest systems on datums that equal WGS84. Whatever it does not
 // recognise in full goes to GDAL.
@@ -18,8 +18,6 @@ const UTM_FAMILIES = [
   { base: 26900, zones: [1, 23], latitudes: [15, 84] },
 ] as const;
 
-const SAME_DATUM =
-  /DATUM\["(D_)?(WGS_1984|ETRS_1989|European_Terrestrial_Reference_System_1989|North_American(_Datum)?_1983)",\s*SPHEROID\["[^"]*",\s*6378137(\.0*)?,\s*298\.2572/;
 const GREENWICH_IN_DEGREES =
   /PRIMEM\["Greenwich",\s*0(\.0*)?[,\]].*?UNIT\["[^"]*",\s*0\.0174532925/s;
 const PLAIN_PROJECTION =

@@ -8,6 +8,10 @@ export interface CoordinateSystem {
   latitudes?: [south: number, north: number] | undefined;
 }
 
+/** WGS84, ETRS89 and NAD83 in a .prj. They agree to a metre or two. */
+export const SAME_DATUM =
+  /DATUM\["(D_)?(WGS_1984|ETRS_1989|European_Terrestrial_Reference_System_1989|North_American(_Datum)?_1983)",\s*SPHEROID\["[^"]*",\s*6378137(\.0*)?,\s*298\.2572/;
+
 export function inDegrees(lon: number, lat: number): boolean {
   return Math.abs(lon) <= 180 && Math.abs(lat) <= 90;
 }

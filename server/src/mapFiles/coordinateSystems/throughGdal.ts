@@ -1,12 +1,12 @@
 import type { Position } from '@hunting/core/geometry';
 import { refusal } from '../../errors/ApiError';
 import { call, type Gdal, loadGdal } from '../gdal';
-import type { CoordinateSystem } from './system';
+import { type CoordinateSystem, SAME_DATUM } from './system';
 
 const EAST_THEN_NORTH = 0;
 /** PROJ knows no shift to a datum without a name, so it applies none. */
 const NAMELESS_DATUM = '+proj=longlat +ellps=WGS84';
-const SAME_DEGREES = 1e-9;
+const SAME_DEGREES = 1e-12;
 
 const HORIZONTAL = /\b(PROJCRS|GEOGCRS)\[/;
 /** A code that follows a unit is that of the unit, the ellipsoid or the meridian. */
@@ -25,9 +25,10 @@ export async function throughGdal(
   if (!toWgs84) {
     throw refusal('coordinate_system_unusable.unsupported', { system: label });
   }
-  const unshifted = mayGoUnshifted(wkt)
-    ? undefined
-    : transformer(gdal, definition, NAMELESS_DATUM);
+  const unshifted =
+    SAME_DATUM.test(definition) || mayGoUnshifted(wkt)
+      ? undefined
+      : transformer(gdal, definition, NAMELESS_DATUM);
   const box = /BBOX\[([^\]]*)/.exec(wkt)?.[1]?.split(',').map(Number);
 
   return {
@@ -40,11 +41,8 @@ export async function throughGdal(
         position[0] = degrees[index] as number;
         position[1] = degrees[latAt] as number;
         // Where PROJ knows no shift it applies none in silence, which is some 100 m out.
-        if (
-          ifUnknown &&
-          Math.abs(position[0] - (ifUnknown[index] as number)) < SAME_DEGREES &&
-          Math.abs(position[1] - (ifUnknown[latAt] as number)) < SAME_DEGREES
-        ) {
+        const shift = position[1] - (ifUnknown?.[latAt] ?? NaN);
+        if (Math.abs(shift) < SAME_DEGREES) {
           throw refusal('coordinate_system_unusable.datum', { system: label });
         }
       });

@@ -1,4 +1,4 @@
-import { distanceMetres, toPoint } from '@hunting/core/geometry';
+import { existsSync } from 'node:fs';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import {
@@ -11,8 +11,8 @@ import {
   zipFile,
 } from '../../../testing/mapFixtures';
 import { readMapFile } from '../../src/mapFiles';
+import { FIELD, kml, metresOff, placemark, read } from './support';
 
-const FIELD = square(-1.45, 42.8, 0.01);
 const ED50_UTM_30 = ETRS89_UTM_30.replaceAll(
   'ETRS_1989',
   'European_1950',
@@ -21,14 +21,6 @@ const ED50_UTM_30 = ETRS89_UTM_30.replaceAll(
   '"International_1924",6378388.0,297.0',
 );
 
-async function read(file, options?) {
-  return (await readMapFile(Buffer.from(file), options)).features.map(
-    (feature) => ({
-      ...feature.properties,
-      shape: feature.geometry() as never,
-    }),
-  );
-}
 const shapefile = (
   { encoding = 'utf8', ...options },
   rings = [FIELD],
@@ -40,12 +32,6 @@ const shapefile = (
       encode: (text) => iconv.encode(text, encoding),
     }),
   );
-const kml = (body) =>
-  `<kml xmlns="http://www.opengis.net/kml/2.2"><Document>${body}</Document></kml>`;
-const placemark = (name, coordinates = FIELD.join(' ')) =>
-  `<Placemark><name>${name}</name><Polygon><outerBoundaryIs><LinearRing><coordinates>${coordinates}</coordinates></LinearRing></outerBoundaryIs></Polygon></Placemark>`;
-const metresOff = (position, expected) =>
-  distanceMetres(toPoint(position), toPoint(expected));
 
 describe('coordinate systems', () => {
   // The right-hand positions are from GDAL's gdaltransform. Without its shift a datum is 50 to 300 m out.
@@ -71,7 +57,6 @@ describe('coordinate systems', () => {
     [4087, [-161000, 4764000], [-1.446288, 42.79574]],
     [5513, [1050000, 740000], [14.473398, 50.028661]],
     [24047, [660000, 1520000], [100.475104, 13.748073]],
-    [27200, [2600000, 6100000], [174.05879, -40.301213]],
   ])(
     'EPSG:%i lands where GDAL puts it',
     async (code, coordinates, expected) => {
@@ -103,7 +88,7 @@ describe('coordinate systems', () => {
       'its own shift',
       ED50_UTM_30.replaceAll('European', 'Local').replace(
         '297.0]',
-        '297.0],TOWGS84[-87,-98,-121,0,0,0,0]',
+        '297.0],TOWGS84[-84,-107,-120,0,0,0,0]',
       ),
     ],
   ])('a .prj in ED50 gets its datum shift, given %s', async (_, prj) => {
@@ -121,6 +106,38 @@ describe('coordinate systems', () => {
       [square(626000, 4740000, 1000)],
     );
     await expect(read(file)).rejects.toThrow(/shift .* is not known/);
+  });
+
+  test.skipIf(!existsSync('/usr/share/proj/nzgd2kgrid0005.gsb'))(
+    'a national grid is used where it is installed',
+    async () => {
+      const file = shapefile({}, [square(2600000, 6100000, 100)]);
+      const [{ shape }] = await read(file, { epsg: 27200 });
+      expect(
+        metresOff(shape.coordinates[0][0][0], [174.05879, -40.301213]),
+      ).toBeLessThan(0.2);
+    },
+  );
+
+  const ISRAEL =
+    'PROJCS["Israel_TM_Grid",GEOGCS["GCS_Israel_1993",DATUM["D_Israel_1993",SPHEROID["GRS_1980",6378137.0,298.257222101]],PRIMEM["Greenwich",0.0],UNIT["Degree",0.0174532925199433]],PROJECTION["Transverse_Mercator"],PARAMETER["False_Easting",219529.584],PARAMETER["False_Northing",626907.39],PARAMETER["Central_Meridian",35.2045169444444],PARAMETER["Scale_Factor",1.0000067],PARAMETER["Latitude_Of_Origin",31.7343936111111],UNIT["Meter",1.0]]';
+
+  test("a datum on WGS84's ellipsoid is shifted when it is known, and refused when it is not", async () => {
+    const fileIn = (prj) => shapefile({ prj }, [square(200204, 656339, 100)]);
+    const [{ shape }] = await read(fileIn(ISRAEL));
+    expect(
+      metresOff(shape.coordinates[0][0][0], [35.0007, 32.000022]),
+    ).toBeLessThan(1);
+    await expect(
+      read(fileIn(ISRAEL.replaceAll('Israel', 'Local'))),
+    ).rejects.toThrow(/shift .* is not known/);
+  });
+
+  test('a place that no shift of its datum covers is refused', async () => {
+    const offMorocco = shapefile({}, [square(-15, 28, 0.01)]);
+    await expect(read(offMorocco, { epsg: 4230 })).rejects.toThrow(
+      /shift .* is not known/,
+    );
   });
 
   test('metres with no system ask for the EPSG code, which then reads them', async () => {
@@ -179,6 +196,67 @@ describe('shapefiles', () => {
     await expect(
       read(shapefile({ encoding: 'latin1' }, [FIELD], 'Señorío')),
     ).rejects.toThrow(/\.cpg/);
+  });
+
+  test.each([
+    ['unstated', { encoding: 'cp1252' }, 'windows-1252'],
+    ['stated as UTF-8', { cpg: 'UTF-8', encoding: 'cp1252' }, 'windows-1252'],
+    ['unknown', { cpg: 'Klingon', encoding: 'cp850' }, 'cp850'],
+  ])(
+    'an encoding that is %s is asked for, and then used',
+    async (_, options, encoding) => {
+      const file = shapefile(options, [FIELD], 'Cañada');
+      await expect(read(file)).rejects.toMatchObject({ field: 'encoding' });
+      expect(await read(file, { encoding })).toMatchObject([
+        { NAME: 'Cañada' },
+      ]);
+    },
+  );
+
+  test('the encoding is reported when another could change the text, and can be overruled', async () => {
+    const file = shapefile({ cpg: '1252' }, [FIELD], 'Cañada');
+    expect((await readMapFile(file)).encoding).toBe('windows-1252');
+    expect((await readMapFile(shapefile({ cpg: '1252' }))).encoding).toBeNull();
+    expect(await read(file, { encoding: 'utf-8' })).toMatchObject([
+      { NAME: 'Cañada' },
+    ]);
+  });
+
+  test('a value cut in the middle of a letter does not cost the file', async () => {
+    const parts = shapefileParts(
+      [{ rings: [FIELD], cells: { NAME: `${'a'.repeat(59)}ñ` } }],
+      {
+        cpg: 'UTF-8',
+        encode: (text) => Buffer.from(text).subarray(0, 60),
+      },
+    );
+    expect(await read(zipFile(parts))).toMatchObject([
+      { NAME: `${'a'.repeat(59)}\uFFFD` },
+    ]);
+  });
+
+  test('zeros after the last record are ignored, and gaps between records are passed by the index', async () => {
+    const { 'grounds.shp': shp, 'grounds.shx': shx } = shapefileParts([
+      { rings: [FIELD], cells: {} },
+    ]);
+    const withZerosAt = (at) => {
+      const longer = Buffer.concat([
+        shp.subarray(0, at),
+        Buffer.alloc(16),
+        shp.subarray(at),
+      ]);
+      longer.writeInt32BE(longer.length / 2, 24);
+      return longer;
+    };
+    shx.writeInt32BE(58, 100);
+    for (const parts of [
+      { 'a.shp': withZerosAt(shp.length) },
+      { 'a.shp': withZerosAt(100), 'a.shx': shx },
+    ]) {
+      expect(await read(zipFile(parts))).toMatchObject([
+        { shape: { coordinates: [[FIELD]] } },
+      ]);
+    }
   });
 
   test('a hole joins the outline that it lies in, and a wrongly wound part is kept', async () => {
@@ -259,6 +337,51 @@ describe('KML, GPX and GeoJSON', () => {
       ),
     ],
     [
+      'KML in UTF-16',
+      iconv.encode(kml(placemark('Peña')), 'utf16be', { addBOM: true }),
+    ],
+    [
+      'KML in UTF-16 with no mark',
+      iconv.encode(
+        `<?xml version="1.0" encoding="UTF-16"?>${kml(placemark('Peña'))}`,
+        'utf16le',
+      ),
+    ],
+    [
+      'KML with a prefix',
+      kml(placemark('Peña'))
+        .replace(/<\/?/g, '$&k:')
+        .replace('xmlns', 'xmlns:k'),
+    ],
+    [
+      'KML with an undeclared prefix',
+      kml(placemark('Peña').replace(/<\/?/g, '$&kml:')),
+    ],
+    [
+      'KML with decimal commas',
+      kml(placemark('Peña', FIELD.join(',0 ').replaceAll('.', ','))),
+    ],
+    ['KML with commas alone', kml(placemark('Peña', FIELD.join()))],
+    [
+      'KML with commas alone, and heights',
+      kml(placemark('Peña', `${FIELD.join(',600,')},600`)),
+    ],
+    ['KML with spaces alone', kml(placemark('Peña', FIELD.flat().join(' ')))],
+    ['KML with an empty position', kml(placemark('Peña', FIELD.join(' ,, ')))],
+    [
+      'GeoJSON with empty positions',
+      geoJsonFile([
+        [{ name: 'Peña' }, polygon([[], ...FIELD, [null, null]], [])],
+      ]),
+    ],
+    [
+      'GeoJSON in UTF-16',
+      iconv.encode(
+        `${geoJsonFile([[{ name: 'Peña' }, polygon(FIELD)]])}`,
+        'utf16',
+      ),
+    ],
+    [
       'KMZ',
       zipFile({ 'doc.kml': kml(placemark('Peña')), 'files/icon.png': 'png' }),
     ],
@@ -282,6 +405,99 @@ describe('KML, GPX and GeoJSON', () => {
     expect(await read(file)).toEqual([{ name: 'Peña', shape: polygon(FIELD) }]);
   });
 
+  test('a false declaration of UTF-16 is named, and can be overruled', async () => {
+    const file = `<?xml version="1.0" encoding="utf-16"?>${kml(placemark('Peña'))}`;
+    await expect(read(file)).rejects.toMatchObject({
+      field: 'encoding',
+      message: expect.stringContaining('UTF-16'),
+    });
+    expect(await read(file, { encoding: 'utf-8' })).toMatchObject([
+      { name: 'Peña' },
+    ]);
+  });
+
+  test.each([
+    ['GPX', '<gpx><wpt lat="40,4552" lon="-3,7051"/></gpx>'],
+    [
+      'GPX with a prefix',
+      '<g:gpx xmlns:g="http://www.topografix.com/GPX/1/1"><g:wpt lat="40,4552" lon="-3,7051"><g:extensions><osmand:icon/></g:extensions></g:wpt></g:gpx>',
+    ],
+    ...['-3,7051,40,4552', '-3,7051, 40,4552, 650,5', '-3,7051 40,4552'].map(
+      (text) => [
+        `"${text}"`,
+        kml(
+          `<Placemark><Point><coordinates>${text}</coordinates></Point></Placemark>`,
+        ),
+      ],
+    ),
+    [
+      'a track with a gap',
+      kml(
+        '<Placemark><gx:Track><gx:coord/><gx:coord>-3,7051 40,4552 600</gx:coord></gx:Track></Placemark>',
+      ),
+    ],
+  ])('decimal commas keep their place in %s', async (_, file) => {
+    expect(await read(file)).toMatchObject([
+      { shape: { coordinates: [-3.7051, 40.4552] } },
+    ]);
+  });
+
+  test.each([
+    [
+      'degrees and minutes',
+      `<gpx><wpt lat="40°27'" lon="-3°42'"/><wpt lat="40" lon="-3"/></gpx>`,
+    ],
+    [
+      'a latitude off the globe',
+      kml(placemark('A', '-3.1,400.2') + placemark('B')),
+    ],
+    [
+      'a word among numbers',
+      kml(placemark('A', `${FIELD.join(' ')} 1.5,x`) + placemark('B')),
+    ],
+    [
+      'words',
+      geoJsonFile([
+        [{}, polygon([['a', 'b']])],
+        [{}, polygon(FIELD)],
+      ]),
+    ],
+  ])('%s costs that feature alone, and says so', async (_, file) => {
+    expect(await read(file)).toMatchObject([
+      { shape: null, fault: 'Its coordinates cannot be read.' },
+      { shape: { type: expect.any(String) }, fault: undefined },
+    ]);
+  });
+
+  test.each([
+    [
+      'a row each',
+      '<table><tr><td>Peña</td></tr><tr><td><table><tr><th>Field</th><th>Value</th></tr><tr><td>NOMBRE<td>Pe&ntilde;a<tr><th>CODE:</th><td>M-1</td></tr><tr><td>OWNER</td><td>&lt;Null&gt;</td></tr></table></td></tr></table>',
+    ],
+    [
+      'a row of headings',
+      '<table><tr><th>NOMBRE</th><th>CODE</th></tr><tr><td>Peña</td><td>M-1</td></tr></table>',
+    ],
+  ])("a description's table with %s gives columns", async (_, html) => {
+    const [{ description, ...columns }] = await read(
+      kml(
+        `<Placemark><description><![CDATA[${html}]]></description></Placemark>`,
+      ),
+    );
+    expect(columns).toEqual({ NOMBRE: 'Peña', CODE: 'M-1', shape: null });
+    expect(description).not.toContain('<td>');
+  });
+
+  test('HTML in a description becomes text, and a sign that is no tag stays', async () => {
+    const waypoint = (desc) =>
+      `<wpt lat="40" lon="-3"><desc><![CDATA[${desc}]]></desc></wpt>`;
+    expect(
+      await read(
+        `<gpx>${waypoint('<p>Fill <b>weekly</b></p><img src="a.jpg"/>')}${waypoint('a<b, 2 > 1')}</gpx>`,
+      ),
+    ).toMatchObject([{ desc: 'Fill weekly' }, { desc: 'a<b, 2 > 1' }]);
+  });
+
   test("a picture's frame is not a shape", async () => {
     const overlay =
       '<GroundOverlay><name>Scan</name><LatLonBox><north>43</north><south>42</south><east>-1</east><west>-2</west></LatLonBox></GroundOverlay>';
@@ -289,6 +505,7 @@ describe('KML, GPX and GeoJSON', () => {
   });
 
   test('an empty track is still a feature', async () => {
+    expect(await read('<gpx><trk/></gpx>')).toEqual([{ shape: null }]);
     expect(await read(gpxFile({ Empty: [[]] }))).toEqual([
       { name: 'Empty', shape: null },
     ]);
@@ -310,6 +527,19 @@ describe('bad files', () => {
 
   test.each([
     ['an empty file', '', /empty/],
+    ['a KML with no places', kml(''), /holds no points, lines or areas/],
+    [
+      'GeoJSON with no features',
+      geoJsonFile([]),
+      /holds no points, lines or areas/,
+    ],
+    [
+      'a link to an online map',
+      kml(
+        '<NetworkLink><Link><href>https://maps.example/1</href></Link></NetworkLink>',
+      ),
+      /link to an online map.*export its data/,
+    ],
     ['a PDF', '%PDF-1.7', /not a map file/],
     ['a web page', '<html><body>Sign in</body></html>', /neither KML nor GPX/],
     ['other JSON', '{"rows":[]}', /not GeoJSON/],
