@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { open, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { afterEach, expect, test, vi } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 import { registerOfSquares } from '../../../testing/manyRecords';
 import { runInWorker } from '../../src/workerPool';
 import { serverForFile } from '../support/testServer';
@@ -75,3 +75,49 @@ test.each([
     await expectAnotherFileRead();
   },
 );
+
+describe('a worker that stays warm', () => {
+  const processes = () =>
+    execFileSync('ps', ['-A', '-ww', '-o', 'pid=,ppid=,args='], {
+      encoding: 'utf8',
+    })
+      .split('\n')
+      .map((row) => row.trim().split(/\s+/))
+      .filter(
+        (row) =>
+          +row[1] === process.pid && row.includes('--max-old-space-size=555'),
+      )
+      .map(([pid]) => pid);
+  async function read(content) {
+    const path = pathOf(crypto.randomUUID());
+    await writeFile(path, content);
+    return refusalOf(path, { seconds: 100, megabytes: 555, staysWarm: true });
+  }
+
+  test('reads the next file under the same cap, is replaced after a refusal, and ends when idle', async () => {
+    const file = registerOfSquares(2);
+    await read(file);
+    const first = processes();
+    expect(first).toHaveLength(1);
+    expect((await read(file)).skipped).toHaveLength(2);
+    expect(processes()).toEqual(first);
+
+    expect(await read('{')).toMatchObject({ status: 422 });
+    await expect.poll(processes, { timeout: 30_000 }).not.toContain(first[0]);
+    expect(processes()).toHaveLength(1);
+
+    await read(file);
+    expect(await read(`[${'[{}],'.repeat(12_000_000)}[]]`)).toMatchObject(
+      refusal('555 MB of memory'),
+    );
+
+    vi.useFakeTimers({
+      toFake: ['setTimeout', 'clearTimeout'],
+      shouldAdvanceTime: true,
+    });
+    await read(file);
+    vi.advanceTimersByTime(5 * 60_000);
+    vi.useRealTimers();
+    await expect.poll(processes, { timeout: 30_000 }).toEqual([]);
+  });
+});

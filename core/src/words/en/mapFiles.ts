@@ -19,22 +19,30 @@ export const mapFileErrors = {
     '"{name}" has {#count} vertices. A ground can have at most {#most}.',
   unknown_column: 'The file has no column "{column}". It has: {columns}.',
   'unknown_column.none': 'The file has no column "{column}". It has: none.',
-  'unreadable_map_file.damaged': 'The file is damaged or incomplete {format}. Download or export it again.',
+  'unreadable_map_file.damaged':
+    'The file is damaged or incomplete {format}. Download or export it again.',
   'unreadable_map_file.dbf': "The shapefile's table (.dbf) is incomplete.",
   'unreadable_map_file.empty': 'The file is empty.',
-  'unreadable_map_file.format': 'This is not a map file. Choose GeoJSON, KML, KMZ, GPX, GeoPackage, GML, Esri JSON or a zipped shapefile.',
+  'unreadable_map_file.format':
+    'This is not a map file. Choose GeoJSON, KML, KMZ, GPX, GeoPackage, GML, Esri JSON, a zipped shapefile or, for waypoints, a spreadsheet.',
   'unreadable_map_file.json':
     'The file is damaged or incomplete JSON ({detail}).',
-  'unreadable_map_file.mixedSystems': 'One layer of the file mixes coordinate systems. Export it in a single one.',
-  'unreadable_map_file.noFeatures': 'The file holds no points, lines or areas. Export it again with the layers that you need.',
-  'unreadable_map_file.noneReadable': 'Nothing in the file can be read. Feature 1: {@reason}',
+  'unreadable_map_file.mixedSystems':
+    'One layer of the file mixes coordinate systems. Export it in a single one.',
+  'unreadable_map_file.noFeatures':
+    'The file holds no points, lines or areas. Export it again with the layers that you need.',
+  'unreadable_map_file.noneReadable':
+    'Nothing in the file can be read. Feature 1: {@reason}',
   'unreadable_map_file.noCpg':
     'The shapefile does not say how its accents are encoded. Choose the encoding, or add a .cpg file that names it.',
   'unreadable_map_file.onePart':
     'This is one part of a shapefile. Put the .shp, .dbf and .prj files in one zip, and choose that.',
-  'unreadable_map_file.otherJson': 'The file is JSON but not GeoJSON, nor Esri JSON with plain coordinates. Export it again as GeoJSON.',
-  'unreadable_map_file.otherXml': 'The file is XML, but neither KML nor GPX nor GML.',
-  'unreadable_map_file.otherZip': 'The zip holds no .shp, .kml, .gpx, .geojson, .gpkg or .gml file.',
+  'unreadable_map_file.otherJson':
+    'The file is JSON but not GeoJSON, nor Esri JSON with plain coordinates. Export it again as GeoJSON.',
+  'unreadable_map_file.otherXml':
+    'The file is XML, but neither KML nor GPX nor GML.',
+  'unreadable_map_file.otherZip':
+    'The zip holds no .shp, .kml, .gpx, .geojson, .gpkg or .gml file.',
   'unreadable_map_file.password':
     'The zip has a password. Save a copy without one.',
   'unreadable_map_file.rows':

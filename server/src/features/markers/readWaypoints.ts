@@ -10,7 +10,6 @@ import {
 import { cutTo, foldText } from '@hunting/core/text';
 import { english } from '@hunting/core/words';
 import type { Geometry, Position } from 'geojson';
-import { convert as htmlToText } from 'html-to-text';
 import { refusal } from '../../errors/ApiError';
 import { type MapFeature, readMapFile } from '../../mapFiles';
 import { chosenOrGuessed, fieldsOf, valueIn } from '../../mapFiles/fields';
@@ -68,26 +67,10 @@ function columnReader(fields: string[]): (feature: MapFeature) => Columns {
 
 /** onX's GPX wraps the notes in a list of its own fields. */
 const ONX_DESCRIPTION = /^name=.*\nnotes=([^]*?)\nid=[\da-f-]{36}(?:\n|$)/;
-const HTML_TAG = /<\/?(a|b|br|div|font|i|img|p|span|table|td)\b[^<>]*>/i;
 
 function notesOf({ notes, desc, cmt, description }: Columns): string {
   if (notes !== undefined) return notes;
-  if (description !== undefined) {
-    return HTML_TAG.test(description)
-      ? htmlToText(description, {
-          wordwrap: false,
-          selectors: [
-            { selector: 'img', format: 'skip' },
-            { selector: 'tr', format: 'block' },
-            {
-              selector: 'td',
-              format: 'inlineSurround',
-              options: { suffix: ' ' },
-            },
-          ],
-        })
-      : description;
-  }
+  if (description !== undefined) return description;
   const text = ONX_DESCRIPTION.exec(desc ?? '')?.[1] ?? desc;
   return [...new Set([text?.trim(), cmt?.trim()])].filter(Boolean).join('\n');
 }

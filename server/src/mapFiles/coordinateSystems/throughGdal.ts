@@ -7,6 +7,7 @@ const EAST_THEN_NORTH = 0;
 /** PROJ knows no shift to a datum without a name, so it applies none. */
 const NAMELESS_DATUM = '+proj=longlat +ellps=WGS84';
 const SAME_DEGREES = 1e-12;
+const LARGEST_SHIFT_DEGREES = 0.5;
 
 const HORIZONTAL = /\b(PROJCRS|GEOGCRS)\[/;
 /** A code that follows a unit is that of the unit, the ellipsoid or the meridian. */
@@ -40,14 +41,27 @@ export async function throughGdal(
         const latAt = positions.length + index;
         position[0] = degrees[index] as number;
         position[1] = degrees[latAt] as number;
-        // Where PROJ knows no shift it applies none in silence, which is some 100 m out.
-        const shift = position[1] - (ifUnknown?.[latAt] ?? NaN);
-        if (Math.abs(shift) < SAME_DEGREES) {
+        if (
+          ifUnknown &&
+          !isShift(
+            position[0] - (ifUnknown[index] as number),
+            position[1] - (ifUnknown[latAt] as number),
+          )
+        ) {
           throw refusal('coordinate_system_unusable.datum', { system: label });
         }
       });
     },
   };
+}
+
+/**
+ * Whether a move in degrees can be a datum's shift. Where PROJ knows none it applies none in
+ * silence, which is some 100 m out, and it can lose the prime meridian on the way.
+ */
+function isShift(east: number, north: number): boolean {
+  const across = Math.min(Math.abs(east), 360 - Math.abs(east));
+  return !(Math.abs(north) < SAME_DEGREES || across > LARGEST_SHIFT_DEGREES);
 }
 
 /** True of a system that states its own shift, and of a satellite datum that the database lists. */

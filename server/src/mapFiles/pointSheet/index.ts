@@ -62,13 +62,13 @@ interface SettledTable extends GuessedTable {
   inMetres: boolean;
 }
 
-function featuresOf(
+async function featuresOf(
   { table, axes, inMetres }: SettledTable,
   epsg: number | undefined,
-): SheetFeature[] {
+): Promise<SheetFeature[]> {
   const { sheet, headings, rows } = table;
   if (typeof axes === 'string') return [leftOut(sheet, axes)];
-  const places = placesOf(table, axes, inMetres, epsg);
+  const places = await placesOf(table, axes, inMetres, epsg);
   return rows.map(({ number, cells }, index) =>
     feature(places[index] as Placed, {
       sheet,
@@ -164,6 +164,11 @@ export async function readPointSheet(
     if (isProse(sheets)) return null;
     throw refusal('unreadable_spreadsheet.noPositions');
   }
+  const placed = await Promise.all(
+    read.map((each) =>
+      featuresOf(each, each.inMetres || !anyMetres ? options.epsg : undefined),
+    ),
+  );
   return {
     encoding: text.used,
     position: positionColumns(shown),
@@ -171,12 +176,7 @@ export async function readPointSheet(
       ...sheets
         .filter(({ rows }, index) => rows.length > 0 && !found[index])
         .map(({ name }) => leftOut(name, english('skipped.noPosition'))),
-      ...read.flatMap((each) =>
-        featuresOf(
-          each,
-          each.inMetres || !anyMetres ? options.epsg : undefined,
-        ),
-      ),
+      ...placed.flat(),
     ],
   };
 }

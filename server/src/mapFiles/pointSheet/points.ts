@@ -77,19 +77,20 @@ export function isInMetres({ rows }: PointTable, axes: Axes): boolean {
 }
 
 /** The place of each row. A fault of most rows, such as a wrong EPSG code, refuses the file. */
-export function placesOf(
+export async function placesOf(
   table: PointTable,
   axes: Axes,
   inMetres: boolean,
   epsg: number | undefined,
-): Placed[] {
+): Promise<Placed[]> {
   const datum = OLD_DATUM.exec(
     table.opening.flatMap(({ cells }) => cells).join(),
   )?.[0];
   if (datum && !epsg)
     throw refusal('coordinate_system_missing.datum', { datum });
 
-  const toWgs84 = epsg ? fromEpsg(epsg) : fromDegrees;
+  const system = epsg ? await fromEpsg(epsg) : fromDegrees;
+  const toWgs84 = (x: number, y: number) => system([[x, y]])[0] as Position;
   const zoneOf = zoneReader(table, axes);
   const misfits: ApiError[] = [];
   const places = table.rows.map((row): Placed => {
