@@ -88,17 +88,19 @@ describe('coordinate systems', () => {
       'its own shift',
       ED50_UTM_30.replaceAll('European', 'Local').replace(
         '297.0]',
-        '297.0],TOWGS84[-84,-107,-120,0,0,0,0]',
+        '297.0],TOWGS84[-87,-98,-121,0,0,0,0]',
       ),
+      [-1.460409, 42.800322],
     ],
-  ])('a .prj in ED50 gets its datum shift, given %s', async (_, prj) => {
-    const [{ shape }] = await read(
-      shapefile({ prj }, [square(626000, 4740000, 1000)]),
-    );
-    expect(
-      metresOff(shape.coordinates[0][0][0], [-1.460451, 42.800323]),
-    ).toBeLessThan(3);
-  });
+  ])(
+    'a .prj in ED50 gets its datum shift, given %s',
+    async (_, prj, expected = [-1.460451, 42.800323]) => {
+      const [{ shape }] = await read(
+        shapefile({ prj }, [square(626000, 4740000, 1000)]),
+      );
+      expect(metresOff(shape.coordinates[0][0][0], expected)).toBeLessThan(3);
+    },
+  );
 
   test('an old datum with no known shift is refused rather than misplaced', async () => {
     const file = shapefile(
