@@ -29,7 +29,7 @@ begin
         order by shown_from desc limit 1),
       (select shown_until from app.placements p where p.audience = a and list = name and shown_until <= instant
         order by shown_until desc limit 1)))
-  into run, newest, due from unnest(audiences) a, unnest(names) name;
+  into run, newest, due from (select unnest(audiences) as a) as audience, (select unnest(names) as name) as source;
   tag := md5(format('%s %s %s %s', audiences, run, newest, due));
 
   if tag = split_part(held, '-', 1) then
