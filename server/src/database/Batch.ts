@@ -40,6 +40,7 @@ export class Batch implements pg.Submittable {
   private readonly results: Row[][] = [];
   private readonly sentNames: string[] = [];
   private prepared = new Set<string>();
+  private isSent = false;
   private rows: Row[] = [];
   private columns: { name: string; parse: Parser }[] = [];
 
@@ -50,6 +51,9 @@ export class Batch implements pg.Submittable {
   ) {}
 
   submit(connection: pg.Connection): void {
+    // It has already gone, in the write of a batch ahead of it.
+    if (this.isSent) return;
+    this.isSent = true;
     this.prepared = preparedOn.get(connection) ?? this.prepared;
     preparedOn.set(connection, this.prepared);
     connection.stream.cork();
@@ -102,6 +106,49 @@ export class Batch implements pg.Submittable {
   handleError(error: Error): void {
     this.reject(error);
   }
+}
+
+/** The connection is lost or is being closed, so nothing more can run on it. */
+export function endsConnection(error: unknown): boolean {
+  return (
+    error instanceof pg.DatabaseError && /^(08|57P)/.test(error.code ?? '')
+  );
+}
+
+export interface Order {
+  statements: Sql[];
+  resolve(results: Row[][]): void;
+  reject(error: Error): void;
+}
+
+/**
+ * Several batches in one write. Each has its own Sync, and so commits or fails alone. Rejects, and
+ * leaves the unanswered ones to its caller, only when the connection fails.
+ */
+export function runTogether(client: pg.Client, orders: Order[]): Promise<void> {
+  return new Promise((done, fail) => {
+    // `pg` gives replies to one query at a time, and must have the next before it reads on.
+    const listenTo = (at: number): void =>
+      at < batches.length ? void client.query(batches[at]!) : done();
+    const batches = orders.map(
+      ({ statements, resolve, reject }, at) =>
+        new Batch(
+          statements,
+          (results) => (resolve(results), listenTo(at + 1)),
+          (error) => {
+            if (!(error instanceof pg.DatabaseError) || endsConnection(error))
+              return fail(error);
+            reject(error);
+            listenTo(at + 1);
+          },
+        ),
+    );
+    const { connection } = client;
+    connection.stream.cork();
+    batches.forEach((batch) => batch.submit(connection));
+    connection.stream.uncork();
+    listenTo(0);
+  });
 }
 
 export function runBatch(

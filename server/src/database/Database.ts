@@ -1,10 +1,11 @@
 import type { Access } from '@hunting/core/api';
-import pg from 'pg';
+import type pg from 'pg';
 import sql, { type Sql } from 'sql-template-tag';
 import { UnavailableError } from '../errors/ApiError';
-import { runBatch } from './Batch';
+import { endsConnection, type Row, runBatch } from './Batch';
 import type { Engine } from './poolEngine';
 import { Queries, type Session } from './Queries';
+import { SharedWrites } from './SharedWrites';
 
 /** Decides when a session's next use of a connection may run, or refuses it. */
 export type InTurn = <T>(work: () => Promise<T>) => Promise<T>;
@@ -15,6 +16,7 @@ export class Database {
   /** The owner of the tables, past every policy: for sign-in, jobs and seeds. */
   readonly system: Session;
   private readonly configured = new WeakSet<pg.Client>();
+  private readonly sharedWrites = new SharedWrites(this);
 
   constructor(
     private readonly engine: Engine,
@@ -58,8 +60,7 @@ export class Database {
       if (!this.configured.has(client)) await this.configure(client);
       return await work(client);
     } catch (error) {
-      broken =
-        error instanceof pg.DatabaseError && /^(08|57P)/.test(error.code ?? '');
+      broken = endsConnection(error);
       throw broken || this.engine.hasLost(client)
         ? new UnavailableError('database', error)
         : error;
@@ -84,13 +85,20 @@ export class Database {
   ): Session {
     const connected: Database['withConnection'] = (work) =>
       inTurn(() => this.withConnection(work));
-    const queries = new Queries(async (statements) => {
-      const results = await connected((client) =>
-        runBatch(client, [...opening, ...statements]),
-      );
-      onOpened?.();
-      return results.slice(opening.length);
-    });
+    const queriesBy = (send: (batch: Sql[]) => Promise<Row[][]>): Queries =>
+      new Queries(async (statements) => {
+        const results = await send([...opening, ...statements]);
+        onOpened?.();
+        return results.slice(opening.length);
+      });
+    const queries = queriesBy((batch) =>
+      connected((client) => runBatch(client, batch)),
+    );
+    // The embedded database has no socket, and so nothing to save.
+    const brief =
+      this.connections > 1
+        ? queriesBy((batch) => this.sharedWrites.run(batch, inTurn))
+        : queries;
     const transaction: Session['transaction'] = (work) =>
       connected(async (client) => {
         try {
@@ -107,6 +115,6 @@ export class Database {
           throw error;
         }
       });
-    return Object.assign(queries, { transaction });
+    return Object.assign(queries, { transaction, brief });
   }
 }

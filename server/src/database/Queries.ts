@@ -38,6 +38,11 @@ export class Queries {
 }
 
 export interface Session extends Queries {
+  /**
+   * For a busy route's statements that take milliseconds at most. Other requests' may share their
+   * connection and wait behind them, though each commits or fails alone.
+   */
+  brief: Queries;
   /** Use only `tx` inside `work`: the embedded database has a single connection. */
   transaction<T>(work: (tx: Queries) => Promise<T>): Promise<T>;
 }

@@ -21,7 +21,15 @@ export function listRoute<Query extends { cursor?: string }>({
     query: pageQuerySchema as z.ZodType<Query>,
     ...definition,
     response: pageOf(item),
-    handler: (context) =>
-      listPage(context.db, { ...list(context), cursor: context.query.cursor, heldTags: context.request.headers['if-none-match'] }),
+    handler(context) {
+      const { db, query, request } = context;
+      const listing = list(context);
+      // The others include searches.
+      return listPage(listing.trackedAs ? db.brief : db, {
+        ...listing,
+        cursor: query.cursor,
+        heldTags: request.headers['if-none-match'],
+      });
+    },
   });
 }

@@ -53,7 +53,7 @@ async function jam() {
     ),
   );
   const first = await arrive(database.connections + SHORT_LINE, () =>
-    server.guest.send('GET', '/documents'),
+    server.guest.send('GET', `/documents/${randomUUID()}/file`),
   );
   /** Serves on one connection, and gives the routes in the order of their answers. */
   return async (...waiting) => {

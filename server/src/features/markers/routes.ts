@@ -42,7 +42,7 @@ export const markerRoutes = [
     body: newMarkerSchema,
     response: markerSchema,
     status: 201,
-    handler: ({ db, body }) => db.json(insertMarker(body)),
+    handler: ({ db, body }) => db.brief.json(insertMarker(body)),
   }),
   route({
     method: 'POST',
