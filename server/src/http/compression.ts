@@ -5,7 +5,10 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { pipedThrough } from '../files/pipedThrough';
 
 const WORTH_COMPRESSING = 4096;
+/** From here the tenth that the best level saves is seconds on one bar of signal. */
+const WORTH_THE_BEST = 100_000;
 const QUICKLY = { level: 3 };
+const BEST = { level: 9 };
 
 export const compress = promisify(gzip);
 
@@ -31,5 +34,5 @@ export function compressed(
   markAsGzip(reply);
   return text instanceof Readable
     ? pipedThrough(text, createGzip(QUICKLY))
-    : compress(text, QUICKLY);
+    : compress(text, text.length < WORTH_THE_BEST ? QUICKLY : BEST);
 }
