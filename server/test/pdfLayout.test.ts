@@ -39,7 +39,17 @@ describe('words', () => {
         put(pdf, 'cada', 50 + pdf.widthOfString('be'), 100);
         put(pdf, 'be', 50, 100);
       }),
-    ).toEqual(['48360 JUEVES', 'becada']);
+    ).toEqual(['48360 JUEVES', 'be~cada']);
+  });
+
+  test('a number that touches a word in another font is found by itself', async () => {
+    expect(
+      await lines((pdf) => {
+        put(pdf, '48360', 50, 50);
+        const x = 50 + pdf.widthOfString('48360');
+        put(pdf.font('Helvetica-Bold'), 'JUEVES', x, 50);
+      }),
+    ).toEqual(['48360~JUEVES']);
   });
 
   test.each([1, 2, 4, 8])(
@@ -208,6 +218,33 @@ describe('tables', () => {
   ])('rows keep their headings and their wrapped cells: %j', async (look) => {
     expect(await lines((pdf) => table(pdf, [HEADINGS, ...ROWS], look))).toEqual(
       headed(ROWS),
+    );
+  });
+
+  test('a row with one cell and a note below do not join the rows above them', async () => {
+    const rows = [
+      HEADINGS,
+      ROWS[0],
+      ['Oso', '', ''],
+      ROWS[2],
+      ['Véase el anexo.', '', ''],
+    ];
+    expect(await lines((pdf) => table(pdf, rows, { padding: 0 }))).toEqual([
+      ...headed([ROWS[0]]),
+      'Oso',
+      ...headed([ROWS[2]]),
+      'Véase el anexo.',
+    ]);
+  });
+
+  test('two columns with their rows far apart', async () => {
+    const rows = [
+      ['Especie', 'Cupo'],
+      ['Becada', '3'],
+      ['Liebre', '1'],
+    ];
+    expect(await lines((pdf) => table(pdf, rows, { padding: 14 }))).toEqual(
+      headed(rows.slice(1), rows[0]),
     );
   });
 

@@ -1,7 +1,8 @@
 import type { TextRun } from './shapes';
 
-/** The second print of a bold or shadowed glyph is at most this many points from the first. */
-const OVERPRINT = 1.2;
+/** The second print of a bold or shadowed glyph is this close to the first, in text sizes and in points. */
+const OVERPRINT = 0.12;
+const WIDEST_OVERPRINT = 4;
 const COMBINING: Record<string, string> = {
   '`': '\u0300',
   ˋ: '\u0300',
@@ -27,20 +28,17 @@ export function withoutOverprint(runs: TextRun[]): TextRun[] {
   const square = (at: number): number => Math.floor(at / 8) & 0xfff;
   return runs.filter((run) => {
     const { text, x, y, size } = run;
-    const reach = Math.min(OVERPRINT, size / 8, run.width * 0.45);
+    const offset = Math.min(size * OVERPRINT, WIDEST_OVERPRINT);
+    const reach = Math.min(offset, run.width * 0.45);
     const twin = (other: TextRun): boolean =>
       other.text === text &&
       Math.abs(other.x - x) < reach &&
-      Math.abs(other.y - y) < OVERPRINT &&
+      Math.abs(other.y - y) < offset &&
       other.turn === run.turn;
     if (squares.get((square(x) << 12) | square(y))?.some(twin)) return false;
     // It is entered in every square where a twin could fall.
     for (let column = square(x - reach); column <= square(x + reach); column++)
-      for (
-        let row = square(y - OVERPRINT);
-        row <= square(y + OVERPRINT);
-        row++
-      ) {
+      for (let row = square(y - offset); row <= square(y + offset); row++) {
         const others = squares.get((column << 12) | row);
         if (others) others.push(run);
         else squares.set((column << 12) | row, [run]);

@@ -26,6 +26,7 @@ const HEADING_WORD = new RegExp(
 const VALUE_WORD =
   /^(sin|no|si|yes|tod[oa]s?|all|any|none|closed|libre|unlimited|(vedad|prohibid|ilimitad)[oa]s?)( |$)/;
 const LONGEST_HEADING = 120;
+const LONGEST_SUBHEADING = 50;
 /** A page's head or foot has at most this many lines. */
 const FURNITURE = 4;
 
@@ -70,7 +71,11 @@ function headingDepth(
       : [above, below].some(([cell]) => cell && cell.from > 0) &&
         !below.some(hasDigit) &&
         (standsOut(below) || below.every(isNamed));
-    if (!isLevel) break;
+    const isWordy = below.some(
+      (cell) =>
+        !above.includes(cell) && textOf(cell).length > LONGEST_SUBHEADING,
+    );
+    if (!isLevel || (isWordy && !goesOn)) break;
   }
   const cells = filled(first);
   const body = rows.slice(depth);

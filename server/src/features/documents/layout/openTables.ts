@@ -150,10 +150,7 @@ function tiersByRow(tiers: Tier[], rules: Stroke[]): Tier[][] {
         cells.some(({ from }) => from === cell.from),
     );
     if (hangs || (isLower(first) && !opensLower)) return false;
-    if (cells.length === 1)
-      return (
-        !rowsAreParted && first.from === 0 && tier.line.font !== above.line.font
-      );
+    if (cells.length === 1) return !rowsAreParted && first.from === 0;
     return rowsAreParted
       ? cells.length >= Math.max(3, filled.size)
       : first.from === 0 || cells.length >= filled.size - 1;
@@ -185,6 +182,9 @@ export function openTableOf(band: Strip[], across: Stroke[]): Table {
     rules,
   ).flatMap((tiers): Table['rows'] => {
     const cells = rowOf(tiers);
+    // Many lines that never begin a second row are narrow columns of prose.
+    if (tiers.length > 3 && tiers.length === band.length)
+      return cells.flatMap(({ lines }) => lines);
     return cells.length === 1 &&
       cells.some(({ from, to }) => from === 0 || to > from)
       ? tiers.map(({ line }) => line)

@@ -22,7 +22,13 @@ const bottomOf = (strip: Strip): number =>
 
 function isFarBelow(floor: number, above: Strip, strip: Strip): boolean {
   const { y, size } = mainOf(strip);
-  const alike = strip.length > 2 && strip.length === above.length;
+  const alike =
+    strip.length === above.length &&
+    (strip.length > 2 ||
+      (strip.length > 1 &&
+        strip.every(
+          ({ left }, at) => Math.abs(left - (above[at]?.left ?? 0)) < 1,
+        )));
   return floor - y > (alike ? 1.5 : 1) * WIDEST_STEP * size;
 }
 

@@ -44,7 +44,12 @@ function unruledRows(cells: TableCell[], fewest: number): TableCell[][] {
   const hasFigures = filled.some(
     ({ lines }) => lines.filter(({ text }) => /\d/.test(text)).length >= 2,
   );
-  if (!hasFigures || starts.length < fewest) return [cells];
+  const stacks = filled.filter(
+    ({ lines }) =>
+      lines.length > 1 && !lines.some(({ text }) => /\p{L}/u.test(text)),
+  );
+  if (!hasFigures || starts.length < (stacks.length > 2 ? 2 : fewest))
+    return [cells];
   const rowOf = (line: Line): number =>
     Math.max(
       0,

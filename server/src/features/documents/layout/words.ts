@@ -17,6 +17,7 @@ const FEWEST_SPACED_LETTERS = 4;
 
 const BLANK = /^[\s\p{Cc}]*$/u;
 const LETTER = /^\p{L}\p{M}*$/u;
+const DIGIT = /\d/;
 const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 
 const gapBetween = (a: TextRun, b: TextRun): number =>
@@ -26,6 +27,7 @@ function leavesLine(a: TextRun, b: TextRun): boolean {
   const gap = gapBetween(a, b);
   return (
     a.turn !== b.turn ||
+    (a.font !== b.font && DIGIT.test(a.text) !== DIGIT.test(b.text)) ||
     Math.abs(a.y - b.y) > 0.15 * Math.max(a.size, b.size) ||
     gap > 2 * WIDEST_TRACKING ||
     (gap < -0.3 && b.x < a.x + a.width / 3) ||
@@ -149,7 +151,11 @@ export function following(before: Piece, word: Piece): string {
     SUPERSCRIPTS.includes(before.text.slice(-1)) ||
     (rise < -0.15 && before.size < 0.9 * size);
   if (afterMark) return ` ${text}`;
-  if (Math.abs(rise) <= 0.15) return text;
+  // Runs that touch but are drawn out of turn, or in two fonts, may be two words.
+  if (Math.abs(rise) <= 0.15)
+    return word.order === before.order + 1 && word.font === before.font
+      ? text
+      : LINE_END_HYPHEN + text;
   return (
     (rise > 0 && /\p{L}{3}$/u.test(before.text) ? ' ' : LINE_END_HYPHEN) + text
   );
