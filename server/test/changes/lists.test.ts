@@ -3,6 +3,7 @@ import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { beforeAll, expect, test } from 'vitest';
 import { listsOf, Mirror } from '../../../testing/changes/Mirror';
+import { BOUNDARY } from '../../../testing/changes/moves';
 import { Client } from '../../../testing/client';
 import {
   createCompetition,
@@ -11,34 +12,15 @@ import {
 import { postMarkers } from '../../../testing/manyRecords';
 import { createOffer } from '../../../testing/offerFixtures';
 import { sql } from '../../src/database';
-import { features } from '../../src/features';
 import { EVERYONE } from '../access/rules';
 import { seedWorld } from '../access/world';
 import { serverForFile } from '../support/testServer';
+import { current, declaredLists, MARKER } from './support';
 
 const server = serverForFile();
-const MARKER = { type: 'feeder', name: 'Feeder', lat: 42.8, lon: -1.45 };
-const SQUARE = {
-  type: 'Polygon',
-  coordinates: [
-    [
-      [0, 0],
-      [0.01, 0],
-      [0.01, 0.01],
-      [0, 0.01],
-      [0, 0],
-    ],
-  ],
-};
 let world;
 
 beforeAll(async () => ({ world } = await seedWorld(server)));
-
-async function current(client, ground?) {
-  const mirror = new Mirror(client, ground);
-  await mirror.catchUp();
-  return mirror;
-}
 
 test.each(EVERYONE)('a whole load equals the lists of %s', async (caller) => {
   const { lists } = await current(world[caller]);
@@ -49,9 +31,10 @@ test('every declared list is tracked, and so is all that it follows', async () =
   const triggers = await server.system.rows(
     sql`select substr(tgname, 7) as name from pg_trigger where tgname like 'track%'`,
   );
-  const declared = features
-    .flatMap(({ lists = [] }) => lists)
-    .flatMap(({ name, follows = {} }) => [name, ...Object.keys(follows)]);
+  const declared = declaredLists.flatMap(({ name, follows = {} }) => [
+    name,
+    ...Object.keys(follows),
+  ]);
   expect(triggers.map(({ name }) => name)).toEqual(
     expect.arrayContaining(declared),
   );
@@ -141,7 +124,7 @@ test('a whole load comes in pages, the chosen ground first, and then one edit co
   await postMarkers(member, 2750);
   const ground = await member.post('/grounds', {
     name: 'Mine',
-    boundary: SQUARE,
+    boundary: BOUNDARY,
   });
   const last = await member.post('/markers', {
     ...MARKER,
