@@ -9,6 +9,8 @@ export interface ChangeList {
   item: z.ZodType;
   /** Gives the records, each with its `id`. It runs as the caller, so the policies decide. */
   select: Sql;
+  /** A column in whose order neighbours are alike, so that a page compresses better. */
+  alikeBy?: string;
   /** For a list that may be long, which a whole load sends last: the ids to send first instead. */
   ofGround?(groundId: string): Sql;
   /**

@@ -1,4 +1,3 @@
-import { MEGABYTE } from '@hunting/core/limits';
 import type { Slice } from './queries';
 
 export interface PageSize {
@@ -7,7 +6,7 @@ export interface PageSize {
 }
 
 /** On one bar of signal a request costs as much as 400 markers, and a page takes about 5 seconds. */
-export const PAGE_SIZE: PageSize = { count: 2500, bytes: MEGABYTE };
+export const PAGE_SIZE: PageSize = { count: 3000, bytes: 1_150_000 };
 
 /** The `lists` of one reply, gathered from the text that the database built. */
 export class Page {

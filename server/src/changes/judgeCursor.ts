@@ -1,12 +1,12 @@
 import type { ResetReason } from '@hunting/core/changes';
 import { type Queries, sql } from '../database';
 import { type Cursor, type Snapshot, writeIds } from './cursor';
-import { type Head, oldestUnseen } from './queries';
+import { type Head, oldestUnseen, type Standing } from './queries';
 
 /** Enough of an id to tell one account from another. The policies do not rest on it. */
 const ACCOUNT_LENGTH = 11;
 
-export function callerOf({ caller, is_member, is_staff }: Head): string {
+export function callerOf({ caller, is_member, is_staff }: Standing): string {
   return caller
     ? writeIds([caller]).slice(0, ACCOUNT_LENGTH) +
         (Number(is_member) + 2 * Number(is_staff))
@@ -36,14 +36,14 @@ export async function isFromLostHistory(
 /** Why the cursor cannot be brought up to date, if it cannot. */
 export function obstacleTo(
   { caller, reached, readAt = 0, bookmark }: Cursor,
-  head: Head,
+  now: Standing,
 ): ResetReason | undefined {
   // The rest of a lost group would be passed over, and missed if the caller joined it again.
   const lostGroup =
-    bookmark && reached.groups.some((group) => !head.groups.includes(group));
-  if (caller !== callerOf(head) || lostGroup) return 'access';
+    bookmark && reached.groups.some((group) => !now.groups.includes(group));
+  if (caller !== callerOf(now) || lostGroup) return 'access';
   const forgotten =
-    head.horizon >= oldestUnseen((bookmark?.from ?? reached).snapshot);
+    now.horizon >= oldestUnseen((bookmark?.from ?? reached).snapshot);
   // A page leaves out what has ended by the time it is read, which a clock put back shows again.
-  return forgotten || head.instant < readAt ? 'too_old' : undefined;
+  return forgotten || now.instant < readAt ? 'too_old' : undefined;
 }

@@ -19,10 +19,19 @@ export function readableLists(lists: ChangeList[], head: Head): ChangeList[] {
   return lists.filter(({ access }) => may[access]);
 }
 
-export function touchedLists(lists: ChangeList[], head: Head): ChangeList[] {
-  return lists.filter(({ name, follows = {} }) =>
-    [name, ...Object.keys(follows)].some((one) => head.touched.includes(one)),
-  );
+/** The lists that may have changed, each following only what has. */
+export function touchedLists(
+  lists: ChangeList[],
+  { touched }: Head,
+): ChangeList[] {
+  return lists.flatMap((list) => {
+    const follows = Object.entries(list.follows ?? {}).filter(([name]) =>
+      touched.includes(name),
+    );
+    return touched.includes(list.name) || follows.length > 0
+      ? { ...list, follows: Object.fromEntries(follows) }
+      : [];
+  });
 }
 
 /** The profile, the chosen ground's records, the short lists, and then the rest of the long ones. */

@@ -1,18 +1,22 @@
-import { empty, join, type Sql, sql } from '../database';
+import { empty, join, raw, type Sql, sql } from '../database';
 import type { ChangeList } from './ChangeList';
 import type { Snapshot, Viewpoint } from './cursor';
 
-/** The present, as `app.feed_head` gives it. */
-export interface Head extends Snapshot {
+/** Who the caller is at this instant, and how far back a cursor may be. */
+export interface Standing {
   instant: number;
-  run: string;
   horizon: number;
   caller: string | null;
   is_member: boolean;
   is_staff: boolean;
+  groups: string[];
+}
+
+/** The present, as `app.feed_head` gives it. */
+export interface Head extends Standing, Snapshot {
+  run: string;
   touched: string[];
   topics: Viewpoint['topics'] | null;
-  groups: string[];
 }
 
 /** A stretch of one list in the order of its ids. */
@@ -67,7 +71,8 @@ export function selectHead(groups: Sql[], since?: Viewpoint): Sql {
 
 /**
  * The placements say which ids to look at, and the list's own query, as the caller, gives the
- * records. The head comes with them, to show that the caller is still who the round began with.
+ * records. The standing comes with them, to show that the caller is still who the round began with.
+ * A full join is never a nested loop, whatever sizes the planner expects.
  */
 export function selectSlice(
   groups: Sql[],
@@ -85,18 +90,18 @@ export function selectSlice(
       from app.pending(${list.name}, ${viewpoint(from)}, ${viewpoint(target)}, ${idsOf(followers)}, ${after})
       where (held or wanted) ${among ? sql`and ${among}` : empty}
       order by id limit ${most.count}::int + 1
-    ), filled as materialized (
-      select id, held, (
-        select row_to_json(item)::text from (${list.select}) item where item.id = due.id and wanted
-      ) as record from due
+    ), found as materialized (
+      select id, row_to_json(item)::text as record, ${raw(list.alikeBy ?? 'id')} as rank
+      from (${list.select}) item
+      where id = any(array(select id from due where wanted))
     ), measured as (
       select *, row_number() over running <= ${most.count}::int
         and sum(size) over running - size < ${most.bytes}::int as fits
-      from (select *, coalesce(octet_length(record), 0) as size from filled) as sized
+      from (select *, coalesce(octet_length(record), 0) as size from due full join found using (id)) as sized
       window running as (order by id rows unbounded preceding)
     )
-    select * from (${selectHead(groups)}) as head, (
-      select string_agg(record, ',') filter (where fits) as changed,
+    select *, ${idsOf(groups)} as groups from app.feed_standing(), (
+      select string_agg(record, ',' order by rank) filter (where fits) as changed,
         array_agg(id) filter (where fits and held and record is null) as removed,
         count(*) filter (where fits) as count,
         coalesce(sum(size) filter (where fits), 0) as bytes,

@@ -7,7 +7,13 @@ import type { Bookmark, Cursor, Viewpoint } from './cursor';
 import { callerOf, isFromLostHistory, obstacleTo } from './judgeCursor';
 import { Page, type PageSize } from './Page';
 import { type Part, partsOf, readableLists, touchedLists } from './parts';
-import { type Head, selectHead, selectSlice, type Slice } from './queries';
+import {
+  type Head,
+  selectHead,
+  selectSlice,
+  type Slice,
+  type Standing,
+} from './queries';
 
 const BEFORE_ALL_IDS = '00000000-0000-0000-0000-000000000000';
 const MOST_ATTEMPTS = 3;
@@ -95,7 +101,7 @@ async function fill(
       bookmark: { from, ground, part: name, after: id },
     });
     if (page.isFull) return stoppedAfter(start);
-    const slice = await reading.db.one<Head & Slice>(
+    const slice = await reading.db.one<Standing & Slice>(
       selectSlice(groupsOf(reading), {
         list,
         from,

@@ -47,6 +47,7 @@ function requestBody({ body, upload }: Route): object | undefined {
 
 function operation(route: Route): object {
   const { response, access } = route;
+  const optionalToken = route.knowsCaller ? [{}, { bearer: [] }] : [];
   const content =
     typeof response === 'string'
       ? { [response]: {} }
@@ -54,7 +55,7 @@ function operation(route: Route): object {
   return {
     summary: route.summary,
     'x-access': access,
-    security: access === 'anyone' ? [] : [{ bearer: [] }],
+    security: access === 'anyone' ? optionalToken : [{ bearer: [] }],
     parameters: [
       ...parameters('path', route.params),
       ...parameters('query', route.query),

@@ -12,6 +12,7 @@ export const groundsFeature: Feature = {
       access: 'member',
       item: groundSummarySchema,
       select: listedGrounds,
+      alikeBy: 'registry_code',
       ofGround: (id) => sql`select ${id}::uuid`,
     },
   ],

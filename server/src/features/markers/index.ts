@@ -11,6 +11,7 @@ export const markersFeature: Feature = {
       access: 'member',
       item: markerSchema,
       select: sql`select * from markers`,
+      alikeBy: 'created_at',
       ofGround: (id) => sql`select id from markers where ground_id = ${id}`,
     },
   ],
