@@ -29,3 +29,4 @@ call app.track_changes('news_reads', 'news_reads', 'profile_id', id => 'news_id'
 call app.track_mentions('sponsors', 'sponsors', 'app.members()');
 call app.track_mentions('draft_competitions', 'competitions', $$case when status = 'draft' then app.everyone() end$$);
 call app.track_mentions('replaced_documents', 'documents', 'app.everyone()', id => 'replaces_id');
+call app.track_mentions('archived_grounds', 'grounds', 'case when archived_at is not null then app.members() end');

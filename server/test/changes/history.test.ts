@@ -95,10 +95,9 @@ onEmbedded(
 
 onEmbedded('the clock brings and takes away, in both directions', async () => {
   const moveClock = movableClock();
-  const own = await started({});
-  const member = await own.create('member');
-  const offer = await createOffer(own.staff, { from: 2, to: 4 });
-  const news = await own.staff.post('/news', {
+  const member = await server.create('member');
+  const offer = await createOffer(server.staff, { from: 2, to: 4 });
+  const news = await server.staff.post('/news', {
     title: 'Soon',
     body: 'Text',
     published_at: inDays(2),
@@ -136,11 +135,10 @@ onEmbedded(
   'an offer that a wrong clock hid from one page is not lost',
   async () => {
     const moveClock = movableClock();
-    const own = await started({});
-    const member = await own.create('member');
-    await createOffer(own.staff, { to: 2 });
+    const member = await server.create('member');
+    await createOffer(server.staff, { to: 2 });
     const mirror = new Mirror(
-      new Client(await withSmallPages(own, 1), member.token),
+      new Client(await withSmallPages(server, 1), member.token),
     );
     await mirror.step();
     moveClock(5);

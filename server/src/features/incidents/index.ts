@@ -1,11 +1,15 @@
 import { incidentSchema } from '@hunting/core/incidents';
-import { sql } from '../../database';
+import { type Sql, sql } from '../../database';
 import { photoRoutes } from '../../photos';
 import type { Feature } from '../Feature';
 import { ownIncidents } from './queries';
 import { exportRoutes } from './exportRoutes';
 import { reportRoutes } from './reportRoutes';
 import { triageRoutes } from './triageRoutes';
+
+function reportsOn(groundIds: Sql): Sql {
+  return sql`select id from (${ownIncidents}) own where ground_id = any(${groundIds})`;
+}
 
 export const incidentsFeature: Feature = {
   lists: [
@@ -14,12 +18,8 @@ export const incidentsFeature: Feature = {
       access: 'member',
       item: incidentSchema,
       select: ownIncidents,
-      ofGround: (id) =>
-        sql`select id from (${ownIncidents}) own where ground_id = ${id}`,
-      follows: {
-        grounds: (ids) =>
-          sql`select id from (${ownIncidents}) own where ground_id = any(${ids})`,
-      },
+      ofGround: (id) => reportsOn(sql`array[${id}::uuid]`),
+      follows: { grounds: reportsOn, archived_grounds: reportsOn },
     },
   ],
   routes: [

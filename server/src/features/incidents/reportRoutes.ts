@@ -23,7 +23,7 @@ export const reportRoutes = [
       select: ownIncidents,
       orderBy: ['created_at', 'id'],
       descending: true,
-      trackedAs: ['incidents', 'grounds'],
+      trackedAs: ['incidents', 'grounds', 'archived_grounds'],
     }),
   }),
   route({
