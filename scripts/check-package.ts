@@ -3,9 +3,12 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
 import sharp from 'sharp';
 import { accountOf, Client, createPersona, staffOf } from '../testing/client';
+import { publishPdf } from '../testing/pdfFixtures';
+import { pdfOf, scanned } from '../testing/scanFixtures';
 import { startServerProcess } from '../testing/standIn';
 
 // Installs the package in an empty folder, from its tarball and from a git URL, and has a
@@ -77,6 +80,17 @@ async function haveHuntingDay(
     ),
     '%PDF',
   );
+  // And this one the recogniser's languages.
+  const scan = await publishPdf(
+    staff,
+    await pdfOf(scanned('Veda del urogallo')),
+  );
+  const isUnread = ({ state }: { state: string }): boolean =>
+    state === 'waiting' || state === 'recognising';
+  while ((await staff.get('/staff/document-readings')).items.some(isUnread))
+    await sleep(500);
+  const [hit] = await member.list('/documents/search?q=urogallo');
+  assert.equal(hit?.document_id, scan.id);
   await first.stop();
 
   const second = await startServerProcess(['demo'], { DATA_DIR }, command);

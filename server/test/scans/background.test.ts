@@ -81,6 +81,11 @@ test('the scans among its pages are recognised, once, with progress for staff', 
   ]);
   expect(await search('vedas')).toMatchObject([{ page: 1 }]);
 
+  const { cursor } = await server.guest.get('/changes');
+  const changed = async () =>
+    (await server.guest.get(`/changes?cursor=${cursor}`)).lists.documents
+      ?.changed ?? [];
+
   // As several servers would.
   expect((await Promise.all([step(), step(), step()])).sort()).toEqual([
     false,
@@ -93,8 +98,10 @@ test('the scans among its pages are recognised, once, with progress for staff', 
   await step();
   expect((await readings())[0].pages_done).toBeGreaterThan(0);
   expect(await current(document)).toEqual(document);
+  expect(await changed()).toEqual([]);
 
   await readAll();
+  expect(await changed()).toEqual([await current(document)]);
   expect(await readings()).toEqual([]);
   expect(await search('jabali+autentica')).toMatchObject([
     { page: 2, recognised: true },

@@ -40,6 +40,16 @@ describe('which pages are scans', () => {
       over(scan, (pdf) => pdf.fontSize(5).text(STAMP.repeat(4), 0, 120)),
     ],
     [
+      'a scan shrunk to make room for a long stamp',
+      true,
+      over(typed(''), (pdf) =>
+        pdf
+          .image(scanOf(ORDER), 25, 0, { width: 190 })
+          .fontSize(5)
+          .text(STAMP.repeat(4), 0, 195),
+      ),
+    ],
+    [
       'a clipping under a header',
       true,
       over(stamped(typed(''), STAMP), (pdf) =>

@@ -7,8 +7,8 @@ const MOST_ON_A_SCAN = 2000;
 const MARGIN = 0.12;
 /** Characters inside the margins: a signature's box or a watermark, and next to nothing. */
 const BODY = { stamp: 400, none: 40 };
-/** The share of a page that pictures cover: a whole sheet, and a clipping under a header. */
-const PICTURES = { sheet: 0.8, clipping: 0.2 };
+/** The share of a page that pictures cover: a sheet shrunk to make room for a stamp, and a clipping under a header. */
+const PICTURES = { sheet: 0.6, clipping: 0.2 };
 /** Some printers turn every letter into a shape. */
 const SHAPES_OF_A_TEXT = 50;
 const INVISIBLE_TEXT = 3;
