@@ -83,7 +83,7 @@ test('the scans among its pages are recognised, once, with progress for staff', 
 
   const { cursor } = await server.guest.get('/changes');
   const changed = async () =>
-    (await server.guest.get(`/changes?cursor=${cursor}`)).lists.documents
+    (await server.guest.get(`/changes?since=${cursor}`)).lists.documents
       ?.changed ?? [];
 
   // As several servers would.

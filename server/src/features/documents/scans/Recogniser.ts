@@ -10,6 +10,8 @@ const LEGIBLE = 55;
 const SURE = 80;
 /** Lines of one type measure up to this much apart, by which letters they happen to have. */
 const SIZE_JITTER = 0.25;
+/** Between two words, in text sizes. */
+const LEAST_GAP = 0.2;
 
 const lengthOf = (lines: Line[]): number =>
   lines.reduce((sum, { text }) => sum + text.trim().length, 0);
@@ -33,13 +35,16 @@ function runsOf(lines: Line[], pixelsPerPoint: number): TextRun[] {
   const usual = heights[heights.length >> 1] ?? 1;
   return lines.flatMap((line) => {
     const isUsual = Math.abs(heightOf(line) / usual - 1) <= SIZE_JITTER;
-    return line.words.map(({ text, bbox }) => ({
-      text: `${text} `,
-      x: bbox.x0 / pixelsPerPoint,
-      y: -(line.baseline.y0 + line.baseline.y1) / 2 / pixelsPerPoint,
-      width: (bbox.x1 - bbox.x0) / pixelsPerPoint,
-      size: (isUsual ? usual : heightOf(line)) / pixelsPerPoint,
-    }));
+    const size = (isUsual ? usual : heightOf(line)) / pixelsPerPoint;
+    const y = -(line.baseline.y0 + line.baseline.y1) / 2 / pixelsPerPoint;
+    let free = 0;
+    return line.words.map(({ text, bbox }) => {
+      // Tesseract's boxes may touch, which the layout would take for one word.
+      const x = Math.max(bbox.x0 / pixelsPerPoint, free);
+      const width = Math.max(bbox.x1 / pixelsPerPoint - x, LEAST_GAP * size);
+      free = x + width + LEAST_GAP * size;
+      return { text: `${text} `, x, y, width, size };
+    });
   });
 }
 
