@@ -15,6 +15,8 @@ const SURROUNDINGS =
 /** Whose a row is, where it came from, and what is said of it. */
 const NEVER =
   /^(nom(bre)?|name)?(owner|titular|tit$|propiet|propriet|prop$|eigent|pachter|arrend|gestor|gestion|manager|agency|holder|contact|responsab|socio|member|user|usuario|author|autor|creat|editor|file|fich|archivo|layer|capa$|folder|source|fuente$|url|web|link|e?mail|photo|foto|species|especie)|^(desc|description|cmt|notes?|notas?|comments?|comentarios?|observaciones|obs|remarks?|bemerkung|sym|icon|type|tipo|colou?r|style|status|estado)$/;
+/** Marks a translation, which follows the name itself: NOMBRE_EUS. */
+const SECOND_LANGUAGE = /^(eus?|cat|gal|gl|val|cy|ga)$/;
 const NOT_A_NAME =
   /:\/\/|^www\.|\S@\S|\.(jpe?g|png|pdf|shp|kml)$|^\{?[\da-f]{8}-|^(true|false|null)$|^[a-z]+_\d+$/i;
 const LONGEST_NAME = 120;
@@ -38,6 +40,7 @@ function meritOfHeading(heading: string): number {
   const has = (pattern: RegExp) => words.some((word) => pattern.test(word));
   if (has(NEVER)) return -2;
   if (has(SURROUNDINGS)) return -1;
+  if (has(SECOND_LANGUAGE)) return 0;
   const saysName = has(HOLDS_NAME) || has(NAME);
   if (words.length === 1 && has(NAME)) return 6;
   if (saysName) return has(THING) ? 5.5 : 4;

@@ -33,6 +33,7 @@ test.each([
   ['ESPP', { name: ['0', '0'], ESPP: NAMES }],
   ['ESPP', { name: ['kml_1', 'kml_2'], ESPP: NAMES }],
   ['name', { name: ['361', '362'], remark: NAMES, ESPP: TOWNS }],
+  ['ESPP', { ESPP: NAMES, NOMBRE_eus: ['Aintzira', 'Basoa'] }],
   ['TOWN', { TOWN_ID: [1, 2], TOWN: TOWNS }],
   [null, { MATRICULA: ['M-1', 'M-2'], MUNICIPIO: TOWNS, TITULAR: OWNERS }],
 ])('%s is taken for the name, of %j', async (expected, columns) => {

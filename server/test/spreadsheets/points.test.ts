@@ -177,6 +177,11 @@ describe('what is ambiguous', () => {
   });
 });
 
+test('a sheet with too many points is refused before it asks for an EPSG code', () =>
+  expect(read(`X;Y\n${'440214;4478521\n'.repeat(10_001)}`)).rejects.toThrow(
+    'more than 10,000 waypoints',
+  ));
+
 test('any way of writing a place gives that place', () => {
   const sexagesimal = (degrees, parts) => {
     const hundredths = Math.round(Math.abs(degrees) * 360_000);

@@ -10,7 +10,7 @@ import { TextReader } from '../text';
 import type { MapFeature, MapFile } from '../types';
 import { type Guess, guessAxes } from './axes';
 import { type PointTable, pointTableOf } from './columns';
-import { isInMetres, type Placed, placesOf } from './points';
+import { checkPointCount, isInMetres, type Placed, placesOf } from './points';
 
 export interface SheetOptions extends ReadingOptions {
   lat_field?: string | undefined;
@@ -106,6 +106,7 @@ function settled(guessed: GuessedTable, chosen: string[]): SettledTable {
     guessed.columns.find(({ field }) => field === name),
   );
   const axes = lat && lon ? { lat, lon } : guessed.axes;
+  if (typeof axes !== 'string') checkPointCount(guessed.table, axes);
   return {
     ...guessed,
     axes,

@@ -1,3 +1,4 @@
+import { limits } from '@hunting/core/limits';
 import { english } from '@hunting/core/words';
 import type { Position } from 'geojson';
 import { ApiError, refusal } from '../../errors/ApiError';
@@ -64,6 +65,18 @@ function zoneReader(
         ZONE_WITH_BAND.exec(`${cells[likely]}`)?.[0] ??
         `${cells[sure]}`,
     );
+}
+
+/** Refuses a long sheet before all its rows are worked out. */
+export function checkPointCount({ rows }: PointTable, axes: Axes): void {
+  const most = limits.markersPerMember;
+  if (rows.length <= most) return;
+  let count = 0;
+  for (const row of rows) {
+    if (numbersOf(axes, row)?.[0].isPrecise && ++count > most) {
+      throw refusal('map_file_too_large.waypoints', { most });
+    }
+  }
 }
 
 /** Whether most of the rows are not in degrees. */
