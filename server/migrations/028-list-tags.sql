@@ -1,7 +1,8 @@
 -- With these, a list's ETag takes a few index probes, however long the list is.
-create index on app.placements (audience, list, changed);
-create index on app.placements (audience, list, shown_from) where shown_from is not null;
-create index on app.placements (audience, list, shown_until) where shown_until is not null;
+-- The list comes first, or the planner would walk a whole audience in them for app.feed_head.
+create index on app.placements (list, audience, changed);
+create index on app.placements (list, audience, shown_from) where shown_from is not null;
+create index on app.placements (list, audience, shown_until) where shown_until is not null;
 
 -- The tag of a list that is made of what is tracked under these names, or `held` if that still stands.
 --
