@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ChangesQuery, ResetReason } from '@hunting/core/changes';
-import type { Queries, Sql } from '../database';
+import type { Queries, Session, Sql } from '../database';
 import { BusyError } from '../errors/ApiError';
 import type { ChangeList } from './ChangeList';
 import type { Bookmark, Cursor, Viewpoint } from './cursor';
@@ -19,7 +19,7 @@ const BEFORE_ALL_IDS = '00000000-0000-0000-0000-000000000000';
 const MOST_ATTEMPTS = 3;
 
 export interface Reading {
-  db: Queries;
+  db: Session;
   system: Queries;
   lists: ChangeList[];
   pageSize: PageSize;
@@ -122,7 +122,7 @@ async function fill(
 async function attempt(reading: Reading): Promise<Answer | undefined> {
   const { db, system, cursor, query } = reading;
   const readHead = (since?: Viewpoint): Promise<Head> =>
-    db.one<Head>(selectHead(groupsOf(reading), since));
+    db.brief.one<Head>(selectHead(groupsOf(reading), since));
   const page = new Page(reading.pageSize);
   let head = await readHead(cursor?.reached);
   let reset: ResetReason | undefined = cursor === null ? 'unknown' : undefined;
