@@ -6,7 +6,10 @@ type Item = { id: string } & Record<string, unknown>;
 /** Each list's records by their ids. A list with none is left out. */
 export type Lists = Partial<Record<string, Record<string, Item>>>;
 
-const ROUTES: Record<Exclude<ListName, 'profile'>, string> = {
+const ROUTES: Record<
+  Exclude<ListName, 'profile' | 'zones' | 'zone_extents'>,
+  string
+> = {
   notifications: '/notifications',
   grounds: '/grounds',
   markers: '/markers',

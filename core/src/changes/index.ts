@@ -6,6 +6,8 @@ export type ListName =
   | 'profile'
   | 'notifications'
   | 'grounds'
+  | 'zones'
+  | 'zone_extents'
   | 'markers'
   | 'incidents'
   | 'documents'

@@ -49,7 +49,7 @@ export function toPosition({ lat, lon }: Point): Position {
   return [lon, lat];
 }
 
-function isPosition(value: unknown): boolean {
+export function isPosition(value: unknown): boolean {
   return (
     Array.isArray(value) &&
     typeof value[0] === 'number' &&
@@ -86,7 +86,9 @@ const ringSchema = (
     english('rule.openRing'),
   )
   .refine((ring) => !crossesAntimeridian(ring), ACROSS_ANTIMERIDIAN);
-const polygonRingsSchema = z.array(ringSchema).min(1, english('rule.outline'));
+export const polygonRingsSchema = z
+  .array(ringSchema)
+  .min(1, english('rule.outline'));
 
 export const boundarySchema: z.ZodType<Boundary, Boundary> = z
   .discriminatedUnion('type', [

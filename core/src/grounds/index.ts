@@ -1,3 +1,4 @@
+export * from './browsing';
 export * from './crossing';
 export * from './ground';
 export * from './preview';

@@ -7,13 +7,17 @@ const registerChangeKinds = ['new', 'changed', 'missing', 'unchanged'] as const;
 /** An `unread` ground has a row in the file that could not be read, and stays as it is. */
 const kindSchema = z.enum([...registerChangeKinds, 'unread']);
 
-export const registerImportSchema = z.object({
+/** A map file that the server reads in the background. */
+export const importProgressSchema = z.object({
   id: idSchema,
   status: z.enum(['reading', 'ready', 'applied', 'failed']),
-  /** Grounds read so far, of `total`. */
+  /** Shapes read so far, of `total`. */
   done: z.number(),
   total: z.number(),
   failure: errorSchema.nullable(),
+});
+
+export const registerImportSchema = importProgressSchema.extend({
   report: fileReportSchema.nullable(),
   /** Against the register as it is now; once applied, what was done, with `missing` archived. */
   counts: z.record(z.enum(registerChangeKinds), z.number()).nullable(),

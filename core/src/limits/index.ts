@@ -11,6 +11,9 @@ export const limits = {
   spreadsheetBytes: 50 * MEGABYTE,
   spreadsheetRows: 250_000,
   verticesPerGround: 100_000,
+  verticesPerImportedZone: 250_000,
+  zonesPerLayer: 250_000,
+  zoneDistanceMetres: 50_000,
   markersPerMember: 10_000,
   incidentsPerDay: 100,
 } as const;

@@ -10,6 +10,7 @@ import { markerList } from './markers';
 import { newsList, newsReadList } from './news';
 import { notificationList } from './notifications';
 import { offerList, offerUseList } from './offers';
+import { ownZoneList, zoneExtentList } from './zones';
 
 /** Every list of `GET /changes`. The profile is the session's to keep. */
 export const keptLists: Record<
@@ -29,4 +30,6 @@ export const keptLists: Record<
   offer_uses: offerUseList,
   offers: offerList,
   registrations: registrationList,
+  zone_extents: zoneExtentList,
+  zones: ownZoneList,
 };

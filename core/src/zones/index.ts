@@ -1,0 +1,4 @@
+export * from './geometry';
+export * from './layers';
+export * from './surroundings';
+export * from './zone';
