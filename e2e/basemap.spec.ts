@@ -67,7 +67,7 @@ test('a saved ground shows its basemap, boundary, markers, dot and banner after 
     path: '/app/map',
   });
   await chooseGround(page, ground.name);
-  await page.getByRole('button', { name: 'Basemap and offline map' }).click();
+  await page.getByRole('button', { name: 'Layers and offline map' }).click();
   await expect(
     page.getByText(`The map of ${ground.name} is on this phone.`),
   ).toBeVisible(FIRST_DRAWING);
@@ -123,7 +123,7 @@ test('a removed map stays removed until it is saved again, with its size shown f
   await expect(page.getByText('Demo map: invented terrain')).toBeVisible(
     FIRST_DRAWING,
   );
-  await page.getByRole('button', { name: 'Basemap and offline map' }).click();
+  await page.getByRole('button', { name: 'Layers and offline map' }).click();
   await page
     .getByRole('button', { name: `Remove the map of ${ground.name}` })
     .click();
@@ -131,7 +131,7 @@ test('a removed map stays removed until it is saved again, with its size shown f
   await expect(page.getByText('Saved maps')).toBeHidden();
 
   await page.reload();
-  await page.getByRole('button', { name: 'Basemap and offline map' }).click();
+  await page.getByRole('button', { name: 'Layers and offline map' }).click();
   const save = page.getByRole('button', {
     name: /^Save map for offline \([\d.]+ MB\)$/,
   });

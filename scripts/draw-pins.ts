@@ -17,7 +17,7 @@ const LIST = new URL(
 const SCALE = 3;
 const SVG_DENSITY = 72;
 
-const looks: PinLook[] = [
+const clustered: PinLook[] = [
   ...(Object.keys(placeArtwork) as PlaceSymbol[]).flatMap(
     (symbol): PinLook[] => [
       { symbol },
@@ -27,7 +27,13 @@ const looks: PinLook[] = [
         : []),
     ],
   ),
-  ...CLUSTER_STEPS.map((count): PinLook => ({ symbol: 'cluster', count })),
+  ...CLUSTER_STEPS.flatMap((count): PinLook[] => [
+    { symbol: 'cluster', count },
+    { symbol: 'cluster', count, badge: 'overdue' },
+  ]),
+];
+const looks: PinLook[] = [
+  ...clustered.flatMap((look) => [look, { ...look, small: true }]),
   ...(['corner', 'dot', 'stale_dot', 'halo'] as const).map((symbol) => ({
     symbol,
   })),
@@ -46,7 +52,9 @@ for (const look of looks) {
 
 const entries = looks
   .map(pinName)
-  .map((name) => `  ${name}: require('../../../assets/pins/${name}.png'),\n`);
+  .map(
+    (name) => `  ${name}: require('../../../../assets/pins/${name}.png'),\n`,
+  );
 await writeFile(
   LIST,
   `// Written by scripts/draw-pins.ts.

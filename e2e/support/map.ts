@@ -24,7 +24,7 @@ export async function saveTerrainForDocs(page: Page, as: Session) {
   if (!process.env.DOCS_IMAGES) return;
   await openApp(page, { as, path: '/app/map' });
   await chooseGround(page, demoGrounds[0].name);
-  await page.getByRole('button', { name: 'Basemap and offline map' }).click();
+  await page.getByRole('button', { name: 'Layers and offline map' }).click();
   await expect(page.getByText(/^The map of .* is on this phone/)).toBeVisible({
     timeout: 90_000,
   });

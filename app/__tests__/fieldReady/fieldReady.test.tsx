@@ -132,7 +132,7 @@ test('a map that waits for Wi-Fi says so, and the button saves it on mobile data
   network.report('cellular');
   await startWithGround();
   await press('Close');
-  fireEvent.press(await screen.findByText('Wait for Wi-Fi'));
+  fireEvent.press(await screen.findByLabelText('Wait for Wi-Fi'));
   await press('Ready for the field');
   await line('Map: Needs attention. The download is waiting for Wi-Fi.');
   await press('Get everything ready');

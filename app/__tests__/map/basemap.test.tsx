@@ -97,7 +97,7 @@ beforeEach(() => {
 
 async function openSavedMap() {
   await openMap(member, ground.id);
-  await press('Basemap and offline map');
+  await press('Layers and offline map');
   await isSaved();
 }
 
@@ -206,9 +206,9 @@ test('a walk sends no position, and asks for no tile', async () => {
 test('on mobile data it asks first, with the size, and can wait for Wi-Fi', async () => {
   network.report('cellular');
   await openMap(member, ground.id);
-  await screen.findByText(/over mobile data\? It takes \d+ KB\./);
-  fireEvent.press(screen.getByText('Wait for Wi-Fi'));
-  await press('Basemap and offline map');
+  await screen.findByText(/^Save map on data \(\d+ KB\)$/);
+  fireEvent.press(screen.getByLabelText('Wait for Wi-Fi'));
+  await press('Layers and offline map');
   await screen.findByText(/^Waiting for Wi-Fi/);
   expect(packRequests()).toEqual([]);
   await goOnline('wifi');
@@ -234,14 +234,14 @@ test('a cancelled map is not saved again unasked, and resumes when told to', asy
     then: 'hang',
   });
   await openMap(member, ground.id);
-  await press('Basemap and offline map');
+  await press('Layers and offline map');
   await waitFor(() => expect(streams.stops).toEqual([]));
   await press('Cancel saving');
   await screen.findByLabelText(/^Resume saving \(/);
   await restartApp();
   network.requests = [];
   await open('Map');
-  await press('Basemap and offline map');
+  await press('Layers and offline map');
   const resume = await screen.findByLabelText(/^Resume saving \(/);
   expect(packRequests()).toEqual([]);
   fireEvent.press(resume);
@@ -258,7 +258,7 @@ test('a lost or cut tile is found from the files, and only it is fetched', async
     network.requests = [];
   });
   await open('Map');
-  await press('Basemap and offline map');
+  await press('Layers and offline map');
   await press('Resume saving (1 KB)');
   await isSaved();
   expect(tilesFetched().sort()).toEqual(
@@ -273,7 +273,7 @@ test('two grounds share tiles, and removing one keeps the other whole', async ()
   await press(/Choose a ground$/);
   fireEvent.press(await screen.findByText(neighbour.name));
   await screen.findByLabelText(`${neighbour.name}. Choose a ground`);
-  await press('Basemap and offline map');
+  await press('Layers and offline map');
   await isSaved(neighbour.name);
   expect(tilesFetched()).toHaveLength(tileFiles().length);
   const bytes = tileFiles().reduce(
@@ -304,7 +304,7 @@ test("a change of the federation's map is noticed, and the old one serves until 
   await act(async () => network.report('cellular'));
   await restartApp(() => serveEdition('second'));
   await open('Map');
-  await press('Basemap and offline map');
+  await press('Layers and offline map');
   await screen.findByText(/has a newer map/);
   const tile = tileAt(ground.inside, 15);
   expect(tileSeenByOverlay(tile)).toEqual(testTile(tile, 'first'));

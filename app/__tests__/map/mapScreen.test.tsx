@@ -165,10 +165,7 @@ test('a coarse first fix in a form is flagged and sharpened, but a good one stay
 
 test('the watcher and the wakeful screen last only while the map is in front', async () => {
   await openMap(member, ground.id);
-  await screen.findByText(
-    'The boundary alert works only while this map is on screen.',
-  );
-  fireEvent.press(screen.getByText('Keep awake'));
+  fireEvent.press(await screen.findByText('Keep screen on for alerts'));
   await waitFor(() =>
     expect([gps.watchers.size, display.awakeTags.size]).toEqual([1, 1]),
   );
@@ -293,7 +290,7 @@ test("only the platform's own basemaps are offered, and the choice is remembered
   expect(shownMap().props.mapType).toBe(
     Platform.OS === 'ios' ? 'standard' : 'terrain',
   );
-  await press('Basemap and offline map');
+  await press('Layers and offline map');
   await screen.findByText(/has not installed a map of its own/);
   expect(
     screen

@@ -72,7 +72,8 @@ test('every pin has its image, and each marker type its own outline', () => {
     ...symbols.flatMap((symbol) => [{ symbol }, { symbol, badge: 'unsent' }]),
     ...markers.map((symbol) => ({ symbol, badge: 'overdue' })),
     ...[2, 9, 19, 999, 10_000].map((count) => ({ symbol: 'cluster', count })),
-  ];
+    { symbol: 'cluster', count: 3, badge: 'overdue' },
+  ].flatMap((look) => [look, { ...look, small: true }]);
   expect(Object.keys(pinImages)).toEqual(
     expect.arrayContaining(looks.map(pinName)),
   );

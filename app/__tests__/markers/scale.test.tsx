@@ -40,7 +40,7 @@ test('with 10,000 markers and 7,500 grounds the map stays light, and an incident
   expect(await readCached(markerList)).toHaveLength(10_000);
   expect(await readCached(groundList)).toHaveLength(7_500);
   await open('Map');
-  await screen.findByRole('checkbox', { name: 'Feeder' });
+  await screen.findAllByLabelText(/^[\d,]+ markers$/);
 
   let mounted = 0;
   for (const degrees of [2, 0.2, 0.05, 0.02, 0.005]) {

@@ -15,12 +15,16 @@ export interface PinLook {
   badge?: PinBadge;
   /** How many a cluster holds. */
   count?: number;
+  /** For a crowded map: centred on its point, with no tail. */
+  small?: boolean;
 }
 
 export interface MapPin extends Point, PinLook {
   id: string;
   /** What a screen reader says. */
   label: string;
+  /** Marks its cluster, whichever badge it has itself. */
+  overdue?: boolean;
   draggable?: boolean;
   selected?: boolean;
 }

@@ -22,7 +22,13 @@ export const coordinateFormatPreference = {
   name: 'coordinate-format',
   initial: 'decimal' as CoordinateFormat,
 };
-/** Null until the user has answered the offer. */
+/** The keys of the map's prompts that have had their one showing. */
+export const shownPromptsPreference = {
+  name: 'shown-prompts',
+  initial: [] as string[],
+  perAccount: true,
+};
+/** Null until the user has chosen. */
 export const keepAwakePreference = {
   name: 'keep-awake',
   initial: null as boolean | null,

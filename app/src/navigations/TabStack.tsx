@@ -18,9 +18,13 @@ function header({
   navigation,
 }: NativeStackHeaderProps): ReactElement {
   const canGoBack = back !== undefined;
+  const { title = '', headerTitle } = options;
   return (
     <Header
-      title={options.title ?? ''}
+      title={title}
+      titleControl={
+        typeof headerTitle === 'function' && headerTitle({ children: title })
+      }
       onBack={canGoBack ? navigation.goBack : undefined}
       actions={options.headerRight?.({ canGoBack })}
     />

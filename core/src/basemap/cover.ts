@@ -30,7 +30,7 @@ export function deepestSavedZoom({ min_zoom, max_zoom }: Extent): number {
 }
 
 /** The whole region, at as many of its low zoom levels as a few tiles hold. */
-function overviewTiles(basemap: Extent): Tile[] {
+export function overviewTiles(basemap: Extent): Tile[] {
   const tiles: Tile[] = [];
   for (
     let zoom = basemap.min_zoom;
@@ -43,6 +43,10 @@ function overviewTiles(basemap: Extent): Tile[] {
     tiles.push(...tilesInBox(basemap.bounds, zoom));
   }
   return tiles;
+}
+
+export function deepestOverviewZoom(basemap: Extent): number {
+  return overviewTiles(basemap).at(-1)?.[0] ?? basemap.min_zoom - 1;
 }
 
 export function isOnBasemap(boundary: Boundary, basemap: Extent): boolean {
@@ -71,7 +75,7 @@ export function tilesForGround(
   const ground = indexBoundary(boundary);
   const deepest = deepestSavedZoom(basemap);
   const tiles = overviewTiles(basemap);
-  const firstZoom = (tiles[tiles.length - 1]?.[0] ?? basemap.min_zoom - 1) + 1;
+  const firstZoom = deepestOverviewZoom(basemap) + 1;
 
   function descend(tile: Tile, isCovered: boolean): void {
     const [zoom, x, y] = tile;

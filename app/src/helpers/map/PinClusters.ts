@@ -1,26 +1,27 @@
 import {
+  boxContains,
   boxOfPositions,
   growBox,
   TILE_SIZE,
+  worldX,
+  worldY,
   type Box,
-  type Position,
 } from '@hunting/core/geometry';
-import Supercluster from 'supercluster';
 import type { MapPin, MapRegion } from '../../constants/mapPins';
+import { groupNear } from './groupNear';
 
 /** Each pin is a native view, and Android's map slows down with many. */
 export const MOST_PINS = 120;
-const CLUSTER_RADIUS_POINTS = 48;
+/** Closer than this, one small pin would hide much of another's symbol. */
+const OVERLAP_POINTS = 14;
+const LEVELS_PER_ZOOM = 4;
 /** From here on pins stand apart, however close, unless there are too many. */
-const LOOSE_ZOOM = 18;
+const LOOSE_ZOOM = 17.5;
 /** A pin just off screen is mounted already, so that a short pan shows no gap. */
 const MARGIN = 0.2;
 const LEAST_CLUSTER_METRES = 30;
 
-interface Level {
-  index: Supercluster<{ at: number }>;
-  clusters: Map<number, MapPin>;
-}
+export type ClusterLabel = (count: number, overdue: number) => string;
 
 function withMargin([west, south, east, north]: Box): Box {
   const x = (east - west) * MARGIN;
@@ -41,74 +42,93 @@ function samePlaces(a: readonly MapPin[], b: readonly MapPin[]): boolean {
  */
 export class PinClusters {
   private pins: readonly MapPin[] = [];
-  private readonly levels = new Map<number, Level>();
-  private readonly labelOf: (count: number) => string;
+  private xs: number[] = [];
+  private ys: number[] = [];
+  /** Groups of indexes into `pins`. A group stands where its first pin does. */
+  private readonly levels = new Map<number, number[][]>();
+  private readonly clusters = new Map<
+    string,
+    { pin: MapPin; group: number[] }
+  >();
+  private readonly labelOf: ClusterLabel;
 
-  constructor(labelOf: (count: number) => string) {
+  constructor(labelOf: ClusterLabel) {
     this.labelOf = labelOf;
   }
 
   /** At most `MOST_PINS`. Unchanged pins and clusters keep their identity. */
   inView(pins: readonly MapPin[], region: MapRegion): MapPin[] {
-    if (pins !== this.pins && !samePlaces(pins, this.pins)) this.levels.clear();
+    if (pins !== this.pins && !samePlaces(pins, this.pins)) {
+      this.levels.clear();
+      this.clusters.clear();
+      this.xs = pins.map(({ lon }) => worldX(lon));
+      this.ys = pins.map(({ lat }) => worldY(lat));
+    }
     this.pins = pins;
     const box = withMargin(region.box);
-    let zoom = Math.min(Math.max(Math.round(region.zoom), 0), LOOSE_ZOOM);
-    let found = this.at(zoom, box);
-    while (found.length > MOST_PINS && zoom > 0) found = this.at(--zoom, box);
-    return found;
+    if (region.zoom >= LOOSE_ZOOM) {
+      const loose = pins.filter((pin) => boxContains(box, pin));
+      if (loose.length <= MOST_PINS) return loose;
+    }
+    let level = Math.round(region.zoom * LEVELS_PER_ZOOM);
+    for (;;) {
+      const found = this.groupsAt(level).filter((group) =>
+        boxContains(box, this.pinAt(group[0])),
+      );
+      if (found.length <= MOST_PINS)
+        return found.map((group) => this.pinOf(group, level));
+      // Each zoom further out leaves about a quarter of the groups.
+      const zooms = Math.log2(found.length / MOST_PINS) / 2;
+      level -= Math.ceil(zooms * LEVELS_PER_ZOOM) + 1;
+    }
   }
 
   /** The box that takes a cluster apart. Undefined for any other id. */
   boxOf(pinId: string): Box | undefined {
-    const [, zoom, id] = pinId.split('/').map(Number);
-    const level = this.levels.get(zoom ?? NaN);
-    if (id === undefined || !level?.clusters.has(id)) return undefined;
-    const positions = level.index
-      .getLeaves(id, Infinity)
-      .map(({ geometry }) => geometry.coordinates as Position);
-    return growBox(boxOfPositions(positions), LEAST_CLUSTER_METRES);
+    const pins = this.clusters.get(pinId)?.group.map((at) => this.pinAt(at));
+    return (
+      pins &&
+      growBox(
+        boxOfPositions(pins.map(({ lat, lon }) => [lon, lat])),
+        LEAST_CLUSTER_METRES,
+      )
+    );
   }
 
-  private level(zoom: number): Level {
-    let level = this.levels.get(zoom);
-    if (!level) {
-      const index = new Supercluster<{ at: number }>({
-        minZoom: zoom,
-        maxZoom: zoom,
-        extent: TILE_SIZE,
-        radius: CLUSTER_RADIUS_POINTS,
-        minPoints: zoom === LOOSE_ZOOM ? MOST_PINS : 2,
-      }).load(
-        this.pins.map(({ lat, lon }, at) => ({
-          type: 'Feature',
-          properties: { at },
-          geometry: { type: 'Point', coordinates: [lon, lat] },
-        })),
-      );
-      level = { index, clusters: new Map() };
-      this.levels.set(zoom, level);
-    }
-    return level;
+  private pinAt(index = 0): MapPin {
+    return this.pins[index] as MapPin;
   }
 
-  private at(zoom: number, box: Box): MapPin[] {
-    if (this.pins.length === 0) return [];
-    const { index, clusters } = this.level(zoom);
-    return index.getClusters(box, zoom).map(({ properties, geometry }) => {
-      if ('at' in properties) return this.pins[properties.at] as MapPin;
-      const { cluster_id: id, point_count: count } = properties;
-      const [lon, lat] = geometry.coordinates as Position;
-      const pin: MapPin = clusters.get(id) ?? {
-        id: `cluster/${zoom}/${id}`,
-        symbol: 'cluster',
-        label: this.labelOf(count),
-        count,
-        lat,
-        lon,
-      };
-      clusters.set(id, pin);
-      return pin;
-    });
+  private groupsAt(level: number): number[][] {
+    const world = TILE_SIZE * 2 ** (level / LEVELS_PER_ZOOM);
+    const groups =
+      this.levels.get(level) ??
+      groupNear(this.xs, this.ys, OVERLAP_POINTS / world);
+    this.levels.set(level, groups);
+    return groups;
+  }
+
+  private pinOf(group: number[], level: number): MapPin {
+    const first = this.pinAt(group[0]);
+    const count = group.length;
+    if (count === 1) return first;
+    const id = `cluster/${level}/${group[0]}`;
+    const overdue = group.filter((at) => this.pins[at]?.overdue).length;
+    const label = this.labelOf(count, overdue);
+    const badge = overdue > 0 ? 'overdue' : undefined;
+    const before = this.clusters.get(id)?.pin;
+    if (before?.label === label && before.badge === badge) return before;
+    const { lat, lon } = first;
+    const pin: MapPin = {
+      id,
+      symbol: 'cluster',
+      label,
+      count,
+      badge,
+      lat,
+      lon,
+    };
+    this.clusters.set(id, { pin, group });
+    return pin;
   }
 }

@@ -1,7 +1,8 @@
 import type { Box } from '@hunting/core/geometry';
 import { useMemo, useState } from 'react';
 import type { MapPin, MapRegion } from '../../constants/mapPins';
-import { PinClusters } from '../../helpers/map/PinClusters';
+import { type ClusterLabel, PinClusters } from '../../helpers/map/PinClusters';
+import { smallIfCrowded } from '../../helpers/map/smallPins';
 
 export interface Clustered {
   /** At most 120. The list changes only with the pins or the region. */
@@ -14,12 +15,14 @@ export interface Clustered {
 export function useClusters(
   pins: readonly MapPin[],
   region: MapRegion | null,
-  labelOf: (count: number) => string,
+  labelOf: ClusterLabel,
 ): Clustered {
   const [clusters] = useState(() => new PinClusters(labelOf));
   return useMemo(
     () => ({
-      pins: region ? clusters.inView(pins, region) : [],
+      pins: region
+        ? smallIfCrowded(clusters.inView(pins, region), region.zoom)
+        : [],
       boxOfCluster: (pinId) => clusters.boxOf(pinId),
     }),
     [clusters, pins, region],

@@ -24,16 +24,25 @@ function badgeOf(marker: OwnMarker, overdue: boolean): PinBadge | undefined {
   return overdue ? 'overdue' : undefined;
 }
 
-function pinOf(marker: OwnMarker, badge: PinBadge | undefined): MapPin {
+function pinOf(marker: OwnMarker, overdue: boolean): MapPin {
   const before = drawn.get(marker);
-  if (before && before.badge === badge) return before;
+  if (before?.overdue === overdue) return before;
+  const badge = badgeOf(marker, overdue);
   const { id, lat, lon, type, name } = marker;
   const { types, unsent, upkeep } = strings.markers;
   const state = badge
     ? `, ${badge === 'unsent' ? unsent : upkeep.overdue}`
     : '';
   const label = `${types[type]}: ${name}${state}`;
-  const pin = { id, lat, lon, badge, label, symbol: markerSymbol(type) };
+  const pin = {
+    id,
+    lat,
+    lon,
+    badge,
+    overdue,
+    label,
+    symbol: markerSymbol(type),
+  };
   drawn.set(marker, pin);
   return pin;
 }
@@ -46,10 +55,7 @@ export function useMarkerPins(
   const markers = useFilteredMarkers(useMarkers().items);
   const isOverdue = useIsOverdue();
   const pins = useMemo(
-    () =>
-      markers.map((marker) =>
-        pinOf(marker, badgeOf(marker, isOverdue(marker))),
-      ),
+    () => markers.map((marker) => pinOf(marker, isOverdue(marker))),
     [markers, isOverdue],
   );
   const all = useMemo(() => [...pins, ...others], [pins, others]);

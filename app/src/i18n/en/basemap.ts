@@ -39,6 +39,14 @@ export const basemap = {
       'This ground is too large to save: its map would have more than 20,000 tiles.',
   },
 
+  gaps: {
+    not_installed: 'Your federation has no base map',
+    loading: 'Loading the map',
+    unreachable: 'No connection, and no saved map',
+    outside: "Outside the federation's map",
+    overview: 'No detail is saved here',
+  },
+
   savedMaps: 'Saved maps',
   spaceUsed: (size: string): string => `${size} used on this phone`,
   unfinished: 'Unfinished',
@@ -49,8 +57,7 @@ export const basemap = {
     `You will need a connection to see the map of ${ground} again.`,
   notRemoved: 'The map was not removed',
 
-  offer: (size: string): string =>
-    `Save this ground's map over mobile data? It takes ${size}.`,
+  offer: (size: string): string => `Save map on data (${size})`,
   saveNow: 'Save now',
   onWifi: 'Wait for Wi-Fi',
 };

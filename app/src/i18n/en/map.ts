@@ -101,7 +101,9 @@ export const map = {
   fitGround: 'Show the whole ground',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
-  layers: 'Basemap and offline map',
+  layers: 'Layers and offline map',
+  layersTitle: 'Layers',
+  dismiss: 'Not now',
   markerList: 'List of markers',
   fieldReady: 'Ready for the field',
   actions: 'Mark or report',
@@ -124,8 +126,8 @@ export const map = {
     keepAwakeHint: 'While the map is open. Uses more battery.',
   },
   alertHint: {
-    message: 'The boundary alert works only while this map is on screen.',
-    keepAwake: 'Keep awake',
-    dismiss: 'Not now',
+    message: 'Keep screen on for alerts',
+    kept: 'The screen stays on',
+    keptDetail: 'Alerts work only while this map is on screen.',
   },
 };

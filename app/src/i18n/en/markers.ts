@@ -12,12 +12,19 @@ export const markers = {
     track: 'Track',
     other: 'Other',
   } satisfies Record<MarkerType, string>,
-  cluster: (count: number): string => counted(count, 'marker'),
+  cluster: (count: number, overdue: number): string =>
+    counted(count, 'marker') +
+    (overdue > 0 ? `, ${whole(overdue)} overdue` : ''),
   here: 'right here',
   unsent: 'not sent yet',
 
   filter: {
+    title: 'Filters',
     label: 'Filter the markers',
+    labelWhileOn: (count: number): string => `Filter the markers, ${count} on`,
+    show: (count: number): string => `Show ${counted(count, 'marker')}`,
+    nothing:
+      'You have no markers to filter yet. Hold a finger on the map to add one.',
     overdue: (count: number): string => `Overdue (${count})`,
   },
 

@@ -2,11 +2,13 @@ import {
   type Basemap,
   basemapStatusSchema,
   encodeTiles,
+  overviewTiles,
   type Tile,
   tileName,
   type TilePack,
   tilePacksSchema,
   tileSizesSchema,
+  unpackTiles,
 } from '@hunting/core/basemap';
 import { defineRecord } from '../../storage/cache';
 import { ApiFailure, request, requestBytes } from '../../transport/client';
@@ -47,6 +49,26 @@ export async function fetchTilePacks(
       schema: tilePacksSchema,
     })
   ).packs;
+}
+
+export interface Overview {
+  basemap: Basemap;
+  /** By tile name. */
+  images: Map<string, Uint8Array>;
+}
+
+/** Everyone asks for the same tiles, so the request says nothing of where they are. */
+export async function fetchOverview(basemap: Basemap): Promise<Overview> {
+  const tiles = overviewTiles(basemap);
+  if (tiles.length === 0) return { basemap, images: new Map() };
+  const { bytes } = await requestBytes({
+    path: '/basemap/pack',
+    query: { version: basemap.version, tiles: encodeTiles(tiles) },
+  });
+  const images = unpackTiles(bytes).map(
+    ({ tile, image }) => [tileName(tile), image] as const,
+  );
+  return { basemap, images: new Map(images) };
 }
 
 /** For staff maps only: a member's requests must not follow the view. */

@@ -206,7 +206,8 @@ export function MapCanvas({
       )}
       {pins.map((pin) => (
         <PinFeature
-          key={pin.id}
+          // A native pin keeps the frame that it was made with.
+          key={pin.small ? `${pin.id}-small` : pin.id}
           pin={pin}
           onPinPress={pressPin}
           onPinDragEnd={onPinDragEnd}

@@ -9,7 +9,7 @@ import type { MapRegion } from '../../../constants/mapPins';
 import { strings } from '../../../i18n';
 import { styles } from './styles';
 
-const LONGEST_BAR = 96;
+const LONGEST_BAR = 60;
 
 function roundLengthUnder(metres: number): number {
   const decade = 10 ** Math.floor(Math.log10(metres));

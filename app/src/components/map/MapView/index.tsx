@@ -7,13 +7,14 @@ import {
   useImperativeHandle,
   useMemo,
 } from 'react';
-import { type StyleProp, Text, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import type { MapPin, MapRegion } from '../../../constants/mapPins';
+import { smallPinNear } from '../../../helpers/map/smallPins';
 import { useStableHandler } from '../../../hooks/ui/useStableHandler';
 import { strings } from '../../../i18n';
 import { drawnAreas } from './drawnAreas';
 import { MapCanvas } from './MapCanvas';
-import { ScaleBar } from './ScaleBar';
+import { MapFoot } from './MapFoot';
 import { styles } from './styles';
 import type { MapArea, MapLine } from './types';
 import { useBasemap } from './useBasemap';
@@ -104,7 +105,7 @@ export function MapView({
   );
   useImperativeHandle(ref, () => controls, [controls]);
 
-  const { platformMap, tiles } = useBasemap(region, tilesByView);
+  const { platformMap, tiles, gap } = useBasemap(region, tilesByView);
 
   const fitKey = fitBox?.join();
   useEffect(() => {
@@ -125,7 +126,11 @@ export function MapView({
   );
 
   const onUserPan = useStableHandler(() => handlers.onUserPan?.());
-  const onPress = useStableHandler((point: Point) => handlers.onPress?.(point));
+  const onPress = useStableHandler((point: Point) => {
+    const near = region && smallPinNear(pins, point, region.zoom);
+    if (near && handlers.onPinPress) handlers.onPinPress(near);
+    else handlers.onPress?.(point);
+  });
   const onLongPress = useStableHandler((point: Point) =>
     handlers.onLongPress?.(point),
   );
@@ -157,23 +162,11 @@ export function MapView({
         onPinPress={onPinPress}
         onPinDragEnd={onPinDragEnd}
       />
-      <View
-        style={[
-          styles.legend,
-          { left: 0, right: insets.right, bottom: insets.bottom },
-        ]}
-      >
-        {region && <ScaleBar region={region} />}
-        {tiles?.basemap.attribution ? (
-          <Text
-            maxFontSizeMultiplier={1.2}
-            numberOfLines={2}
-            style={[styles.plate, styles.attribution]}
-          >
-            {tiles.basemap.attribution}
-          </Text>
-        ) : null}
-      </View>
+      <MapFoot
+        region={region}
+        gap={gap}
+        attribution={tiles?.basemap.attribution}
+      />
     </View>
   );
 }

@@ -2,13 +2,7 @@ import { type Point, polygonsOf, type Position } from '@hunting/core/geometry';
 import L from 'leaflet';
 import type { MapPin } from '../../../constants/mapPins';
 import { areaStyles, mapColors } from '../../../theme/mapColors';
-import {
-  anchorY,
-  PIN_HEIGHT,
-  PIN_WIDTH,
-  pinName,
-  pinSvg,
-} from '../PinSymbol/drawing';
+import { pinFrame, pinName, pinSvg } from '../PinSymbol/drawing';
 import { isDecoration, isSamePin, pinLevel } from './pinOrder';
 import type { AccuracyCircle, CanvasProps, MapArea, MapLine } from './types';
 
@@ -81,11 +75,12 @@ type PinHandlers = Pick<CanvasProps, 'onPinPress' | 'onPinDragEnd'>;
 export type ShownPins = Map<string, { pin: MapPin; marker: L.Marker }>;
 
 function iconOf(pin: MapPin): L.DivIcon {
+  const { width, height, anchorY } = pinFrame(pin);
   return L.divIcon({
     html: pinSvg(pin),
     className: `pin-${pinName(pin)}`,
-    iconSize: [PIN_WIDTH, PIN_HEIGHT],
-    iconAnchor: [PIN_WIDTH / 2, anchorY(pin)],
+    iconSize: [width, height],
+    iconAnchor: [width / 2, anchorY],
   });
 }
 

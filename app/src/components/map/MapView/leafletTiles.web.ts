@@ -3,20 +3,15 @@ import L from 'leaflet';
 import type { TileLayer } from './types';
 import { MAX_ZOOM } from './viewport';
 
-/** As on a phone, a missing tile is stood in for by a part of one from further out. */
-const FALLBACK_LEVELS = 4;
 const LEVELS_SHRUNK = 2;
 
+/** A missing tile is stood in for by a part of one from further out. */
 async function paint(
   canvas: HTMLCanvasElement,
   [zoom, x, y]: Tile,
   { basemap, read }: TileLayer,
 ): Promise<void> {
-  for (
-    let up = 0;
-    up <= Math.min(FALLBACK_LEVELS, zoom - basemap.min_zoom);
-    up += 1
-  ) {
+  for (let up = 0; up <= zoom - basemap.min_zoom; up += 1) {
     const bytes = await read([zoom - up, x >> up, y >> up]);
     if (!bytes) continue;
     const image = await createImageBitmap(new Blob([bytes as BlobPart]));

@@ -18,10 +18,9 @@ import {
 import type { MapPin } from '../../../constants/mapPins';
 import { colors } from '../../../theme';
 import { areaStyles, type AreaTone, mapColors } from '../../../theme/mapColors';
-import { anchorY, PIN_HEIGHT, pinName } from '../PinSymbol/drawing';
+import { pinFrame, pinName } from '../PinSymbol/drawing';
 import { pinImages } from './pinImages';
 import { isDecoration, isSamePin, pinLevel } from './pinOrder';
-import { styles } from './styles';
 import type { AccuracyCircle, CanvasProps, MapLine, TileLayer } from './types';
 
 const isAndroid = Platform.OS === 'android';
@@ -175,6 +174,7 @@ export const PinFeature = memo(
     onPinDragEnd,
   }: PinProps): ReactElement {
     const image = pinImages[pinName(pin)];
+    const { width, height, anchorY } = pinFrame(pin);
     return (
       <Marker
         identifier={pin.id}
@@ -183,8 +183,8 @@ export const PinFeature = memo(
         accessibilityRole={isDecoration(pin) ? 'image' : 'button'}
         coordinate={toLatLng(pin)}
         image={isAndroid ? image : undefined}
-        anchor={{ x: 0.5, y: anchorY(pin) / PIN_HEIGHT }}
-        centerOffset={{ x: 0, y: PIN_HEIGHT / 2 - anchorY(pin) }}
+        anchor={{ x: 0.5, y: anchorY / height }}
+        centerOffset={{ x: 0, y: height / 2 - anchorY }}
         tracksViewChanges={false}
         zIndex={pinLevel(pin)}
         draggable={pin.draggable}
@@ -194,7 +194,9 @@ export const PinFeature = memo(
           onPinDragEnd(pin, fromLatLng(nativeEvent.coordinate))
         }
       >
-        {isAndroid ? undefined : <Image source={image} style={styles.pin} />}
+        {isAndroid ? undefined : (
+          <Image source={image} style={{ width, height }} />
+        )}
       </Marker>
     );
   },

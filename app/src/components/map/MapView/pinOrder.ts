@@ -1,11 +1,17 @@
 import type { MapPin } from '../../../constants/mapPins';
 
 /** Higher is drawn on top. The dot is small, so it may cover a pin and never the reverse. */
-export function pinLevel({ symbol, selected, draggable }: MapPin): number {
+export function pinLevel({
+  symbol,
+  selected,
+  draggable,
+  badge,
+}: MapPin): number {
   if (symbol === 'halo') return 10;
   if (draggable) return 50;
   if (symbol === 'dot' || symbol === 'stale_dot') return 40;
-  return selected ? 30 : 20;
+  if (selected) return 30;
+  return badge ? 25 : 20;
 }
 
 /** The dot and a selection's halo take no presses. */

@@ -1,19 +1,20 @@
 import { Platform, StyleSheet } from 'react-native';
 import { colors, spacing } from '../../../theme';
 import { mapColors } from '../../../theme/mapColors';
-import { PIN_HEIGHT, PIN_WIDTH } from '../PinSymbol/drawing';
 
 export const styles = StyleSheet.create({
   frame: { flexGrow: 1, overflow: 'hidden', backgroundColor: mapColors.blank },
   canvas: { position: 'absolute', inset: 0, zIndex: 0 },
-  pin: { width: PIN_WIDTH, height: PIN_HEIGHT },
-  legend: {
+  foot: {
     position: 'absolute',
-    alignItems: 'flex-start',
-    gap: 2,
-    margin: spacing.sm,
-    // Google's and Apple's marks lie in this corner, and may not be covered.
-    marginBottom: Platform.OS === 'web' ? spacing.sm : 32,
+    bottom: 0,
+    // Google's and Apple's marks lie in the corners, and may not be covered.
+    left: Platform.OS === 'web' ? spacing.sm : 76,
+    right: Platform.OS === 'ios' ? 48 : 0,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
     pointerEvents: 'none',
   },
   plate: {
@@ -22,7 +23,12 @@ export const styles = StyleSheet.create({
     paddingHorizontal: 6,
     paddingVertical: 1,
   },
-  scale: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  scale: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    marginBottom: 3,
+  },
   scaleBar: {
     height: 7,
     borderWidth: 2,
@@ -30,10 +36,17 @@ export const styles = StyleSheet.create({
     borderColor: colors.black,
   },
   scaleText: {
-    fontSize: 13,
-    lineHeight: 18,
+    fontSize: 12,
+    lineHeight: 16,
     fontWeight: '700',
     color: colors.black,
   },
-  attribution: { fontSize: 11, lineHeight: 15, color: colors.text },
+  notes: { flexShrink: 1 },
+  note: {
+    textAlign: 'right',
+    fontSize: 11,
+    lineHeight: 13,
+    color: colors.text,
+  },
+  gap: { fontWeight: '700' },
 });

@@ -8,9 +8,13 @@ import { colors } from '../../../theme/colors';
 import { mapColors, pinColors } from '../../../theme/mapColors';
 import { badgeArtwork, circle, placeArtwork } from './artwork';
 
-/** Every pin is drawn on this canvas, in points. It is also the area that takes a press. */
-export const PIN_WIDTH = 48;
+/** A full pin is drawn on this canvas, in points. It is also the area that takes a press. */
+const PIN_WIDTH = 48;
 export const PIN_HEIGHT = 56;
+const SMALL_SIZE = 28;
+/** The squares of that canvas which a small pin shows. */
+const SMALL_PLACE_VIEW = '0 -1 48 48';
+const SMALL_ROUND_VIEW = '0 4 48 48';
 const TIP_Y = 53;
 const CENTRE_Y = PIN_HEIGHT / 2;
 const TAIL = 'M20 37h8l-4 11z';
@@ -37,15 +41,22 @@ function clusterStep(count = 0): number {
   return Math.max(2, ...CLUSTER_STEPS.filter((step) => step <= count));
 }
 
-/** How far below the top of the canvas the pin touches its position. */
-export function anchorY({ symbol }: PinLook): number {
-  return isPlaceSymbol(symbol) ? TIP_Y : CENTRE_Y;
+/** In points. `anchorY` is how far below its top the pin touches its position. */
+export function pinFrame({ symbol, small }: PinLook): {
+  width: number;
+  height: number;
+  anchorY: number;
+} {
+  if (small)
+    return { width: SMALL_SIZE, height: SMALL_SIZE, anchorY: SMALL_SIZE / 2 };
+  const anchorY = isPlaceSymbol(symbol) ? TIP_Y : CENTRE_Y;
+  return { width: PIN_WIDTH, height: PIN_HEIGHT, anchorY };
 }
 
 /** Names one picture: its file, and the key under which a map keeps it. */
-export function pinName({ symbol, badge, count }: PinLook): string {
-  if (symbol === 'cluster') return `cluster_${clusterStep(count)}`;
-  return badge && isPlaceSymbol(symbol) ? `${symbol}_${badge}` : symbol;
+export function pinName({ symbol, badge, count, small }: PinLook): string {
+  const name = symbol === 'cluster' ? `cluster_${clusterStep(count)}` : symbol;
+  return [name, badge, small && 'small'].filter(Boolean).join('_');
 }
 
 function badgeLayers(badge: PinBadge): Layer[] {
@@ -60,20 +71,20 @@ function badgeLayers(badge: PinBadge): Layer[] {
   ];
 }
 
-/** Without its tail, a symbol suits a list. */
+/** A plain symbol suits a list. On a map it is cased in white, and at full size it has a tail. */
 export function placeLayers(
   symbol: PlaceSymbol,
   badge: PinBadge | undefined,
-  withTail: boolean,
+  form: 'plain' | 'cased' | 'tailed',
 ): Layer[] {
   const { colour, body, solid = '', lines = '' } = placeArtwork[symbol];
-  const outline = withTail ? [TAIL, body] : [body];
+  const outline = form === 'tailed' ? [TAIL, body] : [body];
   const coat = (paint: string, width: number): Layer[] =>
     outline.map((d) => ({ d, fill: paint, stroke: paint, width }));
   return [
-    ...(withTail
-      ? [...coat(pinColors.edge, 9), ...coat(colors.onDark, 7.5)]
-      : []),
+    ...(form === 'plain'
+      ? []
+      : [...coat(pinColors.edge, 9), ...coat(colors.onDark, 7.5)]),
     ...coat(colour, 3.5),
     { d: solid, fill: colors.onDark, transform: GLYPH_PLACEMENT },
     { d: lines, stroke: colors.onDark, width: 2, transform: GLYPH_PLACEMENT },
@@ -101,20 +112,40 @@ const roundLayers: Record<RoundSymbol, Layer[]> = {
   halo: [{ ...disc(20, mapColors.halo), stroke: colors.action, width: 2.5 }],
 };
 
-function clusterText(count?: number): string {
+function clusterText({ count, small }: PinLook): string {
   const step = clusterStep(count);
   const text = step < 10 ? `${step}` : step < 1000 ? `${step}+` : '1k+';
-  const size = [18, 16, 15, 12][text.length - 1] as number;
+  const size = (small ? [23, 20, 19, 15] : [18, 16, 15, 12])[
+    text.length - 1
+  ] as number;
   return `<text x="${PIN_WIDTH / 2}" y="${CENTRE_Y + size * 0.36}" text-anchor="middle" font-family="Liberation Sans,Arial,sans-serif" font-weight="700" font-size="${size}" fill="${colors.onDark}">${text}</text>`;
 }
 
-export function pinSvg({ symbol, badge, count }: PinLook): string {
-  const layers = isPlaceSymbol(symbol)
-    ? placeLayers(symbol, badge, true)
+function svgPaths(layers: Layer[]): string {
+  return layers
+    .map(
+      ({ d, fill = 'none', stroke = 'none', width = 0, transform }) =>
+        `<path d="${d}" fill="${fill}" stroke="${stroke}" stroke-width="${width}"${transform ? ` transform="${transform}"` : ''}/>`,
+    )
+    .join('');
+}
+
+export function pinSvg(look: PinLook): string {
+  const { symbol, badge, small } = look;
+  const { width, height } = pinFrame(look);
+  const isPlace = isPlaceSymbol(symbol);
+  const body = isPlace
+    ? placeLayers(symbol, undefined, small ? 'cased' : 'tailed')
     : roundLayers[symbol];
-  const paths = layers.map(
-    ({ d, fill = 'none', stroke = 'none', width = 0, transform }) =>
-      `<path d="${d}" fill="${fill}" stroke="${stroke}" stroke-width="${width}"${transform ? ` transform="${transform}"` : ''}/>`,
-  );
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${PIN_WIDTH}" height="${PIN_HEIGHT}" viewBox="0 0 ${PIN_WIDTH} ${PIN_HEIGHT}" fill-rule="evenodd" stroke-linejoin="round" stroke-linecap="round" aria-hidden="true">${paths.join('')}${symbol === 'cluster' ? clusterText(count) : ''}</svg>`;
+  const smallView = isPlace ? SMALL_PLACE_VIEW : SMALL_ROUND_VIEW;
+  const view = small ? smallView : `0 0 ${width} ${height}`;
+  // A badge keeps its corner, and shrinks less than its pin.
+  const badgePlace = small
+    ? `translate(-10 ${isPlace ? -2 : 3}) scale(1.22)`
+    : undefined;
+  const badged = (badge ? badgeLayers(badge) : []).map((layer) => ({
+    ...layer,
+    transform: badgePlace,
+  }));
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="${view}" fill-rule="evenodd" stroke-linejoin="round" stroke-linecap="round" aria-hidden="true">${svgPaths(body)}${svgPaths(badged)}${symbol === 'cluster' ? clusterText(look) : ''}</svg>`;
 }

@@ -17,7 +17,7 @@ export const PinSymbol = memo(function PinSymbol({
 }: Props): ReactElement {
   return (
     <Svg width={size} height={size} viewBox="0 1 48 48" aria-hidden>
-      {placeLayers(symbol, badge, false).map(
+      {placeLayers(symbol, badge, 'plain').map(
         ({ d, fill = 'none', stroke, width, transform }, index) => (
           <Path
             key={index}

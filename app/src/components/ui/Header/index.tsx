@@ -9,12 +9,19 @@ import { styles } from './styles';
 
 interface Props {
   title: string;
+  /** A control that takes the title's place. */
+  titleControl?: ReactNode;
   onBack?: () => void;
   /** `IconButton`s of the `header` variant. */
   actions?: ReactNode;
 }
 
-export function Header({ title, onBack, actions }: Props): ReactElement {
+export function Header({
+  title,
+  titleControl,
+  onBack,
+  actions,
+}: Props): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View
@@ -36,15 +43,19 @@ export function Header({ title, onBack, actions }: Props): ReactElement {
             <Logo size={38} />
           </View>
         )}
-        <Text
-          role="heading"
-          variant="heading"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          style={styles.title}
-        >
-          {title}
-        </Text>
+        {titleControl ? (
+          <View style={styles.titleControl}>{titleControl}</View>
+        ) : (
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+        )}
         {actions}
       </View>
     </View>

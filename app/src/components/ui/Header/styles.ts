@@ -10,6 +10,7 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
   },
   logo: { width: sizes.target, marginLeft: spacing.xs, alignItems: 'center' },
+  titleControl: { flex: 1 },
   title: {
     flex: 1,
     marginHorizontal: spacing.xs,

@@ -1,98 +1,134 @@
-import { type ReactElement, type RefObject, useState } from 'react';
+import type { ReactElement, ReactNode, RefObject } from 'react';
 import { View } from 'react-native';
 import { ZoomButtons } from '../../../components/map/MapButtons';
 import type { MapViewHandle } from '../../../components/map/MapView';
-import { Icon, IconButton, Text, Touchable } from '../../../components/ui';
+import {
+  Icon,
+  IconButton,
+  type IconName,
+  Text,
+  Touchable,
+} from '../../../components/ui';
+import { useAppSelector } from '../../../hooks/data/useAppState';
 import { strings } from '../../../i18n';
-import { colors, sizes, spacing } from '../../../theme';
-import { LARGEST_TEXT, styles } from './styles';
+import { colors } from '../../../theme';
+import { styles } from './styles';
 
-interface ControlsProps {
+export type MapSaving = 'running' | 'stopped' | null;
+
+interface Props {
   map: RefObject<MapViewHandle | null>;
   isFollowing: boolean;
+  saving: MapSaving;
   onFollow: (isFollowing: boolean) => void;
   onFitGround?: () => void;
   onLayers: () => void;
+  onFilter: () => void;
+  /** Stands above the row, beside the zoom buttons. */
+  children?: ReactNode;
 }
 
 const words = strings.map;
-const COLUMN_HEIGHT = 5 * sizes.target + 3 * spacing.sm;
+const savingMarks = {
+  running: { icon: 'arrow-down', label: strings.basemap.saving },
+  stopped: { icon: 'exclamation-thick', label: strings.basemap.heldUp },
+} satisfies Record<string, { icon: IconName; label: string }>;
 
-/** The zoom buttons go first when height is short. */
-export function Controls({
-  map,
-  isFollowing,
-  onFollow,
-  onFitGround,
+function LayersButton({
+  saving,
   onLayers,
-}: ControlsProps): ReactElement {
-  const [hasRoomToZoom, setRoomToZoom] = useState(true);
+}: Pick<Props, 'saving' | 'onLayers'>): ReactElement {
+  const mark = saving && savingMarks[saving];
   return (
-    <View
-      style={styles.controls}
-      onLayout={({ nativeEvent }) =>
-        setRoomToZoom(nativeEvent.layout.height >= COLUMN_HEIGHT)
-      }
-    >
-      <Touchable
-        role="switch"
-        aria-label={words.followMe}
-        aria-checked={isFollowing}
-        onDark={isFollowing}
-        onPress={() => onFollow(!isFollowing)}
-        style={[styles.follow, isFollowing && styles.following]}
-      >
-        <Icon
-          name={isFollowing ? 'crosshairs-gps' : 'crosshairs'}
-          color={isFollowing ? colors.onDark : colors.indigo}
-        />
-      </Touchable>
-      {onFitGround && (
-        <IconButton
-          variant="floating"
-          icon="fit-to-screen-outline"
-          label={words.fitGround}
-          onPress={onFitGround}
-        />
-      )}
-      {hasRoomToZoom && <ZoomButtons map={map} />}
+    <View>
       <IconButton
         variant="floating"
         icon="layers-outline"
         label={words.layers}
         onPress={onLayers}
       />
+      {mark && (
+        <View
+          accessible
+          role="img"
+          aria-label={mark.label}
+          style={[styles.badge, saving === 'running' && styles.calmBadge]}
+        >
+          <Icon name={mark.icon} size={14} color={colors.onDark} />
+        </View>
+      )}
     </View>
   );
 }
 
-export function GroundButton({
-  name,
-  onPress,
-}: {
-  name?: string;
-  onPress: () => void;
-}): ReactElement {
-  const ink = name === undefined ? colors.onDark : colors.indigo;
+function FilterButton({ onFilter }: Pick<Props, 'onFilter'>): ReactElement {
+  const { filter } = strings.markers;
+  const count = useAppSelector(
+    ({ markers }) => markers.types.length + Number(markers.overdueOnly),
+  );
   return (
-    <Touchable
-      aria-label={
-        name === undefined ? words.chooseGround : words.changeGround(name)
-      }
-      onDark={name === undefined}
-      onPress={onPress}
-      style={[styles.ground, name === undefined && styles.groundWanted]}
-    >
-      <Icon name="vector-polygon" color={ink} />
-      <Text
-        variant="strong"
-        numberOfLines={1}
-        maxFontSizeMultiplier={LARGEST_TEXT}
-        style={[styles.shrink, { color: ink }]}
-      >
-        {name ?? words.chooseGround}
-      </Text>
-      <Icon name="chevron-up" color={ink} />
-    </Touchable>
+    <View>
+      <IconButton
+        variant="floating"
+        icon={count > 0 ? 'filter' : 'filter-outline'}
+        label={count > 0 ? filter.labelWhileOn(count) : filter.label}
+        onPress={onFilter}
+      />
+      {count > 0 && (
+        <View aria-hidden style={styles.badge}>
+          <Text allowFontScaling={false} style={styles.badgeText}>
+            {count}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** One row under the thumb: what is drawn at the left, where to look at the right. It ends at the speed dial. */
+export function Controls({
+  map,
+  isFollowing,
+  saving,
+  onFollow,
+  onFitGround,
+  onLayers,
+  onFilter,
+  children,
+}: Props): ReactElement {
+  return (
+    <View style={styles.controls}>
+      <View style={styles.aboveRow}>
+        <View style={styles.besideZoom}>{children}</View>
+        <ZoomButtons map={map} />
+      </View>
+      <View style={styles.row}>
+        <LayersButton saving={saving} onLayers={onLayers} />
+        <FilterButton onFilter={onFilter} />
+        <View style={styles.rowEnd}>
+          {onFitGround && (
+            <IconButton
+              variant="floating"
+              icon="fit-to-screen-outline"
+              label={words.fitGround}
+              onPress={onFitGround}
+            />
+          )}
+          <Touchable
+            role="switch"
+            aria-label={words.followMe}
+            aria-checked={isFollowing}
+            onDark={isFollowing}
+            onPress={() => onFollow(!isFollowing)}
+            style={[styles.follow, isFollowing && styles.following]}
+          >
+            <Icon
+              name={isFollowing ? 'crosshairs-gps' : 'crosshairs'}
+              color={isFollowing ? colors.onDark : colors.indigo}
+            />
+          </Touchable>
+        </View>
+      </View>
+    </View>
   );
 }

@@ -1,14 +1,7 @@
 import type { Point } from '@hunting/core/geometry';
 import { hasLowAccuracy } from '@hunting/core/position';
 import { useIsFocused } from '@react-navigation/native';
-import {
-  type ReactElement,
-  useEffect,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { FieldReadySheet } from '../../../components/fieldReady/FieldReadySheet';
 import { GroundPickerSheet } from '../../../components/grounds/GroundPickerSheet';
@@ -18,35 +11,46 @@ import {
   MapView,
   type MapViewHandle,
 } from '../../../components/map/MapView';
-import { MarkerFilterChips } from '../../../components/markers/MarkerFilterChips';
 import { MarkerSheet } from '../../../components/markers/MarkerSheet';
-import { IconButton, OfflineLabel, useSheet } from '../../../components/ui';
+import { Button, OfflineLabel, useSheet } from '../../../components/ui';
 import { keepAwakePreference } from '../../../constants/mapPreferences';
 import type { ScreenProps } from '../../../helpers/ui/navigation';
 import { useChosenGround } from '../../../hooks/grounds/useChosenGround';
-import { useGroundMap } from '../../../hooks/basemap/useGroundMap';
+import {
+  type GroundMap,
+  useGroundMap,
+} from '../../../hooks/basemap/useGroundMap';
 import { useLocation } from '../../../hooks/position/useLocation';
 import { useMarkers } from '../../../hooks/markers/useMarkers';
 import { usePreference } from '../../../hooks/data/usePreference';
-import { useStableHandler } from '../../../hooks/ui/useStableHandler';
 import { strings } from '../../../i18n';
 import { colors } from '../../../theme';
 import { pinColors } from '../../../theme/mapColors';
 import { Banner } from './Banner';
-import { BasemapSheet } from './BasemapSheet';
-import { Controls, GroundButton } from './Controls';
+import { Controls, type MapSaving } from './Controls';
+import { FilterSheet } from './FilterSheet';
+import { LayersSheet } from './LayersSheet';
 import { PositionSheet } from './PositionSheet';
 import { Prompt } from './Prompt';
 import { type DialAction, SpeedDial } from './SpeedDial';
-import { COVERED, styles } from './styles';
+import { insetsUnder, styles } from './styles';
+import { useAutoSave } from './useAutoSave';
 import { useFraming } from './useFraming';
 import { useKeepAwake } from './useKeepAwake';
+import { useMapHeader } from './useMapHeader';
 import { usePins } from './usePins';
 import { useVerdict } from './useVerdict';
 
 const words = strings.map;
-/** The banner with a row of chips. Fixed, so that the view does not jump when a prompt comes or goes. */
-const INSETS = { ...COVERED, top: 130, left: 0 };
+
+function savingOf(
+  { status, holdUp }: GroundMap,
+  hasFailed: boolean,
+): MapSaving {
+  if (hasFailed) return 'stopped';
+  if (status !== 'saving') return null;
+  return holdUp ? 'stopped' : 'running';
+}
 
 export function MapScreen({
   navigation,
@@ -58,6 +62,8 @@ export function MapScreen({
   const chosen = useChosenGround();
   const { ground } = chosen;
   const groundMap = useGroundMap(ground);
+  const autoSave = useAutoSave(ground, groundMap);
+  const [bannerHeight, setBannerHeight] = useState(0);
   const verdict = useVerdict(ground?.boundary, fix);
   const framing = useFraming(map, ground, chosen.loading, fix);
   const [keepsAwake] = usePreference(keepAwakePreference);
@@ -77,7 +83,8 @@ export function MapScreen({
 
   const groundSheet = useSheet();
   const positionSheet = useSheet();
-  const basemapSheet = useSheet();
+  const layersSheet = useSheet();
+  const filterSheet = useSheet();
   const readySheet = useSheet();
 
   const { showPlace, groundBox } = framing;
@@ -86,27 +93,7 @@ export function MapScreen({
       showPlace({ lat: params.lat, lon: params.lon });
   }, [params, showPlace]);
 
-  const openReadySheet = useStableHandler(readySheet.open);
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      headerRight: () => (
-        <>
-          <IconButton
-            variant="header"
-            icon="clipboard-check-outline"
-            label={words.fieldReady}
-            onPress={openReadySheet}
-          />
-          <IconButton
-            variant="header"
-            icon="format-list-bulleted"
-            label={words.markerList}
-            onPress={() => navigation.navigate('Markers')}
-          />
-        </>
-      ),
-    });
-  }, [navigation, openReadySheet]);
+  useMapHeader(ground?.name, groundSheet.open, readySheet.open);
 
   function mark(point: Point | null): void {
     navigation.navigate(
@@ -142,11 +129,11 @@ export function MapScreen({
   return (
     <View style={styles.grow}>
       <OfflineLabel offline={offline} fetchedAt={fetchedAt} />
-      <View style={styles.grow}>
+      <View testID="map-area" style={styles.grow}>
         <MapView
           ref={map}
           initialBox={groundBox}
-          insets={INSETS}
+          insets={insetsUnder(bannerHeight)}
           areas={areas}
           pins={pins}
           fix={fix}
@@ -157,33 +144,43 @@ export function MapScreen({
           onUserPan={() => framing.setFollowing(false)}
         />
         <View style={styles.overlay}>
-          <View style={styles.top}>
+          <View
+            style={styles.top}
+            onLayout={({ nativeEvent }) =>
+              setBannerHeight(nativeEvent.layout.height)
+            }
+          >
             <Banner
               location={location}
               chosen={chosen}
               verdict={verdict}
               onPress={positionSheet.open}
             />
-            <Prompt
-              ground={ground}
-              groundMap={groundMap}
-              hasVerdict={verdict !== null}
-              onOpenBasemap={basemapSheet.open}
-            />
-            <View style={styles.chips}>
-              <MarkerFilterChips />
-            </View>
           </View>
+          <Prompt
+            groundId={ground?.id}
+            groundMap={groundMap}
+            autoSave={autoSave}
+            hasVerdict={verdict !== null}
+            onOpenLayers={layersSheet.open}
+          />
           <Controls
             map={map}
             isFollowing={framing.isFollowing}
+            saving={savingOf(groundMap, autoSave.hasFailed)}
             onFollow={framing.setFollowing}
             onFitGround={groundBox && (() => framing.fit(groundBox))}
-            onLayers={basemapSheet.open}
-          />
-          <View style={styles.bottom}>
-            <GroundButton name={ground?.name} onPress={groundSheet.open} />
-          </View>
+            onLayers={layersSheet.open}
+            onFilter={filterSheet.open}
+          >
+            {!ground && (
+              <Button
+                icon="vector-polygon"
+                label={words.chooseGround}
+                onPress={groundSheet.open}
+              />
+            )}
+          </Controls>
         </View>
         <SpeedDial actions={actions} />
       </View>
@@ -198,11 +195,8 @@ export function MapScreen({
         onClose={readySheet.close}
       />
       <PositionSheet sheet={positionSheet} location={location} />
-      <BasemapSheet
-        sheet={basemapSheet}
-        ground={ground}
-        groundMap={groundMap}
-      />
+      <FilterSheet sheet={filterSheet} />
+      <LayersSheet sheet={layersSheet} ground={ground} groundMap={groundMap} />
     </View>
   );
 }

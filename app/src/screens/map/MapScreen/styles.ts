@@ -1,13 +1,27 @@
 import { StyleSheet } from 'react-native';
+import type { Insets } from '../../../components/map/MapView/viewport';
 import { colors, radius, shadows, sizes, spacing } from '../../../theme';
-import { bannerColors } from '../../../theme/mapColors';
+import { bannerColors, pinColors } from '../../../theme/mapColors';
 
 /** Text over the map starts large and grows only this far, or no map would be left. */
 export const LARGEST_TEXT = 1.3;
-const DIAL_SIZE = 60;
-const EDGE = spacing.md;
-/** What the ground button, the dial and the column of controls cover. */
-export const COVERED = { bottom: DIAL_SIZE + EDGE, right: sizes.target + EDGE };
+const DIAL_SIZE = 56;
+const EDGE = spacing.sm;
+/** Left free under the controls, for the scale, the attribution and the platform's own mark. */
+const FOOT = 28;
+const TALLEST_VERDICT = 84;
+/** With the margin of a fit, this clears a prompt. */
+const PROMPT_ROOM = 16;
+
+/** What the controls cover. It is the same for every verdict, so that the view does not jump. */
+export function insetsUnder(bannerHeight: number): Insets {
+  return {
+    top: Math.max(bannerHeight, TALLEST_VERDICT) + PROMPT_ROOM,
+    right: sizes.target + EDGE,
+    bottom: DIAL_SIZE + FOOT,
+    left: 0,
+  };
+}
 
 const centred = { alignItems: 'center', justifyContent: 'center' } as const;
 const floatingPill = {
@@ -23,32 +37,11 @@ const overMap = {
 
 export const styles = StyleSheet.create({
   grow: { flex: 1 },
-  overlay: {
-    ...overMap,
-    paddingTop: spacing.sm,
-    paddingBottom: EDGE,
-    gap: spacing.sm,
-  },
-  top: {
-    gap: spacing.sm,
-    pointerEvents: 'box-none',
-    width: '100%',
-    maxWidth: sizes.readableWidth,
-    alignSelf: 'center',
-  },
-  chips: { marginLeft: spacing.sm, pointerEvents: 'box-none' },
-  bottom: {
-    height: DIAL_SIZE,
-    justifyContent: 'center',
-    paddingLeft: EDGE,
-    paddingRight: DIAL_SIZE + 2 * EDGE,
-    pointerEvents: 'box-none',
-  },
+  overlay: overMap,
+  top: { width: '100%', maxWidth: sizes.readableWidth, alignSelf: 'center' },
 
   banner: {
     ...shadows.floating,
-    marginHorizontal: spacing.sm,
-    borderRadius: 14,
     overflow: 'hidden',
   },
   bannerRow: {
@@ -74,37 +67,68 @@ export const styles = StyleSheet.create({
   remedy: { marginHorizontal: spacing.md, marginBottom: spacing.md },
 
   prompt: {
-    ...shadows.floating,
-    marginHorizontal: spacing.sm,
-    borderRadius: radius.card,
-    backgroundColor: colors.surface,
+    flexDirection: 'row',
+    alignSelf: 'center',
+    maxWidth: '96%',
   },
-  promptText: { paddingHorizontal: spacing.md, paddingTop: 10 },
-  answer: {
-    ...centred,
+  // Slimmer than the buttons over it, which are a glove's size.
+  promptPill: {
+    ...floatingPill,
+    position: 'absolute',
+    insetBlock: spacing.sm,
+    insetInline: 0,
+  },
+  promptAction: {
     flexShrink: 1,
-    minHeight: sizes.target,
-    paddingHorizontal: spacing.md,
-    borderRadius: radius.card,
+    justifyContent: 'center',
+    paddingLeft: spacing.md,
+    borderRadius: radius.pill,
   },
-  answerText: { color: colors.primary },
-  progress: {
+  promptText: { color: colors.primary },
+
+  controls: {
+    position: 'absolute',
+    insetInline: EDGE,
+    bottom: FOOT,
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  aboveRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    paddingRight: (DIAL_SIZE - sizes.target) / 2,
+    pointerEvents: 'box-none',
+  },
+  besideZoom: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: sizes.target,
-    paddingHorizontal: spacing.md,
-  },
-
-  controls: {
-    flex: 1,
-    minHeight: 0,
-    flexDirection: 'column-reverse',
-    flexWrap: 'wrap-reverse',
-    alignContent: 'flex-start',
-    gap: spacing.sm,
-    marginRight: EDGE + (DIAL_SIZE - sizes.target) / 2,
+    height: DIAL_SIZE,
+    paddingRight: DIAL_SIZE + spacing.sm,
     pointerEvents: 'box-none',
+  },
+  rowEnd: { flexDirection: 'row', gap: spacing.sm, marginLeft: 'auto' },
+  badge: {
+    ...centred,
+    position: 'absolute',
+    top: -2,
+    right: -2,
+    width: 22,
+    height: 22,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: pinColors.incident,
+    pointerEvents: 'none',
+  },
+  calmBadge: { backgroundColor: colors.primary },
+  badgeText: {
+    fontSize: 12,
+    lineHeight: 16,
+    fontWeight: '700',
+    color: colors.onDark,
   },
   follow: {
     ...floatingPill,
@@ -115,17 +139,15 @@ export const styles = StyleSheet.create({
   following: { backgroundColor: colors.primary },
 
   ground: {
-    ...floatingPill,
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'flex-start',
-    gap: spacing.sm,
     maxWidth: '100%',
-    minHeight: 52,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.md,
+    minHeight: sizes.target,
+    paddingLeft: spacing.xs,
+    borderRadius: radius.card,
   },
-  groundWanted: { backgroundColor: colors.primary },
+  groundName: { flexShrink: 1, color: colors.onDark },
   shrink: { flexShrink: 1 },
 
   dial: {
@@ -133,7 +155,8 @@ export const styles = StyleSheet.create({
     flexDirection: 'column-reverse',
     alignItems: 'flex-end',
     gap: spacing.md,
-    padding: EDGE,
+    paddingHorizontal: EDGE,
+    paddingBottom: FOOT,
   },
   dialBackdrop: {
     position: 'absolute',
@@ -154,7 +177,7 @@ export const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: DIAL_SIZE,
     paddingLeft: spacing.xl,
-    paddingRight: 6,
+    paddingRight: spacing.xs,
   },
   dialIcon: {
     ...centred,

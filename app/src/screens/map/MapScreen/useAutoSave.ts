@@ -7,10 +7,10 @@ import type { GroundMap } from '../../../hooks/basemap/useGroundMap';
 import { usePreference } from '../../../hooks/data/usePreference';
 import { needsSaving, useSaveSize } from './useSaveSize';
 
-interface AutoSave {
+export interface AutoSave {
   /** On mobile data, the size to ask about. */
   offeredBytes: number | undefined;
-  /** The last try did not get as far as a download. */
+  /** The last try failed. */
   hasFailed: boolean;
 }
 
@@ -49,6 +49,8 @@ export function useAutoSave(
   const size = useSaveSize(ground, groundMap, asks);
   return {
     offeredBytes: asks ? (size ?? undefined) : undefined,
-    hasFailed: isDue && isError && variables === groundId,
+    hasFailed:
+      download?.status === 'failed' ||
+      (isDue && isError && variables === groundId),
   };
 }

@@ -19,7 +19,7 @@ export function usePins(
   const pins = useMemo(
     () => [
       ...markers.pins.map((pin) =>
-        pin.id === selectedId ? { ...pin, selected: true } : pin,
+        pin.id === selectedId ? { ...pin, selected: true, small: false } : pin,
       ),
       ...loose,
     ],

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { MappedGround } from '../../../api/resources/basemap/savedMaps';
 import {
@@ -24,6 +24,8 @@ interface Props {
   sheet: SheetControl;
   ground: MappedGround | null;
   groundMap: GroundMap;
+  /** What is drawn over the basemap. */
+  children?: ReactNode;
 }
 
 const words = strings.basemap;
@@ -34,10 +36,11 @@ const icons: Record<BasemapChoice, IconName> = {
   satellite: 'satellite-variant',
 };
 
-export function BasemapSheet({
+export function LayersSheet({
   sheet,
   ground,
   groundMap,
+  children,
 }: Props): ReactElement {
   const [choice, setChoice] = usePreference(basemapPreference);
   const hasSavedMaps = useAppSelector(
@@ -50,7 +53,8 @@ export function BasemapSheet({
   const selected = offered.includes(choice) ? choice : offered[0];
 
   return (
-    <Sheet {...sheet.props} title={words.title}>
+    <Sheet {...sheet.props} title={strings.map.layersTitle}>
+      {children}
       {offered.length > 0 && (
         <View role="radiogroup" aria-label={words.title} style={styles.choices}>
           {offered.map((name) => (
