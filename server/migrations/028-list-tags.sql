@@ -22,14 +22,18 @@ declare
   run text;
   tag text;
 begin
+  -- Each probe takes the entry at or before a place in one index. With plain conditions the planner
+  -- may choose another, and walk through the audience's other lists.
   select (select f.run from app.feed f where only_row),
-    max((select changed from app.placements p where p.audience = a and list = name
-      order by changed desc limit 1)),
+    max((select case when (list, p.audience) = (name, a) then changed end from app.placements p
+      where (list, p.audience) <= (name, a) order by list desc, p.audience desc, changed desc limit 1)),
     max(greatest(
-      (select shown_from from app.placements p where p.audience = a and list = name and shown_from <= instant
-        order by shown_from desc limit 1),
-      (select shown_until from app.placements p where p.audience = a and list = name and shown_until <= instant
-        order by shown_until desc limit 1)))
+      (select case when (list, p.audience) = (name, a) then shown_from end from app.placements p
+        where (list, p.audience, shown_from) <= (name, a, instant) and shown_from is not null
+        order by list desc, p.audience desc, shown_from desc limit 1),
+      (select case when (list, p.audience) = (name, a) then shown_until end from app.placements p
+        where (list, p.audience, shown_until) <= (name, a, instant) and shown_until is not null
+        order by list desc, p.audience desc, shown_until desc limit 1)))
   into run, newest, due from (select unnest(audiences) as a) as audience, (select unnest(names) as name) as source;
   tag := md5(format('%s %s %s %s', audiences, run, newest, due));
 
