@@ -31,7 +31,7 @@ create trigger forget_edited_fields after insert on tombstones
 
 -- Past the policies, since a lapsed member's records are hidden and not missing.
 -- Another account's id counts as missing, so the answer tells nothing about it.
-create function app.absent_ids(ids uuid[], out missing uuid[], out deleted uuid[])
+create function app.absent_ids(ids uuid[], keys uuid[], out missing uuid[], out deleted uuid[])
 language plpgsql stable security definer set search_path = public as $$
 declare
   caller uuid := app.caller_id();
@@ -45,8 +45,8 @@ begin
     except select id from incidents where profile_id = caller and id = any (ids)
     except select p.id from marker_photos p join markers r on r.id = p.record_id where r.profile_id = caller
     except select p.id from incident_photos p join incidents r on r.id = p.record_id where r.profile_id = caller
-    except select id from unnest(ids) as id
-      where exists (select from used_write_keys where profile_id = caller and key = id::text));
+    union select id from unnest(keys) as id
+      where not exists (select from used_write_keys where profile_id = caller and key = id::text));
 end $$;
 
 grant execute on function app.is_latest_edit, app.absent_ids to hunting_caller;

@@ -175,16 +175,19 @@ test("tells a member's missing ids from the deleted ones, also after a lapse, an
     await made('grounds', ground),
     await photoOn(`/markers/${markerId}`),
     await photoOn(`/incidents/${reportId}`),
-    key,
     deleted,
     unknown,
   ];
   await server.staff.post(`/staff/members/${member.profile.id}/end`);
 
-  expect(await member.post('/me/absent-ids', { ids })).toEqual({
+  const ask = (body) => member.post('/me/absent-ids', body);
+  expect(await ask({ ids, keys: [key] })).toEqual({
     missing: [unknown],
     deleted: [deleted],
   });
+  // A record that is kept as new takes the key of a write as its id.
+  expect((await ask({ ids: [key] })).missing).toEqual([key]);
+  expect((await ask({ ids: [], keys: [unknown] })).missing).toEqual([unknown]);
   const told = await other.post('/me/absent-ids', { ids });
   expect([told.missing.sort(), told.deleted]).toEqual([ids.sort(), []]);
 });

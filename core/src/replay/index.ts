@@ -12,8 +12,10 @@ export const replayedEditShape = {
 };
 
 export const ownIdsSchema = z.object({
-  /** Of the caller's markers, grounds, reports and photos, and the Idempotency-Keys of their edits. */
+  /** Of the caller's markers, grounds, reports and photos. */
   ids: z.array(idSchema).max(MOST_IDS_TO_CHECK),
+  /** The Idempotency-Keys of their edits. */
+  keys: z.array(idSchema).max(MOST_IDS_TO_CHECK).default([]),
 });
 
 export const absentIdsSchema = z.object({

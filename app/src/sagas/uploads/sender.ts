@@ -32,7 +32,8 @@ import { reloadUpload, uploadsChangedElsewhere } from './otherTabs';
 import { Pacing, retryAfterMs } from './pacing';
 import { loadUploads } from './pendingUploads';
 import { forgetOldWrites } from './replay/journal';
-import { recheckLost } from './replay/recheckLost';
+import { loadInTheWay } from './replay/loadFirst';
+import { finishedRefreshes, recheckLost } from './replay/recheckLost';
 import { senderResting } from './rest';
 import { sweepStrayFiles } from './strayFiles';
 
@@ -63,9 +64,16 @@ function* followOtherTabs(
 }
 
 function* followLostRecords(accountId: string): SagaGenerator<void> {
-  for (;;) {
-    yield* perform((dispatch) => bestEffort(dispatch(recheckLost(accountId))));
-    yield* take([resumed.match, retryRequested.match]);
+  const refreshes = finishedRefreshes();
+  try {
+    for (let onlyListed = false; ;) {
+      const recheck = recheckLost(accountId, onlyListed);
+      yield* perform((dispatch) => bestEffort(dispatch(recheck)));
+      const [refreshed] = yield* race([take(refreshes), take(resumed.match)]);
+      onlyListed = refreshed !== undefined;
+    }
+  } finally {
+    refreshes.close();
   }
 }
 
@@ -123,6 +131,7 @@ function* sendQueue(accountId: string): SagaGenerator<void> {
     void bestEffort(forgetOldWrites(accountId));
     yield* resumeStalled(accountId);
     for (;;) {
+      yield* call(loadInTheWay);
       yield* flush(changes);
       if ((yield* flush(resumes)).length > 0) {
         pacing.reset();

@@ -13,8 +13,8 @@ export const replayFeature: Feature = {
         'Which of these ids of your own the server lacks; nothing is stored',
       body: ownIdsSchema,
       response: absentIdsSchema,
-      handler: ({ db, body: { ids } }) =>
-        db.json(sql`select * from app.absent_ids(${ids})`),
+      handler: ({ db, body: { ids, keys } }) =>
+        db.json(sql`select * from app.absent_ids(${ids}, ${keys})`),
     }),
   ],
 };

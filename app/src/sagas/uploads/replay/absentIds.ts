@@ -10,14 +10,18 @@ export interface Absent {
 export async function askWhatIsAbsent(
   accountId: string,
   ids: string[],
+  keys: string[] = [],
 ): Promise<Absent> {
   const absent: Absent = { missing: new Set(), deleted: new Set() };
-  const toAsk = [...new Set(ids)];
-  while (toAsk.length > 0) {
+  const [idsLeft, keysLeft] = [[...new Set(ids)], [...new Set(keys)]];
+  while (idsLeft.length + keysLeft.length > 0) {
     const { missing, deleted } = await request({
       method: 'POST',
       path: '/me/absent-ids',
-      body: { ids: toAsk.splice(0, MOST_IDS_TO_CHECK) },
+      body: {
+        ids: idsLeft.splice(0, MOST_IDS_TO_CHECK),
+        keys: keysLeft.splice(0, MOST_IDS_TO_CHECK),
+      },
       schema: absentIdsSchema,
       accountId,
     });

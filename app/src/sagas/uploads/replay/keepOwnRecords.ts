@@ -1,22 +1,22 @@
-import { inTurn } from '../../../helpers/inTurn';
-import { inTurnWithOtherTabs } from '../../../helpers/storage/otherTabs';
+import { ApiFailure } from '../../../api/transport/client';
 import { strings } from '../../../i18n';
 import type { AppThunk } from '../../../reducers';
 import { uploadsLoaded, uploadsSaved } from '../../../reducers/uploads';
 import { isLost } from '../../../reducers/uploads/steps';
-import { ApiFailure } from '../../../api/transport/client';
+import type { Upload } from '../../../reducers/uploads/types';
 import { storeAllOrNone } from '../enqueue';
 import { loadUploads } from '../pendingUploads';
 import { revise, withFreshAttempts } from '../revise';
-import { askWhatIsAbsent } from './absentIds';
+import { askWhatIsAbsent, type Absent } from './absentIds';
 import { readSentWrites, type SentWrite } from './journal';
+import { letLoadGoFirst } from './loadFirst';
 import {
   ownAmong,
   readOwnRecords,
   type OwnRecord,
   type RowsByKind,
 } from './ownRecords';
-import { planReplay, traceOf } from './plan';
+import { planReplay } from './plan';
 
 /** What a refresh tells before it erases anything. */
 interface Warning {
@@ -26,13 +26,23 @@ interface Warning {
   lacking: RowsByKind;
 }
 
-function idsOf(records: OwnRecord[], sent: SentWrite[]): string[] {
-  return [
-    ...records.flatMap(({ row, photoIds }) => [row.id, ...photoIds]),
-    ...sent.flatMap((write) =>
-      write.action === 'create' ? [] : [write.recordId, traceOf(write) ?? []],
-    ),
-  ].flat();
+function askAbout(
+  accountId: string,
+  records: OwnRecord[],
+  sent: SentWrite[],
+): Promise<Absent> {
+  const ids = records.flatMap(({ row, photoIds }) => [row.id, ...photoIds]);
+  const keys = [];
+  for (const write of sent) {
+    if (write.action !== 'create') ids.push(write.recordId);
+    if (write.action === 'removal') ids.push(write.photoId);
+    if (write.action === 'edit') keys.push(write.key);
+  }
+  return askWhatIsAbsent(accountId, ids, keys);
+}
+
+function wasRefused({ problem, photos }: Upload): boolean {
+  return problem !== undefined || photos.some(({ refusal }) => refusal);
 }
 
 function queueWhatIsMissing(accountId: string, asked: OwnRecord[]): AppThunk {
@@ -43,7 +53,7 @@ function queueWhatIsMissing(accountId: string, asked: OwnRecord[]): AppThunk {
       }
     };
     const sent = await readSentWrites(accountId);
-    const absent = await askWhatIsAbsent(accountId, idsOf(asked, sent));
+    const absent = await askAbout(accountId, asked, sent);
     if (!getState().uploads.loaded) {
       const stored = await loadUploads(accountId);
       refuseIfSignedOut();
@@ -58,13 +68,14 @@ function queueWhatIsMissing(accountId: string, asked: OwnRecord[]): AppThunk {
     // Creates last: after a kill, a stored create tells that the rest of its record is stored too.
     await storeAllOrNone(accountId, [...uploads].reverse());
     refuseIfSignedOut();
+    letLoadGoFirst();
     dispatch(uploadsSaved(uploads));
-    // What was sent before the phone knew has been refused as not found.
+    // What was sent before the phone knew may have been refused as not found.
     await dispatch(
       revise(accountId, (upload) =>
-        absent.missing.has(upload.recordId) && !isLost(upload)
-          ? withFreshAttempts(upload)
-          : upload,
+        isLost(upload) || !wasRefused(upload)
+          ? upload
+          : withFreshAttempts(upload),
       ),
     );
   };
@@ -84,16 +95,11 @@ export function keepOwnRecords({
     if (restored && Object.keys(lacking).length > 0) return;
     // With no cursor, as after version 0.1.0, missing rows are the only sign of a restore.
     if (!restored && ownAmong(lacking).length === 0) return;
-    const turn = `replay/${accountId}`;
     try {
-      await inTurn(turn, () =>
-        inTurnWithOtherTabs(turn, async () => {
-          const asked = restored
-            ? await readOwnRecords(accountId)
-            : ownAmong(lacking);
-          await dispatch(queueWhatIsMissing(accountId, asked));
-        }),
-      );
+      const asked = restored
+        ? await readOwnRecords(accountId)
+        : ownAmong(lacking);
+      await dispatch(queueWhatIsMissing(accountId, asked));
     } catch (failure) {
       if (failure instanceof ApiFailure) throw failure;
       throw new ApiFailure('busy', { message: strings.queue.lost.noRoom });

@@ -154,8 +154,7 @@ function asLastSeen(payload: Fields, row: Fields | undefined): Fields {
 }
 
 /** The id by which the server knows that it has this write. */
-export function traceOf(write: SentWrite): string | null {
-  if (write.action === 'create') return null;
+function traceOf(write: Exclude<SentWrite, { action: 'create' }>): string {
   if (write.action === 'edit') return write.key;
   return write.action === 'removal' ? write.photoId : write.recordId;
 }
@@ -175,8 +174,9 @@ function planJournal(
     ]),
   );
   return sent.flatMap((write, index) => {
-    const trace = traceOf(write) as string;
-    if (write.action === 'create' || planned.has(trace)) return [];
+    if (write.action === 'create') return [];
+    const trace = traceOf(write);
+    if (planned.has(trace)) return [];
     planned.add(trace);
     const { kind, label, recordId } = write;
     const base = { kind, label, recordId };
@@ -184,9 +184,9 @@ function planJournal(
     if (write.action === 'delete') {
       return [replay({ ...base, action: 'delete' }, ORDER.delete)];
     }
-    // Missing here too: it was deleted on another phone, or its copy was discarded.
-    const isLost = missing.has(recordId);
     if (erased.has(recordId)) return [];
+    const isLost = missing.has(recordId);
+    // Missing here too: it was deleted on another phone, or its copy was discarded.
     if (isLost && !rows.has(recordId) && !coming.has(recordId)) return [];
     const order = ORDER.journal + index;
     if (write.action === 'removal') {

@@ -1,17 +1,47 @@
+import { buffers, eventChannel, type EventChannel } from 'redux-saga';
+import { refreshStatus } from '../../../api/storage/changes';
 import type { AppThunk } from '../../../reducers';
 import {
   afterStep,
   isLost,
   recordIdsOf,
 } from '../../../reducers/uploads/steps';
+import type { Upload } from '../../../reducers/uploads/types';
 import { revise } from '../revise';
 import { askWhatIsAbsent } from './absentIds';
+import { readOwnRecords } from './ownRecords';
 
-/** Stops asking about lost records that another phone has since sent again, or deleted. */
-export function recheckLost(accountId: string): AppThunk {
+export function finishedRefreshes(): EventChannel<true> {
+  return eventChannel<true>((emit) => {
+    let { checkedAt } = refreshStatus.snapshot();
+    return refreshStatus.subscribe(() => {
+      const before = checkedAt;
+      ({ checkedAt } = refreshStatus.snapshot());
+      if (checkedAt !== before) emit(true);
+    });
+  }, buffers.sliding(1));
+}
+
+async function listedAmong(
+  uploads: Upload[],
+  accountId: string,
+): Promise<Upload[]> {
+  const records = await readOwnRecords(accountId);
+  const listed = new Set(records.map(({ row }) => row.id));
+  return uploads.filter((upload) =>
+    recordIdsOf(upload).every((id) => listed.has(id)),
+  );
+}
+
+/**
+ * Lets go of the lost records that another phone has since sent again, or deleted. With `onlyListed`,
+ * it asks only about those that a refresh has brought back, so that a poll stays one request.
+ */
+export function recheckLost(accountId: string, onlyListed: boolean): AppThunk {
   return async (dispatch, getState) => {
-    const asked = getState().uploads.items.filter(isLost);
-    if (asked.length === 0) return;
+    const lost = getState().uploads.items.filter(isLost);
+    if (lost.length === 0) return;
+    const asked = onlyListed ? await listedAmong(lost, accountId) : lost;
     const { missing, deleted } = await askWhatIsAbsent(
       accountId,
       asked.flatMap(recordIdsOf),
