@@ -1,3 +1,4 @@
+export { keptLists } from '../../app/src/api/resources/keptLists';
 export { readCached } from '../../app/src/api/storage/cache';
 export { refreshChanges } from '../../app/src/api/storage/changes';
 export { runInBackground } from '../../app/src/context/backgroundRun';
@@ -6,6 +7,7 @@ export { writeFile } from '../../app/src/helpers/storage/files';
 export { unsentPhotoPath } from '../../app/src/helpers/storage/storagePaths';
 export { overlay } from '../../app/src/reducers/uploads/overlay';
 export {
+  canBeSentAgain,
   needsOwner,
   unsentRecordsOf,
 } from '../../app/src/reducers/uploads/unsentState';
@@ -14,5 +16,6 @@ export {
   giveUp,
   keepAsNew,
   outcomeOf,
+  retryUnsent,
 } from '../../app/src/sagas/uploads';
 export { uploadKinds } from '../../app/src/sagas/uploads/kinds';

@@ -31,13 +31,23 @@ const APP = path.resolve(import.meta.dirname, '../../app');
 const OTHER_SAGAS =
   /sagas[\\/](basemap|documents|downloads|news)(?:[\\/]index)?\.ts$/;
 
+const OWN_LISTS = `
+  import { groundList as grounds } from './grounds';
+  import { ownIncidents as incidents } from './incidents';
+  import { markerList as markers } from './markers';
+  export const keptLists = { grounds, incidents, markers };`;
+
 const REPLACED: Record<string, string> = {
   'react-native': `export { appState as AppState } from './device/appState'; export const Platform = {};`,
   '@tanstack/react-query': `export * from '@tanstack/query-core';`,
   '@sentry/react-native': '',
 };
 
-function onFakeDevice(shared: Set<string>, sabotage?: Sabotage): Plugin {
+function onFakeDevice(
+  shared: Set<string>,
+  allLists: boolean,
+  sabotage?: Sabotage,
+): Plugin {
   return {
     name: 'fake-device',
     setup(bundler) {
@@ -62,6 +72,10 @@ function onFakeDevice(shared: Set<string>, sabotage?: Sabotage): Plugin {
       bundler.onLoad({ filter: OTHER_SAGAS }, ({ path: file }) => ({
         contents: `export function* ${OTHER_SAGAS.exec(file)?.[1]}Saga() {}`,
       }));
+      // Nor do the other lists, whose writes would also draw most kills away from the queue's.
+      bundler.onLoad({ filter: /keptLists\.ts$/ }, () =>
+        allLists ? undefined : { contents: OWN_LISTS },
+      );
       bundler.onLoad({ filter: /\.ts$/ }, async ({ path: file }) => {
         if (!sabotage || file !== path.join(APP, 'src', sabotage.file)) return;
         const source = await readFile(file, 'utf8');
@@ -100,11 +114,14 @@ async function compile<Exports>(
   ) as never;
 }
 
-export async function buildApp(sabotage?: Sabotage): Promise<Build> {
+export async function buildApp(
+  sabotage?: Sabotage,
+  { allLists = false } = {},
+): Promise<Build> {
   const names = new Set<string>();
   const device = await compile<Device>('deviceEntry.ts', 'node');
   const app = await compile<AppModule>('appEntry.ts', 'browser', [
-    onFakeDevice(names, sabotage),
+    onFakeDevice(names, allLists, sabotage),
   ]);
   // These hold no state, so every copy of the app shares one.
   const shared = new Map<string, unknown>();

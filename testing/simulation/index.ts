@@ -32,6 +32,14 @@ const LANES = 6;
 const RUNS_PER_ACCOUNT = 25;
 const MOST_TRIES = 20;
 
+export function smallPhoto(): Promise<Uint8Array> {
+  return sharp({
+    create: { width: 16, height: 16, channels: 3, background: 'green' },
+  })
+    .jpeg()
+    .toBuffer();
+}
+
 /** A server on a real data folder, and the phones that are simulated against it. */
 export class Simulation {
   private server!: Promise<RunningServer>;
@@ -71,11 +79,7 @@ export class Simulation {
     const world: World = {
       build: await buildApp(sabotage),
       url: (await this.server).url,
-      photo: await sharp({
-        create: { width: 16, height: 16, channels: 3, background: 'green' },
-      })
-        .jpeg()
-        .toBuffer(),
+      photo: await smallPhoto(),
       staff: await staffOf((await this.server).url),
       leftOver: this.leftOver,
       call: (request) => this.call(request),
@@ -120,7 +124,7 @@ export class Simulation {
   }
 
   private launch(): Promise<RunningServer> {
-    return startServerProcess(['demo'], {
+    return startServerProcess(['demo', '--empty'], {
       DATA_DIR: this.folder,
       PORT: String(this.port),
     });

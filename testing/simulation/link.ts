@@ -39,6 +39,9 @@ export class Link {
     phone.device.network.intercept = (request) => {
       // Each lane keeps its two tokens from run to run.
       if (request.path === '/auth/sign-out') return 'lose_request';
+      // A guest's lists cost the server time, and have nothing to do with the queue.
+      if (request.path === '/changes' && !request.headers.authorization)
+        return 'hang';
       if (request.method === 'GET') return undefined;
       return new Promise((release) => this.held.push({ request, release }));
     };

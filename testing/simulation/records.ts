@@ -45,7 +45,8 @@ export const VERDICTS = [
   'false_claim',
   'photo_awaited',
 ] as const;
-export type Verdict = (typeof VERDICTS)[number];
+/** Only the runs through a restore look for the last two. */
+export type Verdict = (typeof VERDICTS)[number] | 'refiled' | 'copy_differs';
 
 export interface Violation {
   verdict: Verdict;

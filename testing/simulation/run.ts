@@ -309,6 +309,9 @@ export class Run {
 
   /** With the faults over, the queue must empty with no Retry pressed, and ask its owner only with cause. */
   private async drain(account: Session): Promise<void> {
+    // Signing out has erased its lists, so it has nothing to show or send.
+    const isAway = this.signedIn !== undefined && this.signedIn !== account;
+    if (isAway && this.phone.storedQueue.length === 0) return;
     await this.phone.start();
     if (this.signedIn !== account) {
       await this.phone.life.runtime?.session.signOut();

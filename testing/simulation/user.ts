@@ -22,7 +22,6 @@ type Unlabelled<Each = Write> = Each extends Write
 
 /** Acts through the thunks that the screens call, and remembers what the app confirmed. */
 export class User {
-  readonly promised: Promised[] = [];
   /** Toasts that said "saved" or "deleted", and have not been checked yet. */
   readonly claims: Claim[] = [];
 
@@ -32,9 +31,14 @@ export class User {
     private readonly dice: Dice,
     private readonly photo: Uint8Array,
     private readonly count: (event: string) => void,
+    readonly promised: Promised[] = [],
   ) {}
 
-  async create(kind: RecordKind, owner: string): Promise<void> {
+  async create(
+    kind: RecordKind,
+    owner: string,
+    mayBeRefused = true,
+  ): Promise<void> {
     const count = kind === 'grounds' ? 0 : this.dice.pick([0, 0, 1, 2]);
     const photoIds = await this.takePhotos(owner, count ?? 0);
     const record = newRecord(kind, owner, photoIds, this.dice);
@@ -42,7 +46,7 @@ export class User {
       ...record.base,
       ...record.fields,
     };
-    if (this.dice.below(10) === 0) {
+    if (mayBeRefused && this.dice.below(10) === 0) {
       const value = refusedText();
       payload[someField(record, this.dice)] = value;
       record.refusedValues.push(value);
@@ -247,7 +251,7 @@ export class User {
   }
 
   /** True if the app lived to confirm it. */
-  private async press(thunk: AppThunk): Promise<boolean> {
+  async press(thunk: AppThunk): Promise<boolean> {
     const { life } = this.phone;
     const done = await life.runtime?.store.dispatch(thunk).then(
       () => true,

@@ -13,12 +13,15 @@ import {
 import { startMailServer } from '../../../testing/mailServer';
 import { createDatabase } from '../../../testing/postgres';
 import { assembleServer, listen } from '../../src/assembleServer';
+import { readManifest } from '../../src/backup/manifest';
+import { restoreBackup } from '../../src/backup/restoreBackup';
 import { openEmbeddedMemory } from '../../src/database/embedded';
 import { openSession } from '../../src/features/accounts/signIn';
 import { toApiError } from '../../src/http/toApiError';
 import { createLog } from '../../src/log';
 import { openServices } from '../../src/services';
 import { readSettings } from '../../src/settings';
+import { openStores } from '../../src/stores';
 import { emptyDatabasePath } from './prepareDatabase';
 
 /** Set by `npm run test:postgres`. */
@@ -32,6 +35,7 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
  */
 export async function startTestServer(
   overrides: Record<string, string | undefined> = {},
+  backupToRestore?: string,
 ) {
   const mail = await startMailServer();
   const folder = await mkdtemp(join(tmpdir(), 'server-test-'));
@@ -48,13 +52,22 @@ export async function startTestServer(
     ...overrides,
   };
   const logLines: string[] = [];
-  const services = await openServices(readSettings('serve', environment), {
-    engine:
-      environment.DATABASE_URL || overrides.DATA_DIR
-        ? undefined
-        : await openEmbeddedMemory(
-            new Blob([await readFile(emptyDatabasePath)]),
-          ),
+  const settings = readSettings('serve', environment);
+  const engine =
+    environment.DATABASE_URL || overrides.DATA_DIR
+      ? undefined
+      : await openEmbeddedMemory(new Blob([await readFile(emptyDatabasePath)]));
+  if (backupToRestore) {
+    const stores = await openStores(settings, engine);
+    await restoreBackup(
+      stores,
+      backupToRestore,
+      await readManifest(backupToRestore),
+    );
+    if (!engine) await stores.close();
+  }
+  const services = await openServices(settings, {
+    engine,
     log: createLog('info', { write: (line) => void logLines.push(line) }),
   });
   const http = await assembleServer(services);
