@@ -45,7 +45,7 @@ const REPLACED: Record<string, string> = {
 
 function onFakeDevice(
   shared: Set<string>,
-  allLists: boolean,
+  ownListsOnly: boolean,
   sabotage?: Sabotage,
 ): Plugin {
   return {
@@ -74,7 +74,7 @@ function onFakeDevice(
       }));
       // Nor do the other lists, whose writes would also draw most kills away from the queue's.
       bundler.onLoad({ filter: /keptLists\.ts$/ }, () =>
-        allLists ? undefined : { contents: OWN_LISTS },
+        ownListsOnly ? { contents: OWN_LISTS } : undefined,
       );
       bundler.onLoad({ filter: /\.ts$/ }, async ({ path: file }) => {
         if (!sabotage || file !== path.join(APP, 'src', sabotage.file)) return;
@@ -116,12 +116,12 @@ async function compile<Exports>(
 
 export async function buildApp(
   sabotage?: Sabotage,
-  { allLists = false } = {},
+  { ownListsOnly = false } = {},
 ): Promise<Build> {
   const names = new Set<string>();
   const device = await compile<Device>('deviceEntry.ts', 'node');
   const app = await compile<AppModule>('appEntry.ts', 'browser', [
-    onFakeDevice(names, allLists, sabotage),
+    onFakeDevice(names, ownListsOnly, sabotage),
   ]);
   // These hold no state, so every copy of the app shares one.
   const shared = new Map<string, unknown>();

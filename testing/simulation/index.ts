@@ -77,7 +77,7 @@ export class Simulation {
   }: Options): Promise<Report> {
     const report: Report = { events: {}, violations: [] };
     const world: World = {
-      build: await buildApp(sabotage),
+      build: await buildApp(sabotage, { ownListsOnly: true }),
       url: (await this.server).url,
       photo: await smallPhoto(),
       staff: await staffOf((await this.server).url),

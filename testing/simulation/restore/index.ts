@@ -42,7 +42,7 @@ export async function playRestores(
   /** These do only the work that every household does, so that luck cannot hide their fault. */
   const sabotaged = new Set<Household>();
   for (const { seeds, sabotage } of casts) {
-    const build = await buildApp(sabotage, { allLists: true });
+    const build = await buildApp(sabotage);
     const report: Report = { events: {}, violations: [] };
     const count = (event: string): void => {
       report.events[event] = (report.events[event] ?? 0) + 1;
