@@ -127,6 +127,7 @@ export class Simulation {
     return startServerProcess(['demo', '--empty'], {
       DATA_DIR: this.folder,
       PORT: String(this.port),
+      LOG_LEVEL: 'warn',
     });
   }
 

@@ -30,6 +30,8 @@ export type Fate = keyof typeof FAULTS;
 /** Holds each of the app's writes until the run has chosen its fate. */
 export class Link {
   readonly late: SentRequest[] = [];
+  /** A refresh costs the server more than a write, so a guest's is never answered, nor any once this is false. */
+  refreshes = true;
   private readonly held: {
     request: SentRequest;
     release: (fault: Fault | undefined) => void;
@@ -39,9 +41,8 @@ export class Link {
     phone.device.network.intercept = (request) => {
       // Each lane keeps its two tokens from run to run.
       if (request.path === '/auth/sign-out') return 'lose_request';
-      // A guest's lists cost the server time, and have nothing to do with the queue.
-      if (request.path === '/changes' && !request.headers.authorization)
-        return 'hang';
+      const isIdle = !request.headers.authorization || !this.refreshes;
+      if (request.path === '/changes' && isIdle) return 'hang';
       if (request.method === 'GET') return undefined;
       return new Promise((release) => this.held.push({ request, release }));
     };

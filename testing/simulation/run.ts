@@ -99,6 +99,7 @@ export class Run {
       await this.step();
       await this.settleAndLook();
     }
+    this.link.refreshes = false;
     this.phone.fuse = Infinity;
     this.phone.device.disk.full = false;
     this.phone.device.network.goOnline();
