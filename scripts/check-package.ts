@@ -71,6 +71,14 @@ async function haveHuntingDay(
     (await member.upload('/markers/preview', {}, { bytes: gpx })).items[0].name,
     'Spring',
   );
+  // An old datum needs GDAL's files.
+  const ed50 = Buffer.from('{"type":"Point","coordinates":[485000,4755000]}');
+  const { items } = await member.upload(
+    '/markers/preview',
+    { epsg: '23029' },
+    { bytes: ed50 },
+  );
+  assert.equal(items[0].lat.toFixed(5), '42.94556');
   const staff = await staffOf(first.url);
   assert.equal(
     (await staff.bytes(`/staff/incidents/${incident.id}/report.pdf`)).toString(

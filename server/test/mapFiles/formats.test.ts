@@ -121,6 +121,28 @@ describe('coordinate systems', () => {
     },
   );
 
+  test.each([
+    ['in the north', [-71.5, 41.7, 42.7, 41, 1], [-69.02032841, 43.67443764]],
+    ['in the south', [135, -18, -36, -25, 1], [136.95740569, -22.24873783]],
+    ['in feet', [-74, 40.7, 41, 40, 0.3048], [-73.27739064, 40.82117572]],
+    [
+      'past the 180th meridian',
+      [179, 51, 53, 51, 1],
+      [-177.9747212, 53.65877994],
+    ],
+  ])(
+    'a Lambert cone %s lands where cs2cs puts it',
+    async (_, [lon, first, second, lat, unit], expected) => {
+      const prj = `PROJCS["Cone",GEOGCS["GCS_WGS_1984",DATUM["D_WGS_1984",SPHEROID["WGS_1984",6378137.0,298.257223563]],PRIMEM["Greenwich",0.0],UNIT["Degree",0.0174532925199433]],PROJECTION["Lambert_Conformal_Conic"],PARAMETER["False_Easting",200000],PARAMETER["False_Northing",200000],PARAMETER["Central_Meridian",${lon}],PARAMETER["Standard_Parallel_1",${first}],PARAMETER["Standard_Parallel_2",${second}],PARAMETER["Latitude_Of_Origin",${lat}],UNIT["Unit",${unit}]]`;
+      const [{ shape }] = await read(
+        shapefile({ prj }, [square(400000, 500000, 100)]),
+      );
+      expect(metresOff(shape.coordinates[0][0][0], expected)).toBeLessThan(
+        0.01,
+      );
+    },
+  );
+
   const ISRAEL =
     'PROJCS["Israel_TM_Grid",GEOGCS["GCS_Israel_1993",DATUM["D_Israel_1993",SPHEROID["GRS_1980",6378137.0,298.257222101]],PRIMEM["Greenwich",0.0],UNIT["Degree",0.0174532925199433]],PROJECTION["Transverse_Mercator"],PARAMETER["False_Easting",219529.584],PARAMETER["False_Northing",626907.39],PARAMETER["Central_Meridian",35.2045169444444],PARAMETER["Scale_Factor",1.0000067],PARAMETER["Latitude_Of_Origin",31.7343936111111],UNIT["Meter",1.0]]';
 

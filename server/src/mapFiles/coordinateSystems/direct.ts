@@ -1,4 +1,5 @@
-import { type CoordinateSystem, SAME_DATUM } from './system';
+import { type Cone, lambertInverse } from './lambert';
+import { type CoordinateSystem, type Projection, SAME_DATUM } from './system';
 
 // The fast path: the commonest systems on datums that equal WGS84. Whatever it does not
 // recognise in full goes to GDAL.
@@ -54,11 +55,6 @@ export async function directByWkt(
   return PLAIN_PROJECTION.test(wkt) ? projected(wkt) : undefined;
 }
 
-interface Projection {
-  to_meter?: number;
-  inverse(point: { x: number; y: number }): { x: number; y: number } | null;
-}
-
 async function projected(
   definition: string,
 ): Promise<CoordinateSystem | undefined> {
@@ -70,10 +66,13 @@ async function projected(
     return undefined;
   }
   const metres = projection.to_meter ?? 1;
+  const inverse = definition.includes('PROJECTION["Lambert')
+    ? lambertInverse(projection as Projection & Cone)
+    : projection.inverse.bind(projection);
   return {
     convert(positions) {
       for (const position of positions) {
-        const radians = projection.inverse({
+        const radians = inverse({
           x: position[0] * metres,
           y: position[1] * metres,
         });

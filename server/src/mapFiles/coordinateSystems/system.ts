@@ -19,3 +19,9 @@ export function inDegrees(lon: number, lat: number): boolean {
 export function misfit(label: string): ApiError {
   return refusal('coordinate_system_unusable.misfit', { system: label });
 }
+
+/** The part of proj4 that turns metres into radians. */
+export interface Projection {
+  to_meter?: number;
+  inverse(point: { x: number; y: number }): { x: number; y: number } | null;
+}
