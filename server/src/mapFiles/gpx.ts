@@ -22,7 +22,7 @@ export function gpxFeatures(document: Document): RawFeature[] {
   alone.appendChild(bareRoot);
 
   return Object.entries(POINT_TAGS).flatMap(([tag, pointTag]) =>
-    Array.from(root.getElementsByTagName(tag), (element): RawFeature => {
+    Array.from(root.getElementsByTagName(tag)).map((element): RawFeature => {
       const copy = bareRoot.appendChild(element.cloneNode(true)) as Element;
       const points = pointTag ? copy.getElementsByTagName(pointTag) : [copy];
       const readable = Array.from(points).every(tidyPosition);

@@ -9,10 +9,9 @@ import { readCoordinates, readPosition } from './kmlCoordinates';
 const STYLE = /^(stroke|fill|label|icon)-|^(stroke|fill|styleUrl|styleHash)$/;
 
 export function kmlFeatures(document: Document): RawFeature[] {
-  const readable = Array.from(
-    document.getElementsByTagName('Placemark'),
-    tidyCoordinates,
-  );
+  // The list is copied first, because a live one is searched anew after each change.
+  const placemarks = Array.from(document.getElementsByTagName('Placemark'));
+  const readable = placemarks.map(tidyCoordinates);
   // togeojson gives the placemarks first, in their order.
   return kml(document).features.flatMap((feature, index) => {
     const { '@geometry-type': kind, href } = feature.properties ?? {};
@@ -40,7 +39,8 @@ function tidyCoordinates(placemark: Element): boolean {
     const positions = read(element.textContent ?? '');
     if (!positions) return false;
     if (positions.length === 0) parentNode?.removeChild(element);
-    else if (localName === 'coord') element.textContent = positions.flat().join(' ');
+    else if (localName === 'coord')
+      element.textContent = positions.flat().join(' ');
     else element.textContent = positions.join(' ');
     return true;
   });

@@ -522,6 +522,18 @@ describe('KML, GPX and GeoJSON', () => {
     ).toMatchObject([{ desc: 'Fill weekly' }, { desc: 'a<b, 2 > 1' }]);
   });
 
+  test.each([
+    ['KML', kml(placemark('Oak').repeat(10_000))],
+    [
+      'GPX',
+      `<gpx>${'<wpt lat="40,5" lon="-3"><name>Oak</name></wpt>'.repeat(10_000)}</gpx>`,
+    ],
+  ])('%s of 10,000 features is read whole', async (_, file) => {
+    expect((await read(file)).filter(({ shape }) => shape)).toHaveLength(
+      10_000,
+    );
+  });
+
   test("a picture's frame is not a shape", async () => {
     const overlay =
       '<GroundOverlay><name>Scan</name><LatLonBox><north>43</north><south>42</south><east>-1</east><west>-2</west></LatLonBox></GroundOverlay>';
