@@ -165,18 +165,16 @@ test('removals are forgotten after 60 days, and only a cursor that missed one st
     await nightlyJobs.forgetOldChanges(server.services);
   };
 
+  // Older transactions, which other databases of the cluster may have, put the forgetting off.
+  const settled = sql`select from ${removal} and changed < pg_snapshot_xmin(pg_current_snapshot())`;
+  await expect
+    .poll(() => server.system.rows(settled), { timeout: 60_000 })
+    .toHaveLength(1);
+
   await forgetAfter(59);
   expect((await recent.step()).lists.markers.removed).toEqual([id]);
-  // Another database's open transaction may put it off for a moment.
-  await expect
-    .poll(
-      () =>
-        forgetAfter(61).then(() =>
-          server.system.rows(sql`select from ${removal}`),
-        ),
-      { timeout: 60_000 },
-    )
-    .toEqual([]);
+  await forgetAfter(61);
+  expect(await server.system.rows(sql`select from ${removal}`)).toEqual([]);
   expect((await behind.step()).reset_reason).toBe('too_old');
   expect(behind.lists).toEqual(await listsOf(member));
   expect((await behind.step()).reset).toBe(false);
