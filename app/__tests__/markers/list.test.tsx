@@ -8,8 +8,13 @@ import { guest } from '../support/server';
 import { chooseOption, press, type } from '../support/forms';
 import { postMarker, expectOnServer, startOn } from './steps';
 
+// FlashList moves its cells on the screen, and leaves them where they are in the tree.
+const placeOf = (node) => node.props.index ?? placeOf(node.parent);
 const shownNames = () =>
-  screen.getAllByText(/^(Near|Far|Pond)$/).map(({ props }) => props.children);
+  screen
+    .getAllByText(/^(Near|Far|Pond)$/)
+    .sort((a, b) => placeOf(a) - placeOf(b))
+    .map(({ props }) => props.children);
 
 test('the list is sorted by distance as the member walks, and filtered by type', async () => {
   await startOn('Markers', async (member) => {

@@ -7,6 +7,8 @@ import { edit, kinds, loseReplies } from './kinds';
 
 describe.each(Object.keys(kinds))('%s', (kind) => {
   const { noun, mine, theirs } = kinds[kind];
+  const isPublic = ['events', 'contacts', 'documents'].includes(kind);
+  const listPath = isPublic ? '/changes' : `/staff/${kind}`;
 
   test('the editor opens on what is current, and a save undoes nothing of a colleague’s', async () => {
     const [current, typed] = [uniqueWord(), uniqueWord()];
@@ -14,7 +16,7 @@ describe.each(Object.keys(kinds))('%s', (kind) => {
       await waitFor(() =>
         expect(
           network.requests.some(
-            (sent) => sent.path.endsWith(`/${kind}`) && sent.status,
+            (sent) => sent.path === listPath && sent.status,
           ),
         ).toBe(true),
       );

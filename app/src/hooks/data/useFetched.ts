@@ -16,7 +16,7 @@ interface Options<Value> {
   /** What `GET /changes` says of it. A new one fetches it again, unless `isCurrent` holds. */
   version?: string;
   /** While it holds, the app's one refresh vouches for the device's copy, and its route is not asked. */
-  isCurrent?: (table: NonNullable<Shown<Value>>) => boolean;
+  isCurrent?: (table: Shown<Value>) => boolean;
 }
 
 /** Draws from the device at once, and asks its own route on mount, foreground, reconnect and pull. */
@@ -31,7 +31,7 @@ export function useFetched<Value>(
     enabled: allowed,
   });
   const table = allowed ? stored.data : null;
-  const vouched = Boolean(isCurrent && table && isCurrent(table));
+  const vouched = allowed && Boolean(isCurrent?.(table ?? null));
   const fetches =
     allowed && asks && !vouched && !(isCurrent && stored.isPending);
   const { data, isFetching, refetch } = useQuery({
@@ -60,7 +60,7 @@ export function useFetched<Value>(
     record: table?.rows,
     loading: allowed && !table && waits,
     failure: table || waits ? null : failure,
-    fetchedAt: vouched ? Math.max(fetchedAt ?? 0, checkedAt ?? 0) : fetchedAt,
+    fetchedAt: fetchedAt && Math.max(fetchedAt, (vouched && checkedAt) || 0),
   };
 }
 
@@ -73,7 +73,8 @@ export function useSetting<Value>(
   return useFetched(source, {
     enabled,
     version: settings,
-    isCurrent: ({ version }) => settings === undefined || version === settings,
+    isCurrent: (table) =>
+      table !== null && (settings === undefined || table.version === settings),
   });
 }
 

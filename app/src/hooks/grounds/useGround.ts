@@ -19,7 +19,7 @@ export function useGround(
   const onlyQueued = useWithUnsent('grounds', NONE).some(
     (ground) => ground.id === id,
   );
-  const { items, fetchedAt } = useCachedList(groundList, {
+  const { items, fetchedAt, opening } = useCachedList(groundList, {
     enabled: id !== null,
   });
   const version = useMemo(
@@ -30,11 +30,14 @@ export function useGround(
     enabled: id !== null,
     asks: !onlyQueued,
     version,
-    // A ground that has left the list is either archived or deleted.
-    isCurrent: ({ rows: { archived, updated_at } }) =>
-      version === undefined
-        ? archived || fetchedAt === null
-        : !archived && updated_at === version,
+    isCurrent(table) {
+      if (version !== undefined)
+        return table?.rows.updated_at === version && !table.rows.archived;
+      // One that has left the list is asked for until it proves to be archived or deleted.
+      return table
+        ? table.rows.archived || fetchedAt === null
+        : opening || fetchedAt !== null;
+    },
   });
   const stored = useMemo(() => (record ? [record] : NONE), [record]);
   const ground =
@@ -42,6 +45,7 @@ export function useGround(
   return {
     ...status,
     ground,
-    loading: id !== null && !ground && (status.loading || !queueLoaded),
+    loading:
+      id !== null && !ground && (status.loading || opening || !queueLoaded),
   };
 }

@@ -15,7 +15,7 @@ import type { CachedList } from '../cache/sources';
 import { askGuards } from './guard';
 import { ListUpdate } from './listUpdate';
 import { readProgress, writeProgress, type Progress } from './progress';
-import { recordChecker } from './records';
+import { checkRecords } from './records';
 
 /** The name under which writes to the profile are watched. */
 export const PROFILE = { name: 'profile' };
@@ -83,18 +83,18 @@ export class Mirror {
     const next = this.progressAfter(page, isFirst);
     const load = isFirst ? next.load : this.progress?.load;
     const place = load ? { isFirst, isLast: !page.more } : null;
-    const check = recordChecker();
     const updates = new Map<string, ListUpdate>();
     for (const [name, list] of Object.entries(this.kept.lists)) {
       const isLoading = place && next.lists.includes(name);
       if (!isLoading && !page.lists[name]) continue;
-      const changes = await check(list.item, page.lists[name]);
+      const changes = await checkRecords(list.item, page.lists[name]);
       updates.set(
         name,
         new ListUpdate(list, changes, this.accountId, writes, place),
       );
     }
-    const [profile] = (await check(profileSchema, page.lists.profile)).changed;
+    const [profile] = (await checkRecords(profileSchema, page.lists.profile))
+      .changed;
 
     let verdict: Verdict = 'outdated';
     await inTurnWithOtherTabs('changes', async () => {

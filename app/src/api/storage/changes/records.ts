@@ -10,24 +10,22 @@ export interface Checked<Row> extends ListChanges<Row> {
   skipped: string[];
 }
 
-/** Checks records in short steps. One of an unknown kind costs only itself. */
-export function recordChecker(): <Row>(
+/** A record of an unknown kind costs only itself. */
+export async function checkRecords<Row>(
   item: z.ZodType<Row>,
-  changes: ListChanges | undefined,
-) => Promise<Checked<Row>> {
-  let count = 0;
-  return async <Row>(item: z.ZodType<Row>, changes?: ListChanges) => {
-    const checked: Checked<Row> = {
-      changed: [],
-      removed: changes?.removed ?? [],
-      skipped: [],
-    };
-    for (const record of changes?.changed ?? []) {
-      if (++count % RECORDS_A_STEP === 0) await letScreenDraw();
+  { changed, removed }: ListChanges = { changed: [], removed: [] },
+): Promise<Checked<Row>> {
+  const checked: Checked<Row> = { changed: [], removed, skipped: [] };
+  // A long page is read before this and stored after it, which are each a step of their own.
+  const isLong = changed.length > RECORDS_A_STEP;
+  for (let at = 0; at < changed.length; at += RECORDS_A_STEP) {
+    if (isLong) await letScreenDraw();
+    for (const record of changed.slice(at, at + RECORDS_A_STEP)) {
       const parsed = item.safeParse(record);
       if (parsed.success) checked.changed.push(parsed.data);
       else checked.skipped.push(String((record as { id?: unknown })?.id));
     }
-    return checked;
-  };
+  }
+  if (isLong) await letScreenDraw();
+  return checked;
 }
