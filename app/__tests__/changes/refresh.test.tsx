@@ -110,7 +110,7 @@ test('a start and a return with nothing changed each make one request, and a bou
 });
 
 describe('a list of more than one page', () => {
-  const COUNT = 2_600;
+  const COUNT = 3_100;
   let member;
   beforeAll(async () => {
     member = await persona('member');
