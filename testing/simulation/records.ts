@@ -59,6 +59,7 @@ const EDITABLE: Record<RecordKind, string[]> = {
   markers: ['name', 'notes'],
   grounds: ['name'],
   incidents: ['description'],
+  zones: ['name', 'note'],
 };
 
 const HERE = { lat: 42.8, lon: -1.45 };
@@ -111,6 +112,7 @@ export function newRecord(
     markers: { ...HERE, type: 'feeder' },
     grounds: { boundary: circle(dice.below(2) ? 4 : 400) },
     incidents: { ...HERE, category: 'other', photo_ids: photoIds },
+    zones: { kind: 'hazard', geometry: circle(4) },
   }[kind];
   return {
     id: randomUUID(),

@@ -85,6 +85,14 @@ export const queue = {
       restore: 'Undoing the delete of a report',
       retract: 'Discarding a report’s changes or photos',
     },
+    zones: {
+      create: 'New zone',
+      import: 'Imported zones',
+      edit: 'Changes to a zone',
+      delete: 'Deleting a zone',
+      restore: 'Undoing the delete of a zone',
+      retract: 'Discarding changes to a zone',
+    },
   },
   waysOut: {
     withdraw: {

@@ -1,4 +1,4 @@
-export type RecordKind = 'markers' | 'grounds' | 'incidents';
+export type RecordKind = 'markers' | 'grounds' | 'incidents' | 'zones';
 
 export type Fields = Record<string, unknown>;
 

@@ -6,6 +6,7 @@ import {
 } from '@hunting/core/grounds';
 import type { Incident } from '@hunting/core/incidents';
 import type { Marker } from '@hunting/core/markers';
+import type { OwnZone } from '@hunting/core/zones';
 import type * as z from 'zod';
 import { groundList, groundRecord } from '../../api/resources/grounds';
 import { forgetGround } from '../../api/resources/grounds/choice';
@@ -18,6 +19,8 @@ import {
   copy as copyMarker,
   withTimeMade,
 } from '../../api/resources/markers/writes';
+import { ownZoneList } from '../../api/resources/zones';
+import { copy as copyZone } from '../../api/resources/zones/writes';
 import {
   readCached,
   saveRecord,
@@ -106,6 +109,12 @@ const incidentUploads: UploadKind<Incident> = {
   origin: ({ receipt }) => ({ receipt }),
 };
 
+const zoneUploads: UploadKind<OwnZone> = {
+  list: ownZoneList,
+  copy: copyZone,
+  labelOf: ({ name }) => name,
+};
+
 export const uploadKinds: Record<
   RecordKind,
   UploadKind<Identified & { photo_paths?: string[] }, Identified>
@@ -113,4 +122,5 @@ export const uploadKinds: Record<
   markers: markerUploads,
   grounds: groundUploads,
   incidents: incidentUploads,
+  zones: zoneUploads,
 };

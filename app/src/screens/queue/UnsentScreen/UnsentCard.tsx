@@ -32,6 +32,7 @@ const { queue, common } = strings;
 const icons: Record<RecordKind, IconName> = {
   markers: 'map-marker-outline',
   grounds: 'vector-polygon',
+  zones: 'map-marker-radius-outline',
   incidents: 'alert-outline',
 };
 
