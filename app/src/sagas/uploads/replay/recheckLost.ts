@@ -7,7 +7,7 @@ import {
   recordIdsOf,
 } from '../../../reducers/uploads/steps';
 import type { Upload } from '../../../reducers/uploads/types';
-import { revise } from '../revise';
+import { revise, withFreshAttempts } from '../revise';
 import { askWhatIsAbsent } from './absentIds';
 import { readOwnRecords } from './ownRecords';
 
@@ -20,6 +20,11 @@ export function finishedRefreshes(): EventChannel<true> {
       if (checkedAt !== before) emit(true);
     });
   }, buffers.sliding(1));
+}
+
+/** A restore has lost its record or that record's delete, and another phone may yet send either. */
+function wasNotFound({ problem }: Upload): boolean {
+  return problem?.code === 'not_found';
 }
 
 async function listedAmong(
@@ -39,7 +44,9 @@ async function listedAmong(
  */
 export function recheckLost(accountId: string, onlyListed: boolean): AppThunk {
   return async (dispatch, getState) => {
-    const lost = getState().uploads.items.filter(isLost);
+    const lost = getState().uploads.items.filter(
+      (upload) => isLost(upload) || wasNotFound(upload),
+    );
     if (lost.length === 0) return;
     const asked = onlyListed ? await listedAmong(lost, accountId) : lost;
     const { missing, deleted } = await askWhatIsAbsent(
@@ -52,6 +59,7 @@ export function recheckLost(accountId: string, onlyListed: boolean): AppThunk {
         const ids = asked.includes(upload) ? recordIdsOf(upload) : [];
         if (ids.length === 0 || ids.some((id) => missing.has(id)))
           return upload;
+        if (wasNotFound(upload)) return withFreshAttempts(upload);
         if (deleted.has(upload.recordId)) return null;
         // Its photos still go, since this phone may have some that the other lacks.
         return {
