@@ -1,5 +1,6 @@
 export * from './browsing';
 export * from './crossing';
+export * from './exporting';
 export * from './ground';
 export * from './preview';
 export * from './register';

@@ -1,3 +1,5 @@
+import { counted } from '../numbers';
+
 export const accounts = {
   welcome: {
     greeting: 'Welcome to',
@@ -32,6 +34,17 @@ export const accounts = {
     expired: 'Expired',
     rejected: 'Rejected',
   },
+  ownCopy: {
+    open: 'Export my markers and grounds',
+    title: "Export this phone's copy",
+    grounds: (count: number): string =>
+      `Export ${counted(count, 'ground')} as GeoJSON`,
+    groundsDetail: 'Those that you drew or imported',
+    groundsFile: (day: string): string => `grounds-${day}.geojson`,
+    leftOut: (names: string[]): string =>
+      `Left out, since this phone does not have the boundary: ${names.join(', ')}.`,
+  },
+
   gate: {
     guest: 'Sign in to continue',
     guestMessage: 'This part of the app is for members of the federation.',

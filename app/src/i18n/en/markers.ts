@@ -43,6 +43,53 @@ export const markers = {
     files: 'Import and export',
   },
 
+  several: {
+    start: 'Select',
+    end: 'Stop selecting',
+    selected: (count: number): string => `${whole(count)} selected`,
+    all: 'Select all',
+    first: (most: number): string => `Select first ${whole(most)}`,
+    none: 'Select none',
+    limit: (most: number): string => `You can select ${whole(most)} at a time`,
+    actions: {
+      type: 'Type',
+      interval: 'Interval',
+      check: 'Check',
+      delete: 'Delete',
+    },
+    typeTitle: (count: number): string =>
+      `New type for ${counted(count, 'marker')}`,
+    intervalTitle: (count: number): string =>
+      `Interval for ${counted(count, 'marker')}`,
+    intervalHint: 'With no interval, a marker is never overdue.',
+    setInterval: 'Set interval',
+    removeInterval: 'Remove interval',
+    checkTitle: (count: number): string =>
+      `${counted(count, 'marker')} checked today`,
+    deleteTitle: (count: number): string =>
+      `Delete ${counted(count, 'marker')}?`,
+    deleteMessage:
+      'Their photos and checks go too, from all your phones. You can undo a delete only until it is sent.',
+    deleteLabel: (count: number): string =>
+      `Delete ${counted(count, 'marker')}`,
+    storing: 'Saving on this phone',
+    queued: {
+      edit: (count: number): string =>
+        `${counted(count, 'change')} saved on this phone`,
+      delete: (count: number): string => `${counted(count, 'delete')} queued`,
+    },
+    storedOnly: (stored: number, count: number): string =>
+      stored === 0
+        ? 'No marker was changed'
+        : `Only ${whole(stored)} of ${whole(count)} saved. The rest are still selected`,
+    waitingDeletes: (count: number): string =>
+      `${counted(count, 'delete')} not sent yet`,
+    undone: (count: number): string =>
+      count === 0
+        ? 'Too late to undo'
+        : `Undo queued for ${counted(count, 'marker')}`,
+  },
+
   editor: {
     newTitle: 'New marker',
     editTitle: 'Edit marker',

@@ -1,9 +1,29 @@
 import { photoIdOf } from '@hunting/core/photos';
-import { readCached } from '../../api/storage/cache';
+import { type Identified, readCached } from '../../api/storage/cache';
 import { overlay } from '../../reducers/uploads/overlay';
 import type { Backup, Upload } from '../../reducers/uploads/types';
 import { lastSeen } from '../../reducers/uploads/unsentState';
 import { uploadKinds } from './kinds';
+
+const indexes = new WeakMap<Identified[], Map<string, Identified>>();
+
+/** A thousand writes at once must not each search the whole list. */
+function rowOf<Row extends Identified>(rows: Row[], id: string): Row[] {
+  const index = indexes.get(rows) ?? new Map(rows.map((row) => [row.id, row]));
+  indexes.set(rows, index);
+  return index.has(id) ? [index.get(id) as Row] : [];
+}
+
+/** The uploads that name a record, with an import cut down to that record. */
+function concerning(id: string, queue: Upload[]): Upload[] {
+  return queue
+    .filter(({ action, recordId }) => action === 'import' || recordId === id)
+    .map((upload) => {
+      if (upload.action !== 'import') return upload;
+      const items = rowOf(upload.payload.items as Identified[], id);
+      return { ...upload, payload: { items } };
+    });
+}
 
 /** The record as the lists draw it now. */
 async function asDrawn(
@@ -14,8 +34,8 @@ async function asDrawn(
   const { list, whole } = uploadKinds[kind];
   const rows = (await readCached(list, accountId)) ?? [];
   const drawn = overlay(
-    rows.filter(({ id }) => id === recordId),
-    queue.filter((upload) => upload.kind === kind),
+    rowOf(rows, recordId),
+    concerning(recordId, queue),
     null,
   ).find(({ id }) => id === recordId);
   if (!drawn) return undefined;

@@ -10,7 +10,11 @@ import {
   recordIdsOf,
 } from '../../reducers/uploads/steps';
 import type { Upload, WayOut } from '../../reducers/uploads/types';
-import { lastSeen, wayOutOf } from '../../reducers/uploads/unsentState';
+import {
+  groupBy,
+  lastSeen,
+  wayOutOf,
+} from '../../reducers/uploads/unsentState';
 import { uploadKinds } from './kinds';
 import { enqueue } from './enqueue';
 import { ownerActed } from './outcome';
@@ -126,11 +130,11 @@ function giveUpStored(
   accountId: string,
 ): AppThunk {
   const change = afterGivingUp(wayOut, own);
-  const ids = own.map(({ id }) => id);
+  const ids = new Set(own.map(({ id }) => id));
   return (dispatch) =>
     dispatch(
       reviseForGood(accountId, (upload) =>
-        ids.includes(upload.id) ? change(upload) : upload,
+        ids.has(upload.id) ? change(upload) : upload,
       ),
     ).catch((cause: unknown) => {
       throw new Error(strings.queue.cannotWrite, { cause });
@@ -144,6 +148,31 @@ export function giveUp(recordId: string, wayOut: WayOut): AppThunk {
     const { kind, label } = own.at(-1) as Upload;
     return enqueue({ kind, label, recordId, action: 'delete' });
   });
+}
+
+/** Undoes those of these deletes that still wait, in one pass over the queue, and gives their number. */
+export function undoDeletes(recordIds: string[]): AppThunk<number> {
+  return async (dispatch, getState) => {
+    let undone = 0;
+    const undo = async (): Promise<void> => {
+      const { device, uploads } = getState();
+      if (device.accountId === null) return;
+      const byRecord = groupBy(uploads.items, ({ recordId }) => [recordId]);
+      const waiting = recordIds.filter(
+        (id) => wayOutOf(byRecord.get(id) ?? []) === 'undo_delete',
+      );
+      waiting.forEach((id) => ownerActed.emit(id));
+      const own = waiting.flatMap((id) => byRecord.get(id) ?? []);
+      await dispatch(giveUpStored('undo_delete', own, device.accountId));
+      undone = waiting.length;
+    };
+    // Every record's turn is taken, and always in the same order.
+    const inEveryTurn = [...new Set(recordIds)]
+      .sort()
+      .reduce((work, id) => () => inTurnOnRecord(id, work), undo);
+    await inEveryTurn();
+    return undone;
+  };
 }
 
 async function photosOnPhone(

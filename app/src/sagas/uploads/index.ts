@@ -1,4 +1,4 @@
-export { giveUp, keepAsNew, retryUnsent } from './decisions';
+export { giveUp, keepAsNew, retryUnsent, undoDeletes } from './decisions';
 export { enqueue } from './enqueue';
 export { outcomeOf, type Outcome } from './outcome';
 export { keepOwnRecords } from './replay/keepOwnRecords';

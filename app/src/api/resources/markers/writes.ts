@@ -81,19 +81,16 @@ export function deletion({ id, name }: Named): Write {
   return { kind, action: 'delete', recordId: id, label: name };
 }
 
+export function fieldsEdit({ id, name }: Named, payload: MarkerChanges): Write {
+  return { kind, action: 'edit', recordId: id, label: name, payload };
+}
+
 function checksChange(
-  { id, name }: Named,
+  marker: Named,
   payload: MarkerChanges,
   checks: Marker['checks'],
 ): Write {
-  return {
-    kind,
-    action: 'edit',
-    recordId: id,
-    label: name,
-    payload,
-    shows: { checks },
-  };
+  return { ...fieldsEdit(marker, payload), shows: { checks } };
 }
 
 export function newCheck(marker: Marker, day: string, note: string): Write {

@@ -5,6 +5,7 @@ import { useAction } from '../../../hooks/data/useAction';
 import type { MembershipStep } from '../../../hooks/accounts/useMembershipStep';
 import { strings } from '../../../i18n';
 import { EmptyState, toast } from '../../ui';
+import { OwnCopyExport } from './OwnCopyExport';
 
 const { gate } = strings.accounts;
 
@@ -41,6 +42,8 @@ export function MembershipMessage({
               onPress: () => navigation.navigate('Verification'),
             }
       }
-    />
+    >
+      <OwnCopyExport />
+    </EmptyState>
   );
 }

@@ -1,22 +1,14 @@
-import {
-  markerExportFormats,
-  type Marker,
-  type MarkerExportFormat,
-} from '@hunting/core/markers';
+import type { Marker } from '@hunting/core/markers';
 import type { ReactElement } from 'react';
+import { MarkerExportRows } from '../../../components/markers/MarkerExportRows';
 import {
   Divider,
   MenuRow,
   Sheet,
-  toast,
   type SheetControl,
 } from '../../../components/ui';
-import { useFederation } from '../../../context';
 import { useAppNavigation } from '../../../helpers/ui/navigation';
-import { shareFile } from '../../../helpers/files/shareFile';
 import { strings } from '../../../i18n';
-
-const formats = Object.keys(markerExportFormats) as MarkerExportFormat[];
 
 interface Props {
   sheet: SheetControl;
@@ -27,18 +19,8 @@ interface Props {
 }
 
 export function FilesSheet({ sheet, markers, isWhole }: Props): ReactElement {
-  const { exporting, importing, list } = strings.markers;
+  const { importing, list } = strings.markers;
   const navigation = useAppNavigation();
-  const { today } = useFederation();
-
-  function share(format: MarkerExportFormat): void {
-    const { mimeType, write } = markerExportFormats[format];
-    shareFile({
-      name: exporting.fileName(today, format),
-      mimeType,
-      content: write(markers, strings.markers.title),
-    }).catch(() => toast.error(exporting.failed, exporting.failedDetail));
-  }
 
   return (
     <Sheet {...sheet.props} flush title={list.files}>
@@ -52,24 +34,7 @@ export function FilesSheet({ sheet, markers, isWhole }: Props): ReactElement {
         }}
       />
       {markers.length > 0 && <Divider />}
-      {markers.length > 0 &&
-        formats.map((format) => (
-          <MenuRow
-            key={format}
-            icon="export-variant"
-            label={exporting.as(
-              markers.length,
-              exporting.formats[format].label,
-            )}
-            description={
-              isWhole
-                ? exporting.formats[format].description
-                : exporting.partial
-            }
-            trailing={null}
-            onPress={() => sheet.closeThen(() => share(format))}
-          />
-        ))}
+      <MarkerExportRows sheet={sheet} markers={markers} isWhole={isWhole} />
     </Sheet>
   );
 }
