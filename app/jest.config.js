@@ -13,7 +13,6 @@ const UNCOMPILED = [
   '@reduxjs',
   'immer',
   'react-redux',
-  'supercluster',
   'kdbush',
   'flatbush',
   'flatqueue',

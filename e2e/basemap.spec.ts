@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { encodeTiles, overviewTiles } from '@hunting/core/basemap';
 import { offsetPoint } from '@hunting/core/geometry';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
@@ -75,7 +76,6 @@ test('a saved ground shows its basemap, boundary, markers, dot and banner after 
   await checkScreen(page, 'basemap-sheet');
   await docsImage(page, 'basemap');
   await page.getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('button', { name: 'Not now' }).click();
 
   await waitUntilKeptOffline(page);
   await context.setOffline(true);
@@ -120,10 +120,10 @@ test('a removed map stays removed until it is saved again, with its size shown f
   await standAt(page, ground.inside);
   await openApp(page, { as: await persona('member'), path: '/app/map' });
   await chooseGround(page, ground.name);
-  await expect(page.getByText('Demo map: invented terrain')).toBeVisible(
+  await page.getByRole('button', { name: 'Layers and offline map' }).click();
+  await expect(page.getByText(/^The map of .* is on this phone/)).toBeVisible(
     FIRST_DRAWING,
   );
-  await page.getByRole('button', { name: 'Layers and offline map' }).click();
   await page
     .getByRole('button', { name: `Remove the map of ${ground.name}` })
     .click();
@@ -141,6 +141,40 @@ test('a removed map stays removed until it is saved again, with its size shown f
   await expect(
     page.getByText(`The map of ${ground.name} is on this phone.`),
   ).toBeVisible();
+});
+
+test('the overview shows before any ground is saved, also for drawing one, and a walk asks for no other tile', async ({
+  page,
+  context,
+  persona,
+}) => {
+  const asked = new Set<string>();
+  context.on('request', (request) => {
+    if (request.url().includes('/basemap/')) asked.add(request.url());
+  });
+  const member = await persona('member');
+  const { basemap } = await member.get('/basemap');
+  await standAt(page, ground.inside);
+  await openApp(page, { as: member, path: '/app/map' });
+  await expect
+    .poll(() => woodedShare(page), FIRST_DRAWING)
+    .toBeGreaterThan(0.05);
+  await expect(page.getByText('No detail is saved here')).toBeVisible();
+  await standAt(page, offsetPoint(ground.inside, 3_000, 2_000));
+  await checkScreen(page, 'basemap-overview');
+
+  await page.getByRole('button', { name: 'Choose a ground' }).click();
+  await page.getByRole('button', { name: /^Draw/ }).click();
+  await expect(
+    page
+      .getByRole('region', { name: /draw/i })
+      .locator('canvas[data-painted]')
+      .first(),
+  ).toBeAttached();
+  await checkScreen(page, 'basemap-drawing');
+  expect(
+    [...asked].map((url) => new URL(url).searchParams.get('tiles')),
+  ).toEqual([encodeTiles(overviewTiles(basemap))]);
 });
 
 test("the staff's triage map loads tiles by view", async ({ page, server }) => {

@@ -288,7 +288,7 @@ test('a tap takes a cluster apart', async ({ page, persona }) => {
     type: 'blind',
     name: `Seat ${at}`,
     lat: HERE.lat + 0.002,
-    lon: HERE.lon + at * 0.0002,
+    lon: HERE.lon + at * 0.00015,
   }));
   await member.post('/markers/batch', { items });
   await openApp(page, { as: member, path: '/app/map' });

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { groupNear } from '../../src/helpers/map/groupNear';
 import { MOST_PINS, PinClusters } from '../../src/helpers/map/PinClusters';
 
 const pinAt = ([lat, lon], at) => ({
@@ -55,4 +56,46 @@ test('a new badge reaches its pin and leaves the clusters alone, and a cluster k
     true,
   ]);
   expect(clusters.boxOf('m2')).toBeUndefined();
+});
+
+test('a point joins a group only within the radius, and no two groups start within it', () => {
+  const share = fc.integer({ min: 0, max: 1000 }).map((n) => 0.4 + n / 10_000);
+  fc.assert(
+    fc.property(
+      fc.array(fc.tuple(share, share), { size: 'medium' }),
+      (points) => {
+        const radius = 0.01;
+        const groups = groupNear(
+          points.map(([x]) => x),
+          points.map(([, y]) => y),
+          radius,
+        );
+        const apart = (a, b) =>
+          Math.hypot(points[a][0] - points[b][0], points[a][1] - points[b][1]);
+        expect(groups.flat().sort((a, b) => a - b)).toEqual([...points.keys()]);
+        const strays = groups.flatMap((group) =>
+          group.filter((at) => apart(group[0], at) > radius * 1.001),
+        );
+        const tooClose = groups.filter(([a]) =>
+          groups.some(([b]) => a !== b && apart(a, b) < radius * 0.999),
+        );
+        expect([strays, tooClose]).toEqual([[], []]);
+      },
+    ),
+    { seed: 5, numRuns: 60 },
+  );
+});
+
+test('a cluster carries the overdue mark only while it holds something overdue', () => {
+  const clusters = new PinClusters(String);
+  const [a, b] = [
+    [42.5, -1.5],
+    [42.501, -1.5],
+  ].map(pinAt);
+  const badges = (pins) =>
+    clusters.inView(pins, region(12)).map(({ badge }) => badge);
+  expect(badges([a, { ...b, badge: 'unsent', overdue: true }])).toEqual([
+    'overdue',
+  ]);
+  expect(badges([a, b])).toEqual([undefined]);
 });
