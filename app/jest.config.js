@@ -13,7 +13,6 @@ const UNCOMPILED = [
   '@reduxjs',
   'immer',
   'react-redux',
-  'kdbush',
   'flatbush',
   'flatqueue',
   '@noble',

@@ -164,10 +164,10 @@ test('the overview shows before any ground is saved, also for drawing one, and a
   await checkScreen(page, 'basemap-overview');
 
   await page.getByRole('button', { name: 'Choose a ground' }).click();
-  await page.getByRole('button', { name: /^Draw/ }).click();
+  await page.getByRole('button', { name: 'Draw a ground' }).click();
   await expect(
     page
-      .getByRole('region', { name: /draw/i })
+      .getByRole('region', { name: 'Map to draw on' })
       .locator('canvas[data-painted]')
       .first(),
   ).toBeAttached();
