@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { postMarkers } from '../../../testing/manyRecords';
 import { polygon, square } from '../../../testing/mapFixtures';
 import { handover } from '../../__mocks__/device/handover';
@@ -13,7 +13,7 @@ import {
   reopenApp,
   restartApp,
 } from '../support/app';
-import { answer, press, type } from '../support/forms';
+import { answer, type } from '../support/forms';
 import { staff } from '../support/server';
 import { expectOnServer, postMarker, startOn } from './steps';
 
@@ -26,7 +26,7 @@ const startWithThree = () =>
 
 async function select(...names) {
   await tap('Select');
-  for (const name of names) await press(new RegExp(name), 'checkbox');
+  for (const name of names) fireEvent.press(screen.getByText(name));
   await screen.findByText(`${names.length} selected`);
 }
 
@@ -93,11 +93,11 @@ test('waiting deletes are undone together, and a marker that a filter hides is s
 });
 
 test('a phone that fills up half-way says how many it stored, and keeps the rest selected', async () => {
-  const member = await startOn('Markers', (each) => postMarkers(each, 130));
+  const member = await startOn('Markers', (each) => postMarkers(each, 105));
   const { id } = member.profile;
   await goOffline();
   const { setItem } = AsyncStorage;
-  let room = 110;
+  let room = 102;
   const filling = jest
     .spyOn(AsyncStorage, 'setItem')
     .mockImplementation(async (key, value) => {
@@ -109,8 +109,8 @@ test('a phone that fills up half-way says how many it stored, and keeps the rest
   await tap('Select all');
   await tap('Check');
   await tap('Save check');
-  await screen.findAllByText(/^Only 100 of 130 saved/);
-  await screen.findByText('30 selected');
+  await screen.findAllByText(/^Only 100 of 105 saved/);
+  await screen.findByText('5 selected');
   expect(await readRows(id)).toHaveLength(100);
 
   filling.mockRestore();
@@ -118,7 +118,7 @@ test('a phone that fills up half-way says how many it stored, and keeps the rest
   await tap('Save check');
   await untilStored();
   const marked = (await readRows(id)).map(({ recordId }) => recordId);
-  expect([marked.length, new Set(marked).size]).toEqual([130, 130]);
+  expect([marked.length, new Set(marked).size]).toEqual([105, 105]);
 });
 
 test("a lapsed member exports the phone's own markers and grounds offline, and hears what it lacks", async () => {

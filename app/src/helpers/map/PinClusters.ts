@@ -1,5 +1,4 @@
 import {
-  boxContains,
   boxOfPositions,
   growBox,
   TILE_SIZE,
@@ -20,6 +19,7 @@ const LOOSE_ZOOM = 17.5;
 /** A pin just off screen is mounted already, so that a short pan shows no gap. */
 const MARGIN = 0.2;
 const LEAST_CLUSTER_METRES = 30;
+const SAMPLE = 800;
 
 export type ClusterLabel = (count: number, overdue: number) => string;
 
@@ -27,6 +27,10 @@ function withMargin([west, south, east, north]: Box): Box {
   const x = (east - west) * MARGIN;
   const y = (north - south) * MARGIN;
   return [west - x, south - y, east + x, north + y];
+}
+
+function radiusAt(level: number): number {
+  return OVERLAP_POINTS / (TILE_SIZE * 2 ** (level / LEVELS_PER_ZOOM));
 }
 
 function samePlaces(a: readonly MapPin[], b: readonly MapPin[]): boolean {
@@ -66,20 +70,23 @@ export class PinClusters {
     }
     this.pins = pins;
     const box = withMargin(region.box);
-    if (region.zoom >= LOOSE_ZOOM) {
-      const loose = pins.filter((pin) => boxContains(box, pin));
-      if (loose.length <= MOST_PINS) return loose;
-    }
-    let level = Math.round(region.zoom * LEVELS_PER_ZOOM);
-    for (;;) {
+    const [west, south, east, north] = box;
+    const near: number[] = [];
+    pins.forEach(({ lat, lon }, at) => {
+      if (lon >= west && lon <= east && lat >= south && lat <= north)
+        near.push(at);
+    });
+    if (region.zoom >= LOOSE_ZOOM && near.length <= MOST_PINS)
+      return near.map((at) => this.pinAt(at));
+
+    const isNear = new Set(near);
+    const closest = Math.round(region.zoom * LEVELS_PER_ZOOM);
+    for (let level = this.firstLikelyToFit(near, closest); ; level -= 2) {
       const found = this.groupsAt(level).filter((group) =>
-        boxContains(box, this.pinAt(group[0])),
+        isNear.has(group[0] as number),
       );
       if (found.length <= MOST_PINS)
         return found.map((group) => this.pinOf(group, level));
-      // Each zoom further out leaves about a quarter of the groups.
-      const zooms = Math.log2(found.length / MOST_PINS) / 2;
-      level -= Math.ceil(zooms * LEVELS_PER_ZOOM) + 1;
     }
   }
 
@@ -99,11 +106,20 @@ export class PinClusters {
     return this.pins[index] as MapPin;
   }
 
+  /** Judged from a sample of the pins in view, since each level that is tried takes a pass over all. */
+  private firstLikelyToFit(near: number[], closest: number): number {
+    const step = Math.ceil(near.length / SAMPLE);
+    const sample = near.filter((_, at) => at % step === 0);
+    const xs = sample.map((at) => this.xs[at] as number);
+    const ys = sample.map((at) => this.ys[at] as number);
+    let level = closest;
+    while (groupNear(xs, ys, radiusAt(level)).length > MOST_PINS) level -= 2;
+    return level;
+  }
+
   private groupsAt(level: number): number[][] {
-    const world = TILE_SIZE * 2 ** (level / LEVELS_PER_ZOOM);
     const groups =
-      this.levels.get(level) ??
-      groupNear(this.xs, this.ys, OVERLAP_POINTS / world);
+      this.levels.get(level) ?? groupNear(this.xs, this.ys, radiusAt(level));
     this.levels.set(level, groups);
     return groups;
   }

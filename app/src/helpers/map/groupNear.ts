@@ -1,6 +1,10 @@
+/** Cells this far apart share a slot, which only costs a few more distances. */
+const SLOTS_ACROSS = 128;
+const WRAP = SLOTS_ACROSS - 1;
+
 /**
  * Gives each point's index to a group whose first point is within `radius`, or starts a group with it.
- * The first points are therefore more than `radius` apart. Coordinates run from 0 to 1.
+ * The first points are therefore more than `radius` apart. It is written for a phone with no JIT.
  */
 export function groupNear(
   xs: number[],
@@ -8,42 +12,39 @@ export function groupNear(
   radius: number,
 ): number[][] {
   const side = 2 * radius;
-  const columns = Math.ceil(1 / side) + 2;
-  const cells = new Map<number, number[][]>();
   const groups: number[][] = [];
+  // Each slot chains its groups, by their number counted from 1.
+  const newestIn = new Int32Array(SLOTS_ACROSS * SLOTS_ACROSS);
+  const older = new Int32Array(xs.length + 1);
+  const firstOf = new Int32Array(xs.length + 1);
 
-  function near(cell: number, x: number, y: number): number[] | undefined {
-    const candidates = cells.get(cell);
-    if (!candidates) return undefined;
-    for (let at = 0; at < candidates.length; at += 1) {
-      const first = (candidates[at] as number[])[0] as number;
-      const dx = (xs[first] as number) - x;
-      const dy = (ys[first] as number) - y;
-      if (dx * dx + dy * dy <= radius * radius) return candidates[at];
-    }
-    return undefined;
-  }
-
-  xs.forEach((x, index) => {
+  for (let index = 0; index < xs.length; index += 1) {
+    const x = xs[index] as number;
     const y = ys[index] as number;
-    const column = Math.floor(x / side);
-    const row = Math.floor(y / side);
-    const cell = row * columns + column;
-    // A cell is two radii wide, so only the three cells at the nearest corner are in reach.
-    const across = x / side - column < 0.5 ? -1 : 1;
-    const down = y / side - row < 0.5 ? -columns : columns;
-    const joined =
-      near(cell, x, y) ??
-      near(cell + across, x, y) ??
-      near(cell + down, x, y) ??
-      near(cell + across + down, x, y);
-    if (joined) {
-      joined.push(index);
-      return;
+    // A cell is two radii wide, so whatever is in reach lies in a square of four.
+    const left = (x - radius) / side;
+    const top = (y - radius) / side;
+    let joined = 0;
+    for (let corner = 0; corner < 4 && joined === 0; corner += 1) {
+      const column = (left + (corner & 1)) & WRAP;
+      const row = (top + (corner >> 1)) & WRAP;
+      let group = newestIn[row * SLOTS_ACROSS + column] as number;
+      for (; group !== 0 && joined === 0; group = older[group] as number) {
+        const first = firstOf[group] as number;
+        const dx = (xs[first] as number) - x;
+        const dy = (ys[first] as number) - y;
+        if (dx * dx + dy * dy <= radius * radius) joined = group;
+      }
     }
-    const group = [index];
-    groups.push(group);
-    cells.set(cell, [...(cells.get(cell) ?? []), group]);
-  });
+    if (joined !== 0) {
+      (groups[joined - 1] as number[]).push(index);
+      continue;
+    }
+    const started = groups.push([index]);
+    const slot = ((y / side) & WRAP) * SLOTS_ACROSS + ((x / side) & WRAP);
+    firstOf[started] = index;
+    older[started] = newestIn[slot] as number;
+    newestIn[slot] = started;
+  }
   return groups;
 }

@@ -9,18 +9,19 @@ export function useOnce<Prompt extends { key: string }>(
 ): [Prompt | undefined, close: () => void] {
   const isFocused = useIsFocused();
   const [shown, setShown, isRead] = usePreference(shownPromptsPreference);
-  const [openKey, setOpenKey] = useState<string>();
+  // A prompt that an earlier one in the list pushes aside comes back after it.
+  const [openKeys, setOpenKeys] = useState<string[]>([]);
+  if (!isFocused && openKeys.length > 0) setOpenKeys([]);
 
   const prompt =
     isFocused && isRead
-      ? (due.find(({ key }) => key === openKey) ??
-        due.find(({ key }) => !shown.includes(key)))
+      ? due.find(({ key }) => openKeys.includes(key) || !shown.includes(key))
       : undefined;
   const key = prompt?.key;
-  if (key !== openKey) setOpenKey(key);
+  if (key && !openKeys.includes(key)) setOpenKeys([...openKeys, key]);
   useEffect(() => {
     if (key) setShown((keys) => [...new Set([...keys, key])]);
   }, [key, setShown]);
 
-  return [prompt, () => setOpenKey(undefined)];
+  return [prompt, () => setOpenKeys(openKeys.filter((open) => open !== key))];
 }
