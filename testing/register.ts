@@ -4,20 +4,27 @@ import type { Client } from './client';
 
 export const REGISTER_IMPORTS = '/staff/register-imports';
 
-/** Uploads a register, and waits until it has been read or refused. */
-export async function stageRegister(
+/** Uploads a map file, and waits until it has been read or refused. */
+export async function stageFile<State extends { id: string; status: string }>(
+  path: string,
   staff: Client,
   bytes: Uint8Array,
   choices: Record<string, string> = {},
-): Promise<RegisterImport> {
-  let state: RegisterImport = await staff.upload(REGISTER_IMPORTS, choices, {
-    bytes,
-  });
+): Promise<State> {
+  let state: State = await staff.upload(path, choices, { bytes });
   while (state.status === 'reading') {
     await setTimeout(100);
-    state = await staff.get(`${REGISTER_IMPORTS}/${state.id}`);
+    state = await staff.get(`${path}/${state.id}`);
   }
   return state;
+}
+
+export function stageRegister(
+  staff: Client,
+  bytes: Uint8Array,
+  choices?: Record<string, string>,
+): Promise<RegisterImport> {
+  return stageFile(REGISTER_IMPORTS, staff, bytes, choices);
 }
 
 export function applyRegister(

@@ -56,6 +56,20 @@ const KINDS = [
     other: { phone_e164: '112' },
   },
   {
+    kind: 'zones',
+    path: '/staff/zones',
+    label: 'name',
+    fields: {
+      kind: 'safety',
+      geometry: { type: 'Point', coordinates: [-1.45, 42.8] },
+      buffer_m: 100,
+      valid_from: '2030-01-01',
+      note: 'A house',
+    },
+    other: { geometry: { type: 'Point', coordinates: [-1.46, 42.8] } },
+    clash: { buffer_m: null },
+  },
+  {
     kind: 'news',
     label: 'title',
     fields: { body: 'Text' },
@@ -128,7 +142,7 @@ async function storedFiles() {
 
 describe.each(KINDS)(
   '$kind',
-  ({ kind, label, fields, other, clash, files }) => {
+  ({ kind, label, fields, other, clash, files, path: base = `/${kind}` }) => {
     const bodyOf = (record, file) => (file ? withFile(record, file) : record);
     const post = (
       text,
@@ -138,19 +152,16 @@ describe.each(KINDS)(
         file = files?.required && files.first,
       } = {},
     ) =>
-      sender.send(
-        'POST',
-        `/${kind}`,
-        bodyOf({ ...fields, [label]: text }, file),
-        { headers: { 'idempotency-key': key } },
-      );
+      sender.send('POST', base, bodyOf({ ...fields, [label]: text }, file), {
+        headers: { 'idempotency-key': key },
+      });
     const create = async (text = unique(), options = {}) => {
       const { status, data } = await post(text, options);
       expect(status).toBe(201);
       return data;
     };
     const put = ({ id }, change, file?) =>
-      server.staff.send('PUT', `/${kind}/${id}`, bodyOf(change, file));
+      server.staff.send('PUT', `${base}/${id}`, bodyOf(change, file));
     const read = ({ id }) => server.staff.get(`/staff/${kind}/${id}`);
     const all = () => server.staff.list(`/staff/${kind}`);
 
@@ -175,7 +186,7 @@ describe.each(KINDS)(
 
     test("a stale save is refused, and keeps the colleague's change when it is sent on the new version", async () => {
       const record = await create();
-      const theirs = await colleague.put(`/${kind}/${record.id}`, other);
+      const theirs = await colleague.put(`${base}/${record.id}`, other);
       const mine = { [label]: unique() };
       for (const change of [mine, record, ...(clash ? [clash] : [])])
         expect(
@@ -256,7 +267,7 @@ describe.each(KINDS)(
     test('a repeated create undoes neither an edit nor a delete, and a repeated delete succeeds', async () => {
       const [key, text] = [randomUUID(), unique()];
       const record = await create(text, { key });
-      const path = `/${kind}/${record.id}`;
+      const path = `${base}/${record.id}`;
       const theirs = await colleague.put(path, other);
       expect(await create(text, { key })).toEqual(theirs);
       expect(outcome(await post(unique(), { key }))).toEqual([409, 'changed']);

@@ -6,12 +6,11 @@ type Item = { id: string } & Record<string, unknown>;
 /** Each list's records by their ids. A list with none is left out. */
 export type Lists = Partial<Record<string, Record<string, Item>>>;
 
-const ROUTES: Record<
-  Exclude<ListName, 'profile' | 'zones' | 'zone_extents'>,
-  string
-> = {
+const ROUTES: Record<Exclude<ListName, 'profile'>, string> = {
   notifications: '/notifications',
   grounds: '/grounds',
+  zones: '/zones',
+  zone_extents: '/zone-extents',
   markers: '/markers',
   incidents: '/incidents',
   documents: '/documents',

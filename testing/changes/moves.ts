@@ -212,6 +212,20 @@ export const staffMoves: Record<string, Move> = {
     ),
 };
 
+function zoneAt(scene: Scene): object {
+  return {
+    name: scene.word(),
+    kind: 'safety',
+    geometry: BOUNDARY,
+    buffer_m: scene.dice.below(500),
+  };
+}
+
+export const zoneMoves: Record<string, Move> = {
+  ownZone: (scene, member) => scene.write(member, '/zones', zoneAt(scene)),
+  staffZone: (scene) => scene.write(scene.staff, '/staff/zones', zoneAt(scene)),
+};
+
 export const accessMoves = {
   lapse: (scene, { profile }) =>
     scene.send(scene.staff, 'POST', `/staff/members/${profile.id}/end`),

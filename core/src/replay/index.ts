@@ -12,7 +12,7 @@ export const replayedEditShape = {
 };
 
 export const ownIdsSchema = z.object({
-  /** Of the caller's markers, grounds, reports and photos. */
+  /** Of the caller's markers, grounds, zones, reports and photos. */
   ids: z.array(idSchema).max(MOST_IDS_TO_CHECK),
   /** The Idempotency-Keys of their edits. */
   keys: z.array(idSchema).max(MOST_IDS_TO_CHECK).default([]),

@@ -11,6 +11,7 @@ export const STATUSES = {
   changed: 409,
   conflict: 409,
   name_taken: 409,
+  nothing_to_apply: 409,
   offer_used: 409,
   same_file: 409,
   sponsor_has_offers: 409,

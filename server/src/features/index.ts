@@ -11,6 +11,7 @@ import { newsFeature } from './news';
 import { notificationsFeature } from './notifications';
 import { offersFeature } from './offers';
 import { replayFeature } from './replay';
+import { zonesFeature } from './zones';
 import type { Feature } from './Feature';
 import { federationFeature } from './federation';
 
@@ -19,6 +20,7 @@ export const features: Feature[] = [
   accountsFeature,
   notificationsFeature,
   groundsFeature,
+  zonesFeature,
   markersFeature,
   incidentsFeature,
   replayFeature,

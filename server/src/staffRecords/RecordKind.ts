@@ -5,6 +5,7 @@ import type { FileContent } from '../files';
 import type { Listing } from '../http/listPage';
 import type { RouteContext, UploadRule } from '../http/route';
 import type { Services } from '../services';
+import type { Ticket } from '../WaitingLine';
 
 export type Fields = Record<string, unknown>;
 export type Row = Fields & { edit_version: number };
@@ -23,8 +24,12 @@ type List = Partial<Listing> & Pick<Listing, 'orderBy'>;
 
 /** One kind of record that staff publish. Its table has been through `app.add_edit_version`. */
 export interface RecordKind<Input = Fields, Query = unknown> {
-  /** It names the routes too. */
+  /** It names the routes too, unless there is a `path`. */
   table: string;
+  /** Where staff both read and write a kind that has no `readers`. */
+  path?: string;
+  /** For a record that may pass 1 MB. */
+  bodyLimit?: number;
   /** With its article, for the routes' summaries. */
   noun: string;
   input: z.ZodObject & z.ZodType<Input>;
@@ -35,11 +40,15 @@ export interface RecordKind<Input = Fields, Query = unknown> {
   list(query: Query): List;
   /** Who gets the list at `/<table>`, and how it differs from that of staff. */
   readers?: { access: Access; record?: z.ZodType; list?(): List };
+  /** Long work on the fields that were sent, which is done before the save's transaction. */
+  prepare?(fields: Partial<Input>, ticket: Ticket): Promise<Partial<Input>>;
   /** For the fields that are not stored as they are. Each runs only when its field changes. */
   toColumns?: {
     [Name in keyof Input]?: (value: Input[Name], saving: Saving) => object;
   };
   file?: RecordFile;
+  /** Runs in the save's transaction once the row is written, and may refuse it. */
+  afterWrite?(saving: Saving): Promise<void>;
   /** Runs in the delete's transaction, and may refuse it. */
   beforeDelete?(id: string): Sql;
 }

@@ -5,17 +5,17 @@ import {
   pageQuerySchema,
 } from '@hunting/core/api';
 import { raw, sql } from '../database';
-import { listRoute, route, type Route } from '../http';
+import { listRoute, route, type Route, type RouteContext } from '../http';
 import { changeRecord, changeSchema } from './changeRecord';
 import { createOnce } from './createOnce';
-import type { RecordKind } from './RecordKind';
+import type { Fields, RecordKind } from './RecordKind';
 import { recordById } from './saveWhole';
 
 function recordList(kind: RecordKind, url: string, access: Access): Route {
   return listRoute({
     url,
     access,
-    summary: `The ${kind.table} that ${access === 'member' ? 'members' : access} can see`,
+    summary: `The ${kind.table.replace('_', ' ')} that ${access === 'member' ? 'members' : access} can see`,
     query: (kind.listQuery ?? pageQuerySchema) as typeof pageQuerySchema,
     item: kind.record,
     list: ({ query }) => ({ select: kind.select, ...kind.list(query) }),
@@ -52,15 +52,24 @@ export function recordRoutes<Input, Query>(
   definition: RecordKind<Input, Query>,
 ): Route[] {
   const kind = definition as RecordKind;
-  const { table, noun, record, readers } = kind;
+  const { table, noun, record, readers, bodyLimit } = kind;
+  const readPath = kind.path ?? `/staff/${table}`;
+  const writePath = kind.path ?? `/${table}`;
+  const prepared = async ({
+    body,
+    ticket,
+  }: RouteContext<unknown, unknown, Fields>): Promise<Fields> => ({
+    ...body,
+    ...(await kind.prepare?.(body, ticket)),
+  });
   const asRead = { ...kind, listQuery: undefined, ...readers };
   const upload = kind.file && { ...kind.file.upload, optional: true };
   return [
     ...(readers ? [recordList(asRead, `/${table}`, readers.access)] : []),
-    recordList(kind, `/staff/${table}`, 'staff'),
+    recordList(kind, readPath, 'staff'),
     route({
       method: 'GET',
-      url: `/staff/${table}/:id`,
+      url: `${readPath}/:id`,
       access: 'staff',
       summary: `Read ${noun} as it is now, to edit it`,
       response: record,
@@ -68,28 +77,32 @@ export function recordRoutes<Input, Query>(
     }),
     route({
       method: 'POST',
-      url: `/${table}`,
+      url: writePath,
       access: 'staff',
       summary: `Create ${noun}, once for each Idempotency-Key`,
       body: kind.input,
+      bodyLimit,
       upload,
       response: record,
       status: 201,
-      handler: (context) => createOnce(kind, context),
+      handler: async (context) =>
+        createOnce(kind, { ...context, body: await prepared(context) }),
     }),
     route({
       method: 'PUT',
-      url: `/${table}/:id`,
+      url: `${writePath}/:id`,
       access: 'staff',
       summary: `Change ${noun}, in the fields that are sent`,
       body: changeSchema(kind),
+      bodyLimit,
       upload,
       response: record,
-      handler: (context) => changeRecord(kind, context, context.body),
+      handler: async (context) =>
+        changeRecord(kind, context, await prepared(context)),
     }),
     route({
       method: 'DELETE',
-      url: `/${table}/:id`,
+      url: `${writePath}/:id`,
       access: 'staff',
       summary: `Delete ${noun}. Repeating it changes nothing`,
       response: doneSchema,

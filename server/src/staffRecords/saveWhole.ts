@@ -47,11 +47,13 @@ export async function writeRow(
     Object.assign(columns, converted ?? asItIs);
   }
   const table = raw(kind.table);
-  return tx.one<Row>(
+  const row = await tx.one<Row>(
     existing
       ? sql`update ${table} set ${setColumns(columns)} where id = ${id} returning *`
       : sql`insert into ${table} ${insertValues({ id, ...columns })} returning *`,
   );
+  await kind.afterWrite?.(saving);
+  return row;
 }
 
 function blameFile(error: unknown): never {

@@ -1,9 +1,9 @@
 import { readFile, writeFile } from 'node:fs/promises';
-import type { GroundFileOrder } from '../features/grounds/import/orders';
 import { readGrounds } from '../features/grounds/import/readGrounds';
+import type { FileOrder } from '../mapImports/orders';
 import { serveTask } from '../workerPool/serveTask';
 
-serveTask(async ({ path, choices, outputPath }: GroundFileOrder) => {
+serveTask(async ({ path, choices, outputPath }: FileOrder) => {
   const { report, grounds } = await readGrounds(await readFile(path), choices);
   // As text at once: a ground takes several times the memory as arrays.
   const items = [];

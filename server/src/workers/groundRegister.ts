@@ -5,12 +5,9 @@ import {
   isInDoubt,
   type PreviewedGround,
 } from '@hunting/core/grounds';
-import type {
-  GroundFileOrder,
-  RegisterProgress,
-} from '../features/grounds/import/orders';
 import { readGrounds } from '../features/grounds/import/readGrounds';
 import { digestOf, measured } from '../features/grounds/measured';
+import type { FileOrder, ImportProgress } from '../mapImports/orders';
 import { serveTask } from '../workerPool/serveTask';
 
 const SKETCH_VERTICES = 60;
@@ -43,8 +40,8 @@ function stagedRow({
 /** Writes a line of JSON for each row of `staged_grounds`. */
 serveTask(
   async (
-    { path, choices, outputPath }: GroundFileOrder,
-    tell: (progress: RegisterProgress) => void,
+    { path, choices, outputPath }: FileOrder,
+    tell: (progress: ImportProgress) => void,
   ): Promise<FileReport> => {
     const { report, total, grounds } = await readGrounds(
       await readFile(path),

@@ -10,6 +10,7 @@ import {
   play,
   Scene,
   staffMoves,
+  zoneMoves,
 } from '../../../testing/changes/moves';
 import { type Account, Client } from '../../../testing/client';
 import { createDatabase } from '../../../testing/postgres';
@@ -180,6 +181,7 @@ test.each(SEEDS)(
     const moves = {
       member: () => write(play(scene, memberMoves)),
       staff: () => write(play(scene, staffMoves)),
+      zone: () => write(play(scene, zoneMoves)),
       lapse: () => write(accessMoves.lapse(scene, dice.pick(members))),
       renew: () => write(accessMoves.renew(scene, dice.pick(members))),
       direct: () => write(servers.first.system.rows(directWrite(scene))),
@@ -229,6 +231,7 @@ test.each(SEEDS)(
       const name = dice.weighted({
         member: 44,
         staff: 50,
+        zone: 10,
         direct: 12,
         late: 10,
         commit: 7,

@@ -29,7 +29,11 @@ const mention = (name) =>
     insert into app.placements (list, audience, record_id, ended_at)
     values (${name}, app.everyone(), ${randomUUID()}, now())`);
 
-const PATHS = { offer_uses: '/offer-uses', news_reads: '/news/reads' };
+const PATHS = {
+  offer_uses: '/offer-uses',
+  zone_extents: '/zone-extents',
+  news_reads: '/news/reads',
+};
 const sources = features
   .flatMap(({ lists = [] }) => lists)
   .filter(({ name }) => name !== 'profile')

@@ -66,15 +66,17 @@ export const errors = {
   'invalid_input.boundary': 'The boundary cannot be used. {@reason}',
   no_basemap: 'The federation has not installed a map.',
   nothing_to_apply: 'This import has no grounds ready to apply.',
+  'nothing_to_apply.zones':
+    'This file has no zones ready to publish, or has been published already. Choose the file again.',
   official_ground: 'Official grounds change only through the register.',
   register_changed:
     'Another import was applied after this file was read. Read the file again to see how it differs now.',
   too_many_grounds:
-    'A member can have at most {#most} private grounds. Delete some first.',
+    'A member can have at most {#most} private grounds and zones. Delete some first.',
   too_many_markers:
     'A member can have at most {#most} markers. Delete some first.',
   'too_many_vertices.inAll':
-    "A member's private grounds can have at most {millions} million vertices in all. Delete some first.",
+    "A member's private grounds and zones can have at most {millions} million vertices in all. Delete some first.",
 
   // Incidents and photos
   damaged_photo:

@@ -13,10 +13,14 @@ export const mapFileErrors = {
     'The coordinate system of {@system} is not supported. Export the file as WGS84, or enter its EPSG code if it has another.',
   'map_file_too_large.waypoints':
     'The file holds more than {#most} waypoints, which is the most markers that a member can have.',
+  'map_file_too_large.zones':
+    'The file holds more than {#most} zones, which is the most that a layer can have. Split it.',
   'map_file_too_large.zip':
     'The zip unpacks to more than {megabytes} MB, the limit for a map file.',
   too_many_vertices:
     '"{name}" has {#count} vertices. A ground can have at most {#most}.',
+  'too_many_vertices.zone':
+    '"{name}" has {#count} vertices. An imported zone can have at most {#most}.',
   unknown_column: 'The file has no column "{column}". It has: {columns}.',
   'unknown_column.none': 'The file has no column "{column}". It has: none.',
   'unreadable_map_file.damaged':
@@ -24,7 +28,7 @@ export const mapFileErrors = {
   'unreadable_map_file.dbf': "The shapefile's table (.dbf) is incomplete.",
   'unreadable_map_file.empty': 'The file is empty.',
   'unreadable_map_file.format':
-    'This is not a map file. Choose GeoJSON, KML, KMZ, GPX, GeoPackage, GML, Esri JSON, a zipped shapefile or, for waypoints, a spreadsheet.',
+    'This is not a map file. Choose GeoJSON, KML, KMZ, GPX, GeoPackage, GML, Esri JSON, a zipped shapefile or, for points, a spreadsheet.',
   'unreadable_map_file.json':
     'The file is damaged or incomplete JSON ({detail}).',
   'unreadable_map_file.mixedSystems':

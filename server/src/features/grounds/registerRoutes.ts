@@ -6,24 +6,17 @@ import {
   registerImportSchema,
 } from '@hunting/core/grounds';
 import { type Sql, sql } from '../../database';
-import { refusal } from '../../errors/ApiError';
 import { listRoute, ON_SCROLL, route } from '../../http';
-import { MAP_FILE } from './import/orders';
-import { startRegisterImport } from './stageRegister';
-
-const INTERRUPTED = refusal('import_interrupted').body;
+import { MAP_FILE, progressColumns, startImport } from '../../mapImports';
+import { registerImport } from './stageRegister';
 
 function importById(id: string): Sql {
   return sql`
-    select id, done, total, report,
-      case when abandoned then 'failed' else status end as status,
-      case when abandoned then ${INTERRUPTED}::json else failure end as failure,
+    select ${progressColumns},
       case when status = 'ready' then app.register_counts(id)::json else applied_counts end as counts,
       (select count(*) from staged_grounds where import_id = ${id} and to_check and status = 'ready') as to_check,
       (select count(*) from app.register_changes(${id}) where kind = 'unread' and status = 'ready') as unread
-    from register_imports,
-      lateral (select status = 'reading' and touched_at < now() - interval '1 minute' as abandoned) pulse
-    where id = ${id}`;
+    from register_imports where id = ${id}`;
 }
 
 export const registerRoutes = [
@@ -38,7 +31,9 @@ export const registerRoutes = [
     response: registerImportSchema,
     status: 202,
     handler: async ({ db, services, file, body }) =>
-      db.json(importById(await startRegisterImport(db, services, file, body))),
+      db.json(
+        importById(await startImport(registerImport, db, services, file, body)),
+      ),
   }),
   route({
     method: 'GET',

@@ -18,23 +18,23 @@ import {
 } from '../../database';
 import { refusal } from '../../errors/ApiError';
 import { listRoute, route, spooledJson } from '../../http';
+import { type FileOrder, MAP_FILE, WORKER_LIMITS } from '../../mapImports';
 import { runInWorker } from '../../workerPool';
 import { deleteStands } from '../deleteStands';
 import { unlessEditedSince } from '../replay/latestEdit';
-import { MAP_FILE, type GroundFileOrder, WORKER_LIMITS } from './import/orders';
 import { soundColumns } from './soundColumns';
 
 /** Room for a ground at the vertex limit, with heights and every digit. */
-const GROUND_BODY_BYTES = 8 * MEGABYTE;
+export const GROUND_BODY_BYTES = 8 * MEGABYTE;
 
-const summary = raw(
+export const summaryColumns = raw(
   'id, name, registry_code, owner_profile_id, area_ha, bbox, updated_at',
 );
 
-export const listedGrounds = sql`select ${summary} from grounds where archived_at is null`;
+export const listedGrounds = sql`select ${summaryColumns} from grounds where archived_at is null`;
 
 function groundById(id: string): Sql {
-  return sql`select ${summary}, archived_at is not null as archived, boundary from grounds where id = ${id}`;
+  return sql`select ${summaryColumns}, archived_at is not null as archived, boundary from grounds where id = ${id}`;
 }
 
 function refuseUnlessWritable(id: string): Sql {
@@ -147,7 +147,7 @@ export const groundRoutes = [
     response: groundPreviewSchema,
     handler: ({ file: { path, ticket }, body: choices }) =>
       spooledJson((outputPath) => {
-        const order: GroundFileOrder = { path, choices, outputPath };
+        const order: FileOrder = { path, choices, outputPath };
         return runInWorker('groundPreview', order, {
           ...WORKER_LIMITS,
           staysWarm: true,

@@ -15,7 +15,7 @@ const VERTICES_WITHOUT_WORKER = 2_000;
 const REPAIR_LIMITS = { seconds: 45, megabytes: 600 };
 
 /** Copies only where it must: a large ground has 100,000 of these. */
-function withoutHeight(position: Position): Position {
+export function withoutHeight(position: Position): Position {
   return position.length === 2 ? position : [position[0], position[1]];
 }
 

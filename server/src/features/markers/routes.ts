@@ -1,5 +1,4 @@
 import { DONE, doneSchema } from '@hunting/core/api';
-import { type Box, centreOf } from '@hunting/core/geometry';
 import { limits, MEGABYTE } from '@hunting/core/limits';
 import {
   markerBatchSchema,
@@ -12,6 +11,7 @@ import {
 import * as z from 'zod';
 import { sql } from '../../database';
 import { listRoute, route } from '../../http';
+import { placeInTerritory } from '../../mapImports';
 import { runInWorker } from '../../workerPool';
 import {
   changeMarker,
@@ -91,10 +91,7 @@ export const markerRoutes = [
     body: waypointChoicesSchema,
     response: markerPreviewSchema,
     async handler({ db, file: { path, ticket }, body: choices }) {
-      const [ground] = await db.rows<{ bbox: Box }>(
-        sql`select bbox from grounds where owner_profile_id is null and archived_at is null limit 1`,
-      );
-      const near = ground && centreOf(ground.bbox);
+      const near = await placeInTerritory(db);
       const order: WaypointOrder = { path, choices, near };
       return runInWorker('readWaypoints', order, {
         seconds: 60,

@@ -8,7 +8,7 @@ export const STEPS_PER_DEGREE = 1e7;
 export interface Outlines {
   polygons: PolygonRings[];
   lines: Position[][];
-  points: number;
+  points: Position[];
 }
 
 export function roundInPlace(polygons: PolygonRings[]): void {
@@ -23,7 +23,7 @@ export function roundInPlace(polygons: PolygonRings[]): void {
 
 export function outlinesOf(
   geometry: Geometry | null,
-  found: Outlines = { polygons: [], lines: [], points: 0 },
+  found: Outlines = { polygons: [], lines: [], points: [] },
 ): Outlines {
   switch (geometry?.type) {
     case 'GeometryCollection':
@@ -45,9 +45,11 @@ export function outlinesOf(
         found.lines.push(line as Position[]);
       break;
     case 'Point':
+      found.points.push(geometry.coordinates as Position);
+      break;
     case 'MultiPoint':
-      found.points += 1;
+      for (const point of geometry.coordinates)
+        found.points.push(point as Position);
   }
   return found;
 }
-

@@ -58,19 +58,17 @@ export async function readGrounds(
   const columns = chooseColumns(tracksCount ? features : areas, choices);
   const report: FileReport = { ...columns, encoding, skipped: [] };
 
-  const fileRows = (
-    features.map((feature, index) => {
-      const name = cellOf(feature, columns.name_field);
-      const code = cellOf(feature, columns.code_field);
-      const fullLabel = name || code || serverWords.unnamed.feature(index + 1);
-      return {
-        feature,
-        name,
-        code,
-        label: cutTo(fullLabel, GROUND_NAME_LENGTH),
-      };
-    })
-  );
+  const fileRows = features.map((feature, index) => {
+    const name = cellOf(feature, columns.name_field);
+    const code = cellOf(feature, columns.code_field);
+    const fullLabel = name || code || serverWords.unnamed.feature(index + 1);
+    return {
+      feature,
+      name,
+      code,
+      label: cutTo(fullLabel, GROUND_NAME_LENGTH),
+    };
+  });
   const groups = groupByCode(tracksCount ? joinRows(fileRows) : fileRows);
 
   function* grounds(): Generator<PreviewedGround | null> {
@@ -124,7 +122,7 @@ function shapeOf(
   const found = outlinesOf(feature.geometry());
   const isTrack = found.polygons.length === 0;
   if (isTrack && found.lines.length === 0) {
-    return found.points > 0
+    return found.points.length > 0
       ? english('skipped.point')
       : english('skipped.empty');
   }

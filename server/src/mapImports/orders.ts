@@ -7,14 +7,14 @@ export const MAP_FILE = {
 } as const;
 export const WORKER_LIMITS = { seconds: 170, megabytes: 900 };
 
-export interface GroundFileOrder {
+export interface FileOrder<Choices = ImportChoices> {
   path: string;
-  choices: ImportChoices;
-  /** Where the worker writes the grounds. */
+  choices: Choices;
+  /** Where the worker writes the shapes. */
   outputPath: string;
 }
 
-export interface RegisterProgress {
+export interface ImportProgress {
   done: number;
   total: number;
 }

@@ -1,0 +1,3 @@
+export { type FileOrder, MAP_FILE, WORKER_LIMITS } from './orders';
+export { placeInTerritory, progressColumns } from './queries';
+export { type ImportKind, startImport } from './startImport';
