@@ -14,6 +14,7 @@ export interface Whereabouts {
 
 export interface BoundaryIndex {
   contains: (point: Point) => boolean;
+  nearestEdgePoint: (point: Point) => Point;
   locate: (point: Point) => Whereabouts;
 }
 
@@ -107,6 +108,7 @@ function buildIndex(boundary: Boundary): BoundaryIndex {
 
   return {
     contains,
+    nearestEdgePoint,
     locate(point) {
       const nearest = nearestEdgePoint(point);
       return {
