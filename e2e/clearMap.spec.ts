@@ -86,15 +86,6 @@ function measure(page: Page) {
 async function expectClear(page: Page, state: string) {
   const { height, clear, groundHidden, groundWidth } = await measure(page);
   test.info().annotations.push({ type: state, description: clear.toFixed(3) });
-  console.log(
-    'FIG',
-    state,
-    height,
-    clear,
-    groundHidden,
-    groundWidth,
-    (await page.getByTestId('banner').boundingBox()).height,
-  );
   // Room must not be won by shrinking the map.
   expect.soft(height, state).toBeGreaterThan(500);
   expect.soft(clear, state).toBeGreaterThanOrEqual(0.7);
@@ -192,14 +183,10 @@ test('1,000 markers are deleted offline and undone, and exported once the member
   await checkScreen(page, 'markers-selected');
   await button(page, 'Delete').click();
   await button(page, 'Delete 1,000 markers').click();
-  let t = Date.now();
   await expect(page.getByText('1,000 deletes not sent yet')).toBeVisible();
-  console.log('FIG delete', Date.now() - t);
   await checkScreen(page, 'markers-deleting');
   await button(page, 'Undo').click();
-  t = Date.now();
   await expect(page.getByText(/^1,000 markers, /)).toBeVisible();
-  console.log('FIG undo', Date.now() - t);
 
   const staff = await persona('staff');
   await staff.post(`/staff/members/${member.profile.id}/end`);

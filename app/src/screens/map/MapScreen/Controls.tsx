@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode, RefObject } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ZoomButtons } from '../../../components/map/MapButtons';
 import type { MapViewHandle } from '../../../components/map/MapView';
 import {
@@ -29,6 +29,8 @@ interface Props {
 }
 
 const words = strings.map;
+/** On a phone that lies on its side, the zoom buttons would reach the banner. */
+const LEAST_HEIGHT_TO_ZOOM = 480;
 const savingMarks = {
   running: { icon: 'arrow-down', label: strings.basemap.saving },
   stopped: { icon: 'exclamation-thick', label: strings.basemap.heldUp },
@@ -96,11 +98,12 @@ export function Controls({
   onFilter,
   children,
 }: Props): ReactElement {
+  const hasRoomToZoom = useWindowDimensions().height >= LEAST_HEIGHT_TO_ZOOM;
   return (
     <View style={styles.controls}>
       <View style={styles.aboveRow}>
         <View style={styles.besideZoom}>{children}</View>
-        <ZoomButtons map={map} />
+        {hasRoomToZoom && <ZoomButtons map={map} />}
       </View>
       <View style={styles.row}>
         <LayersButton saving={saving} onLayers={onLayers} />

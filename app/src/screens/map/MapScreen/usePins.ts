@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import type { MapPin, MapRegion } from '../../../constants/mapPins';
+import { smallIfCrowded } from '../../../helpers/map/smallPins';
 import type { Clustered } from '../../../hooks/map/useClusters';
 import { useIncidentPins } from '../../../hooks/incidents/useIncidentPins';
 import { useMarkerPins } from '../../../hooks/markers/useMarkerPins';
@@ -16,14 +17,13 @@ export function usePins(
   const [loose, clustered] =
     incidents.length > LOOSE_INCIDENTS ? [NONE, incidents] : [incidents, NONE];
   const markers = useMarkerPins(region, clustered);
+  const zoom = region?.zoom ?? 0;
   const pins = useMemo(
-    () => [
-      ...markers.pins.map((pin) =>
+    () =>
+      smallIfCrowded([...markers.pins, ...loose], zoom).map((pin) =>
         pin.id === selectedId ? { ...pin, selected: true, small: false } : pin,
       ),
-      ...loose,
-    ],
-    [markers.pins, loose, selectedId],
+    [markers.pins, loose, zoom, selectedId],
   );
   return { pins, boxOfCluster: markers.boxOfCluster };
 }
