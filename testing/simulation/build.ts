@@ -35,7 +35,8 @@ const OWN_LISTS = `
   import { groundList as grounds } from './grounds';
   import { ownIncidents as incidents } from './incidents';
   import { markerList as markers } from './markers';
-  export const keptLists = { grounds, incidents, markers };`;
+  import { ownZoneList as zones } from './zones';
+  export const keptLists = { grounds, incidents, markers, zones };`;
 
 const REPLACED: Record<string, string> = {
   'react-native': `export { appState as AppState } from './device/appState'; export const Platform = {};`,

@@ -5,7 +5,7 @@ import type { Upload } from '../../app/src/reducers/uploads/types';
 import type { AppModule, Build, Device } from './build';
 import type { Clock } from './clock';
 
-const QUEUED_PATH = /\/(markers|grounds|incidents)\b/;
+const QUEUED_PATH = /\/(markers|grounds|incidents|zones)\b/;
 
 /** The parts that React Native's FormData hands to its networking module. */
 class PhoneFormData {

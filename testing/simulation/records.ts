@@ -53,7 +53,11 @@ export interface Violation {
   detail: string;
 }
 
-export const KINDS: RecordKind[] = ['markers', 'grounds', 'incidents'];
+export const KINDS: RecordKind[] = ['markers', 'grounds', 'incidents', 'zones'];
+
+export function takesPhotos(kind: RecordKind): boolean {
+  return kind === 'markers' || kind === 'incidents';
+}
 
 const EDITABLE: Record<RecordKind, string[]> = {
   markers: ['name', 'notes'],

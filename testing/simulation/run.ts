@@ -8,6 +8,7 @@ import { Phone } from './phone';
 import {
   compare,
   KINDS,
+  takesPhotos,
   leaveOpen,
   noteValue,
   pathOf,
@@ -39,7 +40,7 @@ const FATES: Record<Fate, number> = {
 /** Deletes are few, and Undo is hardest when one is late. */
 const FATES_OF_A_DELETE = { ...FATES, 'late request': 12 };
 
-const KINDS_MADE = { markers: 2, grounds: 1, incidents: 3 };
+const KINDS_MADE = { markers: 2, grounds: 1, incidents: 3, zones: 1 };
 
 const EVENTS = {
   create: 9,
@@ -182,7 +183,7 @@ export class Run {
         (each.wish !== 'deleted' || this.isUnsent(each)),
     );
     const record = dice.pick(own);
-    const pictured = dice.pick(own.filter(({ kind }) => kind !== 'grounds'));
+    const pictured = dice.pick(own.filter(({ kind }) => takesPhotos(kind)));
     switch (event) {
       case 'create':
         return user.create(dice.weighted(KINDS_MADE), owner);

@@ -11,6 +11,7 @@ import {
   noteValue,
   refusedText,
   someField,
+  takesPhotos,
   uniqueText,
   type Promised,
 } from './records';
@@ -39,7 +40,7 @@ export class User {
     owner: string,
     mayBeRefused = true,
   ): Promise<void> {
-    const count = kind === 'grounds' ? 0 : this.dice.pick([0, 0, 1, 2]);
+    const count = takesPhotos(kind) ? this.dice.pick([0, 0, 1, 2]) : 0;
     const photoIds = await this.takePhotos(owner, count ?? 0);
     const record = newRecord(kind, owner, photoIds, this.dice);
     const payload: Record<string, unknown> = {

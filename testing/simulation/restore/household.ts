@@ -7,6 +7,7 @@ import { Dice } from '../dice';
 import {
   compare,
   KINDS,
+  takesPhotos,
   newRecord,
   pathOf,
   type Promised,
@@ -246,7 +247,7 @@ export class Household {
       case 'replace a photo': {
         const pictured = dice.pick(
           records.filter(
-            ({ kind, photoIds }) => kind !== 'grounds' && photoIds.length < 3,
+            ({ kind, photoIds }) => takesPhotos(kind) && photoIds.length < 3,
           ),
         );
         return pictured && user.replacePhoto(pictured);
