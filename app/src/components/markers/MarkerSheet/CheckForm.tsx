@@ -1,18 +1,13 @@
-import {
-  markerCheckSchema,
-  markerLimits,
-  type Marker,
-} from '@hunting/core/markers';
+import type { Marker } from '@hunting/core/markers';
 import type { ReactElement } from 'react';
 import { useFederation } from '../../../context';
 import { useEnqueue } from '../../../hooks/queue/useUnsent';
 import { strings } from '../../../i18n';
 import { newCheck } from '../../../api/resources/markers/writes';
-import { TextField, useSubmit, useZodForm } from '../../form';
+import { useSubmit, useZodForm } from '../../form';
 import { Button, Notice, Row, useUnsavedInSheet } from '../../ui';
+import { CheckNoteField, noteSchema } from '../CheckNoteField';
 import { styles } from './styles';
-
-const noteSchema = markerCheckSchema.pick({ note: true });
 
 interface Props {
   marker: Marker;
@@ -32,16 +27,7 @@ export function CheckForm({ marker, onDone }: Props): ReactElement {
   });
   return (
     <>
-      <TextField
-        control={form.control}
-        name="note"
-        label={text.note}
-        placeholder={text.notePlaceholder}
-        limit={markerLimits.checkNote}
-        returnKeyType="done"
-
-        onSubmitEditing={submit}
-      />
+      <CheckNoteField control={form.control} onSubmit={submit} />
       {problem !== undefined && <Notice tone="danger" message={problem} />}
       <Row wrap>
         <Button

@@ -1,11 +1,11 @@
-import {
-  markerCheckSchema,
-  markerFieldsSchema,
-  markerLimits,
-} from '@hunting/core/markers';
+import { markerFieldsSchema } from '@hunting/core/markers';
 import type { ReactElement } from 'react';
 import { fieldsEdit, newCheck } from '../../../api/resources/markers/writes';
-import { NumberField, TextField, useZodForm } from '../../../components/form';
+import { NumberField, useZodForm } from '../../../components/form';
+import {
+  CheckNoteField,
+  noteSchema,
+} from '../../../components/markers/CheckNoteField';
 import { Button, MenuRow, useUnsavedInSheet } from '../../../components/ui';
 import { useFederation } from '../../../context';
 import { markerTypeChoices } from '../../../helpers/markers/markerText';
@@ -20,7 +20,6 @@ interface Props {
 
 const { editor, several, upkeep } = strings.markers;
 const intervalSchema = markerFieldsSchema.pick({ check_interval_days: true });
-const noteSchema = markerCheckSchema.pick({ note: true });
 
 export function TypeChoices({ onChosen }: Props): ReactElement[] {
   return markerTypeChoices.map(({ value: type, label, icon }) => (
@@ -66,13 +65,7 @@ export function NoteForm({ onChosen }: Props): ReactElement {
   );
   return (
     <>
-      <TextField
-        control={form.control}
-        name="note"
-        label={upkeep.note}
-        placeholder={upkeep.notePlaceholder}
-        limit={markerLimits.checkNote}
-      />
+      <CheckNoteField control={form.control} onSubmit={() => void submit()} />
       <Button
         icon="check"
         label={upkeep.saveCheck}
