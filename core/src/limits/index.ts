@@ -14,6 +14,7 @@ export const limits = {
   verticesPerImportedZone: 250_000,
   zonesPerLayer: 250_000,
   zoneDistanceMetres: 50_000,
+  surroundingsBytes: 32 * MEGABYTE,
   markersPerMember: 10_000,
   incidentsPerDay: 100,
 } as const;

@@ -11,6 +11,8 @@ export interface ChangeList {
   select: Sql;
   /** A column in whose order neighbours are alike, so that a page compresses better. */
   alikeBy?: string;
+  /** For records that may be large: each `id` with the least `bytes` that it takes. A page then builds only those that it has room for. */
+  sizes?: Sql;
   /** For a list that may be long, which a whole load sends last: the ids to send first instead. */
   ofGround?(groundId: string): Sql;
   /**

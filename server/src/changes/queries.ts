@@ -69,6 +69,17 @@ export function selectHead(groups: Sql[], since?: Viewpoint): Sql {
     ${since ? snapshotText(since.snapshot) : null}, ${since?.instant ?? null}, ${since?.groups ?? []})`;
 }
 
+/** Of those that are `due`. Any that is left out follows a page's worth of bytes, and so cannot fit. */
+function idsToBuild({ sizes }: ChangeList, bytes: number): Sql {
+  const wanted = sql`array(select id from due where wanted)`;
+  return sizes
+    ? sql`array(select id from (
+        select id, sum(bytes) over (order by id) - bytes as before
+        from (${sizes}) as size where id = any(${wanted})) as running
+      where before < ${bytes}::int)`
+    : wanted;
+}
+
 /**
  * The placements say which ids to look at, and the list's own query, as the caller, gives the
  * records. The standing comes with them, to show that the caller is still who the round began with.
@@ -93,7 +104,7 @@ export function selectSlice(
     ), found as materialized (
       select id, row_to_json(item)::text as record, ${raw(list.alikeBy ?? 'id')} as rank
       from (${list.select}) item
-      where id = any(array(select id from due where wanted))
+      where id = any(${idsToBuild(list, most.bytes)})
     ), measured as (
       select *, row_number() over running <= ${most.count}::int
         and sum(size) over running - size < ${most.bytes}::int as fits

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { areaHectares } from '@hunting/core/geometry';
 import { beforeAll, expect, test } from 'vitest';
+import { listsOf, Mirror } from '../../../testing/changes/Mirror';
 import { polygon } from '../../../testing/mapFixtures';
 import { sql } from '../../src/database';
 import { serverForFile } from '../support/testServer';
@@ -187,4 +188,26 @@ test('zones and grounds share their limits', async () => {
     geometry: land.line([0, 0], [9, 9]),
   });
   expect(outcome(grown)).toEqual([409, 'too_many_vertices']);
+});
+
+test('large zones reach a phone whole, a page of them at a time', async () => {
+  const owner = await server.create('member');
+  const phone = new Mirror(owner);
+  await phone.catchUp();
+  const road = land.line(
+    ...Array.from({ length: 25_000 }, (_, at) => [at + 0.5, at + 0.5]),
+  );
+  for (let count = 0; count < 5; count += 1)
+    await owner.post('/zones', { ...house, geometry: road });
+  const pages = await phone.catchUp();
+  expect(
+    pages.map(({ lists }) => [lists.zones.changed.length, lists.zones.removed]),
+  ).toEqual([
+    [2, []],
+    [2, []],
+    [1, []],
+  ]);
+  expect(Object.keys(phone.lists.zones).sort()).toEqual(
+    Object.keys((await listsOf(owner)).zones).sort(),
+  );
 });

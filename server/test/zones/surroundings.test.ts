@@ -14,6 +14,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { Mirror } from '../../../testing/changes/Mirror';
 import { geoJsonFile, polygon } from '../../../testing/mapFixtures';
 import { publishLayer, ZONE_LAYERS } from '../../../testing/zones';
+import { sql } from '../../src/database';
 import { windingRing } from '../../src/demo/groundShapes';
 import { serverForFile } from '../support/testServer';
 import { landAround, namesOf, outcome, register } from './support';
@@ -276,4 +277,19 @@ test('staff search the register, and see simplified outlines of a view', async (
   expect(
     outcome(await staff.send('GET', '/staff/grounds/view?bbox=2,2,1,x')),
   ).toEqual([400, 'invalid_input', 'bbox']);
+});
+
+test('surroundings past their limit are refused, and never sent in part', async () => {
+  const { box, point } = landAround({ lat: 42, lon: 21 });
+  const ground = await member.post('/grounds', {
+    name: 'Own',
+    boundary: box(0, 0, 1000, 1000),
+  });
+  await publish('Padded', point(0, 0), 10);
+  await server.system.rows(
+    sql`update zones set geometry = geometry || repeat(' ', 33 * 1024 * 1024) where name = 'Padded'`,
+  );
+  expect(
+    outcome(await member.send('GET', `/grounds/${ground.id}/surroundings`)),
+  ).toEqual([413, 'too_large']);
 });

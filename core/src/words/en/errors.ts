@@ -71,6 +71,8 @@ export const errors = {
   official_ground: 'Official grounds change only through the register.',
   register_changed:
     'Another import was applied after this file was read. Read the file again to see how it differs now.',
+  'too_large.surroundings':
+    'The neighbours and zones around this ground take more than {megabytes} MB, which is the limit.',
   too_many_grounds:
     'A member can have at most {#most} private grounds and zones. Delete some first.',
   too_many_markers:

@@ -13,7 +13,13 @@ const extents = sql`select id, bbox, revision from zone_extents`;
 
 export const zonesFeature: Feature = {
   lists: [
-    { name: 'zones', access: 'member', item: ownZoneSchema, select: ownZones },
+    {
+      name: 'zones',
+      access: 'member',
+      item: ownZoneSchema,
+      select: ownZones,
+      sizes: sql`select id, octet_length(geometry) as bytes from private_zones`,
+    },
     {
       name: 'zone_extents',
       access: 'member',

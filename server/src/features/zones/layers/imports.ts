@@ -26,8 +26,8 @@ const zoneImport: ImportKind<LayerReport> = {
   worker: 'zoneLayer',
   stagedTable: 'imported_zones',
   stagedColumns: 'name, search_text, shape, bbox, vertices, geometry',
-  // About 300 points.
-  batchBytes: 64 * 1024,
+  // About 150 points.
+  batchBytes: 32 * 1024,
   columnsOf: ({ counts, bbox }) => ({ counts, bbox }),
 };
 

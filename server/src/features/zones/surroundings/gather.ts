@@ -1,4 +1,5 @@
 import { type Boundary, type Box, growBox } from '@hunting/core/geometry';
+import { limits, MEGABYTE } from '@hunting/core/limits';
 import {
   CUT_MARGIN_METRES,
   SURROUNDINGS_METRES,
@@ -6,6 +7,7 @@ import {
   type Zone,
 } from '@hunting/core/zones';
 import { type Queries, sql } from '../../../database';
+import { refusal } from '../../../errors/ApiError';
 import { summaryColumns } from '../../grounds/routes';
 import { termColumns } from '../columns';
 import { cutToBox } from '../shapes/cutToBox';
@@ -37,10 +39,24 @@ interface Gathering {
   step: () => Promise<void>;
   sources: Sources;
   boundary: Boundary;
+  /** Of the answer so far. */
+  bytes: number;
 }
 
-function withShape(facts: object, name: string, shape: string): string {
-  return `${JSON.stringify(facts).slice(0, -1)},"${name}":${shape}}`;
+/** One item of the answer, which is refused as soon as it passes its limit. */
+function itemOf(
+  gathering: Gathering,
+  facts: object,
+  name: string,
+  shape: string,
+): string {
+  const item = `${JSON.stringify(facts).slice(0, -1)},"${name}":${shape}}`;
+  gathering.bytes += item.length;
+  if (gathering.bytes > limits.surroundingsBytes)
+    throw refusal('too_large.surroundings', {
+      megabytes: limits.surroundingsBytes / MEGABYTE,
+    });
+  return item;
 }
 
 function holds(outer: Box, inner: Box): boolean {
@@ -52,12 +68,8 @@ function holds(outer: Box, inner: Box): boolean {
   );
 }
 
-async function neighboursOf({
-  db,
-  step,
-  sources,
-  boundary,
-}: Gathering): Promise<string[]> {
+async function neighboursOf(gathering: Gathering): Promise<string[]> {
+  const { db, step, sources, boundary } = gathering;
   const near: string[] = [];
   for await (const { facts, geometry, text } of readShapes<object>(
     db,
@@ -66,7 +78,7 @@ async function neighboursOf({
     sources.neighbours,
   )) {
     if (await liesWithin(geometry, SURROUNDINGS_METRES, boundary, step))
-      near.push(withShape(facts, 'boundary', text));
+      near.push(itemOf(gathering, facts, 'boundary', text));
   }
   return near;
 }
@@ -124,7 +136,8 @@ async function zonesOf(gathering: Gathering): Promise<string[]> {
       )
         continue;
       near.push(
-        withShape(
+        itemOf(
+          gathering,
           { ...zone, cut_to: isWhole ? null : window },
           'geometry',
           isWhole ? text : JSON.stringify(part),
@@ -148,6 +161,7 @@ export async function gatherSurroundings(
     step,
     sources,
     boundary: (value as { geometry: Boundary }).geometry,
+    bytes: 0,
   };
   const neighbours = await neighboursOf(gathering);
   const zones = await zonesOf(gathering);

@@ -5,8 +5,17 @@ import {
 import { RawJson, route } from '../../../http';
 import { isUnchanged, tagOf } from '../../../http/jsonReply';
 import { shortSteps } from '../../../shortSteps';
+import { WaitingLine } from '../../../WaitingLine';
 import { gatherSurroundings } from './gather';
 import { readSources } from './sources';
+
+/** Each holds its whole answer in memory. */
+const gatherings = new WaitingLine({
+  atOnce: 8,
+  atOnceEach: 2,
+  mostWaiting: 500,
+  longestWaitMs: 15_000,
+});
 
 export const surroundingsRoute = route({
   method: 'GET',
@@ -15,12 +24,15 @@ export const surroundingsRoute = route({
   summary: 'The official grounds and the zones within 2 km of a ground',
   query: surroundingsQuerySchema,
   response: surroundingsSchema,
-  async handler({ db, params, query, request, reply, signal }) {
+  async handler({ db, params, query, request, reply, signal, tokenHash }) {
     const sources = await readSources(db, params.id, query.own !== 'false');
     const tag = tagOf(JSON.stringify([sources.stamp, sources.ownZones]));
     const text = isUnchanged(request, reply, `W/"${tag}"`)
       ? ''
-      : await gatherSurroundings(db, shortSteps(signal), sources);
+      : await gatherings.run(
+          () => gatherSurroundings(db, shortSteps(signal), sources),
+          { owner: tokenHash ?? undefined, signal },
+        );
     return new RawJson(text, tag);
   },
 });
