@@ -18,6 +18,7 @@ export const basemapPreference = {
   name: 'basemap',
   initial: 'federation' as BasemapChoice,
 };
+export const seasonZonesPreference = { name: 'season-zones', initial: false };
 export const coordinateFormatPreference = {
   name: 'coordinate-format',
   initial: 'decimal' as CoordinateFormat,

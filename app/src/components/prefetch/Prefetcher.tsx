@@ -17,6 +17,7 @@ import { useCachedList } from '../../hooks/data/useCached';
 import { useSetting } from '../../hooks/data/useFetched';
 import { usePreference } from '../../hooks/data/usePreference';
 import { useGround } from '../../hooks/grounds/useGround';
+import { useSurroundings } from '../../hooks/land/useSurroundings';
 import { documentDownloads, libraryListed } from '../../reducers/documents';
 
 /** Notices new versions of the documents that are on the phone. */
@@ -71,10 +72,11 @@ function Boundary({ id }: { id: string }): null {
 
 /**
  * Fetches what the lists only name, whichever screen is open: the recent grounds' boundaries,
- * the offers' logos and pass, and new versions of the saved documents.
+ * the chosen one's surroundings, the offers' logos and pass, and new versions of the saved documents.
  */
 export function Prefetcher(): ReactElement[] {
-  const [{ recentIds }] = usePreference(groundChoice);
+  const [{ chosenId, recentIds }] = usePreference(groundChoice);
+  useSurroundings(chosenId);
   useSetting(passKeyRecord);
   useSavedDocuments();
   useImages();

@@ -1,7 +1,8 @@
-import type { GroundSummary } from '@hunting/core/grounds';
+import type { Ground, GroundSummary } from '@hunting/core/grounds';
 import {
   downloadGround,
   forgetChoice,
+  keepGround,
   readStoredGround,
   rememberChoice,
 } from '../../api/resources/grounds/choice';
@@ -29,6 +30,8 @@ export function useGrounds(): CacheStatus & { items: ListedGround[] } {
 interface GroundActions {
   /** Leaves the choice as it was, and rejects, unless the boundary is on the device. */
   choose: (ground: ListedGround) => Promise<void>;
+  /** Needs no signal, since the boundary is at hand. */
+  chooseHeld: (ground: Ground) => Promise<void>;
   /** A ground that is added alone becomes the chosen one. */
   add: (drafts: GroundDraft[]) => Promise<void>;
   rename: (ground: GroundSummary, name: string) => Promise<void>;
@@ -45,6 +48,10 @@ export function useGroundActions(): GroundActions {
       if (!queued && !(await readStoredGround(id, accountId)))
         await downloadGround(id, accountId);
       await rememberChoice(id, accountId);
+    },
+    async chooseHeld(ground) {
+      await keepGround(ground, accountId);
+      await rememberChoice(ground.id, accountId);
     },
     async add(drafts) {
       const ids = drafts.map(() => newId());

@@ -60,6 +60,17 @@ export const fieldReady = {
       `${ground} is no longer in the official register`,
     current: (ground: string): string => `${ground} is on this phone`,
   },
+  surroundings: {
+    title: 'Neighbours and zones',
+    noGround: 'Needs a ground and its boundary first',
+    unsentGround: 'They come once your ground has been sent',
+    missing: 'Not on this phone',
+    outdated: 'The federation has newer ones',
+    ready: (neighbours: number, zones: number): string =>
+      zones === 0
+        ? `${counted(neighbours, 'neighbour')} on this phone. Staff have published no zones here`
+        : `${counted(neighbours, 'neighbour')} and ${counted(zones, 'zone')} on this phone`,
+  },
   map: {
     title: 'Map',
     obstacles: {

@@ -10,6 +10,7 @@ import { events } from './events';
 import { fieldReady } from './fieldReady';
 import { grounds } from './grounds';
 import { incidents } from './incidents';
+import { land } from './land';
 import { map } from './map';
 import { mapFiles } from './mapFiles';
 import { markers } from './markers';
@@ -32,6 +33,7 @@ export const en = {
   fieldReady,
   grounds,
   incidents,
+  land,
   map,
   mapFiles,
   markers,

@@ -84,15 +84,19 @@ export const map = {
       `Boundary ${distance} to the ${direction}`,
     unsure: (distance: string, accuracy: string): string =>
       `Boundary ${distance} away: too close to be sure at ${accuracy}`,
+    unsureBriefly: (distance: string): string =>
+      `Too close to the boundary: ${distance}`,
     coarse: (accuracy: string, distance: string): string =>
       `${accuracy}, and the boundary is about ${distance} away`,
     unknownAccuracy: 'The phone does not say how exact this position is.',
+    noAccuracy: 'Accuracy unknown',
     lastFix: (age: string): string =>
       `Last fix ${age} ago. Move to more open sky.`,
     seconds: (count: number): string => `${count} s`,
     minutes: (count: number): string => `${count} min`,
-    details: 'Coordinates and boundary alert',
+    details: 'Zones here, coordinates and alerts',
     archived: 'This ground is no longer in the official register.',
+    archivedBriefly: 'No longer in the official register',
   },
 
   chooseGround: 'Choose a ground',
@@ -121,7 +125,7 @@ export const map = {
     notCopied: 'The coordinates could not be copied',
     alertTitle: 'Boundary alert',
     alertDetail:
-      'The phone vibrates once when you cross the boundary, but only while the map is on screen. It cannot warn you from a pocket with the screen off.',
+      'The phone vibrates once when you cross the boundary, or enter a no-hunting or safety zone, but only while the map is on screen. It cannot warn you from a pocket with the screen off.',
     keepAwake: 'Keep the screen awake',
     keepAwakeHint: 'While the map is open. Uses more battery.',
   },

@@ -1,7 +1,9 @@
-import { groundSchema } from '@hunting/core/grounds';
+import { type Ground, groundSchema } from '@hunting/core/grounds';
+import { bestEffort } from '../../../helpers/bestEffort';
 import { changeCached, readCached, saveRecord } from '../../storage/cache';
 import { loadTable, tableKey } from '../../storage/cache/tables';
 import { isGone } from '../../transport/failure';
+import { forgetSurroundings } from '../land';
 import { groundList, groundRecord } from '.';
 import {
   type Preference,
@@ -33,6 +35,16 @@ export async function downloadGround(
   await changeCached(source, () => fresh?.value, accountId);
 }
 
+/** For a boundary that came with another ground's surroundings. Rejects if it cannot be written. */
+export async function keepGround(
+  ground: Ground,
+  accountId: string,
+): Promise<void> {
+  const stored = await readStoredGround(ground.id, accountId);
+  if (!stored || Date.parse(stored.updatedAt) < Date.parse(ground.updated_at))
+    await changeCached(groundRecord(ground.id), () => ground, accountId);
+}
+
 export async function rememberChoice(
   id: string,
   accountId: string,
@@ -42,6 +54,7 @@ export async function rememberChoice(
   const [dropped] = recentIds.splice(RECENT_GROUNDS);
   await savePreference(groundChoice, { chosenId: id, recentIds }, accountId);
   if (!dropped) return;
+  await bestEffort(forgetSurroundings(dropped, accountId));
   const source = groundRecord(dropped);
   const stored = await readCached(source, accountId).catch(() => undefined);
   if (stored?.owner_profile_id === null)
@@ -53,6 +66,7 @@ export async function forgetGround(
   accountId: string,
 ): Promise<void> {
   await saveRecord(groundRecord(id), undefined, accountId);
+  await bestEffort(forgetSurroundings(id, accountId));
   await forgetChoice(id, accountId);
 }
 

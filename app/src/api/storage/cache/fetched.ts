@@ -55,7 +55,8 @@ async function replaceTable<Value>(
   source: FetchedSource<Value>,
   accountId: string | null,
   table: Shown<Value>,
-  write = (key: string) => (table ? storeInFile(key, table) : dropTable(key)),
+  write = (key: string) =>
+    table ? storeInFile(key, table, source.print) : dropTable(key),
 ): Promise<void> {
   if (!show(source, accountId, table)) return;
   await writeInTurn(ownerOf(source, accountId), () =>

@@ -43,6 +43,8 @@ export interface FetchedSource<Value> extends CachedSource<Value> {
     accountId: string | null,
     etag: string | null,
   ): Promise<Versioned<Value> | null>;
+  /** For a file that is not one JSON value. `load` reads it back. */
+  print?(this: void, table: Table<Value>): Promise<string>;
   /** Whether the device's copy stays although the server says that there is none. */
   outlivesServer?(accountId: string | null): Promise<boolean>;
 }

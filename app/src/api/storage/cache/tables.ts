@@ -36,15 +36,20 @@ export function tableKey(owner: string | null, name: string): string {
 const fileOf = (key: string): string => `${key}.json`;
 const stampOf = (key: string): string => `${key}.checked`;
 
+export function readTableFile(key: string): Promise<string | null> {
+  return readText(fileOf(key));
+}
+
 export async function loadTable<Value>(
   key: string,
+  parse: (text: string) => Table<Value> | Promise<Table<Value>> = JSON.parse,
 ): Promise<Table<Value> | null> {
   const [row, checkedAt] = await Promise.all([
     readValue<Table<Value>>(key),
     readValue<number>(stampOf(key)),
   ]);
-  const table =
-    row ?? (JSON.parse((await readText(fileOf(key))) ?? 'null') as typeof row);
+  const text = row ? null : await readTableFile(key);
+  const table = text === null ? row : await parse(text);
   return table && { ...table, fetched_at: checkedAt ?? table.fetched_at };
 }
 
@@ -74,11 +79,12 @@ export async function storeInRow(
 }
 
 /** Records always go to files, since there is no bound on their number. */
-export async function storeInFile(
+export async function storeInFile<Value>(
   key: string,
-  table: Table<unknown>,
+  table: Table<Value>,
+  print: (table: Table<Value>) => string | Promise<string> = JSON.stringify,
 ): Promise<void> {
-  await writeFile(fileOf(key), JSON.stringify(table));
+  await writeFile(fileOf(key), await print(table));
   await removeValues([key, stampOf(key)]);
 }
 

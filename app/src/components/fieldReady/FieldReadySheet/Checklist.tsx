@@ -14,6 +14,7 @@ import {
   useMembershipCheck,
   useUnsentCheck,
 } from './useStandingChecks';
+import { useSurroundingsCheck } from './useSurroundingsCheck';
 
 interface Props {
   onChooseGround: () => void;
@@ -31,6 +32,11 @@ export function Checklist({ onChooseGround, onOpen }: Props): ReactElement {
       ...useMembershipCheck(() => onOpen('Directory')),
     },
     { title: text.boundary.title, icon: 'vector-polygon', ...boundary },
+    {
+      title: text.surroundings.title,
+      icon: 'sign-caution',
+      ...useSurroundingsCheck(),
+    },
     { title: text.map.title, icon: 'map-outline', ...map },
     {
       title: text.markers.title,

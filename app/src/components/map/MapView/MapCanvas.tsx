@@ -30,6 +30,7 @@ import {
   TileFeature,
   toLatLng,
 } from './nativeFeatures';
+import { NameFeature, ShapeFeatures } from './nativeLand';
 import { isDecoration } from './pinOrder';
 import { styles } from './styles';
 import type { CanvasProps, Size } from './types';
@@ -83,6 +84,7 @@ export function MapCanvas({
   ref,
   label,
   initialBox,
+  land,
   areas,
   lines,
   pins,
@@ -189,6 +191,9 @@ export function MapCanvas({
       }
     >
       {tiles && <TileFeature key={layer} tiles={tiles} />}
+      {land.batches.map(({ key, shapes }) => (
+        <ShapeFeatures key={`${layer}-${key}`} shapes={shapes} />
+      ))}
       {areas.map(({ id, boundary, tone }) => (
         <AreaFeature key={`${layer}-${id}`} boundary={boundary} tone={tone} />
       ))}
@@ -204,6 +209,13 @@ export function MapCanvas({
       {accuracy && (
         <AccuracyFeature key={`${layer}-accuracy`} circle={accuracy} />
       )}
+      {land.names.map((placed, index) => (
+        <NameFeature
+          key={`${index}-${placed.name}`}
+          placed={placed}
+          onPress={onPress}
+        />
+      ))}
       {pins.map((pin) => (
         <PinFeature
           // A native pin keeps the frame that it was made with.

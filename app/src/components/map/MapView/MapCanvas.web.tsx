@@ -19,6 +19,12 @@ import {
   toLeaflet,
 } from './leafletFeatures.web';
 import { reportGestures } from './leafletGestures.web';
+import {
+  addLandPane,
+  nameLayer,
+  type ShownBatches,
+  syncBatches,
+} from './leafletLand.web';
 import { tileLayer } from './leafletTiles.web';
 import type { CanvasProps } from './types';
 import { MAX_ZOOM, middleOfView, MIN_ZOOM } from './viewport';
@@ -52,6 +58,7 @@ function showLayers(
 export function MapCanvas({
   ref,
   label,
+  land,
   areas,
   lines,
   pins,
@@ -69,6 +76,7 @@ export function MapCanvas({
   const container = useRef<HTMLDivElement>(null);
   const leaflet = useRef<L.Map>(null);
   const shownPins = useRef<ShownPins>(new Map());
+  const shownBatches = useRef<ShownBatches>(new Map());
   const [map, setMap] = useState<L.Map | null>(null);
 
   useImperativeHandle(
@@ -113,6 +121,8 @@ export function MapCanvas({
     });
     leaflet.current = created;
     shownPins.current = new Map();
+    shownBatches.current = new Map();
+    addLandPane(created);
     reportGestures(created, { onPress, onLongPress, onUserPan });
     let isResizing = false;
     created.on('moveend', () => {
@@ -148,6 +158,13 @@ export function MapCanvas({
         ...lines.flatMap(lineLayers),
       ]),
     [map, areas, lines],
+  );
+  useEffect(() => {
+    if (map) syncBatches(map, shownBatches.current, land.batches);
+  }, [map, land.batches]);
+  useEffect(
+    () => showLayers(map, land.names.map(nameLayer)),
+    [map, land.names],
   );
   useEffect(
     () => showLayers(map, accuracy ? [accuracyLayer(accuracy)] : []),

@@ -1,4 +1,5 @@
 import type { Box, Point } from '@hunting/core/geometry';
+import type { DrawableGround, DrawableZone } from '@hunting/core/land';
 import type { Fix } from '@hunting/core/position';
 import {
   type ReactElement,
@@ -19,6 +20,7 @@ import { styles } from './styles';
 import type { MapArea, MapLine } from './types';
 import { useBasemap } from './useBasemap';
 import { type MapViewHandle, useCamera } from './useCamera';
+import { useLandDrawing } from './useLandDrawing';
 import { type Insets, NO_INSETS } from './viewport';
 
 export type { MapArea, MapLine, MapPin, MapRegion, MapViewHandle };
@@ -32,6 +34,9 @@ interface Props {
   /** The map fits this box whenever its numbers change. */
   fitBox?: Box | null;
   insets?: Insets;
+  /** Drawn thin and named. Keep this list and the next the same between renders. */
+  neighbours?: DrawableGround[];
+  zones?: DrawableZone[];
   areas?: MapArea[];
   lines?: MapLine[];
   pins?: MapPin[];
@@ -88,6 +93,8 @@ export function MapView({
   fitBox,
   initialBox = fitBox ?? WORLD,
   insets = NO_INSETS,
+  neighbours = NONE,
+  zones = NONE,
   areas = NONE,
   lines = NONE,
   pins = NONE,
@@ -112,6 +119,7 @@ export function MapView({
     if (fitKey) controls.fit(fitKey.split(',').map(Number) as Box);
   }, [controls, fitKey]);
 
+  const land = useLandDrawing(neighbours, zones, region);
   const drawn = useMemo(() => drawnAreas(areas), [areas]);
   const allPins = useMemo(
     () => [...pins, ...decorations(pins, fix, staleFix)],
@@ -147,6 +155,7 @@ export function MapView({
         ref={canvas}
         label={label}
         initialBox={initialBox}
+        land={land}
         areas={drawn}
         lines={lines}
         pins={allPins}

@@ -19,7 +19,7 @@ export function fromLeaflet(place: L.LatLng): Point {
   return { lat, lon: lng };
 }
 
-function toPath(positions: Position[]): L.LatLngTuple[] {
+export function toPath(positions: Position[]): L.LatLngTuple[] {
   return positions.map(([lon, lat]) => [lat, lon]);
 }
 

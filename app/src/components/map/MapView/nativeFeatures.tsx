@@ -35,7 +35,7 @@ export function fromLatLng({ latitude, longitude }: LatLng): Point {
   return { lat: latitude, lon: longitude };
 }
 
-function toPath(positions: Position[]): LatLng[] {
+export function toPath(positions: Position[]): LatLng[] {
   return positions.map(([longitude, latitude]) => ({ latitude, longitude }));
 }
 

@@ -1,6 +1,7 @@
+import { NAME_SIZE } from '@hunting/core/land';
 import { Platform, StyleSheet } from 'react-native';
 import { colors, spacing } from '../../../theme';
-import { mapColors } from '../../../theme/mapColors';
+import { mapColors, zoneStyles } from '../../../theme/mapColors';
 
 export const styles = StyleSheet.create({
   frame: { flexGrow: 1, overflow: 'hidden', backgroundColor: mapColors.blank },
@@ -22,6 +23,19 @@ export const styles = StyleSheet.create({
     borderRadius: spacing.xs,
     paddingHorizontal: 6,
     paddingVertical: 1,
+  },
+  namePlate: {
+    maxWidth: NAME_SIZE.width,
+    paddingHorizontal: spacing.xs,
+    borderRadius: spacing.xs,
+    backgroundColor: mapColors.plate,
+  },
+  name: {
+    fontSize: 12,
+    lineHeight: 15,
+    fontWeight: '600',
+    textAlign: 'center',
+    color: zoneStyles.neighbour.stroke,
   },
   scale: {
     flexDirection: 'row',

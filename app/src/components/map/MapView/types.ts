@@ -1,5 +1,6 @@
 import type { Basemap, Tile } from '@hunting/core/basemap';
 import type { Boundary, Box, Point, Position } from '@hunting/core/geometry';
+import type { DrawnShape, PlacedName } from '@hunting/core/land';
 import type { Ref } from 'react';
 import type { MapPin } from '../../../constants/mapPins';
 import type { PlatformBasemap } from '../../../constants/mapPreferences';
@@ -15,6 +16,12 @@ export interface MapLine {
   id: string;
   positions: Position[];
   dashed?: boolean;
+}
+
+/** Neighbours and zones. A batch never changes while it keeps its key. */
+export interface LandDrawing {
+  batches: { key: number; shapes: DrawnShape[] }[];
+  names: PlacedName[];
 }
 
 export interface Size {
@@ -46,6 +53,7 @@ export interface CanvasProps {
   ref: Ref<CanvasHandle>;
   label: string;
   initialBox: Box;
+  land: LandDrawing;
   areas: MapArea[];
   lines: MapLine[];
   pins: MapPin[];

@@ -1,9 +1,11 @@
-import type { Verdict } from '@hunting/core/position';
+import type { Ground } from '@hunting/core/grounds';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Button, Icon, Text, Touchable } from '../../../components/ui';
 import { locationRemedy } from '../../../helpers/position/locationRemedy';
+import { useAction } from '../../../hooks/data/useAction';
 import type { ChosenGround } from '../../../hooks/grounds/useChosenGround';
+import { useGroundActions } from '../../../hooks/grounds/useGrounds';
 import type { LocationReading } from '../../../hooks/position/useLocation';
 import { strings } from '../../../i18n';
 import { bannerColors } from '../../../theme/mapColors';
@@ -11,14 +13,18 @@ import {
   type BannerContent,
   describeMissingFix,
   describeMissingGround,
-  describeVerdict,
+  fittingLines,
 } from './bannerContent';
-import { LARGEST_TEXT, styles } from './styles';
+import { styles } from './bannerStyles';
+import { LARGEST_TEXT } from './styles';
 
 interface Props {
   location: LocationReading;
   chosen: ChosenGround;
-  verdict: Verdict | null;
+  /** What there is to say of a live fix. */
+  verdict: BannerContent | null;
+  /** The other ground that the hunter is in. */
+  neighbour: Ground | undefined;
   onPress: () => void;
 }
 
@@ -36,78 +42,98 @@ function useAgeMs(since: number | undefined): number {
   return Math.max(now - (since ?? now), 0);
 }
 
-/** Answers "am I inside?" in one colour, one shape and one line. */
+function ChooseButton({
+  ground,
+  ink,
+}: {
+  ground: Ground;
+  ink: string;
+}): ReactElement {
+  const { chooseHeld } = useGroundActions();
+  const { run } = useAction(strings.land.notChosen, () => chooseHeld(ground));
+  return (
+    <Touchable
+      onDark
+      aria-label={strings.land.chooseNamed(ground.name)}
+      onPress={run}
+      style={[styles.choose, { borderColor: ink }]}
+    >
+      <Text
+        variant="strong"
+        maxFontSizeMultiplier={LARGEST_TEXT}
+        style={{ color: ink }}
+      >
+        {strings.land.choose}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Answers "am I inside?" in one colour, one shape and one line, with two more for what else matters here. */
 export function Banner({
-  location: { state, fix, lastFix },
+  location: { state, lastFix },
   chosen,
   verdict,
+  neighbour,
   onPress,
 }: Props): ReactElement {
   const ageMs = useAgeMs(state === 'stale' ? lastFix?.at : undefined);
   const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const remedy = locationRemedy(state);
 
-  function describe(): BannerContent {
-    if (state !== 'live' && (remedy || chosen.ground))
-      return describeMissingFix(state, ageMs);
-    if (chosen.ground && verdict && fix)
-      return describeVerdict(verdict, fix, chosen.ground.name);
-    return describeMissingGround(chosen);
-  }
-
-  const { tone, icon, title, detail, isDoubtful } = describe();
+  const { tone, icon, title, hasName, lines } =
+    state !== 'live' && (remedy || chosen.ground)
+      ? describeMissingFix(state, ageMs)
+      : (verdict ?? describeMissingGround(chosen));
   const { fill, ink } = bannerColors[tone];
-  const doubt = isDoubtful
-    ? detail
-    : chosen.ground?.archived
-      ? strings.map.banner.archived
-      : null;
+  const shown = fittingLines(lines);
 
   return (
     <View testID="banner" style={[styles.banner, { backgroundColor: fill }]}>
-      <Touchable
-        onDark={tone === 'inside' || tone === 'outside'}
-        accessibilityHint={strings.map.banner.details}
-        onPress={onPress}
-        style={styles.bannerRow}
-      >
-        <Icon name={icon} size={isNarrow ? 28 : 34} color={ink} />
-        <View style={styles.grow}>
-          <Text
-            aria-live="polite"
-            numberOfLines={2}
-            maxFontSizeMultiplier={LARGEST_TEXT}
-            style={[
-              styles.bannerTitle,
-              isNarrow && styles.narrowTitle,
-              { color: ink },
-            ]}
-          >
-            {title}
-          </Text>
-          {!isDoubtful && (
-            <Text
-              maxFontSizeMultiplier={LARGEST_TEXT}
-              style={[styles.bannerDetail, { color: ink }]}
-            >
-              {detail}
-            </Text>
+      <View style={styles.beside}>
+        <Touchable
+          onDark={tone !== 'caution' && tone !== 'plain'}
+          accessibilityHint={strings.map.banner.details}
+          onPress={onPress}
+          style={styles.row}
+        >
+          {!neighbour && (
+            <Icon name={icon} size={isNarrow ? 28 : 34} color={ink} />
           )}
-        </View>
-        {!isNarrow && <Icon name="chevron-right" color={ink} />}
-      </Touchable>
-      {doubt !== null && (
-        <View style={styles.doubt}>
-          <Icon name="alert" size={20} color={bannerColors.caution.ink} />
-          <Text
-            variant="strong"
-            maxFontSizeMultiplier={LARGEST_TEXT}
-            style={[styles.grow, styles.doubtText]}
-          >
-            {doubt}
-          </Text>
-        </View>
-      )}
+          <View style={styles.texts}>
+            <Text
+              aria-live="polite"
+              numberOfLines={hasName ? 1 : 2}
+              maxFontSizeMultiplier={LARGEST_TEXT}
+              style={[
+                styles.title,
+                (isNarrow || neighbour) && styles.narrowTitle,
+                { color: ink },
+              ]}
+            >
+              {title}
+            </Text>
+            {shown.map(({ text, warns }, index) => (
+              <Text
+                key={index}
+                // A distance changes at every step, but a zone that is entered must be heard.
+                aria-live={
+                  tone === 'zone' && index === 0 ? 'assertive' : undefined
+                }
+                numberOfLines={
+                  !verdict ? undefined : shown.length === 1 ? 2 : 1
+                }
+                maxFontSizeMultiplier={LARGEST_TEXT}
+                style={[styles.line, warns && styles.warning, { color: ink }]}
+              >
+                {text}
+              </Text>
+            ))}
+          </View>
+          {!isNarrow && !neighbour && <Icon name="chevron-right" color={ink} />}
+        </Touchable>
+        {neighbour && <ChooseButton ground={neighbour} ink={ink} />}
+      </View>
       {remedy && (
         <Button variant="secondary" style={styles.remedy} {...remedy} />
       )}

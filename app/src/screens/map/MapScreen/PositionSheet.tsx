@@ -37,9 +37,12 @@ async function copy(coordinates: string): Promise<void> {
 export function PositionSheet({
   sheet,
   location: { state, lastFix },
+  facts,
 }: {
   sheet: SheetControl;
   location: LocationReading;
+  /** All that there is to say of this place, of which the banner shows the start. */
+  facts: string[];
 }): ReactElement {
   const [format, setFormat] = usePreference(coordinateFormatPreference);
   const [keepsAwake, setKeepsAwake] = usePreference(keepAwakePreference);
@@ -56,6 +59,16 @@ export function PositionSheet({
           title={strings.map.location[state].title}
           message={strings.map.location[state].detail}
         />
+      )}
+      {facts.length > 0 && (
+        <Stack gap="xs">
+          {facts.map((fact) => (
+            <Text key={fact} variant="strong">
+              {fact}
+            </Text>
+          ))}
+          <Text variant="caption">{strings.land.caveat}</Text>
+        </Stack>
       )}
       {lastFix && coordinates && (
         <>

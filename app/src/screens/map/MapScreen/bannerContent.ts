@@ -1,19 +1,25 @@
 import { formatDistance } from '@hunting/core/geometry';
-import type { Fix, Verdict } from '@hunting/core/position';
+import type { Fix } from '@hunting/core/position';
 import type { IconName } from '../../../constants/icons';
 import type { ChosenGround } from '../../../hooks/grounds/useChosenGround';
 import type { LocationState } from '../../../hooks/position/useLocation';
 import { strings } from '../../../i18n';
+import type { bannerColors } from '../../../theme/mapColors';
 
-export type BannerTone = 'inside' | 'outside' | 'caution' | 'plain';
+export interface BannerLine {
+  text: string;
+  /** For a text that needs both rows: what it says when it has only one. */
+  brief?: string;
+  warns?: boolean;
+}
 
 export interface BannerContent {
-  tone: BannerTone;
+  tone: keyof typeof bannerColors;
   icon: IconName;
   title: string;
-  detail: string;
-  /** The detail casts doubt on the title. */
-  isDoubtful?: boolean;
+  /** The title ends in a name, which may be cut short. */
+  hasName?: boolean;
+  lines: BannerLine[];
 }
 
 const words = strings.map.banner;
@@ -42,14 +48,15 @@ export function describeMissingFix(
   state: Exclude<LocationState, 'live'>,
   fixAgeMs: number,
 ): BannerContent {
-  const content = { ...withoutFix[state], ...strings.map.location[state] };
+  const { title, detail } = strings.map.location[state];
+  const content = { ...withoutFix[state], title, lines: [{ text: detail }] };
   if (state !== 'stale') return content;
   const seconds = Math.round(fixAgeMs / 1000);
   const age =
     seconds < 120
       ? words.seconds(seconds)
       : words.minutes(Math.floor(seconds / 60));
-  return { ...content, detail: words.lastFix(age) };
+  return { ...content, lines: [{ text: words.lastFix(age) }] };
 }
 
 export function describeMissingGround({
@@ -61,7 +68,7 @@ export function describeMissingGround({
       tone: 'caution',
       icon: 'alert',
       title: words.missingGround,
-      detail: words.missingGroundDetail,
+      lines: [{ text: words.missingGroundDetail }],
     };
   }
   return loading
@@ -69,41 +76,22 @@ export function describeMissingGround({
         tone: 'plain',
         icon: 'vector-polygon',
         title: words.loadingGround,
-        detail: words.loadingGroundDetail,
+        lines: [{ text: words.loadingGroundDetail }],
       }
     : {
         tone: 'plain',
         icon: 'vector-polygon',
         title: words.noGround,
-        detail: words.noGroundDetail,
+        lines: [{ text: words.noGroundDetail }],
       };
 }
 
-export function describeVerdict(
-  verdict: Verdict,
-  fix: Fix,
-  groundName: string,
-): BannerContent {
-  const distance = formatDistance(verdict.metresToEdge);
-  const accuracy = accuracyText(fix);
-  if (verdict.side === null || accuracy === null) {
-    const detail =
-      accuracy === null
-        ? words.unknownAccuracy
-        : words.coarse(accuracy, distance);
-    return { tone: 'caution', icon: 'alert', title: words.lowAccuracy, detail };
-  }
-  return {
-    tone: verdict.side,
-    ...(verdict.side === 'inside'
-      ? { icon: 'check-circle', title: words.inside(groundName) }
-      : { icon: 'close-octagon', title: words.outside }),
-    detail: verdict.certain
-      ? words.toBoundary(
-          distance,
-          strings.map.directions[verdict.edgeDirection],
-        )
-      : words.unsure(distance, accuracy),
-    isDoubtful: !verdict.certain,
-  };
+/** What goes in the two rows under the title. */
+export function fittingLines([first, second]: BannerLine[]): BannerLine[] {
+  if (!first) return [];
+  if (!second || (first.brief && !second.warns)) return [first];
+  return [first, second].map((line) => ({
+    ...line,
+    text: line.brief ?? line.text,
+  }));
 }

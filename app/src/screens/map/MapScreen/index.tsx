@@ -1,10 +1,13 @@
 import type { Point } from '@hunting/core/geometry';
 import { hasLowAccuracy } from '@hunting/core/position';
+import type { Zone } from '@hunting/core/zones';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { FieldReadySheet } from '../../../components/fieldReady/FieldReadySheet';
 import { GroundPickerSheet } from '../../../components/grounds/GroundPickerSheet';
+import { Legend } from '../../../components/land/Legend';
+import { ZoneSheet } from '../../../components/land/ZoneSheet';
 import {
   type MapPin,
   type MapRegion,
@@ -12,7 +15,12 @@ import {
   type MapViewHandle,
 } from '../../../components/map/MapView';
 import { MarkerSheet } from '../../../components/markers/MarkerSheet';
-import { Button, OfflineLabel, useSheet } from '../../../components/ui';
+import {
+  Button,
+  OfflineLabel,
+  useRecordSheet,
+  useSheet,
+} from '../../../components/ui';
 import { keepAwakePreference } from '../../../constants/mapPreferences';
 import type { ScreenProps } from '../../../helpers/ui/navigation';
 import { useChosenGround } from '../../../hooks/grounds/useChosenGround';
@@ -20,6 +28,7 @@ import {
   type GroundMap,
   useGroundMap,
 } from '../../../hooks/basemap/useGroundMap';
+import { useLand } from '../../../hooks/land/useLand';
 import { useLocation } from '../../../hooks/position/useLocation';
 import { useMarkers } from '../../../hooks/markers/useMarkers';
 import { usePreference } from '../../../hooks/data/usePreference';
@@ -39,7 +48,9 @@ import { useFraming } from './useFraming';
 import { useKeepAwake } from './useKeepAwake';
 import { useMapHeader } from './useMapHeader';
 import { usePins } from './usePins';
+import { useShownZones } from './useShownZones';
 import { useVerdict } from './useVerdict';
+import { describeVerdict, factsOf } from './verdictContent';
 
 const words = strings.map;
 
@@ -64,7 +75,11 @@ export function MapScreen({
   const groundMap = useGroundMap(ground);
   const autoSave = useAutoSave(ground, groundMap);
   const [bannerHeight, setBannerHeight] = useState(0);
-  const verdict = useVerdict(ground?.boundary, fix);
+  const known = useLand(ground);
+  const shown = useShownZones(known);
+  const verdict = useVerdict(ground?.boundary, known, fix);
+  const told =
+    verdict && fix && ground && describeVerdict(verdict, fix, ground, known);
   const framing = useFraming(map, ground, chosen.loading, fix);
   const [keepsAwake] = usePreference(keepAwakePreference);
   useKeepAwake(useIsFocused() && keepsAwake === true);
@@ -86,6 +101,7 @@ export function MapScreen({
   const layersSheet = useSheet();
   const filterSheet = useSheet();
   const readySheet = useSheet();
+  const zoneSheet = useRecordSheet<Zone[]>();
 
   const { showPlace, groundBox } = framing;
   useEffect(() => {
@@ -108,6 +124,11 @@ export function MapScreen({
     else if (symbol.startsWith('incident'))
       navigation.navigate('IncidentDetail', { id });
     else if (symbol.startsWith('marker')) setMarkerId(id);
+  }
+
+  function openZones(point: Point): void {
+    const zones = region ? shown.under(point, region.zoom) : [];
+    if (zones.length > 0) zoneSheet.show(zones);
   }
 
   const actions: DialAction[] = [
@@ -134,10 +155,13 @@ export function MapScreen({
           ref={map}
           initialBox={groundBox}
           insets={insetsUnder(bannerHeight)}
+          neighbours={known.neighbours}
+          zones={shown.zones}
           areas={areas}
           pins={pins}
           fix={fix}
           staleFix={location.lastFix}
+          onPress={openZones}
           onLongPress={mark}
           onPinPress={openPin}
           onRegionChange={setRegion}
@@ -153,7 +177,8 @@ export function MapScreen({
             <Banner
               location={location}
               chosen={chosen}
-              verdict={verdict}
+              verdict={told}
+              neighbour={verdict?.neighbour?.ground}
               onPress={positionSheet.open}
             />
           </View>
@@ -194,9 +219,16 @@ export function MapScreen({
         visible={readySheet.props.visible}
         onClose={readySheet.close}
       />
-      <PositionSheet sheet={positionSheet} location={location} />
+      <ZoneSheet sheet={zoneSheet} />
+      <PositionSheet
+        sheet={positionSheet}
+        location={location}
+        facts={told ? factsOf(told, verdict) : []}
+      />
       <FilterSheet sheet={filterSheet} />
-      <LayersSheet sheet={layersSheet} ground={ground} groundMap={groundMap} />
+      <LayersSheet sheet={layersSheet} ground={ground} groundMap={groundMap}>
+        <Legend />
+      </LayersSheet>
     </View>
   );
 }

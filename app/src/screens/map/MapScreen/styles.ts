@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { Insets } from '../../../components/map/MapView/viewport';
 import { colors, radius, shadows, sizes, spacing } from '../../../theme';
-import { bannerColors, pinColors } from '../../../theme/mapColors';
+import { pinColors } from '../../../theme/mapColors';
 
 /** Text over the map starts large and grows only this far, or no map would be left. */
 export const LARGEST_TEXT = 1.3;
@@ -39,32 +39,6 @@ export const styles = StyleSheet.create({
   grow: { flex: 1 },
   overlay: overMap,
   top: { width: '100%', maxWidth: sizes.readableWidth, alignSelf: 'center' },
-
-  banner: {
-    ...shadows.floating,
-    overflow: 'hidden',
-  },
-  bannerRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: 10,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
-  },
-  bannerTitle: { fontSize: 21, lineHeight: 26, fontWeight: '700' },
-  narrowTitle: { fontSize: 19, lineHeight: 24 },
-  bannerDetail: { fontSize: 16, lineHeight: 21, fontWeight: '500' },
-  doubt: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: 6,
-    paddingHorizontal: 19,
-    backgroundColor: bannerColors.caution.fill,
-  },
-  doubtText: { color: bannerColors.caution.ink, lineHeight: 20 },
-  remedy: { marginHorizontal: spacing.md, marginBottom: spacing.md },
 
   prompt: {
     flexDirection: 'row',
