@@ -60,7 +60,7 @@ export function useSurroundings(
     enabled,
     asks: asks && isOnServer && !opening,
     version: stamp,
-    isCurrent: (table) => table.rows.stamp === stamp,
+    isCurrent: (table) => table !== null && table.rows.stamp === stamp,
   });
   const checkedOn = fetchedAt ? dayIn(timeZone, fetchedAt) : null;
 
