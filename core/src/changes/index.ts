@@ -1,5 +1,8 @@
 import * as z from 'zod';
 import { idSchema } from '../api';
+import type { Columns } from './columns';
+
+export * from './columns';
 
 /** Each holds the records of the route with the same name; `profile` holds that of `/me`. */
 export type ListName =
@@ -25,6 +28,8 @@ export const changesQuerySchema = z.object({
   since: z.string().optional(),
   /** The chosen ground, whose records come first in a whole load. */
   ground: idSchema.optional(),
+  /** Lets a list with many changed records send them as `columns`. */
+  columns: z.stringbool().optional(),
 });
 export type ChangesQuery = z.infer<typeof changesQuerySchema>;
 
@@ -43,12 +48,18 @@ export type ResetReason = z.infer<typeof resetReasonSchema>;
 export interface ListChanges<Item = unknown> {
   changed: Item[];
   removed: string[];
+  /** Only when they were asked for, and then `changed` is empty. */
+  columns?: Columns;
 }
 
 export function listChangesOf<Item>(
   item: z.ZodType<Item>,
 ): z.ZodType<ListChanges<Item>> {
-  return z.object({ changed: z.array(item), removed: z.array(z.string()) });
+  return z.object({
+    changed: z.array(item),
+    removed: z.array(z.string()),
+    columns: z.record(z.string(), z.array(z.unknown())).optional(),
+  });
 }
 
 /** The records are left unchecked, since a newer server may send lists that this code lacks. */

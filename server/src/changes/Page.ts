@@ -1,3 +1,4 @@
+import { toColumns } from '@hunting/core/changes';
 import type { Slice } from './queries';
 
 export interface PageSize {
@@ -7,6 +8,9 @@ export interface PageSize {
 
 /** On one bar of signal a request costs as much as 400 markers, and a page takes about 5 seconds. */
 export const PAGE_SIZE: PageSize = { count: 3000, bytes: 1_150_000 };
+
+/** Below this, columns would save too little to be worth parsing the text. */
+const WORTH_COLUMNS = 50_000;
 
 /** The `lists` of one reply, gathered from the text that the database built. */
 export class Page {
@@ -38,11 +42,15 @@ export class Page {
     if (removed) this.lists.get(list)?.removed.push(...removed);
   }
 
-  toText(): string {
-    const lists = [...this.lists].map(
-      ([name, { changed, removed }]) =>
-        `"${name}":{"changed":[${changed.join()}],"removed":${JSON.stringify(removed)}}`,
-    );
+  toText(takesColumns = false): string {
+    const lists = [...this.lists].map(([name, { changed, removed }]) => {
+      const rows = `[${changed.join()}]`;
+      const records =
+        takesColumns && rows.length > WORTH_COLUMNS
+          ? `[],"columns":${JSON.stringify(toColumns(JSON.parse(rows)))}`
+          : rows;
+      return `"${name}":{"changed":${records},"removed":${JSON.stringify(removed)}}`;
+    });
     return `{${lists.join()}}`;
   }
 }

@@ -48,7 +48,9 @@ export function changesRoute(
         reset_reason: reset,
         settings: settingsTagOf(services),
       });
-      return new RawJson(`${facts.slice(0, -1)},"lists":${page.toText()}}`);
+      return new RawJson(
+        `${facts.slice(0, -1)},"lists":${page.toText(query.columns)}}`,
+      );
     },
   });
 }

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { promisify } from 'node:util';
-import { createGzip, gzip } from 'node:zlib';
+import { constants, createGzip, gzip } from 'node:zlib';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { pipedThrough } from '../files/pipedThrough';
 
@@ -8,7 +8,11 @@ const WORTH_COMPRESSING = 4096;
 /** From here the tenth that the best level saves is seconds on one bar of signal. */
 const WORTH_THE_BEST = 100_000;
 const QUICKLY = { level: 3 };
-const BEST = { level: 9 };
+/**
+ * A long reply is mostly ids and coordinates. Their short repeats are chance, and cost more to
+ * refer to than to spell, and short blocks let each stretch have a code of its own.
+ */
+const BEST = { level: 9, strategy: constants.Z_FILTERED, memLevel: 6 };
 
 export const compress = promisify(gzip);
 

@@ -44,7 +44,7 @@ async function bytesOfQuietCheck() {
   const { cursor } = await current(world.member);
   const { hostname, port, host } = new URL(server.url);
   const request = [
-    `GET /changes?since=${cursor}&ground=${randomUUID()} HTTP/1.1`,
+    `GET /changes?since=${cursor}&ground=${randomUUID()}&columns=true HTTP/1.1`,
     `Host: ${host}`,
     `Authorization: Bearer ${world.member.token}`,
     'Accept: application/json, text/plain, */*',

@@ -1,4 +1,4 @@
-import type { ListChanges } from '@hunting/core/changes';
+import { fromColumns, type ListChanges } from '@hunting/core/changes';
 import type * as z from 'zod';
 import { letScreenDraw } from '../../../helpers/letScreenDraw';
 
@@ -13,8 +13,10 @@ export interface Checked<Row> extends ListChanges<Row> {
 /** A record of an unknown kind costs only itself. */
 export async function checkRecords<Row>(
   item: z.ZodType<Row>,
-  { changed, removed }: ListChanges = { changed: [], removed: [] },
+  sent: ListChanges = { changed: [], removed: [] },
 ): Promise<Checked<Row>> {
+  const { columns, removed } = sent;
+  const changed = columns ? fromColumns(columns) : sent.changed;
   const checked: Checked<Row> = { changed: [], removed, skipped: [] };
   // A long page is read before this and stored after it, which are each a step of their own.
   const isLong = changed.length > RECORDS_A_STEP;

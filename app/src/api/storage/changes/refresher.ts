@@ -64,7 +64,7 @@ export class Refresher {
   /** Gives null once the lists are current, and undefined if that has to wait for a write. */
   private async askToTheEnd(): Promise<null | undefined> {
     const { mirror } = this;
-    for (let startsOver = false, hasStartedOver = false; ; ) {
+    for (let startsOver = false, hasStartedOver = false; ;) {
       const verdict = await this.askOnce(startsOver);
       if (verdict === 'held' && isWriting()) return void this.askAfterWrite();
       if (verdict === 'applied') startsOver = false;
@@ -95,7 +95,7 @@ export class Refresher {
     try {
       const page = await request({
         path: '/changes',
-        query: { since, ground: ground ?? undefined },
+        query: { since, ground: ground ?? undefined, columns: true },
         schema: changesSchema,
         accountId,
         signal: this.onItsWay.signal,
