@@ -28,6 +28,7 @@ import {
   reopenApp,
   restartApp,
 } from '../support/app';
+import { press } from '../support/forms';
 import { persona, staff } from '../support/server';
 
 const refresh = () => act(() => refreshChanges());
@@ -134,6 +135,23 @@ describe('a list of more than one page', () => {
     await waitFor(() => expect(app.list.fetchedAt).not.toBeNull());
     expect(app.list.items).toHaveLength(COUNT);
     expect(cursorsSent()).toEqual([expect.any(String)]);
+  });
+
+  test('says on its screen that a part is missing', async () => {
+    cutAfterPages(1);
+    await renderApp({ as: member });
+    await open('Markers');
+    await screen.findByText(/^2,\d{3} markers/);
+    await screen.findByText('Offline, not fully loaded');
+  });
+
+  test("is not called empty by the map's filter before its first page", async () => {
+    cutAfterPages(0);
+    await renderApp({ as: member });
+    await open('Map');
+    await press('Filter the markers');
+    await screen.findByText('This could not be loaded');
+    expect(screen.queryByText(/You have no markers/)).toBeNull();
   });
 
   test('stores one change in one small file', async () => {

@@ -15,6 +15,7 @@ import {
   goOffline,
   goOnline,
   open,
+  refreshFollowsWrite,
   renderApp,
   restartApp,
 } from '../support/app';
@@ -247,6 +248,7 @@ test('staff review a register, tick a missing ground and apply it, though replie
   await press('Apply to the register');
   await press('Apply');
   await screen.findByText('No answer from the server');
+  await refreshFollowsWrite();
   await press('Back');
   await answer('Leave without an answer?', 'Keep editing');
   await untilAnswered('Leave without an answer?');

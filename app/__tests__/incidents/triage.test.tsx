@@ -3,7 +3,13 @@ import { handover } from '../../__mocks__/device/handover';
 import { CAPTIVE_PORTAL, network } from '../../__mocks__/device/network';
 import { officialGround } from '../grounds/steps';
 import { pinLabels, pressPin } from '../map/gestures';
-import { loseNextReply, open, renderApp, reopenApp } from '../support/app';
+import {
+  loseNextReply,
+  open,
+  refreshFollowsWrite,
+  renderApp,
+  reopenApp,
+} from '../support/app';
 import { answer, press, type } from '../support/forms';
 import { persona, staff } from '../support/server';
 import { reportBy, see } from './steps';
@@ -42,6 +48,7 @@ test('staff find a report by its reference, export the list, and review it from 
   await type('Internal note', 'Third this month');
   await press('Save review');
   await see('Third this month');
+  await refreshFollowsWrite();
   expect(await member.list('/incidents')).toMatchObject([
     { status: 'resolved', staff_note: 'Removed today' },
   ]);

@@ -125,3 +125,12 @@ export function loseNextReply(method: string): void {
     return 'lose_reply';
   };
 }
+
+/** Waits until the app has asked for the changes since its latest write. */
+export function refreshFollowsWrite(): Promise<void> {
+  return waitFor(() => {
+    const { requests } = network;
+    const write = requests.findLastIndex(({ method }) => method !== 'GET');
+    expect(requests.slice(write).map(({ path }) => path)).toContain('/changes');
+  });
+}

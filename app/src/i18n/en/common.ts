@@ -37,7 +37,7 @@ export const common = {
     message: 'This may or may not have gone through. It is safe to try again.',
   },
   checkFields: 'Check the fields marked in red.',
-  offline: 'Offline',
+  offlinePartly: 'Offline, not fully loaded',
   offlineSince: (when: string): string => `Offline, last updated ${when}`,
   discardTitle: 'Discard your changes?',
   discardMessage: 'What you entered here has not been saved.',

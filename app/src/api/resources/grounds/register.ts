@@ -2,11 +2,10 @@ import {
   type RegisterImport,
   registerImportSchema,
 } from '@hunting/core/grounds';
-import { repeatIfUnanswered, request } from '../../transport/client';
+import { request } from '../../transport/client';
 import { ApiFailure } from '../../transport/failure';
 import { type FileReading, sendMapFile } from '../mapFiles';
-import { refreshSoon } from '../../storage/changes';
-import { refreshPaths } from '../../storage/queryClient';
+import { staffWrite } from '../staffRecords';
 
 const IMPORTS = '/staff/register-imports';
 const POLL_MS = 500;
@@ -43,11 +42,11 @@ export async function readRegister(
 }
 
 /** Safe to repeat. */
-export async function applyRegister(
+export function applyRegister(
   importId: string,
   archiveIds: string[],
 ): Promise<RegisterImport> {
-  const applied = await repeatIfUnanswered(() =>
+  return staffWrite(() =>
     request({
       method: 'POST',
       path: `${IMPORTS}/${importId}/apply`,
@@ -56,7 +55,4 @@ export async function applyRegister(
       deadlineMs: APPLY_DEADLINE_MS,
     }),
   );
-  refreshSoon();
-  void refreshPaths('/grounds');
-  return applied;
 }

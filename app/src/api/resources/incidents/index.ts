@@ -5,6 +5,7 @@ import {
   type Review,
 } from '@hunting/core/incidents';
 import { defineList } from '../../storage/cache';
+import { refreshSoon } from '../../storage/changes';
 import { repeatIfUnanswered, request } from '../../transport/client';
 import { releasePhotos } from '../../storage/images';
 
@@ -23,6 +24,7 @@ export function readIncidentCase(id: string): Promise<IncidentCase> {
   return request({ path: `${TRIAGE_PATH}/${id}`, schema: incidentCaseSchema });
 }
 
+/** The report may be the reviewer's own, which the phone keeps. */
 export function reviewIncident(
   id: string,
   review: Review,
@@ -34,5 +36,5 @@ export function reviewIncident(
       body: review,
       schema: incidentCaseSchema,
     }),
-  );
+  ).finally(refreshSoon);
 }

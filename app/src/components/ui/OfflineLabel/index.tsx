@@ -36,7 +36,7 @@ export function OfflineLabel({
         {fetchedAt ? (
           <LastUpdated fetchedAt={fetchedAt} />
         ) : (
-          strings.common.offline
+          strings.common.offlinePartly
         )}
       </Text>
     </View>

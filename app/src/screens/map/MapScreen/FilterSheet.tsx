@@ -10,9 +10,10 @@ import { strings } from '../../../i18n';
 const words = strings.markers.filter;
 
 function Choices({ onDone }: { onDone: () => void }): ReactElement {
-  const { items, loading } = useMarkers();
+  const { items, loading, fetchedAt } = useMarkers();
   const shown = useFilteredMarkers(items).length;
-  if (loading) return <Text>{strings.common.loading}</Text>;
+  if (items.length === 0 && fetchedAt === null)
+    return <Text>{strings.common[loading ? 'loading' : 'loadFailed']}</Text>;
   return (
     <>
       {items.length === 0 && <Text>{words.nothing}</Text>}
