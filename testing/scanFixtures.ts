@@ -47,6 +47,38 @@ export function scanOf(text: string, degrees = 0): Buffer {
   return canvas.toBuffer('image/jpeg');
 }
 
+/** A scan of a ruled table, a little askew. Each cell's lines are centred on its row. */
+export const scannedTable =
+  (rows: string[][]): Sheet =>
+  (pdf) => {
+    const canvas = createCanvas(SHEET * 3, SHEET * 3);
+    const context = canvas.getContext('2d');
+    context.scale(3, 3);
+    context.fillStyle = 'white';
+    context.fillRect(0, 0, SHEET, SHEET);
+    context.rotate(0.012);
+    Object.assign(context, {
+      fillStyle: 'black',
+      font: '9px Scanned',
+      lineWidth: 0.5,
+    });
+    rows.forEach((cells, row) =>
+      cells.forEach((text, column) => {
+        const [x, y] = [20 + 100 * column, 30 + 38 * row];
+        const lines = text.split('\n');
+        context.strokeRect(x, y, 100, 38);
+        lines.forEach((line, at) =>
+          context.fillText(
+            line,
+            x + 6,
+            y + 22 + 16 * (at - (lines.length - 1) / 2),
+          ),
+        );
+      }),
+    );
+    pdf.addPage().image(canvas.toBuffer('image/jpeg'), 0, 0, { width: SHEET });
+  };
+
 export const scanned =
   (text: string, degrees = 0): Sheet =>
   (pdf) =>

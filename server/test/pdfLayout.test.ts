@@ -237,6 +237,44 @@ describe('tables', () => {
     ]);
   });
 
+  test('a rule under the headings and a note below do not make one row of sparse ones', async () => {
+    const rows = [HEADINGS, ROWS[0], ['Conejo', '', 'Sin cupo']];
+    expect(
+      await lines((pdf) => {
+        table(pdf, rows, { padding: 0 }).rect(50, 109.5, 330, 0.5).fill();
+        put(pdf, 'Los cupos son personales y diarios.', 54, 150);
+      }),
+    ).toEqual([
+      ...headed([ROWS[0]]),
+      'Especie=Conejo | Cupo=Sin cupo',
+      'Los cupos son personales y diarios.',
+    ]);
+  });
+
+  test('a heading that begins above the others is kept whole', async () => {
+    expect(
+      await lines((pdf) => {
+        pdf.font('Helvetica-Bold');
+        put(pdf, 'Especie', 54, 85);
+        put(pdf, 'Periodo', 164, 85);
+        put(pdf, 'Cupo por', 274, 73);
+        put(pdf, 'jornada', 274, 85);
+        table(pdf, ROWS, { bold: 0 });
+      }),
+    ).toEqual(headed(ROWS, ['Especie', 'Periodo', 'Cupo por jornada']));
+  });
+
+  test('a centred heading heads the short cells at its left', async () => {
+    const rows = [ROWS[0], ROWS[2]];
+    expect(
+      await lines((pdf) => {
+        pdf.font('Helvetica-Bold');
+        [95, 180, 274].forEach((x, at) => put(pdf, HEADINGS[at], x, 85));
+        table(pdf, rows, { bold: 0 });
+      }),
+    ).toEqual(headed(rows));
+  });
+
   test('two columns with their rows far apart', async () => {
     const rows = [
       ['Especie', 'Cupo'],
@@ -350,7 +388,7 @@ describe('tables', () => {
         size: 10,
       })),
     );
-    expect(layOutPage(words).split('\n').map(shown)).toEqual([
+    expect(layOutPage({ runs: words }).split('\n').map(shown)).toEqual([
       'Especie=Becada | Periodo=Enero | Cupo=3',
       'Especie=Liebre | Periodo=Octubre | Cupo=1',
     ]);

@@ -24,9 +24,9 @@ serveTask<PagesOrder, void, RecognisedPage>(
     ]);
     for (const number of pages) {
       const page = await pdf.getPage(number);
-      const words = await recogniser.wordsIn(await pictureOf(page));
+      const found = await recogniser.read(await pictureOf(page));
       page.cleanup();
-      report({ page: number, text: layOutPage(words) });
+      report({ page: number, text: layOutPage(found) });
       if (performance.now() > until) return;
     }
   },

@@ -3,6 +3,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 import {
   pdfOf,
   scanned,
+  scannedTable,
   scanOf,
   SHEET,
   stamped,
@@ -155,7 +156,7 @@ describe('recognising', async () => {
   const recogniser = await Recogniser.start();
   afterAll(() => recogniser.stop());
   const read = async (sheet: Sheet) =>
-    layOutPage(await recogniser.wordsIn(await pictureOfSheet(sheet))).replace(
+    layOutPage(await recogniser.read(await pictureOfSheet(sheet))).replace(
       /\s+/g,
       ' ',
     );
@@ -165,6 +166,17 @@ describe('recognising', async () => {
     'Spanish and English, turned by %i degrees',
     async (degrees) => expect(await read(scanned(ORDER, degrees))).toBe(WORDS),
   );
+
+  test("a ruled table's rows are told by its rules", async () => {
+    const table = scannedTable([
+      ['Especie', 'Periodo'],
+      ['Becada', 'Octubre\nNoviembre'],
+      ['Conejo\nLiebre', 'Agosto'],
+    ]);
+    expect(await read(table)).toBe(
+      'Especie: Becada Periodo: Octubre Noviembre Especie: Conejo Liebre Periodo: Agosto ',
+    );
+  });
 
   test('leaves out a stamp, which is text already', async () => {
     expect(await read(stamped(scanned(ORDER), STAMP))).toBe(WORDS);

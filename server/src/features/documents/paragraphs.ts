@@ -10,8 +10,6 @@ import {
   type TextRun,
 } from './layout/shapes';
 
-export type { TextRun };
-
 const ENDS_SENTENCE = /[.:;!?»”]$/;
 const STARTS_ITEM = /^([•▪◦–—-]|\(?(\d{1,3}|[a-z])(\.[ªº]|[.)]))\s/;
 const ENDS_IN_HYPHEN = /(?<=[\p{L}\p{N}])[-\u00ad\u2010\u2011]$/u;
@@ -147,8 +145,14 @@ export class Reflow {
 }
 
 /** The text of a page that is read by itself, as a recognised one is. */
-export function layOutPage(runs: TextRun[]): string {
+export function layOutPage({
+  runs,
+  rules,
+}: {
+  runs: TextRun[];
+  rules?: Rule[];
+}): string {
   const reflow = new Reflow();
-  reflow.addPage(runs);
+  reflow.addPage(runs, rules);
   return reflow.finish().join('');
 }

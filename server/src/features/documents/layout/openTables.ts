@@ -39,16 +39,24 @@ function columnsOf(all: Strip[]): Span[] {
     .flat()
     .filter((piece) => !set.some((column) => overlap(column, piece)));
   const columns = unionOf([...set, ...others], 1);
-  // A heading at the left of figures that are set to the right does not touch them.
+  // A heading that is aligned otherwise than its cells may not touch them.
   const users = (column: Span): Strip[] =>
     strips.filter((strip) => strip.some((piece) => overlap(column, piece)));
   const [top] = strips;
+  const isHeadingOnly = (column: Span): boolean =>
+    users(column).every((strip) => strip === top);
+  const isUnheaded = (column: Span): boolean =>
+    users(column).every((strip) => strip !== top);
+  const heads = (heading: Span, cells?: Span): boolean =>
+    cells !== undefined && isHeadingOnly(heading) && isUnheaded(cells);
   return splitWhere(
     columns,
     (a, b, group) =>
       group.length > 1 ||
-      users(a).some((strip) => strip !== top) ||
-      users(b).some((strip) => strip === top),
+      !(
+        heads(a, b) ||
+        (heads(b, a) && !heads(b, columns[columns.indexOf(b) + 1]))
+      ),
   ).map((group) => ({
     left: group[0].left,
     right: (group.at(-1) ?? group[0]).right,
@@ -83,6 +91,7 @@ function tierOf(strip: Strip, columns: Span[]): Tier {
 
 const textOf = ({ lines }: TableCell): string => lines[0]?.text ?? '';
 const isLower = (cell: TableCell): boolean => /^[\p{Ll}(]/u.test(textOf(cell));
+const hasCells = ({ cells }: Tier): boolean => cells.length > 1;
 const isWide = ({ cells }: Tier): boolean =>
   cells.length === 1 && cells.some(({ from, to }) => to > from);
 
@@ -112,10 +121,13 @@ function tiersByRow(tiers: Tier[], rules: Stroke[]): Tier[][] {
   const fullLines = tiers.filter(
     ({ cells }) => cells.length > 1 && cells[0]?.from === 0,
   );
-  const partings = pairs.filter(
-    (pair) => isRuled(...pair) || stepOf(...pair) > wrapStep,
-  ).length;
-  const rowsAreParted = partings >= Math.max(1, (fullLines.length - 1) / 2);
+  // A caption, a note and the headings stand apart also where the rows do not.
+  const partings = pairs
+    .slice(tiers.findIndex(hasCells), tiers.findLastIndex(hasCells))
+    .filter((pair) => isRuled(...pair) || stepOf(...pair) > wrapStep).length;
+  const rowsAreParted =
+    partings >=
+    (fullLines.length > 2 ? Math.max(2, (fullLines.length - 1) / 2) : 1);
   const opensLower =
     fullLines.filter(({ cells: [first] }) => first && isLower(first)).length >
     0.7 * fullLines.length;

@@ -158,6 +158,28 @@ function isTable(band: Strip[], columns: Span[]): boolean {
   return rows > 2 || widest > 2;
 }
 
+/** A cell may begin above the rest of its row. It is then drawn after the row's first cell. */
+function takeTallerCells(above: Strip[], table: Piece[]): Strip[] {
+  const [first] = table;
+  const taken: Strip[] = [];
+  for (let strip; first && (strip = above.at(-1)); above.pop()) {
+    const { y, size } = mainOf(strip);
+    const isCell = (piece: Piece): boolean =>
+      piece.order > first.order &&
+      piece.left > first.right &&
+      table.some(
+        (other) =>
+          overlap(other, piece) &&
+          other.order > piece.order &&
+          y - other.y < WIDEST_STEP * size,
+      );
+    if (y - (taken[0]?.[0] ?? first).y > 1.5 * size || !strip.every(isCell))
+      break;
+    taken.unshift(strip);
+  }
+  return taken;
+}
+
 export function blocksOf(pieces: Piece[], across: Stroke[]): Block[] {
   const strips = stripsOf(pieces);
   const blocks: Block[] = [];
@@ -199,9 +221,11 @@ export function blocksOf(pieces: Piece[], across: Stroke[]): Block[] {
           across,
         ),
       );
-    } else if (candidate && isTable(band, columns))
-      blocks.push(openTableOf(band, across));
-    else {
+    } else if (candidate && isTable(band, columns)) {
+      const taller = takeTallerCells(plain, all);
+      blocks.length -= taller.length;
+      blocks.push(openTableOf([...taller, ...band], across));
+    } else {
       const strip = strips[at++] ?? [];
       const text = strip.filter((piece) => !piece.blocks);
       if (text.length > 0) blocks.push(lineOf(text as Strip));

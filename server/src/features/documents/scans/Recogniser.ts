@@ -1,8 +1,9 @@
-import tesseract, { type Line } from 'tesseract.js';
+import tesseract, { type Line, type Word } from 'tesseract.js';
 import { packagePath } from '../../../paths';
-import type { TextRun } from '../paragraphs';
+import type { Rule, TextRun } from '../layout/shapes';
 import { LANGUAGES_FOLDER, SCAN_LANGUAGES } from './languages';
 import type { PagePicture } from './pagePicture';
+import { rulesIn } from './rules';
 
 const TURNS = [0, 90, 270, 180];
 /** Tesseract's confidence, of 100. A signature, a seal or a photo gives lines below it. */
@@ -12,6 +13,12 @@ const SURE = 80;
 const SIZE_JITTER = 0.25;
 /** Between two words, in text sizes. */
 const LEAST_GAP = 0.2;
+
+interface Reading {
+  lines: Line[];
+  /** The picture in which the lines' boxes are measured. */
+  straightened: Buffer | null;
+}
 
 const lengthOf = (lines: Line[]): number =>
   lines.reduce((sum, { text }) => sum + text.trim().length, 0);
@@ -27,6 +34,9 @@ const sureLengthOf = (lines: Line[]): number =>
     .filter(({ confidence, text }) => confidence >= SURE && text.length > 1)
     .reduce((sum, { text }) => sum + text.length + 1, 0);
 
+/** Tesseract reads a speck or a piece of a rule as a mark that stands alone. */
+const isWriting = ({ text }: Word): boolean => !/^[|.,;:'‘’"_]+$/.test(text);
+
 function runsOf(lines: Line[], pixelsPerPoint: number): TextRun[] {
   const heightOf = ({ rowAttributes }: Line): number =>
     // The library's types call it `row_height`.
@@ -38,7 +48,7 @@ function runsOf(lines: Line[], pixelsPerPoint: number): TextRun[] {
     const size = (isUsual ? usual : heightOf(line)) / pixelsPerPoint;
     const y = -(line.baseline.y0 + line.baseline.y1) / 2 / pixelsPerPoint;
     let free = 0;
-    return line.words.map(({ text, bbox }) => {
+    return line.words.filter(isWriting).map(({ text, bbox }) => {
       // Tesseract's boxes may touch, which the layout would take for one word.
       const x = Math.max(bbox.x0 / pixelsPerPoint, free);
       const width = Math.max(bbox.x1 / pixelsPerPoint - x, LEAST_GAP * size);
@@ -48,7 +58,7 @@ function runsOf(lines: Line[], pixelsPerPoint: number): TextRun[] {
   });
 }
 
-/** Finds the words in pictures of pages. It keeps a thread busy: use it in a worker. */
+/** Finds the words and rules in pictures of pages. It keeps a thread busy: use it in a worker. */
 export class Recogniser {
   /** A page most likely lies as the one before it did. */
   private lastTurn = 0;
@@ -67,28 +77,45 @@ export class Recogniser {
   }
 
   /** Tries each way up until one reads well, and else takes the best. */
-  async wordsIn(picture: PagePicture): Promise<TextRun[]> {
-    let best = { lines: [] as Line[], sure: 0 };
+  async read(
+    picture: PagePicture,
+  ): Promise<{ runs: TextRun[]; rules: Rule[] }> {
+    let best: Reading & { sure: number } = {
+      lines: [],
+      straightened: null,
+      sure: 0,
+    };
     for (const turn of new Set([this.lastTurn, ...TURNS])) {
-      const lines = await this.linesIn(picture, turn);
+      const { lines, straightened } = await this.readTurned(picture, turn);
       const sure = sureLengthOf(lines);
-      if (sure > best.sure) best = { lines, sure };
+      if (sure > best.sure) best = { lines, straightened, sure };
       if (lines.length === 0) break;
       if (sure < lengthOf(lines) / 2) continue;
       this.lastTurn = turn;
       break;
     }
-    return runsOf(
-      best.lines.filter((line) => isLevel(line) && line.confidence >= LEGIBLE),
-      picture.pixelsPerPoint,
-    );
+    const { pixelsPerPoint } = picture;
+    return {
+      runs: runsOf(
+        best.lines.filter(
+          (line) => isLevel(line) && line.confidence >= LEGIBLE,
+        ),
+        pixelsPerPoint,
+      ),
+      rules: best.straightened
+        ? await rulesIn(best.straightened, pixelsPerPoint)
+        : [],
+    };
   }
 
   async stop(): Promise<void> {
     await this.engine.terminate();
   }
 
-  private async linesIn(picture: PagePicture, turn: number): Promise<Line[]> {
+  private async readTurned(
+    picture: PagePicture,
+    turn: number,
+  ): Promise<Reading> {
     await this.engine.setParameters({
       user_defined_dpi: String(Math.round(picture.pixelsPerPoint * 72)),
     });
@@ -96,11 +123,13 @@ export class Recogniser {
       await picture.turned(turn),
       // Straightens a skewed page, so that the cells of a row are level.
       { rotateAuto: true },
-      { text: false, blocks: true },
+      { text: false, blocks: true, imageGrey: true },
     );
-    return (data.blocks ?? [])
+    const lines = (data.blocks ?? [])
       .flatMap(({ paragraphs }) => paragraphs)
       .flatMap(({ lines }) => lines)
       .filter(({ text }) => text.trim() !== '');
+    const png = data.imageGrey?.split(',')[1];
+    return { lines, straightened: png ? Buffer.from(png, 'base64') : null };
   }
 }
