@@ -9,6 +9,8 @@ const HOLDS_NAME = /name|naam|nombre|^nom(?!in)/;
 /** What a row is. */
 const THING =
   /^(nom(bre)?|name)?(coto|acotado|ground|revier|finca|site|sitio|area|unit|zona|zone|reserva|reserve|par(k|que)|espacio|point|punto|waypoint|wpt|puesto|stand|comedero|marker|lugar|paraje)(name|naam)?$/;
+/** What a club knows by a number alone. */
+const NUMBERED = /^(point|punto|waypoint|wpt|puesto|stand|comedero|marker)$/i;
 /** Where a row is. A file of towns has no other name. */
 const SURROUNDINGS =
   /muni|^(nom(bre)?|name)?(mun|tm|term|town|city|com$|commune|comun[ea]|comarca|concel|gemeinde|gemeente|prov|county|dep(art|t|$)|region|ccaa|state|district|parish|localidad|poblacion|country|pais)/;
@@ -18,7 +20,7 @@ const NEVER =
 /** Marks a translation, which follows the name itself: NOMBRE_EUS. */
 const SECOND_LANGUAGE = /^(eus?|cat|gal|gl|val|cy|ga)$/;
 const NOT_A_NAME =
-  /:\/\/|^www\.|\S@\S|\.(jpe?g|png|pdf|shp|kml)$|^\{?[\da-f]{8}-|^(true|false|null)$|^[a-z]+_\d+$/i;
+  /:\/\/|^www\.|\S@\S|\.(jpe?g|png|pdf|shp|kml)$|^\{?[\da-f]{8}-|^(true|false|null)$|^[a-z]+_\d+$|^(untitled )?(polygon|placemark|feature)( \d+)?$/i;
 const LONGEST_NAME = 120;
 const ROWS_TO_JUDGE_BY = 500;
 
@@ -83,7 +85,7 @@ export function nameColumnOf(
       wordy === 0 &&
       ((distinct === 1 && values.length > 1) ||
         values.every((value) => NOT_A_NAME.test(value)));
-    if (wordy === 0 && heading < 4) return 0;
+    if (wordy === 0 && heading < 4) return NUMBERED.test(field) ? 1 : 0;
     const filled = values.length / sample.length;
     return isStopgap ? 1 : (heading + 3 * wordy + 2 * varied) * (1 + filled);
   }

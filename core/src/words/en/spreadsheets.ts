@@ -17,6 +17,8 @@ export const spreadsheetErrors = {
 
 /** Why a row, or a whole sheet, gives no point. */
 export const skippedRows = {
+  stray:
+    'It lies far from the others, and would lie among them with a minus or with its numbers swapped. Correct it, or mark the numbers N, S, E or W.',
   whichColumns:
     'The headings do not say which columns hold the position. Choose them, or head them Latitude and Longitude.',
   whichOrder:

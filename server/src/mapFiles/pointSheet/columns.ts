@@ -7,6 +7,7 @@ import {
   tableOf,
 } from '../../spreadsheets';
 import { headingWords } from '../nameColumn';
+import { withPartsJoined } from './parts';
 import { type Axis, coordinateOf, pairOf } from './coordinates';
 
 /** A column of numbers that could place a point, or one half of a column that holds both. */
@@ -32,7 +33,10 @@ export interface PointTable {
 }
 
 const AXIS_WORDS: [Axis, RegExp][] = [
-  ['lat', /^(lat|latitude?|breite|breitengrad|northing|north|norte|south|sur)$/],
+  [
+    'lat',
+    /^(lat|latitude?|breite|breitengrad|northing|north|norte|south|sur)$/,
+  ],
   [
     'lon',
     /^(lon|long|lng|longitude?|lange|langengrad|easting|east|este|west|oeste)$/,
@@ -161,9 +165,10 @@ export function pointTableOf(sheet: Sheet): PointTable | null {
   const start = sheet.rows.findIndex(holdsPosition);
   const first = sheet.rows[start];
   if (!first) return null;
+  const header = headerOf(sheet.rows.slice(0, start), first);
   const { headings, rows } = tableOf(
-    sheet,
-    headerOf(sheet.rows.slice(0, start), first),
+    withPartsJoined(sheet, header, start),
+    header,
   );
   const sample = rows
     .filter(({ number }) => number >= first.number)

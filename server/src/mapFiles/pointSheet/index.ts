@@ -11,6 +11,7 @@ import type { MapFeature, MapFile } from '../types';
 import { type Guess, guessAxes } from './axes';
 import { type PointTable, pointTableOf } from './columns';
 import { checkPointCount, isInMetres, type Placed, placesOf } from './points';
+import { withoutStrays } from './strays';
 
 export interface SheetOptions extends ReadingOptions {
   lat_field?: string | undefined;
@@ -68,7 +69,8 @@ async function featuresOf(
 ): Promise<SheetFeature[]> {
   const { sheet, headings, rows } = table;
   if (typeof axes === 'string') return [leftOut(sheet, axes)];
-  const places = await placesOf(table, axes, inMetres, epsg);
+  const read = await placesOf(table, axes, inMetres, epsg);
+  const places = inMetres ? read : withoutStrays(read, table, axes);
   return rows.map(({ number, cells }, index) =>
     feature(places[index] as Placed, {
       sheet,
