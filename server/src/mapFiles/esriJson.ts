@@ -1,8 +1,7 @@
-import { english } from '@hunting/core/words';
 import type { Geometry } from 'geojson';
 import { refusal } from '../errors/ApiError';
 import { fromDegrees, fromEpsg, fromWkt } from './coordinateSystems';
-import { toMapFeature } from './feature';
+import { featuresLeftOut, toMapFeature } from './feature';
 import { nestRings } from './nestRings';
 import type { MapFeature, Reading, ToWgs84 } from './types';
 
@@ -57,7 +56,7 @@ export async function readEsriLayer(
     features.push(shape?.rings && !read.fault ? asArea(read) : read);
   }
   if (layer.exceededTransferLimit) {
-    features.push(toMapFeature({ fault: english('skipped.cut') }, fromDegrees));
+    features.push(featuresLeftOut());
   }
   return features;
 }

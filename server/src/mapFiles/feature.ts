@@ -17,6 +17,7 @@ const DESCRIPTION = /^description$/i;
 
 /** A GeoJSON feature as a file gave it: nothing about its content is checked yet. */
 export interface RawFeature {
+  folder?: string | undefined;
   properties?: unknown;
   geometry?: Geometry | null;
   fault?: string | undefined;
@@ -35,6 +36,7 @@ export function toMapFeature(raw: RawFeature, toWgs84: ToWgs84): MapFeature {
   }
   return {
     properties,
+    folder: raw.folder,
     hasPolygons: holdsPolygons(geometry),
     geometry: () => (geometry ? project(geometry, toWgs84) : null),
   };
@@ -112,4 +114,14 @@ function textColumns(properties: unknown): Record<string, string> {
       ])
       .filter(([, value]) => value !== ''),
   );
+}
+
+/** Stands for the features that a portal left out of its reply. */
+export function featuresLeftOut(): MapFeature {
+  return {
+    properties: {},
+    hasPolygons: false,
+    fault: english('skipped.cut'),
+    geometry: () => null,
+  };
 }

@@ -1,12 +1,15 @@
 import type { Geometry } from 'geojson';
 import { refusal } from '../errors/ApiError';
 import { fromDegrees, fromEpsg } from './coordinateSystems';
-import { type RawFeature, toMapFeature } from './feature';
+import { featuresLeftOut, type RawFeature, toMapFeature } from './feature';
 import type { MapFeature, Reading, ToWgs84 } from './types';
 
 interface GeoJsonObject extends RawFeature {
   type?: unknown;
   features?: unknown;
+  numberMatched?: unknown;
+  totalFeatures?: unknown;
+  exceededTransferLimit?: unknown;
   crs?: { properties?: { name?: unknown; code?: unknown } } | null;
 }
 
@@ -16,8 +19,20 @@ export async function readGeoJson(
 ): Promise<MapFeature[]> {
   const features = featuresOf(root);
   const toWgs84 = await (epsg ? fromEpsg(epsg) : declaredSystem(root));
-  return features.map(({ properties, geometry }) =>
+  const read = features.map(({ properties, geometry }) =>
     toMapFeature({ properties, geometry }, toWgs84),
+  );
+  return isCut(root, read.length) ? [...read, featuresLeftOut()] : read;
+}
+
+/** As WFS and ArcGIS say that there is more. ArcGIS Online says it under `properties`. */
+function isCut(root: GeoJsonObject, count: number): boolean {
+  const total = root.numberMatched ?? root.totalFeatures;
+  return (
+    (typeof total === 'number' && total > count) ||
+    [root, root.properties as GeoJsonObject | undefined].some(
+      (node) => node?.exceededTransferLimit === true,
+    )
   );
 }
 

@@ -33,12 +33,17 @@ export function withoutHtml(text: string): string {
   return toText(text).trim();
 }
 
-/** The columns that a description lists in a table, as ArcGIS and MapInfo write them to KML. */
+/** The columns that a description lists: in a table from ArcGIS or MapInfo, or in GeoServer's list. */
 export function columnsInTable(html: string): Record<string, string> {
-  if (!/<table/i.test(html)) return {};
+  if (!/<table|atr-name/i.test(html)) return {};
   const { parseDocument, DomUtils } = load('htmlparser2') as typeof HtmlParser;
   const { getElementsByTagName: all, textContent } = DomUtils;
-  const rows = all('tr', parseDocument(html))
+  const document = parseDocument(html);
+  const listed = all('li', document)
+    .map((item) => all('span', item))
+    .filter(([heading]) => heading?.attribs.class === 'atr-name')
+    .map((spans) => spans.map((span) => textContent(span).trim()));
+  const rows = all('tr', document)
     .filter((row) => all('tr', row.children).length === 0)
     .map((row) => all((tag) => tag === 'td' || tag === 'th', row.children))
     .filter((cells) => cells.length > 1)
@@ -55,7 +60,7 @@ export function columnsInTable(html: string): Record<string, string> {
           .filter(({ isHeadings, texts }) => !isHeadings && texts.length === 2)
           .map(({ texts }) => texts);
   return Object.fromEntries(
-    pairs
+    [...pairs, ...listed]
       .filter(([heading, value]) => heading && value && !NO_VALUE.test(value))
       .map(([heading = '', value = '']) => [
         heading.replace(/\s*:$/, ''),

@@ -12,10 +12,12 @@ export function kmlFeatures(document: Document): RawFeature[] {
   // The list is copied first, because a live one is searched anew after each change.
   const placemarks = Array.from(document.getElementsByTagName('Placemark'));
   const readable = placemarks.map(tidyCoordinates);
+  const folders = folderNames(document);
   // togeojson gives the placemarks first, in their order.
   return kml(document).features.flatMap((feature, index) => {
     const { '@geometry-type': kind, href } = feature.properties ?? {};
     const properties = columnsOf(feature);
+    const folder = folders.get(placemarks[index]?.parentNode);
     if (kind === 'networklink') {
       // A link within a KMZ leads to a file that is read anyway.
       const isOnline = /^\s*\w+:\/\//.test(String(href));
@@ -25,8 +27,16 @@ export function kmlFeatures(document: Document): RawFeature[] {
       return { properties, fault: english('skipped.unreadable') };
     }
     // The frame of a picture is not a shape that someone drew.
-    return { properties, geometry: kind ? null : feature.geometry };
+    return { properties, folder, geometry: kind ? null : feature.geometry };
   });
+}
+
+function folderNames(document: Document): Map<unknown, string | undefined> {
+  return new Map(
+    Array.from(document.getElementsByTagName('name'))
+      .filter(({ parentNode }) => parentNode?.nodeName === 'Folder')
+      .map((name) => [name.parentNode, name.textContent ?? undefined]),
+  );
 }
 
 /** Respells coordinates in the one way that togeojson reads rightly. False when some cannot be read. */
@@ -46,11 +56,13 @@ function tidyCoordinates(placemark: Element): boolean {
   });
 }
 
-function columnsOf({ properties }: Feature<Geometry | null>): object {
+function columnsOf({ id, properties }: Feature<Geometry | null>): object {
   const { '@geometry-type': _kind, ...columns } = properties ?? {};
   // A description in CDATA arrives wrapped.
   columns.description = columns.description?.value ?? columns.description ?? '';
   const inTable = Object.entries(columnsInTable(String(columns.description)));
+  // GeoServer names each placemark by its id.
+  if (inTable.length > 0 && columns.name === id) delete columns.name;
   return Object.fromEntries([
     ...Object.entries(columns).filter(([column]) => !STYLE.test(column)),
     ...inTable.filter(([column]) => !columns[column]),

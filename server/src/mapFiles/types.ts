@@ -5,6 +5,8 @@ import type { TextReader } from './text';
 export interface MapFeature {
   /** The feature's columns as text. Empty and nested values are left out. */
   properties: Record<string, string>;
+  /** The name of the KML folder that it stands in. */
+  folder?: string | undefined;
   hasPolygons: boolean;
   /** Why a feature that should have a shape has none, as a reason for skipping it. */
   fault?: string;

@@ -1,7 +1,7 @@
 import { type Document, DOMParser } from '@xmldom/xmldom';
 import { refusal } from '../errors/ApiError';
 import { fromDegrees } from './coordinateSystems';
-import { toMapFeature } from './feature';
+import { featuresLeftOut, toMapFeature } from './feature';
 import { readGml } from './gdalLayers';
 import { gpxFeatures } from './gpx';
 import { kmlFeatures } from './kml';
@@ -31,7 +31,12 @@ export async function readXml(
     GML_NAMESPACE.test(text.slice(0, 8192)) &&
     !/schema|metadata/i.test(root)
   ) {
-    return readGml(text, reading);
+    const features = await readGml(text, reading);
+    // WFS says how many features there are in all.
+    const total = /\snumberMatched=["'](\d+)/.exec(text.slice(0, 8192))?.[1];
+    return Number(total) > features.length
+      ? [...features, featuresLeftOut()]
+      : features;
   }
   throw refusal('unreadable_map_file.otherXml');
 }

@@ -113,3 +113,14 @@ test.each([
 ])('%s stay apart', async (_, lines, properties) => {
   expect((await readAll(asFeatures(lines, properties))).items).toHaveLength(2);
 });
+
+test('features whose ends miss each other by some metres are joined', async () => {
+  const pieces = piecesOf(ring(1)).map((line, index) =>
+    line.map(([lon, lat]) => [lon + (index % 2) * 5e-5, lat]),
+  );
+  const { items, skipped } = await readAll(
+    asFeatures([0, 3, 1, 5, 2, 4].map((index) => pieces[index])),
+  );
+  expect([items.length, items[0].gap_m, skipped]).toEqual([1, null, []]);
+  expect(items[0].area_ha / RING_HA).toBeCloseTo(1, 2);
+});

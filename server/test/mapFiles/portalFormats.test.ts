@@ -46,6 +46,16 @@ describe('GML', () => {
   const gml = (members, attributes = '') =>
     `<a:FeatureCollection xmlns:a="urn:a" xmlns:gml="http://www.opengis.net/gml" ${attributes}>${members}</a:FeatureCollection>`;
 
+  test('a reply that WFS cut short says so', async () => {
+    const found = await read(
+      gml(point('EPSG:4326', PLACE), 'numberMatched="900"'),
+    );
+    expect(found.map(({ fault }) => fault)).toEqual([
+      undefined,
+      expect.stringContaining('only some'),
+    ]);
+  });
+
   test.each([
     ['EPSG:4326', PLACE],
     ['http://www.opengis.net/gml/srs/epsg.xml#4326', PLACE],
@@ -136,4 +146,19 @@ describe('Esri JSON', () => {
       read(esri({}, { x: 1, y: 1 }, { transform: {} })),
     ).rejects.toThrow(/plain coordinates/);
   });
+});
+
+test.each([
+  [{ numberMatched: 900 }, 2],
+  [{ totalFeatures: 900 }, 2],
+  [{ properties: { exceededTransferLimit: true } }, 2],
+  [{ numberMatched: 1 }, 1],
+])('GeoJSON that a portal cut short says so: %j', async (counts, length) => {
+  const features = [{ type: 'Point', coordinates: PLACE }];
+  const found = await read(
+    JSON.stringify({ type: 'FeatureCollection', features, ...counts }),
+  );
+  expect(found.map(({ fault }) => fault)).toEqual(
+    [undefined, expect.stringContaining('only some')].slice(0, length),
+  );
 });

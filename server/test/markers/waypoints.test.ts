@@ -319,3 +319,15 @@ test.skipIf(!hasSamples)('every sample file gives its waypoints', async () => {
     (await readWaypoints(sample('onx.kml'))).items,
   );
 });
+
+test("a KML folder's name types the waypoints whose own names do not", async () => {
+  const point = (name) => kml(`<name>${name}</name>`).replace(/<\/?kml>/g, '');
+  const { items } = await read(
+    `<kml><Folder><name>Comederos</name>${point('1')}${point('Charca')}</Folder>${point('2')}</kml>`,
+  );
+  expect(items.map(({ type }) => type)).toEqual([
+    'feeder',
+    'water_point',
+    'other',
+  ]);
+});

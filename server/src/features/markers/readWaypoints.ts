@@ -183,7 +183,7 @@ export async function readWaypoints(
       type: columns.type ?? '',
       symbol: columns.sym ?? '',
       name: title,
-      sheet: feature.sheet ?? '',
+      sheet: feature.sheet ?? feature.folder ?? '',
     };
     for (const point of points) {
       const name = title || serverWords.unnamed.waypoint(found.length + 1);

@@ -57,6 +57,7 @@ export interface Hints {
   type: string;
   symbol: string;
   name: string;
+  /** Or its folder. */
   sheet: string;
 }
 

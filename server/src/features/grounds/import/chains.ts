@@ -5,8 +5,10 @@ export type Line = Position[];
 
 /** Ends this close are one point, whatever rounding they went through. */
 const SHARED_METRES = 1;
-/** More than `SHARED_METRES` of longitude, short of the poles. */
-const SEARCH_DEGREES = 1e-4;
+/** Lines that are drawn by hand miss each other by this much. */
+const LOOSE_METRES = 10;
+/** More than a metre of longitude, short of the poles. */
+const DEGREES_PER_METRE = 1e-4;
 
 /** A line's place in a chain. */
 export interface Link {
@@ -38,7 +40,9 @@ export function chainsOf(lines: Line[]): Link[][] {
     const alike = meeting.filter(
       (other) => deadEnds.has(other >> 1) === deadEnds.has(end >> 1),
     );
-    return alike.length === 2 ? alike.find((other) => other !== end) : undefined;
+    return alike.length === 2
+      ? alike.find((other) => other !== end)
+      : undefined;
   };
 
   const taken = new Set<number>();
@@ -70,20 +74,41 @@ function meetingsOf(ends: Position[]): number[][] {
   const tree = new Flatbush(ends.length);
   for (const [lon, lat] of ends) tree.add(lon, lat);
   tree.finish();
-  const meetings = Array<number[]>(ends.length);
-  ends.forEach(([lon, lat], end) => {
-    if (meetings[end]) return;
-    const meeting = tree.search(
-      lon - SEARCH_DEGREES,
-      lat - SEARCH_DEGREES,
-      lon + SEARCH_DEGREES,
-      lat + SEARCH_DEGREES,
+  const within = (
+    metres: number,
+    end: number,
+    isFree: (other: number) => boolean,
+  ): number[] => {
+    const [lon, lat] = ends[end] as Position;
+    const reach = metres * DEGREES_PER_METRE;
+    return tree.search(
+      lon - reach,
+      lat - reach,
+      lon + reach,
+      lat + reach,
       (other) =>
-        !meetings[other] &&
-        metresBetween(ends[end], ends[other]) <= SHARED_METRES,
+        isFree(other) && metresBetween(ends[end], ends[other]) <= metres,
     );
-    for (const other of meeting) meetings[other] = meeting;
-  });
+  };
+  const meetings = Array<number[]>(ends.length);
+  const meet = (meeting: number[]): void => {
+    for (const end of meeting) meetings[end] = meeting;
+  };
+  const isLoose = (end: number): boolean => meetings[end]?.length === 1;
+  for (const end of ends.keys()) {
+    if (!meetings[end])
+      meet(within(SHARED_METRES, end, (other) => !meetings[other]));
+  }
+  for (const end of ends.keys()) {
+    if (!isLoose(end)) continue;
+    meet(
+      within(
+        LOOSE_METRES,
+        end,
+        (other) => isLoose(other) && other !== (end ^ 1),
+      ),
+    );
+  }
   return meetings;
 }
 

@@ -12,7 +12,7 @@ import { nameColumnOf } from '../../../mapFiles/nameColumn';
 export type Columns = Omit<FileReport, 'skipped' | 'encoding'>;
 
 const CODE_HEADING =
-  /^(registry.?code|matricula|code|codigo|cod|kod|(cod(igo)?|num|mat(ricula)?).?coto)$/;
+  /^(registry.?code|(cd|cod|n(o|um)?)?.?matricu(la?)?|code|codigo|cod|kod|(cod(igo)?|n(o|um(ero)?)?|mat(ricula)?)( de)?.?coto)$/;
 
 /** The file's columns, and the ones that hold name and code: as chosen, or else guessed. */
 export function chooseColumns(
