@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { boxOf, indexBoundary, offsetPoint } from '@hunting/core/geometry';
 import { markerTypes } from '@hunting/core/markers';
 import type { Page } from '@playwright/test';
-import { DEMO_OUTSIDE, demoGrounds } from '../server/src/demo/groundShapes';
+import { at, DEMO_OUTSIDE, demoGrounds } from '../server/src/demo/groundShapes';
 import {
   button,
   checkScreen,
@@ -15,6 +15,7 @@ import { chooseGround, standAt } from './support/map';
 
 const [ground] = demoGrounds;
 const index = indexBoundary(ground.boundary);
+const inZone = at(1.35, -1.5);
 test.use({
   permissions: ['geolocation'],
   viewport: { width: 360, height: 640 },
@@ -83,14 +84,19 @@ function measure(page: Page) {
   });
 }
 
+/** Tried again while the view glides or a button ripples. */
 async function expectClear(page: Page, state: string) {
-  const { height, clear, groundHidden, groundWidth } = await measure(page);
-  test.info().annotations.push({ type: state, description: clear.toFixed(3) });
-  // Room must not be won by shrinking the map.
-  expect.soft(height, state).toBeGreaterThan(500);
-  expect.soft(clear, state).toBeGreaterThanOrEqual(0.7);
-  expect.soft(groundHidden, state).toBe(0);
-  expect.soft(groundWidth, state).toBeGreaterThan(200);
+  await expect(async () => {
+    const { height, clear, groundHidden, groundWidth } = await measure(page);
+    // Room must not be won by shrinking the map.
+    expect(height, state).toBeGreaterThan(500);
+    expect(clear, state).toBeGreaterThanOrEqual(0.7);
+    expect(groundHidden, state).toBe(0);
+    expect(groundWidth, state).toBeGreaterThan(200);
+    test
+      .info()
+      .annotations.push({ type: state, description: clear.toFixed(3) });
+  }).toPass({ timeout: 10_000 });
 }
 
 test('on a small phone 70% of the map is clear under each verdict, with the whole ground and its markers in it', async ({
@@ -133,6 +139,8 @@ test('on a small phone 70% of the map is clear under each verdict, with the whol
   );
   for (const [point, accuracy, words] of [
     [DEMO_OUTSIDE, 6, 'Outside ground boundary'],
+    [inZone, 6, 'Safety zone: Demo mill house'],
+    [demoGrounds[2].inside, 6, `In ${demoGrounds[2].name}`],
     [nearEdge, 25, 'too close to be sure'],
     [ground.inside, 80, 'Low accuracy'],
   ] as const) {
@@ -158,8 +166,10 @@ test('a prompt is one line, and leaves 70% clear too', async ({
   await chooseGround(page, ground.name);
   await expect(page.getByTestId('banner')).toContainText('Inside');
   expect((await page.getByTestId('prompt').boundingBox()).height).toBe(48);
-  await expect.poll(async () => (await measure(page)).groundHidden).toBe(0);
   await expectClear(page, 'with a prompt');
+  await standAt(page, inZone);
+  await expect(page.getByTestId('banner')).toContainText('Safety zone');
+  await expectClear(page, 'with a prompt, in a zone');
   await checkScreen(page, 'map-prompt');
 });
 

@@ -19,6 +19,7 @@ export type MapSaving = 'running' | 'stopped' | null;
 interface Props {
   map: RefObject<MapViewHandle | null>;
   isFollowing: boolean;
+  hasPrompt: boolean;
   saving: MapSaving;
   onFollow: (isFollowing: boolean) => void;
   onFitGround?: () => void;
@@ -29,8 +30,8 @@ interface Props {
 }
 
 const words = strings.map;
-/** On a phone that lies on its side, the zoom buttons would reach the banner. */
-const LEAST_HEIGHT_TO_ZOOM = 480;
+/** The zoom buttons go first when the window is short: on its side, or on a small phone while a prompt shows. */
+const LEAST_HEIGHT_TO_ZOOM = { alone: 480, withPrompt: 700 };
 const savingMarks = {
   running: { icon: 'arrow-down', label: strings.basemap.saving },
   stopped: { icon: 'exclamation-thick', label: strings.basemap.heldUp },
@@ -91,6 +92,7 @@ function FilterButton({ onFilter }: Pick<Props, 'onFilter'>): ReactElement {
 export function Controls({
   map,
   isFollowing,
+  hasPrompt,
   saving,
   onFollow,
   onFitGround,
@@ -98,7 +100,9 @@ export function Controls({
   onFilter,
   children,
 }: Props): ReactElement {
-  const hasRoomToZoom = useWindowDimensions().height >= LEAST_HEIGHT_TO_ZOOM;
+  const hasRoomToZoom =
+    useWindowDimensions().height >=
+    LEAST_HEIGHT_TO_ZOOM[hasPrompt ? 'withPrompt' : 'alone'];
   return (
     <View style={styles.controls}>
       <View style={styles.aboveRow}>

@@ -48,6 +48,7 @@ import { useFraming } from './useFraming';
 import { useKeepAwake } from './useKeepAwake';
 import { useMapHeader } from './useMapHeader';
 import { usePins } from './usePins';
+import { usePrompt } from './usePrompt';
 import { useShownZones } from './useShownZones';
 import { useVerdict } from './useVerdict';
 import { describeVerdict, factsOf } from './verdictContent';
@@ -109,6 +110,13 @@ export function MapScreen({
       showPlace({ lat: params.lat, lon: params.lon });
   }, [params, showPlace]);
 
+  const prompt = usePrompt({
+    groundId: ground?.id,
+    groundMap,
+    autoSave,
+    hasVerdict: verdict !== null,
+    onOpenLayers: layersSheet.open,
+  });
   useMapHeader(ground?.name, groundSheet.open, readySheet.open);
 
   function mark(point: Point | null): void {
@@ -182,16 +190,11 @@ export function MapScreen({
               onPress={positionSheet.open}
             />
           </View>
-          <Prompt
-            groundId={ground?.id}
-            groundMap={groundMap}
-            autoSave={autoSave}
-            hasVerdict={verdict !== null}
-            onOpenLayers={layersSheet.open}
-          />
+          {prompt && <Prompt line={prompt} />}
           <Controls
             map={map}
             isFollowing={framing.isFollowing}
+            hasPrompt={prompt !== undefined}
             saving={savingOf(groundMap, autoSave.hasFailed)}
             onFollow={framing.setFollowing}
             onFitGround={groundBox && (() => framing.fit(groundBox))}
