@@ -171,7 +171,7 @@ describe('tables', () => {
       bold = 1,
       padding = 3,
       top = 100,
-      centred = false,
+      lowered = 0,
       backwards = false,
     } = {},
   ) {
@@ -187,7 +187,7 @@ describe('tables', () => {
         pdf.text(
           row[at],
           x + 4,
-          y + (centred ? (height - heights[at]) / 2 : padding),
+          y + padding + lowered * (height - 2 * padding - heights[at]),
           { width: 90 },
         );
         if (rules.includes('-'))
@@ -212,12 +212,28 @@ describe('tables', () => {
     { rules: '|' },
     {},
     { padding: 0 },
-    { centred: true },
+    { lowered: 0.5 },
     { backwards: true },
     { bold: 0 },
   ])('rows keep their headings and their wrapped cells: %j', async (look) => {
     expect(await lines((pdf) => table(pdf, [HEADINGS, ...ROWS], look))).toEqual(
       headed(ROWS),
+    );
+  });
+
+  test.each(
+    ['', '-', '|'].flatMap((rules) =>
+      [0.5, 1].map((lowered) => ({ rules, lowered })),
+    ),
+  )('cells in the middle or at the foot of their rows: %j', async (look) => {
+    const rows = [
+      ROWS[0],
+      ['Zorzal común, alirrojo y real', 'Enero', '15'],
+      ['Liebre', 'Del 12 de octubre al 6 de enero', '1'],
+      ROWS[2],
+    ];
+    expect(await lines((pdf) => table(pdf, [HEADINGS, ...rows], look))).toEqual(
+      headed(rows),
     );
   });
 

@@ -144,6 +144,16 @@ function tiersByRow(tiers: Tier[], rules: Stroke[]): Tier[][] {
       row.flatMap((other) => other.cells.map(({ from }) => from)),
     );
     if (!first || isRuled(above, tier) || isWide(above)) return true;
+    const hangs = above.cells.some(
+      (cell) =>
+        UNFINISHED.test(textOf(cell)) &&
+        cells.some(({ from }) => from === cell.from),
+    );
+    const goesOn = hangs || (isLower(first) && !opensLower);
+    // A tall first cell may begin above the rest of its row.
+    const isOnlyFirst = filled.size === 1 && filled.has(0);
+    if (isOnlyFirst && (step < HALF_LINE || (goesOn && step <= wrapStep)))
+      return false;
     const next = tiers[tiers.indexOf(tier) + 1];
     if (
       byCells &&
@@ -156,12 +166,7 @@ function tiersByRow(tiers: Tier[], rules: Stroke[]): Tier[][] {
     if (step < HALF_LINE) return false;
     if (step > wrapStep)
       return opensLower || step > 1.6 || !cells.every(isLower);
-    const hangs = above.cells.some(
-      (cell) =>
-        UNFINISHED.test(textOf(cell)) &&
-        cells.some(({ from }) => from === cell.from),
-    );
-    if (hangs || (isLower(first) && !opensLower)) return false;
+    if (goesOn) return false;
     if (cells.length === 1) return !rowsAreParted && first.from === 0;
     return rowsAreParted
       ? cells.length >= Math.max(3, filled.size)

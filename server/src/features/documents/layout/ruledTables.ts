@@ -13,6 +13,8 @@ import {
 /** A longer cell is a column of a page that has a frame. */
 const LONGEST_CELL = 25;
 const LONGEST_LONE_CELL = 8;
+/** In text sizes. Half a line is more, and the rise of a footnote's mark is less. */
+const LEAST_STEP = 0.45;
 
 type Row = Table['rows'][number];
 
@@ -63,6 +65,43 @@ function unruledRows(cells: TableCell[], fewest: number): TableCell[][] {
   );
 }
 
+/**
+ * The rows in one row of the grid, where they are drawn a cell at a time: each begins as the drawing
+ * goes back to the left. That shows in a step upwards from one cell to the next. Else null.
+ */
+function drawnRows(
+  cells: TableCell[],
+  wordsIn: Map<TableCell, Piece[]>,
+): TableCell[][] | null {
+  const drawn = cells
+    .flatMap((cell) =>
+      (wordsIn.get(cell) ?? []).map((word) => ({ cell, word })),
+    )
+    .sort((a, b) => a.word.order - b.word.order);
+  const rows = splitWhere(drawn, (a, b) => b.cell.from < a.cell.from);
+  const stepsUp = drawn.some(({ cell, word }, at) => {
+    const before = drawn[at - 1];
+    return (
+      before &&
+      cell.from > before.cell.from &&
+      word.y - before.word.y > LEAST_STEP * word.size
+    );
+  });
+  const levels = rows.map((row) => row.map(({ word }) => word.y));
+  const descends = levels
+    .slice(1)
+    .every((ys, at) => Math.max(...ys) < Math.min(...(levels[at] ?? [])));
+  if (rows.length < 2 || !stepsUp || !descends) return null;
+  return rows.map((row) =>
+    cells.map((cell) => ({
+      ...cell,
+      lines: linesOf(
+        row.filter((each) => each.cell === cell).map(({ word }) => word),
+      ),
+    })),
+  );
+}
+
 function rowsOf(
   { cells: squares }: Grid,
   words: Map<number | undefined, Piece[]>,
@@ -87,13 +126,16 @@ function rowsOf(
       .some(({ lines }) => lines.length > 0);
     return isNew ? [[...new Set(row)]] : [];
   });
+  const wordsIn = new Map(
+    [...cells].map(([number, cell]) => [cell, words.get(number) ?? []]),
+  );
   const isMerged = (cell: TableCell, at: number): boolean =>
     [rows[at - 1], rows[at + 1]].some((row) => row?.includes(cell));
   return rows.flatMap((row, at): Row[] => {
     if (row.length === 1) return row.flatMap(({ lines }) => lines);
     return row.some((cell) => isMerged(cell, at))
       ? [row]
-      : unruledRows(row, rows.length > 2 ? 4 : 2);
+      : (drawnRows(row, wordsIn) ?? unruledRows(row, rows.length > 2 ? 4 : 2));
   });
 }
 
