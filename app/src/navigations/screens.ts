@@ -31,6 +31,7 @@ import { StaffEventsScreen } from '../screens/events/StaffEventsScreen';
 import { GroundDrawScreen } from '../screens/grounds/GroundDrawScreen';
 import { GroundEditorScreen } from '../screens/grounds/GroundEditorScreen';
 import { GroundImportScreen } from '../screens/grounds/GroundImportScreen';
+import { GroundRegisterScreen } from '../screens/grounds/GroundRegisterScreen';
 import { RegisterImportScreen } from '../screens/grounds/RegisterImportScreen';
 import { IncidentCaseScreen } from '../screens/incidents/IncidentCaseScreen';
 import { IncidentDetailScreen } from '../screens/incidents/IncidentDetailScreen';
@@ -61,6 +62,11 @@ import { StaffOfferScreen } from '../screens/offers/StaffOfferScreen';
 import { StaffOffersScreen } from '../screens/offers/StaffOffersScreen';
 import { StaffSponsorsScreen } from '../screens/offers/StaffSponsorsScreen';
 import { UnsentScreen } from '../screens/queue/UnsentScreen';
+import { MyZonesScreen } from '../screens/zones/MyZonesScreen';
+import { StaffZoneEditorScreen } from '../screens/zones/StaffZoneEditorScreen';
+import { StaffZonesScreen } from '../screens/zones/StaffZonesScreen';
+import { ZoneEditorScreen } from '../screens/zones/ZoneEditorScreen';
+import { ZoneLayerEditorScreen } from '../screens/zones/ZoneLayerEditorScreen';
 
 interface ScreenEntry<Name extends ScreenName = ScreenName> {
   component: ComponentType<ScreenProps<Name>>;
@@ -95,6 +101,7 @@ const {
   news,
   offers,
   queue,
+  zones,
 } = strings;
 
 const screens: { [Name in Exclude<ScreenName, 'Welcome'>]: ScreenEntry<Name> } =
@@ -167,6 +174,7 @@ const screens: { [Name in Exclude<ScreenName, 'Welcome'>]: ScreenEntry<Name> } =
     GroundDraw: overTabs(GroundDrawScreen, grounds.draw.title, 'member'),
     GroundImport: overTabs(GroundImportScreen, grounds.import.title, 'member'),
     GroundEditor: overTabs(GroundEditorScreen, grounds.editor.title, 'member'),
+    GroundRegister: inTab(GroundRegisterScreen, grounds.browse.title, 'staff'),
     RegisterImport: overTabs(
       RegisterImportScreen,
       grounds.register.title,
@@ -225,6 +233,20 @@ const screens: { [Name in Exclude<ScreenName, 'Welcome'>]: ScreenEntry<Name> } =
     SponsorEditor: overTabs(
       SponsorEditorScreen,
       offers.staff.newSponsor,
+      'staff',
+    ),
+
+    MyZones: inTab(MyZonesScreen, zones.own.title, 'member'),
+    ZoneEditor: overTabs(
+      openInOnePlace(ZoneEditorScreen),
+      zones.draw,
+      'member',
+    ),
+    StaffZones: inTab(StaffZonesScreen, zones.staff.title, 'staff'),
+    StaffZoneEditor: overTabs(StaffZoneEditorScreen, zones.draw, 'staff'),
+    ZoneLayerEditor: overTabs(
+      ZoneLayerEditorScreen,
+      zones.layer.import,
       'staff',
     ),
 

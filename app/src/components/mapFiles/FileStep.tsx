@@ -21,6 +21,8 @@ interface Props {
   title: string;
   /** Which files it takes. */
   message: string;
+  /** For a prompt among other fields. */
+  compact?: boolean;
 }
 
 function Progress({ progress }: { progress: ReadingProgress }): ReactElement {
@@ -49,7 +51,7 @@ function Question({
   children,
 }: Pick<Props, 'reading' | 'title'> & { children: ReactNode }): ReactElement {
   return (
-    <Screen>
+    <>
       <Notice
         tone="warning"
         title={title}
@@ -61,28 +63,31 @@ function Question({
         label={strings.mapFiles.chooseAnother}
         onPress={reading.pick}
       />
-    </Screen>
+    </>
   );
 }
 
-/** The whole screen until a file has been read: the prompt, the progress, or what went wrong. */
-export function FileStep({ reading, title, message }: Props): ReactElement {
+/** Until a file has been read: the prompt, the progress, or what went wrong. */
+export function FilePrompt({
+  reading,
+  title,
+  message,
+  compact,
+}: Props): ReactElement {
   const words = strings.mapFiles;
   const { file, progress, failure } = reading;
   const refusal = failure instanceof ApiFailure ? failure : undefined;
 
   if (progress) {
     return (
-      <Screen>
-        <Card title={file?.name}>
-          <Progress progress={progress} />
-          <Button
-            variant="secondary"
-            label={strings.common.cancel}
-            onPress={reading.cancel}
-          />
-        </Card>
-      </Screen>
+      <Card title={file?.name}>
+        <Progress progress={progress} />
+        <Button
+          variant="secondary"
+          label={strings.common.cancel}
+          onPress={reading.cancel}
+        />
+      </Card>
     );
   }
   if (asksForEpsg(refusal?.code)) {
@@ -104,7 +109,7 @@ export function FileStep({ reading, title, message }: Props): ReactElement {
 
   const mayPass = refusal !== undefined && refusal.kind !== 'refused';
   return (
-    <Screen>
+    <>
       {failure !== undefined && (
         <Notice
           tone="danger"
@@ -121,6 +126,7 @@ export function FileStep({ reading, title, message }: Props): ReactElement {
         />
       )}
       <EmptyState
+        compact={compact}
         illustration="map"
         title={title}
         message={message}
@@ -130,6 +136,15 @@ export function FileStep({ reading, title, message }: Props): ReactElement {
           onPress: reading.pick,
         }}
       />
+    </>
+  );
+}
+
+/** The prompt as a whole screen. */
+export function FileStep(props: Props): ReactElement {
+  return (
+    <Screen>
+      <FilePrompt {...props} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 export { ColumnPicker, FileCard } from './FileCard';
-export { FileStep } from './FileStep';
+export { FilePrompt, FileStep } from './FileStep';
 export { ImportButton } from './ImportButton';
+export { PointFileCard } from './PointFileCard';
 export { TickAllRow } from './TickAllRow';
 export { useMapFile, type MapFile } from './useMapFile';
 export { useTicks } from './useTicks';

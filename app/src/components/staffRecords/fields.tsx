@@ -26,6 +26,8 @@ export type EditorField<Input extends FieldValues> = {
   hint?: string;
   /** Draws it in place of the usual control. */
   Control?: ComponentType<FieldProps<Input, unknown>>;
+  /** Describes a value of its own `Control` in a conflict. */
+  inWords?: (value: unknown) => string;
 } & (
   | ({ type?: undefined; limit?: number } & Omit<TextInputProps, 'value'>)
   | { type: 'number' | 'lines' | 'dateTime' | 'switch' | 'file' }
@@ -61,7 +63,7 @@ const controls = {
 };
 
 export function FieldControl<Input extends FieldValues>({
-  field: { type, Control, ...props },
+  field: { type, Control, inWords: _inWords, ...props },
   control,
 }: {
   field: EditorField<Input>;
@@ -83,6 +85,7 @@ export function valueInWords<Input extends FieldValues>(
   const words = strings.staffRecords.values;
   if (field.type === 'switch') return value ? words.on : words.off;
   if ((value ?? '') === '') return words.empty;
+  if (field.inWords) return field.inWords(value);
   switch (field.type) {
     case 'date':
       return formatDay(String(value));

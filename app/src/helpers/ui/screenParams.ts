@@ -38,6 +38,7 @@ export type ScreenParams = {
   GroundDraw: undefined;
   GroundImport: undefined;
   GroundEditor: OneRecord;
+  GroundRegister: undefined;
   RegisterImport: undefined;
 
   IncidentReport: Place | undefined;
@@ -67,6 +68,12 @@ export type ScreenParams = {
   OfferEditor: (NewOrEdited & { copyOf?: string }) | undefined;
   StaffSponsors: undefined;
   SponsorEditor: NewOrEdited | undefined;
+
+  MyZones: undefined;
+  ZoneEditor: NewOrEdited | undefined;
+  StaffZones: undefined;
+  StaffZoneEditor: NewOrEdited | undefined;
+  ZoneLayerEditor: NewOrEdited | undefined;
 
   Unsent: undefined;
 };

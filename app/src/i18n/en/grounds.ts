@@ -37,16 +37,6 @@ export const grounds = {
   },
   draw: {
     title: 'Draw a ground',
-    map: 'Map to draw on',
-    corner: (number: number): string => `Corner ${number}`,
-    corners: (value: number): string => counted(value, 'corner'),
-    start: 'Tap the map at each corner, in order.',
-    adjust: 'Tap to add a corner, or drag one to move it.',
-    crossing: 'The edges cross. Drag a corner, or undo.',
-    undo: 'Undo',
-    here: 'Add a corner at my position',
-    atCentre: 'Add a corner at the middle of the map',
-    next: 'Finish',
     nameTitle: 'Name your ground',
     saved: 'Ground saved',
   },
@@ -89,9 +79,21 @@ export const grounds = {
         : `Save ${counted(value, 'ground')}`,
     saved: (value: number): string => `${counted(value, 'ground')} saved`,
   },
-  register: {
+  browse: {
     title: 'Ground register',
-    menuDescription: 'Import the official boundaries',
+    menuDescription: 'Browse and import the official boundaries',
+    search: 'Search by name or code',
+    asList: 'List',
+    asMap: 'Map',
+    map: 'The official grounds',
+    none: 'The register is empty',
+    noneChosen: 'No ground chosen',
+    tapHint: 'Tap a ground for its code and area.',
+    details: (code: string | null, area: number): string =>
+      [code, hectares(area)].filter(Boolean).join(' · '),
+  },
+  register: {
+    title: 'Import a register',
     prompt: 'Import the official register',
     promptHint:
       'You see what is new, changed and missing before anything changes for members.',

@@ -6,6 +6,7 @@ import { competitions } from './competitions';
 import { contacts } from './contacts';
 import { documents } from './documents';
 import { downloads } from './downloads';
+import { drawing } from './drawing';
 import { events } from './events';
 import { fieldReady } from './fieldReady';
 import { grounds } from './grounds';
@@ -20,6 +21,7 @@ import { offers } from './offers';
 import { photos } from './photos';
 import { queue } from './queue';
 import { staffRecords } from './staffRecords';
+import { zones } from './zones';
 
 export const en = {
   accounts,
@@ -29,6 +31,7 @@ export const en = {
   contacts,
   documents,
   downloads,
+  drawing,
   events,
   fieldReady,
   grounds,
@@ -44,4 +47,5 @@ export const en = {
   queue,
   shared: shared as Catalogue,
   staffRecords,
+  zones,
 };

@@ -178,11 +178,6 @@ export const markers = {
     groupSize: (label: string, count: number): string =>
       `${label} (${whole(count)})`,
     untyped: 'Waypoints with no type',
-    needsColumns: 'Which columns hold the position?',
-    latColumn: 'Column with the latitude, or Y',
-    lonColumn: 'Column with the longitude, or X',
-    positionInUse: (lat: string | null, lon: string | null): string =>
-      `Latitude: ${lat ?? 'none'} · Longitude: ${lon ?? 'none'}`,
     cut: {
       name: (most: number): string => `Name cut to ${most} characters`,
       notes: (most: number): string => `Notes cut to ${most} characters`,

@@ -3,42 +3,19 @@ import {
   registerImportSchema,
 } from '@hunting/core/grounds';
 import { request } from '../../transport/client';
-import { ApiFailure } from '../../transport/failure';
-import { type FileReading, sendMapFile } from '../mapFiles';
+import { type FileReading, importMapFile } from '../mapFiles';
 import { staffWrite } from '../staffRecords';
 
+export const STAFF_GROUNDS = '/staff/grounds';
 const IMPORTS = '/staff/register-imports';
-const POLL_MS = 500;
-const MISSED_POLLS = 10;
 const APPLY_DEADLINE_MS = 180_000;
 
 export function registerChangesPath(importId: string): string {
   return `${IMPORTS}/${importId}/changes`;
 }
 
-/** Sends the file, then follows the server's progress until the import is ready to review. */
-export async function readRegister(
-  reading: FileReading,
-): Promise<RegisterImport> {
-  const { signal, onProgress } = reading;
-  let state = await sendMapFile(IMPORTS, registerImportSchema, reading);
-  for (let missed = 0; state.status === 'reading' && !signal.aborted;) {
-    onProgress({ step: 'reading', done: state.done, total: state.total });
-    await new Promise<void>((resolve) => setTimeout(resolve, POLL_MS));
-    try {
-      state = await request({
-        path: `${IMPORTS}/${state.id}`,
-        schema: registerImportSchema,
-        signal,
-      });
-      missed = 0;
-    } catch (failure) {
-      // One lost answer must not cost a second upload of 100 MB.
-      if (++missed >= MISSED_POLLS) throw failure;
-    }
-  }
-  if (state.failure) throw new ApiFailure('refused', state.failure);
-  return state;
+export function readRegister(reading: FileReading): Promise<RegisterImport> {
+  return importMapFile(IMPORTS, registerImportSchema, reading);
 }
 
 /** Safe to repeat. */

@@ -15,11 +15,11 @@ import { Form, useZodForm } from '../../form';
 import { PhotoField } from '../../photos/PhotoField';
 import { confirm, Notice, toast } from '../../ui';
 import { PositionSummary } from './PositionSummary';
-import type { Draft, DraftRules } from './types';
+import type { Draft, DraftRules, DraftValues } from './types';
 
 const { drafts: text } = strings.queue;
 
-interface Props<Values extends PlacedValues> extends DraftRules<Values> {
+interface Props<Values extends DraftValues> extends DraftRules<Values> {
   start: Draft<Values>;
   /** `start` holds work from an earlier visit. */
   resumed: boolean;
@@ -27,7 +27,7 @@ interface Props<Values extends PlacedValues> extends DraftRules<Values> {
   onStartAgain: () => void;
 }
 
-export function OpenDraft<Values extends PlacedValues>({
+export function OpenDraft<Values extends DraftValues>({
   start,
   resumed,
   storage,
@@ -109,9 +109,9 @@ export function OpenDraft<Values extends PlacedValues>({
   async function discard(work?: () => unknown): Promise<void> {
     await close(work);
     await preparing;
-    const added = form
-      .getValues()
-      .photo_ids.filter((photo) => !before?.photo_ids.includes(photo));
+    const added = (form.getValues().photo_ids ?? []).filter(
+      (photo) => !before?.photo_ids?.includes(photo),
+    );
     await discardPhotos(accountId, added);
   }
 
@@ -138,7 +138,7 @@ export function OpenDraft<Values extends PlacedValues>({
       footer={
         <>
           {storage.unsaved && <Notice tone="warning" message={text.notSaved} />}
-          <PositionSummary control={control} />
+          {kind && <PositionSummary control={control} />}
         </>
       }
     >
@@ -146,7 +146,7 @@ export function OpenDraft<Values extends PlacedValues>({
         <Notice
           {...resumedNotice}
           message={
-            start.values.position
+            start.values.position || !kind
               ? resumedNotice.message
               : `${resumedNotice.message} ${strings.map.picker.leftEmpty}`
           }
@@ -157,19 +157,21 @@ export function OpenDraft<Values extends PlacedValues>({
         control={form.control}
         resumed={resumed}
         photos={
-          <PhotoField
-            kind={kind}
-            recordId={id}
-            value={photos.field.value}
-            onChange={photos.field.onChange}
-            error={photos.fieldState.error?.message}
-            savedIds={before?.photo_ids}
-            onBeforePick={() => {
-              pickerOpened.current = true;
-              return store();
-            }}
-            onPreparing={followPhotos}
-          />
+          kind && (
+            <PhotoField
+              kind={kind}
+              recordId={id}
+              value={photos.field.value}
+              onChange={photos.field.onChange}
+              error={photos.fieldState.error?.message}
+              savedIds={before?.photo_ids}
+              onBeforePick={() => {
+                pickerOpened.current = true;
+                return store();
+              }}
+              onPreparing={followPhotos}
+            />
+          )
         }
       />
     </Form>

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import type { PlacedValues } from '../../../api/resources/placedEdit';
 import { newId } from '../../../helpers/ids';
 import { useDraft, useReopenAfterKill } from '../../../hooks/data/useDraft';
 import { useQueueLoaded } from '../../../hooks/queue/useUnsent';
@@ -7,11 +6,11 @@ import { strings } from '../../../i18n';
 import { ErrorState, Placeholder, Screen, SkeletonCards } from '../../ui';
 import type { Source } from '../../ui/source';
 import { OpenDraft } from './OpenDraft';
-import type { Draft, DraftRules } from './types';
+import type { Draft, DraftRules, DraftValues } from './types';
 
 export type { Draft, FieldsProps } from './types';
 
-interface Props<Row, Values extends PlacedValues> extends DraftRules<Values> {
+interface Props<Row, Values extends DraftValues> extends DraftRules<Values> {
   /** Under which the draft is stored. */
   name: string;
   /** The record to edit. Without it the form makes a new one. */
@@ -22,10 +21,10 @@ interface Props<Row, Values extends PlacedValues> extends DraftRules<Values> {
   blank: () => Partial<Values>;
 }
 
-/** The form of a record with a position and photos, which is kept on the phone as it is typed. */
+/** The form of a member's record, which is kept on the phone as it is typed. */
 export function DraftForm<
   Row extends { id: string },
-  Values extends PlacedValues,
+  Values extends DraftValues,
 >({
   name,
   id,
@@ -58,9 +57,9 @@ export function DraftForm<
   function wasQueued({ id: draftId, before, values }: Draft<Values>): boolean {
     const now = currentValues(draftId);
     if (!now || !before) return now !== undefined;
-    return now.photo_ids.some(
+    return (now.photo_ids ?? []).some(
       (photo) =>
-        values.photo_ids?.includes(photo) && !before.photo_ids.includes(photo),
+        values.photo_ids?.includes(photo) && !before.photo_ids?.includes(photo),
     );
   }
 

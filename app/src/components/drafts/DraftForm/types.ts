@@ -1,10 +1,12 @@
 import type { PhotoRecordKind } from '@hunting/core/photos';
 import type { ReactNode } from 'react';
-import type { Control } from 'react-hook-form';
+import type { Control, FieldValues } from 'react-hook-form';
 import type * as z from 'zod';
 import type { PlacedValues } from '../../../api/resources/placedEdit';
 import type { Removal } from '../../form';
 import type { IconName } from '../../ui';
+
+export type DraftValues = FieldValues & Partial<PlacedValues>;
 
 /** As it is stored on the phone. */
 export interface Draft<Values> {
@@ -16,7 +18,7 @@ export interface Draft<Values> {
   saved?: Values | null;
 }
 
-export interface FieldsProps<Values extends PlacedValues> {
+export interface FieldsProps<Values extends DraftValues> {
   control: Control<Values, unknown, Values>;
   /** The photo field, for the form to place among its own. */
   photos: ReactNode;
@@ -25,8 +27,9 @@ export interface FieldsProps<Values extends PlacedValues> {
 }
 
 /** What is particular to one kind of record's form. */
-export interface DraftRules<Values extends PlacedValues> {
-  kind: PhotoRecordKind;
+export interface DraftRules<Values extends DraftValues> {
+  /** Left out for a record that has neither a position nor photos. */
+  kind?: PhotoRecordKind;
   schema: z.ZodType<Values, Values>;
   Fields: (props: FieldsProps<Values>) => ReactNode;
   /** Queues the write, says so and leaves the screen. */

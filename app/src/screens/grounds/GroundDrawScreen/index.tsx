@@ -1,6 +1,6 @@
+import type { Position } from '@hunting/core/geometry';
 import { GROUND_NAME_LENGTH, groundNameSchema } from '@hunting/core/grounds';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import {
   TextField,
   useLeaveGuard,
@@ -8,75 +8,53 @@ import {
   useZodForm,
 } from '../../../components/form';
 import {
-  Button,
-  Notice,
-  Row,
-  Sheet,
-  Stack,
-  Text,
-  toast,
-  useSheet,
-} from '../../../components/ui';
+  DrawingCanvas,
+  useDrawing,
+} from '../../../components/map/DrawingCanvas';
+import { Button, Notice, Sheet, toast, useSheet } from '../../../components/ui';
 import type { ScreenProps } from '../../../helpers/ui/navigation';
+import {
+  type Preference,
+  usePreference,
+} from '../../../hooks/data/usePreference';
 import { useGroundActions } from '../../../hooks/grounds/useGrounds';
 import { strings } from '../../../i18n';
-import { DrawingMap } from './DrawingMap';
-import { styles } from './styles';
-import { useDrawing } from './useDrawing';
+
+/** Walking a boundary takes hours, and the system may close the app meanwhile. */
+const unfinishedDrawing: Preference<Position[]> = {
+  name: 'drawing',
+  initial: [],
+  perAccount: true,
+  unsent: true,
+};
 
 export function GroundDrawScreen({
   navigation,
 }: ScreenProps<'GroundDraw'>): ReactElement {
   const words = strings.grounds.draw;
-  const drawing = useDrawing();
-  const { corners, boundary, fault, hectares } = drawing;
+  const [corners, setCorners, isRead] = usePreference(unfinishedDrawing);
+  const drawing = useDrawing('area', corners, setCorners);
+  const boundary = drawing.geometry;
+  const clear = (): void => setCorners([]);
   const { add } = useGroundActions();
   const naming = useSheet();
-  const unguarded = useLeaveGuard(corners.length > 0, drawing.clear);
+  const unguarded = useLeaveGuard(corners.length > 0, clear);
   const form = useZodForm(groundNameSchema, { name: '' });
   const { submit, submitting, problem } = useSubmit(form, async ({ name }) => {
-    if (!boundary || !naming.props.visible) return;
+    if (boundary?.type !== 'Polygon' || !naming.props.visible) return;
     await add([{ name, registry_code: null, boundary }]);
-    drawing.clear();
+    clear();
     toast.success(words.saved);
     naming.closeThen(() => void unguarded(() => navigation.goBack()));
   });
 
-  const count = words.corners(corners.length);
-  const measure =
-    hectares === null
-      ? count
-      : `${strings.grounds.hectares(hectares)} · ${count}`;
-  const hint = corners.length < 3 ? words.start : words.adjust;
-
   return (
-    <View style={styles.screen}>
-      <DrawingMap drawing={drawing} />
-      <Stack gap="sm" style={styles.panel}>
-        <View aria-live="polite">
-          <Text variant="title">{measure}</Text>
-          <Text variant="caption" tone={fault ? 'danger' : undefined}>
-            {fault ?? hint}
-          </Text>
-        </View>
-        <Row wrap>
-          <Button
-            variant="secondary"
-            icon="undo"
-            label={words.undo}
-            disabled={corners.length === 0}
-            onPress={drawing.undo}
-            style={styles.button}
-          />
-          <Button
-            icon="check"
-            label={words.next}
-            disabled={hectares === null}
-            onPress={naming.open}
-            style={styles.button}
-          />
-        </Row>
-      </Stack>
+    <>
+      <DrawingCanvas
+        drawing={drawing}
+        isReading={!isRead}
+        onFinish={naming.open}
+      />
       <Sheet
         title={words.nameTitle}
         {...naming.props}
@@ -104,6 +82,6 @@ export function GroundDrawScreen({
           />
         )}
       </Sheet>
-    </View>
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import { triageItemSchema, type TriageFilter } from '@hunting/core/incidents';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ListBesideMap } from '../../../components/map/ListBesideMap';
 import { TRIAGE_PATH } from '../../../api/resources/incidents';
 import { refreshPaths } from '../../../api/storage/queryClient';
 import {
@@ -20,7 +20,6 @@ import { strings } from '../../../i18n';
 import { ExportSheet } from './ExportSheet';
 import { FilterBar, FilterButton, NO_FILTERS, queryOf } from './Filters';
 import { StatusChips } from './StatusChips';
-import { styles } from './styles';
 import { TriageCard } from './TriageCard';
 import { TriageMap } from './TriageMap';
 
@@ -95,10 +94,7 @@ export function IncidentTriageScreen(): ReactElement {
           </>
         }
       >
-        <View style={styles.panes}>
-          <View style={styles.listPane}>{list}</View>
-          <View style={styles.mapPane}>{map}</View>
-        </View>
+        <ListBesideMap list={list} map={map} />
         <ExportSheet query={query} />
       </Screen>
     );

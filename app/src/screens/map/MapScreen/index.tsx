@@ -222,7 +222,23 @@ export function MapScreen({
         visible={readySheet.props.visible}
         onClose={readySheet.close}
       />
-      <ZoneSheet sheet={zoneSheet} />
+      <ZoneSheet
+        sheet={zoneSheet}
+        actionsOf={({ id, name, owner_profile_id }) =>
+          owner_profile_id !== null && (
+            <Button
+              variant="secondary"
+              icon="pencil-outline"
+              label={strings.common.edit}
+              accessibilityLabel={strings.zones.own.edit(name)}
+              onPress={() => {
+                zoneSheet.close();
+                navigation.navigate('ZoneEditor', { id });
+              }}
+            />
+          )
+        }
+      />
       <PositionSheet
         sheet={positionSheet}
         location={location}
@@ -231,6 +247,14 @@ export function MapScreen({
       <FilterSheet sheet={filterSheet} />
       <LayersSheet sheet={layersSheet} ground={ground} groundMap={groundMap}>
         <Legend />
+        <Button
+          variant="secondary"
+          icon="map-marker-radius-outline"
+          label={strings.zones.own.title}
+          onPress={() =>
+            layersSheet.closeThen(() => navigation.navigate('MyZones'))
+          }
+        />
       </LayersSheet>
     </View>
   );

@@ -11,6 +11,7 @@ import {
   type MapFile,
   TickAllRow,
   useTicks,
+  PointFileCard,
 } from '../../../components/mapFiles';
 import { Badge, List, Notice, Row, Stack } from '../../../components/ui';
 import { useSession } from '../../../context';
@@ -21,7 +22,6 @@ import { strings } from '../../../i18n';
 import { markerFilterCleared } from '../../../reducers/markers';
 import { imports } from '../../../api/resources/markers/writes';
 import { type GroupTypes, TypeGroups, typeOf } from './TypeGroups';
-import { WaypointFileCard } from './WaypointFileCard';
 import { WaypointMap } from './WaypointMap';
 import { WaypointRow } from './WaypointRow';
 
@@ -101,7 +101,7 @@ export function WaypointReview({ preview, reading }: Props): ReactElement {
   const summary = (
     <Stack>
       {items.length > 0 && <WaypointMap waypoints={typed} />}
-      <WaypointFileCard preview={preview} reading={reading} />
+      <PointFileCard report={preview} reading={reading} />
       {items.length > 0 && (
         <>
           <TypeGroups waypoints={items} given={given} onChange={setGiven} />

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { previewWaypoints } from '../../../api/resources/markers';
-import { FileStep, useMapFile } from '../../../components/mapFiles';
+import {
+  FileStep,
+  useMapFile,
+  PointFileCard,
+} from '../../../components/mapFiles';
 import { Screen } from '../../../components/ui';
 import { strings } from '../../../i18n';
-import { WaypointFileCard } from './WaypointFileCard';
 import { WaypointReview } from './WaypointReview';
 
 export function MarkerImportScreen(): ReactElement {
@@ -13,7 +16,7 @@ export function MarkerImportScreen(): ReactElement {
   if (result?.position?.question && result.items.length === 0) {
     return (
       <Screen>
-        <WaypointFileCard preview={result} reading={reading} />
+        <PointFileCard report={result} reading={reading} />
       </Screen>
     );
   }

@@ -61,10 +61,16 @@ const staffMenu: MenuItem[] = [
     icon: 'storefront-outline',
   },
   {
-    screen: 'RegisterImport',
-    label: strings.grounds.register.title,
-    description: strings.grounds.register.menuDescription,
+    screen: 'GroundRegister',
+    label: strings.grounds.browse.title,
+    description: strings.grounds.browse.menuDescription,
     icon: 'vector-polygon',
+  },
+  {
+    screen: 'StaffZones',
+    label: strings.zones.staff.title,
+    description: strings.zones.staff.menuDescription,
+    icon: 'map-marker-radius-outline',
   },
   {
     screen: 'StaffContacts',

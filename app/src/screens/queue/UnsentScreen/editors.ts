@@ -7,5 +7,5 @@ export const editors: Record<RecordKind, OpenEditor> = {
   markers: (navigation, id) => navigation.navigate('MarkerEditor', { id }),
   grounds: (navigation, id) => navigation.navigate('GroundEditor', { id }),
   incidents: (navigation, id) => navigation.navigate('IncidentEdit', { id }),
-  zones: (navigation) => navigation.navigate('Map'),
+  zones: (navigation, id) => navigation.navigate('ZoneEditor', { id }),
 };

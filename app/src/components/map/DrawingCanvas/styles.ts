@@ -2,8 +2,7 @@ import { StyleSheet } from 'react-native';
 import { colors, spacing } from '../../../theme';
 
 export const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  map: { flex: 1 },
+  fill: { flex: 1 },
   panel: {
     padding: spacing.md,
     borderTopWidth: 1,

@@ -1,20 +1,24 @@
-import type { MarkerPreview, PositionColumns } from '@hunting/core/markers';
-import { useState, type ReactElement } from 'react';
-import { Select } from '../../../components/form';
-import { FileCard, type MapFile } from '../../../components/mapFiles';
-import { Notice } from '../../../components/ui';
-import { strings, translated } from '../../../i18n';
+import type { PositionColumns } from '@hunting/core/markers';
+import { type ComponentProps, type ReactElement, useState } from 'react';
+import { strings, translated } from '../../i18n';
+import { Select } from '../form';
+import { Notice } from '../ui';
+import { FileCard } from './FileCard';
+import type { MapFile } from './useMapFile';
+
+const text = strings.mapFiles;
 
 interface Props {
-  preview: MarkerPreview;
-  reading: MapFile<MarkerPreview>;
+  report: ComponentProps<typeof FileCard>['report'] & {
+    position?: PositionColumns | null;
+  };
+  reading: MapFile<unknown>;
 }
 
 function PositionPickers({
   position: { columns, lat_field, lon_field },
   reading,
 }: Pick<Props, 'reading'> & { position: PositionColumns }): ReactElement {
-  const { importing: text } = strings.markers;
   const [chosen, setChosen] = useState({ lat_field, lon_field });
   const pickers = [
     ['lat_field', 'lon_field', text.latColumn],
@@ -47,7 +51,7 @@ function PositionPickers({
           label={label}
           options={columns.map(({ field, example }) => ({
             value: field,
-            label: strings.mapFiles.column(field, example),
+            label: text.column(field, example),
           }))}
           value={chosen[own]}
           onChange={(field) => choose(own, other, field)}
@@ -57,9 +61,9 @@ function PositionPickers({
   );
 }
 
-export function WaypointFileCard({ preview, reading }: Props): ReactElement {
-  const { importing: text } = strings.markers;
-  const { position } = preview;
+/** The card of a file that may be a spreadsheet, whose positions are in two columns. */
+export function PointFileCard({ report, reading }: Props): ReactElement {
+  const { position } = report;
   return (
     <>
       {position?.question && (
@@ -71,7 +75,7 @@ export function WaypointFileCard({ preview, reading }: Props): ReactElement {
       )}
       <FileCard
         reading={reading}
-        report={preview}
+        report={report}
         asks={Boolean(position?.question)}
         inUse={
           position
