@@ -11,7 +11,7 @@ import {
 } from './support';
 import { chooseGround, saveTerrainForDocs, standAt } from './support/map';
 
-const [ground, neighbour] = demoGrounds;
+const [ground, , , neighbour] = demoGrounds;
 const house = toPoint(demoZones[2].geometry.coordinates as [number, number]);
 test.use({
   permissions: ['geolocation'],
@@ -63,7 +63,7 @@ test('a hunter with no signal is told of a zone and of the next ground, in a ban
   await expect(page.locator('.outline-season')).toBeAttached();
   await button(page, 'Close').click();
 
-  await standAt(page, at(5.4, 1.5));
+  await standAt(page, at(-0.99, -4.87));
   await expectBanner(`Outside ground boundaryIn ${neighbour.name}`);
   await checkScreen(page, 'land-next-ground');
   await button(page, `Choose ${neighbour.name}`).click();

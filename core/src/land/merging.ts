@@ -27,6 +27,8 @@ const FINEST_CELL_POINTS = 2;
 const CELLS_PER_DISTANCE = 6;
 /** A cell's middle is this far from its corners, so a shape of this radius cannot fall between nodes. */
 const LEAST_RADIUS_CELLS = 0.75;
+/** A lone point is drawn at least this large, or its outline would hide its colour. */
+const LEAST_POINT_RADIUS_POINTS = 4;
 /** Each ring is a view of its own on a phone. With more, small shapes are drawn larger until they join. */
 const MOST_RINGS = 200;
 
@@ -71,9 +73,13 @@ function* traced(
   cellMetres: number,
 ): Steps<PolygonRings[]> {
   const least = cellMetres * LEAST_RADIUS_CELLS;
+  const leastOfPoint = Math.max(
+    least,
+    frame.pointMetres * LEAST_POINT_RADIUS_POINTS,
+  );
   const widest = reaches.reduce(
     (most, { metres }) => Math.max(most, metres),
-    least,
+    leastOfPoint,
   );
   const around = growBox(joinBoxes(reaches.map(({ box }) => box)), widest);
   const [west, south, east, north] = frame.box;
@@ -95,7 +101,10 @@ function* traced(
       : [pathsOf(geometry)]) {
       const paths = part.map(thin);
       for (const path of paths)
-        yield* grid.addPath(path, Math.max(metres, least));
+        yield* grid.addPath(
+          path,
+          Math.max(metres, path.length === 1 ? leastOfPoint : least),
+        );
       if (isArea(geometry)) grid.fill(paths);
     }
   }

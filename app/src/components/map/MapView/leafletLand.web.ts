@@ -76,7 +76,9 @@ export function nameLayer(placed: PlacedName): L.Layer {
     borderRadius: '4px',
     background: mapColors.plate,
     color: zoneStyles.neighbour.stroke,
-    font: '600 12px/15px system-ui, sans-serif',
+    fontSize: '12px',
+    fontWeight: '600',
+    lineHeight: '15px',
     textAlign: 'center',
   });
   return L.marker(toLeaflet(placed), {
