@@ -2,7 +2,7 @@ import { setPriority } from 'node:os';
 import { ApiError, refusal } from '../errors/ApiError';
 import { type Ticket, WaitingLine } from '../WaitingLine';
 import type { TaskMessage, TaskOrder } from './messages';
-import { keepWorker, takeWorker } from './processes';
+import { keepWorker, prepareWorker, takeWorker } from './processes';
 
 export interface TaskTerms<Progress> {
   seconds: number;
@@ -30,10 +30,10 @@ function runNow<Output, Progress>(
   input: unknown,
   { seconds, megabytes, staysWarm, ticket, onProgress }: TaskTerms<Progress>,
 ): Promise<Output> {
-  const signal = ticket?.signal;
+  const { signal, owner } = ticket ?? {};
   signal?.throwIfAborted();
   const kind = { name, megabytes };
-  const worker = takeWorker(kind);
+  const worker = takeWorker(kind, owner);
 
   return new Promise<Output>((resolve, reject) => {
     const stopListening = () => {
@@ -57,17 +57,18 @@ function runNow<Output, Progress>(
       if (message.kind === 'progress') {
         return onProgress?.(message.progress as Progress);
       }
-      const isKept = staysWarm && message.kind === 'done' && message.isReusable;
       if (message.kind === 'done') {
         stopListening();
-        if (!isKept) worker.kill('SIGKILL');
+        if (staysWarm && owner && message.isReusable)
+          keepWorker(kind, worker, owner);
+        else worker.kill('SIGKILL');
         resolve(message.output as Output);
       } else if (message.kind === 'failed') fail(message.error);
       else {
         const { code, message: text, field, ...phrase } = message.body;
         fail(new ApiError(message.status, code, text, phrase).at(field));
       }
-      if (staysWarm) keepWorker(kind, isKept ? worker : undefined);
+      if (staysWarm) prepareWorker(kind);
     };
     const deadline = setTimeout(
       () => fail(refusal('too_heavy.time', { seconds })),

@@ -8,15 +8,22 @@ export interface WorkerKind {
   megabytes: number;
 }
 
+interface Waiting {
+  worker: ChildProcess;
+  expiry: NodeJS.Timeout;
+  /** Whose file it has read. Some of that stays in its memory, so it reads nobody else's. */
+  owner: string | undefined;
+}
+
+type Use = 'new' | 'used';
+
 const LONGEST_IDLE_MS = 5 * 60_000;
 
-/** At most one of each kind. */
-const waiting = new Map<
-  string,
-  { worker: ChildProcess; expiry: NodeJS.Timeout }
->();
+/** At most a new and a used one of each kind. */
+const waiting = new Map<string, Waiting>();
 
-const keyOf = ({ name, megabytes }: WorkerKind) => `${name} ${megabytes}`;
+const keyOf = ({ name, megabytes }: WorkerKind, use: Use) =>
+  `${name} ${megabytes} ${use}`;
 
 function start({ name, megabytes }: WorkerKind): ChildProcess {
   const entry = `workers/${name}.${runsFromSource ? 'ts' : 'js'}`;
@@ -30,8 +37,8 @@ function start({ name, megabytes }: WorkerKind): ChildProcess {
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
   });
   const forget = () => {
-    const key = keyOf({ name, megabytes });
-    if (waiting.get(key)?.worker === worker) stopWaiting(key);
+    for (const [key, each] of waiting)
+      if (each.worker === worker) stopWaiting(key);
   };
   return worker.on('exit', forget).on('error', forget);
 }
@@ -43,24 +50,39 @@ function stopWaiting(key: string): ChildProcess | undefined {
   return worker;
 }
 
-/** The process of this kind that is waiting, or else a new one. */
-export function takeWorker(kind: WorkerKind): ChildProcess {
-  const worker = stopWaiting(keyOf(kind)) ?? start(kind);
+function wait(key: string, worker: ChildProcess, owner?: string): void {
+  const end = () => stopWaiting(key)?.kill('SIGKILL');
+  end();
+  const expiry = setTimeout(end, LONGEST_IDLE_MS);
+  waiting.set(key, { worker, expiry, owner });
+  // Waiting does not keep the server from stopping. The worker ends when its channel closes.
+  for (const handle of [worker, worker.channel, expiry]) handle?.unref();
+}
+
+/** The process that last worked for this owner, or else one that has read nothing. */
+export function takeWorker(
+  kind: WorkerKind,
+  owner: string | undefined,
+): ChildProcess {
+  const isTheirs = waiting.get(keyOf(kind, 'used'))?.owner === owner && owner;
+  const worker =
+    stopWaiting(keyOf(kind, isTheirs ? 'used' : 'new')) ?? start(kind);
   worker.ref();
   worker.channel?.ref();
   return worker;
 }
 
-/** Keeps this process, or else a new one, for the next task of its kind, for some minutes. */
-export function keepWorker(kind: WorkerKind, used?: ChildProcess): void {
-  const key = keyOf(kind);
-  if (waiting.has(key)) return void used?.kill('SIGKILL');
-  const worker = used ?? start(kind);
-  const expiry = setTimeout(
-    () => stopWaiting(key)?.kill('SIGKILL'),
-    LONGEST_IDLE_MS,
-  );
-  waiting.set(key, { worker, expiry });
-  // Waiting does not keep the server from stopping. The worker ends when its channel closes.
-  for (const handle of [worker, worker.channel, expiry]) handle?.unref();
+/** Keeps a process for its owner's next task, for some minutes. */
+export function keepWorker(
+  kind: WorkerKind,
+  worker: ChildProcess,
+  owner: string,
+): void {
+  wait(keyOf(kind, 'used'), worker, owner);
+}
+
+/** Has a new process wait for anyone's next task, for some minutes. */
+export function prepareWorker(kind: WorkerKind): void {
+  const key = keyOf(kind, 'new');
+  if (!waiting.has(key)) wait(key, start(kind));
 }

@@ -88,22 +88,39 @@ describe('a worker that stays warm', () => {
           +row[1] === process.pid && row.includes('--max-old-space-size=555'),
       )
       .map(([pid]) => pid);
-  async function read(content) {
+  async function read(content, owner = 'Ana') {
     const path = pathOf(crypto.randomUUID());
     await writeFile(path, content);
-    return refusalOf(path, { seconds: 100, megabytes: 555, staysWarm: true });
+    return refusalOf(path, {
+      seconds: 100,
+      megabytes: 555,
+      staysWarm: true,
+      ticket: { owner },
+    });
   }
+  const eventually = () => expect.poll(processes, { timeout: 30_000 });
 
-  test('reads the next file under the same cap, is replaced after a refusal, and ends when idle', async () => {
+  test("reads its owner's next file under the same cap and nobody else's, is replaced after a refusal, and ends when idle", async () => {
+    vi.useFakeTimers({
+      toFake: ['setTimeout', 'clearTimeout'],
+      shouldAdvanceTime: true,
+    });
     const file = registerOfSquares(2);
     await read(file);
+    // Ana's, and a new one.
     const first = processes();
-    expect(first).toHaveLength(1);
+    expect(first).toHaveLength(2);
     expect((await read(file)).skipped).toHaveLength(2);
     expect(processes()).toEqual(first);
 
-    expect(await read('{')).toMatchObject({ status: 422 });
-    await expect.poll(processes, { timeout: 30_000 }).not.toContain(first[0]);
+    // The new one becomes Berta's, which ends Ana's.
+    await read(file, 'Berta');
+    await eventually().not.toEqual(expect.arrayContaining(first));
+    const bertas = processes().filter((pid) => first.includes(pid));
+    expect(bertas).toHaveLength(1);
+
+    expect(await read('{', 'Berta')).toMatchObject({ status: 422 });
+    await eventually().not.toContain(bertas[0]);
     expect(processes()).toHaveLength(1);
 
     await read(file);
@@ -111,13 +128,9 @@ describe('a worker that stays warm', () => {
       refusal('555 MB of memory'),
     );
 
-    vi.useFakeTimers({
-      toFake: ['setTimeout', 'clearTimeout'],
-      shouldAdvanceTime: true,
-    });
     await read(file);
     vi.advanceTimersByTime(5 * 60_000);
     vi.useRealTimers();
-    await expect.poll(processes, { timeout: 30_000 }).toEqual([]);
+    await eventually().toEqual([]);
   });
 });
