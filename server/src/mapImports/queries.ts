@@ -9,12 +9,16 @@ export const progressColumns = sql`id, done, total, report,
   case when ${abandoned} then 'failed' else status end as status,
   case when ${abandoned} then ${refusal('import_interrupted').body}::json else failure end as failure`;
 
-/** It settles which of a spreadsheet's two numbers is the latitude. */
+/**
+ * It settles which of a spreadsheet's two numbers is the latitude. It is the westernmost ground,
+ * so that a territory on both sides of Greenwich takes no unsigned longitude for east.
+ */
 export async function placeInTerritory(
   db: Queries,
 ): Promise<Point | undefined> {
   const ground = await db.maybe<{ bbox: Box }>(
-    sql`select bbox from grounds where owner_profile_id is null and archived_at is null limit 1`,
+    sql`select bbox from grounds where owner_profile_id is null and archived_at is null
+      order by bbox[1] limit 1`,
   );
   return ground && centreOf(ground.bbox);
 }

@@ -125,6 +125,39 @@ describe('what is ambiguous', () => {
     expect(inMenorca.items).toMatchObject([{ lon: expect.closeTo(3.7051, 4) }]);
   });
 
+  test.each([
+    ['no official grounds', '3.7051', undefined],
+    ['grounds east of Greenwich, and not near', '3.7051', { lat: 42, lon: 1 }],
+    ['grounds just west of Greenwich', '0.4', { lat: 40.4, lon: -0.5 }],
+    ['an O in no known language', '3.7051 O', undefined],
+  ])('the side of Greenwich is asked for, given %s', async (_, lon, near) => {
+    const text = `Name;Lat;Lon\nA;40.4552;${lon}`;
+    expect(await read(text, {}, near)).toMatchObject({
+      items: [],
+      position: { question: expect.stringContaining('choose "Lon W"') },
+    });
+    for (const [lon_field, sign] of [
+      ['Lon', 1],
+      ['Lon W', -1],
+    ]) {
+      const { items } = await read(text, { lat_field: 'Lat', lon_field }, near);
+      expect(items).toMatchObject([
+        { lat: 40.4552, lon: sign * parseFloat(lon) },
+      ]);
+    }
+  });
+
+  test.each([
+    ['Name;Breite;Länge\nA;48,1 N;11,5 O', [11.5]],
+    ['Name;Breite N;Länge O\nA;48,1;11,5', [11.5]],
+    ['Name;Lat;Lon\nA;48,1 N;0,5 O\nB;48,1 N;0,2 W', [0.5, -0.2]],
+    ['Name;Lat;Lon\nA;48,1 N;0,5 O\nB;48,1 N;0,2 E', [-0.5, 0.2]],
+    ['Name;Lat;Lon (E/O)\nA;48,1 N;0,5 O', [-0.5]],
+    ['Name;Lat;Lon\nA;48,1 N;3,5 W\nNo letter;48,1;3,6', [-3.5]],
+  ])('the letters of %j give the longitudes %j', async (text, expected) => {
+    expect((await read(text)).items.map(({ lon }) => lon)).toEqual(expected);
+  });
+
   test('degrees in an old datum ask for its code', () =>
     expect(read('Datum ED50\nLat;Lon\n40.4552;-3.7051')).rejects.toThrow(
       /in ED50. Enter the EPSG code/,
@@ -216,6 +249,8 @@ test('any way of writing a place gives that place', () => {
         };
         const { items } = await read(
           `Name;Lat${gap}Lon\nA;${written(lat, 'NS')}${gap}${written(lon, 'EW')}`,
+          {},
+          { lat, lon },
         );
         expect(items).toMatchObject([
           { lat: expect.closeTo(lat, 4), lon: expect.closeTo(lon, 4) },

@@ -82,7 +82,7 @@ test('the preview tells what a file holds, and members see none of it', async ()
 test("a spreadsheet's points need a distance, and take the layer's terms", async () => {
   const { zones } = await groundAt(2);
   const sheet = Buffer.from(
-    'name;latitude;longitude\nMill;42,001;2,001\n;42,002;2,002\n',
+    'name;latitude;longitude E\nMill;42,001;2,001\n;42,002;2,002\n',
   );
   const { id: import_id } = await stageZones(server.staff, sheet);
   const terms = {

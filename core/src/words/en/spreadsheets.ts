@@ -24,7 +24,7 @@ export const skippedRows = {
   whichOrder:
     'Either of "{first}" and "{second}" could be the latitude. Choose which, or mark the numbers N, S, E or W.',
   whichSide:
-    'The numbers have no sign, which puts them far from the official grounds. If they are west or south, choose "{column}", or write them with a minus.',
+    'The numbers have no sign or sure letter, so they could be west or south. If they are, choose "{column}". If not, choose the columns as they are headed.',
   total: 'A total, not a point.',
   shifted:
     'It has more cells than there are headings. Put quotation marks round any cell that holds the separator.',

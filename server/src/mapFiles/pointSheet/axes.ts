@@ -1,8 +1,9 @@
 import { distanceMetres, type Point } from '@hunting/core/geometry';
 import { english } from '@hunting/core/words';
 import type { Row } from '../../spreadsheets';
+import { inDegrees } from '../coordinateSystems';
 import type { NumberColumn, PointTable } from './columns';
-import { type Coordinate, coordinateOf, inDegrees } from './coordinates';
+import { type Axis, type Coordinate, coordinateOf } from './coordinates';
 
 export interface Axes {
   lat: NumberColumn;
@@ -11,15 +12,17 @@ export interface Axes {
 
 /** A place with its numbers swapped lies thousands of kilometres away, in nearly every country. */
 const NEAR_METRES = 1_000_000;
-/** Closer than this, a place may well be on the other side of Greenwich. */
+/** This close, a place is taken to be meant. */
 const AT_HOME_METRES = 150_000;
 const ROWS_TO_JUDGE_BY = 50;
 
 function coordinateIn(column: NumberColumn, row: Row): Coordinate | null {
   const found = coordinateOf(column.cellOf(row));
-  return found && column.isNegative && !found.isSigned
-    ? { ...found, value: -found.value }
-    : found;
+  if (!found || found.isSigned) return found;
+  const sign = found.letter ? (column.signOfO ?? column.sign) : column.sign;
+  const isDoubtful = found.letter ? column.axis === 'lat' : column.isLettered;
+  if (!sign && isDoubtful) return null;
+  return { ...found, value: (sign ?? 1) * found.value };
 }
 
 /** The row's longitude and latitude, or its easting and northing. Letters overrule the columns. */
@@ -92,31 +95,38 @@ function orderedAxes(
   return !fits(mirror) || (isNear(point) && !isNear(mirror)) ? axes : question;
 }
 
-/** West and south readings of columns with no sign, when only those lie near. */
-function negativeReadings(
+/** Whether nothing in the sheet says on which side of the equator or of Greenwich a column lies. */
+function isUnsigned({ rows }: PointTable, column: NumberColumn): boolean {
+  const found = rows.map((row) => coordinateOf(column.cellOf(row)));
+  const hasO = found.some((each) => each?.letter === 'O' && !each.isSigned);
+  if (column.sign) return false;
+  return hasO ? !column.signOfO : !found.some((each) => each?.isSigned);
+}
+
+/** The unsigned axes that may as well be south or west. With nothing to go by, a longitude may. */
+function doubtfulAxes(
   table: PointTable,
   axes: Axes,
-  near: Point,
-): NumberColumn[] {
+  near: Point | undefined,
+): Axis[] {
   const point = typicalPoint(axes, table);
   if (!point || !inDegrees(point.lon, point.lat)) return [];
-  const unsigned = (['lat', 'lon'] as const).filter(
-    (axis) =>
-      near[axis] < 0 &&
-      !axes[axis].isNegative &&
-      !table.rows.some((row) => coordinateOf(axes[axis].cellOf(row))?.isSigned),
+  const unsigned = (['lon', 'lat'] as const).filter((axis) =>
+    isUnsigned(table, axes[axis]),
   );
-  const flipped = { ...point };
-  for (const axis of unsigned) flipped[axis] *= -1;
-  const asWritten = distanceMetres(point, near);
-  if (asWritten < Math.max(AT_HOME_METRES, 2 * distanceMetres(flipped, near))) {
-    return [];
-  }
-  return unsigned.map((axis) => ({
-    ...axes[axis],
-    field: `${axes[axis].field} ${axis === 'lat' ? 'S' : 'W'}`,
-    isNegative: true,
-  }));
+  if (!near) return unsigned.includes('lon') ? unsigned : [];
+  const metresIfNegative = (negative: Axis[]) => {
+    const place = { ...point };
+    for (const axis of negative) place[axis] *= -1;
+    return distanceMetres(place, near);
+  };
+  const asWritten = metresIfNegative([]);
+  const reach =
+    asWritten < AT_HOME_METRES ? asWritten : Math.max(asWritten, NEAR_METRES);
+  const [likeliest = []] = [...unsigned.map((axis) => [axis]), unsigned].sort(
+    (a, b) => metresIfNegative(a) - metresIfNegative(b),
+  );
+  return metresIfNegative(likeliest) < reach ? likeliest : [];
 }
 
 export interface Guess {
@@ -129,11 +139,19 @@ export interface Guess {
 /** Which columns hold latitude and longitude. `near` is any place in the federation's territory. */
 export function guessAxes(table: PointTable, near: Point | undefined): Guess {
   const axes = orderedAxes(table, near);
-  const others =
-    near && typeof axes !== 'string' ? negativeReadings(table, axes, near) : [];
-  const [other] = others;
+  if (typeof axes === 'string') return { axes, columns: table.numbers };
+  const negatives = doubtfulAxes(table, axes, near).map(
+    (axis): NumberColumn => ({
+      ...axes[axis],
+      field: `${axes[axis].field} ${axis === 'lat' ? 'S' : 'W'}`,
+      sign: -1,
+    }),
+  );
+  const [negative] = negatives;
   return {
-    axes: other ? english('skipped.whichSide', { column: other.field }) : axes,
-    columns: [...table.numbers, ...others],
+    axes: negative
+      ? english('skipped.whichSide', { column: negative.field })
+      : axes,
+    columns: [...table.numbers, ...negatives],
   };
 }

@@ -10,6 +10,8 @@ import { headingWords } from '../nameColumn';
 import { withPartsJoined } from './parts';
 import { type Axis, coordinateOf, pairOf } from './coordinates';
 
+export type Sign = 1 | -1;
+
 /** A column of numbers that could place a point, or one half of a column that holds both. */
 export interface NumberColumn {
   field: string;
@@ -19,8 +21,12 @@ export interface NumberColumn {
   axis: Axis | undefined;
   /** Only an X or a Y says which axis it is, and people swap those. */
   isByLetter: boolean;
-  /** Its heading says west or south. */
-  isNegative: boolean;
+  /** The sign of its numbers that have none, where the heading gives it. */
+  sign: Sign | undefined;
+  /** The sign that an O stands for, where the sheet shows it. */
+  signOfO: Sign | undefined;
+  /** Some cells are marked W, S or O, so one with no mark may have lost it. */
+  isLettered: boolean;
 }
 
 export interface PointTable {
@@ -35,11 +41,11 @@ export interface PointTable {
 const AXIS_WORDS: [Axis, RegExp][] = [
   [
     'lat',
-    /^(lat|latitude?|breite|breitengrad|northing|north|norte|south|sur)$/,
+    /^(lat|latitude?|breite|breitengrad|northing|north|norte|nord|south|sur)$/,
   ],
   [
     'lon',
-    /^(lon|long|lng|longitude?|lange|langengrad|easting|east|este|west|oeste)$/,
+    /^(lon|long|lng|longitude?|lae?nge|lae?ngengrad|easting|east|este|ost|west|oeste)$/,
   ],
 ];
 const AXIS_LETTERS: [Axis, RegExp][] = [
@@ -48,7 +54,12 @@ const AXIS_LETTERS: [Axis, RegExp][] = [
 ];
 const POSITION_WORD =
   /^(coord|pos(ition|icion)?$|gps$|utm$|wkt$|geom|location$|ubicacion$|localizacion$|latl|lonlat|lnglat|xy$)/;
-const NEGATIVE = { lat: /^(s|south|sur)$/, lon: /^(w|o|west|oeste)$/ };
+const POSITIVE = { lat: /^(n|north|norte|nord)$/, lon: /^(e|east|este|ost)$/ };
+const NEGATIVE = { lat: /^(s|south|sur)$/, lon: /^(w|west|oeste)$/ };
+/** An O is west beside an E or under a Spanish heading, and east beside a W or under a German one. */
+const O_IS_WEST =
+  /^(e|este|oeste|latitud|longitud|coordenadas|ubicacion|posicion)$/;
+const O_IS_EAST = /^(w|west|ost|(breite|lae?nge)(ngrad)?|koordinaten)$/;
 const ROWS_TO_JUDGE_BY = 200;
 
 function wordsOf(heading: Cell): string[] {
@@ -108,6 +119,19 @@ function headerOf(above: Row[], first: Row): Row | undefined {
   };
 }
 
+/** "Longitude (E/W)" has both, and so says nothing of the sign. */
+function signIn(
+  words: string[],
+  positive: RegExp,
+  negative: RegExp,
+): Sign | undefined {
+  const [isPositive, isNegative] = [positive, negative].map((pattern) =>
+    words.some((word) => pattern.test(word)),
+  );
+  if (isPositive === isNegative) return undefined;
+  return isPositive ? 1 : -1;
+}
+
 function numberColumns(
   heading: string,
   at: number,
@@ -124,7 +148,12 @@ function numberColumns(
     byHeading: Axis | undefined,
     isSure: boolean,
   ): NumberColumn => {
-    const lettered = sample.map((row) => coordinateOf(read(row))?.axis);
+    const found = sample.map((row) => coordinateOf(read(row)));
+    const lettered = found.map((each) => each?.axis);
+    const letters = found.map((each) => each?.letter?.toLowerCase() ?? '');
+    const signOfO = signIn([...words, ...letters], O_IS_EAST, O_IS_WEST);
+    const sideOfO = signOfO && (signOfO > 0 ? 'e' : 'w');
+    const sides = words.map((word) => (word === 'o' && sideOfO) || word);
     const axis = (isSure && byHeading) || lettered.find(Boolean) || byHeading;
     return {
       field,
@@ -132,11 +161,10 @@ function numberColumns(
       cellOf: read,
       axis,
       isByLetter: !isSure && !lettered.some(Boolean),
-      isNegative:
-        byHeading !== undefined &&
-        words.some((word) => NEGATIVE[byHeading].test(word)) &&
-        // "Longitude (E/W)" says nothing of the sign.
-        !words.some((word) => /^([ne]|north|norte|east|este)$/.test(word)),
+      sign:
+        byHeading && signIn(sides, POSITIVE[byHeading], NEGATIVE[byHeading]),
+      signOfO,
+      isLettered: letters.some((letter) => /[swo]/.test(letter)),
     };
   };
 
@@ -146,14 +174,15 @@ function numberColumns(
   if (pairs.length >= needed && (axes.length !== 1 || singles.length === 0)) {
     const isWkt = pairs.some((pair) => pair.isWkt);
     const order: Axis[] = isWkt ? ['lon', 'lat'] : axes.length > 1 ? axes : [];
-    return [0, 1].map((half) =>
-      column(
+    return [0, 1].map((half) => ({
+      ...column(
         `${heading} (${half + 1})`,
         (row) => pairOf(cellOf(row))?.halves[half] ?? '',
         order[half],
         isWkt || named.length > 1,
       ),
-    );
+      ...(isWkt && { sign: 1 }),
+    }));
   }
   return singles.length >= needed && singles.some(({ isPrecise }) => isPrecise)
     ? [column(heading, cellOf, axes[0], named.length > 0)]

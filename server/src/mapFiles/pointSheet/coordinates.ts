@@ -6,7 +6,9 @@ export interface Coordinate {
   value: number;
   /** What its letter says. */
   axis?: Axis | undefined;
-  /** It has a sign or a letter, which a heading does not overrule. */
+  /** As written. An O is west in Spanish and east in German, so it is no sign. */
+  letter?: string;
+  /** It has a sign or a sure letter, which a heading does not overrule. */
   isSigned: boolean;
   /** It has a fraction or minutes, or enough digits to be metres. */
   isPrecise: boolean;
@@ -18,7 +20,6 @@ export interface Coordinate {
 
 const LONGEST = 80;
 const LEAST_METRES = 10_000;
-/** O is for "oeste". */
 const LETTERED = /^([NSEWO]?) ?([-+]?) ?(\d.*?) ?(?:M ?)?([NSEWO]?)$/;
 const PLAIN = /^(\d+)(?:([.,])(\d+)(E[-+]?\d{1,2})?)? ?°?$/;
 const GROUPED = /^[1-9]\d{0,2}([.,' ])\d{3}(?:\1\d{3})*(?:(?!\1)([.,])\d+)?$/;
@@ -74,18 +75,20 @@ export function coordinateOf(cell: Cell = ''): Coordinate | null {
   const [, before, sign, digits = '', after] = parts;
   const letter = `${before}${after}`;
   const found = magnitudeOf(digits);
-  const isNegative = /[SWO]/.test(letter);
+  const isNegative = /[SW]/.test(letter);
+  const isSure = /[NSEW]/.test(letter);
   if (!found || letter.length > 1) return null;
-  if (letter && sign && (sign === '-') !== isNegative) return null;
+  if (isSure && sign && (sign === '-') !== isNegative) return null;
   // Beside metres, an S names the hemisphere of the zone and is no sign.
-  if (isNegative && found.value > 180) return null;
+  if (/[SWO]/.test(letter) && found.value > 180) return null;
   const direction = isNegative || sign === '-' ? -1 : 1;
   return {
     ...found,
     value: direction * found.value,
     ifGrouped: found.ifGrouped && direction * found.ifGrouped,
     axis: letter ? (/[NS]/.test(letter) ? 'lat' : 'lon') : undefined,
-    isSigned: Boolean(letter || sign),
+    letter,
+    isSigned: isSure || sign !== '',
   };
 }
 
@@ -121,10 +124,6 @@ export function pairOf(cell: Cell = ''): Pair | null {
   return halves && ways.length === 1
     ? { halves, zone, isWkt: wkt !== undefined }
     : null;
-}
-
-export function inDegrees(lon: number, lat: number): boolean {
-  return Math.abs(lon) <= 180 && Math.abs(lat) <= 90;
 }
 
 /** "626.746" counts as grouped only when the row's other number is. Otherwise null. */

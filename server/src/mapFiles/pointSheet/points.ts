@@ -3,11 +3,11 @@ import { english } from '@hunting/core/words';
 import type { Position } from 'geojson';
 import { ApiError, refusal } from '../../errors/ApiError';
 import type { TableRow } from '../../spreadsheets';
-import { fromDegrees, fromEpsg } from '../coordinateSystems';
+import { fromDegrees, fromEpsg, inDegrees } from '../coordinateSystems';
 import { headingWords } from '../nameColumn';
 import { type Axes, numbersOf } from './axes';
 import type { PointTable } from './columns';
-import { inDegrees, metresOf, pairOf } from './coordinates';
+import { metresOf, pairOf } from './coordinates';
 
 /** A row's place, or the reason that it has none. */
 export type Placed = Position | string;
