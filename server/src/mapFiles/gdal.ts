@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { dirname, join, relative } from 'node:path';
@@ -22,10 +23,13 @@ interface Compiled {
 
 export type Gdal = Awaited<ReturnType<typeof initGdalJs>> & {
   Module: Compiled;
+  /** Whether any national grid is installed. */
+  hasGrids?: boolean;
 };
 
 /** Where PROJ keeps its data, both on Linux and in the library's own memory. */
 const PROJ_FOLDER = '/usr/share/proj';
+const OPEN_AS_TABLES = 4;
 
 const load = createRequire(import.meta.url);
 let started: Promise<Gdal> | undefined;
@@ -59,6 +63,7 @@ async function start(): Promise<Gdal> {
     if (!name.endsWith('.gsb')) continue;
     const path = join(PROJ_FOLDER, name);
     gdal.Module.FS.writeFile(path, await readFile(path));
+    gdal.hasGrids = true;
   }
   return gdal;
 }
@@ -71,4 +76,43 @@ export function call(
 ): number {
   const types = values.map((value) => typeof value as 'number' | 'string');
   return Module.ccall(name, 'number', types, values);
+}
+
+/** What `ogr2ogr` makes of a dataset with these options. */
+export async function asGeoJson(
+  gdal: Gdal,
+  dataset: Dataset,
+  options: string[],
+): Promise<Buffer> {
+  const output = await gdal.ogr2ogr(
+    dataset,
+    ['-f', 'GeoJSON', ...options],
+    randomUUID(),
+  );
+  const { buffer, byteOffset, length } = await gdal.getFileBytes(output);
+  gdal.Module.FS.unlink(output.local);
+  return Buffer.from(buffer, byteOffset, length);
+}
+
+/** The rows of a query on the library's own copy of the EPSG database. */
+export async function queryEpsg<Row>(
+  gdal: Gdal,
+  query: string,
+): Promise<Row[]> {
+  const path = `${PROJ_FOLDER}/proj.db`;
+  const pointer = call(gdal, 'GDALOpenEx', path, OPEN_AS_TABLES, 0, 0, 0);
+  // Only a statement that opens with `select` may give no rows.
+  const select = `select * from (${query})`;
+  try {
+    const rows = await asGeoJson(gdal, { pointer } as Dataset, [
+      '-sql',
+      select,
+    ]);
+    const { features } = JSON.parse(rows.toString()) as {
+      features: { properties: Row }[];
+    };
+    return features.map(({ properties }) => properties);
+  } finally {
+    call(gdal, 'GDALClose', pointer);
+  }
 }

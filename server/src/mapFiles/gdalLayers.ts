@@ -3,7 +3,7 @@ import { ApiError, refusal } from '../errors/ApiError';
 import { makeLastTask } from '../workerPool/serveTask';
 import { fromDegrees, fromEpsg, fromWkt } from './coordinateSystems';
 import { type RawFeature, toMapFeature } from './feature';
-import { call, type Gdal, loadGdal } from './gdal';
+import { asGeoJson, call, type Gdal, loadGdal } from './gdal';
 import type { MapFeature, Reading, ToWgs84 } from './types';
 
 interface Layer {
@@ -71,7 +71,7 @@ async function readLayers(
       // A table with no shapes holds styles or notes.
       if (layer.geometryFields.length === 0) continue;
       const toWgs84 = await systemOf(layer, source, reading);
-      const geoJson = await asGeoJson(gdal, dataset as Dataset, layer);
+      const geoJson = await shapesOf(gdal, dataset as Dataset, layer);
       features.push(featuresIn(geoJson, toWgs84));
     }
     return features.flat();
@@ -105,24 +105,18 @@ async function systemOf(
 }
 
 /** In the layer's own system with eastings first, and with arcs as short lines. */
-async function asGeoJson(
+async function shapesOf(
   gdal: Gdal,
   dataset: Dataset,
   { name }: Layer,
 ): Promise<Buffer> {
   call(gdal, 'CPLErrorReset');
-  const output = await gdal.ogr2ogr(
-    dataset,
-    [
-      ...['-f', 'GeoJSON', '-nlt', 'CONVERT_TO_LINEAR', '-dim', 'XY'],
-      ...['-lco', 'COORDINATE_PRECISION=8', '-noNativeData', name],
-    ],
-    randomUUID(),
-  );
-  const { buffer, byteOffset, length } = await gdal.getFileBytes(output);
-  gdal.Module.FS.unlink(output.local);
+  const geoJson = await asGeoJson(gdal, dataset, [
+    ...['-nlt', 'CONVERT_TO_LINEAR', '-dim', 'XY'],
+    ...['-lco', 'COORDINATE_PRECISION=8', '-noNativeData', name],
+  ]);
   throwIfFailed(gdal);
-  return Buffer.from(buffer, byteOffset, length);
+  return geoJson;
 }
 
 /** GDAL writes a feature a line. Each stays text until its shape is asked for. */

@@ -2,7 +2,6 @@ import { existsSync } from 'node:fs';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import {
-  ETRS89_UTM_30,
   geoJsonFile,
   gpxFile,
   polygon,
@@ -11,15 +10,9 @@ import {
   zipFile,
 } from '../../../testing/mapFixtures';
 import { readMapFile } from '../../src/mapFiles';
-import { FIELD, kml, metresOff, placemark, read } from './support';
+import { ED50_UTM_30, FIELD, kml, metresOff, placemark, read } from './support';
 
-const ED50_UTM_30 = ETRS89_UTM_30.replaceAll(
-  'ETRS_1989',
-  'European_1950',
-).replace(
-  '"GRS_1980",6378137.0,298.257222101',
-  '"International_1924",6378388.0,297.0',
-);
+const HAS_GRIDS = existsSync('/usr/share/proj/nzgd2kgrid0005.gsb');
 
 const shapefile = (
   { encoding = 'utf8', ...options },
@@ -40,10 +33,7 @@ describe('coordinate systems', () => {
     [23030, [626000, 4740000], [-1.460451, 42.800323]],
     [4230, [-1.45, 42.8], [-1.451266, 42.798899]],
     [31370, [150000, 180000], [4.368753, 50.930305]],
-    [27700, [400000, 300000], [-2.001433, 52.597792]],
-    [31467, [3500000, 5500000], [8.998959, 49.636708]],
     [28992, [155000, 463000], [5.387204, 52.155172]],
-    [27572, [600000, 2200000], [2.336534, 46.799949]],
     [5514, [-740000, -1050000], [14.473398, 50.028661]],
     [3003, [1600000, 4900000], [10.25211, 44.246221]],
     [2056, [2600000, 1200000], [7.438632, 46.951083]],
@@ -51,12 +41,19 @@ describe('coordinate systems', () => {
     [31252, [20000, 260000], [13.597937, 47.478508]],
     [2263, [1000000, 200000], [-73.943185, 40.715616]],
     [23029, [485000, 4755000], [-9.185412, 42.945557]],
-    [26713, [500000, 4400000], [-105.00057, 39.751774]],
     [3994, [5000000, -3800000], [159.428169, -41.295295]],
     [3413, [0, -2000000], [-45, 71.688607]],
     [4087, [-161000, 4764000], [-1.446288, 42.79574]],
     [5513, [1050000, 740000], [14.473398, 50.028661]],
     [24047, [660000, 1520000], [100.475104, 13.748073]],
+    ...(HAS_GRIDS
+      ? [
+          [27700, [400000, 300000], [-2.001433, 52.597792]],
+          [31467, [3500000, 5500000], [8.998959, 49.636708]],
+          [27572, [600000, 2200000], [2.336534, 46.799949]],
+          [26713, [500000, 4400000], [-105.00057, 39.751774]],
+        ]
+      : []),
   ])(
     'EPSG:%i lands where GDAL puts it',
     async (code, coordinates, expected) => {
@@ -110,7 +107,7 @@ describe('coordinate systems', () => {
     await expect(read(file)).rejects.toThrow(/shift .* is not known/);
   });
 
-  test.skipIf(!existsSync('/usr/share/proj/nzgd2kgrid0005.gsb'))(
+  test.skipIf(!HAS_GRIDS)(
     'a national grid is used where it is installed',
     async () => {
       const file = shapefile({}, [square(2600000, 6100000, 100)]);

@@ -3,10 +3,18 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { distanceMetres, toPoint } from '@hunting/core/geometry';
 import Database from 'libsql';
-import { square } from '../../../testing/mapFixtures';
+import { ETRS89_UTM_30, square } from '../../../testing/mapFixtures';
 import { readMapFile } from '../../src/mapFiles';
 
 export const FIELD = square(-1.45, 42.8, 0.01);
+
+export const ED50_UTM_30 = ETRS89_UTM_30.replaceAll(
+  'ETRS_1989',
+  'European_1950',
+).replace(
+  '"GRS_1980",6378137.0,298.257222101',
+  '"International_1924",6378388.0,297.0',
+);
 
 export async function read(file, options?) {
   const { features } = await readMapFile(Buffer.from(file), options);

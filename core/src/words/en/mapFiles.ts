@@ -5,10 +5,14 @@ export const mapFileErrors = {
     '{system} is not a known coordinate system. Check the code.',
   'coordinate_system_unusable.datum':
     'The shift from the datum of {@system} to WGS84 is not known. Enter the EPSG code, or export the file as WGS84.',
+  'coordinate_system_unusable.grids':
+    'To place the datum of {@system} within 3 m, the server needs the package proj-data. Ask your federation to install it, or export the file as WGS84.',
   'coordinate_system_unusable.misfit':
     'The coordinates do not fit the system of {@system}. Enter the EPSG code that the file was made in.',
   'coordinate_system_unusable.name':
     'The file\'s coordinate system, "{name}", is not known. Enter its EPSG code.',
+  'coordinate_system_unusable.rivals':
+    'The published shifts from the datum of {@system} to WGS84 disagree by several metres at this place. Export the file as WGS84.',
   'coordinate_system_unusable.unsupported':
     'The coordinate system of {@system} is not supported. Export the file as WGS84, or enter its EPSG code if it has another.',
   'map_file_too_large.waypoints':

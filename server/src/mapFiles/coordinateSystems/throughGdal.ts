@@ -1,11 +1,10 @@
 import type { Position } from '@hunting/core/geometry';
 import { refusal } from '../../errors/ApiError';
-import { call, type Gdal, loadGdal } from '../gdal';
+import { loadGdal } from '../gdal';
+import { shiftJudge } from './shiftJudge';
 import { type CoordinateSystem, SAME_DATUM } from './system';
+import { NAMELESS_DATUM, transformer, WGS84, wktOf } from './transformer';
 
-const EAST_THEN_NORTH = 0;
-/** PROJ knows no shift to a datum without a name, so it applies none. */
-const NAMELESS_DATUM = '+proj=longlat +ellps=WGS84';
 const SAME_DEGREES = 1e-12;
 const LARGEST_SHIFT_DEGREES = 0.5;
 
@@ -20,9 +19,9 @@ export async function throughGdal(
   label: string,
 ): Promise<CoordinateSystem | undefined> {
   const gdal = await loadGdal();
-  const wkt = withSystem(gdal, definition, (system) => wktOf(gdal, system));
+  const wkt = wktOf(gdal, definition);
   if (!wkt || !HORIZONTAL.test(wkt)) return undefined;
-  const toWgs84 = transformer(gdal, definition, 'EPSG:4326');
+  const toWgs84 = transformer(gdal, definition, WGS84);
   if (!toWgs84) {
     throw refusal('coordinate_system_unusable.unsupported', { system: label });
   }
@@ -30,26 +29,30 @@ export async function throughGdal(
     SAME_DATUM.test(definition) || mayGoUnshifted(wkt)
       ? undefined
       : transformer(gdal, definition, NAMELESS_DATUM);
+  const judge = unshifted && (await shiftJudge(gdal, definition, wkt, label));
   const box = /BBOX\[([^\]]*)/.exec(wkt)?.[1]?.split(',').map(Number);
 
   return {
     latitudes: box && [box[0] as number, box[2] as number],
     convert(positions) {
       const degrees = toWgs84(positions);
-      const ifUnknown = unshifted?.(positions);
+      const oldDegrees = unshifted?.(positions);
       positions.forEach((position, index) => {
-        const latAt = positions.length + index;
-        position[0] = degrees[index] as number;
-        position[1] = degrees[latAt] as number;
-        if (
-          ifUnknown &&
-          !isShift(
-            position[0] - (ifUnknown[index] as number),
-            position[1] - (ifUnknown[latAt] as number),
-          )
-        ) {
-          throw refusal('coordinate_system_unusable.datum', { system: label });
+        const placeIn = (numbers: Float64Array): Position => [
+          numbers[index] as number,
+          numbers[positions.length + index] as number,
+        ];
+        let place = placeIn(degrees);
+        if (judge && oldDegrees) {
+          const old = placeIn(oldDegrees);
+          if (!isShift(place[0] - old[0], place[1] - old[1])) {
+            throw refusal('coordinate_system_unusable.datum', {
+              system: label,
+            });
+          }
+          place = judge(position, old, place);
         }
+        [position[0], position[1]] = place;
       });
     },
   };
@@ -71,60 +74,4 @@ function mayGoUnshifted(wkt: string): boolean {
     wkt.includes('BOUNDCRS[') ||
     (SATELLITE_ELLIPSOID.test(geographic) && LISTED_DATUM.test(geographic))
   );
-}
-
-function withSystem<Result>(
-  gdal: Gdal,
-  definition: string,
-  use: (system: number) => Result,
-): Result | undefined {
-  const system = call(gdal, 'OSRNewSpatialReference', 0);
-  try {
-    if (call(gdal, 'OSRSetFromUserInput', system, definition)) return undefined;
-    call(gdal, 'OSRSetAxisMappingStrategy', system, EAST_THEN_NORTH);
-    return use(system);
-  } finally {
-    call(gdal, 'OSRDestroySpatialReference', system);
-  }
-}
-
-function wktOf(gdal: Gdal, system: number): string {
-  const slot = call(gdal, 'malloc', 4);
-  call(gdal, 'OSRExportToWkt', system, slot);
-  const text = gdal.Module.getValue(slot, '*');
-  const wkt = gdal.Module.UTF8ToString(text);
-  call(gdal, 'free', text);
-  call(gdal, 'free', slot);
-  return wkt;
-}
-
-/** Its result holds every longitude and then every latitude, infinite where PROJ failed. */
-function transformer(
-  gdal: Gdal,
-  from: string,
-  to: string,
-): ((positions: Position[]) => Float64Array) | undefined {
-  // This is never freed: a worker that has grown is replaced.
-  const transformation = withSystem(gdal, from, (source) =>
-    withSystem(gdal, to, (target) =>
-      call(gdal, 'OCTNewCoordinateTransformation', source, target),
-    ),
-  );
-  if (!transformation) return undefined;
-  return (positions) => {
-    const { length } = positions;
-    const xs = call(gdal, 'malloc', length * 16);
-    // Made anew after each call, since the library's memory moves when it grows.
-    const numbers = () =>
-      gdal.Module.HEAPF64.subarray(xs / 8, xs / 8 + length * 2);
-    const input = numbers();
-    positions.forEach(([x, y], index) => {
-      input[index] = x;
-      input[length + index] = y;
-    });
-    call(gdal, 'OCTTransform', transformation, length, xs, xs + length * 8, 0);
-    const output = numbers().slice();
-    call(gdal, 'free', xs);
-    return output;
-  };
 }
