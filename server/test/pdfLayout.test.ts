@@ -390,6 +390,18 @@ describe('tables', () => {
     },
   );
 
+  test('a ruled row stays whole when its wrapped line is drawn last', async () => {
+    expect(
+      await lines((pdf) => {
+        table(pdf, [HEADINGS, ['', '', '']], { rules: '-|', padding: 14 });
+        put(pdf, 'Becada', 54, 148);
+        put(pdf, 'Octubre a', 164, 142);
+        put(pdf, '3', 274, 148);
+        put(pdf, 'enero', 164, 154);
+      }),
+    ).toEqual(headed([ROWS[0]]));
+  });
+
   test('recognised words make rows too', () => {
     const words = [
       HEADINGS,

@@ -15,6 +15,8 @@ const LONGEST_CELL = 25;
 const LONGEST_LONE_CELL = 8;
 /** In text sizes. Half a line is more, and the rise of a footnote's mark is less. */
 const LEAST_STEP = 0.45;
+/** How a wrapped line begins. */
+const GOES_ON = /^[\p{Ll}(]/u;
 
 type Row = Table['rows'][number];
 
@@ -30,8 +32,7 @@ function unruledRows(cells: TableCell[], fewest: number): TableCell[][] {
   const isLevel = (a: Line, b: Line): boolean =>
     Math.abs(a.y - b.y) < a.size / 3;
   const opens = (line: Line, at: number, lines: Line[]): boolean =>
-    !/^[\p{Ll}(]/u.test(line.text) &&
-    !UNFINISHED.test(lines[at - 1]?.text ?? '');
+    !GOES_ON.test(line.text) && !UNFINISHED.test(lines[at - 1]?.text ?? '');
   const starts = (filled[0]?.lines ?? []).filter((line, at, lines) => {
     const beside = filled.filter((cell) =>
       cell.lines.some(
@@ -72,6 +73,7 @@ function unruledRows(cells: TableCell[], fewest: number): TableCell[][] {
 function drawnRows(
   cells: TableCell[],
   wordsIn: Map<TableCell, Piece[]>,
+  fewest: number,
 ): TableCell[][] | null {
   const drawn = cells
     .flatMap((cell) =>
@@ -91,7 +93,11 @@ function drawnRows(
   const descends = levels
     .slice(1)
     .every((ys, at) => Math.max(...ys) < Math.min(...(levels[at] ?? [])));
-  if (rows.length < 2 || !stepsUp || !descends) return null;
+  // A scan's lines also go back to the left, within one row.
+  const opens = rows.every(
+    ([{ cell, word }]) => cell === drawn[0]?.cell && !GOES_ON.test(word.text),
+  );
+  if (rows.length < fewest || !stepsUp || !descends || !opens) return null;
   return rows.map((row) =>
     cells.map((cell) => ({
       ...cell,
@@ -131,11 +137,12 @@ function rowsOf(
   );
   const isMerged = (cell: TableCell, at: number): boolean =>
     [rows[at - 1], rows[at + 1]].some((row) => row?.includes(cell));
+  const fewest = rows.length > 2 ? 4 : 2;
   return rows.flatMap((row, at): Row[] => {
     if (row.length === 1) return row.flatMap(({ lines }) => lines);
     return row.some((cell) => isMerged(cell, at))
       ? [row]
-      : (drawnRows(row, wordsIn) ?? unruledRows(row, rows.length > 2 ? 4 : 2));
+      : (drawnRows(row, wordsIn, fewest) ?? unruledRows(row, fewest));
   });
 }
 
