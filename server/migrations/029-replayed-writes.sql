@@ -51,21 +51,25 @@ end $$;
 
 grant execute on function app.is_latest_edit, app.absent_ids to hunting_caller;
 
--- The reporter's proof of a report's number and time of arrival.
-alter table incidents add receipt text;
-
+-- The caller's proof of a report's number and time of arrival. It is tied to their address, which
+-- outlasts an account that a restore has lost, and is not stored, since it would name the reporter.
 create function app.receipt_of(incident uuid, number int, arrived timestamptz) returns text
-language sql stable as $$
-  select facts || '.' || left(encode(sha256(convert_to(
-    concat_ws('/', secret_check, incident, facts), 'UTF8')), 'hex'), 32)
-  from installation, concat(number, '.', (extract(epoch from arrived) * 1000)::bigint) as facts
-$$;
+language plpgsql stable security definer set search_path = public as $$
+declare
+  facts text := concat(number, '.', (extract(epoch from arrived) * 1000)::bigint);
+begin
+  return (
+    select facts || '.' || left(encode(sha256(convert_to(
+      concat_ws('/', secret_check, incident, facts, email), 'UTF8')), 'hex'), 32)
+    from installation, profiles where id = app.caller_id());
+end $$;
+grant execute on function app.receipt_of to hunting_caller;
 
 create or replace function app.report_incident(incident_id uuid, report jsonb) returns void
 language plpgsql security definer set search_path = public as $$
 declare
   given incidents := jsonb_populate_record(null::incidents, report);
-  claimed text[] := regexp_match(given.receipt, '^([0-9]{1,9})\.([0-9]{1,13})\.');
+  claimed text[] := regexp_match(report ->> 'receipt', '^([0-9]{1,9})\.([0-9]{1,13})\.');
   incident incidents;
 begin
   perform app.refuse_if_deleted(incident_id);
@@ -74,19 +78,22 @@ begin
   given.number := claimed[1];
   given.created_at := to_timestamp(claimed[2]::bigint / 1000.0);
   -- A report that a restore lost keeps its reference and time, and was counted when it first came.
-  if (given.receipt = app.receipt_of(incident_id, given.number, given.created_at)) is not true
+  if (report ->> 'receipt' = app.receipt_of(incident_id, given.number, given.created_at)) is not true
     or exists (select from incidents where number = given.number)
   then
     perform app.count_report();
-    given.number := nextval('incidents_number_seq');
+    -- After a restore by another tool, the counter may come to a number that a replay has taken.
+    loop
+      given.number := nextval('incidents_number_seq');
+      exit when not exists (select from incidents where number = given.number);
+    end loop;
     given.created_at := now();
   end if;
 
-  insert into incidents (id, number, created_at, receipt, profile_id, category, description, lat, lon,
+  insert into incidents (id, number, created_at, profile_id, category, description, lat, lon,
     accuracy_m, ground_id, awaited_photo_ids, seen_at)
   overriding system value
   values (incident_id, given.number, given.created_at,
-    app.receipt_of(incident_id, given.number, given.created_at),
     app.caller_id(), given.category, given.description, given.lat, given.lon,
     given.accuracy_m, app.official_ground_at(given.lat, given.lon),
     app.photos_to_await(incident_id, report -> 'photo_ids'),

@@ -148,6 +148,27 @@ describe('a report that the server has lost', () => {
       expect(data.code).toBe('too_many_reports');
     }
   });
+
+  test('counts as a new one when another member sends it', async () => {
+    const { id, receipt } = (await lostReport()).first;
+    const { member: other } = await lostReport();
+    const claim = { ...report, id, receipt };
+    const { data } = await other.send('POST', '/incidents', claim);
+    expect(data.code).toBe('too_many_reports');
+  });
+
+  test('is passed over by a counter that has gone back with the database', async () => {
+    const { member, first } = await lostReport();
+    const { id, receipt, reference } = first;
+    const number = Number(reference.replace(/\D/g, ''));
+    await server.system.rows(
+      sql`select setval('incidents_number_seq', ${number}, false)`,
+    );
+    await member.post('/incidents', { ...report, id, receipt });
+    const other = await server.create('member');
+    const next = await other.post('/incidents', report);
+    expect(next.reference).toBe(`INC-${number + 1}`);
+  });
 });
 
 test("tells a member's missing ids from the deleted ones, also after a lapse, and nothing of another's", async () => {

@@ -10,7 +10,8 @@ const columns = sql`i.id, i.profile_id, i.reference, i.category, i.description, 
   i.seen_at, i.created_at, i.updated_at`;
 
 export const ownIncidents = sql`
-  select ${columns}, i.timeline, i.receipt from incidents i where i.profile_id = (select app.caller_id())`;
+  select ${columns}, i.timeline, app.receipt_of(i.id, i.number, i.created_at) as receipt
+  from incidents i where i.profile_id = (select app.caller_id())`;
 
 const startOf = (day: Sql): Sql =>
   sql`(${day})::timestamp at time zone app.time_zone()`;
