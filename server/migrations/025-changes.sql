@@ -308,8 +308,10 @@ begin
   end if;
   return query
   select record_id,
-    -- A caller's own record may be on the phone from its own write, before any reply named it.
-    bool_or(app.is_shown(p::app.placements, was, had) or coalesce(audience = app.caller_id() and topic is null
+    -- A record that no reply to this cursor named may be on the phone: the caller's own from its own
+    -- write, and a public one from the cursor of the guest or of another account.
+    bool_or(app.is_shown(p::app.placements, was, had) or coalesce(
+      audience in (app.caller_id(), app.everyone()) and topic is null
       and ended_at is not null and pg_visible_in_snapshot(changed, target.snapshot), false)),
     bool_or(app.is_shown(p::app.placements, target, has))
   from (

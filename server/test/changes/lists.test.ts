@@ -176,6 +176,16 @@ test('an own record that came and went between two requests is removed', async (
   });
 });
 
+test('so is a public record, which the phone may have from the cursor of another caller', async () => {
+  const mirror = await current(server.guest);
+  const contact = { name: 'Office', group: 'other', phone_e164: '112' };
+  const { id } = await world.staff.post('/contacts', contact);
+  await world.staff.delete(`/contacts/${id}`);
+  expect((await mirror.step()).lists).toEqual({
+    contacts: { changed: [], removed: [id] },
+  });
+});
+
 test('nothing is said of what the caller could never see', async () => {
   const { staff, otherMember } = world;
   const earlier = await staff.post('/news', { title: 'Early', body: 'Text' });
