@@ -185,6 +185,21 @@ describe('a list of more than one page', () => {
     expect(app.list.fetchedAt).not.toBeNull();
   });
 
+  test('is begun again when that happens between two of its pages', async () => {
+    cutAfterPages(1);
+    await renderPart(<Markers />, { as: member });
+    await waitFor(() => expect(app.list.offline).toBe(true));
+    await restartApp(() => {
+      for (const uri of disk.files.keys())
+        if (/markers/.test(uri)) disk.files.set(uri, Buffer.alloc(0));
+      network.intercept = null;
+    });
+    await refresh();
+    await openOffline();
+    await waitFor(() => expect(app.list.fetchedAt).not.toBeNull());
+    expect(app.list.items.length).toBe(COUNT);
+  });
+
   test('keeps its old copy through a reset that is cut, and loses what has gone only at its end', async () => {
     const gone = await member.post('/markers', newMarker('Gone').payload);
     await renderPart(<Markers />, { as: member });

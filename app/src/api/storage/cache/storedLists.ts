@@ -83,14 +83,17 @@ async function read<Row>(
     added.reverse().forEach((row) => rows.set(idOf(row), row));
   add(base?.rows ?? []);
   let fetched_at = base?.fetched_at ?? null;
+  let damaged = false;
   for (const name of names) {
     const patch = await readPatch<Row>(key, name).catch(unlessDamaged);
     patch?.removed.forEach((id) => rows.delete(id));
     add(patch?.changed ?? []);
     // With a patch lost, the list is no longer whole, and so is fetched again.
     fetched_at = patch ? (patch.fetched_at ?? fetched_at) : null;
+    damaged = !patch || (damaged && !fetched_at);
   }
-  return { rows: [...rows.values()].reverse(), etag: null, fetched_at };
+  const table = { rows: [...rows.values()].reverse(), etag: null, fetched_at };
+  return damaged ? { ...table, damaged } : table;
 }
 
 /** The new files go after the old, which then go oldest first, so a kill at any point loses no row. */
@@ -144,7 +147,11 @@ export function dropList(key: string): Promise<void> {
 export function storePatch<Row>(
   key: string,
   patch: Patch<Row>,
-  { idOf, rowCount, tidies }: { idOf: IdOf<Row>; rowCount: number; tidies: boolean },
+  {
+    idOf,
+    rowCount,
+    tidies,
+  }: { idOf: IdOf<Row>; rowCount: number; tidies: boolean },
 ): Promise<void> {
   return alone(key, async () => {
     const names = await patchNames(key);

@@ -21,6 +21,8 @@ export interface Table<Value> {
   etag: string | null;
   /** Null until it is whole: it holds only what this phone saved, or a first load's early pages. */
   fetched_at: number | null;
+  /** When it was read, a file written since it was last whole could not be. */
+  damaged?: true;
   /** What `GET /changes` said of a setting when it was fetched. */
   version?: string;
 }

@@ -40,6 +40,7 @@ export class Mirror {
   progress: Progress | null = null;
   /** That of the stored progress, as this tab last read or wrote it. */
   private storedStamp: string | null | undefined;
+  private hasBegunLoad = false;
   private readonly reader: string;
 
   constructor(
@@ -71,6 +72,15 @@ export class Mirror {
     if (this.progress?.reader !== this.reader) return true;
     for (const list of this.listsOf(this.progress)) {
       if (!(await openTable(list, this.accountId))?.fetched_at) return true;
+    }
+    return false;
+  }
+
+  /** A page of the load under way is lost, which its last page would hide. */
+  async hasLostPage(): Promise<boolean> {
+    if (this.hasBegunLoad || !this.progress?.load) return false;
+    for (const list of this.listsOf(this.progress)) {
+      if ((await openTable(list, this.accountId))?.damaged) return true;
     }
     return false;
   }
@@ -123,6 +133,7 @@ export class Mirror {
         );
         return;
       }
+      this.hasBegunLoad ||= isFirst;
       this.progress = page.more
         ? next
         : { ...next, load: null, checked_at: Date.now() };

@@ -83,6 +83,7 @@ export class Refresher {
     try {
       await mirror.catchUp();
       this.publish({});
+      startsOver ||= await mirror.hasLostPage();
       ground = accountId && (await this.wanted.chosenGroundId(accountId));
     } finally {
       this.askedSince = false;
