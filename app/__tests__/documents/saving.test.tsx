@@ -55,10 +55,14 @@ test('acceptance check 9: a document saved offline displays in airplane mode', a
   await screen.findByText('PDF page 1 of 4');
 });
 
-test('a saved document outlives sign-out, and goes when it is removed', async () => {
+test("a document is fetched with its member's token, outlives sign-out, and goes when it is removed", async () => {
   const document = await sampleAct();
-  await openLibrary({ as: await persona('member') });
+  const member = await persona('member');
+  await openLibrary({ as: member });
   await save(document);
+  expect(pdfRequests(document).at(-1).headers.authorization).toBe(
+    `Bearer ${member.token}`,
+  );
   await open('Profile');
   await press('Sign out');
   await answer('Sign out?', 'Sign out');

@@ -13,7 +13,7 @@ export interface DownloadJob<Details = unknown> {
   wifiOnly: boolean;
   /** Someone is waiting to see it, so it goes before the others of its kind. */
   urgent?: boolean;
-  /** Sends this account's token, and runs only while it is signed in. */
+  /** The job runs only while this account is signed in. */
   accountId?: string;
   details: Details;
 }

@@ -9,6 +9,7 @@ import {
   type SagaGenerator,
 } from 'typed-redux-saga';
 import { ApiFailure } from '../../api/transport/client';
+import { currentAccountId } from '../../api/transport/credentials';
 import { downloadFile, DownloadFailure } from '../../api/transport/download';
 import type { AppState } from '../../reducers';
 import { resumed } from '../../reducers/device';
@@ -58,7 +59,8 @@ function* fetchFiles(
       const file = left.shift();
       if (!file) return;
       yield* call(downloadFile, file, {
-        accountId: job.accountId ?? null,
+        // For a public file too, since a busy server serves members first.
+        accountId: job.accountId ?? currentAccountId(),
         signal: controller.signal,
         onProgress: (received: number) => void progress.set(file, received),
       });
