@@ -138,6 +138,35 @@ test('many lost markers wait as imports, and a full phone erases nothing until i
   expect(await member.list('/markers')).toHaveLength(260);
 });
 
+describe('an edit of a record that the server has lost', () => {
+  /** Its record is another phone's to send, which has not heard of the restore yet. */
+  async function refusedEdit() {
+    const member = await startAsMember();
+    const lost = { ...newMarker('Feeder').payload, id: randomUUID() };
+    await save(renaming(lost.id, 'Oak'));
+    await waitFor(() =>
+      expect(stateOfEdit()).toMatchObject({ code: 'not_found' }),
+    );
+    return { member, lost };
+  }
+  const stateOfEdit = () => app.unsentRecords[0]?.unsent;
+
+  test('goes again once a refresh brings the record back', async () => {
+    const { member, lost } = await refusedEdit();
+    await member.post('/markers', lost);
+    await act(refreshChanges);
+    await sees('Oak: Sent');
+    expect(await namesOn(member)).toEqual(['Oak']);
+  });
+
+  test('learns at the next return that the record was deleted', async () => {
+    const { member, lost } = await refusedEdit();
+    await member.delete(`/markers/${lost.id}`);
+    await reopenApp();
+    await waitFor(() => expect(stateOfEdit()).toMatchObject({ state: 'gone' }));
+  });
+});
+
 test('a record that was deleted on another phone leaves without a question when all is loaded anew', async () => {
   const member = await startAsMember();
   const marker = newMarker('Feeder');

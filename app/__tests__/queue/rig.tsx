@@ -11,6 +11,7 @@ import {
   useQueue,
   useQueueLoaded,
   useUnsentCount,
+  useUnsentRecords,
   useWithUnsent,
   type QueueActions,
   type Write,
@@ -29,6 +30,7 @@ export const app = {} as QueueActions & {
   session: SessionValue;
   list: ReturnType<typeof useCachedList>;
   unsentCount: number;
+  unsentRecords: ReturnType<typeof useUnsentRecords>;
   loaded: boolean;
 };
 
@@ -39,6 +41,7 @@ export function Markers() {
     list,
     session: useSession(),
     unsentCount: useUnsentCount(),
+    unsentRecords: useUnsentRecords(),
     loaded: useQueueLoaded(),
   });
   return useWithUnsent('markers', list.items)

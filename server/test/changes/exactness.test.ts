@@ -35,6 +35,9 @@ import {
 const STEPS = Number(process.env.STEPS ?? 600);
 const SEEDS = (process.env.SEED ?? '1').split(',');
 
+const WAITING_FOR_LOCK = sql`select from pg_stat_activity
+  where datname = current_database() and wait_event_type = 'Lock'`;
+
 const FURNITURE = [
   sql`insert into grounds (name, registry_code, boundary, area_ha, bbox)
     values ('Official', 'A-1', ${JSON.stringify(BOUNDARY)}, 1, '{-1.5,42.7,-1.4,42.9}')`,
@@ -101,6 +104,8 @@ test.each(SEEDS)(
   'every copy ends equal to the lists, and hears only of what it could see (seed %s)',
   async (seed) => {
     const dice = new Dice(seed);
+    // Apart, since the number of pages hangs on random ids, and must not shift the seed's moves.
+    const routing = new Dice(`routing ${seed}`);
     const scratch = scratchFolder();
     const moveClock = movableClock();
     let servers = await startServers();
@@ -119,7 +124,7 @@ test.each(SEEDS)(
     members.push(second);
 
     const reach = ({ token }: Client) =>
-      new Client(dice.pick(servers.all).url, token);
+      new Client(routing.pick(servers.all).url, token);
     const scene = new Scene(dice, first.staff, members, reach);
     const callers = [first.guest, ...members] as Account[];
     const everVisible = new Map(callers.map(({ token }) => [token, new Set()]));
@@ -136,7 +141,7 @@ test.each(SEEDS)(
 
     async function step(mirror: Mirror) {
       const { token } = mirror.client;
-      mirror.client = new Client(dice.pick(servers.feeds), token);
+      mirror.client = new Client(routing.pick(servers.feeds), token);
       mirror.ground = scene.idOf(`/grounds:${members[0].profile.id}`);
       const answer = await mirror.step();
       reasons.add(answer.reset_reason);
@@ -172,10 +177,13 @@ test.each(SEEDS)(
 
     /** A write that waits for an uncommitted one is let through. */
     async function write(work: Promise<unknown>) {
-      const waits = sleep(100, true, { ref: false });
-      if (await Promise.race([work.then(() => false), waits]))
-        await commitAll();
-      await work;
+      const ended = work.then(() => true);
+      while (uncommitted.length > 0) {
+        if (await Promise.race([ended, sleep(20, false)])) break;
+        const waiting = await servers.first.system.rows(WAITING_FOR_LOCK);
+        if (waiting.length > 0) await commitAll();
+      }
+      await ended;
     }
 
     const moves = {

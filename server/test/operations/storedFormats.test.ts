@@ -3,6 +3,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
+import { listsOf, Mirror } from '../../../testing/changes/Mirror';
 import { Client } from '../../../testing/client';
 import { createDatabase } from '../../../testing/postgres';
 import { runCommand } from '../../../testing/standIn';
@@ -56,6 +57,9 @@ test.each(readdirSync(FIXTURES))(
     ]) {
       expect(await member.list(`/${list}`), list).not.toEqual([]);
     }
+    const mirror = new Mirror(member);
+    await mirror.catchUp();
+    expect(mirror.lists).toEqual(await listsOf(member));
     const [document] = await member.list('/documents');
     const photos = (await member.list('/incidents')).flatMap(
       ({ photo_paths }) => photo_paths,
