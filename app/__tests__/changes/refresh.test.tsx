@@ -46,6 +46,12 @@ function cutAfterPages(count: number) {
     path === '/changes' && count-- <= 0 ? 'lose_request' : undefined;
 }
 
+/** `offline` alone is also true of a page that is merely slow. */
+const refreshFailed = () =>
+  waitFor(() =>
+    expect(app.list).toMatchObject({ offline: true, freshness: 'unconfirmed' }),
+  );
+
 /** As after an update of the app, which loads everything again. */
 function asNewRelease() {
   jest.replaceProperty(Constants.expoConfig, 'version', '9.0.0');
@@ -121,7 +127,7 @@ describe('a list of more than one page', () => {
   test('shows its first page, is not taken for whole, and goes on after a kill', async () => {
     cutAfterPages(1);
     await renderPart(<Markers />, { as: member });
-    await waitFor(() => expect(app.list.offline).toBe(true));
+    await refreshFailed();
     const early = app.list.items.length;
     expect(early).toBeGreaterThan(2_000);
     expect(early).toBeLessThan(COUNT);
@@ -188,7 +194,7 @@ describe('a list of more than one page', () => {
   test('is begun again when that happens between two of its pages', async () => {
     cutAfterPages(1);
     await renderPart(<Markers />, { as: member });
-    await waitFor(() => expect(app.list.offline).toBe(true));
+    await refreshFailed();
     await restartApp(() => {
       for (const uri of disk.files.keys())
         if (/markers/.test(uri)) disk.files.set(uri, Buffer.alloc(0));
@@ -211,7 +217,7 @@ describe('a list of more than one page', () => {
       disk.values.set(key, JSON.stringify({ ...progress, cursor: 'foreign' }));
       cutAfterPages(1);
     });
-    await waitFor(() => expect(app.list.offline).toBe(true));
+    await refreshFailed();
     expect(app.list.items).toHaveLength(COUNT + 1);
 
     const heard = [];
