@@ -1,7 +1,12 @@
 import { areaHectares } from '@hunting/core/geometry';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { geoJsonFile, polygon, square } from '../../../testing/mapFixtures';
+import {
+  geoJsonFile,
+  gpxFile,
+  polygon,
+  square,
+} from '../../../testing/mapFixtures';
 import { readAll } from './readAll';
 
 const ring = (lon) =>
@@ -123,4 +128,13 @@ test('features whose ends miss each other by some metres are joined', async () =
   );
   expect([items.length, items[0].gap_m, skipped]).toEqual([1, null, []]);
   expect(items[0].area_ha / RING_HA).toBeCloseTo(1, 2);
+});
+
+test('a track that only starts at the same gate is no part of a walk', async () => {
+  const walk = square(1, 42, 0.01);
+  const file = gpxFile({ Open: [walk.slice(0, 4)], Short: [walk.slice(0, 2)] });
+  expect(await readAll(file)).toMatchObject({
+    items: [{ name: 'Open', gap_m: 826 }],
+    skipped: [{ name: 'Short' }],
+  });
 });

@@ -1,11 +1,22 @@
 import type { PolygonRings, Position } from '@hunting/core/geometry';
 import { TRACK_GAP_METRES } from '@hunting/core/grounds';
 import type { MapFeature } from '../../../mapFiles';
-import { chainsOf, isClosed, type Line, metresBetween } from './chains';
+import {
+  chainsOf,
+  isClosed,
+  type Line,
+  type Link,
+  metresBetween,
+} from './chains';
 import { outlinesOf } from './outlines';
 
 /** Ordering pieces by nearness compares every pair. */
 const MOST_PIECES_TO_ORDER = 1000;
+
+interface Piece {
+  ends: Line;
+  metres: number;
+}
 
 interface Enclosure {
   polygons: PolygonRings[];
@@ -73,7 +84,9 @@ function nearestFirst([first = [], ...others]: Line[]): Line[] {
     const next = ways
       .flat()
       .reduce((best, line) =>
-        metresBetween(from, line[0]) < metresBetween(from, best[0]) ? line : best,
+        metresBetween(from, line[0]) < metresBetween(from, best[0])
+          ? line
+          : best,
       );
     walk.push(next);
     ways = ways.filter((both) => !both.includes(next));
@@ -82,10 +95,10 @@ function nearestFirst([first = [], ...others]: Line[]): Line[] {
 }
 
 /** Makes one row of those whose open lines share their ends, unless their codes differ. */
-export function joinRows<Row extends { feature: MapFeature; name: string; code: string }>(
-  rows: Row[],
-): Row[] {
-  const piecesByCode = new Map<string, Map<string, { row: Row; ends: Line }>>();
+export function joinRows<
+  Row extends { feature: MapFeature; name: string; code: string },
+>(rows: Row[]): Row[] {
+  const piecesByCode = new Map<string, Map<string, Piece & { row: Row }>>();
   for (const row of rows) {
     const code = row.code.toUpperCase();
     const pieces = piecesByCode.get(code) ?? new Map();
@@ -94,7 +107,8 @@ export function joinRows<Row extends { feature: MapFeature; name: string; code: 
       const ends = [line[0], line.at(-1)] as Position[];
       // A second copy of a line does not continue the first.
       const shape = `${line.length} ${ends.join()} ${line[line.length >> 1]}`;
-      if (!pieces.has(shape)) pieces.set(shape, { row, ends });
+      if (!pieces.has(shape))
+        pieces.set(shape, { row, ends, metres: lengthOf([line]) });
     }
   }
 
@@ -102,6 +116,7 @@ export function joinRows<Row extends { feature: MapFeature; name: string; code: 
   for (const byShape of piecesByCode.values()) {
     const pieces = [...byShape.values()];
     for (const chain of chainsOf(pieces.map(({ ends }) => ends))) {
+      if (!closesBetter(chain, pieces)) continue;
       const met = chain.map(({ index }) => groups.get(pieces[index]!.row)!);
       const group = [...new Set(met)].flat();
       for (const row of group) groups.set(row, group);
@@ -122,6 +137,19 @@ export function joinRows<Row extends { feature: MapFeature; name: string; code: 
     });
     return { ...lead, feature: { ...lead.feature, geometry } };
   });
+}
+
+/** Two walks from one gate share an end too, but together they are more open than one alone. */
+function closesBetter(chain: Link[], pieces: Piece[]): boolean {
+  const links = chain.map(({ index, reversed }) => {
+    const { ends, metres } = pieces[index] as Piece;
+    return { ends: reversed ? ends.toReversed() : ends, metres };
+  });
+  const opennessOf = (run: Piece[]) =>
+    metresBetween(run[0]?.ends[0], run.at(-1)?.ends[1]) /
+    sum(run.map(({ metres }) => metres));
+  const whole = opennessOf(links);
+  return links.every((link) => whole <= opennessOf([link]));
 }
 
 function linesOf(feature: MapFeature): Line[] {
