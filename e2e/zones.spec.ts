@@ -104,3 +104,38 @@ test('staff preview a layer of houses, and browse the register on a phone and at
   await expect(shown(page, 'No ground chosen')).toBeVisible();
   await checkScreen(page, 'ground-browse-map');
 });
+
+test('staff import a Windows sheet in UTM, and see the grounds behind it and behind a drawing', async ({
+  page,
+  staff,
+}) => {
+  const grounds = page.locator('.outline-neighbour');
+  await openApp(page, { as: staff, path: '/app/more/staff-zones' });
+  await button(page, 'Import a layer').click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose a file').click();
+  const sheet = 'Caserío;X;Y\nBorda Muñoz;626832;4740671\nPeña;624500;4737500';
+  await (
+    await chooser
+  ).setFiles({
+    name: 'Casas.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(sheet, 'latin1'),
+  });
+  await page.getByRole('button', { name: /Text encoding/ }).click();
+  await page.getByRole('radio', { name: /1252/ }).click();
+  await field(page, 'EPSG code').fill('25830');
+  await button(page, 'Read the file').click();
+  await expect(shown(page, '2 points')).toBeVisible();
+  await expect(shown(page, 'Caserío (Borda Muñoz)')).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Safety zone' })).toBeChecked();
+  await expect(grounds.first()).toBeAttached();
+
+  await page.goto('/app/more/staff-zones');
+  await button(page, 'Draw a zone').click();
+  await button(page, 'Draw on the map').click();
+  await expect(page.getByText(/^Tap the map at each corner/)).toBeVisible();
+  await expect(grounds.first()).toBeAttached();
+  await page.getByRole('region', { name: 'Map to draw on' }).click();
+  await expect(button(page, 'Corner 1')).toBeVisible();
+});

@@ -147,7 +147,7 @@ test('with no signal the banner tells of a zone that is near, too close to call 
   await walkTo({ ...at(0, 600), accuracy: 80 });
   expect(bannerLines()).toEqual([
     'Low accuracy',
-    'Safety zone nearby: Road NA-150',
+    'Safety zone here or near: Road NA-150',
     '±80 m',
   ]);
   expect(vibrate).not.toHaveBeenCalled();
@@ -281,6 +281,27 @@ test("a member's own zone counts", async () => {
   await bannerSays('Safety zone: Beehives');
   pressMap(at(0, -300));
   await screen.findByText('Your own zone');
+});
+
+test('a hazard is named and is not green, a disease zone is named, and a long name gets both rows', async () => {
+  const farm = 'The farmhouse and barns of the upper valley';
+  for (const zone of [
+    houseAt('Mine shaft', 300, -300, { kind: 'hazard' }),
+    houseAt('Swine fever', -600, 100, { kind: 'disease' }),
+    houseAt(farm, 600, 200),
+  ])
+    await member.post('/zones', zone);
+  await openWestWood();
+  await walkTo(at(300, -150));
+  await bannerSays('Hazard 50 m away: Mine shaft');
+  await bannerIs('inside');
+  await walkTo(at(300, -300));
+  await bannerSays('Hazard: Mine shaft');
+  await bannerIs('caution');
+  await walkTo(at(-600, 100));
+  await bannerSays('Disease zone: Swine fever');
+  await walkTo(at(600, 200));
+  expect(bannerLines()).toEqual(['Inside West Wood', `Safety zone: ${farm}`]);
 });
 
 test('zones and neighbours are drawn where they are in view, once, and a tap tells of a zone', async () => {

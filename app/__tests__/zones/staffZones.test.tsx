@@ -6,7 +6,7 @@ import { handover } from '../../__mocks__/device/handover';
 import { officialGround, tap } from '../grounds/steps';
 import { panMapTo, pressMap } from '../map/gestures';
 import { loseReplies } from '../staffRecords/kinds';
-import { open, renderApp } from '../support/app';
+import { open, renderApp, restartApp } from '../support/app';
 import { answer, press, type } from '../support/forms';
 import { staff } from '../support/server';
 import { finishDrawing, house, LABEL_OF_DISTANCE, tapOut } from './steps';
@@ -54,7 +54,6 @@ test('a large layer is previewed a view at a time, needs a distance, and is publ
   await tap('Publish');
   await screen.findByText(/point or a line needs a distance/);
   await type(LABEL_OF_DISTANCE, '100');
-  await tap('Safety zone');
   loseReplies();
   await tap('Publish');
   await screen.findByText('No answer from the server');
@@ -65,6 +64,26 @@ test('a large layer is previewed a view at a time, needs a distance, and is publ
   expect(await named(office, ZONE_LAYERS, name)).toMatchObject([
     { kind: 'safety', buffer_m: 100, counts: { points: 400 } },
   ]);
+});
+
+test('the list marks a layer that members do not see today', async () => {
+  const office = await staff();
+  const layer = await publishLayer(office, houses(1), {
+    name: `0 ${uniqueWord()}`,
+    buffer_m: 100,
+    valid_to: '2020-01-31',
+  });
+  await renderApp({ as: office });
+  await open('StaffZones');
+  await screen.findByText('Ended');
+  await office.put(`${ZONE_LAYERS}/${layer.id}`, {
+    valid_from: '2099-01-01',
+    valid_to: null,
+  });
+  await restartApp();
+  await open('StaffZones');
+  await screen.findByText('Not in force yet');
+  expect(screen.queryByText('Ended')).toBeNull();
 });
 
 test('replacing a layer shows that a colleague replaced it first, and saving again replaces theirs', async () => {

@@ -14,7 +14,7 @@ export const land = {
   nearZone: (kind: string, distance: string, name: string): string =>
     `${kind} ${distance} away: ${name}`,
   maybeNearZone: (kind: string, name: string): string =>
-    `${kind} nearby: ${name}`,
+    `${kind} here or near: ${name}`,
   tooClose: (accuracy: string): string => `Too close to be sure at ${accuracy}`,
   inNeighbour: (name: string): string => `In ${name}`,
   maybeInNeighbour: (name: string): string => `Perhaps in ${name}`,

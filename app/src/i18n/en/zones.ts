@@ -2,6 +2,8 @@ import { counted, hectares, whole } from '../numbers';
 
 export const zones = {
   draw: 'Draw a zone',
+  ended: 'Ended',
+  notBegun: 'Not in force yet',
   fields: {
     name: 'Name',
     kind: 'Kind',
@@ -71,7 +73,7 @@ export const zones = {
     file: 'File',
     prompt: 'Import zones from a file',
     formats:
-      'Areas, lines or points in GeoJSON, KML, KMZ, GeoPackage, GML, Esri JSON, GPX or a zipped shapefile, or points in a spreadsheet. Members see nothing until you save.',
+      'Areas, lines or points in GeoJSON, KML, KMZ, GeoPackage, GML, Esri JSON, GPX or a zipped shapefile, or points in a spreadsheet. Members see nothing until you publish.',
     needsFile: 'Choose a file that holds zones',
     nothing: 'This file holds no area, line or point that can be used.',
     replace: 'Replace with another file',

@@ -1,4 +1,5 @@
 import { type Point, toPoint } from '@hunting/core/geometry';
+import type { DrawableGround } from '@hunting/core/land';
 import { hasLowAccuracy } from '@hunting/core/position';
 import type { Zone } from '@hunting/core/zones';
 import { useMemo, useRef, type ReactElement } from 'react';
@@ -30,8 +31,12 @@ export function DrawingMap({
   drawing,
   zone,
   forStaff = false,
+  grounds,
   centring: { stage, fitBox, onRegionChange, hold },
-}: DrawingMapProps & { centring: Centring }): ReactElement {
+}: DrawingMapProps & {
+  centring: Centring;
+  grounds: DrawableGround[];
+}): ReactElement {
   const { kind, corners, geometry, fault, isFinished } = drawing;
   const words = strings.drawing[kind];
   const map = useRef<MapViewHandle>(null);
@@ -94,6 +99,7 @@ export function DrawingMap({
         ref={map}
         label={strings.drawing.map}
         fitBox={fitBox}
+        neighbours={grounds}
         areas={areas}
         lines={lines}
         zones={zones}

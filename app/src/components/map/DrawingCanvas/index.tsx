@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { strings } from '../../../i18n';
 import { Button, Row, Stack, Text } from '../../ui';
+import { useRegisterInView } from '../ShapeMap';
 import { DrawingMap, type DrawingMapProps } from './DrawingMap';
 import { styles } from './styles';
 import { type Centring, useCentring } from './useCentring';
@@ -42,11 +43,16 @@ export function DrawingCanvas({
   ...map
 }: Props): ReactElement {
   const { drawing, forStaff = false } = map;
-  const centring = useCentring(drawing.corners, isReading, forStaff);
+  const register = useRegisterInView(forStaff);
+  const centring = useCentring(
+    drawing.corners,
+    isReading,
+    forStaff ? register : null,
+  );
   const [title, hint] = statusOf(drawing, centring.stage);
   return (
     <View style={styles.fill}>
-      <DrawingMap {...map} centring={centring} />
+      <DrawingMap {...map} centring={centring} grounds={register.grounds} />
       <Stack gap="sm" style={styles.panel}>
         <View aria-live="polite">
           <Text variant="title">{title}</Text>

@@ -12,6 +12,7 @@ import { useChosenGround } from '../../../hooks/grounds/useChosenGround';
 import { useGrounds } from '../../../hooks/grounds/useGrounds';
 import { useFirstFix } from '../../../hooks/position/useFirstFix';
 import { useLocation } from '../../../hooks/position/useLocation';
+import type { RegisterInView } from '../ShapeMap';
 
 const AROUND_ME_METRES = 900;
 const AROUND_CORNERS_METRES = 300;
@@ -32,13 +33,15 @@ export interface Centring {
 export function useCentring(
   corners: Position[],
   isReadingCorners: boolean,
-  forStaff: boolean,
+  /** Given for staff, who may be no members and so have no list of grounds. */
+  register: RegisterInView | null,
 ): Centring {
+  const forStaff = register !== null;
   const { state } = useLocation({ enabled: !forStaff });
   const anyFix = useFirstFix();
   const fix = forStaff ? null : anyFix;
   const chosen = useChosenGround();
-  const chosenBox = forStaff ? undefined : chosen.ground?.bbox;
+  const homeBox = forStaff ? register.extent : chosen.ground?.bbox;
   const { items: known, loading } = useGrounds();
   const [isHeld, setHeld] = useState(false);
   const [hasWaited, setWaited] = useState(false);
@@ -54,12 +57,14 @@ export function useCentring(
       return growBox(boxOfPositions(corners), AROUND_CORNERS_METRES);
     if (fix) return boxAround(fix, AROUND_ME_METRES);
     return (
-      chosenBox ??
+      homeBox ??
       (known.length > 0 ? joinBoxes(known.map(({ bbox }) => bbox)) : null)
     );
-  }, [corners, fix, chosenBox, known]);
+  }, [corners, fix, homeBox, known]);
 
-  const isLocating = !forStaff && (state === 'checking' || state === 'waiting');
+  const isLocating = forStaff
+    ? register.loading
+    : state === 'checking' || state === 'waiting';
   const mayMove =
     corners.length === 0 && !fix && (isLocating || chosen.loading || loading);
   const isCentring =
@@ -70,7 +75,10 @@ export function useCentring(
   return {
     stage: isCentring ? 'centring' : isFarOut ? 'too_far_out' : 'ready',
     fitBox: isHeld ? null : start,
-    onRegionChange: (region) => setZoom(region.zoom),
+    onRegionChange: (region) => {
+      setZoom(region.zoom);
+      register?.onRegionChange(region);
+    },
     hold: () => setHeld(true),
   };
 }

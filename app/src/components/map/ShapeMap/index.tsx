@@ -8,13 +8,20 @@ import { MapView, type MapViewHandle } from '../MapView';
 import { styles } from './styles';
 import type { ShapesInView } from './useShapesInView';
 
+export { type RegisterInView, useRegisterInView } from './useRegisterInView';
 export { useShapesInView } from './useShapesInView';
 
 const MARGIN_METRES = 200;
 
 interface Props extends Pick<
   ComponentProps<typeof MapView>,
-  'label' | 'fitBox' | 'areas' | 'neighbours' | 'zones' | 'onPress'
+  | 'label'
+  | 'fitBox'
+  | 'areas'
+  | 'neighbours'
+  | 'zones'
+  | 'onPress'
+  | 'onRegionChange'
 > {
   shapes: ShapesInView;
   empty: EmptyStateProps;
@@ -25,6 +32,7 @@ export function ShapeMap({
   shapes,
   empty,
   fitBox,
+  onRegionChange,
   ...drawn
 }: Props): ReactElement {
   const words = strings.mapFiles.view;
@@ -40,7 +48,10 @@ export function ShapeMap({
         ref={map}
         fitBox={growBox(fitBox ?? extent, MARGIN_METRES)}
         tilesByView
-        onRegionChange={shapes.onRegionChange}
+        onRegionChange={(region) => {
+          shapes.onRegionChange(region);
+          onRegionChange?.(region);
+        }}
       />
       <MapButtons map={map} />
       {(failure || view.left_out > 0) && (

@@ -32,16 +32,16 @@ export interface ShapesInView extends CacheStatus {
 }
 
 /** The server picks and simplifies the shapes for each view, so their number never reaches the page. */
-export function useShapesInView(path: string): ShapesInView {
+export function useShapesInView(path: string, enabled = true): ShapesInView {
   const [moving, onRegionChange] = useState<MapRegion | null>(null);
   const [region] = useDebounce(moving, SETTLE_MS);
   const bbox = region ? bboxOf(region.box) : undefined;
-  const whole = useLiveRecord({ path, schema: shapeViewSchema });
+  const whole = useLiveRecord({ path, schema: shapeViewSchema, enabled });
   const part = useLiveRecord({
     path,
     query: { bbox },
     schema: shapeViewSchema,
-    enabled: bbox !== undefined,
+    enabled: enabled && bbox !== undefined,
   });
   const { record, ...status } = bbox === undefined ? whole : part;
   const [view, setView] = useState(record);

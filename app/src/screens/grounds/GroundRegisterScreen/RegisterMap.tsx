@@ -1,11 +1,9 @@
 import { type Box, isInside, type Point } from '@hunting/core/geometry';
 import { groundSchema } from '@hunting/core/grounds';
-import { isArea } from '@hunting/core/zones';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
-import { STAFF_GROUNDS } from '../../../api/resources/grounds/register';
 import type { MapArea } from '../../../components/map/MapView';
-import { ShapeMap, useShapesInView } from '../../../components/map/ShapeMap';
+import { ShapeMap, useRegisterInView } from '../../../components/map/ShapeMap';
 import { Stack, Text } from '../../../components/ui';
 import { useLiveRecord } from '../../../hooks/data/useLive';
 import { strings } from '../../../i18n';
@@ -25,19 +23,13 @@ interface Props {
 }
 
 export function RegisterMap({ chosen, fitBox, onChoose }: Props): ReactElement {
-  const shapes = useShapesInView(`${STAFF_GROUNDS}/view`);
+  const shapes = useRegisterInView();
+  const { grounds } = shapes;
   const { record: whole } = useLiveRecord({
     path: `/grounds/${chosen?.id}`,
     schema: groundSchema,
     enabled: chosen !== undefined,
   });
-  const grounds = useMemo(
-    () =>
-      (shapes.view?.items ?? []).flatMap(({ geometry, ...ground }) =>
-        isArea(geometry) ? [{ ...ground, boundary: geometry }] : [],
-      ),
-    [shapes.view],
-  );
   const areas = useMemo(
     (): MapArea[] =>
       whole

@@ -21,6 +21,8 @@ type Knowledge = Pick<KnownLand, 'state' | 'checkedOn' | 'hasStaffZones'>;
 const words = strings.map.banner;
 const { land } = strings;
 const MOST_ZONES_TOLD = 6;
+/** About what one row of the banner holds on a small phone. */
+const LETTERS_IN_A_ROW = 34;
 
 function zoneSentence({ zone, side, metresToEdge }: ZoneVerdict): string {
   const kind = land.kinds[zone.kind];
@@ -28,6 +30,16 @@ function zoneSentence({ zone, side, metresToEdge }: ZoneVerdict): string {
   return side === 'inside'
     ? land.inZone(kind, zone.name)
     : land.nearZone(kind, formatDistance(metresToEdge), zone.name);
+}
+
+function lineOf(verdict: ZoneVerdict): BannerLine {
+  const text = zoneSentence(verdict);
+  // Well inside a zone, its whole name matters more than the way to the boundary.
+  const takesBothRows =
+    verdict.side === 'inside' &&
+    verdict.certain &&
+    text.length > LETTERS_IN_A_ROW;
+  return { text, warns: true, ...(takesBothRows && { brief: text }) };
 }
 
 /** Why there may be a zone here that the banner does not name. */
@@ -60,7 +72,7 @@ export function describeVerdict(
   const distance = formatDistance(verdict.metresToEdge);
   const accuracy = accuracyText(fix);
   const zone = verdict.zones.find((each) => restricts(each.zone));
-  const zoneLine = zone && { text: zoneSentence(zone), warns: true };
+  const zoneLine = zone && lineOf(zone);
 
   if (side === null || accuracy === null) {
     const coarse =
@@ -77,6 +89,11 @@ export function describeVerdict(
 
   const isInZone = zone?.side === 'inside';
   const isAtZone = zone !== undefined && !zone.certain;
+  const hazard = verdict.zones.find((each) => each.zone.kind === 'hazard');
+  const isAtHazard = hazard && (hazard.side === 'inside' || !hazard.certain);
+  const disease = verdict.zones.find(
+    (each) => each.zone.kind === 'disease' && each.side === 'inside',
+  );
   const doubt = doubtAboutZones(verdict, known);
   const lines = present([
     neighbour && {
@@ -93,7 +110,9 @@ export function describeVerdict(
     },
     isAtZone && { text: land.tooClose(accuracy) },
     doubt !== null && { text: doubt, warns: known.state !== 'loading' },
+    isAtHazard && lineOf(hazard),
     !isInZone && !isAtZone && zoneLine,
+    hazard && !isAtHazard && lineOf(hazard),
     ground.archived && {
       text: words.archived,
       brief: words.archivedBriefly,
@@ -105,6 +124,7 @@ export function describeVerdict(
         strings.map.directions[verdict.edgeDirection],
       ),
     },
+    disease && { text: zoneSentence(disease) },
     doubt === null && !known.hasStaffZones && { text: land.nonePublished },
   ]);
 
@@ -120,6 +140,7 @@ export function describeVerdict(
   if (
     !certain ||
     isAtZone ||
+    isAtHazard ||
     ground.archived ||
     (doubt !== null && known.state !== 'loading')
   )

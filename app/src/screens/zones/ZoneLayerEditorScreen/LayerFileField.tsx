@@ -49,11 +49,11 @@ export function LayerFileField({
   const read = hasFile ? (result && report?.bbox ? result.id : '') : null;
   const follow = useStableHandler(() => {
     field.onChange(read ?? published);
-    if (read && file && getValues('name') === '')
-      setValue(
-        'name',
-        cutTo(file.name.replace(/\.\w+$/, ''), ZONE_NAME_LENGTH),
-      );
+    if (!read || !file || getValues('name') !== '') return;
+    setValue('name', cutTo(file.name.replace(/\.\w+$/, ''), ZONE_NAME_LENGTH));
+    // Roads and houses are no reserves, and the kind is easily missed below the preview.
+    if (report?.counts.areas === 0 && getValues('kind') === 'no_hunting')
+      setValue('kind', 'safety');
   });
   // Not on mounting, which after a conflict would undo "Keep their change".
   const followed = useRef(read);

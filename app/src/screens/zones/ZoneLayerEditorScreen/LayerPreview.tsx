@@ -9,7 +9,11 @@ import {
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { ZONE_IMPORTS } from '../../../api/resources/zones/staff';
-import { ShapeMap, useShapesInView } from '../../../components/map/ShapeMap';
+import {
+  ShapeMap,
+  useRegisterInView,
+  useShapesInView,
+} from '../../../components/map/ShapeMap';
 import {
   Button,
   Card,
@@ -70,6 +74,8 @@ export function LayerPreview({
   const report = useLiveRecord({ path, schema: zoneImportSchema }).record
     ?.report;
   const shapes = useShapesInView(`${path}/view`);
+  // Among the grounds, a wrong coordinate system is seen at once.
+  const register = useRegisterInView();
   const sheet = useSheet();
   const [chosenBox, setChosenBox] = useState<Box>();
 
@@ -98,7 +104,9 @@ export function LayerPreview({
         <ShapeMap
           label={words.map}
           shapes={shapes}
+          neighbours={register.grounds}
           zones={zones}
+          onRegionChange={register.onRegionChange}
           fitBox={chosenBox}
           empty={{ title: words.nothing }}
         />
