@@ -20,7 +20,10 @@ export const nightlyJobs: Record<string, Job> = Object.assign(
   ...features.map(({ nightly }) => nightly),
 );
 
-export const backgroundJobs: Record<string, BackgroundJob> = Object.assign({}, ...features.map(({ background }) => background));
+export const backgroundJobs: Record<string, BackgroundJob> = Object.assign(
+  {},
+  ...features.map(({ background }) => background),
+);
 
 function openApiRoute(routes: Route[]): Route {
   let document: RawJson | undefined;

@@ -1,8 +1,7 @@
 import { fileURLToPath } from 'node:url';
 
 /** `server/src/` in a checkout, `dist/server/` once built: both are two folders deep. */
-export const codeFolder = new URL('./', import.meta.url);
-export const runsFromSource = import.meta.url.endsWith('.ts');
+const codeFolder = new URL('./', import.meta.url);
 
 export function packagePath(relative: string): string {
   return fileURLToPath(new URL(`../../${relative}`, codeFolder));

@@ -96,9 +96,7 @@ export function twinsOfWaypoints(
   const twins = waypoints.map((waypoint) => {
     const name = comparable(waypoint.name);
     const label = `${waypoint.type} ${name}`;
-    const twin =
-      owned.find(name, waypoint) ??
-      seen.find(label, waypoint);
+    const twin = owned.find(name, waypoint) ?? seen.find(label, waypoint);
     if (!twin) seen.add(label, waypoint, 'repeat');
     return twin;
   });

@@ -1,6 +1,11 @@
 import { once } from 'node:events';
 import { setFlagsFromString } from 'node:v8';
-import { assembleServer, backgroundJobs, listen, nightlyJobs } from '../assembleServer';
+import {
+  assembleServer,
+  backgroundJobs,
+  listen,
+  nightlyJobs,
+} from '../assembleServer';
 import { startJobs } from '../jobs';
 import { openServices, type Services } from '../services';
 import { type Mode, readSettings, refuseUnlessReadyToServe } from '../settings';

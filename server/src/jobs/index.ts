@@ -10,7 +10,10 @@ import { readClock } from './clock';
 
 export type Job = (services: Services) => Promise<unknown>;
 /** It ends soon after `stopping` aborts, since a shutdown waits for it. */
-export type BackgroundJob = (services: Services, stopping: AbortSignal) => Promise<unknown>;
+export type BackgroundJob = (
+  services: Services,
+  stopping: AbortSignal,
+) => Promise<unknown>;
 
 /** Runs a job unless it has run today, or another server is running it. */
 async function runOnceToday(
@@ -72,7 +75,9 @@ export function startJobs(
     repeat('*/10 * * * * *', 'removeReleasedFiles', removeReleasedFiles),
     repeat('*/30 * * * * *', 'tidyEmbeddedTables', tidyEmbeddedTables),
     repeat('*/10 * * * * *', 'checkpointEmbedded', checkpointEmbedded),
-    ...Object.entries(background).map(([name, job]) => repeat('*/2 * * * * *', name, () => job(services, stopping.signal))),
+    ...Object.entries(background).map(([name, job]) =>
+      repeat('*/2 * * * * *', name, () => job(services, stopping.signal)),
+    ),
   ];
   return async () => {
     stopping.abort();

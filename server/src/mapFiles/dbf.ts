@@ -95,7 +95,5 @@ function declaredEncoding(
       LANGUAGE_BYTES[page]?.includes(languageByte),
     );
   }
-  return cpg
-    .replace(/^(ANSI|OEM)\s*/i, '')
-    .replace(/^8859/, 'iso8859');
+  return cpg.replace(/^(ANSI|OEM)\s*/i, '').replace(/^8859/, 'iso8859');
 }

@@ -30,7 +30,10 @@ export async function readMapFile(
   return { features, encoding: text.used };
 }
 
-async function readFeatures(bytes: Buffer, reading: Reading): Promise<MapFeature[]> {
+async function readFeatures(
+  bytes: Buffer,
+  reading: Reading,
+): Promise<MapFeature[]> {
   if (bytes.length === 0) throw refusal('unreadable_map_file.empty');
   if (bytes.toString('latin1', 0, 2) === 'PK') return readZip(bytes, reading);
   if (bytes.subarray(0, 4).equals(SHAPEFILE_SIGNATURE)) {
@@ -39,10 +42,17 @@ async function readFeatures(bytes: Buffer, reading: Reading): Promise<MapFeature
   return readDocument(bytes, reading);
 }
 
-async function readDocument(bytes: Buffer, reading: Reading): Promise<MapFeature[]> {
+async function readDocument(
+  bytes: Buffer,
+  reading: Reading,
+): Promise<MapFeature[]> {
   // Its ASCII letters alone read the same in every encoding.
-  const opening = bytes.toString('latin1', 0, 4096).replace(/[^ -~]/g, '').trimStart();
-  if (opening.startsWith('SQLite format 3')) return readGeoPackage(bytes, reading);
+  const opening = bytes
+    .toString('latin1', 0, 4096)
+    .replace(/[^ -~]/g, '')
+    .trimStart();
+  if (opening.startsWith('SQLite format 3'))
+    return readGeoPackage(bytes, reading);
   if (/^[{[]/.test(opening)) return readJson(bytes, reading);
   if (opening.startsWith('<')) {
     // The libraries for XML are slow to load.
@@ -88,5 +98,8 @@ async function readZip(bytes: Buffer, reading: Reading): Promise<MapFeature[]> {
 }
 
 function isOtherData(error: unknown): boolean {
-  return error instanceof ApiError && /\.other(Json|Xml)$/.test(error.phrase?.key ?? '');
+  return (
+    error instanceof ApiError &&
+    /\.other(Json|Xml)$/.test(error.phrase?.key ?? '')
+  );
 }

@@ -25,7 +25,9 @@ export function readCoordinates(text: string): Position[] | null {
 /** The same for one position alone, where a space parts its numbers and so a comma can be decimal. */
 export function readPosition(text: string): Position[] | null {
   const isSpaced = /^\s*-?\d+(,\d+)?\s+-?\d/.test(text);
-  const positions = readCoordinates(isSpaced ? text.replaceAll(',', '.') : text);
+  const positions = readCoordinates(
+    isSpaced ? text.replaceAll(',', '.') : text,
+  );
   return positions && positions.length < 2 ? positions : null;
 }
 
@@ -65,6 +67,9 @@ function positionsIn(tuple: string): Position[] | null {
   return null;
 }
 
-function isNear([lon, lat]: Position, [lastLon, lastLat]: Position = [lon, lat]): boolean {
+function isNear(
+  [lon, lat]: Position,
+  [lastLon, lastLat]: Position = [lon, lat],
+): boolean {
   return Math.hypot(lon - lastLon, lat - lastLat) < LONGEST_STEP_DEGREES;
 }

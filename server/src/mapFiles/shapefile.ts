@@ -99,7 +99,7 @@ function recordsInTurn(shp: Buffer): DataView[] {
   const end = shp.readUInt32BE(24) * 2;
   if (end > shp.length) throw damaged();
   const records = [];
-  for (let at = FILE_HEADER_BYTES; at + RECORD_HEADER_BYTES <= end; ) {
+  for (let at = FILE_HEADER_BYTES; at + RECORD_HEADER_BYTES <= end;) {
     const record = recordAt(shp, at);
     if (!record) {
       const isPadding = shp.subarray(at, end).every((byte) => byte === 0);

@@ -1,6 +1,5 @@
 import { type ChildProcess, fork } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
-import { codeFolder, runsFromSource } from '../paths';
+import { packagePath } from '../paths';
 
 export interface WorkerKind {
   name: string;
@@ -26,12 +25,8 @@ const keyOf = ({ name, megabytes }: WorkerKind, use: Use) =>
   `${name} ${megabytes} ${use}`;
 
 function start({ name, megabytes }: WorkerKind): ChildProcess {
-  const entry = `workers/${name}.${runsFromSource ? 'ts' : 'js'}`;
-  const worker = fork(fileURLToPath(new URL(entry, codeFolder)), {
-    execArgv: [
-      `--max-old-space-size=${megabytes}`,
-      ...(runsFromSource ? ['--import', 'tsx'] : []),
-    ],
+  const worker = fork(packagePath(`dist/server/workers/${name}.js`), {
+    execArgv: [`--max-old-space-size=${megabytes}`],
     serialization: 'advanced',
     // Parsers print pieces of the file that they are reading.
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],

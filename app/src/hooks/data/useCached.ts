@@ -56,7 +56,8 @@ export function useCachedList<Row>(
     failure: isBare && !loading ? (failure ?? stored.error) : null,
     offline: allowed && status.offline,
     fetchedAt:
-      wholeAt && Math.max(wholeAt, (lists.includes(list.name) && checkedAt) || 0),
+      wholeAt &&
+      Math.max(wholeAt, (lists.includes(list.name) && checkedAt) || 0),
     changedAt: stored.dataUpdatedAt,
   };
 }

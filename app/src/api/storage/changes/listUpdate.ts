@@ -88,7 +88,11 @@ export class ListUpdate<Row = unknown> {
     const { list, accountId, place, unconfirmed } = this;
     const { changed, removed } = this.changes;
     const patch = place?.isLast
-      ? { changed, removed: removed.concat(this.unsent), fetched_at: Date.now() }
+      ? {
+          changed,
+          removed: removed.concat(this.unsent),
+          fetched_at: Date.now(),
+        }
       : { changed, removed };
     const writes = [];
     if (place?.isLast || changed.length + removed.length > 0)

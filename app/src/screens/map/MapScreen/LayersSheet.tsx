@@ -54,7 +54,6 @@ export function LayersSheet({
 
   return (
     <Sheet {...sheet.props} title={strings.map.layersTitle}>
-      {children}
       {offered.length > 0 && (
         <View role="radiogroup" aria-label={words.title} style={styles.choices}>
           {offered.map((name) => (
@@ -74,6 +73,7 @@ export function LayersSheet({
         </View>
       )}
       <OfflineMapCard ground={ground} groundMap={groundMap} />
+      {children}
       <SavedMaps />
     </Sheet>
   );
