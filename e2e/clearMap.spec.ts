@@ -173,6 +173,23 @@ test('a prompt is one line, and leaves 70% clear too', async ({
   await checkScreen(page, 'map-prompt');
 });
 
+test('a banner with a button to the settings leaves 70% clear too', async ({
+  page,
+  context,
+  persona,
+}) => {
+  await context.clearPermissions();
+  await context.grantPermissions([]);
+  await openApp(page, { as: await persona('member'), path: '/app/map' });
+  await chooseGround(page, ground.name);
+  await expect(page.getByTestId('banner')).toContainText(
+    'Location permission denied',
+  );
+  await expect(button(page, 'Open settings')).toBeVisible();
+  await expectClear(page, 'denied');
+  await checkScreen(page, 'map-clear-denied');
+});
+
 test('1,000 markers are deleted offline and undone, and exported once the membership ends', async ({
   page,
   context,

@@ -4,6 +4,8 @@ import { type LocationState, requestLocation } from './positionWatcher';
 
 export interface Remedy {
   label: string;
+  /** For where there is room for one word. */
+  brief: string;
   onPress: () => void;
 }
 
@@ -12,12 +14,14 @@ export function locationRemedy(state: LocationState): Remedy | undefined {
   if (state === 'not_asked') {
     return {
       label: strings.map.allowLocation,
+      brief: strings.map.allow,
       onPress: () => void requestLocation(),
     };
   }
   if (state === 'denied' || state === 'off' || state === 'approximate') {
     return {
       label: strings.map.openSettings,
+      brief: strings.map.settings,
       onPress: () => void openLocationSettings(state),
     };
   }

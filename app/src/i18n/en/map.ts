@@ -47,7 +47,9 @@ export const map = {
     },
   },
   allowLocation: 'Allow location',
+  allow: 'Allow',
   openSettings: 'Open settings',
+  settings: 'Settings',
   browserSettings: 'Allow location in your browser',
   browserSettingsDetail: 'Use the icon beside the address bar.',
 

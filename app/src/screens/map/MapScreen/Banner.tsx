@@ -1,7 +1,7 @@
 import type { Ground } from '@hunting/core/grounds';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Button, Icon, Text, Touchable } from '../../../components/ui';
+import { Icon, Text, Touchable } from '../../../components/ui';
 import { locationRemedy } from '../../../helpers/position/locationRemedy';
 import { useAction } from '../../../hooks/data/useAction';
 import type { ChosenGround } from '../../../hooks/grounds/useChosenGround';
@@ -28,7 +28,11 @@ interface Props {
   onPress: () => void;
 }
 
+type Tone = BannerContent['tone'];
+
 const NARROW_WIDTH = 370;
+
+const isDark = (tone: Tone): boolean => tone !== 'caution' && tone !== 'plain';
 
 function useAgeMs(since: number | undefined): number {
   const [now, setNow] = useState(0);
@@ -42,30 +46,53 @@ function useAgeMs(since: number | undefined): number {
   return Math.max(now - (since ?? now), 0);
 }
 
-function ChooseButton({
-  ground,
-  ink,
+/** Beside the words, since a row beneath them would hide too much of the map. */
+function BannerButton({
+  label,
+  brief,
+  tone,
+  onPress,
 }: {
-  ground: Ground;
-  ink: string;
+  label: string;
+  brief: string;
+  tone: Tone;
+  onPress: () => void;
 }): ReactElement {
-  const { chooseHeld } = useGroundActions();
-  const { run } = useAction(strings.land.notChosen, () => chooseHeld(ground));
+  const { ink } = bannerColors[tone];
   return (
     <Touchable
-      onDark
-      aria-label={strings.land.chooseNamed(ground.name)}
-      onPress={run}
-      style={[styles.choose, { borderColor: ink }]}
+      onDark={isDark(tone)}
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.button, { borderColor: ink }]}
     >
       <Text
         variant="strong"
         maxFontSizeMultiplier={LARGEST_TEXT}
         style={{ color: ink }}
       >
-        {strings.land.choose}
+        {brief}
       </Text>
     </Touchable>
+  );
+}
+
+function ChooseButton({
+  ground,
+  tone,
+}: {
+  ground: Ground;
+  tone: Tone;
+}): ReactElement {
+  const { chooseHeld } = useGroundActions();
+  const { run } = useAction(strings.land.notChosen, () => chooseHeld(ground));
+  return (
+    <BannerButton
+      label={strings.land.chooseNamed(ground.name)}
+      brief={strings.land.choose}
+      tone={tone}
+      onPress={run}
+    />
   );
 }
 
@@ -87,56 +114,52 @@ export function Banner({
       : (verdict ?? describeMissingGround(chosen));
   const { fill, ink } = bannerColors[tone];
   const shown = fittingLines(lines);
+  const hasButton = Boolean(neighbour ?? remedy);
 
   return (
     <View testID="banner" style={[styles.banner, { backgroundColor: fill }]}>
-      <View style={styles.beside}>
-        <Touchable
-          onDark={tone !== 'caution' && tone !== 'plain'}
-          accessibilityHint={strings.map.banner.details}
-          onPress={onPress}
-          style={styles.row}
-        >
-          {!neighbour && (
-            <Icon name={icon} size={isNarrow ? 28 : 34} color={ink} />
-          )}
-          <View style={styles.texts}>
+      <Touchable
+        onDark={isDark(tone)}
+        accessibilityHint={strings.map.banner.details}
+        onPress={onPress}
+        style={styles.row}
+      >
+        {!hasButton && (
+          <Icon name={icon} size={isNarrow ? 28 : 34} color={ink} />
+        )}
+        <View style={styles.texts}>
+          <Text
+            aria-live="polite"
+            numberOfLines={hasName ? 1 : 2}
+            maxFontSizeMultiplier={LARGEST_TEXT}
+            style={[
+              styles.title,
+              (isNarrow || neighbour) && styles.narrowTitle,
+              remedy && styles.remedyTitle,
+              { color: ink },
+            ]}
+          >
+            {title}
+          </Text>
+          {shown.map(({ text, warns }, index) => (
             <Text
-              aria-live="polite"
-              numberOfLines={hasName ? 1 : 2}
+              key={index}
+              // A distance changes at every step, but a zone that is entered must be heard.
+              aria-live={
+                tone === 'zone' && index === 0 ? 'assertive' : undefined
+              }
+              numberOfLines={!verdict ? undefined : shown.length === 1 ? 2 : 1}
               maxFontSizeMultiplier={LARGEST_TEXT}
-              style={[
-                styles.title,
-                (isNarrow || neighbour) && styles.narrowTitle,
-                { color: ink },
-              ]}
+              style={[styles.line, warns && styles.warning, { color: ink }]}
             >
-              {title}
+              {text}
             </Text>
-            {shown.map(({ text, warns }, index) => (
-              <Text
-                key={index}
-                // A distance changes at every step, but a zone that is entered must be heard.
-                aria-live={
-                  tone === 'zone' && index === 0 ? 'assertive' : undefined
-                }
-                numberOfLines={
-                  !verdict ? undefined : shown.length === 1 ? 2 : 1
-                }
-                maxFontSizeMultiplier={LARGEST_TEXT}
-                style={[styles.line, warns && styles.warning, { color: ink }]}
-              >
-                {text}
-              </Text>
-            ))}
-          </View>
-          {!isNarrow && !neighbour && <Icon name="chevron-right" color={ink} />}
-        </Touchable>
-        {neighbour && <ChooseButton ground={neighbour} ink={ink} />}
-      </View>
-      {remedy && (
-        <Button variant="secondary" style={styles.remedy} {...remedy} />
-      )}
+          ))}
+        </View>
+        {!isNarrow && !hasButton && <Icon name="chevron-right" color={ink} />}
+      </Touchable>
+      {neighbour && <ChooseButton ground={neighbour} tone={tone} />}
+      {remedy && <BannerButton {...remedy} tone={tone} />}
     </View>
   );
 }

@@ -3,8 +3,12 @@ import { radius, shadows, sizes, spacing } from '../../../theme';
 
 // A title and two lines, with their padding, are as tall as `insetsUnder` allows.
 export const styles = StyleSheet.create({
-  banner: { ...shadows.floating, overflow: 'hidden' },
-  beside: { flexDirection: 'row', alignItems: 'center' },
+  banner: {
+    ...shadows.floating,
+    overflow: 'hidden',
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   row: {
     flex: 1,
     flexDirection: 'row',
@@ -18,9 +22,10 @@ export const styles = StyleSheet.create({
   texts: { flex: 1 },
   title: { fontSize: 21, lineHeight: 26, fontWeight: '700' },
   narrowTitle: { fontSize: 19, lineHeight: 24 },
+  remedyTitle: { fontSize: 17, lineHeight: 22 },
   line: { fontSize: 15, lineHeight: 20, fontWeight: '500' },
   warning: { fontWeight: '700' },
-  choose: {
+  button: {
     justifyContent: 'center',
     minHeight: sizes.target,
     marginRight: spacing.sm,
@@ -28,5 +33,4 @@ export const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radius.card,
   },
-  remedy: { marginHorizontal: spacing.md, marginBottom: spacing.md },
 });
