@@ -3,6 +3,7 @@ import type { ZoneGeometry } from '@hunting/core/zones';
 import { LRUCache } from 'lru-cache';
 import { type Queries, type Sql, sql } from '../../../database';
 import { BusyError } from '../../../errors/ApiError';
+import { parseShape } from './parseShape';
 
 /** In vertices: about what the embedded database reads in ten milliseconds. */
 const BATCH_WEIGHT = 20_000;
@@ -76,7 +77,7 @@ export async function* readShapes<Facts>(
       await step();
       const shape = held.get(one.id) ?? {
         text: row.text,
-        geometry: JSON.parse(row.text) as ZoneGeometry,
+        geometry: await parseShape(row.text, step),
       };
       const key = keyOf(one);
       if (key) kept.set(key, shape);
