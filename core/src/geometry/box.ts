@@ -56,6 +56,17 @@ export function growBox([west, south, east, north]: Box, metres: number): Box {
   ];
 }
 
+/** Adds a share of its own width and height to each side. A negative share takes it away. */
+export function widenBox(
+  [west, south, east, north]: Box,
+  across: number,
+  up = across,
+): Box {
+  const lon = (east - west) * across;
+  const lat = (north - south) * up;
+  return [west - lon, south - lat, east + lon, north + lat];
+}
+
 export function boxAround({ lat, lon }: Point, metres: number): Box {
   return growBox([lon, lat, lon, lat], metres);
 }

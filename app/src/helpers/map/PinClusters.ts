@@ -2,6 +2,7 @@ import {
   boxOfPositions,
   growBox,
   TILE_SIZE,
+  widenBox,
   worldX,
   worldY,
   type Box,
@@ -22,12 +23,6 @@ const LEAST_CLUSTER_METRES = 30;
 const SAMPLE = 800;
 
 export type ClusterLabel = (count: number, overdue: number) => string;
-
-function withMargin([west, south, east, north]: Box): Box {
-  const x = (east - west) * MARGIN;
-  const y = (north - south) * MARGIN;
-  return [west - x, south - y, east + x, north + y];
-}
 
 function radiusAt(level: number): number {
   return OVERLAP_POINTS / (TILE_SIZE * 2 ** (level / LEVELS_PER_ZOOM));
@@ -69,7 +64,7 @@ export class PinClusters {
       this.ys = pins.map(({ lat }) => worldY(lat));
     }
     this.pins = pins;
-    const box = withMargin(region.box);
+    const box = widenBox(region.box, MARGIN);
     const [west, south, east, north] = box;
     const near: number[] = [];
     pins.forEach(({ lat, lon }, at) => {

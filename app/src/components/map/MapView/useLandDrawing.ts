@@ -1,4 +1,4 @@
-import type { Box } from '@hunting/core/geometry';
+import { widenBox } from '@hunting/core/geometry';
 import {
   type DrawableGround,
   type DrawableZone,
@@ -22,18 +22,8 @@ const LINES_A_STEP = 60;
 
 const NOTHING: LandDrawing = { batches: [], names: [] };
 
-function widened(
-  [west, south, east, north]: Box,
-  across: number,
-  up: number,
-): Box {
-  const lon = (east - west) * across;
-  const lat = (north - south) * up;
-  return [west - lon, south - lat, east + lon, north + lat];
-}
-
 function serves(drawn: MapRegion, { box, zoom }: MapRegion): boolean {
-  const [west, south, east, north] = widened(drawn.box, MARGIN, MARGIN);
+  const [west, south, east, north] = widenBox(drawn.box, MARGIN);
   return (
     Math.abs(zoom - drawn.zoom) < ZOOM_SLACK &&
     box[0] >= west &&
@@ -53,7 +43,7 @@ function* draw(
   const shapes = yield* drawLand(
     neighbours,
     zones,
-    widened(box, MARGIN, MARGIN),
+    widenBox(box, MARGIN),
     zoom,
   );
   const batches: LandDrawing['batches'] = [];
@@ -66,7 +56,7 @@ function* draw(
     batches.at(-1)?.shapes.push(shape);
     lines += shape.outlines.length + 1;
   }
-  const clear = widened(box, -NAME_INSETS[0], -NAME_INSETS[1]);
+  const clear = widenBox(box, -NAME_INSETS[0], -NAME_INSETS[1]);
   return { batches, names: yield* placeNames(neighbours, clear, zoom) };
 }
 
