@@ -1,14 +1,17 @@
 import { type Box, zoomOfBox } from '@hunting/core/geometry';
+import type { Steps } from '@hunting/core/land';
 import L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import {
   type CSSProperties,
   type ReactElement,
+  useDeferredValue,
   useEffect,
   useImperativeHandle,
   useRef,
   useState,
 } from 'react';
+import { inSteps } from '../../../helpers/inSteps';
 import { mapColors } from '../../../theme/mapColors';
 import {
   accuracyLayer,
@@ -46,13 +49,25 @@ function boxOfMap(map: L.Map): Box {
   ];
 }
 
+/** Small layers appear at once. Detailed ones take a turn each. */
 function showLayers(
   map: L.Map | null,
   layers: L.Layer[],
 ): (() => void) | undefined {
   if (!map) return undefined;
-  const group = L.layerGroup(layers).addTo(map);
-  return () => void group.remove();
+  const group = L.layerGroup().addTo(map);
+  function* adding(): Steps<void> {
+    for (const layer of layers) {
+      group.addLayer(layer);
+      yield;
+    }
+  }
+  const stop = new AbortController();
+  void inSteps(adding(), stop.signal);
+  return () => {
+    stop.abort();
+    group.remove();
+  };
 }
 
 export function MapCanvas({
@@ -151,13 +166,15 @@ export function MapCanvas({
     () => showLayers(map, tiles ? [tileLayer(tiles)] : []),
     [map, tiles],
   );
+  // Leaflet projects every vertex at each move, so a new ground comes after the move that fits it.
+  const shownAreas = useDeferredValue(areas);
   useEffect(
     () =>
       showLayers(map, [
-        ...areas.flatMap(areaLayers),
+        ...shownAreas.flatMap(areaLayers),
         ...lines.flatMap(lineLayers),
       ]),
-    [map, areas, lines],
+    [map, shownAreas, lines],
   );
   useEffect(() => {
     if (map) syncBatches(map, shownBatches.current, land.batches);
