@@ -141,7 +141,10 @@ test.describe('with location allowed', () => {
       await standAt(page, point);
       const kilometres = (index.locate(point).metresToEdge / 1000).toFixed(1);
       await expect(banner(page)).toContainText(
-        new RegExp(`Boundary (${kilometres} km|\\d+ m)`),
+        // The walk crosses a reserve, whose name takes the distance's place.
+        new RegExp(
+          `Boundary (${kilometres} km|\\d+ m)|zone: Demo capercaillie`,
+        ),
       );
     }
     await page.reload();
