@@ -138,3 +138,16 @@ test('a track that only starts at the same gate is no part of a walk', async () 
     skipped: [{ name: 'Short' }],
   });
 });
+
+test('two scraps of track from a halt make no ground', async () => {
+  const there = [
+    [1, 42],
+    [1.0004, 42],
+  ];
+  const back = [
+    [1.0004, 42.00006],
+    [1, 42.00006],
+  ];
+  const { items, skipped } = await readAll(asFeatures([ring(2), there, back]));
+  expect([items.length, skipped.length]).toEqual([1, 2]);
+});

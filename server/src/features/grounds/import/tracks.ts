@@ -13,6 +13,9 @@ import { outlinesOf } from './outlines';
 /** Ordering pieces by nearness compares every pair. */
 const MOST_PIECES_TO_ORDER = 1000;
 
+/** As a share of the length of the lines that they join. */
+const WIDEST_JOINTS = 0.02;
+
 interface Piece {
   ends: Line;
   metres: number;
@@ -116,7 +119,8 @@ export function joinRows<
   for (const byShape of piecesByCode.values()) {
     const pieces = [...byShape.values()];
     for (const chain of chainsOf(pieces.map(({ ends }) => ends))) {
-      if (!closesBetter(chain, pieces)) continue;
+      const links = linksOf(chain, pieces);
+      if (!closesBetter(links) || !meetClosely(links)) continue;
       const met = chain.map(({ index }) => groups.get(pieces[index]!.row)!);
       const group = [...new Set(met)].flat();
       for (const row of group) groups.set(row, group);
@@ -139,12 +143,21 @@ export function joinRows<
   });
 }
 
-/** Two walks from one gate share an end too, but together they are more open than one alone. */
-function closesBetter(chain: Link[], pieces: Piece[]): boolean {
-  const links = chain.map(({ index, reversed }) => {
+function linksOf(chain: Link[], pieces: Piece[]): Piece[] {
+  return chain.map(({ index, reversed }) => {
     const { ends, metres } = pieces[index] as Piece;
     return { ends: reversed ? ends.toReversed() : ends, metres };
   });
+}
+
+/** The scraps of track that a GPS leaves at a halt lie near each other, but not for their length. */
+function meetClosely(links: Piece[]): boolean {
+  const joints = gapsIn(links.map(({ ends }) => ends)).slice(1);
+  return sum(joints) <= WIDEST_JOINTS * sum(links.map(({ metres }) => metres));
+}
+
+/** Two walks from one gate share an end too, but together they are more open than one alone. */
+function closesBetter(links: Piece[]): boolean {
   const opennessOf = (run: Piece[]) =>
     metresBetween(run[0]?.ends[0], run.at(-1)?.ends[1]) /
     sum(run.map(({ metres }) => metres));
