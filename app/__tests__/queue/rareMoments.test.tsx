@@ -2,6 +2,8 @@ import { act, waitFor } from '@testing-library/react-native';
 import { disk } from '../../__mocks__/device/disk';
 import { network } from '../../__mocks__/device/network';
 import { startRuntime, type Runtime } from '../../src/context/runtime';
+import { wayOutOf } from '../../src/reducers/uploads/unsentState';
+import { uploadOf } from '../../src/sagas/uploads/enqueue';
 import {
   app,
   newMarker,
@@ -48,4 +50,13 @@ test('a photo sent on a full disk is not missed after a sign-out', async () => {
   await waitFor(() => expect([app.loaded, app.unsentCount]).toEqual([true, 0]));
   const [{ photo_paths }] = await member.list('/markers');
   expect(photo_paths).toHaveLength(2);
+});
+
+test('discarding a refused edit keeps a record whose arrival a full disk could not note', () => {
+  const creation = uploadOf(newMarker('Feeder'), []);
+  const edit = uploadOf(renaming(creation.recordId, 'Renamed'), [creation]);
+  const problem = { type: 'refused', message: 'Too long' };
+  expect(wayOutOf([creation, edit])).toBe('withdraw');
+  expect(wayOutOf([{ ...creation, problem }, edit])).toBe('withdraw');
+  expect(wayOutOf([creation, { ...edit, problem }])).toBe('drop_changes');
 });

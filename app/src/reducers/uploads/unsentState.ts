@@ -45,8 +45,12 @@ export function wayOutOf(own: Upload[]): WayOut | null {
   const actions = own.map(({ action }) => action);
   if (actions.includes('delete')) return 'drop_refused_delete';
   if (actions.includes('import')) return 'drop_import';
-  if (own.some(({ action, recordSent }) => action === 'create' && !recordSent))
-    return 'withdraw';
+  // An edit goes after its record, which has therefore arrived, even if a full disk could not note it.
+  const refused = own.find(({ problem }) => problem?.type === 'refused');
+  const isNew = own.some(
+    ({ action, recordSent }) => action === 'create' && !recordSent,
+  );
+  if (isNew && refused?.action !== 'edit') return 'withdraw';
   const hasChanges = actions.includes('create') || actions.includes('edit');
   return hasChanges ? 'drop_changes' : null;
 }
