@@ -95,7 +95,9 @@ test.describe('with location allowed', () => {
   test('coordinates are copied in the remembered format', async ({ page }) => {
     await expect(dot(page)).toBeVisible();
     await banner(page).getByRole('button').click();
-    await expect(page.getByText('42.80000, -1.45000')).toBeVisible();
+    await expect(
+      page.getByText('42.80000, -1.45000', { exact: true }),
+    ).toBeVisible();
     await page.getByRole('radio', { name: 'UTM' }).click();
     await checkScreen(page, 'map-position');
     await page.reload();
@@ -114,14 +116,20 @@ test.describe('with location allowed', () => {
     await page.getByRole('button', { name: 'Mark or report' }).click();
     await checkScreen(page, 'map-dial');
     await page.getByRole('button', { name: 'Mark here' }).click();
-    await expect(page.getByText('42.80000, -1.45000')).toBeVisible();
+    await expect(
+      page.getByText('42.80000, -1.45000', { exact: true }),
+    ).toBeVisible();
     await page
       .getByRole('region', { name: 'Position on the map' })
       .click({ position: { x: 60, y: 60 } });
-    await expect(page.getByText('42.80000, -1.45000')).toBeHidden();
+    await expect(
+      page.getByText('42.80000, -1.45000', { exact: true }),
+    ).toBeHidden();
     await checkScreen(page, 'map-picker');
     await page.getByRole('button', { name: 'Use my position' }).click();
-    await expect(page.getByText('42.80000, -1.45000')).toBeVisible();
+    await expect(
+      page.getByText('42.80000, -1.45000', { exact: true }),
+    ).toBeVisible();
   });
 
   test('a walk sends no position', async ({ page, context, server }) => {
