@@ -47,10 +47,7 @@ export function wayOutOf(own: Upload[]): WayOut | null {
   if (actions.includes('import')) return 'drop_import';
   // An edit goes after its record, which has therefore arrived, even if a full disk could not note it.
   const refused = own.find(({ problem }) => problem?.type === 'refused');
-  const isNew = own.some(
-    ({ action, recordSent }) => action === 'create' && !recordSent,
-  );
-  if (isNew && refused?.action !== 'edit') return 'withdraw';
+  if (own.some(isUnsentCreate) && refused?.action !== 'edit') return 'withdraw';
   const hasChanges = actions.includes('create') || actions.includes('edit');
   return hasChanges ? 'drop_changes' : null;
 }
